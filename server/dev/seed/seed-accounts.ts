@@ -1,0 +1,54 @@
+import type { INestApplication } from '@nestjs/common';
+import { hashPassword } from '../../src/auth/password.js';
+import { Database } from '../../src/database/database.js';
+import { guardians } from '../../src/guardians/guardians.tables.js';
+import { profiles, users } from '../../src/users/users.tables.js';
+import { TEST_LOGINS, TEST_PASSWORD, type TestUserIds } from '../test-logins.js';
+
+const RECIFE = { city: 'Recife, PE', lat: -8.05389, lng: -34.88111, climate: 'humid' } as const;
+
+export async function seedAccounts(app: INestApplication): Promise<TestUserIds> {
+  const { orm } = app.get(Database);
+  const passwordHash = await hashPassword(TEST_PASSWORD);
+  const now = new Date();
+  const timestamp = now.toISOString();
+
+  const insertUser = (login: keyof TestUserIds, age: number) =>
+    orm
+      .insert(users)
+      .values({
+        phone: TEST_LOGINS[login].phone,
+        phoneVerifiedAt: timestamp,
+        passwordHash,
+        birthDate: `${now.getFullYear() - age}-01-01`,
+        consentAt: timestamp,
+        disclaimerAt: timestamp,
+      })
+      .returning()
+      .get().id;
+
+  const userIds = {
+    newAdult: insertUser('newAdult', 26),
+    adultWithHistory: insertUser('adultWithHistory', 32),
+    pendingMinor: insertUser('pendingMinor', 14),
+    professional: insertUser('professional', 45),
+  };
+  orm
+    .insert(profiles)
+    .values([
+      { userId: userIds.newAdult, ...RECIFE, budget: 'mid', sensitivities: [] },
+      { userId: userIds.adultWithHistory, ...RECIFE, budget: 'low', sensitivities: ['fragrance'] },
+      { userId: userIds.professional, ...RECIFE, budget: 'high', sensitivities: [] },
+    ])
+    .run();
+  orm
+    .insert(guardians)
+    .values({
+      userId: userIds.pendingMinor,
+      name: 'Marta Exemplo',
+      phone: '+5511990000030',
+      mode: 'supervision',
+    })
+    .run();
+  return userIds;
+}

@@ -1,0 +1,3 @@
+import type { INestApplication } from '@nestjs/common';
+
+export async function seedCatalog(_app: INestApplication): Promise<void> {}

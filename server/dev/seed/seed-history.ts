@@ -1,0 +1,4 @@
+import type { INestApplication } from '@nestjs/common';
+import type { TestUserIds } from '../test-logins.js';
+
+export async function seedHistory(_app: INestApplication, _userIds: TestUserIds): Promise<void> {}

@@ -1,0 +1,13 @@
+export const TEST_PASSWORD = 'vico-dev-123';
+
+export const TEST_CLINIC_CODE = 'PETA2345';
+
+export const TEST_LOGINS = {
+  newAdult: { label: 'New adult', phone: '+5511990000001' },
+  adultWithHistory: { label: 'Adult with history', phone: '+5581990000002' },
+  pendingMinor: { label: 'Minor awaiting a guardian', phone: '+5511990000003' },
+  professional: { label: 'Professional', phone: '+5581990000004' },
+};
+
+/** The user id of each seeded login. */
+export type TestUserIds = Record<keyof typeof TEST_LOGINS, string>;

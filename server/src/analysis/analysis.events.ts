@@ -1,0 +1,5 @@
+/** Emitted with the user's id, inside the transaction that saves the analysis. */
+export const ANALYSIS_CREATED = 'analysis.created';
+
+/** Emitted with the user's id, inside the transaction that deletes one or more analyses. */
+export const ANALYSIS_DELETED = 'analysis.deleted';

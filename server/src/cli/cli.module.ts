@@ -1,0 +1,21 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import type { Config } from '../config/config.js';
+import { ConfigModule } from '../config/config.module.js';
+import { DatabaseModule } from '../database/database.module.js';
+import { CatalogCommandsModule } from './catalog-commands.module.js';
+import { ClinicCodeCommandsModule } from './clinic-code-commands.module.js';
+import { ProfessionalCommandsModule } from './professional-commands.module.js';
+
+@Module({
+  imports: [
+    DatabaseModule,
+    CatalogCommandsModule,
+    ClinicCodeCommandsModule,
+    ProfessionalCommandsModule,
+  ],
+})
+export class CliModule {
+  static register(config: Config): DynamicModule {
+    return { module: CliModule, imports: [ConfigModule.register(config)] };
+  }
+}

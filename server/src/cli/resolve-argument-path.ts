@@ -1,0 +1,6 @@
+import { resolve } from 'node:path';
+
+/** `npm run --prefix` changes the working directory; INIT_CWD is where the operator typed. */
+export function resolveArgumentPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '.', path);
+}

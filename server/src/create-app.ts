@@ -1,0 +1,37 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { NextFunction, Request, Response } from 'express';
+import type { Adapters } from './adapters.module.js';
+import { AppModule } from './app.module.js';
+import type { Config } from './config/config.js';
+import { JSON_BODY_LIMIT_BYTES, REQUEST_TIMEOUT_MS } from './http/limits.js';
+import { createRequestLogger } from './http/request-logger.js';
+
+/** Keeps personal data out of proxies and the phone's HTTP cache. */
+function disableCaching(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+/** Builds the application that the production entry, the dev entry and the tests all run. */
+export async function createApp(
+  config: Config,
+  adapters: Adapters,
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(config, adapters),
+    {
+      bodyParser: false,
+      abortOnError: false,
+      logger: config.LOG_LEVEL === 'silent' ? false : ['fatal', 'error', 'warn'],
+    },
+  );
+  app.set('trust proxy', config.TRUSTED_PROXIES);
+  app.set('etag', false);
+  app.use(createRequestLogger(config.LOG_LEVEL), disableCaching);
+  app.useSecurityHeaders();
+  app.useBodyParser('json', { limit: JSON_BODY_LIMIT_BYTES });
+  app.getHttpServer().headersTimeout = REQUEST_TIMEOUT_MS;
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  return app;
+}

@@ -1,0 +1,56 @@
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpException,
+  HttpStatus,
+} from '@nestjs/common';
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+import { JSON_BODY_LIMIT_BYTES } from './limits.js';
+import { RetryLaterException } from './retry-later.exception.js';
+
+export const errorResponseSchema = z
+  .object({ statusCode: z.int(), errorCode: z.string(), message: z.string() })
+  .meta({ id: 'ErrorResponse' });
+
+type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+function toErrorResponse(exception: unknown): ErrorResponse {
+  if (!(exception instanceof HttpException)) {
+    return { statusCode: 500, errorCode: 'internal_error', message: 'Internal server error.' };
+  }
+  const statusCode = exception.getStatus();
+  const { errorCode, message } = exception;
+  if (errorCode) return { statusCode, errorCode, message };
+
+  // The exceptions that Nest and Express throw carry no error code.
+  switch (statusCode) {
+    case HttpStatus.NOT_FOUND:
+      return { statusCode, errorCode: 'not_found', message };
+    case HttpStatus.PAYLOAD_TOO_LARGE:
+      return {
+        statusCode,
+        errorCode: 'payload_too_large',
+        message: `The JSON body exceeds the limit of ${JSON_BODY_LIMIT_BYTES} bytes.`,
+      };
+    default:
+      return { statusCode, errorCode: 'invalid_request', message };
+  }
+}
+
+/** Gives every error the format `{ statusCode, errorCode, message }`. */
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  catch(exception: unknown, host: ArgumentsHost): void {
+    const request = host.switchToHttp().getRequest<Request>();
+    const response = host.switchToHttp().getResponse<Response>();
+    const body = toErrorResponse(exception);
+
+    if (body.errorCode === 'internal_error') request.log.error({ err: exception });
+    if (exception instanceof RetryLaterException) {
+      response.setHeader('Retry-After', exception.retryAfterSeconds);
+    }
+    response.status(body.statusCode).json(body);
+  }
+}

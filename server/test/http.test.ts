@@ -1,0 +1,52 @@
+import { describe, expect, it } from 'vitest';
+import { startTestServer } from './support/test-server.js';
+
+describe('HTTP layer', () => {
+  it('reports health without a session', async () => {
+    const server = await startTestServer();
+
+    const response = await server.http.get('/health');
+
+    expect(response.body).toEqual({ status: 'ok' });
+  });
+
+  it('answers an unknown route in the error format', async () => {
+    const server = await startTestServer();
+
+    const response = await server.http.get('/unknown');
+
+    expect(response.body).toEqual({
+      statusCode: 404,
+      errorCode: 'not_found',
+      message: 'Cannot GET /unknown',
+    });
+  });
+
+  it('rejects malformed JSON with 400', async () => {
+    const server = await startTestServer();
+
+    const response = await server.http.post('/auth/login').type('json').send('{"phone":');
+
+    expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'invalid_request' });
+  });
+
+  it('names the limit when a JSON body exceeds 100 KB', async () => {
+    const server = await startTestServer();
+
+    const response = await server.http.post('/auth/login').send({ phone: '1'.repeat(200_000) });
+
+    expect(response.body).toEqual({
+      statusCode: 413,
+      errorCode: 'payload_too_large',
+      message: 'The JSON body exceeds the limit of 102400 bytes.',
+    });
+  });
+
+  it('forbids caching of responses', async () => {
+    const server = await startTestServer();
+
+    const response = await server.http.get('/health');
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+});
