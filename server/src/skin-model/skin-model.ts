@@ -12,6 +12,9 @@ export const CONCERN_KEYS = [
 ] as const;
 export type ConcernKey = (typeof CONCERN_KEYS)[number];
 
+export const SCORE_KEYS = [...CONCERN_KEYS, 'texture', 'oiliness'] as const;
+export type ScoreKey = (typeof SCORE_KEYS)[number];
+
 /** Left and right are the person's own, in a photo that is not mirrored. */
 export const ZONES = [
   'forehead',

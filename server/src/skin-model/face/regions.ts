@@ -1,0 +1,48 @@
+import { getPolygonIndices } from '../image/plane.js';
+import type { Point } from '../image/rgb-image.js';
+import { FACE_GRID } from './align-face.js';
+
+/** A Face Mesh landmark index, or one moved down and right by the given millimetres. */
+type Vertex = number | readonly [landmarkIndex: number, down: number, right?: number];
+
+/** Each region is a list of polygons. */
+// prettier-ignore
+const REGIONS = {
+  forehead: [[[103, 0], [67, -4], [109, -5], [10, -5], [338, -5], [297, -4], [332, 0], [334, -8], [296, -7], [336, -6], 9, [107, -6], [66, -7], [105, -8]]],
+  nose: [[122, 6, 351, 399, 420, 363, 275, 4, 45, 134, 198, 174]],
+  right_cheek: [[[116, 2, 5], [117, 2], [118, 2], [119, 2], 100, 36, 205, 207, 214, [135, -2, 3], [138, 0, 4], [213, 0, 3], [147, 0, 4], [123, 0, 4]]],
+  left_cheek: [[[345, 2, -5], [346, 2], [347, 2], [348, 2], 329, 266, 425, 427, 434, [364, -2, -3], [367, 0, -4], [433, 0, -3], [376, 0, -4], [352, 0, -4]]],
+  chin: [[204, [83, 4], [18, 4], [313, 4], 424, 431, [396, -3], [175, -3], [171, -3], 211]],
+  under_eye: [
+    [[228, -1], [229, -1], [230, -1], [231, -1], 232, 121, 120, 119, 118, 117],
+    [[448, -1], [449, -1], [450, -1], [451, -1], 452, 350, 349, 348, 347, 346],
+  ],
+  /** The skin least often hidden by hair, a beard or a smile's folds. */
+  upperCheeks: [
+    [117, 118, 119, 100, 36, 205, 50],
+    [346, 347, 348, 329, 266, 425, 280],
+  ],
+  noseBridge: [[[193, -8], [417, -8], 351, 122]],
+  eyes: [
+    [33, 7, 163, 144, 145, 153, 154, 155, 133, 173, 157, 158, 159, 160, 161, 246],
+    [263, 249, 390, 373, 374, 380, 381, 382, 362, 398, 384, 385, 386, 387, 388, 466],
+  ],
+} satisfies Record<string, Vertex[][]>;
+
+/** The indices of the region's pixels on `grid`, given `landmarks` on the face grid. */
+export function getRegionIndices(
+  landmarks: readonly Point[],
+  region: keyof typeof REGIONS,
+  grid = FACE_GRID,
+): number[] {
+  const scale = grid.width / FACE_GRID.width;
+  const polygons: Vertex[][] = REGIONS[region];
+  return polygons.flatMap((vertices) => {
+    const polygon = vertices.map((vertex) => {
+      const [landmarkIndex, down, right = 0] = typeof vertex === 'number' ? [vertex, 0] : vertex;
+      const { x, y } = landmarks[landmarkIndex]!;
+      return { x: (x + right) * scale, y: (y + down) * scale };
+    });
+    return getPolygonIndices(polygon, grid);
+  });
+}

@@ -1,0 +1,119 @@
+import type { Point } from './rgb-image.js';
+
+/** One channel of an image, in row-major order. */
+export interface Plane {
+  width: number;
+  height: number;
+  data: Float32Array;
+}
+
+export function createPlane({ width, height }: { width: number; height: number }): Plane {
+  return { width, height, data: new Float32Array(width * height) };
+}
+
+/** Returns `first + factor * second`. */
+export function addPlanes(first: Plane, second: Plane, factor: number): Plane {
+  const result = createPlane(first);
+  for (let index = 0; index < result.data.length; index++) {
+    result.data[index] = first.data[index]! + factor * second.data[index]!;
+  }
+  return result;
+}
+
+export function subtractPlanes(first: Plane, second: Plane): Plane {
+  return addPlanes(first, second, -1);
+}
+
+/**
+ * Filters each row with a running sum over a box of fractional `radius`, and transposes the
+ * result, so that a second call filters the columns.
+ */
+function filterRowsAndTranspose(input: Plane, output: Float32Array, radius: number): Plane {
+  const { width, height, data } = input;
+  const innerRadius = Math.floor(radius);
+  const edgeWeight = radius - innerRadius;
+  const normalization = 1 / (2 * radius + 1);
+  for (let row = 0; row < height; row++) {
+    const first = row * width;
+    const last = first + width - 1;
+    let sum = 0;
+    for (let offset = -innerRadius; offset <= innerRadius; offset++) {
+      sum += data[first + Math.max(offset, 0)]!;
+    }
+    let leaving = data[first]!;
+    for (let column = 0; column < width; column++) {
+      const entering = data[Math.min(first + column + innerRadius + 1, last)]!;
+      output[column * height + row] = (sum + edgeWeight * (leaving + entering)) * normalization;
+      leaving = data[Math.max(first + column - innerRadius, first)]!;
+      sum += entering - leaving;
+    }
+  }
+  return { width: height, height: width, data: output };
+}
+
+/** The radius of the extended box filter with `variance` (Gwosdek et al., 2011). */
+function getBoxRadius(variance: number): number {
+  const inner = Math.floor((Math.sqrt(12 * variance + 1) - 1) / 2);
+  const missingVariance = variance - (inner * (inner + 1)) / 3;
+  return inner + ((2 * inner + 1) * missingVariance) / (2 * ((inner + 1) ** 2 - variance));
+}
+
+/** Approximates a Gaussian blur of `sigma` pixels with two box filters, in constant time. */
+export function blurPlane(plane: Plane, sigma: number): Plane {
+  const radius = getBoxRadius(sigma ** 2 / 2);
+  const transposed = new Float32Array(plane.data.length);
+  const output = new Float32Array(plane.data.length);
+  const filterBothAxes = (input: Plane) =>
+    filterRowsAndTranspose(filterRowsAndTranspose(input, transposed, radius), output, radius);
+  return filterBothAxes(filterBothAxes(plane));
+}
+
+/** Blurs only the pixels that `weights` selects, so that hair and eyes do not bleed into skin. */
+export function createMaskedBlur(weights: Plane, sigma: number): (plane: Plane) => Plane {
+  const coverage = blurPlane(weights, sigma).data;
+  return (plane) => {
+    const weighted = createPlane(plane);
+    for (let index = 0; index < coverage.length; index++) {
+      weighted.data[index] = plane.data[index]! * weights.data[index]!;
+    }
+    const result = blurPlane(weighted, sigma);
+    for (let index = 0; index < coverage.length; index++) {
+      const weight = coverage[index]!;
+      result.data[index] = weight > 1e-4 ? result.data[index]! / weight : plane.data[index]!;
+    }
+    return result;
+  };
+}
+
+/** The indices of the pixels whose centres lie inside `polygon`, by the even-odd rule. */
+export function getPolygonIndices(
+  polygon: readonly Point[],
+  { width, height }: { width: number; height: number },
+): number[] {
+  const indices: number[] = [];
+  const rows = polygon.map(({ y }) => y);
+  const endRow = Math.min(height, Math.max(...rows));
+  for (let row = Math.max(0, Math.floor(Math.min(...rows))); row < endRow; row++) {
+    const y = row + 0.5;
+    const crossings: number[] = [];
+    polygon.forEach((from, index) => {
+      const to = polygon[(index + 1) % polygon.length]!;
+      if (from.y <= y === to.y <= y) return;
+      crossings.push(from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x));
+    });
+    crossings.sort((left, right) => left - right);
+    for (let pair = 0; pair < crossings.length; pair += 2) {
+      const endColumn = Math.min(width, Math.round(crossings[pair + 1]!));
+      for (let column = Math.max(0, Math.round(crossings[pair]!)); column < endColumn; column++) {
+        indices.push(row * width + column);
+      }
+    }
+  }
+  return indices;
+}
+
+export function getPlaneValues(plane: Plane, indices: readonly number[]): Float32Array {
+  const values = new Float32Array(indices.length);
+  for (let index = 0; index < indices.length; index++) values[index] = plane.data[indices[index]!]!;
+  return values;
+}

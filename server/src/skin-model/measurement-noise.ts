@@ -1,0 +1,7 @@
+import { MODEL_PARAMETERS } from './parameters.js';
+import type { ScoreKey } from './skin-model.js';
+
+/** The change of each score, in points, that 95% of retakes of unchanged skin stay within. */
+export function getMeasurementNoise(): Record<ScoreKey, number> {
+  return { ...MODEL_PARAMETERS.retakeNoise };
+}

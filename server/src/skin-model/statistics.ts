@@ -1,0 +1,34 @@
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Rises linearly from 0 at `start` to 1 at `end`. `end` may be the smaller one. */
+export function computeRamp(value: number, start: number, end: number): number {
+  return clamp((value - start) / (end - start), 0, 1);
+}
+
+export function computeMean(values: ArrayLike<number>): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index]!;
+  return sum / values.length;
+}
+
+export function computeWeightedMean(items: readonly { value: number; weight: number }[]): number {
+  return (
+    computeMean(items.map(({ value, weight }) => value * weight)) /
+    computeMean(items.map(({ weight }) => weight))
+  );
+}
+
+/** The linearly interpolated quantile at `fraction` (0 to 1), or NaN when `values` is empty. */
+export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
+  if (values.length === 0) return NaN;
+  const sorted = Float64Array.from(values).sort();
+  const position = fraction * (sorted.length - 1);
+  const lower = sorted[Math.floor(position)]!;
+  return lower + (sorted[Math.ceil(position)]! - lower) * (position % 1);
+}
+
+export function computeMedian(values: ArrayLike<number>): number {
+  return computeQuantile(values, 0.5);
+}
