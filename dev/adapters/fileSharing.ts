@@ -1,0 +1,3 @@
+import type { FileSharing } from '@/adapters/fileSharing';
+
+export const browserFileSharing: FileSharing = {};

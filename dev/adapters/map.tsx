@@ -1,0 +1,3 @@
+import type { MapAdapter } from '@/adapters/map';
+
+export const browserMap: MapAdapter = {};

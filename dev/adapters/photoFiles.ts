@@ -1,0 +1,3 @@
+import type { PhotoFiles } from '@/adapters/photoFiles';
+
+export const browserPhotoFiles: PhotoFiles = {};

@@ -1,0 +1,3 @@
+import type { Reminders } from '@/adapters/reminders';
+
+export const browserReminders: Reminders = {};

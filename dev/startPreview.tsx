@@ -1,0 +1,28 @@
+import { createRoot } from 'react-dom/client';
+import { registerApp } from '@/App';
+import { browserFileSharing } from './adapters/fileSharing';
+import { browserMap } from './adapters/map';
+import { browserPhotoFiles } from './adapters/photoFiles';
+import { browserReminders } from './adapters/reminders';
+import { browserTokenStorage } from './adapters/tokenStorage';
+import { PreviewPanel } from './PreviewPanel';
+
+// The browser tests run their own API, and name its port in the address.
+const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? 3000);
+const apiUrl = `http://${location.hostname}:${apiPort}`;
+
+registerApp({
+  apiUrl,
+  adapters: {
+    fileSharing: browserFileSharing,
+    haptics: { play: () => undefined },
+    map: browserMap,
+    photoFiles: browserPhotoFiles,
+    reminders: browserReminders,
+    tokenStorage: browserTokenStorage,
+  },
+});
+
+// preview.css hides the panel on a narrow window.
+const panel = document.getElementById('panel');
+if (panel?.checkVisibility()) createRoot(panel).render(<PreviewPanel apiUrl={apiUrl} />);

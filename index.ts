@@ -1,0 +1,20 @@
+import { registerApp } from '@/App';
+import { getApiUrl } from '@/device/apiUrl';
+import { deviceFileSharing } from '@/device/fileSharing';
+import { deviceHaptics } from '@/device/haptics';
+import { deviceMap } from '@/device/map';
+import { devicePhotoFiles } from '@/device/photoFiles';
+import { deviceReminders } from '@/device/reminders';
+import { deviceTokenStorage } from '@/device/tokenStorage';
+
+registerApp({
+  apiUrl: getApiUrl(),
+  adapters: {
+    fileSharing: deviceFileSharing,
+    haptics: deviceHaptics,
+    map: deviceMap,
+    photoFiles: devicePhotoFiles,
+    reminders: deviceReminders,
+    tokenStorage: deviceTokenStorage,
+  },
+});

@@ -1,0 +1,25 @@
+import { createContext, use } from 'react';
+import type { FileSharing } from './fileSharing';
+import type { Haptics } from './haptics';
+import type { MapAdapter } from './map';
+import type { PhotoFiles } from './photoFiles';
+import type { Reminders } from './reminders';
+import type { TokenStorage } from './tokenStorage';
+
+/** The platform services that an entry point hands to the app. */
+export interface Adapters {
+  fileSharing: FileSharing;
+  haptics: Haptics;
+  map: MapAdapter;
+  photoFiles: PhotoFiles;
+  reminders: Reminders;
+  tokenStorage: TokenStorage;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters requires an AdaptersContext provider.');
+  return adapters;
+}

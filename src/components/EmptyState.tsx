@@ -1,0 +1,35 @@
+import type { Icon } from 'phosphor-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '@/theme';
+import { Illustration } from './Illustration';
+import { Column } from './Stack';
+import { Heading, Text } from './Text';
+
+interface EmptyStateProps {
+  icon: Icon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** The action, usually one `Button`. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  return (
+    <Column gap="xl" style={styles.state}>
+      <Illustration icon={icon} tone={tone} />
+      <Column gap="sm">
+        <Heading isCentered>{title}</Heading>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { ConnectionError } from '@/api/errors';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Notice } from './Notice';
+
+/** Says why an action failed. Renders nothing while `error` is null. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  const getErrorMessage = useErrorMessage();
+  const message = error ? getErrorMessage(error) : undefined;
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  const isOffline = error instanceof ConnectionError;
+  return (
+    <View role="alert" accessible>
+      <Notice
+        message={message}
+        tone={isOffline ? 'warning' : 'danger'}
+        icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useTranslation } from 'react-i18next';
+import { ConnectionError } from '@/api/errors';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = error instanceof ConnectionError;
+  return (
+    <EmptyState
+      icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
+      tone="warning"
+      title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
+      message={getErrorMessage(error)}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Heading, Text } from './Text';
+
+interface TabHeaderProps {
+  overline: string;
+  title: string;
+  /** An `IconButton` in place of the profile button. */
+  action?: ReactNode;
+}
+
+export function TabHeader({ overline, title, action }: TabHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="sm">
+      <Column isFlexible gap="xs">
+        <Text variant="label" color="textSecondary">
+          {overline}
+        </Text>
+        <Heading>{title}</Heading>
+      </Column>
+      {action ?? (
+        <IconButton
+          icon={UserIcon}
+          accessibilityLabel={t('common.openProfile')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface BackHeaderProps {
+  title?: string;
+  /** Replaces the default of leaving the screen. */
+  onBack?: () => void;
+  /** Follows the title, such as a progress bar or an `IconButton`. */
+  children?: ReactNode;
+}
+
+export function BackHeader({ title, onBack, children }: BackHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="md">
+      <IconButton
+        icon={CaretLeftIcon}
+        accessibilityLabel={t('common.back')}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
+      {title && (
+        <Column isFlexible>
+          <Heading variant="section">{title}</Heading>
+        </Column>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+/** The question or statement that opens a form screen. */
+export function PageTitle({ title, description }: { title: string; description?: string }) {
+  return (
+    <Column gap="sm">
+      <Heading>{title}</Heading>
+      {description && <Text color="textSecondary">{description}</Text>}
+    </Column>
+  );
+}
+
+export function SectionHeader({ title, children }: { title: string; children?: ReactNode }) {
+  return (
+    <Row gap="md">
+      <Column isFlexible>
+        <Heading variant="section">{title}</Heading>
+      </Column>
+      {children}
+    </Row>
+  );
+}

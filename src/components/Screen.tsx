@@ -1,0 +1,92 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { colors, headerTints, sizes, spacing } from '@/theme';
+
+interface ScreenProps {
+  /** Stays above the scrolling content; usually a `TabHeader` or a `BackHeader`. */
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard; usually the primary `Button`. */
+  footer?: ReactNode;
+  /** The colour that fades from the top. */
+  tint?: string;
+  onRefresh?: () => Promise<unknown>;
+  /** False when a child scrolls by itself and pads with `useScreenContentStyle`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The padding of a list that scrolls inside a `Screen`: gutters, and room for the tab bar. */
+export function useScreenContentStyle() {
+  const paddingBottom = useBottomInset() + spacing.xl;
+  return { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, paddingBottom };
+}
+
+/** The layout of every screen: safe areas, gutters, scrolling and keyboard avoidance. */
+export function Screen({
+  header,
+  footer,
+  tint = headerTints.default,
+  onRefresh,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const contentStyle = useScreenContentStyle();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top + spacing.md }]}>
+      <LinearGradient colors={[tint, colors.page]} style={styles.tint} />
+      {header && <View style={styles.header}>{header}</View>}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          contentContainerStyle={[
+            styles.content,
+            contentStyle,
+            Boolean(footer) && styles.contentAboveFooter,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset - spacing.md }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  tint: { position: 'absolute', top: 0, left: 0, right: 0, height: 260 },
+  header: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md, gap: spacing.md },
+  content: { flexGrow: 1, gap: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.xl },
+  fixedContent: { flex: 1 },
+  footer: {
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,73 @@
+import type { Icon } from 'phosphor-react-native';
+import { StyleSheet } from 'react-native';
+import { useAdapters } from '@/adapters/adapters';
+import { colors, radii, shadows, sizes, spacing } from '@/theme';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: { value: Value; label: string; icon?: Icon }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { haptics } = useAdapters();
+  return (
+    <Row role="tablist" style={styles.track}>
+      {options.map(({ value: optionValue, label, icon: OptionIcon }) => {
+        const isSelected = optionValue === value;
+        const color = isSelected ? 'text' : 'textSecondary';
+        return (
+          <Touchable
+            key={optionValue}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => {
+              haptics.play('selection');
+              onChange(optionValue);
+            }}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            {OptionIcon && (
+              <OptionIcon
+                size={18}
+                weight={isSelected ? 'fill' : 'regular'}
+                color={colors[color]}
+              />
+            )}
+            <Text variant="smallStrong" color={color} isCentered style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.recessed,
+    alignItems: 'stretch',
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { type ColorName, colors, fonts, textStyles, type TextVariant } from '@/theme';
+
+/** Headlines are already large, so they follow the system text size only this far. */
+const HEADLINE_MAX_FONT_SCALE = 1.25;
+const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  children: ReactNode;
+}
+
+export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+  const isHeadline = textStyles[variant].fontFamily === fonts.serif;
+  return (
+    <PaperText
+      maxFontSizeMultiplier={isHeadline ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      {...props}
+    />
+  );
+}
+
+interface HeadingProps extends Omit<TextProps, 'children'> {
+  emphasisColor?: ColorName;
+  /** A part between asterisks is set in italics, as in "Pele *mista*". Not for users' text. */
+  children: string;
+}
+
+export function Heading({ variant = 'title', emphasisColor, children, ...props }: HeadingProps) {
+  const emphasisStyle = [styles.emphasis, emphasisColor && { color: colors[emphasisColor] }];
+  return (
+    <Text role="heading" variant={variant} {...props}>
+      {children.split('*').map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <NativeText key={index} style={emphasisStyle}>
+            {part}
+          </NativeText>
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  emphasis: { fontFamily: fonts.serifItalic },
+});

@@ -1,0 +1,47 @@
+import type { common as source } from '../pt-BR/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof source> = {
+  back: 'Back',
+  close: 'Close',
+  dismissSheet: 'Dismiss panel',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  openProfile: 'Open profile',
+  openSettings: 'Open settings',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  offlineBanner: 'No connection. Showing what was already saved.',
+  offlineTitle: 'No *connection*',
+  errorTitle: 'This didn’t *load*',
+  crashTitle: 'Something went *wrong*',
+  crashBody: 'Your data is safe. Tap below to start again.',
+  tabs: {
+    Home: 'Home',
+    Routine: 'Routine',
+    Products: 'Products',
+    Doctors: 'Doctors',
+    Progress: 'Progress',
+  },
+  wait: {
+    seconds_one: '{{count}} second',
+    seconds_other: '{{count}} seconds',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+  },
+  errors: {
+    needs_connection: 'This needs a connection. Check your internet and try again.',
+    internal_error: 'We had a problem on our side. Try again in a moment.',
+    invalid_request: 'Check the details and try again.',
+    invalid_session: 'Your session has ended. Sign in again to continue.',
+    guardian_required: 'Finish the guardian step to continue.',
+    not_found: 'We couldn’t find what you were looking for.',
+    too_many_requests: 'Too many attempts. Try again in {{wait}}.',
+  },
+};

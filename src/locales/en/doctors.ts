@@ -1,0 +1,6 @@
+import type { doctors as source } from '../pt-BR/doctors';
+import type { Translation } from '../translation';
+
+export const doctors: Translation<typeof source> = {
+  errors: {},
+};

@@ -1,0 +1,3 @@
+export const analysis = {
+  errors: {},
+} as const;

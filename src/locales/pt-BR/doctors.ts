@@ -1,0 +1,3 @@
+export const doctors = {
+  errors: {},
+} as const;

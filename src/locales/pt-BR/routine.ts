@@ -1,0 +1,3 @@
+export const routine = {
+  errors: {},
+} as const;

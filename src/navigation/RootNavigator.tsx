@@ -1,0 +1,87 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { type Account, accountQuery } from '@/api/account';
+import { ErrorState } from '@/components/ErrorState';
+import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { analysisScreens } from '@/screens/analysis/routes';
+import { credentialScreens, guardianScreens, signedOutScreens } from '@/screens/auth/routes';
+import { doctorsScreens } from '@/screens/doctors/routes';
+import { productsScreens } from '@/screens/products/routes';
+import {
+  dataRightsScreens,
+  legalScreens,
+  profileScreens,
+  profileSetupScreens,
+} from '@/screens/profile/routes';
+import { progressScreens } from '@/screens/progress/routes';
+import { routineScreens } from '@/screens/routine/routes';
+import { useSessionStore } from '@/store/session';
+import { colors } from '@/theme';
+import { RootStack } from './RootStack';
+import { TabNavigator } from './TabNavigator';
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent },
+};
+
+/** The account's state decides which screens exist; the first one is shown. */
+function getAccountScreens(account: Account): ReactNode {
+  if (account.status === 'pending_guardian') {
+    return (
+      <>
+        {guardianScreens}
+        <RootStack.Group navigationKey="pending_guardian">{dataRightsScreens}</RootStack.Group>
+      </>
+    );
+  }
+  if (!account.profile) return profileSetupScreens;
+  return (
+    <>
+      <RootStack.Screen name="Tabs" component={TabNavigator} />
+      {analysisScreens}
+      {routineScreens}
+      {productsScreens}
+      {doctorsScreens}
+      {progressScreens}
+      {profileScreens}
+      {credentialScreens}
+      {dataRightsScreens}
+    </>
+  );
+}
+
+export function RootNavigator() {
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+  const query = useQuery({ ...accountQuery, enabled: isSignedIn });
+
+  if (isSignedIn && !query.data) {
+    return (
+      <Screen>
+        {query.error ? (
+          <ErrorState error={query.error} onRetry={() => query.refetch()} />
+        ) : (
+          <Skeleton>
+            <SkeletonBlock height={56} width="55%" />
+            <SkeletonBlock height={210} />
+            <SkeletonBlock height={260} />
+          </Skeleton>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          {query.data ? getAccountScreens(query.data) : signedOutScreens}
+          <RootStack.Group navigationKey={query.data?.status}>{legalScreens}</RootStack.Group>
+        </RootStack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,9 @@
+import { RootStack } from '@/navigation/RootStack';
+
+export type RoutineRoutes = { Reminders: undefined };
+
+export const routineScreens = (
+  <>
+    <RootStack.Screen name="Reminders">{() => null}</RootStack.Screen>
+  </>
+);

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+export const useToastStore = create<{ message: string | null }>(() => ({ message: null }));
+
+/** Shows a short confirmation or failure message above the current screen. */
+export function showToast(message: string): void {
+  useToastStore.setState({ message });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ message: null });
+}

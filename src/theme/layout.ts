@@ -1,0 +1,15 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+
+export const radii = { tile: 16, card: 24, pill: 999 } as const;
+
+export const sizes = { gutter: 20, touchTarget: 44, button: 54, tabBar: 66 } as const;
+
+export const shadows = {
+  card: '0 6px 16px rgba(10, 26, 47, 0.06)',
+  floating: '0 10px 28px rgba(10, 26, 47, 0.14)',
+} as const;
+
+export const motion = {
+  durationMs: { instant: 120, fast: 180, normal: 260, slow: 340 },
+  pressScale: 0.97,
+} as const;
