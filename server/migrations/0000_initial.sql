@@ -14,6 +14,38 @@ CREATE TABLE `analyses` (
 );
 --> statement-breakpoint
 CREATE INDEX `analyses_user_id_created_at` ON `analyses` (`user_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `appointments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`patient_id` text NOT NULL,
+	`slot_id` text,
+	`professional_id` text,
+	`status` text NOT NULL,
+	`patient_name` text NOT NULL,
+	`note` text,
+	`shared_analysis_id` text,
+	`created_at` text NOT NULL,
+	`professional_name` text NOT NULL,
+	`starts_at` text NOT NULL,
+	`minutes` integer NOT NULL,
+	`time_zone` text NOT NULL,
+	FOREIGN KEY (`patient_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`slot_id`) REFERENCES `slots`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`professional_id`) REFERENCES `professionals`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`shared_analysis_id`) REFERENCES `analyses`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `appointments_held_slot_id` ON `appointments` (`slot_id`) WHERE "appointments"."status" in ('pending', 'confirmed', 'completed');--> statement-breakpoint
+CREATE INDEX `appointments_slot_id` ON `appointments` (`slot_id`);--> statement-breakpoint
+CREATE INDEX `appointments_patient_id_starts_at` ON `appointments` (`patient_id`,`starts_at`);--> statement-breakpoint
+CREATE INDEX `appointments_professional_id_status` ON `appointments` (`professional_id`,`status`,`starts_at`);--> statement-breakpoint
+CREATE INDEX `appointments_status_starts_at` ON `appointments` (`status`,`starts_at`);--> statement-breakpoint
+CREATE INDEX `appointments_shared_analysis_id` ON `appointments` (`shared_analysis_id`);--> statement-breakpoint
+CREATE TABLE `sms_outbox` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`recipient` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -32,6 +64,48 @@ CREATE TABLE `guardians` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `professionals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`phone` text NOT NULL,
+	`name` text NOT NULL,
+	`specialty` text NOT NULL,
+	`registration` text NOT NULL,
+	`rqe` text,
+	`city` text NOT NULL,
+	`address_area` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`time_zone` text NOT NULL,
+	`rating_avg` real,
+	`rating_count` integer DEFAULT 0 NOT NULL,
+	`retired_at` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `professionals_phone_unique` ON `professionals` (`phone`);--> statement-breakpoint
+CREATE INDEX `professionals_search` ON `professionals` (`lat`,`lng`,`specialty`,`rating_avg`,`id`) WHERE retired_at is null;--> statement-breakpoint
+CREATE TABLE `slots` (
+	`id` text PRIMARY KEY NOT NULL,
+	`professional_id` text NOT NULL,
+	`starts_at` text NOT NULL,
+	`minutes` integer NOT NULL,
+	FOREIGN KEY (`professional_id`) REFERENCES `professionals`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `slots_professional_id_starts_at` ON `slots` (`professional_id`,`starts_at`);--> statement-breakpoint
+CREATE TABLE `reviews` (
+	`id` text PRIMARY KEY NOT NULL,
+	`professional_id` text NOT NULL,
+	`appointment_id` text,
+	`stars` integer NOT NULL,
+	`text` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`professional_id`) REFERENCES `professionals`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`appointment_id`) REFERENCES `appointments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `reviews_appointmentId_unique` ON `reviews` (`appointment_id`);--> statement-breakpoint
+CREATE INDEX `reviews_professional_id_status` ON `reviews` (`professional_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`budget` text NOT NULL,

@@ -39,6 +39,18 @@ export class Database implements OnApplicationShutdown {
     return this.connection.transaction(callback).immediate();
   }
 
+  /** Whether no table of the application has a row. */
+  isEmpty(): boolean {
+    const tableNames = this.connection
+      .prepare<[], string>(
+        `select name from pragma_table_list
+         where type = 'table' and name not glob 'sqlite_*' and name not glob '__drizzle*'`,
+      )
+      .pluck()
+      .all();
+    return tableNames.every((name) => !this.connection.prepare(`select 1 from "${name}"`).get());
+  }
+
   onApplicationShutdown(): void {
     this.connection.close();
   }
