@@ -37,7 +37,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'br.com.vico.app',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'br.com.vico.app',
