@@ -10,6 +10,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     age: 31,
     role: 'consumer',
     status: 'active',
+    language: 'pt-BR',
     consentAt: '2027-01-01T12:00:00.000Z',
     disclaimerAt: '2027-01-01T12:00:00.000Z',
     analysisConsentAt: '2027-01-01T12:00:00.000Z',

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CitiesController } from './cities.controller.js';
 
-@Module({})
+@Module({ controllers: [CitiesController] })
 export class CitiesModule {}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ACCOUNT_STATUSES } from '../guardians/account-status.js';
 import { GUARDIAN_MODES } from '../guardians/guardians.tables.js';
+import { LANGUAGES } from '../http/language.js';
 import { skinTypeSchema } from './skin.schemas.js';
 import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from './profile-options.js';
 
@@ -38,6 +39,7 @@ export const accountSchema = z
     age: z.int(),
     role: z.enum(['consumer', 'professional']),
     status: z.enum(ACCOUNT_STATUSES),
+    language: z.enum(LANGUAGES),
     consentAt: z.iso.datetime(),
     disclaimerAt: z.iso.datetime(),
     analysisConsentAt: z.iso.datetime().nullable(),
