@@ -1,5 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { type Query, QueryClient } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -9,9 +8,15 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 30_000;
+const RECONNECT_STALE_TIME_MS = 5000;
 
-/** 24 days: `setTimeout`, which schedules garbage collection, overflows at 24.8. */
-export const CACHE_LIFETIME_MS = hoursToMilliseconds(24 * 24);
+/**
+ * Any successful response counts as a reconnection. If it refetched its own query, one failing
+ * route beside one working route would refetch each other in a loop.
+ */
+function shouldRefetchOnReconnect(query: Query): 'always' | false {
+  return query.isStaleByTime(RECONNECT_STALE_TIME_MS) ? 'always' : false;
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -19,10 +24,11 @@ export function createQueryClient(): QueryClient {
       // networkMode 'always' fails a request while offline; the default would pause it silently.
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: 'always',
+        refetchOnReconnect: shouldRefetchOnReconnect,
         retry: false,
         staleTime: STALE_TIME_MS,
-        gcTime: CACHE_LIFETIME_MS,
+        // Garbage collection would also remove the query from the offline cache.
+        gcTime: Infinity,
       },
       mutations: { networkMode: 'always' },
     },
