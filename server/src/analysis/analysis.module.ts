@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AnalysisController } from './analysis.controller.js';
+import { AnalysisService } from './analysis.service.js';
+import { PhotoAnalysisService } from './photo-analysis.service.js';
 
-@Module({})
+@Module({
+  controllers: [AnalysisController],
+  providers: [AnalysisService, PhotoAnalysisService],
+  exports: [AnalysisService],
+})
 export class AnalysisModule {}

@@ -1,0 +1,40 @@
+import type { Language } from '../http/language.js';
+import type { ConcernKey, SkinType } from '../skin-model/skin-model.js';
+import { ADULT_AGE } from '../users/age.js';
+import type { ProfileRow } from '../users/users.tables.js';
+import { ADVICE_TEXTS } from './advice-texts.js';
+import type { SeverityLevel } from './concerns.js';
+
+/** The user whom the advice addresses. */
+export interface AdviceRecipient {
+  age: number;
+  profile: Pick<
+    ProfileRow,
+    'isPregnantOrBreastfeeding' | 'sensitivities' | 'skinTypeOverride'
+  > | null;
+}
+
+/** Whether advice may name a retinoid or an exfoliating acid. */
+export function allowsStrongIngredients(
+  { age, profile }: AdviceRecipient,
+  measuredSkinType: SkinType,
+): boolean {
+  return (
+    profile !== null &&
+    age >= ADULT_AGE &&
+    !profile.isPregnantOrBreastfeeding &&
+    (profile.skinTypeOverride ?? measuredSkinType) !== 'sensitive' &&
+    !profile.sensitivities.includes('retinoids') &&
+    !profile.sensitivities.includes('exfoliating_acids')
+  );
+}
+
+export function getAdvice(
+  key: ConcernKey,
+  level: SeverityLevel,
+  options: { language: Language; isStrongAllowed: boolean },
+): string {
+  const texts = ADVICE_TEXTS[options.language][key];
+  const strongIngredients = options.isStrongAllowed ? texts.strongIngredients : undefined;
+  return `${texts[level]} ${strongIngredients ?? texts.gentleIngredients}`;
+}

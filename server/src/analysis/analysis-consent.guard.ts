@@ -1,0 +1,24 @@
+import {
+  type CanActivate,
+  type ExecutionContext,
+  ForbiddenException,
+  Injectable,
+} from '@nestjs/common';
+import type { AuthenticatedRequest } from '../auth/auth.decorators.js';
+import type { UserRow } from '../users/users.tables.js';
+
+export function requireAnalysisConsent(user: UserRow | undefined): void {
+  if (user?.analysisConsentAt) return;
+  throw new ForbiddenException('The account has no analysis consent.', {
+    errorCode: 'consent_required',
+  });
+}
+
+/** Guards run before the upload is parsed, so a photo without consent is never held. */
+@Injectable()
+export class AnalysisConsentGuard implements CanActivate {
+  canActivate(context: ExecutionContext): boolean {
+    requireAnalysisConsent(context.switchToHttp().getRequest<AuthenticatedRequest>().user);
+    return true;
+  }
+}

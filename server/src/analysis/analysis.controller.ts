@@ -1,0 +1,100 @@
+import {
+  Controller,
+  Delete,
+  Get,
+  HttpStatus,
+  Param,
+  Post,
+  Query,
+  UploadedFile,
+  UseGuards,
+  UseInterceptors,
+} from '@nestjs/common';
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { CurrentUser } from '../auth/auth.decorators.js';
+import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import { type Language, RequestLanguage } from '../http/language.js';
+import { type Page, type PageQuery, pageQuerySchema } from '../http/pagination.js';
+import { LimitAnalyses } from '../http/rate-limit.js';
+import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
+import { RETAKE_REASONS } from '../skin-model/skin-model.js';
+import { AnalysisConsentGuard } from './analysis-consent.guard.js';
+import { type Analysis, analysisPageSchema, analysisSchema } from './analysis.schema.js';
+import { AnalysisService } from './analysis.service.js';
+import { DisconnectSignal } from './disconnect-signal.decorator.js';
+import { PhotoAnalysisService } from './photo-analysis.service.js';
+import { PhotoUploadInterceptor } from './photo-upload.interceptor.js';
+
+@Controller('analysis')
+export class AnalysisController {
+  constructor(
+    private readonly analyses: AnalysisService,
+    private readonly photoAnalyses: PhotoAnalysisService,
+  ) {}
+
+  @Post()
+  @LimitAnalyses()
+  @UseGuards(AnalysisConsentGuard)
+  @UseInterceptors(PhotoUploadInterceptor)
+  @ApiConsumes('multipart/form-data')
+  @ApiBody({
+    schema: {
+      type: 'object',
+      required: ['photo'],
+      properties: { photo: { type: 'string', format: 'binary', description: 'One JPEG file.' } },
+    },
+  })
+  @Responds(analysisSchema, HttpStatus.CREATED)
+  @FailsWith({
+    400: ['photo_missing', 'photo_empty'],
+    403: ['guardian_required', 'consent_required'],
+    413: ['photo_too_large'],
+    415: ['photo_not_jpeg'],
+    422: [...RETAKE_REASONS, 'photo_corrupt', 'photo_too_many_pixels'],
+    429: ['too_many_requests'],
+    503: ['analysis_busy'],
+    504: ['analysis_timeout'],
+  })
+  createAnalysis(
+    @CurrentUser() user: AuthenticatedUser,
+    @UploadedFile() photo: { buffer: Buffer } | undefined,
+    @RequestLanguage() language: Language,
+    @DisconnectSignal() disconnectSignal: AbortSignal,
+  ): Promise<Analysis> {
+    return this.photoAnalyses.analyzePhoto(user.id, photo?.buffer, { language, disconnectSignal });
+  }
+
+  @Get()
+  @Responds(analysisPageSchema)
+  listAnalyses(
+    @CurrentUser() user: AuthenticatedUser,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @RequestLanguage() language: Language,
+  ): Page<Analysis> {
+    return this.analyses.listAnalyses(user.id, query, language);
+  }
+
+  @Get(':id')
+  @Responds(analysisSchema)
+  @FailsWith({ 404: ['not_found'] })
+  getAnalysis(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id') analysisId: string,
+    @RequestLanguage() language: Language,
+  ): Analysis {
+    return this.analyses.getAnalysis(user.id, analysisId, language);
+  }
+
+  @Delete(':id')
+  @RespondsWithNoContent()
+  @FailsWith({ 404: ['not_found'] })
+  deleteAnalysis(@CurrentUser() user: AuthenticatedUser, @Param('id') analysisId: string): void {
+    this.analyses.deleteAnalysis(user.id, analysisId);
+  }
+
+  @Delete()
+  @RespondsWithNoContent()
+  deleteAllAnalyses(@CurrentUser() user: AuthenticatedUser): void {
+    this.analyses.deleteAllAnalyses(user.id);
+  }
+}

@@ -1,0 +1,60 @@
+import type { Analysis, Concern } from '@/api/analysis';
+import { TEST_SESSION } from './accounts';
+
+export function createConcern(overrides: Partial<Concern> = {}): Concern {
+  return {
+    key: 'acne',
+    severity: 46,
+    level: 'moderate',
+    advice: 'Limpe com suavidade e não esprema.',
+    confidence: 'medium',
+    zones: [
+      { zone: 'left_cheek', intensity: 58 },
+      { zone: 'right_cheek', intensity: 46 },
+      { zone: 'chin', intensity: 46 },
+    ],
+    ...overrides,
+  };
+}
+
+type AnalysisOverrides = Partial<Omit<Analysis, 'severities'>> & {
+  severities?: Partial<Analysis['severities']>;
+};
+
+export function createAnalysis({ severities, ...overrides }: AnalysisOverrides = {}): Analysis {
+  return {
+    id: 'analysis-1',
+    userId: TEST_SESSION.userId,
+    createdAt: '2027-01-10T12:00:00.000Z',
+    source: 'app',
+    modelVersion: '1',
+    skinType: 'combination',
+    tone: 4,
+    texture: 72,
+    oiliness: 58,
+    concerns: [createConcern()],
+    severities: {
+      acne: 46,
+      spots: 12,
+      redness: 9,
+      wrinkles: 6,
+      pores: 14,
+      dehydration: 10,
+      dark_circles: 11,
+      ...severities,
+    },
+    coveredZones: [],
+    measurementNoise: {
+      acne: 7,
+      spots: 7,
+      redness: 7,
+      wrinkles: 7,
+      pores: 7,
+      dehydration: 7,
+      dark_circles: 7,
+      texture: 7,
+      oiliness: 7,
+    },
+    ...overrides,
+  };
+}
