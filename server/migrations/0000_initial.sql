@@ -46,6 +46,14 @@ CREATE TABLE `sms_outbox` (
 	`text` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `attempts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`subject_hash` text NOT NULL,
+	`expires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `attempts_subject` ON `attempts` (`subject_hash`,`kind`,`expires_at`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -55,6 +63,20 @@ CREATE TABLE `sessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `sessions_user_id` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE TABLE `verifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`purpose` text NOT NULL,
+	`phone` text NOT NULL,
+	`user_id` text,
+	`code_hash` text,
+	`wrong_attempt_count` integer DEFAULT 0 NOT NULL,
+	`pending_sign_up` text,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `verifications_phone` ON `verifications` (`phone`);--> statement-breakpoint
+CREATE INDEX `verifications_user_id` ON `verifications` (`user_id`);--> statement-breakpoint
 CREATE TABLE `guardians` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -1,12 +1,15 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { randomBytes } from 'node:crypto';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { type AccountStatus, getAccountStatus } from '../guardians/account-status.js';
 import { guardians } from '../guardians/guardians.tables.js';
 import { getAge } from '../users/age.js';
+import { UserDataRegistry } from '../users/user-data.registry.js';
 import { type UserRow, users } from '../users/users.tables.js';
+import { hashText } from './hash-text.js';
 import { sessions } from './sessions.tables.js';
 
 const SESSION_LIFETIME_DAYS = 90;
@@ -17,16 +20,15 @@ export interface AuthenticatedUser extends UserRow {
   sessionTokenHash: string;
 }
 
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
-}
-
 @Injectable()
-export class SessionsService {
+export class SessionsService implements OnModuleInit {
   // Prepared once, because it runs on every authenticated request.
   private readonly sessionQuery;
 
-  constructor(private readonly database: Database) {
+  constructor(
+    private readonly database: Database,
+    private readonly userData: UserDataRegistry,
+  ) {
     this.sessionQuery = database.orm
       .select({ user: users, guardian: guardians })
       .from(sessions)
@@ -41,23 +43,57 @@ export class SessionsService {
       .prepare();
   }
 
+  onModuleInit(): void {
+    this.userData.register({
+      tables: [sessions],
+      exportRecords: (user) => ({
+        sessions: this.database.orm
+          .select({ createdAt: sessions.createdAt, expiresAt: sessions.expiresAt })
+          .from(sessions)
+          .where(eq(sessions.userId, user.id))
+          .all(),
+      }),
+    });
+  }
+
   /** Returns the bearer token. Only its hash is stored. */
   createSession(userId: string): string {
     const token = randomBytes(32).toString('base64url');
     const expiresAt = addDays(new Date(), SESSION_LIFETIME_DAYS).toISOString();
     this.database.orm
       .insert(sessions)
-      .values({ tokenHash: hashToken(token), userId, expiresAt })
+      .values({ tokenHash: hashText(token), userId, expiresAt })
       .run();
     return token;
   }
 
   findUserByToken(token: string): AuthenticatedUser | undefined {
-    const tokenHash = hashToken(token);
+    const tokenHash = hashText(token);
     const row = this.sessionQuery.get({ tokenHash, now: new Date().toISOString() });
     if (!row) return undefined;
     const age = getAge(row.user.birthDate);
     const status = getAccountStatus(age, row.guardian);
     return { ...row.user, age, status, sessionTokenHash: tokenHash };
+  }
+
+  deleteCurrentSession({ sessionTokenHash }: AuthenticatedUser): void {
+    this.database.orm.delete(sessions).where(eq(sessions.tokenHash, sessionTokenHash)).run();
+  }
+
+  deleteOtherSessions({ id, sessionTokenHash }: AuthenticatedUser): void {
+    this.database.orm
+      .delete(sessions)
+      .where(and(eq(sessions.userId, id), ne(sessions.tokenHash, sessionTokenHash)))
+      .run();
+  }
+
+  deleteUserSessions(userId: string): void {
+    this.database.orm.delete(sessions).where(eq(sessions.userId, userId)).run();
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  purgeExpiredSessions(): void {
+    const now = new Date().toISOString();
+    this.database.orm.delete(sessions).where(lte(sessions.expiresAt, now)).run();
   }
 }

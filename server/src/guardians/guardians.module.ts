@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { VerificationsModule } from '../auth/verifications.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { GuardiansController } from './guardians.controller.js';
+import { GuardiansService } from './guardians.service.js';
 
-@Module({})
+@Module({
+  imports: [UsersModule, VerificationsModule],
+  controllers: [GuardiansController],
+  providers: [GuardiansService],
+  exports: [GuardiansService],
+})
 export class GuardiansModule {}
