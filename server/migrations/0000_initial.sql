@@ -77,6 +77,64 @@ CREATE TABLE `verifications` (
 --> statement-breakpoint
 CREATE INDEX `verifications_phone` ON `verifications` (`phone`);--> statement-breakpoint
 CREATE INDEX `verifications_user_id` ON `verifications` (`user_id`);--> statement-breakpoint
+CREATE TABLE `catalog_revisions` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `offers` (
+	`product_id` text NOT NULL,
+	`store_id` text NOT NULL,
+	`price_cents` integer NOT NULL,
+	`url` text NOT NULL,
+	`checked_at` text NOT NULL,
+	PRIMARY KEY(`product_id`, `store_id`),
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`store_id`) REFERENCES `stores`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `offers_store_id` ON `offers` (`store_id`);--> statement-breakpoint
+CREATE TABLE `products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`sku` text NOT NULL,
+	`name` text NOT NULL,
+	`brand` text NOT NULL,
+	`category` text NOT NULL,
+	`skin_types` text NOT NULL,
+	`concerns` text NOT NULL,
+	`min_tone` integer NOT NULL,
+	`max_tone` integer NOT NULL,
+	`ingredients` text NOT NULL,
+	`key_ingredients` text NOT NULL,
+	`texture` text,
+	`spf` integer,
+	`is_tinted` integer NOT NULL,
+	`size` text,
+	`image_url` text,
+	`retired_at` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `products_sku_unique` ON `products` (`sku`);--> statement-breakpoint
+CREATE TABLE `stores` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`host` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stores_name_unique` ON `stores` (`name`);--> statement-breakpoint
+CREATE TABLE `clinic_codes` (
+	`code_hash` text PRIMARY KEY NOT NULL,
+	`phone` text NOT NULL,
+	`birth_date` text NOT NULL,
+	`analysis_payload` text,
+	`used_by` text,
+	`created_at` text NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`used_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `clinic_codes_phone` ON `clinic_codes` (`phone`);--> statement-breakpoint
+CREATE INDEX `clinic_codes_used_by` ON `clinic_codes` (`used_by`);--> statement-breakpoint
 CREATE TABLE `guardians` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

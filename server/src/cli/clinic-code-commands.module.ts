@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { IssueClinicCodeCommand } from './clinic-code.command.js';
 
-@Module({})
+@Module({ providers: [IssueClinicCodeCommand] })
 export class ClinicCodeCommandsModule {}

@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { AnalysisModule } from '../analysis/analysis.module.js';
+import { AuthModule } from '../auth/auth.module.js';
+import { VerificationsModule } from '../auth/verifications.module.js';
+import { ClinicCodesController } from './clinic-codes.controller.js';
+import { ClinicCodesService } from './clinic-codes.service.js';
 
-@Module({})
+@Module({
+  imports: [AnalysisModule, AuthModule, VerificationsModule],
+  controllers: [ClinicCodesController],
+  providers: [ClinicCodesService],
+})
 export class ClinicCodesModule {}

@@ -1,0 +1,70 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { type Analysis, analysisSchema } from '../analysis/analysis.schema.js';
+import { CurrentUser, Public } from '../auth/auth.decorators.js';
+import { ATTEMPT_LIMIT_ERRORS } from '../auth/auth.errors.js';
+import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import { type Language, RequestLanguage } from '../http/language.js';
+import { LimitAuthRequests } from '../http/rate-limit.js';
+import { FailsWith, Responds } from '../http/responses.decorators.js';
+import { ClientAddress } from './client-address.decorator.js';
+import {
+  type ClinicCodeCheck,
+  clinicCodeCheckSchema,
+  type ClinicCodeRequest,
+  clinicCodeRequestSchema,
+  type ClinicSession,
+  clinicSessionSchema,
+  type ClinicSignUpRequest,
+  clinicSignUpRequestSchema,
+} from './clinic-codes.schema.js';
+import { ClinicCodesService } from './clinic-codes.service.js';
+
+const NEW_ACCOUNT_ERRORS = {
+  400: ['invalid_clinic_code'],
+  409: ['clinic_code_account_exists'],
+  ...ATTEMPT_LIMIT_ERRORS,
+};
+
+@Controller()
+@LimitAuthRequests()
+export class ClinicCodesController {
+  constructor(private readonly clinicCodes: ClinicCodesService) {}
+
+  @Post('auth/clinic-code/check')
+  @Public()
+  @Responds(clinicCodeCheckSchema)
+  @FailsWith(NEW_ACCOUNT_ERRORS)
+  checkClinicCode(
+    @Body({ schema: clinicCodeRequestSchema }) body: ClinicCodeRequest,
+    @ClientAddress() clientAddress: string,
+  ): ClinicCodeCheck {
+    return this.clinicCodes.checkCode(body.code, clientAddress);
+  }
+
+  @Post('auth/clinic-code')
+  @Public()
+  @Responds(clinicSessionSchema)
+  @FailsWith(NEW_ACCOUNT_ERRORS)
+  signUpWithClinicCode(
+    @Body({ schema: clinicSignUpRequestSchema }) body: ClinicSignUpRequest,
+    @ClientAddress() clientAddress: string,
+    @RequestLanguage() language: Language,
+  ): Promise<ClinicSession> {
+    return this.clinicCodes.signUp(body, clientAddress, language);
+  }
+
+  @Post('me/clinic-code')
+  @Responds(analysisSchema)
+  @FailsWith({
+    400: ['invalid_clinic_code', 'clinic_code_phone_mismatch'],
+    ...ATTEMPT_LIMIT_ERRORS,
+  })
+  redeemClinicCode(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: clinicCodeRequestSchema }) body: ClinicCodeRequest,
+    @ClientAddress() clientAddress: string,
+    @RequestLanguage() language: Language,
+  ): Analysis {
+    return this.clinicCodes.redeemCode(user, body.code, clientAddress, language);
+  }
+}

@@ -1,0 +1,139 @@
+import {
+  BadRequestException,
+  ConflictException,
+  Injectable,
+  type OnModuleInit,
+} from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Analysis } from '../analysis/analysis.schema.js';
+import { AnalysisService } from '../analysis/analysis.service.js';
+import { AttemptsService } from '../auth/attempts.service.js';
+import { findUserByPhone } from '../auth/auth.queries.js';
+import { hashText } from '../auth/hash-text.js';
+import { LoginService } from '../auth/login.service.js';
+import { hashPassword } from '../auth/password.js';
+import { SignUpService } from '../auth/sign-up.service.js';
+import { Database } from '../database/database.js';
+import type { Language } from '../http/language.js';
+import { UserDataRegistry } from '../users/user-data.registry.js';
+import type { UserRow } from '../users/users.tables.js';
+import { type ClinicAnalysis, toAnalysisColumns } from './clinic-analysis.js';
+import type { ClinicCodeCheck, ClinicSession, ClinicSignUpRequest } from './clinic-codes.schema.js';
+import { type ClinicCodeRow, clinicCodes } from './clinic-codes.tables.js';
+
+type UnusedCode = ClinicCodeRow & { analysisPayload: ClinicAnalysis };
+
+@Injectable()
+export class ClinicCodesService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly analyses: AnalysisService,
+    private readonly attempts: AttemptsService,
+    private readonly login: LoginService,
+    private readonly signUpService: SignUpService,
+    private readonly userData: UserDataRegistry,
+  ) {}
+
+  onModuleInit(): void {
+    const { orm } = this.database;
+    const matchUser = (user: UserRow) => eq(clinicCodes.phone, user.phone);
+    // An unused code's analysis is left out: only the code proves that it is this user's.
+    const { createdAt, expiresAt, usedBy } = clinicCodes;
+    this.userData.register({
+      tables: [clinicCodes],
+      exportRecords: (user) => ({
+        clinicCodes: orm
+          .select({ createdAt, expiresAt, usedBy })
+          .from(clinicCodes)
+          .where(matchUser(user))
+          .all(),
+      }),
+      deleteRecords: (user) => orm.delete(clinicCodes).where(matchUser(user)).run(),
+    });
+  }
+
+  checkCode(code: string, clientAddress: string): ClinicCodeCheck {
+    return { phoneSuffix: this.getCodeForNewAccount(code, clientAddress).phone.slice(-4) };
+  }
+
+  async signUp(
+    request: ClinicSignUpRequest,
+    clientAddress: string,
+    language: Language,
+  ): Promise<ClinicSession> {
+    // Hashed first, so that no await separates the check of the code from its use.
+    const passwordHash = await hashPassword(request.password);
+    const clinicCode = this.getCodeForNewAccount(request.code, clientAddress);
+    const now = new Date().toISOString();
+
+    return this.database.runTransaction(() => {
+      const user = this.signUpService.createUser({
+        phone: clinicCode.phone,
+        birthDate: clinicCode.birthDate,
+        passwordHash,
+        consentAt: now,
+        disclaimerAt: now,
+      });
+      const analysis = this.importAnalysis(clinicCode, user.id, language);
+      const session = this.login.startSession(user, language);
+      return { ...session, analysis: session.user.status === 'active' ? analysis : null };
+    });
+  }
+
+  redeemCode(user: UserRow, code: string, clientAddress: string, language: Language): Analysis {
+    const clinicCode = this.getUnusedCode(code, clientAddress);
+    if (clinicCode.phone !== user.phone) {
+      this.attempts.recordAttempt('wrong_clinic_code', clientAddress);
+      throw new BadRequestException("The code was issued for a phone other than the account's.", {
+        errorCode: 'clinic_code_phone_mismatch',
+      });
+    }
+    return this.database.runTransaction(() => this.importAnalysis(clinicCode, user.id, language));
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  purgeExpiredCodes(): void {
+    const now = new Date().toISOString();
+    this.database.orm.delete(clinicCodes).where(lte(clinicCodes.expiresAt, now)).run();
+  }
+
+  /** Call it outside a transaction: a rollback would undo the count of a wrong code. */
+  private getUnusedCode(code: string, clientAddress: string): UnusedCode {
+    this.attempts.assertBelowLimit('wrong_clinic_code', clientAddress);
+    const now = new Date().toISOString();
+    const row = this.database.orm
+      .select()
+      .from(clinicCodes)
+      .where(and(eq(clinicCodes.codeHash, hashText(code)), gt(clinicCodes.expiresAt, now)))
+      .get();
+    if (row?.analysisPayload) return { ...row, analysisPayload: row.analysisPayload };
+
+    this.attempts.recordAttempt('wrong_clinic_code', clientAddress);
+    throw new BadRequestException('The code is unknown, expired or already used.', {
+      errorCode: 'invalid_clinic_code',
+    });
+  }
+
+  private getCodeForNewAccount(code: string, clientAddress: string): UnusedCode {
+    const clinicCode = this.getUnusedCode(code, clientAddress);
+    if (findUserByPhone(this.database, clinicCode.phone)) {
+      throw new ConflictException("The code's phone has an account. Use POST /me/clinic-code.", {
+        errorCode: 'clinic_code_account_exists',
+      });
+    }
+    return clinicCode;
+  }
+
+  /** Marks the code as used and saves its analysis, dated when the code was issued. */
+  private importAnalysis(clinicCode: UnusedCode, userId: string, language: Language): Analysis {
+    const { codeHash, analysisPayload, createdAt } = clinicCode;
+    this.database.orm
+      .update(clinicCodes)
+      .set({ usedBy: userId, analysisPayload: null })
+      .where(eq(clinicCodes.codeHash, codeHash))
+      .run();
+    const columns = { ...toAnalysisColumns(analysisPayload), userId, createdAt };
+    return this.analyses.describeAnalysis(this.analyses.saveAnalysis(columns), language);
+  }
+}

@@ -1,0 +1,39 @@
+import { addDays } from 'date-fns/addDays';
+import { z } from 'zod';
+import { birthDateSchema } from '../auth/field.schemas.js';
+import { hashText } from '../auth/hash-text.js';
+import type { Database } from '../database/database.js';
+import { getAge, MINIMUM_AGE } from '../users/age.js';
+import { phoneSchema } from '../users/phone.js';
+import { clinicAnalysisSchema } from './clinic-analysis.js';
+import { generateClinicCode } from './clinic-code.js';
+import { clinicCodes } from './clinic-codes.tables.js';
+
+const CODE_LIFETIME_DAYS = 30;
+
+const patientSchema = z.object({
+  phone: phoneSchema,
+  birthDate: birthDateSchema.refine(
+    (birthDate) => getAge(birthDate) >= MINIMUM_AGE,
+    `the minimum age is ${MINIMUM_AGE}`,
+  ),
+  analysis: clinicAnalysisSchema,
+});
+
+/** Stores the hash of `code`. Throws an error that names every invalid field of `patient`. */
+export function issueClinicCode(
+  database: Database,
+  patient: { phone: string; birthDate: string; analysis: unknown },
+  code = generateClinicCode(),
+): { code: string; expiresAt: string } {
+  const result = patientSchema.safeParse(patient);
+  if (!result.success) throw new Error(`No code was issued:\n${z.prettifyError(result.error)}`);
+
+  const { phone, birthDate, analysis } = result.data;
+  const expiresAt = addDays(new Date(), CODE_LIFETIME_DAYS).toISOString();
+  database.orm
+    .insert(clinicCodes)
+    .values({ codeHash: hashText(code), phone, birthDate, analysisPayload: analysis, expiresAt })
+    .run();
+  return { code, expiresAt };
+}

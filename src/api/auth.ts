@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import { endSession, startSession } from '@/store/session';
+import { requestApi, type Schemas } from './client';
+
+export function signIn({ token, user }: Schemas['Session']): void {
+  startSession({ token, userId: user.id });
+}
+
+/** Sends the SMS code. Calling it again with the same body is the resend. */
+export function useSignUp() {
+  return useMutation({
+    mutationFn: (body: Schemas['SignUpRequest']) =>
+      requestApi((api) => api.POST('/auth/signup', { body })),
+  });
+}
+
+export function useVerifyPhone() {
+  return useMutation({
+    mutationFn: (body: Schemas['VerifyRequest']) =>
+      requestApi((api) => api.POST('/auth/verify', { body })),
+    onSuccess: signIn,
+  });
+}
+
+export function useLogIn() {
+  return useMutation({
+    mutationFn: (body: Schemas['LoginRequest']) =>
+      requestApi((api) => api.POST('/auth/login', { body })),
+    onSuccess: signIn,
+  });
+}
+
+export function useRequestPasswordReset() {
+  return useMutation({
+    mutationFn: (body: Schemas['ResetRequest']) =>
+      requestApi((api) => api.POST('/auth/reset', { body })),
+  });
+}
+
+export function useConfirmPasswordReset() {
+  return useMutation({
+    mutationFn: (body: Schemas['ConfirmResetRequest']) =>
+      requestApi((api) => api.POST('/auth/reset/confirm', { body })),
+    onSuccess: signIn,
+  });
+}
+
+export function useChangePassword() {
+  return useMutation({
+    mutationFn: (body: Schemas['ChangePasswordRequest']) =>
+      requestApi((api) => api.PUT('/me/password', { body })),
+  });
+}
+
+/** Signs out at once, with or without a connection. A token that was not revoked expires. */
+export function useSignOut(): () => void {
+  const { mutate } = useMutation({
+    mutationFn() {
+      // requestApi reads the token before its first await.
+      const revocation = requestApi((api) => api.POST('/auth/logout'));
+      endSession('signed_out');
+      return revocation;
+    },
+  });
+  return () => mutate();
+}
