@@ -1,0 +1,39 @@
+import { asc, count, eq, getTableColumns, min, type SQL } from 'drizzle-orm';
+import type { Database } from '../database/database.js';
+import type { PricedProductRow } from './catalog-product.js';
+import { catalogRevisions, offers, products, stores } from './catalog.tables.js';
+
+export function listPricedProducts({ orm }: Database, condition: SQL): PricedProductRow[] {
+  return orm
+    .select({
+      ...getTableColumns(products),
+      lowestPriceCents: min(offers.priceCents),
+      offerCount: count(offers.storeId),
+    })
+    .from(products)
+    .leftJoin(offers, eq(offers.productId, products.id))
+    .where(condition)
+    .groupBy(products.id)
+    .orderBy(products.id)
+    .all();
+}
+
+/** Cheapest first. */
+export function listOffers({ orm }: Database, productId: string) {
+  return orm
+    .select({
+      store: stores.name,
+      priceCents: offers.priceCents,
+      url: offers.url,
+      checkedAt: offers.checkedAt,
+    })
+    .from(offers)
+    .innerJoin(stores, eq(stores.id, offers.storeId))
+    .where(eq(offers.productId, productId))
+    .orderBy(asc(offers.priceCents), asc(stores.name))
+    .all();
+}
+
+export function getCatalogRevision({ orm }: Database): number {
+  return orm.select().from(catalogRevisions).get()?.revision ?? 0;
+}

@@ -1,0 +1,65 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createIdColumn } from '../database/columns.js';
+import type { ConcernKey, SkinType } from '../skin-model/skin-model.js';
+import { PRODUCT_CATEGORIES, PRODUCT_TEXTURES } from './product-options.js';
+
+export const products = sqliteTable('products', {
+  id: createIdColumn(),
+  sku: text().notNull().unique(),
+  name: text().notNull(),
+  brand: text().notNull(),
+  category: text({ enum: PRODUCT_CATEGORIES }).notNull(),
+  skinTypes: text({ mode: 'json' }).$type<SkinType[]>().notNull(),
+  concerns: text({ mode: 'json' }).$type<ConcernKey[]>().notNull(),
+  minTone: integer().notNull(),
+  maxTone: integer().notNull(),
+  /** As on the label. Empty when the full list is unknown. */
+  ingredients: text({ mode: 'json' }).$type<string[]>().notNull(),
+  keyIngredients: text({ mode: 'json' }).$type<string[]>().notNull(),
+  texture: text({ enum: PRODUCT_TEXTURES }),
+  spf: integer(),
+  isTinted: integer({ mode: 'boolean' }).notNull(),
+  size: text(),
+  imageUrl: text(),
+  /** A product is retired and never deleted, because routines refer to it. */
+  retiredAt: text(),
+});
+
+export const stores = sqliteTable('stores', {
+  id: createIdColumn(),
+  name: text().notNull().unique(),
+  /** Lower case, without "www.". */
+  host: text().notNull(),
+});
+
+export const offers = sqliteTable(
+  'offers',
+  {
+    productId: text()
+      .notNull()
+      .references(() => products.id),
+    storeId: text()
+      .notNull()
+      .references(() => stores.id, { onDelete: 'cascade' }),
+    priceCents: integer().notNull(),
+    url: text().notNull(),
+    checkedAt: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.productId, table.storeId] }),
+    index('offers_store_id').on(table.storeId),
+  ],
+);
+
+/**
+ * At most one row. Triggers increment `revision` on every write to `products` or `offers`, which
+ * tells a running server that another process changed the catalogue.
+ */
+export const catalogRevisions = sqliteTable('catalog_revisions', {
+  id: integer().primaryKey(),
+  revision: integer().notNull(),
+});
+
+export type ProductRow = typeof products.$inferSelect;
+export type StoreRow = typeof stores.$inferSelect;
+export type OfferRow = typeof offers.$inferSelect;

@@ -1,0 +1,14 @@
+import { normalizeText } from '../../text/normalize-text.js';
+
+const ABSENCE_CLAIM =
+  /\b(?:sem|livre de|nao contem|sans|without|free (?:of|from)) [^.]*|\b\w+[ -]free\b/g;
+
+/** The form that patterns are written against: normalised, without claims such as "sem álcool". */
+export function normalizeIngredient(name: string): string {
+  return normalizeText(name).replace(ABSENCE_CLAIM, '').trim();
+}
+
+/** Matches any of `alternatives` (regular expression sources) as whole words. */
+export function createWordPattern(...alternatives: string[]): RegExp {
+  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
+}
