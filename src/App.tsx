@@ -41,12 +41,14 @@ export function registerApp({ apiUrl, adapters }: { apiUrl: string; adapters: Ad
   void SplashScreen.preventAutoHideAsync();
   setApiUrl(apiUrl);
   watchConnectivity();
+  adapters.fileSharing.removeSharedFiles();
 
   // Each task has a usable default (system fonts, device language, signed out), so none is fatal.
   const startup = Promise.allSettled([
     loadAsync(fontAssets),
     restoreLanguage(),
     restoreSession(adapters.tokenStorage),
+    adapters.photoFiles.deleteAll(),
   ]);
   registerRootComponent(() => <App adapters={adapters} startup={startup} />);
 }

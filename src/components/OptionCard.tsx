@@ -1,4 +1,5 @@
 import type { Icon } from 'phosphor-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import { colors, spacing } from '@/theme';
@@ -12,6 +13,8 @@ interface OptionCardProps {
   title: string;
   description?: string;
   icon?: Icon;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
@@ -21,6 +24,7 @@ export function OptionCard({
   title,
   description,
   icon,
+  leading,
   role = 'radio',
   isSelected,
   onPress,
@@ -36,7 +40,7 @@ export function OptionCard({
       }}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {icon && <IconTile icon={icon} />}
+      {leading ?? (icon && <IconTile icon={icon} tone={isSelected ? 'onTint' : 'accent'} />)}
       <Column isFlexible>
         <Text variant="cardTitle">{title}</Text>
         {description && (

@@ -41,6 +41,7 @@ export type ColorName = keyof typeof colors;
 export const tones = {
   neutral: { color: 'textSecondary', background: 'recessed' },
   accent: { color: 'accent', background: 'tint' },
+  onTint: { color: 'accent', background: 'card' },
   success: { color: 'success', background: 'successTint' },
   warning: { color: 'warning', background: 'warningTint' },
   danger: { color: 'danger', background: 'dangerTint' },
