@@ -1,0 +1,17 @@
+import type { Database } from '../../src/database/database.js';
+import { professionals, type SlotRow } from '../../src/professionals/professionals.tables.js';
+import { prepareSlotInsert } from '../../src/professionals/slots.queries.js';
+import type { SampleListing } from './sample-professionals.js';
+
+const ROWS_PER_INSERT = 1000;
+
+export function insertListings(database: Database, listings: SampleListing[], slotRows: SlotRow[]) {
+  for (let index = 0; index < listings.length; index += ROWS_PER_INSERT) {
+    database.orm
+      .insert(professionals)
+      .values(listings.slice(index, index + ROWS_PER_INSERT))
+      .run();
+  }
+  const insertSlot = prepareSlotInsert(database);
+  slotRows.forEach((slot) => insertSlot.run(slot));
+}
