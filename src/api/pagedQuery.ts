@@ -1,0 +1,35 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  type QueryMeta,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>;
+  gcTime?: number;
+  meta?: QueryMeta;
+}
+
+export type PagedQuery<Item> = ReturnType<typeof usePagedQuery<Item>>;
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>, string | null>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** A list route as an infinite query whose `data` is the items of the pages loaded so far. */
+export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Item>,
+  });
+}

@@ -1,0 +1,59 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { requestApi, type Schemas } from './client';
+import { usePagedQuery } from './pagedQuery';
+
+export type Professional = Schemas['Professional'];
+export type NearbyProfessional = Schemas['NearbyProfessional'];
+export type ProfessionalDetail = Schemas['ProfessionalDetail'];
+export type Specialty = Schemas['Specialty'];
+export type Slot = Schemas['Slot'];
+export type Review = Schemas['Review'];
+
+export type SearchOrigin = { lat: number; lng: number } | { city: string };
+
+export interface SearchFilters {
+  specialty?: Specialty;
+  minRating?: number;
+}
+
+const MAX_PAGE_SIZE = 100;
+const REVIEW_PAGE_SIZE = 5;
+
+/** The key can hold the device position, so the query is never persisted and dropped once unused. */
+export function useProfessionalSearch(search: SearchOrigin & SearchFilters) {
+  return usePagedQuery({
+    queryKey: ['professionals', 'search', search],
+    fetchPage: (cursor, signal) => {
+      const query = { ...search, cursor, limit: MAX_PAGE_SIZE };
+      return requestApi((api) => api.GET('/professionals', { params: { query } }), { signal });
+    },
+    gcTime: 0,
+  });
+}
+
+export function useProfessional(id: string) {
+  return useQuery({
+    queryKey: ['professionals', id],
+    queryFn: ({ signal }) =>
+      requestApi((api) => api.GET('/professionals/{id}', { params: { path: { id } } }), { signal }),
+  });
+}
+
+export function createFreeSlotsQuery(id: string, date: string) {
+  const params = { path: { id }, query: { date, limit: MAX_PAGE_SIZE } };
+  return queryOptions({
+    queryKey: ['professionals', id, 'slots', date],
+    queryFn: ({ signal }) =>
+      requestApi((api) => api.GET('/professionals/{id}/slots', { params }), { signal }),
+  });
+}
+
+export function usePublishedReviews(id: string) {
+  return usePagedQuery({
+    queryKey: ['professionals', id, 'reviews'],
+    fetchPage: (cursor, signal) => {
+      const params = { path: { id }, query: { cursor, limit: REVIEW_PAGE_SIZE } };
+      return requestApi((api) => api.GET('/professionals/{id}/reviews', { params }), { signal });
+    },
+  });
+}

@@ -1,0 +1,17 @@
+import type { Slot } from '@/api/professionals';
+import { formatDate } from './dates';
+import { capitalize } from './text';
+
+/** The start of a slot or an appointment, on the professional's clock. */
+export type LocalStart = Pick<Slot, 'startsAt' | 'localDate' | 'localTime' | 'utcOffsetMinutes'>;
+
+/** As in "Qui, 14 jan · 09:30". */
+export function formatSlotStart({ localDate, localTime }: LocalStart): string {
+  return `${capitalize(formatDate(localDate, 'shortWeekdayDay'))} · ${localTime}`;
+}
+
+/** As in "GMT-5", or `undefined` when the device's clock shows the same time. */
+export function formatForeignOffset({ startsAt, utcOffsetMinutes }: LocalStart) {
+  if (utcOffsetMinutes === -new Date(startsAt).getTimezoneOffset()) return undefined;
+  return `GMT${utcOffsetMinutes < 0 ? '' : '+'}${utcOffsetMinutes / 60}`;
+}

@@ -1,0 +1,75 @@
+import type * as source from '../pt-BR/doctorsAppointments';
+import type { Translation } from '../translation';
+
+export const booking: Translation<typeof source.booking> = {
+  title: 'Book a visit',
+  changeSlot: 'Change',
+  changeSlotLabel: 'Change time',
+  name: 'Name of the person attending',
+  nameRequired: 'Enter the name.',
+  note: 'Note (optional)',
+  notePlaceholder: 'What would you like to talk about?',
+  characterCount: '{{length}} of {{limit}} characters',
+  tooLong: 'Use up to {{limit}} characters.',
+  shareAnalysis:
+    'Share my analysis of {{date}} with this professional. Access ends if the visit is cancelled or declined.',
+  privacy: 'The professional will see your name, phone number and note.',
+  offline: 'Booking needs a connection. What you wrote stays here.',
+  confirm: 'Confirm request',
+  pendingTitle: 'Request *sent*',
+  pendingMessage: 'The slot is held for you. We will text you when there is an answer.',
+  done: 'Done',
+};
+
+export const appointments: Translation<typeof source.appointments> = {
+  title: 'My appointments',
+  next: 'Next appointment',
+  period: { upcoming: 'Upcoming', past: 'Past' },
+  status: {
+    pending: 'Awaiting confirmation',
+    confirmed: 'Confirmed',
+    declined: 'Declined',
+    cancelled: 'Cancelled',
+    completed: 'Completed',
+  },
+  empty: {
+    upcoming: {
+      title: 'Nothing *booked*',
+      message: 'Find a professional near you and ask for a time.',
+    },
+    past: {
+      title: 'No *history* yet',
+      message: 'After each visit, it appears here for you to review.',
+    },
+  },
+  findProfessional: 'Find a professional',
+  analysisShared: 'Analysis shared',
+  listingGone: 'No longer on Viço',
+  viewProfile: 'View profile',
+  bookAgain: 'Book again',
+  cancel: 'Cancel',
+  cancelTitle: 'Cancel this appointment?',
+  cancelMessage: 'The slot on {{when}} becomes free again, and {{name}} gets a text message.',
+  cancelConfirm: 'Cancel appointment',
+  keep: 'Keep it',
+  cancelled: 'Appointment cancelled.',
+};
+
+export const review: Translation<typeof source.review> = {
+  write: 'Write a review',
+  title: 'How was your *visit*?',
+  starsLabel: 'Your rating',
+  starsRequired: 'Choose 1 to 5 stars.',
+  starNames: { 1: 'Poor', 2: 'Fair', 3: 'Good', 4: 'Very good', 5: 'Excellent' },
+  text: 'Your comment (optional)',
+  textPlaceholder: 'Say how it went, without personal or health details.',
+  attestation:
+    'By sending this, you confirm that you attended. The professional confirms the visit without seeing your rating or text, and the review is then published without your name.',
+  submit: 'Send review',
+  submitted: 'Review sent. It appears once the visit is confirmed.',
+  status: {
+    pending: 'Review awaiting confirmation',
+    published: 'Review published',
+    rejected: 'Visit not confirmed: review not published',
+  },
+};
