@@ -1,3 +1,8 @@
 import type { PhotoFiles } from '@/adapters/photoFiles';
 
-export const browserPhotoFiles: PhotoFiles = {};
+/** In the browser a photo file is an object URL, which ends with the page. */
+export const browserPhotoFiles: PhotoFiles = {
+  read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  delete: (uri) => URL.revokeObjectURL(uri),
+  deleteAll: async () => undefined,
+};

@@ -186,6 +186,59 @@ CREATE TABLE `reviews` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `reviews_appointmentId_unique` ON `reviews` (`appointment_id`);--> statement-breakpoint
 CREATE INDEX `reviews_professional_id_status` ON `reviews` (`professional_id`,`status`,`created_at`,`id`);--> statement-breakpoint
+CREATE TABLE `routine_steps` (
+	`routine_id` text NOT NULL,
+	`period` text NOT NULL,
+	`category` text NOT NULL,
+	`order` integer NOT NULL,
+	`role` text NOT NULL,
+	`product_id` text,
+	`is_manual` integer NOT NULL,
+	PRIMARY KEY(`routine_id`, `period`, `category`),
+	FOREIGN KEY (`routine_id`) REFERENCES `routines`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `routines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`based_on_analysis_id` text,
+	`baseline_analysis_id` text,
+	`version` integer NOT NULL,
+	`updated_at` text NOT NULL,
+	`updates` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`based_on_analysis_id`) REFERENCES `analyses`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`baseline_analysis_id`) REFERENCES `analyses`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `routines_userId_unique` ON `routines` (`user_id`);--> statement-breakpoint
+CREATE INDEX `routines_based_on_analysis_id` ON `routines` (`based_on_analysis_id`);--> statement-breakpoint
+CREATE INDEX `routines_baseline_analysis_id` ON `routines` (`baseline_analysis_id`);--> statement-breakpoint
+CREATE TABLE `step_logs` (
+	`user_id` text NOT NULL,
+	`date` text NOT NULL,
+	`period` text NOT NULL,
+	`category` text NOT NULL,
+	`step_order` integer,
+	`done` integer NOT NULL,
+	`logged_at` text NOT NULL,
+	PRIMARY KEY(`user_id`, `date`, `period`, `category`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `step_schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`period` text NOT NULL,
+	`category` text NOT NULL,
+	`weekdays` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `step_schedules_user_id` ON `step_schedules` (`user_id`,`end_date`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`budget` text NOT NULL,

@@ -5,12 +5,16 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { accountQuery } from './account';
 import { requestApi, type Schemas } from './client';
+import { ConnectionError, hasErrorCode } from './errors';
+import { encodeJpegForm, MULTIPART_CONTENT_TYPE } from './multipart';
 
 export type Analysis = Schemas['Analysis'];
 export type Concern = Schemas['Concern'];
 
 const MAX_PAGE_SIZE = 100;
+const ANALYSIS_TIMEOUT_MS = 20_000;
 
 async function fetchHistory(signal: AbortSignal): Promise<Analysis[]> {
   const analyses: Analysis[] = [];
@@ -22,6 +26,19 @@ async function fetchHistory(signal: AbortSignal): Promise<Analysis[]> {
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return analyses;
+}
+
+export function uploadPhoto(jpeg: Uint8Array, signal: AbortSignal): Promise<Analysis> {
+  return requestApi(
+    (api) =>
+      api.POST('/analysis', {
+        // The generated type of a binary field is `string`; the serializer supplies the bytes.
+        body: { photo: '' },
+        bodySerializer: () => encodeJpegForm('photo', jpeg),
+        headers: { 'Content-Type': MULTIPART_CONTENT_TYPE },
+      }),
+    { signal, timeoutMs: ANALYSIS_TIMEOUT_MS },
+  );
 }
 
 const historyQuery = queryOptions({
@@ -57,6 +74,34 @@ export function useAnalysis(id: string) {
     ...createDetailQuery(id),
     initialData: history?.data?.find((analysis) => analysis.id === id),
     initialDataUpdatedAt: history?.isInvalidated ? 0 : history?.dataUpdatedAt,
+  });
+}
+
+interface CreateAnalysisInput {
+  /** A function, so that the mutation's state never holds the photo's bytes. */
+  getJpeg: () => Promise<Uint8Array>;
+  signal: AbortSignal;
+}
+
+export function useCreateAnalysis() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async ({ getJpeg, signal }: CreateAnalysisInput) =>
+      uploadPhoto(await getJpeg(), signal),
+    gcTime: 0,
+    onSuccess: (analysis) => {
+      queryClient.setQueryData(createDetailQuery(analysis.id).queryKey, analysis);
+      queryClient.setQueryData(
+        historyQuery.queryKey,
+        (analyses) => analyses && [analysis, ...analyses.filter(({ id }) => id !== analysis.id)],
+      );
+      refreshDependentQueries(queryClient);
+    },
+    onError: (error, { signal }) => {
+      // The server may have saved the analysis just before the connection ended.
+      if (error instanceof ConnectionError || signal.aborted) refreshDependentQueries(queryClient);
+      if (hasErrorCode(error, 'consent_required')) void queryClient.invalidateQueries(accountQuery);
+    },
   });
 }
 

@@ -1,10 +1,12 @@
 import { RootStack } from '@/navigation/RootStack';
+import { AnalysisFlowScreen } from './AnalysisFlowScreen';
+import { AnalysisResultScreen } from './AnalysisResultScreen';
 
 export type AnalysisRoutes = { AnalysisFlow: undefined; AnalysisResult: { analysisId: string } };
 
 export const analysisScreens = (
-  <>
-    <RootStack.Screen name="AnalysisFlow">{() => null}</RootStack.Screen>
-    <RootStack.Screen name="AnalysisResult">{() => null}</RootStack.Screen>
-  </>
+  <RootStack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+    <RootStack.Screen name="AnalysisFlow" component={AnalysisFlowScreen} />
+    <RootStack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
+  </RootStack.Group>
 );

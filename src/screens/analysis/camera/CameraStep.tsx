@@ -1,0 +1,154 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ImageRef } from 'expo-image-manipulator';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
+import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
+import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
+import { SunDimIcon } from 'phosphor-react-native/src/icons/SunDim';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAdapters } from '@/adapters/adapters';
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { Row } from '@/components/Stack';
+import { showToast } from '@/store/toast';
+import { colors } from '@/theme';
+import { CaptureCaption, CaptureLayout } from '../flow/CaptureLayout';
+import { PhotoTips } from '../flow/PhotoTips';
+import { loadResizedImage } from '../photo/images';
+import { FaceOval } from './FaceOval';
+import type { FrameReader } from './frameReader';
+import { FrontCamera } from './FrontCamera';
+import { Shutter } from './Shutter';
+import { useIsForeground } from './useIsForeground';
+import { useLighting } from './useLighting';
+
+const LIGHTING_STYLES = {
+  unknown: { icon: SunDimIcon, ringColor: colors.outline, tone: 'neutral', darkTone: 'onDark' },
+  good: {
+    icon: SunIcon,
+    ringColor: colors.onDarkSuccess,
+    tone: 'success',
+    darkTone: 'onDarkSuccess',
+  },
+  dark: {
+    icon: SunDimIcon,
+    ringColor: colors.onDarkWarning,
+    tone: 'warning',
+    darkTone: 'onDarkWarning',
+  },
+  bright: {
+    icon: SunIcon,
+    ringColor: colors.onDarkWarning,
+    tone: 'warning',
+    darkTone: 'onDarkWarning',
+  },
+} as const;
+
+interface CameraStepProps {
+  /** True while the gallery picker covers the screen. */
+  isPaused: boolean;
+  onCapture: (image: ImageRef) => void;
+  onPickFromGallery: () => void;
+  onCameraError: () => void;
+}
+
+export function CameraStep({
+  isPaused,
+  onCapture,
+  onPickFromGallery,
+  onCameraError,
+}: CameraStepProps) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [reader, setReader] = useState<{ readFrame: FrameReader }>();
+  const [capturingReader, setCapturingReader] = useState<typeof reader>();
+  const [isFillLightOn, setIsFillLightOn] = useState(false);
+  const [areTipsOpen, setAreTipsOpen] = useState(false);
+
+  // Android never settles a capture whose camera was released, so the state ends with the reader.
+  const isCapturing = reader !== undefined && capturingReader === reader;
+  const lighting = useLighting(isCapturing ? undefined : reader?.readFrame);
+  const { icon, ringColor, tone, darkTone } = LIGHTING_STYLES[lighting];
+  const buttonVariant = isFillLightOn ? 'card' : 'onDark';
+
+  const capturePhoto = () => {
+    haptics.play('medium');
+    setCapturingReader(reader);
+    reader?.readFrame(loadResizedImage).then(onCapture, () => {
+      setCapturingReader(undefined);
+      showToast(t('analysis.camera.captureFailed'));
+    });
+  };
+
+  return (
+    <CaptureLayout
+      isLight={isFillLightOn}
+      action={
+        <IconButton
+          icon={QuestionIcon}
+          variant={buttonVariant}
+          accessibilityLabel={t('analysis.camera.tips')}
+          onPress={() => setAreTipsOpen(true)}
+        />
+      }
+    >
+      <FaceOval ringColor={ringColor} surroundColor={isFillLightOn ? colors.card : colors.dark}>
+        {isFocused && isForeground && !isPaused && (
+          <FrontCamera onReaderChange={setReader} onError={onCameraError} />
+        )}
+      </FaceOval>
+      <Row aria-live="polite" style={styles.lighting}>
+        <Badge
+          icon={icon}
+          tone={isFillLightOn ? tone : darkTone}
+          label={t(`analysis.camera.lighting.${lighting}`)}
+        />
+      </Row>
+      <CaptureCaption
+        isLight={isFillLightOn}
+        title={t('analysis.camera.instruction')}
+        description={t('analysis.camera.detail')}
+      />
+      <Row style={styles.controls}>
+        <IconButton
+          icon={ImagesIcon}
+          variant={buttonVariant}
+          accessibilityLabel={t('analysis.pickFromGallery')}
+          isDisabled={isCapturing}
+          onPress={onPickFromGallery}
+        />
+        <Shutter
+          color={isFillLightOn ? colors.text : colors.onDark}
+          isBusy={isCapturing || isPaused}
+          isDisabled={!reader}
+          onPress={capturePhoto}
+        />
+        <IconButton
+          icon={LightbulbIcon}
+          variant={buttonVariant}
+          accessibilityLabel={t(
+            `analysis.camera.${isFillLightOn ? 'fillLightOff' : 'fillLightOn'}`,
+          )}
+          onPress={() => setIsFillLightOn(!isFillLightOn)}
+        />
+      </Row>
+      <Sheet
+        isOpen={areTipsOpen}
+        title={t('analysis.camera.tips')}
+        onClose={() => setAreTipsOpen(false)}
+      >
+        <PhotoTips tips={['faceWindow', 'eyeLevel', 'fillOval', 'uncoverFace', 'cleanLens']} />
+      </Sheet>
+    </CaptureLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  lighting: { justifyContent: 'center' },
+  controls: { justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGrantAnalysisConsent } from '@/api/account';
+import { Button } from '@/components/Button';
+import { Checkbox } from '@/components/Checkbox';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { FaceMap } from '@/components/FaceMap';
+import { PageTitle } from '@/components/Headers';
+import { ListCard, ListRow } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import { Column, Row } from '@/components/Stack';
+import { CloseButton } from '../CloseButton';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+
+const ASSURANCES = [
+  { key: 'photo', icon: LockSimpleIcon },
+  { key: 'result', icon: ChartLineUpIcon },
+  { key: 'identity', icon: EyeSlashIcon },
+] as const;
+
+interface IntroStepProps {
+  hasConsent: boolean;
+  /** Called once the account has the consent. */
+  onContinue: () => void;
+}
+
+/** Explains the use of the camera before the system asks for it, and records the consent. */
+export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
+  const grantConsent = useGrantAnalysisConsent();
+  const [isChecked, setIsChecked] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const submit = () => {
+    setWasSubmitted(true);
+    if (hasConsent) onContinue();
+    // The callbacks of `mutate` are dropped on unmount, which the new consent can cause.
+    else if (isChecked) grantConsent.mutateAsync().then(onContinue, () => undefined);
+  };
+
+  return (
+    <Screen
+      header={<CloseButton />}
+      footer={
+        <>
+          <ErrorNotice error={grantConsent.error} />
+          {!hasConsent && (
+            <Checkbox
+              label={t('analysis.intro.consent')}
+              isChecked={isChecked}
+              onChange={setIsChecked}
+              error={wasSubmitted && !isChecked ? t('analysis.intro.consentMissing') : undefined}
+            />
+          )}
+          <Button
+            label={t('common.continue')}
+            isLoading={grantConsent.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Row gap="md">
+        <Column isFlexible>
+          <PageTitle
+            title={t('analysis.intro.title')}
+            description={t('analysis.intro.description')}
+          />
+        </Column>
+        {!isShortScreen && <FaceMap width={104} hasContourLines />}
+      </Row>
+      <ListCard>
+        {ASSURANCES.map(({ key, icon }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`analysis.intro.${key}Title`)}
+            description={t(`analysis.intro.${key}Body`)}
+          />
+        ))}
+      </ListCard>
+      <Button
+        variant="link"
+        isCompact
+        label={t('analysis.intro.privacyNotice')}
+        onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Icon } from 'phosphor-react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { CloseButton } from '../CloseButton';
+
+interface MessageLayoutProps {
+  icon: Icon;
+  title: string;
+  message: string;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A step that says why the analysis cannot continue, and what to do. */
+export function MessageLayout({ footer, ...content }: MessageLayoutProps) {
+  // The step replaces the content of the same screen, which a screen reader does not announce.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(content.message), [content.message]);
+
+  return (
+    <Screen header={<CloseButton />} footer={footer}>
+      <EmptyState tone="warning" {...content} />
+    </Screen>
+  );
+}

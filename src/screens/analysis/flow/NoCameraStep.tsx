@@ -1,0 +1,52 @@
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from '@/components/Button';
+import { ListCard, ListRow } from '@/components/List';
+import { MessageLayout } from './MessageLayout';
+
+interface NoCameraStepProps {
+  cause: 'denied' | 'failed';
+  /** Omitted when the system will not ask for the permission again. */
+  onRetry?: () => void;
+  onPickFromGallery: () => void;
+}
+
+export function NoCameraStep({ cause, onRetry, onPickFromGallery }: NoCameraStepProps) {
+  const { t } = useTranslation();
+  const isDenied = cause === 'denied';
+  return (
+    <MessageLayout
+      icon={CameraSlashIcon}
+      title={t(`analysis.noCamera.${cause}Title`)}
+      message={t(`analysis.noCamera.${cause}Message`)}
+      footer={
+        <Button
+          icon={ImagesIcon}
+          label={t('analysis.pickFromGallery')}
+          onPress={onPickFromGallery}
+        />
+      }
+    >
+      <ListCard>
+        {isDenied && (
+          <ListRow
+            icon={GearSixIcon}
+            title={t('common.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        )}
+        {onRetry && (
+          <ListRow
+            icon={CameraIcon}
+            title={t(isDenied ? 'analysis.noCamera.allow' : 'common.retry')}
+            onPress={onRetry}
+          />
+        )}
+      </ListCard>
+    </MessageLayout>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { MessageLayout } from './MessageLayout';
+
+export function OfflineStep() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MessageLayout
+      icon={CloudSlashIcon}
+      title={t('common.offlineTitle')}
+      message={t('analysis.failure.offlineMessage')}
+      footer={<Button label={t('common.back')} onPress={() => navigation.goBack()} />}
+    />
+  );
+}

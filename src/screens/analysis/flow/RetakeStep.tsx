@@ -1,0 +1,36 @@
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { MessageLayout } from './MessageLayout';
+import { PhotoTips } from './PhotoTips';
+import { RETAKE_HINTS, type RetakeReason } from './retakeHints';
+
+interface RetakeStepProps {
+  reason: RetakeReason;
+  onRetake: () => void;
+  onPickFromGallery: () => void;
+}
+
+export function RetakeStep({ reason, onRetake, onPickFromGallery }: RetakeStepProps) {
+  const { t } = useTranslation();
+  const { icon, tips } = RETAKE_HINTS[reason];
+  return (
+    <MessageLayout
+      icon={icon}
+      title={t(`analysis.retake.${reason}.title`)}
+      message={`${t('analysis.retake.nothingSaved')} ${t(`analysis.retake.${reason}.message`)}`}
+      footer={
+        <>
+          <Button icon={CameraIcon} label={t('analysis.takeAnother')} onPress={onRetake} />
+          <Button
+            variant="link"
+            label={t('analysis.pickFromGallery')}
+            onPress={onPickFromGallery}
+          />
+        </>
+      }
+    >
+      <PhotoTips tips={tips} />
+    </MessageLayout>
+  );
+}

@@ -1,0 +1,43 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useTranslation } from 'react-i18next';
+import { ConnectionError, hasErrorCode } from '@/api/errors';
+import { Button } from '@/components/Button';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { MessageLayout } from './MessageLayout';
+
+interface UploadErrorStepProps {
+  error: unknown;
+  onRetry: () => void;
+  onRetake: () => void;
+}
+
+export function UploadErrorStep({ error, onRetry, onRetake }: UploadErrorStepProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+
+  const describeError = () => {
+    const connectionFailure = error instanceof ConnectionError ? error.reason : undefined;
+    if (connectionFailure === 'timeout' || hasErrorCode(error, 'analysis_timeout')) {
+      const message = t('analysis.errors.analysis_timeout');
+      return { icon: HourglassMediumIcon, title: t('analysis.failure.timeoutTitle'), message };
+    }
+    const message = getErrorMessage(error);
+    return connectionFailure
+      ? { icon: CloudSlashIcon, title: t('common.offlineTitle'), message }
+      : { icon: WarningCircleIcon, title: t('analysis.failure.errorTitle'), message };
+  };
+
+  return (
+    <MessageLayout
+      {...describeError()}
+      footer={
+        <>
+          <Button label={t('common.retry')} onPress={onRetry} />
+          <Button variant="link" label={t('analysis.takeAnother')} onPress={onRetake} />
+        </>
+      }
+    />
+  );
+}

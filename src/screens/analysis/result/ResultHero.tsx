@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Analysis, Concern } from '@/api/analysis';
+import { AnalysisZoneMap } from '@/components/AnalysisZoneMap';
+import { HeroBackground } from '@/components/HeroBackground';
+import { Column, Row } from '@/components/Stack';
+import { Heading, Text } from '@/components/Text';
+import { formatDate } from '@/formatting/dates';
+import { sizes, spacing } from '@/theme';
+import { MetricTiles } from './MetricTiles';
+
+// Shares of the screen's width at which the longest title, "Combination", fits beside the map.
+const MAP_WIDTH_RATIO = 0.37;
+const TITLE_SIZE_RATIO = 0.11;
+
+const CORNER_RADIUS = 32;
+
+interface ResultHeroProps {
+  analysis: Analysis;
+  selectedConcernKey?: Concern['key'];
+}
+
+export function ResultHero({ analysis, selectedConcernKey }: ResultHeroProps) {
+  const { t } = useTranslation();
+  const { width } = useSafeAreaFrame();
+  const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const fontSize = width * TITLE_SIZE_RATIO;
+  const date = formatDate(analysis.createdAt, 'shortDay');
+
+  return (
+    <Column gap="lg" style={[styles.hero, { paddingTop }]}>
+      <HeroBackground />
+      <Row>
+        <Column isFlexible gap="xs" style={styles.summary}>
+          <Text variant="label" color="onDarkAccent">
+            {t(`analysis.result.overline.${analysis.source}`, { date })}
+          </Text>
+          <Heading
+            color="onDark"
+            maxFontSizeMultiplier={1}
+            style={{ fontSize, lineHeight: fontSize * 1.1 }}
+          >
+            {t(`terms.skinTypeTitle.${analysis.skinType}`)}
+          </Heading>
+          <Text variant="small" color="onDarkSecondary">
+            {t(`analysis.result.summary.${analysis.skinType}`)}
+          </Text>
+        </Column>
+        <AnalysisZoneMap
+          analysis={analysis}
+          selectedConcernKey={selectedConcernKey}
+          width={width * MAP_WIDTH_RATIO}
+          isOnDark
+          hasContourLines
+          accessibilityLabel={t('analysis.result.zoneMap')}
+        />
+      </Row>
+      <MetricTiles analysis={analysis} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    padding: sizes.gutter,
+    borderBottomLeftRadius: CORNER_RADIUS,
+    borderBottomRightRadius: CORNER_RADIUS,
+    overflow: 'hidden',
+  },
+  // Leaves room for the close button, which does not scroll.
+  summary: { alignSelf: 'flex-end', paddingTop: sizes.touchTarget + spacing.lg },
+});
