@@ -1,7 +1,8 @@
 import { asc, count, eq, getTableColumns, min, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { normalizeText } from '../text/normalize-text.js';
 import type { PricedProductRow } from './catalog-product.js';
-import { catalogRevisions, offers, products, stores } from './catalog.tables.js';
+import { catalogRevisions, offers, products, type StoreRow, stores } from './catalog.tables.js';
 
 export function listPricedProducts({ orm }: Database, condition: SQL): PricedProductRow[] {
   return orm
@@ -36,4 +37,10 @@ export function listOffers({ orm }: Database, productId: string) {
 
 export function getCatalogRevision({ orm }: Database): number {
   return orm.select().from(catalogRevisions).get()?.revision ?? 0;
+}
+
+/** Keyed by `normalizeText(name)`. */
+export function getStoresByName({ orm }: Database): Map<string, StoreRow> {
+  const rows = orm.select().from(stores).all();
+  return new Map(rows.map((store) => [normalizeText(store.name), store]));
 }

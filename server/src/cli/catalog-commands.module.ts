@@ -1,4 +1,25 @@
 import { Module } from '@nestjs/common';
+import {
+  ImportOffersCommand,
+  ImportProductsCommand,
+  ImportStoresCommand,
+} from './catalog-import.commands.js';
+import {
+  RestoreProductCommand,
+  RetireOfferCommand,
+  RetireProductCommand,
+  RetireStoreCommand,
+} from './catalog-retirement.commands.js';
 
-@Module({})
+@Module({
+  providers: [
+    ImportStoresCommand,
+    ImportProductsCommand,
+    ImportOffersCommand,
+    RetireProductCommand,
+    RestoreProductCommand,
+    RetireOfferCommand,
+    RetireStoreCommand,
+  ],
+})
 export class CatalogCommandsModule {}

@@ -1,0 +1,35 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays, isExists, isValid, parseISO } from 'date-fns';
+import type { CellResult } from '../../csv/cell-schemas.js';
+
+const OPERATOR_TIME_ZONE = 'America/Sao_Paulo';
+
+const TIME =
+  /(?:,?[ T]+(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-5]\d)(?:\.\d+)?)?)?$/;
+const LOCAL_FORMATS = [
+  /^(?<day>\d{1,2})[/.-](?<month>\d{1,2})[/.-](?<year>20\d{2})/,
+  /^(?<day>\d{1,2})\/(?<month>\d{1,2})\/(?<year>\d{2})/,
+  /^(?<year>20\d{2})[/-](?<month>\d{1,2})[/-](?<day>\d{1,2})/,
+].map((date) => new RegExp(date.source + TIME.source));
+const ISO_WITH_OFFSET = /^20\d{2}-\d{2}-\d{2}[ T][\d:.]+(?:Z|[+-]\d{2}(?::?\d{2})?)$/;
+
+function parseLocalDate(text: string): Date | undefined {
+  const parts = LOCAL_FORMATS.map((format) => format.exec(text)?.groups).find(Boolean);
+  if (!parts) return undefined;
+  const getPart = (name: string) => Number(parts[name] ?? 0);
+  const date = [2000 + (getPart('year') % 100), getPart('month') - 1, getPart('day')] as const;
+  const time = [getPart('hour'), getPart('minute'), getPart('second')] as const;
+  return isExists(...date) ? new Date(new TZDate(...date, ...time, OPERATOR_TIME_ZONE)) : undefined;
+}
+
+/** Returns an ISO instant. The day comes before the month, and a local time is São Paulo's. */
+export function parseCheckDate(text: string): CellResult<string> {
+  const date = ISO_WITH_OFFSET.test(text) ? parseISO(text) : parseLocalDate(text);
+  if (!date || !isValid(date)) {
+    return { error: 'Expected an existing date as DD/MM/YYYY or YYYY-MM-DD.' };
+  }
+  // One day of tolerance, for an operator in a later time zone.
+  if (date > addDays(new Date(), 1))
+    return { error: 'The date is in the future. The day comes before the month.' };
+  return { value: date.toISOString() };
+}

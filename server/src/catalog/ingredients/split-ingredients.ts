@@ -1,0 +1,31 @@
+const LIST_LABEL = /^(?:ingredient(?:e?s)?|composi[cç][aã]o|inci)(?: ?\/ ?[\p{L}]+)* ?:/iu;
+
+/** A comma between digits is part of a name, as in "1,2-Hexanediol" or "Retinol 0,3%". */
+const SEPARATOR = /[;|•·●▪∙]|(?<!\d),|,(?!\d)|(?<=\d{2}),(?=\d,\d-)/;
+
+const BRACKETED_TEXT = /\([^()]{0,80}\)|\[[^[\]]{0,80}\]/g;
+
+/** Splits at separators outside brackets, so "Iron Oxides (CI 77491, CI 77492)" stays whole. */
+function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  const maskedText = text.replace(BRACKETED_TEXT, (bracketed) => '_'.repeat(bracketed.length));
+  let start = 0;
+  return maskedText.split(separator).map(({ length }) => {
+    const part = text.slice(start, start + length);
+    start += length + 1;
+    return part;
+  });
+}
+
+/** Splits a list as labels print it. Line breaks separate only in a list with no other separator. */
+export function splitIngredients(text: string): string[] {
+  const list = text.trim().replace(LIST_LABEL, '');
+  const parts = splitOutsideBrackets(list, SEPARATOR);
+  return (parts.length > 1 ? parts : splitOutsideBrackets(list, /\n/))
+    .map((part) =>
+      part
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/(?<!denat)\.$/i, ''),
+    )
+    .filter((name) => /[\p{L}\d]/u.test(name));
+}
