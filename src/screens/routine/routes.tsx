@@ -1,6 +1,6 @@
 import { RootStack } from '@/navigation/RootStack';
 
-export type RoutineRoutes = { Reminders: undefined };
+export type RoutineRoutes = { Reminders: undefined; RoutineChanges: undefined };
 
 export const routineScreens = (
   <>

@@ -1,0 +1,40 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { EventEmitter2 } from '@nestjs/event-emitter';
+import { ANALYSIS_CREATED, ANALYSIS_DELETED } from '../analysis/analysis.events.js';
+import { Database } from '../database/database.js';
+import { PROFILE_UPDATED } from '../users/users.events.js';
+import { RoutineStore } from './routine-store.service.js';
+import { findAnalysisRow, findRoutineRow } from './routines.queries.js';
+
+/** Updates an existing routine inside the transaction that changed what it depends on. */
+@Injectable()
+export class RoutineEventsListener implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly events: EventEmitter2,
+    private readonly store: RoutineStore,
+  ) {}
+
+  // `@OnEvent` makes a listener asynchronous, so an error would not roll the transaction back.
+  onModuleInit(): void {
+    this.events.on(ANALYSIS_CREATED, (userId: string) => this.refreshRoutine(userId, 'analysis'));
+    this.events.on(PROFILE_UPDATED, (userId: string) => this.refreshRoutine(userId, 'profile'));
+    this.events.on(ANALYSIS_DELETED, (userId: string) => this.removeDeletedAnalyses(userId));
+  }
+
+  private refreshRoutine(userId: string, cause: 'analysis' | 'profile'): void {
+    if (findRoutineRow(this.database, userId)) this.store.refreshRoutine(userId, cause);
+  }
+
+  /** Nothing measured by a deleted analysis may remain, so the last one takes the routine along. */
+  private removeDeletedAnalyses(userId: string): void {
+    const row = findRoutineRow(this.database, userId);
+    if (!row) return;
+    const updates = row.updates.flatMap((update) => {
+      if (update.analysisIds.every((id) => findAnalysisRow(this.database, id))) return [update];
+      return update.stepChanges.length > 0 ? [{ ...update, skinChanges: [], analysisIds: [] }] : [];
+    });
+    this.store.saveUpdates(userId, updates);
+    if (!this.store.refreshRoutine(userId, 'analysis_deleted')) this.store.deleteRoutine(userId);
+  }
+}

@@ -1,0 +1,89 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { analyses } from '../analysis/analysis.tables.js';
+import { products } from '../catalog/catalog.tables.js';
+import { PRODUCT_CATEGORIES } from '../catalog/product-options.js';
+import { createIdColumn } from '../database/columns.js';
+import { createUserIdColumn } from '../users/users.tables.js';
+import type { RoutineUpdate } from './routine-update.schema.js';
+import { PERIODS, STEP_ROLES } from './rules/routine-plan.js';
+
+export interface StoredUpdate extends RoutineUpdate {
+  /** The analyses whose scores `skinChanges` repeats. */
+  analysisIds: string[];
+}
+
+const createAnalysisIdColumn = () => text().references(() => analyses.id, { onDelete: 'set null' });
+
+const createStepKeyColumns = () => ({
+  period: text({ enum: PERIODS }).notNull(),
+  category: text({ enum: PRODUCT_CATEGORIES }).notNull(),
+});
+
+export const routines = sqliteTable(
+  'routines',
+  {
+    id: createIdColumn(),
+    userId: createUserIdColumn().unique(),
+    /** The latest analysis that the routine was checked against. */
+    basedOnAnalysisId: createAnalysisIdColumn(),
+    /** The analysis that started the current version, whose concerns the routine targets. */
+    baselineAnalysisId: createAnalysisIdColumn(),
+    version: integer().notNull(),
+    updatedAt: text().notNull(),
+    /** Newest first. */
+    updates: text({ mode: 'json' }).$type<StoredUpdate[]>().notNull(),
+  },
+  // Without these, deleting an analysis would scan every routine.
+  (table) => [
+    index('routines_based_on_analysis_id').on(table.basedOnAnalysisId),
+    index('routines_baseline_analysis_id').on(table.baselineAnalysisId),
+  ],
+);
+
+export const routineSteps = sqliteTable(
+  'routine_steps',
+  {
+    routineId: text()
+      .notNull()
+      .references(() => routines.id, { onDelete: 'cascade' }),
+    ...createStepKeyColumns(),
+    order: integer().notNull(),
+    role: text({ enum: STEP_ROLES }).notNull(),
+    productId: text().references(() => products.id),
+    isManual: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.routineId, table.period, table.category] })],
+);
+
+/** When each step was due, kept so that adherence stays right after the routine changes. */
+export const stepSchedules = sqliteTable(
+  'step_schedules',
+  {
+    id: createIdColumn(),
+    userId: createUserIdColumn(),
+    ...createStepKeyColumns(),
+    weekdays: text({ mode: 'json' }).$type<number[]>().notNull(),
+    startDate: text().notNull(),
+    /** Exclusive; `null` while the step is in the routine. */
+    endDate: text(),
+  },
+  (table) => [index('step_schedules_user_id').on(table.userId, table.endDate)],
+);
+
+export const stepLogs = sqliteTable(
+  'step_logs',
+  {
+    userId: createUserIdColumn(),
+    /** YYYY-MM-DD, as the device set it. */
+    date: text().notNull(),
+    ...createStepKeyColumns(),
+    /** The step's position when it was ticked; `null` if the routine did not have the step. */
+    stepOrder: integer(),
+    done: integer({ mode: 'boolean' }).notNull(),
+    loggedAt: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.date, table.period, table.category] })],
+);
+
+export type RoutineRow = typeof routines.$inferSelect;
+export type StepScheduleRow = typeof stepSchedules.$inferSelect;

@@ -1,0 +1,76 @@
+import type { AnalysisRow } from '../../analysis/analysis.tables.js';
+import { getTopConcerns } from '../../analysis/concerns.js';
+import type { CatalogProduct } from '../../catalog/catalog-product.js';
+import type { SkinContext } from '../../catalog/skin-context.js';
+import { CONCERN_KEYS } from '../../skin-model/skin-model.js';
+import type { RoutineUpdate, SkinChange } from '../routine-update.schema.js';
+import { getStepContext, type RoutineState } from './alternatives.js';
+import { planSteps } from './plan-steps.js';
+import type { PlannedStep, RoutineCriteria } from './routine-plan.js';
+import { findSkinChanges } from './skin-changes.js';
+import { findMisfitReason } from './step-fit.js';
+
+export interface EvolutionInput {
+  cause: RoutineUpdate['cause'];
+  context: SkinContext;
+  hasSkinTypeOverride: boolean;
+  latestAnalysis: AnalysisRow;
+  /** The analysis that the routine was last checked against, unless it was deleted. */
+  previousAnalysis: AnalysisRow | undefined;
+  /** The analysis that started the current version, unless it was deleted. */
+  baselineAnalysis: AnalysisRow | undefined;
+  previousSteps: readonly PlannedStep[];
+  products: readonly CatalogProduct[];
+}
+
+interface Evolution extends RoutineState {
+  baselineAnalysis: AnalysisRow;
+  /** Any change starts a new version. */
+  skinChanges: SkinChange[];
+}
+
+/** The concerns are the baseline's, so a move below the threshold cannot replace a product. */
+function getCriteria({ context, latestAnalysis }: EvolutionInput, baseline: AnalysisRow) {
+  const concerns = { ...baseline.concerns };
+  for (const key of CONCERN_KEYS) concerns[key] ??= latestAnalysis.concerns[key];
+  return {
+    ...context,
+    skinType: context.skinType ?? latestAnalysis.skinType,
+    tone: context.tone ?? latestAnalysis.tone,
+    climate: context.climate ?? 'temperate',
+    concerns: getTopConcerns({ concerns }),
+  } satisfies RoutineCriteria;
+}
+
+function isIntact(state: RoutineState): boolean {
+  return state.steps.every(
+    (step) => step.product && !findMisfitReason(step.product, getStepContext(state, step)),
+  );
+}
+
+/** Decides what a routine becomes. Without `previousSteps`, that is the first routine. */
+export function evolveRoutine(input: EvolutionInput): Evolution {
+  const { cause, latestAnalysis, previousAnalysis, previousSteps, products } = input;
+  const references = [previousAnalysis, input.baselineAnalysis].filter((row) => row !== undefined);
+  const skinChanges = findSkinChanges(latestAnalysis, references).filter(
+    (change) => change.kind !== 'skin_type' || !input.hasSkinTypeOverride,
+  );
+  const isNewVersion = skinChanges.length > 0;
+  const baselineAnalysis = isNewVersion
+    ? latestAnalysis
+    : (input.baselineAnalysis ?? latestAnalysis);
+  const criteria = getCriteria(input, baselineAnalysis);
+
+  const hasFirstMeasuredConcern = criteria.concerns.some(({ key }) =>
+    references.every((reference) => reference.concerns[key] === null),
+  );
+  const mayNeedSteps = !input.baselineAnalysis || hasFirstMeasuredConcern;
+
+  let steps = previousSteps;
+  if (isNewVersion || cause === 'profile') {
+    steps = planSteps({ criteria, products, previousSteps, keep: 'manual' });
+  } else if (mayNeedSteps || !isIntact({ criteria, steps })) {
+    steps = planSteps({ criteria, products, previousSteps, keep: 'all' });
+  }
+  return { criteria, steps, baselineAnalysis, skinChanges };
+}

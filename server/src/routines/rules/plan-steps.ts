@@ -1,0 +1,190 @@
+import { getSeverityLevel } from '../../analysis/concerns.js';
+import type { CatalogProduct } from '../../catalog/catalog-product.js';
+import { createEligibilityFilter } from '../../catalog/eligibility.js';
+import type { ProductCategory } from '../../catalog/product-options.js';
+import type { ConcernKey } from '../../skin-model/skin-model.js';
+import { ADULT_AGE } from '../../users/age.js';
+import type { Budget } from '../../users/profile-options.js';
+import { findConcernActive, getMatchedConcerns } from './product-traits.js';
+import {
+  getPeriodSteps,
+  isSameStep,
+  type Period,
+  type PlannedStep,
+  type RoutineCriteria,
+  type StepSlot,
+} from './routine-plan.js';
+import { scoreProduct } from './score-product.js';
+import { findMisfitReason, fitsSlot } from './step-fit.js';
+import { orderSteps } from './step-order.js';
+
+const MAX_TARGETED_STEP_COUNT: Record<Budget, number> = { low: 2, mid: 3, high: 4 };
+const MAX_MORNING_TARGETED_STEP_COUNT = 2;
+
+/** A product that the user may already have bought is replaced only by a clearly better one. */
+const CURRENT_PRODUCT_POINTS = 5;
+
+/** The night comes first because it admits fewer products, and the morning then reuses them. */
+const BASIC_SLOTS: StepSlot[] = [
+  { period: 'pm', category: 'cleanser', role: 'basic' },
+  { period: 'am', category: 'cleanser', role: 'basic' },
+  { period: 'pm', category: 'moisturizer', role: 'basic' },
+  { period: 'am', category: 'moisturizer', role: 'basic' },
+  { period: 'am', category: 'sunscreen', role: 'basic' },
+];
+const FILLER_SLOTS: [StepSlot, StepSlot] = [
+  { period: 'pm', category: 'toner', role: 'filler' },
+  { period: 'pm', category: 'serum', role: 'filler' },
+];
+
+interface PlanInput {
+  criteria: RoutineCriteria;
+  products: readonly CatalogProduct[];
+  previousSteps?: readonly PlannedStep[];
+  /** Which previous products stay for as long as they fit. The others compete for their step. */
+  keep?: 'manual' | 'all';
+}
+
+/** The input, with `products` reduced to the eligible ones, and the steps chosen so far. */
+interface Plan extends Required<Omit<PlanInput, 'keep'>> {
+  steps: PlannedStep[];
+}
+
+type Candidate = StepSlot & { product: CatalogProduct };
+
+function findCandidates({ products, criteria, steps }: Plan, slots: StepSlot[]): Candidate[] {
+  const openSlots = slots.filter((slot) => !steps.some((step) => isSameStep(step, slot)));
+  return openSlots.flatMap((slot) => {
+    const context = { slot, criteria, otherSteps: steps };
+    return products
+      .filter((product) => fitsSlot(product, context))
+      .map((product) => ({ ...slot, product }));
+  });
+}
+
+/** The candidates that pass `isPreferred`, or all of them when none does. */
+function narrowCandidates(candidates: Candidate[], isPreferred: (item: Candidate) => boolean) {
+  const preferredCandidates = candidates.filter(isPreferred);
+  return preferredCandidates.length > 0 ? preferredCandidates : candidates;
+}
+
+/** Adds the candidate with the highest score; the first wins a tie. Returns whether one existed. */
+function addBestCandidate(plan: Plan, candidates: Candidate[]): boolean {
+  const { criteria, steps, previousSteps } = plan;
+  let best: { candidate: Candidate; score: number } | undefined;
+  for (const candidate of candidates) {
+    const isCurrent = previousSteps.some(
+      (step) => step.product?.id === candidate.product.id && isSameStep(step, candidate),
+    );
+    const score =
+      scoreProduct(candidate.product, { slot: candidate, criteria, otherSteps: steps }) +
+      (isCurrent ? CURRENT_PRODUCT_POINTS : 0);
+    if (!best || score > best.score) best = { candidate, score };
+  }
+  if (best) steps.push({ ...best.candidate, isManual: false });
+  return best !== undefined;
+}
+
+function keepFittingSteps({ criteria, steps }: Plan, previousSteps: readonly PlannedStep[]): void {
+  for (const step of previousSteps) {
+    const context = { slot: step, criteria, otherSteps: steps };
+    if (step.product && !findMisfitReason(step.product, context)) steps.push(step);
+  }
+}
+
+const getTargetedSteps = ({ steps }: Plan) => steps.filter((step) => step.role === 'targeted');
+
+const isFiller = (step: PlannedStep) => step.role === 'filler';
+
+const hasThirdNightStep = ({ steps }: Plan) =>
+  getPeriodSteps(steps, 'pm').some((step) => step.role !== 'basic');
+
+const getCategories = (concern: ConcernKey): ProductCategory[] =>
+  concern === 'dark_circles' ? ['eye'] : ['treatment', 'serum'];
+
+function getCoveringSteps(plan: Plan, concern: ConcernKey): PlannedStep[] {
+  return getTargetedSteps(plan).filter(
+    ({ category, product }) =>
+      getCategories(concern).includes(category) && product?.concerns.includes(concern),
+  );
+}
+
+/** The periods with room for a targeted step, the one with fewer first. */
+function getOpenPeriods(plan: Plan): Period[] {
+  const morningCount = getPeriodSteps(getTargetedSteps(plan), 'am').length;
+  const nightCount = getPeriodSteps(getTargetedSteps(plan), 'pm').length;
+  if (morningCount >= MAX_MORNING_TARGETED_STEP_COUNT) return ['pm'];
+  return morningCount < nightCount ? ['am', 'pm'] : ['pm', 'am'];
+}
+
+function addTargetedStep(plan: Plan, concern: ConcernKey, periods: Period[]): void {
+  const slots = periods.flatMap((period) =>
+    getCategories(concern).map((category): StepSlot => ({ period, category, role: 'targeted' })),
+  );
+  const candidates = findCandidates(plan, slots).filter(({ product }) =>
+    product.concerns.includes(concern),
+  );
+  const hasActive = ({ product }: Candidate) => findConcernActive(product, concern) !== undefined;
+  addBestCandidate(plan, narrowCandidates(candidates, hasActive));
+}
+
+function addAdultSteps(plan: Plan): void {
+  const { concerns, budget } = plan.criteria;
+  const hasRoom = () => getTargetedSteps(plan).length < MAX_TARGETED_STEP_COUNT[budget];
+  for (const { key } of concerns) {
+    if (hasRoom() && getCoveringSteps(plan, key).length === 0) {
+      addTargetedStep(plan, key, getOpenPeriods(plan));
+    }
+  }
+
+  // A top concern above mild is cared for in both periods.
+  const [topConcern] = concerns;
+  if (topConcern && hasRoom() && getSeverityLevel(topConcern.severity) !== 'mild') {
+    const coveredPeriods = getCoveringSteps(plan, topConcern.key).map((step) => step.period);
+    const periods = getOpenPeriods(plan).filter((period) => !coveredPeriods.includes(period));
+    addTargetedStep(plan, topConcern.key, periods);
+  }
+
+  for (const { key } of concerns) {
+    if (!hasThirdNightStep(plan)) addTargetedStep(plan, key, ['pm']);
+  }
+}
+
+function addMinorStep(plan: Plan): void {
+  const hasAcne = plan.criteria.concerns.some(({ key }) => key === 'acne');
+  if (hasAcne && getTargetedSteps(plan).length === 0) addTargetedStep(plan, 'acne', ['pm']);
+}
+
+/** Fills a step that every routine has. With no eligible product, `slots[0]` stays empty. */
+function addRequiredStep(plan: Plan, slots: [StepSlot, ...StepSlot[]]): void {
+  const matchesConcern = ({ product }: Candidate) =>
+    getMatchedConcerns(product, plan.criteria).length > 0;
+  const isAlreadyUsed = ({ product }: Candidate) =>
+    plan.steps.some((step) => step.product?.id === product.id);
+
+  const candidates = narrowCandidates(findCandidates(plan, slots), matchesConcern);
+  if (!addBestCandidate(plan, narrowCandidates(candidates, isAlreadyUsed))) {
+    plan.steps.push({ ...slots[0], product: null, isManual: false });
+  }
+}
+
+/** Chooses the morning and night steps. The same input always gives the same steps. */
+export function planSteps(input: PlanInput): PlannedStep[] {
+  const { criteria, previousSteps = [], keep = 'manual' } = input;
+  const products = input.products.filter(createEligibilityFilter(criteria));
+  const plan: Plan = { criteria, products, previousSteps, steps: [] };
+  const manualSteps = previousSteps.filter((step) => step.isManual);
+  const keptSteps = previousSteps.filter((step) => keep === 'all' && !step.isManual);
+
+  keepFittingSteps(plan, [...manualSteps, ...keptSteps.filter((step) => !isFiller(step))]);
+  if (criteria.age < ADULT_AGE) addMinorStep(plan);
+  else addAdultSteps(plan);
+
+  if (!hasThirdNightStep(plan)) keepFittingSteps(plan, keptSteps.filter(isFiller));
+  if (!hasThirdNightStep(plan)) addRequiredStep(plan, FILLER_SLOTS);
+
+  for (const slot of BASIC_SLOTS) {
+    if (!plan.steps.some((step) => isSameStep(step, slot))) addRequiredStep(plan, [slot]);
+  }
+  return orderSteps(plan.steps, previousSteps);
+}

@@ -1,0 +1,30 @@
+import { PRODUCT_CATEGORIES } from '../../catalog/product-options.js';
+import { getPeriodSteps, isSameStep, PERIODS, type StepKey } from './routine-plan.js';
+
+const getStandardIndex = (step: StepKey) => PRODUCT_CATEGORIES.indexOf(step.category);
+
+function orderPeriodSteps<Step extends StepKey>(steps: Step[], previousSteps: readonly StepKey[]) {
+  const orderedSteps = previousSteps.flatMap(
+    (previous) => steps.find((step) => isSameStep(step, previous)) ?? [],
+  );
+  for (const newStep of steps.filter((step) => !orderedSteps.includes(step))) {
+    const index = orderedSteps.findIndex(
+      (step) => getStandardIndex(step) > getStandardIndex(newStep),
+    );
+    orderedSteps.splice(index === -1 ? orderedSteps.length : index, 0, newStep);
+  }
+  return orderedSteps;
+}
+
+/**
+ * Lists the morning and then the night. Steps keep their order in `previousSteps`, and a new step
+ * goes before the first one that follows it in the standard order.
+ */
+export function orderSteps<Step extends StepKey>(
+  steps: readonly Step[],
+  previousSteps: readonly StepKey[],
+): Step[] {
+  return PERIODS.flatMap((period) =>
+    orderPeriodSteps(getPeriodSteps(steps, period), previousSteps),
+  );
+}

@@ -1,0 +1,86 @@
+import type { CatalogProduct } from '../../catalog/catalog-product.js';
+import {
+  BUDGET_LIMIT_CENTS,
+  createEligibilityFilter,
+  type EligibilityCriteria,
+  getMismatchReasons,
+} from '../../catalog/eligibility.js';
+import { ADULT_AGE } from '../../users/age.js';
+import type { StepReason } from '../step-reason.schema.js';
+import { findConcernActive, getMatchedConcerns, hasAgeActive } from './product-traits.js';
+import { findTintCause, getTexturePoints } from './score-product.js';
+import { isSafeInSlot, type StepContext } from './step-fit.js';
+
+const TONE_COUNT = 6;
+
+function getConcernReasons(product: CatalogProduct, { criteria }: StepContext): StepReason[] {
+  return getMatchedConcerns(product, criteria).map(({ key }) => ({
+    code: 'concern',
+    concern: key,
+    active: findConcernActive(product, key) ?? null,
+  }));
+}
+
+function getSunscreenReasons(product: CatalogProduct, { criteria }: StepContext): StepReason[] {
+  if (product.category !== 'sunscreen' || product.spf === null) return [];
+  const reasons: StepReason[] = [];
+  const tintCause = product.isTinted && findTintCause(criteria);
+  if (tintCause === 'spots') reasons.push({ code: 'tinted_for_spots' });
+  if (tintCause === 'tone') reasons.push({ code: 'tinted_for_tone', tone: criteria.tone });
+  return [...reasons, { code: 'spf', spf: product.spf }];
+}
+
+function getClimateReasons(product: CatalogProduct, context: StepContext): StepReason[] {
+  const { climate } = context.criteria;
+  const isFavored = climate !== 'temperate' && getTexturePoints(product, context) > 0;
+  return isFavored ? [{ code: 'climate', climate }] : [];
+}
+
+function getProfileReasons(product: CatalogProduct, { criteria }: StepContext): StepReason[] {
+  const { skinType, tone, sensitivities, age, budget } = criteria;
+  const reasons: StepReason[] = [];
+  if (hasAgeActive(product, criteria)) reasons.push({ code: 'age' });
+  reasons.push({ code: 'skin_type', skinType });
+  if (product.maxTone - product.minTone + 1 < TONE_COUNT) reasons.push({ code: 'tone', tone });
+  if (sensitivities.length > 0)
+    reasons.push({ code: 'free_of', sensitivities: [...sensitivities] });
+  if (criteria.isPregnantOrBreastfeeding) reasons.push({ code: 'pregnancy' });
+  if (age < ADULT_AGE) reasons.push({ code: 'minor' });
+  if (budget !== 'high') reasons.push({ code: 'budget', limitCents: BUDGET_LIMIT_CENTS[budget] });
+  return reasons;
+}
+
+/** Why `product` suits the step, the most specific reason first. */
+export function getProductReasons(product: CatalogProduct, context: StepContext): StepReason[] {
+  const reasons: StepReason[] = context.slot.role === 'filler' ? [{ code: 'gentle' }] : [];
+  reasons.push(
+    ...getSunscreenReasons(product, context),
+    ...getClimateReasons(product, context),
+    ...getConcernReasons(product, context),
+    ...getProfileReasons(product, context),
+  );
+  if (context.otherSteps.some((step) => step.product?.id === product.id)) {
+    reasons.push({ code: 'shared' });
+  }
+  return reasons;
+}
+
+/** Names the rule that leaves a step empty, by lifting the rules one after another. */
+export function getNoProductReason(
+  products: readonly CatalogProduct[],
+  context: StepContext,
+): StepReason {
+  const slotProducts = products.filter(
+    (product) => product.lowestPriceCents !== null && isSafeInSlot(product, context),
+  );
+  const withoutBudget: EligibilityCriteria = { ...context.criteria, budget: 'high' };
+  const suitsSkin = (product: CatalogProduct) =>
+    !getMismatchReasons(product, context.criteria).some(
+      (reason) => reason === 'skin_type' || reason === 'tone',
+    );
+
+  if (slotProducts.some(createEligibilityFilter(withoutBudget)))
+    return { code: 'none_within_budget' };
+  if (slotProducts.some(suitsSkin)) return { code: 'none_without_exclusions' };
+  return { code: slotProducts.length > 0 ? 'none_for_skin' : 'none_in_catalog' };
+}

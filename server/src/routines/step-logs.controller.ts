@@ -1,0 +1,46 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { CurrentUser } from '../auth/auth.decorators.js';
+import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import type { Page } from '../http/pagination.js';
+import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
+import {
+  type Adherence,
+  adherenceSchema,
+  type StepLog,
+  type StepLogBatch,
+  stepLogBatchSchema,
+  stepLogPageSchema,
+  type StepLogQuery,
+  stepLogQuerySchema,
+} from './step-logs.schema.js';
+import { StepLogsService } from './step-logs.service.js';
+
+@Controller('steplogs')
+export class StepLogsController {
+  constructor(private readonly stepLogs: StepLogsService) {}
+
+  @Post()
+  @RespondsWithNoContent()
+  @FailsWith({ 422: ['step_log_in_future'] })
+  saveStepLogs(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: stepLogBatchSchema }) body: StepLogBatch,
+  ): void {
+    this.stepLogs.saveStepLogs(user.id, body.items);
+  }
+
+  @Get()
+  @Responds(stepLogPageSchema)
+  listStepLogs(
+    @CurrentUser() user: AuthenticatedUser,
+    @Query({ schema: stepLogQuerySchema }) query: StepLogQuery,
+  ): Page<StepLog> {
+    return this.stepLogs.listStepLogs(user.id, query);
+  }
+
+  @Get('adherence')
+  @Responds(adherenceSchema)
+  getAdherence(@CurrentUser() user: AuthenticatedUser): Adherence {
+    return this.stepLogs.getAdherence(user.id);
+  }
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { PRODUCT_CATEGORIES } from '../catalog/product-options.js';
+import { productCategorySchema } from '../catalog/product.schema.js';
+import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
+import { periodSchema } from './period.schema.js';
+
+const MAX_BATCH_SIZE = 500;
+
+const stepOrderSchema = z.int().min(1).max(PRODUCT_CATEGORIES.length);
+
+const stepLogSchema = z
+  .object({
+    date: z.iso.date(),
+    period: periodSchema,
+    category: productCategorySchema,
+    stepOrder: stepOrderSchema.nullable(),
+    done: z.boolean(),
+    loggedAt: z.iso.datetime(),
+  })
+  .meta({ id: 'StepLog' });
+
+const newStepLogSchema = stepLogSchema.extend({
+  stepOrder: stepOrderSchema.nullish(),
+  loggedAt: z.iso
+    .datetime({ offset: true })
+    .max(40)
+    .refine((instant) => Date.parse(instant) >= 0, 'expected an instant from 1970 on'),
+});
+
+export const stepLogBatchSchema = z.object({
+  items: z.array(newStepLogSchema).max(MAX_BATCH_SIZE),
+});
+
+export const stepLogQuerySchema = pageQuerySchema.extend({
+  from: z.iso.date().optional(),
+  to: z.iso.date().optional(),
+});
+
+export const stepLogPageSchema = createPageSchema(stepLogSchema);
+
+const adherenceDaySchema = z.object({
+  date: z.iso.date(),
+  dueStepCount: z.int(),
+  doneStepCount: z.int(),
+});
+
+export const adherenceSchema = z.object({ days: z.array(adherenceDaySchema) });
+
+export type StepLog = z.infer<typeof stepLogSchema>;
+export type NewStepLog = z.infer<typeof newStepLogSchema>;
+export type StepLogBatch = z.infer<typeof stepLogBatchSchema>;
+export type StepLogQuery = z.infer<typeof stepLogQuerySchema>;
+export type AdherenceDay = z.infer<typeof adherenceDaySchema>;
+export type Adherence = z.infer<typeof adherenceSchema>;

@@ -1,0 +1,64 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useSessionStore } from '@/store/session';
+import { dequeueStepLogs, getQueuedStepLogs } from '@/store/stepLogQueue';
+import { showToast } from '@/store/toast';
+import { requestApi } from './client';
+import { ApiError } from './errors';
+import { MAX_STEP_LOG_COUNT, mergeStepLogs, recentStepLogsQuery, type StepLog } from './stepLogs';
+
+/** Statuses that reject the body itself, so sending it again can never succeed. */
+const REFUSAL_STATUS_CODES = [400, 413, 422];
+
+const syncingUserIds = new Set<string>();
+
+/** Resolves to false if the server refuses `items`, and rejects if a retry may succeed. */
+async function postStepLogs(items: StepLog[]): Promise<boolean> {
+  try {
+    await requestApi((api) => api.POST('/steplogs', { body: { items } }));
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError && REFUSAL_STATUS_CODES.includes(error.statusCode)) return false;
+    throw error;
+  }
+}
+
+async function cacheStepLogs(queryClient: QueryClient, items: StepLog[]): Promise<void> {
+  // A read that started before the write would remove the ticks from the screen.
+  await queryClient.cancelQueries(recentStepLogsQuery);
+  queryClient.setQueryData(recentStepLogsQuery.queryKey, (logs = []) => mergeStepLogs(logs, items));
+}
+
+async function drainQueue(userId: string, queryClient: QueryClient): Promise<void> {
+  let batchSize = MAX_STEP_LOG_COUNT;
+  // A request carries the current session's token, so the loop ends when the account changes.
+  while (useSessionStore.getState().session?.userId === userId) {
+    const items = getQueuedStepLogs(userId).slice(0, batchSize);
+    if (items.length === 0) break;
+
+    if (await postStepLogs(items)) {
+      await cacheStepLogs(queryClient, items);
+      dequeueStepLogs(userId, items.length);
+    } else if (items.length > 1) {
+      // Sending one item at a time identifies the refused one.
+      batchSize = 1;
+    } else {
+      dequeueStepLogs(userId, 1);
+      showToast(t('routine.tickRefused'));
+    }
+  }
+}
+
+/** Sends the account's queued ticks in order. What cannot be sent now stays in the queue. */
+export async function syncStepLogs(userId: string, queryClient: QueryClient): Promise<void> {
+  if (syncingUserIds.has(userId)) return;
+  syncingUserIds.add(userId);
+  try {
+    await drainQueue(userId, queryClient);
+    void queryClient.invalidateQueries({ queryKey: ['stepLogs'] });
+  } catch {
+    // The failure is temporary, and `RoutineSync` calls again.
+  } finally {
+    syncingUserIds.delete(userId);
+  }
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+import { useTranslation } from 'react-i18next';
+import type { Routine } from '@/api/routine';
+import { Notice } from './Notice';
+
+/** Opens what changed and why. Renders nothing once the user has seen the update. */
+export function RoutineUpdateBanner({ routine }: { routine: Routine }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!routine.hasUnseenUpdate) return null;
+
+  const count = routine.updates
+    .filter((update) => !update.isSeen)
+    .flatMap((update) => update.stepChanges).length;
+  return (
+    <Notice
+      icon={SparkleIcon}
+      title={t('routine.banner.title')}
+      message={count > 0 ? t('routine.banner.changed', { count }) : t('routine.banner.unchanged')}
+      onPress={() => navigation.navigate('RoutineChanges')}
+    />
+  );
+}
