@@ -41,3 +41,8 @@ export function uploadPhoto(user: TestUser, photo: Buffer = Buffer.from('photo')
 export function requestFakeAnalysis(user: TestUser, resultName = 'combination') {
   return uploadPhoto(user).set('x-fake-skin-result', resultName);
 }
+
+export async function listAnalysisIds(user: TestUser): Promise<string[]> {
+  const response = await user.http.get('/analysis').expect(200);
+  return response.body.items.map(({ id }: { id: string }) => id);
+}

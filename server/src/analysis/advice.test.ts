@@ -1,0 +1,65 @@
+import { describe, expect, it } from 'vitest';
+import { LANGUAGES } from '../http/language.js';
+import { CONCERN_KEYS } from '../skin-model/skin-model.js';
+import { type AdviceRecipient, allowsStrongIngredients, getAdvice } from './advice.js';
+import { SEVERITY_LEVELS } from './concerns.js';
+
+const DIAGNOSIS_TERMS =
+  /diagn[oó]s|\btrat|\btreat|\bcura|\bcure|prescri|doença|disease|les[ãõ]|lesion|sintoma|symptom|gravidade|severity|melasma|ros[aá]cea|dermatit|eczema|psor[ií]as|c[aâ]ncer/i;
+const STRONG_INGREDIENTS = /retin|salic[iíy]l|gl[iy]c[oó]l|mand[eé]l|l[aá][ct]+ic|\b[AB]HA\b/i;
+
+function createRecipient({
+  age = 30,
+  ...profile
+}: { age?: number } & Partial<AdviceRecipient['profile']> = {}) {
+  const defaults = { isPregnantOrBreastfeeding: false, sensitivities: [], skinTypeOverride: null };
+  return { age, profile: { ...defaults, ...profile } };
+}
+
+describe.each(LANGUAGES)('getAdvice in %s', (language) => {
+  const listAdvice = (isStrongAllowed: boolean) =>
+    CONCERN_KEYS.flatMap((key) =>
+      SEVERITY_LEVELS.map((level) => getAdvice(key, level, { language, isStrongAllowed })),
+    );
+
+  it('differs for every concern and level', () => {
+    expect(new Set(listAdvice(true)).size).toBe(21);
+  });
+
+  it('uses no diagnosis term', () => {
+    expect([...listAdvice(true), ...listAdvice(false)].join('\n')).not.toMatch(DIAGNOSIS_TERMS);
+  });
+
+  it('names no retinoid or exfoliating acid unless they are allowed', () => {
+    expect(listAdvice(false).join('\n')).not.toMatch(STRONG_INGREDIENTS);
+  });
+
+  it('suggests retinol for wrinkles when it is allowed', () => {
+    expect(getAdvice('wrinkles', 'mild', { language, isStrongAllowed: true })).toMatch(/Retinol/);
+  });
+
+  it.each(CONCERN_KEYS)('points to a dermatologist for a high level of %s', (key) => {
+    expect(getAdvice(key, 'high', { language, isStrongAllowed: false })).toMatch(/dermatologist/);
+  });
+});
+
+describe('allowsStrongIngredients', () => {
+  it('is true for an adult without restrictions', () => {
+    expect(allowsStrongIngredients(createRecipient({ age: 18 }), 'oily')).toBe(true);
+  });
+
+  it.each([
+    ['a minor', createRecipient({ age: 17 })],
+    ['a pregnant user', createRecipient({ isPregnantOrBreastfeeding: true })],
+    ['a retinoid sensitivity', createRecipient({ sensitivities: ['retinoids'] })],
+    ['an acid sensitivity', createRecipient({ sensitivities: ['exfoliating_acids'] })],
+    ['skin corrected to sensitive', createRecipient({ skinTypeOverride: 'sensitive' })],
+    ['a user without a profile', { age: 30, profile: null }],
+  ])('is false for %s', (_name, recipient) => {
+    expect(allowsStrongIngredients(recipient, 'oily')).toBe(false);
+  });
+
+  it('is false for skin measured as sensitive', () => {
+    expect(allowsStrongIngredients(createRecipient(), 'sensitive')).toBe(false);
+  });
+});

@@ -1,0 +1,94 @@
+import { readdirSync, watch } from 'node:fs';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { renderSyntheticFace } from '../dev/synthetic-face/render-synthetic-face.js';
+import { createSkinModel } from '../src/skin-model/create-skin-model.js';
+import { listAnalysisIds, uploadPhoto } from './support/analyses.js';
+import { createTemporaryDirectory } from './support/temporary-directory.js';
+import { startTestServer } from './support/test-server.js';
+import { createUser } from './support/users.js';
+
+const DATABASE_FILE_NAME = /^vico\.sqlite(-wal|-shm)?$/;
+
+function startServerWithRealModel(environment?: Record<string, string>) {
+  return startTestServer({
+    environment,
+    skinModel: createSkinModel({ workerCount: 1, queueLimit: 1 }),
+  });
+}
+
+/** Makes `directory` the working, temporary and home directory until the test finishes. */
+function redirectWrites(directory: string) {
+  const workingDirectory = process.cwd();
+  process.chdir(directory);
+  vi.stubEnv('TMPDIR', directory).stubEnv('HOME', directory);
+  onTestFinished(() => {
+    process.chdir(workingDirectory);
+    vi.unstubAllEnvs();
+  });
+}
+
+/** Collects the name of every file that changes in `directory`, even one deleted at once. */
+function watchFileNames(directory: string) {
+  const fileNames = new Set<string>();
+  const watcher = watch(directory, (_event, fileName) => fileNames.add(String(fileName)));
+  onTestFinished(() => watcher.close());
+  return fileNames;
+}
+
+describe('POST /analysis with the real model', () => {
+  it('writes no file besides the database', async () => {
+    const directory = createTemporaryDirectory();
+    const server = await startServerWithRealModel({
+      DATABASE_PATH: join(directory, 'vico.sqlite'),
+    });
+    const user = createUser(server);
+    const photo = await renderSyntheticFace();
+    redirectWrites(directory);
+    const changedNames = watchFileNames(directory);
+
+    await uploadPhoto(user, photo).expect(201);
+
+    await vi.waitFor(() => expect(changedNames).toContain('vico.sqlite-wal'));
+    const fileNames = [...changedNames, ...readdirSync(directory)];
+    expect(fileNames.filter((name) => !DATABASE_FILE_NAME.test(name))).toEqual([]);
+  });
+
+  it('stores under 2 KB for an analysis, which cannot hold an image', async () => {
+    const server = await startServerWithRealModel();
+
+    await uploadPhoto(createUser(server), await renderSyntheticFace()).expect(201);
+
+    const row = server.database.connection.prepare('select * from analyses').get();
+    expect(JSON.stringify(row).length).toBeLessThan(2048);
+  });
+
+  it.each([
+    [422, 'poor_light', () => renderSyntheticFace({ exposure: -4 })],
+    [422, 'photo_corrupt', async () => (await renderSyntheticFace()).subarray(0, 20_000)],
+    [
+      415,
+      'photo_not_jpeg',
+      async () =>
+        sharp(await renderSyntheticFace())
+          .png()
+          .toBuffer(),
+    ],
+    [
+      422,
+      'photo_too_many_pixels',
+      () =>
+        sharp({ create: { width: 8000, height: 6400, channels: 3, background: 'white' } })
+          .jpeg()
+          .toBuffer(),
+    ],
+  ])('answers %i %s and saves nothing', async (statusCode, errorCode, createPhoto) => {
+    const user = createUser(await startServerWithRealModel());
+
+    const response = await uploadPhoto(user, await createPhoto());
+
+    expect(response.body).toMatchObject({ statusCode, errorCode });
+    expect(await listAnalysisIds(user)).toEqual([]);
+  });
+});

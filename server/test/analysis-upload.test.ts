@@ -1,0 +1,218 @@
+import { once } from 'node:events';
+import { type IncomingMessage, request as createRequest } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createFakeMeasurements } from '../dev/fake-skin-model.js';
+import { analyses } from '../src/analysis/analysis.tables.js';
+import { MAX_PHOTO_BYTES, UPLOAD_BUDGET_BYTES } from '../src/analysis/photo-upload.interceptor.js';
+import type { SkinModel } from '../src/skin-model/skin-model.js';
+import { requestFakeAnalysis, uploadPhoto } from './support/analyses.js';
+import { startTestServer, type TestServer } from './support/test-server.js';
+import { createUser, type TestUser } from './support/users.js';
+
+function createSkinModel(analyze: SkinModel['analyze']): SkinModel {
+  return { start: async () => undefined, stop: async () => undefined, analyze };
+}
+
+/** A model that succeeds, but only after `interrupt` has run. */
+function createInterruptedModel(interrupt: (signal: AbortSignal) => unknown) {
+  return createSkinModel(
+    vi.fn(async (_photo, signal) => {
+      await interrupt(signal);
+      return { status: 'measured', measurements: createFakeMeasurements() } as const;
+    }),
+  );
+}
+
+function listRows(server: TestServer) {
+  return server.database.orm.select().from(analyses).all();
+}
+
+/** Sends the headers of an upload and none of its body. Resolves once the server has them. */
+async function startStalledUpload(server: TestServer, user: TestUser, bodyBytes: number) {
+  const request = createRequest(`${server.url}/analysis`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${user.token}`,
+      'Content-Type': 'multipart/form-data; boundary=boundary',
+      'Content-Length': bodyBytes,
+      Expect: '100-continue',
+    },
+  });
+  const response = new Promise<IncomingMessage>((resolve) => request.on('response', resolve));
+  request.on('error', () => undefined);
+  onTestFinished(() => void request.destroy());
+  await once(request, 'continue');
+  return { request, response };
+}
+
+function fillUploadBudget(server: TestServer) {
+  const uploadCount = 8;
+  return Promise.all(
+    Array.from({ length: uploadCount }, () =>
+      startStalledUpload(server, createUser(server), UPLOAD_BUDGET_BYTES / uploadCount),
+    ),
+  );
+}
+
+describe('POST /analysis with an invalid upload', () => {
+  it('answers photo_missing to a JSON body', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await user.http.post('/analysis').send({ photo: 'text' });
+
+    expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'photo_missing' });
+  });
+
+  it('answers photo_empty to a file of 0 bytes', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await uploadPhoto(user, Buffer.alloc(0));
+
+    expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'photo_empty' });
+  });
+
+  it('accepts a photo of exactly the size limit', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await uploadPhoto(user, Buffer.alloc(MAX_PHOTO_BYTES)).set(
+      'x-fake-skin-result',
+      'combination',
+    );
+
+    expect(response.status).toBe(201);
+  });
+
+  it('names the limit for a photo one byte above it', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await uploadPhoto(user, Buffer.alloc(MAX_PHOTO_BYTES + 1));
+
+    expect(response.body).toEqual({
+      statusCode: 413,
+      errorCode: 'photo_too_large',
+      message: 'photo: exceeds the limit of 10485760 bytes.',
+    });
+  });
+
+  it('refuses a declared length above the limit before the body arrives', async () => {
+    const server = await startTestServer();
+
+    const { response } = await startStalledUpload(server, createUser(server), 2 * MAX_PHOTO_BYTES);
+
+    expect(await json(await response)).toMatchObject({ errorCode: 'photo_too_large' });
+  });
+
+  it('refuses a second file', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await uploadPhoto(user).attach('photo', Buffer.from('other'), 'other.jpg');
+
+    expect(response.body).toMatchObject({
+      statusCode: 400,
+      message: expect.stringMatching(/Too many files/),
+    });
+  });
+
+  it('refuses a multipart body that ends early', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await user.http
+      .post('/analysis')
+      .set('Content-Type', 'multipart/form-data; boundary=b')
+      .send('--b\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nabc');
+
+    expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'invalid_request' });
+  });
+});
+
+describe('POST /analysis under load', () => {
+  it('answers 503 with Retry-After when the model queue is full', async () => {
+    const skinModel = createSkinModel(async () => ({ status: 'queue_full' }));
+    const user = createUser(await startTestServer({ skinModel }));
+
+    const response = await uploadPhoto(user);
+
+    expect(response.body).toMatchObject({ statusCode: 503, errorCode: 'analysis_busy' });
+    expect(response.headers['retry-after']).toBe('5');
+  });
+
+  it('answers 503 while open uploads fill the memory budget', async () => {
+    const server = await startTestServer();
+    await fillUploadBudget(server);
+
+    const response = await requestFakeAnalysis(createUser(server));
+
+    expect(response.body).toMatchObject({ statusCode: 503, errorCode: 'analysis_busy' });
+  });
+
+  it('returns the budget of uploads that disconnect', async () => {
+    const server = await startTestServer();
+    const uploads = await fillUploadBudget(server);
+
+    for (const { request } of uploads) request.destroy();
+
+    await expect
+      .poll(async () => (await requestFakeAnalysis(createUser(server))).status, { timeout: 30_000 })
+      .toBe(201);
+  });
+
+  it('returns the budget of uploads that complete', async () => {
+    const user = createUser(await startTestServer());
+    const photo = Buffer.alloc(UPLOAD_BUDGET_BYTES / 8);
+    const statuses = new Set<number>();
+
+    for (let index = 0; index < 9; index++) {
+      statuses.add(
+        (await uploadPhoto(user, photo).set('x-fake-skin-result', 'combination')).status,
+      );
+    }
+
+    expect([...statuses]).toEqual([201]);
+  });
+});
+
+describe('POST /analysis that is interrupted while the model runs', () => {
+  it('answers 504 and saves nothing after the 20 s timeout', async () => {
+    const timeout = new AbortController();
+    const createTimeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
+    onTestFinished(() => createTimeout.mockRestore());
+    const server = await startTestServer({
+      skinModel: createInterruptedModel(() => timeout.abort()),
+    });
+
+    const response = await uploadPhoto(createUser(server));
+
+    expect(createTimeout).toHaveBeenCalledWith(20_000);
+    expect(response.body).toMatchObject({ statusCode: 504, errorCode: 'analysis_timeout' });
+    expect(listRows(server)).toEqual([]);
+  });
+
+  it('saves nothing after the client disconnects', async () => {
+    const skinModel = createInterruptedModel((signal) => {
+      upload.abort();
+      return once(signal, 'abort');
+    });
+    const server = await startTestServer({ skinModel });
+    const upload = uploadPhoto(createUser(server));
+
+    await expect(upload).rejects.toThrow('Aborted');
+    await vi.waitFor(() => expect(skinModel.analyze).toHaveResolved(), { timeout: 10_000 });
+
+    expect(listRows(server)).toEqual([]);
+  });
+
+  it.each([
+    ['the consent is revoked', '/me/analysis-consent'],
+    ['the account is deleted', '/me'],
+  ])('saves nothing after %s', async (_name, deletedPath) => {
+    const skinModel = createInterruptedModel(() => user.http.delete(deletedPath));
+    const server = await startTestServer({ skinModel });
+    const user: TestUser = createUser(server);
+
+    const response = await uploadPhoto(user);
+
+    expect(response.body).toMatchObject({ statusCode: 403, errorCode: 'consent_required' });
+    expect(listRows(server)).toEqual([]);
+  });
+});
