@@ -1,5 +1,11 @@
 import { Module } from '@nestjs/common';
 import { CatalogService } from './catalog.service.js';
+import { ProductsController } from './products.controller.js';
+import { ProductsService } from './products.service.js';
 
-@Module({ providers: [CatalogService], exports: [CatalogService] })
+@Module({
+  controllers: [ProductsController],
+  providers: [CatalogService, ProductsService],
+  exports: [CatalogService],
+})
 export class CatalogModule {}

@@ -1,9 +1,10 @@
-import { asc, count, eq, getTableColumns, min, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, getTableColumns, isNull, min, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { normalizeText } from '../text/normalize-text.js';
 import type { PricedProductRow } from './catalog-product.js';
 import { catalogRevisions, offers, products, type StoreRow, stores } from './catalog.tables.js';
 
+/** Ordered by id. A retired product counts as having no offers. */
 export function listPricedProducts({ orm }: Database, condition: SQL): PricedProductRow[] {
   return orm
     .select({
@@ -12,7 +13,7 @@ export function listPricedProducts({ orm }: Database, condition: SQL): PricedPro
       offerCount: count(offers.storeId),
     })
     .from(products)
-    .leftJoin(offers, eq(offers.productId, products.id))
+    .leftJoin(offers, and(eq(offers.productId, products.id), isNull(products.retiredAt)))
     .where(condition)
     .groupBy(products.id)
     .orderBy(products.id)
@@ -23,6 +24,7 @@ export function listPricedProducts({ orm }: Database, condition: SQL): PricedPro
 export function listOffers({ orm }: Database, productId: string) {
   return orm
     .select({
+      productId: offers.productId,
       store: stores.name,
       priceCents: offers.priceCents,
       url: offers.url,

@@ -1,0 +1,64 @@
+import type { Schemas } from '@/api/client';
+
+export function createProductSummary(
+  overrides: Partial<Schemas['ProductSummary']> = {},
+): Schemas['ProductSummary'] {
+  return {
+    id: 'product-1',
+    name: 'Sérum Niacinamida 5%',
+    brand: 'Aurela',
+    category: 'serum',
+    size: '30 ml',
+    imageUrl: null,
+    lowestPriceCents: 5990,
+    offerCount: 3,
+    ...overrides,
+  };
+}
+
+export function createOffer(overrides: Partial<Schemas['Offer']> = {}): Schemas['Offer'] {
+  return {
+    productId: 'product-1',
+    store: 'Loja Aurela',
+    priceCents: 5990,
+    currency: 'BRL',
+    url: 'https://loja.example.com/produto/1',
+    checkedAt: new Date().toISOString(),
+    isStale: false,
+    staleAt: '2999-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createProductFit(
+  overrides: Partial<Schemas['ProductFit']> = {},
+): Schemas['ProductFit'] {
+  return {
+    mismatchReasons: [],
+    conflicts: [],
+    skinType: 'combination',
+    matchedConcerns: [],
+    avoidedSensitivities: [],
+    isWithinBudgetLimit: false,
+    ...overrides,
+  };
+}
+
+export function createProduct(overrides: Partial<Schemas['Product']> = {}): Schemas['Product'] {
+  return {
+    ...createProductSummary(),
+    skinTypes: ['oily', 'combination'],
+    concerns: ['pores'],
+    minTone: 1,
+    maxTone: 6,
+    ingredients: ['Aqua', 'Niacinamide', 'Phenoxyethanol'],
+    keyIngredients: [{ name: 'Niacinamida', active: 'niacinamide' }],
+    texture: 'fluid',
+    spf: null,
+    isTinted: false,
+    isRetired: false,
+    offers: [createOffer()],
+    fit: createProductFit(),
+    ...overrides,
+  };
+}
