@@ -1,3 +1,13 @@
 import type { FileSharing } from '@/adapters/fileSharing';
 
-export const browserFileSharing: FileSharing = {};
+/** Downloads the file in place of opening a share sheet. */
+export const browserFileSharing: FileSharing = {
+  async shareJsonFile(fileName, content) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+  removeSharedFiles: () => undefined,
+};

@@ -38,7 +38,7 @@ function useAccountMutation<Input = void>(
 export function useSaveProfile() {
   return useAccountMutation(
     (body: Schemas['ProfileInput']) => requestApi((api) => api.PUT('/me/profile', { body })),
-    ['routine', 'products', 'professionals'],
+    ['analysis', 'routine', 'products', 'professionals'],
   );
 }
 

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Account } from '@/api/account';
+import { FaceMap } from '@/components/FaceMap';
+import { HeroBackground } from '@/components/HeroBackground';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { formatDate } from '@/formatting/dates';
+import { formatPhone } from '@/formatting/phone';
+import { colors, radii, spacing } from '@/theme';
+
+export function AccountCard({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" style={styles.card}>
+      <HeroBackground />
+      <Column isFlexible gap="xs">
+        <Text variant="label" color="onDarkAccent">
+          {t('profile.account.label')}
+        </Text>
+        <Text variant="section" color="onDark">
+          {formatPhone(account.phone)}
+        </Text>
+        <Text variant="caption" color="onDarkSecondary">
+          {t('profile.account.birthDate', { date: formatDate(account.birthDate, 'full') })}
+        </Text>
+      </Column>
+      <Column>
+        <FaceMap width={60} isOnDark />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.dark,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,81 @@
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/api/account';
+import { useAnalysisHistory, useDeleteAllAnalyses } from '@/api/analysis';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { formatDate } from '@/formatting/dates';
+import { showToast } from '@/store/toast';
+import { ActionCard } from './ActionCard';
+import { RevokeConsentSheet } from './RevokeConsentSheet';
+
+export function AnalysisConsentCard() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'profile.consent' });
+  const consentAt = useAccount().data?.analysisConsentAt;
+  // Deletion stays on offer while the history is unknown.
+  const offersDeletion = useAnalysisHistory().data?.length !== 0;
+  const deleteAnalyses = useDeleteAllAnalyses();
+  const [openSheet, setOpenSheet] = useState<'revoke' | 'delete' | null>(null);
+
+  const closeSheet = () => setOpenSheet(null);
+  const handleDeleted = () => {
+    showToast(t('deleted'));
+    closeSheet();
+  };
+
+  return (
+    <>
+      <ActionCard
+        icon={ScanSmileyIcon}
+        title={t('title')}
+        badge={
+          <Badge
+            label={t(consentAt ? 'granted' : 'notGranted')}
+            tone={consentAt ? 'success' : 'neutral'}
+          />
+        }
+        body={
+          consentAt
+            ? t('grantedBody', { date: formatDate(consentAt, 'full') })
+            : t('notGrantedBody')
+        }
+      >
+        {consentAt && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('revoke')}
+            onPress={() => setOpenSheet('revoke')}
+          />
+        )}
+        {offersDeletion && (
+          <Button
+            variant="secondary"
+            isCompact
+            icon={TrashIcon}
+            label={t('deleteAnalyses')}
+            onPress={() => setOpenSheet('delete')}
+          />
+        )}
+      </ActionCard>
+      <RevokeConsentSheet
+        isOpen={openSheet === 'revoke'}
+        offersDeletion={offersDeletion}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        title={t('deleteTitle')}
+        message={t('deleteMessage')}
+        confirmLabel={t('deleteConfirm')}
+        isLoading={deleteAnalyses.isPending}
+        error={deleteAnalyses.error}
+        onConfirm={() => deleteAnalyses.mutate(undefined, { onSuccess: handleDeleted })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

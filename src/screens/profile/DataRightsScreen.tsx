@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/adapters';
+import { fetchDataExport } from '@/api/dataRights';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { BackHeader, PageTitle } from '@/components/Headers';
+import { Screen } from '@/components/Screen';
+import { toIsoDate } from '@/formatting/dates';
+import type { RootScreenProps } from '@/navigation/types';
+import { showToast } from '@/store/toast';
+import { ActionCard } from './ActionCard';
+
+export function DataRightsScreen({ navigation }: RootScreenProps<'DataRights'>) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'profile.dataRights' });
+  const { fileSharing } = useAdapters();
+  const exportData = useMutation({
+    async mutationFn() {
+      const content = JSON.stringify(await fetchDataExport(), null, 2);
+      await fileSharing
+        .shareJsonFile(`vico-${toIsoDate(new Date())}.json`, content)
+        .catch(() => showToast(t('shareFailed')));
+    },
+  });
+
+  return (
+    <Screen header={<BackHeader />}>
+      <PageTitle title={t('title')} description={t('description')} />
+      <ActionCard icon={ExportIcon} title={t('exportTitle')} body={t('exportBody')}>
+        <ErrorNotice error={exportData.error} />
+        <Button label={t('export')} isLoading={exportData.isPending} onPress={exportData.mutate} />
+      </ActionCard>
+      <ActionCard icon={TrashIcon} tone="danger" title={t('deleteTitle')} body={t('deleteBody')}>
+        <Button
+          variant="secondary"
+          label={t('delete')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ActionCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { BackHeader } from '@/components/Headers';
+import { Screen } from '@/components/Screen';
+import { Question, type QuestionKey } from './questions/Question';
+import type { ProfileAnswers } from './questions/types';
+
+interface EditProfileFormProps {
+  questionKey: QuestionKey;
+  savedAnswers: ProfileAnswers;
+  isSaving: boolean;
+  error: unknown;
+  onSubmit: (answers: ProfileAnswers) => void;
+}
+
+export function EditProfileForm({
+  questionKey,
+  savedAnswers,
+  isSaving,
+  error,
+  onSubmit,
+}: EditProfileFormProps) {
+  const { t } = useTranslation();
+  // A save replaces the whole profile, so the untouched answers follow a refreshed account.
+  const { control, handleSubmit } = useForm({
+    values: savedAnswers,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const city = useWatch({ control, name: 'city' });
+  const isRemovingCity = questionKey === 'city' && city === null;
+
+  return (
+    <Screen
+      header={<BackHeader />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            variant={isRemovingCity ? 'secondary' : 'primary'}
+            label={t(isRemovingCity ? 'profile.questions.city.saveWithoutCity' : 'common.save')}
+            isLoading={isSaving}
+            onPress={handleSubmit((answers) => onSubmit(answers))}
+          />
+        </>
+      }
+    >
+      <Question questionKey={questionKey} control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount, useSaveProfile } from '@/api/account';
+import type { RootScreenProps } from '@/navigation/types';
+import { showToast } from '@/store/toast';
+import { EditProfileForm } from './EditProfileForm';
+
+export function EditProfileScreen({ navigation, route }: RootScreenProps<'EditProfile'>) {
+  const { t } = useTranslation();
+  const profile = useAccount().data?.profile;
+  const saveProfile = useSaveProfile();
+  if (!profile) return null;
+
+  const handleSaved = () => {
+    showToast(t('profile.saved'));
+    navigation.goBack();
+  };
+
+  return (
+    <EditProfileForm
+      questionKey={route.params.questionKey}
+      savedAnswers={profile}
+      isSaving={saveProfile.isPending}
+      error={saveProfile.error}
+      onSubmit={(answers) => saveProfile.mutate(answers, { onSuccess: handleSaved })}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/api/client';
+import { ListRow } from '@/components/List';
+import { formatDate } from '@/formatting/dates';
+import { formatPhone } from '@/formatting/phone';
+import { SettingsGroup } from './SettingsGroup';
+
+export function GuardianGroup({ guardian }: { guardian: Schemas['Guardian'] }) {
+  const { t } = useTranslation();
+  const lines = [formatPhone(guardian.phone)];
+  if (guardian.confirmedAt) {
+    const date = formatDate(guardian.confirmedAt, 'full');
+    lines.push(t(`profile.guardian.${guardian.mode}`, { date }));
+  }
+  return (
+    <SettingsGroup title={t('profile.sections.guardian')}>
+      <ListRow icon={UsersIcon} title={guardian.name} description={lines.join('\n')} />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,49 @@
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { BackHeader, PageTitle } from '@/components/Headers';
+import { ListCard, ListRow } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import { Column } from '@/components/Stack';
+import { Heading, Text } from '@/components/Text';
+import type { RootScreenProps } from '@/navigation/types';
+import { showToast } from '@/store/toast';
+
+function ContactCard() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'profile.legal.contact' });
+  const address = process.env.EXPO_PUBLIC_PRIVACY_CONTACT;
+  const openMailApp = () =>
+    Linking.openURL(`mailto:${address}`).catch(() => showToast(t('noMailApp', { address })));
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={EnvelopeSimpleIcon}
+        title={t('title')}
+        description={address || t('unset')}
+        onPress={address ? openMailApp : undefined}
+      />
+    </ListCard>
+  );
+}
+
+export function LegalScreen({ route }: RootScreenProps<'Legal'>) {
+  const { t } = useTranslation();
+  const { document } = route.params;
+  const { title, summary, sections } = t(`profile.legal.${document}`, { returnObjects: true });
+
+  return (
+    <Screen header={<BackHeader />}>
+      <Column gap="xxl">
+        <PageTitle title={title} description={summary} />
+        {Object.values<{ title: string; body: string }>(sections).map((section) => (
+          <Column key={section.title} gap="sm">
+            <Heading variant="section">{section.title}</Heading>
+            <Text selectable>{section.body}</Text>
+          </Column>
+        ))}
+        {document !== 'credits' && <ContactCard />}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { describe, expect, it } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createAccount } from '@test/accounts';
+import { createAnalysis } from '@test/analyses';
+import { failToConnect, fakeApi } from '@test/fakeApi';
+import { renderScreen } from '@test/renderScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+
+function renderPrivacy(routes = {}) {
+  const requests = fakeApi({
+    'GET /me': createAccount(),
+    'GET /analysis': { items: [createAnalysis()], nextCursor: null },
+    'DELETE /me/analysis-consent': createAccount({ analysisConsentAt: null }),
+    'DELETE /analysis': null,
+    ...routes,
+  });
+  renderScreen(PrivacyScreen);
+  return () => requests.map(({ route }) => route).filter((route) => route.startsWith('DELETE'));
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function revokeWithDeletion() {
+  await pressButton('Retirar autorização');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Apagar também/ }));
+  await pressButton('Retirar');
+}
+
+describe('PrivacyScreen', () => {
+  it('keeps the analyses by default when the consent is revoked', async () => {
+    const listDeletions = renderPrivacy();
+
+    await pressButton('Retirar autorização');
+    await pressButton('Retirar');
+
+    await screen.findByText('Autorização retirada.');
+    expect(listDeletions()).toEqual(['DELETE /me/analysis-consent']);
+  });
+
+  it('deletes the analyses with the revocation when the user asks', async () => {
+    const listDeletions = renderPrivacy();
+
+    await revokeWithDeletion();
+
+    await screen.findByText('Autorização retirada.');
+    expect(listDeletions()).toEqual(['DELETE /me/analysis-consent', 'DELETE /analysis']);
+  });
+
+  it('shows the error when the deletion fails after the revocation', async () => {
+    renderPrivacy({ 'DELETE /analysis': failToConnect });
+
+    await revokeWithDeletion();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/precisa de conexão/);
+  });
+
+  it('still deletes the analyses after an earlier revocation', async () => {
+    const listDeletions = renderPrivacy({ 'GET /me': createAccount({ analysisConsentAt: null }) });
+
+    await pressButton('Apagar minhas análises');
+    await pressButton('Apagar tudo');
+
+    await screen.findByText('Análises apagadas.');
+    expect(listDeletions()).toEqual(['DELETE /analysis']);
+  });
+});

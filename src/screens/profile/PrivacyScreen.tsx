@@ -1,0 +1,68 @@
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { BackHeader, PageTitle } from '@/components/Headers';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import type { RootScreenProps } from '@/navigation/types';
+import { AnalysisConsentCard } from './AnalysisConsentCard';
+import { SettingsGroup } from './SettingsGroup';
+
+const INVENTORY = [
+  {
+    storage: 'never',
+    tone: 'success',
+    items: [
+      { key: 'photo', icon: CameraIcon },
+      { key: 'location', icon: MapPinIcon },
+    ],
+  },
+  {
+    storage: 'account',
+    tone: 'accent',
+    items: [
+      { key: 'account', icon: UserIcon },
+      { key: 'analyses', icon: ChartLineUpIcon },
+      { key: 'routine', icon: ListChecksIcon },
+      { key: 'appointments', icon: CalendarCheckIcon },
+    ],
+  },
+  { storage: 'device', tone: 'neutral', items: [{ key: 'device', icon: DeviceMobileIcon }] },
+] as const;
+
+export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader />}>
+      <PageTitle
+        title={t('profile.privacy.title')}
+        description={t('profile.privacy.description')}
+      />
+      <AnalysisConsentCard />
+      {INVENTORY.map(({ storage, tone, items }) => (
+        <SettingsGroup key={storage} title={t(`profile.privacy.storage.${storage}`)}>
+          {items.map(({ key, icon }) => (
+            <ListRow
+              key={key}
+              leading={<IconTile icon={icon} tone={tone} size={40} />}
+              title={t(`profile.privacy.inventory.${key}.title`)}
+              description={t(`profile.privacy.inventory.${key}.description`)}
+            />
+          ))}
+        </SettingsGroup>
+      ))}
+      <Button
+        variant="link"
+        label={t('profile.privacy.readNotice')}
+        onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+      />
+    </Screen>
+  );
+}

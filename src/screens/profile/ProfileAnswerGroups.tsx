@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Icon } from 'phosphor-react-native';
+import { BabyIcon } from 'phosphor-react-native/src/icons/Baby';
+import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
+import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
+import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { useTranslation } from 'react-i18next';
+import type { Profile } from '@/api/account';
+import { ListRow } from '@/components/List';
+import type { QuestionKey } from './questions/Question';
+import { SettingsGroup } from './SettingsGroup';
+import { formatToneLabel, useSkinEstimates } from './useSkinEstimates';
+
+function AnswerRow({
+  questionKey,
+  icon,
+  answer,
+}: {
+  questionKey: QuestionKey;
+  icon: Icon;
+  answer: string;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`profile.questions.${questionKey}.name`)}
+      description={answer}
+      onPress={() => navigation.navigate('EditProfile', { questionKey })}
+    />
+  );
+}
+
+export function SkinAnswers({ profile, isAdult }: { profile: Profile; isAdult: boolean }) {
+  const { t } = useTranslation();
+  const estimates = useSkinEstimates();
+  const describeCorrection = (value: string) => t('profile.estimate.corrected', { value });
+
+  const skinType = profile.skinTypeOverride
+    ? describeCorrection(t(`terms.skinType.${profile.skinTypeOverride}`))
+    : estimates.skinType;
+  const tone = profile.toneOverride
+    ? describeCorrection(formatToneLabel(t, profile.toneOverride))
+    : estimates.tone;
+  const sensitivities =
+    profile.sensitivities.map((key) => t(`terms.sensitivity.${key}`)).join(', ') ||
+    t('profile.questions.sensitivities.none');
+  const pregnancy = t(
+    `profile.questions.pregnancy.${profile.isPregnantOrBreastfeeding ? 'yes' : 'no'}`,
+  );
+
+  return (
+    <SettingsGroup title={t('profile.sections.skin')}>
+      <AnswerRow questionKey="skinType" icon={DropIcon} answer={skinType} />
+      <AnswerRow questionKey="tone" icon={PaletteIcon} answer={tone} />
+      <AnswerRow questionKey="sensitivities" icon={ProhibitIcon} answer={sensitivities} />
+      {isAdult && <AnswerRow questionKey="pregnancy" icon={BabyIcon} answer={pregnancy} />}
+    </SettingsGroup>
+  );
+}
+
+export function PersonalAnswers({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const city = profile.city ?? t('profile.notInformed');
+  const sex = t(
+    profile.sex ? `profile.questions.sex.options.${profile.sex}` : 'profile.notInformed',
+  );
+  return (
+    <SettingsGroup title={t('profile.sections.personal')}>
+      <AnswerRow
+        questionKey="budget"
+        icon={CoinsIcon}
+        answer={t(`terms.budget.${profile.budget}`)}
+      />
+      <AnswerRow questionKey="city" icon={MapPinIcon} answer={city} />
+      <AnswerRow
+        questionKey="climate"
+        icon={CloudSunIcon}
+        answer={t(`terms.climate.${profile.climate}`)}
+      />
+      <AnswerRow questionKey="sex" icon={UserIcon} answer={sex} />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,90 @@
+import { describe, expect, it } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAccount } from '@test/accounts';
+import { createAnalysis } from '@test/analyses';
+import { failToConnect, fakeApi } from '@test/fakeApi';
+import { renderScreen } from '@test/renderScreen';
+import type { Account } from '@/api/account';
+import { useSessionStore } from '@/store/session';
+import { ProfileScreen } from './ProfileScreen';
+
+async function renderProfile(account: Partial<Account> = {}, routes = {}) {
+  const requests = fakeApi({
+    'GET /me': createAccount(account),
+    'GET /analysis': { items: [createAnalysis({ skinType: 'oily' })], nextCursor: null },
+    'PUT /me/language': createAccount({ language: 'en' }),
+    'POST /auth/logout': null,
+    ...routes,
+  });
+  const { navigations } = renderScreen(ProfileScreen);
+  await screen.findByText('Na última análise: Oleosa');
+  return { requests, navigations };
+}
+
+describe('ProfileScreen', () => {
+  it.each([
+    ['Minhas consultas', 'MyAppointments'],
+    ['Lembretes', 'Reminders'],
+    ['Usar código da clínica', 'RedeemClinicCode'],
+    ['Alterar senha', 'ChangePassword'],
+    [/Área profissional/, 'ProfessionalArea'],
+  ])('opens %s', async (name, routeName) => {
+    const { navigations } = await renderProfile({ role: 'professional' });
+
+    fireEvent.press(screen.getByRole('button', { name }));
+
+    expect(navigations).toMatchObject([{ name: routeName }]);
+  });
+
+  it('hides the professional area from a consumer', async () => {
+    await renderProfile({ role: 'consumer' });
+
+    expect(screen.queryByText('Área profissional')).toBeNull();
+  });
+
+  it('hides the pregnancy answer from a minor', async () => {
+    await renderProfile({ age: 17 });
+
+    expect(screen.queryByText('Gestação ou amamentação')).toBeNull();
+  });
+
+  it("shows a minor's guardian", async () => {
+    const confirmedAt = '2027-01-05T15:00:00.000Z';
+    await renderProfile({
+      guardian: { name: 'Marta', phone: '+5511977770000', mode: 'supervision', confirmedAt },
+    });
+
+    expect(screen.getByText(/\(11\) 97777-0000.*5 de janeiro de 2027/s)).toBeOnTheScreen();
+  });
+
+  it('stores the chosen language on the server', async () => {
+    const { requests } = await renderProfile();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'English' }));
+
+    await waitFor(() =>
+      expect(requests).toContainEqual(
+        expect.objectContaining({ route: 'PUT /me/language', body: { language: 'en' } }),
+      ),
+    );
+  });
+
+  it('says in the new language that SMS messages have not changed while offline', async () => {
+    await renderProfile({}, { 'PUT /me/language': failToConnect });
+
+    fireEvent.press(screen.getByRole('tab', { name: 'English' }));
+
+    expect(await screen.findByText(/SMS messages have not/)).toBeOnTheScreen();
+  });
+
+  it('signs out only after a confirmation', async () => {
+    await renderProfile();
+    fireEvent.press(screen.getByRole('button', { name: 'Sair da conta' }));
+    const confirmButton = await screen.findByRole('button', { name: 'Sair' });
+    expect(useSessionStore.getState().session).not.toBeNull();
+
+    fireEvent.press(confirmButton);
+
+    await waitFor(() => expect(useSessionStore.getState().endReason).toBe('signed_out'));
+  });
+});

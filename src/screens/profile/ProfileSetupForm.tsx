@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { BackHeader } from '@/components/Headers';
+import { Screen } from '@/components/Screen';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { Question, type QuestionKey } from './questions/Question';
+import type { ProfileAnswers } from './questions/types';
+import { SetupProgress } from './SetupProgress';
+
+const COMMON_STEPS: QuestionKey[] = ['budget', 'city', 'sex', 'sensitivities'];
+
+/** The budget is the one answer without a default. */
+const DEFAULT_ANSWERS: Omit<ProfileAnswers, 'budget'> = {
+  city: null,
+  climate: 'temperate',
+  sex: null,
+  sensitivities: [],
+  isPregnantOrBreastfeeding: false,
+  toneOverride: null,
+  skinTypeOverride: null,
+};
+
+interface ProfileSetupFormProps {
+  isAdult: boolean;
+  isSaving: boolean;
+  error: unknown;
+  onSubmit: (answers: ProfileAnswers) => void;
+  /** Called by the back button of the first step. */
+  onExit: () => void;
+}
+
+export function ProfileSetupForm({
+  isAdult,
+  isSaving,
+  error,
+  onSubmit,
+  onExit,
+}: ProfileSetupFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm<ProfileAnswers>({ defaultValues: DEFAULT_ANSWERS });
+  const { budget, city, sex } = useWatch({ control });
+  const [stepIndex, setStepIndex] = useState(0);
+
+  const asksAboutPregnancy = isAdult && sex !== 'male';
+  const steps: QuestionKey[] = asksAboutPregnancy ? [...COMMON_STEPS, 'pregnancy'] : COMMON_STEPS;
+  const step = steps[stepIndex] ?? 'budget';
+  const isLastStep = stepIndex === steps.length - 1;
+  const isSkippingCity = step === 'city' && !city;
+
+  const openPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useAndroidBack(openPreviousStep);
+
+  const submitAnswers = handleSubmit((answers) =>
+    onSubmit({
+      ...answers,
+      isPregnantOrBreastfeeding: asksAboutPregnancy && answers.isPregnantOrBreastfeeding,
+    }),
+  );
+
+  // The key starts each step scrolled to its top.
+  return (
+    <Screen
+      key={step}
+      header={
+        <BackHeader onBack={openPreviousStep ?? onExit}>
+          <SetupProgress number={stepIndex + 1} total={steps.length} />
+        </BackHeader>
+      }
+      footer={
+        isLastStep ? (
+          <>
+            <ErrorNotice error={error} />
+            <Button
+              label={t('profile.setup.finish')}
+              isLoading={isSaving}
+              onPress={submitAnswers}
+            />
+          </>
+        ) : (
+          <Button
+            variant={isSkippingCity ? 'secondary' : 'primary'}
+            label={t(isSkippingCity ? 'profile.setup.skipCity' : 'common.continue')}
+            isDisabled={budget === undefined}
+            onPress={() => setStepIndex(stepIndex + 1)}
+          />
+        )
+      }
+    >
+      <Question questionKey={step} control={control} />
+    </Screen>
+  );
+}

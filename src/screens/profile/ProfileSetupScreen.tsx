@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useAccount, useSaveProfile } from '@/api/account';
+import { isAdult } from './age';
+import { ProfileSetupForm } from './ProfileSetupForm';
+import { SignOutSheet } from './SignOutSheet';
+
+/** The root navigator replaces this screen as soon as the account has a profile. */
+export function ProfileSetupScreen() {
+  const { data: account } = useAccount();
+  const saveProfile = useSaveProfile();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  if (!account) return null;
+
+  return (
+    <>
+      <ProfileSetupForm
+        isAdult={isAdult(account)}
+        isSaving={saveProfile.isPending}
+        error={saveProfile.error}
+        onSubmit={saveProfile.mutate}
+        onExit={() => setIsSigningOut(true)}
+      />
+      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CitySearch } from '@/components/CitySearch';
+import { ListCard, ListRow } from '@/components/List';
+import { Column } from '@/components/Stack';
+import { Heading, Text } from '@/components/Text';
+import { ClimateQuestion } from './ClimateQuestion';
+import type { QuestionProps } from './types';
+
+export function CityQuestion({ control }: QuestionProps) {
+  const { t } = useTranslation();
+  const { field: cityField } = useController({ control, name: 'city' });
+  const { field: climateField } = useController({ control, name: 'climate' });
+
+  if (cityField.value === null) {
+    return (
+      <CitySearch
+        onSelect={(city) => {
+          cityField.onChange(city.name);
+          climateField.onChange(city.climate);
+        }}
+      />
+    );
+  }
+  return (
+    <Column gap="lg">
+      <ListCard>
+        <ListRow
+          icon={MapPinIcon}
+          title={cityField.value}
+          trailing={
+            <Button
+              variant="link"
+              isCompact
+              label={t('profile.questions.city.change')}
+              onPress={() => cityField.onChange(null)}
+            />
+          }
+        />
+      </ListCard>
+      <Column gap="xs">
+        <Heading variant="section">{t('profile.questions.city.climateTitle')}</Heading>
+        <Text variant="small" color="textSecondary">
+          {t('profile.questions.city.climateHint')}
+        </Text>
+      </Column>
+      <ClimateQuestion control={control} />
+    </Column>
+  );
+}
