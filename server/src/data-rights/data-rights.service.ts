@@ -22,7 +22,9 @@ export class DataRightsService {
       for (const source of this.registry.sources) source.deleteRecords?.(user);
       this.database.orm.delete(users).where(eq(users.id, user.id)).run();
     });
-    // secure_delete zeroes the current pages, but the WAL holds their older versions.
+    // secure_delete zeroes a deleted row, but not the copies that a page rebuild left in unused
+    // space, which VACUUM drops, nor the older page versions in the WAL.
+    this.database.connection.exec('VACUUM');
     this.database.connection.pragma('wal_checkpoint(TRUNCATE)');
   }
 }

@@ -1,0 +1,120 @@
+import type { Database as Connection } from 'better-sqlite3';
+import { getTableName } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { UserDataRegistry, type UserDataSource } from '../src/users/user-data.registry.js';
+import { startTestServer, type TestServer } from './support/test-server.js';
+import { createUser } from './support/users.js';
+
+/** A new table goes either on this list or into the `tables` of a `UserDataSource`. */
+const NON_PERSONAL_TABLES = [
+  '__drizzle_migrations',
+  'catalog_revisions',
+  'offers',
+  'products',
+  'stores',
+];
+
+function listTables(connection: Connection): string[] {
+  return connection
+    .prepare<[], string>(
+      `select name from pragma_table_list
+       where type in ('table', 'virtual') and name not glob 'sqlite_*'`,
+    )
+    .pluck()
+    .all();
+}
+
+/** `users` and every table with a path of foreign keys to it whose ON DELETE matches `action`. */
+function listTablesUnderUsers(connection: Connection, action = '*'): string[] {
+  return connection
+    .prepare<[string], string>(
+      `with recursive descendants(name) as (
+         select 'users'
+         union
+         select child.name
+         from descendants, pragma_table_list child, pragma_foreign_key_list(child.name) reference
+         where reference."table" = descendants.name and reference.on_delete glob ?
+       )
+       select name from descendants`,
+    )
+    .pluck()
+    .all(action);
+}
+
+function listPersonalTables(connection: Connection): string[] {
+  const tablesWithPhone = connection
+    .prepare<[], string>(
+      `select owner.name from pragma_table_list owner, pragma_table_info(owner.name) field
+       where field.name like '%phone%'`,
+    )
+    .pluck()
+    .all();
+  return [...new Set([...listTablesUnderUsers(connection), ...tablesWithPhone])];
+}
+
+function getSources(server: TestServer): UserDataSource[] {
+  return server.app.get(UserDataRegistry).sources;
+}
+
+function listTablesOfSources(sources: UserDataSource[]): string[] {
+  return sources.flatMap((source) => source.tables.map((table) => getTableName(table)));
+}
+
+function subtract(names: string[], excludedNames: string[]): string[] {
+  return names.filter((name) => !excludedNames.includes(name));
+}
+
+describe('tables with personal data', () => {
+  it('include a new table with an indirect foreign key to users', async () => {
+    const { connection } = (await startTestServer()).database;
+
+    connection.exec('create table notes (analysis_id text references analyses (id))');
+
+    expect(listPersonalTables(connection)).toContain('notes');
+  });
+
+  it('include a new table with a phone column', async () => {
+    const { connection } = (await startTestServer()).database;
+
+    connection.exec('create table waiting_list (contact_phone text)');
+
+    expect(listPersonalTables(connection)).toContain('waiting_list');
+  });
+
+  it('each belong to a registered UserDataSource', async () => {
+    const server = await startTestServer();
+
+    const personalTables = listPersonalTables(server.database.connection);
+
+    expect(subtract(personalTables, listTablesOfSources(getSources(server)))).toEqual([]);
+  });
+
+  it('are each deleted by the cascade from users or by deleteRecords', async () => {
+    const server = await startTestServer();
+    const sources = getSources(server).filter((source) => source.deleteRecords === undefined);
+
+    const cascadedTables = listTablesUnderUsers(server.database.connection, 'CASCADE');
+
+    expect(subtract(listTablesOfSources(sources), cascadedTables)).toEqual([]);
+  });
+
+  it('are exported under keys that no two sources share', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+
+    const keys = getSources(server).flatMap((source) => Object.keys(source.exportRecords(user)));
+
+    expect(keys).toEqual([...new Set(keys)]);
+  });
+
+  it('are all tables except those listed as non-personal', async () => {
+    const server = await startTestServer();
+
+    const otherTables = subtract(
+      listTables(server.database.connection),
+      listTablesOfSources(getSources(server)),
+    );
+
+    expect(otherTables.toSorted()).toEqual(NON_PERSONAL_TABLES.toSorted());
+  });
+});
