@@ -14,10 +14,10 @@ export function useSignUp() {
   });
 }
 
-export function useVerifyPhone() {
+export function useVerifyPhone(verificationId: string) {
   return useMutation({
-    mutationFn: (body: Schemas['VerifyRequest']) =>
-      requestApi((api) => api.POST('/auth/verify', { body })),
+    mutationFn: (code: string) =>
+      requestApi((api) => api.POST('/auth/verify', { body: { verificationId, code } })),
     onSuccess: signIn,
   });
 }

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { useChangePassword } from '@/api/auth';
+import { hasErrorCode } from '@/api/errors';
+import { showToast } from '@/store/toast';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PasswordField } from './fields/PasswordField';
+import { FormScreen } from './FormScreen';
+
+export function ChangePasswordScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutate, isPending, error } = useChangePassword();
+  const { currentPassword, newPassword } = createFieldSchemas(t);
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    defaultValues: { currentPassword: '', newPassword: '' },
+    resolver: zodResolver(z.object({ currentPassword, newPassword })),
+  });
+
+  const submit = handleSubmit((values) =>
+    mutate(values, {
+      onSuccess() {
+        showToast(t('auth.changePassword.saved'));
+        navigation.goBack();
+      },
+      onError(requestError) {
+        if (!hasErrorCode(requestError, 'invalid_credentials')) return;
+        const message = t('auth.changePassword.currentPasswordWrong');
+        setError('currentPassword', { message }, { shouldFocus: true });
+      },
+    }),
+  );
+
+  return (
+    <FormScreen
+      icon={LockKeyIcon}
+      title={t('auth.changePassword.title')}
+      description={t('auth.changePassword.description')}
+      submitLabel={t('auth.changePassword.submit')}
+      request={{ isPending, error: hasErrorCode(error, 'invalid_credentials') ? null : error }}
+      onSubmit={submit}
+    >
+      <PasswordField
+        control={control}
+        name="currentPassword"
+        label={t('auth.changePassword.currentPassword')}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <PasswordField
+        control={control}
+        name="newPassword"
+        label={t('auth.fields.newPassword')}
+        isNew
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { HospitalIcon } from 'phosphor-react-native/src/icons/Hospital';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod/mini';
+import type { Schemas } from '@/api/client';
+import { fonts } from '@/theme';
+import { MaskedField } from './fields/MaskedField';
+import { type FormProps, FormScreen } from './FormScreen';
+
+const CODE_TEMPLATE = 'XXXX-XXXX';
+const CODE_MASK = [...CODE_TEMPLATE].map((symbol) => (symbol === 'X' ? /[A-Z\d]/ : symbol));
+
+interface ClinicCodeFormProps extends FormProps<Schemas['ClinicCodeRequest']> {
+  defaultCode?: string;
+  submitLabel: string;
+}
+
+export function ClinicCodeForm({ defaultCode = '', onSubmit, ...props }: ClinicCodeFormProps) {
+  const { t } = useTranslation();
+  const code = z.string().check(z.length(CODE_TEMPLATE.length, t('auth.clinicCode.incomplete')));
+  const { control, handleSubmit } = useForm({
+    defaultValues: { code: defaultCode },
+    resolver: zodResolver(z.object({ code })),
+  });
+  const submit = handleSubmit((values) => onSubmit(values));
+
+  return (
+    <FormScreen
+      icon={HospitalIcon}
+      title={t('auth.clinicCode.title')}
+      description={t('auth.clinicCode.description')}
+      onSubmit={submit}
+      {...props}
+    >
+      <MaskedField
+        control={control}
+        name="code"
+        label={t('auth.clinicCode.label')}
+        hint={t('auth.clinicCode.hint')}
+        placeholder={CODE_TEMPLATE}
+        mask={CODE_MASK}
+        normalizeText={(text) => text.toUpperCase()}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+        contentStyle={styles.code}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: fonts.medium, fontSize: 22, letterSpacing: 4 },
+});

@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { ConsentField } from './fields/ConsentField';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PasswordField } from './fields/PasswordField';
+import { type FormProps, FormScreen } from './FormScreen';
+
+interface ClinicPasswordFormProps extends FormProps<{ password: string }> {
+  phoneSuffix: string;
+}
+
+export function ClinicPasswordForm({ phoneSuffix, request, onSubmit }: ClinicPasswordFormProps) {
+  const { t } = useTranslation();
+  const { newPassword, consent } = createFieldSchemas(t);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { password: '', consent: false },
+    resolver: zodResolver(z.object({ password: newPassword, consent })),
+  });
+
+  return (
+    <FormScreen
+      icon={SealCheckIcon}
+      title={t('auth.clinicCode.passwordTitle')}
+      description={t('auth.clinicCode.passwordDescription', { phoneSuffix })}
+      submitLabel={t('auth.clinicCode.submit')}
+      request={request}
+      onSubmit={handleSubmit(onSubmit)}
+    >
+      <PasswordField control={control} name="password" isNew returnKeyType="done" />
+      <ConsentField control={control} name="consent" label={t('auth.clinicCode.consent')} />
+    </FormScreen>
+  );
+}

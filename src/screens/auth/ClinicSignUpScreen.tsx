@@ -1,0 +1,58 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { signIn } from '@/api/auth';
+import { useCheckClinicCode, useClinicSignUp } from '@/api/clinicCodes';
+import { ClinicCodeForm } from './ClinicCodeForm';
+import { ClinicPasswordForm } from './ClinicPasswordForm';
+import { ClinicResultStep } from './ClinicResultStep';
+
+/** The code, a password, then the analysis. A minor sees it on Home, after the guardian step. */
+export function ClinicSignUpScreen() {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const checkCode = useCheckClinicCode();
+  const signUp = useClinicSignUp();
+  const session = signUp.data;
+
+  usePreventRemove(checkCode.isSuccess, () => {
+    // The code is spent once the account exists, so from then on the only way is forward.
+    if (session) return signIn(session);
+    if (signUp.isPending) return;
+    checkCode.reset();
+    signUp.reset();
+  });
+
+  const submitCode = (values: { code: string }) => {
+    setCode(values.code);
+    checkCode.mutate(values);
+  };
+
+  const submitPassword = ({ password }: { password: string }) =>
+    signUp.mutate(
+      { code, password, consentAccepted: true, disclaimerAccepted: true },
+      {
+        onSuccess(newSession) {
+          if (!newSession.analysis) signIn(newSession);
+        },
+      },
+    );
+
+  if (session?.analysis) {
+    return <ClinicResultStep analysis={session.analysis} onContinue={() => signIn(session)} />;
+  }
+  if (checkCode.isSuccess) {
+    const { phoneSuffix } = checkCode.data;
+    return (
+      <ClinicPasswordForm phoneSuffix={phoneSuffix} request={signUp} onSubmit={submitPassword} />
+    );
+  }
+  return (
+    <ClinicCodeForm
+      defaultCode={code}
+      submitLabel={t('common.continue')}
+      request={checkCode}
+      onSubmit={submitCode}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { useConfirmPasswordReset, useRequestPasswordReset } from '@/api/auth';
+import type { Schemas } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
+import { Column } from '@/components/Stack';
+import { describeSentSms } from './describeSentSms';
+import { BirthDateField } from './fields/BirthDateField';
+import { toIsoBirthDate } from './fields/birthDateText';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PasswordField } from './fields/PasswordField';
+import { SmsCodeField } from './fields/SmsCodeField';
+import { FormScreen } from './FormScreen';
+import { ResendButton } from './ResendButton';
+
+interface ConfirmResetStepProps {
+  phone: string;
+  initialVerification: Schemas['Verification'];
+}
+
+/** Takes the code and the new password, and the birth date once the server asks for it. */
+export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetStepProps) {
+  const { t } = useTranslation();
+  const [{ verificationId }, setVerification] = useState(initialVerification);
+  const [isBirthDateRequired, setIsBirthDateRequired] = useState(false);
+  const requestReset = useRequestPasswordReset();
+  const confirmReset = useConfirmPasswordReset();
+
+  const fields = createFieldSchemas(t);
+  const { control, handleSubmit, resetField, setFocus } = useForm({
+    defaultValues: { code: '', password: '', birthDate: '' },
+    resolver: zodResolver(
+      z.object({
+        code: fields.smsCode,
+        password: fields.newPassword,
+        birthDate: isBirthDateRequired ? fields.birthDate : z.string(),
+      }),
+    ),
+  });
+
+  const submit = handleSubmit(({ code, password, birthDate }) =>
+    confirmReset.mutate(
+      {
+        verificationId,
+        code,
+        password,
+        birthDate: isBirthDateRequired ? toIsoBirthDate(birthDate) : undefined,
+      },
+      {
+        onError(error) {
+          if (hasErrorCode(error, 'birth_date_required')) setIsBirthDateRequired(true);
+        },
+      },
+    ),
+  );
+
+  const resendCode = async () => {
+    confirmReset.reset();
+    setVerification(await requestReset.mutateAsync({ phone }));
+    resetField('code');
+  };
+
+  return (
+    <FormScreen
+      title={t('auth.reset.confirmTitle')}
+      description={describeSentSms(t, phone)}
+      submitLabel={t('auth.reset.submit')}
+      request={confirmReset}
+      onSubmit={submit}
+    >
+      <Column gap="xs">
+        <SmsCodeField
+          control={control}
+          name="code"
+          autoFocus
+          onComplete={() => setFocus('password')}
+        />
+        <ResendButton onResend={resendCode} />
+      </Column>
+      <PasswordField control={control} name="password" label={t('auth.fields.newPassword')} isNew />
+      {isBirthDateRequired && <BirthDateField control={control} name="birthDate" autoFocus />}
+    </FormScreen>
+  );
+}

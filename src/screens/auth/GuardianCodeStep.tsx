@@ -1,0 +1,83 @@
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/api/client';
+import { useConfirmGuardian, useGuardianCodeStatus, useSetGuardian } from '@/api/guardian';
+import { Button } from '@/components/Button';
+import { ListCard, ListRow } from '@/components/List';
+import { Column } from '@/components/Stack';
+import { SmsCodeField } from './fields/SmsCodeField';
+import { FormScreen } from './FormScreen';
+import { PendingAccountActions } from './PendingAccountActions';
+import { ResendButton } from './ResendButton';
+import { useSmsCodeForm } from './useSmsCodeForm';
+
+interface GuardianCodeStepProps {
+  guardian: Schemas['GuardianRequest'];
+  onCorrect: () => void;
+}
+
+/** Waits for the guardian's code, or offers to send one when none is open. */
+export function GuardianCodeStep({ guardian, onCorrect }: GuardianCodeStepProps) {
+  const { t } = useTranslation();
+  const codeStatus = useGuardianCodeStatus();
+  const setGuardian = useSetGuardian();
+  const confirmGuardian = useConfirmGuardian();
+  const { control, submit } = useSmsCodeForm(confirmGuardian);
+  // While the status is unknown the field stays, because the guardian may hold a valid code.
+  const isCodeOpen = codeStatus.data?.isOpen ?? true;
+
+  const openCodeProps = {
+    description: t('auth.guardian.pendingDescription'),
+    submitLabel: t('auth.smsCode.submit'),
+    request: confirmGuardian,
+    onSubmit: submit,
+  };
+  const closedCodeProps = {
+    description: t('auth.guardian.noCodeDescription'),
+    submitLabel: t('auth.guardian.sendCode'),
+    request: setGuardian,
+    onSubmit: () => {
+      confirmGuardian.reset();
+      setGuardian.mutate(guardian);
+    },
+  };
+
+  const resendCode = () => {
+    confirmGuardian.reset();
+    return setGuardian.mutateAsync(guardian);
+  };
+
+  return (
+    <FormScreen
+      header={null}
+      icon={UsersThreeIcon}
+      title={t('auth.guardian.pendingTitle')}
+      {...(isCodeOpen ? openCodeProps : closedCodeProps)}
+    >
+      <ListCard>
+        <ListRow
+          icon={UserIcon}
+          title={guardian.name}
+          description={guardian.phone}
+          trailing={
+            <Button
+              variant="link"
+              isCompact
+              label={t('auth.guardian.correct')}
+              accessibilityLabel={t('auth.guardian.correctLabel')}
+              onPress={onCorrect}
+            />
+          }
+        />
+      </ListCard>
+      {isCodeOpen && (
+        <Column gap="xs">
+          <SmsCodeField control={control} name="code" onComplete={submit} />
+          <ResendButton onResend={resendCode} />
+        </Column>
+      )}
+      <PendingAccountActions />
+    </FormScreen>
+  );
+}

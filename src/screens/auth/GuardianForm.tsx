@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import type { Schemas } from '@/api/client';
+import { FormTextField } from '@/components/FormTextField';
+import { normalizePhone } from '@/formatting/phone';
+import { getGuardianMode } from './age';
+import { CheckboxField } from './fields/CheckboxField';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PhoneField } from './fields/PhoneField';
+import { type FormProps, FormScreen } from './FormScreen';
+
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 100;
+
+function createGuardianSchema(t: TFunction, minorPhone: string) {
+  const isDistinctPhone = (phone: string) => normalizePhone(phone) !== normalizePhone(minorPhone);
+  return z.object({
+    name: z.string().check(z.trim(), z.minLength(MIN_NAME_LENGTH, t('auth.guardian.nameRequired'))),
+    phone: createFieldSchemas(t).phone.check(
+      z.refine(isDistinctPhone, t('auth.errors.guardian_phone_not_distinct')),
+    ),
+    acknowledged: z.boolean().check(z.refine(Boolean, t('auth.guardian.confirmationRequired'))),
+  });
+}
+
+interface GuardianFormProps extends FormProps<Schemas['GuardianRequest']> {
+  minor: { age: number; phone: string };
+  defaultValues?: Schemas['GuardianRequest'];
+  header?: ReactNode;
+  /** Follows the fields. */
+  children?: ReactNode;
+}
+
+export function GuardianForm({
+  minor,
+  defaultValues,
+  onSubmit,
+  children,
+  ...screenProps
+}: GuardianFormProps) {
+  const { t } = useTranslation();
+  const mode = getGuardianMode(minor.age);
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: defaultValues ?? { name: '', phone: '', acknowledged: false },
+    resolver: zodResolver(createGuardianSchema(t, minor.phone)),
+  });
+
+  return (
+    <FormScreen
+      icon={UsersThreeIcon}
+      title={t('auth.guardian.title')}
+      description={t(`auth.guardian.description.${mode}`)}
+      submitLabel={t('common.continue')}
+      onSubmit={handleSubmit(({ name, phone }) => onSubmit({ name, phone, acknowledged: true }))}
+      {...screenProps}
+    >
+      {/* Autofill is off, because it would offer the minor's own name and number. */}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('auth.guardian.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t('auth.guardian.phone')}
+        autoComplete="off"
+      />
+      <CheckboxField
+        control={control}
+        name="acknowledged"
+        label={t(`auth.guardian.confirmation.${mode}`)}
+      />
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '@/api/auth';
+import { ListCard, ListRow } from '@/components/List';
+
+/** What a minor can do besides finishing the guardian step. */
+export function PendingAccountActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  return (
+    <ListCard>
+      <ListRow
+        icon={ShieldCheckIcon}
+        title={t('auth.guardian.dataRights')}
+        onPress={() => navigation.navigate('DataRights')}
+      />
+      <ListRow icon={SignOutIcon} title={t('auth.guardian.signOut')} onPress={signOut} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { useRequestPasswordReset } from '@/api/auth';
+import type { Schemas } from '@/api/client';
+import type { RootScreenProps } from '@/navigation/types';
+import { ConfirmResetStep } from './ConfirmResetStep';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PhoneField } from './fields/PhoneField';
+import { type FormProps, FormScreen } from './FormScreen';
+
+interface ResetFormProps extends FormProps<Schemas['ResetRequest']> {
+  defaultValues: Schemas['ResetRequest'];
+}
+
+function ResetForm({ defaultValues, request, onSubmit }: ResetFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    defaultValues,
+    resolver: zodResolver(z.object({ phone: createFieldSchemas(t).phone })),
+  });
+  return (
+    <FormScreen
+      icon={KeyIcon}
+      title={t('auth.reset.title')}
+      description={t('auth.reset.description')}
+      submitLabel={t('auth.reset.sendCode')}
+      request={request}
+      onSubmit={handleSubmit(onSubmit)}
+    >
+      <PhoneField control={control} name="phone" autoFocus={defaultValues.phone === ''} />
+    </FormScreen>
+  );
+}
+
+export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
+  const [values, setValues] = useState({ phone: route.params.phone });
+  const requestReset = useRequestPasswordReset();
+  usePreventRemove(requestReset.isSuccess, () => requestReset.reset());
+
+  const submitPhone = (submittedValues: Schemas['ResetRequest']) => {
+    setValues(submittedValues);
+    requestReset.mutate(submittedValues);
+  };
+
+  if (requestReset.isSuccess) {
+    return <ConfirmResetStep phone={values.phone} initialVerification={requestReset.data} />;
+  }
+  return <ResetForm defaultValues={values} request={requestReset} onSubmit={submitPhone} />;
+}

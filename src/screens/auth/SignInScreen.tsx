@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { HandWavingIcon } from 'phosphor-react-native/src/icons/HandWaving';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { useLogIn } from '@/api/auth';
+import type { Schemas } from '@/api/client';
+import { Button } from '@/components/Button';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PasswordField } from './fields/PasswordField';
+import { PhoneField } from './fields/PhoneField';
+import { type FormProps, FormScreen } from './FormScreen';
+
+function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { phone, currentPassword } = createFieldSchemas(t);
+  const { control, getValues, handleSubmit, setFocus } = useForm({
+    defaultValues: { phone: '', password: '' },
+    resolver: zodResolver(z.object({ phone, password: currentPassword })),
+  });
+  const submit = handleSubmit((values) => onSubmit(values));
+
+  return (
+    <FormScreen
+      icon={HandWavingIcon}
+      title={t('auth.signIn.title')}
+      description={t('auth.signIn.description')}
+      submitLabel={t('auth.signIn.submit')}
+      request={request}
+      onSubmit={submit}
+    >
+      <PhoneField
+        control={control}
+        name="phone"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
+      <Button
+        variant="link"
+        isCompact
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ResetPassword', { phone: getValues('phone') })}
+      />
+    </FormScreen>
+  );
+}
+
+export function SignInScreen() {
+  const logIn = useLogIn();
+  return <SignInForm request={logIn} onSubmit={logIn.mutate} />;
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { MINIMUM_AGE } from './age';
+import { BirthDateField } from './fields/BirthDateField';
+import { ConsentField } from './fields/ConsentField';
+import { createFieldSchemas } from './fields/fieldSchemas';
+import { PasswordField } from './fields/PasswordField';
+import { PhoneField } from './fields/PhoneField';
+import { type FormProps, FormScreen } from './FormScreen';
+
+export const EMPTY_SIGN_UP = { phone: '', birthDate: '', password: '', consent: false };
+
+export type SignUpValues = typeof EMPTY_SIGN_UP;
+
+interface SignUpFormProps extends FormProps<SignUpValues> {
+  defaultValues: SignUpValues;
+}
+
+export function SignUpForm({ defaultValues, request, onSubmit }: SignUpFormProps) {
+  const { t } = useTranslation();
+  const { phone, birthDate, newPassword, consent } = createFieldSchemas(t);
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues,
+    resolver: zodResolver(z.object({ phone, birthDate, password: newPassword, consent })),
+  });
+
+  return (
+    <FormScreen
+      title={t('auth.signUp.title')}
+      description={t('auth.signUp.description')}
+      submitLabel={t('common.continue')}
+      request={request}
+      onSubmit={handleSubmit(onSubmit)}
+    >
+      <PhoneField
+        control={control}
+        name="phone"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('birthDate')}
+      />
+      <BirthDateField
+        control={control}
+        name="birthDate"
+        hint={t('auth.signUp.birthDateHint', { age: MINIMUM_AGE })}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField control={control} name="password" isNew returnKeyType="done" />
+      <ConsentField control={control} name="consent" label={t('auth.fields.consent')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { type Mask, useMaskedInputProps } from 'react-native-mask-input';
+import type { FormTextFieldProps } from '@/components/FormTextField';
+import { TextField } from '@/components/TextField';
+
+interface MaskedFieldProps<Values extends FieldValues> extends FormTextFieldProps<Values> {
+  mask: Mask;
+  /** Runs before the mask, which drops what it does not expect and would corrupt pasted text. */
+  normalizeText: (text: string, previousText: string) => string;
+}
+
+/** A form field whose value is the masked text. */
+export function MaskedField<Values extends FieldValues>({
+  control,
+  name,
+  mask,
+  normalizeText,
+  ...props
+}: MaskedFieldProps<Values>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const masked = useMaskedInputProps({ mask, value, onChangeText: (text) => onChange(text) });
+  return (
+    <TextField
+      ref={ref}
+      value={masked.value}
+      onChangeText={(text) => masked.onChangeText(normalizeText(text, masked.value))}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
