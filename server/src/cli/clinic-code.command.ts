@@ -5,7 +5,7 @@ import { Database } from '../database/database.js';
 import { JSON_BODY_LIMIT_BYTES } from '../http/limits.js';
 import { resolveArgumentPath } from './resolve-argument-path.js';
 
-export function readAnalysisFile(path: string): unknown {
+function readAnalysisFile(path: string): unknown {
   if (statSync(path).size > JSON_BODY_LIMIT_BYTES) {
     throw new Error(`${path} exceeds the limit of ${JSON_BODY_LIMIT_BYTES} bytes.`);
   }

@@ -1,0 +1,124 @@
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { describe, expect, it } from 'vitest';
+import { createUserWithPassword, logIn, repeatRequest } from './support/auth.js';
+import { setCurrentTime, startTestServer, type TestServer } from './support/test-server.js';
+import { createUser } from './support/users.js';
+
+function logInWithWrongPassword(server: TestServer) {
+  return logIn(server, { password: 'wrong-password' });
+}
+
+describe('POST /auth/login', () => {
+  it.each(['(11) 91234-5678', '+55 11 91234 5678', '011912345678', '5511912345678'])(
+    'finds the account from %s',
+    async (phone) => {
+      const server = await startTestServer();
+      const user = await createUserWithPassword(server);
+
+      const response = await logIn(server, { phone });
+
+      expect(response.body.user.id).toBe(user.id);
+    },
+  );
+
+  it('reads a leading 55 as the area code of an 11-digit number', async () => {
+    const server = await startTestServer();
+    await createUserWithPassword(server, { phone: '+5555991234567' });
+
+    const response = await logIn(server, { phone: '55991234567' });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('answers a wrong password and an unknown phone alike', async () => {
+    const server = await startTestServer();
+    await createUserWithPassword(server);
+
+    const wrongPassword = await logInWithWrongPassword(server);
+    const unknownPhone = await logIn(server, { phone: '+5511955550000' });
+
+    expect(wrongPassword.body).toMatchObject({ statusCode: 400, errorCode: 'invalid_credentials' });
+    expect(unknownPhone.body).toEqual(wrongPassword.body);
+  });
+
+  it("stores the request's language", async () => {
+    const server = await startTestServer();
+    await createUserWithPassword(server);
+
+    const response = await logIn(server).set('Accept-Language', 'en-GB');
+
+    expect(response.body.user.language).toBe('en');
+  });
+
+  it('refuses the right password after 10 wrong ones', async () => {
+    const server = await startTestServer();
+    await createUserWithPassword(server);
+    await repeatRequest(10, () => logInWithWrongPassword(server));
+
+    const response = await logIn(server);
+
+    expect(response.body).toMatchObject({ statusCode: 429, errorCode: 'too_many_attempts' });
+  });
+
+  it('lifts the limit after 15 minutes', async () => {
+    const server = await startTestServer();
+    await createUserWithPassword(server);
+    await repeatRequest(10, () => logInWithWrongPassword(server));
+    setCurrentTime(addMinutes(new Date(), 15));
+
+    const response = await logIn(server);
+
+    expect(response.status).toBe(200);
+  });
+
+  it('answers at most 10 parallel guesses, for an unknown phone too', async () => {
+    const server = await startTestServer();
+
+    const responses = await Promise.all(
+      Array.from({ length: 15 }, () => logInWithWrongPassword(server)),
+    );
+
+    expect(responses.filter(({ status }) => status === 400)).toHaveLength(10);
+  });
+
+  it('limits the requests of one address', async () => {
+    const server = await startTestServer({ environment: { AUTH_REQUESTS_PER_MINUTE: '2' } });
+    await repeatRequest(2, () => logIn(server));
+
+    const response = await logIn(server);
+
+    expect(response.body).toMatchObject({ statusCode: 429, errorCode: 'too_many_requests' });
+  });
+});
+
+describe('sessions', () => {
+  it('ends the current session on POST /auth/logout', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+
+    await user.http.post('/auth/logout').expect(204);
+
+    expect((await user.http.get('/me')).status).toBe(401);
+  });
+
+  it("keeps the account's other sessions on POST /auth/logout", async () => {
+    const server = await startTestServer();
+    const user = await createUserWithPassword(server);
+    const { token } = (await logIn(server)).body;
+
+    await server.http.post('/auth/logout').auth(token, { type: 'bearer' }).expect(204);
+
+    expect((await user.http.get('/me')).status).toBe(200);
+  });
+
+  it('expires a session after 90 days', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+    setCurrentTime(addDays(new Date(), 90));
+
+    const response = await user.http.get('/me');
+
+    expect(response.body).toMatchObject({ statusCode: 401, errorCode: 'invalid_session' });
+  });
+});
