@@ -5,6 +5,7 @@ import { deviceHaptics } from '@/device/haptics';
 import { deviceMap } from '@/device/map';
 import { devicePhotoFiles } from '@/device/photoFiles';
 import { deviceReminders } from '@/device/reminders';
+import { deviceSystemSettings } from '@/device/systemSettings';
 import { deviceTokenStorage } from '@/device/tokenStorage';
 
 registerApp({
@@ -15,6 +16,7 @@ registerApp({
     map: deviceMap,
     photoFiles: devicePhotoFiles,
     reminders: deviceReminders,
+    systemSettings: deviceSystemSettings,
     tokenStorage: deviceTokenStorage,
   },
 });

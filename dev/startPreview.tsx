@@ -19,6 +19,7 @@ registerApp({
     map: browserMap,
     photoFiles: browserPhotoFiles,
     reminders: browserReminders,
+    systemSettings: { open: () => alert('Change the permission in the browser’s site settings.') },
     tokenStorage: browserTokenStorage,
   },
 });

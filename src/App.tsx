@@ -8,6 +8,7 @@ import { AccountQueryProvider } from '@/api/AccountQueryProvider';
 import { setApiUrl } from '@/api/client';
 import { watchConnectivity } from '@/api/connectivity';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { RoutineSync } from '@/components/RoutineSync';
 import { UiProviders } from '@/components/UiProviders';
 import { restoreLanguage } from '@/locales/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -30,6 +31,7 @@ function App({ adapters, startup }: { adapters: Adapters; startup: Promise<unkno
       <ErrorBoundary>
         <AccountQueryProvider>
           <RootNavigator />
+          <RoutineSync />
         </AccountQueryProvider>
       </ErrorBoundary>
     </UiProviders>

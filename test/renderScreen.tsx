@@ -44,6 +44,7 @@ export function renderScreen(
     map: createFakeMap(),
     photoFiles: createFakePhotoFiles(),
     reminders: createFakeReminders(),
+    systemSettings: { open: jest.fn() },
     tokenStorage: { read: jest.fn(), write: jest.fn(), remove: jest.fn() },
     ...adapterOverrides,
   };

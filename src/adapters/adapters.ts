@@ -4,6 +4,7 @@ import type { Haptics } from './haptics';
 import type { MapAdapter } from './map';
 import type { PhotoFiles } from './photoFiles';
 import type { Reminders } from './reminders';
+import type { SystemSettings } from './systemSettings';
 import type { TokenStorage } from './tokenStorage';
 
 /** The platform services that an entry point hands to the app. */
@@ -13,6 +14,7 @@ export interface Adapters {
   map: MapAdapter;
   photoFiles: PhotoFiles;
   reminders: Reminders;
+  systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
 }
 

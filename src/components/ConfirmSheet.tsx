@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
@@ -15,6 +16,8 @@ interface ConfirmSheetProps {
   error?: unknown;
   onConfirm: () => void;
   onClose: () => void;
+  /** A further choice, shown below the message. */
+  children?: ReactNode;
 }
 
 /** Asks before a destructive action. */
@@ -28,11 +31,13 @@ export function ConfirmSheet({
   error,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
+      {children}
       <ErrorNotice error={error} />
       <Column gap="sm">
         <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />

@@ -1,15 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { Icon } from 'phosphor-react-native';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors, headerTints, radii, shadows, type Tone, tones } from '@/theme';
 import { FaceMap } from './FaceMap';
 
-const SHORT_SCREEN_HEIGHT = 700;
-
 /** The face in a disc, with an icon that names the situation. */
 export function Illustration({ icon: BadgeIcon, tone = 'accent' }: { icon: Icon; tone?: Tone }) {
-  const size = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 120 : 184;
+  const size = useIsShortScreen() ? 120 : 184;
   const iconColor = colors[tones[tone].color];
   return (
     <View aria-hidden style={styles.illustration}>

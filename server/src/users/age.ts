@@ -4,9 +4,9 @@ export const ADULT_AGE = 18;
 // The en-CA locale formats dates as YYYY-MM-DD.
 const serverDateFormat = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Sao_Paulo' });
 
-/** Today in São Paulo, as YYYY-MM-DD. */
-export function getServerDate(): string {
-  return serverDateFormat.format(new Date());
+/** The date of `instant` in São Paulo, as YYYY-MM-DD. */
+export function getServerDate(instant = new Date()): string {
+  return serverDateFormat.format(instant);
 }
 
 /**
