@@ -1,3 +1,91 @@
 export const progress = {
-  errors: {},
+  title: 'Evolução',
+  overline: 'Sua pele no tempo',
+  analysisCount_one: '{{count}} análise',
+  analysisCount_other: '{{count}} análises',
+  empty: {
+    title: 'Tudo começa com a *primeira*',
+    message: 'A cada análise, você vê aqui como a textura, a oleosidade e cada sinal mudam.',
+  },
+  trend: { stable: 'Estável', improved: 'Melhorou', worsened: 'Piorou', changed: 'Mudou' },
+  change: {
+    improved_one: 'Melhorou {{count}} ponto',
+    improved_other: 'Melhorou {{count}} pontos',
+    worsened_one: 'Piorou {{count}} ponto',
+    worsened_other: 'Piorou {{count}} pontos',
+    rose_one: 'Subiu {{count}} ponto',
+    rose_other: 'Subiu {{count}} pontos',
+    fell_one: 'Caiu {{count}} ponto',
+    fell_other: 'Caiu {{count}} pontos',
+  },
+  chart: {
+    label: 'Gráfico: {{metric}}',
+    point: '{{metric}} · {{date}}',
+    clinicPoint: '{{metric}} · {{date}} · Clínica',
+    since: 'desde {{date}}',
+    summary_one: 'Este é o seu ponto de partida: {{firstValue}} em {{firstDate}}.',
+    summary_other:
+      'De {{firstValue}} ({{firstDate}}) para {{lastValue}} ({{lastDate}}), com mínimo de {{min}} e máximo de {{max}}.',
+    scale: {
+      texture: 'Quanto maior, mais lisa a pele.',
+      oiliness: 'Quanto maior, mais brilho.',
+      concern: 'Quanto menor a intensidade, melhor.',
+    },
+    clinicLegend: 'Análise feita na clínica',
+  },
+  timeline: {
+    title: 'Histórico',
+    description: '{{skinType}} · Textura {{texture}}',
+    clinic: 'Clínica',
+    first: 'Primeira',
+    edit: 'Editar',
+    finishEditing: 'Concluir',
+  },
+  deletion: {
+    open: 'Excluir a análise de {{date}}',
+    title: 'Excluir esta *análise*?',
+    message: 'A análise de {{date}} sai do histórico e dos gráficos. Não dá para desfazer.',
+    lastMessage:
+      'A análise de {{date}} é a sua única. Sem ela, a sua rotina também é apagada. Não dá para desfazer.',
+    confirm: 'Excluir análise',
+    done: 'Análise excluída.',
+  },
+  compare: {
+    open: 'Comparar duas datas',
+    title: 'Comparar',
+    sameDay: 'No mesmo dia',
+    interval_one: 'Em {{count}} dia',
+    interval_other: 'Em {{count}} dias',
+    verdict: {
+      stable: 'Sua pele está *estável*',
+      improved: 'Sua pele *melhorou*',
+      worsened: 'Sua pele pede *atenção*',
+      changed: 'Sua pele *mudou*',
+    },
+    side: { before: 'Antes', after: 'Depois' },
+    map: 'Mapa do rosto em {{date}}',
+    changeDate: '{{side}}: {{date}}. Trocar a data',
+    pickerTitle: { before: 'Data de *antes*', after: 'Data de *depois*' },
+    calendarHint: 'Os dias marcados têm análise.',
+    chooseTime: 'Qual análise de {{date}}?',
+    caveat: {
+      source:
+        'Uma análise é da clínica e a outra é do app. Os métodos são diferentes, então parte da diferença pode não ser da sua pele.',
+      modelVersion:
+        'Estas análises usaram versões diferentes da nossa leitura. Parte da diferença pode não ser da sua pele.',
+    },
+    changesTitle: 'O que mudou',
+    metricLabel: '{{metric}}: de {{before}} para {{after}}. {{description}}',
+    footnote:
+      '“Estável” é uma diferença que cabe na variação normal entre duas fotos. Na textura, maior é melhor; nos sinais, menor é melhor.',
+    uncompared: 'Sem comparação, por falta de medida em uma das datas: {{metrics}}.',
+    emptyTitle: 'Falta uma *análise*',
+    emptyMessage: 'Com duas análises, você vê as duas lado a lado.',
+  },
+  adherence: {
+    title: 'Rotina no período',
+    steps_one: '{{done}} de {{count}} passo feito entre as duas datas',
+    steps_other: '{{done}} de {{count}} passos feitos entre as duas datas',
+    none: 'Não havia passos de rotina previstos entre as duas datas.',
+  },
 } as const;

@@ -1,6 +1,83 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnalysisHistory } from '@/api/analysis';
+import { useRoutine } from '@/api/routine';
+import { adherenceQuery } from '@/api/stepLogs';
 import { TabHeader } from '@/components/Headers';
+import { InlineQueryView } from '@/components/InlineQueryView';
+import { NextAppointmentCard } from '@/components/NextAppointmentCard';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryView } from '@/components/QueryView';
+import { RoutineUpdateBanner } from '@/components/RoutineUpdateBanner';
 import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { formatDate } from '@/formatting/dates';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { BuildRoutinePrompt } from './BuildRoutinePrompt';
+import { FirstAnalysisPrompt } from './FirstAnalysisPrompt';
+import { LatestAnalysisCard } from './LatestAnalysisCard';
+import { TodayChecklist } from './TodayChecklist';
+
+const CHECKLIST_HEIGHT = 260;
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonBlock height={240} />
+    <SkeletonBlock height={28} width="45%" />
+    <SkeletonBlock height={CHECKLIST_HEIGHT} />
+  </Skeleton>
+);
+
+function getPartOfDay(now: Date) {
+  const hour = now.getHours();
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
 
 export function HomeScreen() {
-  return <Screen header={<TabHeader overline="Viço" title="Home" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const queryClient = useQueryClient();
+  const historyQuery = useAnalysisHistory();
+  const routineQuery = useRoutine();
+
+  // With this, one visit to Home caches everything that Routine and Progress show offline.
+  useEffect(() => {
+    if (historyQuery.isSuccess) void queryClient.prefetchQuery(adherenceQuery);
+  }, [queryClient, historyQuery.isSuccess, historyQuery.dataUpdatedAt]);
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          overline={formatDate(now, 'weekdayDay')}
+          title={t(`home.greeting.${getPartOfDay(now)}`)}
+        />
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <QueryView query={historyQuery} skeleton={skeleton}>
+        {(history) => (
+          <>
+            <OfflineBanner />
+            {history[0] ? (
+              <>
+                <LatestAnalysisCard analysis={history[0]} history={history} now={now} />
+                {routineQuery.data && <RoutineUpdateBanner routine={routineQuery.data} />}
+                <InlineQueryView query={routineQuery} skeletonHeight={CHECKLIST_HEIGHT}>
+                  {(routine) =>
+                    routine ? <TodayChecklist routine={routine} /> : <BuildRoutinePrompt />
+                  }
+                </InlineQueryView>
+              </>
+            ) : (
+              <FirstAnalysisPrompt />
+            )}
+            <NextAppointmentCard />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

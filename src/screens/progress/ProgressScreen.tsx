@@ -1,6 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Analysis, useAnalysisHistory } from '@/api/analysis';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { TabHeader } from '@/components/Headers';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { formatAnalysisDate } from './analysisDates';
+import { DeleteAnalysisSheet, type DeletionTarget } from './DeleteAnalysisSheet';
+import { ProgressList } from './ProgressList';
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonBlock height={44} />
+    <SkeletonBlock height={360} />
+    <SkeletonBlock height={54} />
+  </Skeleton>
+);
+
+function EmptyProgress() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={ChartLineUpIcon}
+      title={t('progress.empty.title')}
+      message={t('progress.empty.message')}
+    >
+      <Button
+        icon={ScanSmileyIcon}
+        label={t('home.firstAnalysis.action')}
+        onPress={() => navigation.navigate('AnalysisFlow')}
+      />
+    </EmptyState>
+  );
+}
 
 export function ProgressScreen() {
-  return <Screen header={<TabHeader overline="Viço" title="Progress" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useAnalysisHistory();
+  const history = query.data ?? [];
+  const hasAnalyses = history.length > 0;
+
+  // The target outlives `isConfirming`, so that the sheet keeps its text while it closes.
+  const [deletionTarget, setDeletionTarget] = useState<DeletionTarget>();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmDeletion = (analysis: Analysis) => {
+    setDeletionTarget({
+      analysisId: analysis.id,
+      dateText: formatAnalysisDate(analysis, history, 'day'),
+      isOnlyAnalysis: history.length === 1,
+    });
+    setIsConfirming(true);
+  };
+
+  const overline = hasAnalyses
+    ? t('progress.analysisCount', { count: history.length })
+    : t('progress.overline');
+
+  return (
+    <Screen
+      header={<TabHeader overline={overline} title={t('progress.title')} />}
+      isScrollable={!hasAnalyses}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={skeleton}>
+        {() =>
+          hasAnalyses ? (
+            <ProgressList history={history} onRefresh={query.refetch} onDelete={confirmDeletion} />
+          ) : (
+            <EmptyProgress />
+          )
+        }
+      </QueryView>
+      {deletionTarget && (
+        <DeleteAnalysisSheet
+          target={deletionTarget}
+          isOpen={isConfirming}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,9 +1,8 @@
 import { RootStack } from '@/navigation/RootStack';
+import { CompareScreen } from './compare/CompareScreen';
 
 export type ProgressRoutes = { CompareAnalyses: undefined };
 
 export const progressScreens = (
-  <>
-    <RootStack.Screen name="CompareAnalyses">{() => null}</RootStack.Screen>
-  </>
+  <RootStack.Screen name="CompareAnalyses" component={CompareScreen} />
 );

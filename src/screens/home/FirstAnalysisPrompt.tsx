@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { FaceMap } from '@/components/FaceMap';
+import { SectionHeader } from '@/components/Headers';
+import { HeroCard } from '@/components/HeroCard';
+import { ListCard, ListRow } from '@/components/List';
+import { Column, Row } from '@/components/Stack';
+import { Heading, Text } from '@/components/Text';
+import { useHeroFaceWidth } from './useHeroFaceWidth';
+
+const STEPS = [
+  { name: 'analysis', icon: ScanSmileyIcon },
+  { name: 'routine', icon: ListChecksIcon },
+  { name: 'progress', icon: ChartLineUpIcon },
+] as const;
+
+export function FirstAnalysisPrompt() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const faceWidth = useHeroFaceWidth();
+  return (
+    <>
+      <HeroCard>
+        <Row gap="sm">
+          <Column isFlexible gap="sm">
+            <Text variant="label" color="onDarkAccent">
+              {t('home.firstAnalysis.overline')}
+            </Text>
+            <Heading color="onDark">{t('home.firstAnalysis.title')}</Heading>
+            <Text variant="small" color="onDarkSecondary">
+              {t('home.firstAnalysis.message')}
+            </Text>
+          </Column>
+          <FaceMap width={faceWidth} isOnDark hasContourLines />
+        </Row>
+        <Button
+          variant="light"
+          icon={ScanSmileyIcon}
+          label={t('home.firstAnalysis.action')}
+          onPress={() => navigation.navigate('AnalysisFlow')}
+        />
+      </HeroCard>
+      <SectionHeader title={t('home.firstAnalysis.stepsTitle')} />
+      <ListCard>
+        {STEPS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`home.firstAnalysis.steps.${name}.title`)}
+            description={t(`home.firstAnalysis.steps.${name}.description`)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

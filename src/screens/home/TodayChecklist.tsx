@@ -1,0 +1,45 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { useTranslation } from 'react-i18next';
+import type { Routine } from '@/api/routine';
+import { SectionHeader } from '@/components/Headers';
+import { ListCard } from '@/components/List';
+import { Notice } from '@/components/Notice';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useRoutineChecklist } from '@/hooks/useRoutineChecklist';
+import { ChecklistRow } from './ChecklistRow';
+
+/** The steps that are due in the current period. */
+export function TodayChecklist({ routine }: { routine: Routine }) {
+  const { t } = useTranslation();
+  const { period, date, items, doneCount, dueCount, isComplete } = useRoutineChecklist(routine);
+  const morning = useRoutineChecklist(routine, 'am');
+  const isDayComplete = period === 'pm' && morning.date === date && morning.isComplete;
+
+  return (
+    <Column gap="md">
+      <SectionHeader title={t(`home.checklist.title.${period}`)}>
+        <Text variant="smallStrong" color={isComplete ? 'success' : 'textSecondary'}>
+          {t('home.checklist.count', { doneCount, dueCount })}
+        </Text>
+      </SectionHeader>
+      <ListCard>
+        {items
+          .filter(({ isRestDay }) => !isRestDay)
+          .map((item) => (
+            <ChecklistRow key={item.step.category} item={item} />
+          ))}
+      </ListCard>
+      {isComplete && (
+        <Notice
+          tone="success"
+          icon={CheckCircleIcon}
+          title={t(
+            isDayComplete ? 'home.checklist.dayComplete' : `routine.finished.title.${period}`,
+          )}
+          message={t(`routine.finished.message.${period}`)}
+        />
+      )}
+    </Column>
+  );
+}

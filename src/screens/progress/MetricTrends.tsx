@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Analysis } from '@/api/analysis';
+import { Chip, ChipScroller } from '@/components/Chip';
+import { Column } from '@/components/Stack';
+import { getMeasuredMetricKeys, type MetricKey } from './comparison';
+import { MetricCard } from './MetricCard';
+import { getMetricLabel } from './metricPresentation';
+
+/** The metric chips and the selected metric's chart. The latest main concern comes first. */
+export function MetricTrends({ history }: { history: Analysis[] }) {
+  const { t } = useTranslation();
+  const [selectedKey, setSelectedKey] = useState<MetricKey>();
+  const mainKey: MetricKey = history[0]?.concerns[0]?.key ?? 'texture';
+  const metricKeys = [mainKey, ...getMeasuredMetricKeys(history).filter((key) => key !== mainKey)];
+  const metricKey = metricKeys.find((key) => key === selectedKey) ?? mainKey;
+
+  return (
+    <Column gap="md">
+      <ChipScroller>
+        {metricKeys.map((key) => (
+          <Chip
+            key={key}
+            role="radio"
+            label={getMetricLabel(t, key)}
+            isSelected={key === metricKey}
+            onPress={() => setSelectedKey(key)}
+          />
+        ))}
+      </ChipScroller>
+      <MetricCard history={history} metricKey={metricKey} />
+    </Column>
+  );
+}

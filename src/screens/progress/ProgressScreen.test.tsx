@@ -1,0 +1,153 @@
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { createAnalysis } from '@test/analyses';
+import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import { createAnalysisOn, setCurrentDay } from '@test/history';
+import { renderScreen } from '@test/renderScreen';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { Analysis } from '@/api/analysis';
+import { ProgressScreen } from './ProgressScreen';
+
+// The canvas is mounted only after a layout event, which Jest never sends.
+jest.mock('@shopify/react-native-skia', () => ({}));
+
+function renderProgress(history: Analysis[], routes = {}) {
+  const requests = fakeApi({ 'GET /analysis': { items: history, nextCursor: null }, ...routes });
+  return { requests, ...renderScreen(ProgressScreen) };
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+beforeEach(() => setCurrentDay(20));
+
+describe('chart', () => {
+  it('summarizes the main concern in text', async () => {
+    renderProgress([
+      createAnalysisOn(15, { severities: { acne: 38 } }),
+      createAnalysisOn(8, { severities: { acne: 70 } }),
+      createAnalysisOn(1, { severities: { acne: 62 } }),
+    ]);
+
+    expect(
+      await screen.findByText(
+        /De 62 \(1 jan\) para 38 \(15 jan\), com mínimo de 38 e máximo de 70/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('calls a higher texture an improvement', async () => {
+    renderProgress([createAnalysisOn(15, { texture: 80 }), createAnalysisOn(1, { texture: 60 })]);
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Textura' }));
+
+    expect(screen.getByText('Melhorou 20 pontos')).toBeOnTheScreen();
+  });
+
+  it('leaves out a severity that was not measured', async () => {
+    renderProgress([
+      createAnalysisOn(15, { severities: { acne: 38 } }),
+      createAnalysisOn(1, { severities: { acne: null } }),
+    ]);
+
+    expect(await screen.findByText(/ponto de partida: 38 em 15 jan/)).toBeOnTheScreen();
+  });
+
+  it("offers no wrinkles metric for a minor's analyses", async () => {
+    renderProgress([createAnalysisOn(15, { severities: { wrinkles: null } })]);
+
+    await screen.findByRole('radio', { name: 'Olheiras' });
+
+    expect(screen.queryByRole('radio', { name: 'Linhas de expressão' })).toBeNull();
+  });
+
+  it('lets a screen reader step to the previous point', async () => {
+    renderProgress([createAnalysisOn(15), createAnalysisOn(1, { severities: { acne: 62 } })]);
+    const chart = await screen.findByRole('slider');
+
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+    expect(chart).toHaveAccessibilityValue({ text: 'Cravos e espinhas · 1 jan: 62' });
+  });
+});
+
+describe('timeline', () => {
+  it('opens a past result', async () => {
+    const { navigations } = renderProgress([createAnalysisOn(15), createAnalysisOn(1)]);
+
+    await pressButton(/^1 de janeiro/);
+
+    expect(navigations).toEqual([{ name: 'AnalysisResult', params: { analysisId: 'analysis-1' } }]);
+  });
+
+  it("marks a clinic's analysis", async () => {
+    renderProgress([createAnalysisOn(15), createAnalysisOn(1, { source: 'clinic' })]);
+
+    expect(await screen.findByRole('button', { name: /^1 de janeiro/ })).toHaveTextContent(
+      /Clínica/,
+    );
+  });
+
+  it('adds the time to two analyses of one day', async () => {
+    const createdAt = new Date(2027, 0, 15, 22, 30).toISOString();
+
+    renderProgress([createAnalysis({ id: 'evening', createdAt }), createAnalysisOn(15)]);
+
+    expect(await screen.findByText('15 de janeiro, 22:30')).toBeOnTheScreen();
+  });
+});
+
+describe('deletion', () => {
+  async function requestDeletion() {
+    await pressButton('Editar');
+    await pressButton('Excluir a análise de 1 de janeiro');
+  }
+
+  it('deletes an analysis after confirmation', async () => {
+    const { requests } = renderProgress([createAnalysisOn(15), createAnalysisOn(1)], {
+      'DELETE /analysis/analysis-1': null,
+    });
+    await requestDeletion();
+
+    await pressButton('Excluir análise');
+
+    expect(requests.map(({ route }) => route)).toContain('DELETE /analysis/analysis-1');
+  });
+
+  it('warns that the routine is deleted with the only analysis', async () => {
+    renderProgress([createAnalysisOn(1)]);
+
+    await requestDeletion();
+
+    expect(await screen.findByText(/a sua rotina também é apagada/)).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection', async () => {
+    renderProgress([createAnalysisOn(1)], { 'DELETE /analysis/analysis-1': failToConnect });
+    await requestDeletion();
+
+    await pressButton('Excluir análise');
+
+    expect(await screen.findByText(/precisa de conexão/)).toBeOnTheScreen();
+  });
+});
+
+describe('without analyses', () => {
+  it('offers the first analysis', async () => {
+    const { navigations } = renderProgress([]);
+
+    await pressButton('Fazer minha análise');
+
+    expect(navigations).toEqual([{ name: 'AnalysisFlow' }]);
+  });
+
+  it('loads the history again on retry', async () => {
+    renderProgress([], { 'GET /analysis': createErrorResponse(500, 'internal_error') });
+    await screen.findByRole('button', { name: 'Tentar de novo' });
+    fakeApi({ 'GET /analysis': { items: [createAnalysisOn(1)], nextCursor: null } });
+
+    await pressButton('Tentar de novo');
+
+    expect(await screen.findByText('1 de janeiro')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Analysis } from '@/api/analysis';
+import { AnalysisZoneMap } from '@/components/AnalysisZoneMap';
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { capitalize } from '@/formatting/text';
+import { colors, radii, spacing } from '@/theme';
+import { formatAnalysisDate } from './analysisDates';
+import { compareWithPrevious, getOverallTrend } from './comparison';
+import { TREND_TONES } from './metricPresentation';
+
+interface TimelineEntry {
+  analysis: Analysis;
+  /** Newest first. */
+  history: Analysis[];
+}
+
+function TimelineBadge({ analysis, history }: TimelineEntry) {
+  const { t } = useTranslation();
+  if (analysis.source === 'clinic') {
+    return <Badge label={t('progress.timeline.clinic')} tone="accent" icon={FirstAidIcon} />;
+  }
+  if (analysis === history.at(-1)) return <Badge label={t('progress.timeline.first')} />;
+
+  const changes = compareWithPrevious(analysis, history);
+  if (!changes) return null;
+  const trend = getOverallTrend(changes);
+  return <Badge label={t(`progress.trend.${trend}`)} tone={TREND_TONES[trend]} />;
+}
+
+/** One slice of the timeline's card. With `onDelete`, a delete button replaces the badge. */
+export function TimelineRow({
+  analysis,
+  history,
+  onDelete,
+}: TimelineEntry & { onDelete?: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const date = formatAnalysisDate(analysis, history, 'day');
+  const isFirst = analysis === history.at(0);
+  const isLast = analysis === history.at(-1);
+
+  return (
+    <View style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}>
+      <Row style={!isFirst && styles.divided}>
+        <Touchable
+          onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
+          style={styles.link}
+        >
+          <AnalysisZoneMap analysis={analysis} width={36} />
+          <Row isFlexible isWrapping gap="xs" style={styles.content}>
+            <Column style={styles.texts}>
+              <Text variant="cardTitle">{date}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t('progress.timeline.description', {
+                  skinType: capitalize(t(`terms.skinTypePhrase.${analysis.skinType}`)),
+                  texture: analysis.texture,
+                })}
+              </Text>
+            </Column>
+            {!onDelete && <TimelineBadge analysis={analysis} history={history} />}
+          </Row>
+        </Touchable>
+        {onDelete && (
+          <IconButton
+            icon={TrashIcon}
+            accessibilityLabel={t('progress.deletion.open', { date })}
+            onPress={onDelete}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slice: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  firstSlice: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastSlice: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  divided: { borderTopWidth: 1, borderColor: colors.border },
+  link: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  content: { justifyContent: 'space-between' },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Analysis } from '@/api/analysis';
+import { Chip } from '@/components/Chip';
+import { MonthCalendar, toIsoMonth } from '@/components/MonthCalendar';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { formatDate } from '@/formatting/dates';
+import { spacing } from '@/theme';
+import { getAnalysisDate } from '../analysisDates';
+import { getItemAt } from '../getItemAt';
+
+interface AnalysisPickerProps {
+  /** Newest first, and including `selected`. */
+  analyses: Analysis[];
+  selected: Analysis;
+  onSelect: (analysis: Analysis) => void;
+}
+
+/** A calendar of the days with analyses. A day with several also asks for the time. */
+export function AnalysisPicker({ analyses, selected, onSelect }: AnalysisPickerProps) {
+  const { t } = useTranslation();
+  const [date, setDate] = useState(getAnalysisDate(selected));
+  const [month, setMonth] = useState(toIsoMonth(date));
+  const dates = analyses.map(getAnalysisDate);
+  const getAnalysesOn = (day: string) => analyses.filter((_, index) => dates[index] === day);
+  const dayAnalyses = getAnalysesOn(date).reverse();
+
+  const selectDate = (nextDate: string) => {
+    const matches = getAnalysesOn(nextDate);
+    setDate(nextDate);
+    if (matches.length === 1) onSelect(getItemAt(matches, 0));
+  };
+
+  return (
+    <Column gap="md">
+      <View style={styles.calendar}>
+        <MonthCalendar
+          month={month}
+          minMonth={toIsoMonth(getItemAt(dates, -1))}
+          maxMonth={toIsoMonth(getItemAt(dates, 0))}
+          onMonthChange={setMonth}
+          selectableDates={dates}
+          selectedDate={date}
+          onSelectDate={selectDate}
+        />
+      </View>
+      {dayAnalyses.length > 1 ? (
+        <Column gap="sm">
+          <Text variant="smallStrong">
+            {t('progress.compare.chooseTime', { date: formatDate(date, 'day') })}
+          </Text>
+          <Row isWrapping gap="sm">
+            {dayAnalyses.map((analysis) => (
+              <Chip
+                key={analysis.id}
+                role="radio"
+                label={formatDate(analysis.createdAt, 'time')}
+                isSelected={analysis === selected}
+                onPress={() => onSelect(analysis)}
+              />
+            ))}
+          </Row>
+        </Column>
+      ) : (
+        <Text variant="small" color="textSecondary" isCentered>
+          {t('progress.compare.calendarHint')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Takes some of the gutters, so that a day is 44 points wide on a 320-point screen.
+  calendar: { marginHorizontal: -(spacing.md + 2) },
+});

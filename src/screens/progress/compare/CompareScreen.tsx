@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
+import { useTranslation } from 'react-i18next';
+import { useAnalysisHistory } from '@/api/analysis';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { BackHeader } from '@/components/Headers';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Comparison } from './Comparison';
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonBlock height={360} />
+    <SkeletonBlock height={260} />
+  </Skeleton>
+);
+
+export function CompareScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useAnalysisHistory();
+
+  return (
+    <Screen header={<BackHeader title={t('progress.compare.title')} />}>
+      <QueryView query={query} skeleton={skeleton}>
+        {(history) =>
+          history.length > 1 ? (
+            <Comparison history={history} />
+          ) : (
+            <EmptyState
+              icon={ArrowsLeftRightIcon}
+              title={t('progress.compare.emptyTitle')}
+              message={t('progress.compare.emptyMessage')}
+            >
+              <Button
+                label={t('home.analyseAgain')}
+                onPress={() => navigation.navigate('AnalysisFlow')}
+              />
+            </EmptyState>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
