@@ -62,16 +62,16 @@ export function useSharedAnalysis(id: string) {
   });
 }
 
-export function useAddSlot() {
-  return useBookingMutation((body: Schemas['NewSlot']) =>
-    requestApi((api) => api.POST('/me/listing/slots', { body })),
-  );
+async function addSlots(body: Schemas['NewSlot'] | Schemas['SlotPattern']) {
+  if ('weekdays' in body)
+    return requestApi((api) => api.POST('/me/listing/slot-patterns', { body }));
+  await requestApi((api) => api.POST('/me/listing/slots', { body }));
+  return { createdCount: 1, skippedCount: 0 };
 }
 
-export function useAddSlotPattern() {
-  return useBookingMutation((body: Schemas['SlotPattern']) =>
-    requestApi((api) => api.POST('/me/listing/slot-patterns', { body })),
-  );
+/** Adds one slot or a weekly pattern. */
+export function useAddSlots() {
+  return useBookingMutation(addSlots);
 }
 
 export function useRemoveSlot() {

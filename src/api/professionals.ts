@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { requestApi, type Schemas } from './client';
 import { usePagedQuery } from './pagedQuery';
 
@@ -37,6 +37,12 @@ export function useProfessional(id: string) {
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/professionals/{id}', { params: { path: { id } } }), { signal }),
   });
+}
+
+/** Returns a function that reloads the professional's detail, slots and reviews. */
+export function useRefreshProfessional(id: string) {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: ['professionals', id] });
 }
 
 export function createFreeSlotsQuery(id: string, date: string) {

@@ -53,6 +53,7 @@ export const doctors: Translation<typeof source> = {
   },
   detail: {
     averageRating: 'average',
+    distance: 'away',
     reviewCount_one: 'review',
     reviewCount_other: 'reviews',
     reviewCount_zero: 'reviews',
@@ -85,7 +86,7 @@ export const doctors: Translation<typeof source> = {
   review,
   area,
   errors: {
-    slot_unavailable: 'Slot no longer available. Choose another one below.',
+    slot_unavailable: 'Slot no longer available. Choose another one.',
     own_slot: 'You cannot book your own slots.',
     too_many_pending_requests:
       'You already have 5 requests awaiting an answer. Wait, or cancel one.',

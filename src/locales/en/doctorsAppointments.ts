@@ -3,8 +3,7 @@ import type { Translation } from '../translation';
 
 export const booking: Translation<typeof source.booking> = {
   title: 'Book a visit',
-  changeSlot: 'Change',
-  changeSlotLabel: 'Change time',
+  changeSlot: 'Change time',
   name: 'Name of the person attending',
   nameRequired: 'Enter the name.',
   note: 'Note (optional)',
@@ -51,7 +50,6 @@ export const appointments: Translation<typeof source.appointments> = {
   cancelTitle: 'Cancel this appointment?',
   cancelMessage: 'The slot on {{when}} becomes free again, and {{name}} gets a text message.',
   cancelConfirm: 'Cancel appointment',
-  keep: 'Keep it',
   cancelled: 'Appointment cancelled.',
 };
 
@@ -60,7 +58,13 @@ export const review: Translation<typeof source.review> = {
   title: 'How was your *visit*?',
   starsLabel: 'Your rating',
   starsRequired: 'Choose 1 to 5 stars.',
-  starNames: { 1: 'Poor', 2: 'Fair', 3: 'Good', 4: 'Very good', 5: 'Excellent' },
+  starNames: {
+    poor: 'Poor',
+    fair: 'Fair',
+    good: 'Good',
+    veryGood: 'Very good',
+    excellent: 'Excellent',
+  },
   text: 'Your comment (optional)',
   textPlaceholder: 'Say how it went, without personal or health details.',
   attestation:

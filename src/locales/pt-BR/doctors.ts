@@ -51,6 +51,7 @@ export const doctors = {
   },
   detail: {
     averageRating: 'nota média',
+    distance: 'de distância',
     reviewCount_one: 'avaliação',
     reviewCount_other: 'avaliações',
     reviewCount_zero: 'avaliações',
@@ -83,7 +84,7 @@ export const doctors = {
   review,
   area,
   errors: {
-    slot_unavailable: 'Este horário não está mais disponível. Escolha outro abaixo.',
+    slot_unavailable: 'Este horário não está mais disponível. Escolha outro.',
     own_slot: 'Você não pode agendar na sua própria agenda.',
     too_many_pending_requests:
       'Você já tem 5 pedidos aguardando resposta. Espere ou cancele um deles.',

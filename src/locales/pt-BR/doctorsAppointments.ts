@@ -1,7 +1,6 @@
 export const booking = {
   title: 'Agendar consulta',
-  changeSlot: 'Trocar',
-  changeSlotLabel: 'Trocar horário',
+  changeSlot: 'Trocar horário',
   name: 'Nome de quem vai à consulta',
   nameRequired: 'Informe o nome.',
   note: 'Recado (opcional)',
@@ -48,7 +47,6 @@ export const appointments = {
   cancelTitle: 'Cancelar esta consulta?',
   cancelMessage: 'O horário de {{when}} fica livre de novo, e {{name}} recebe um aviso por SMS.',
   cancelConfirm: 'Cancelar consulta',
-  keep: 'Manter',
   cancelled: 'Consulta cancelada.',
 } as const;
 
@@ -57,7 +55,13 @@ export const review = {
   title: 'Como foi a *consulta*?',
   starsLabel: 'Sua nota',
   starsRequired: 'Escolha de 1 a 5 estrelas.',
-  starNames: { 1: 'Ruim', 2: 'Regular', 3: 'Boa', 4: 'Muito boa', 5: 'Excelente' },
+  starNames: {
+    poor: 'Ruim',
+    fair: 'Regular',
+    good: 'Boa',
+    veryGood: 'Muito boa',
+    excellent: 'Excelente',
+  },
   text: 'Seu comentário (opcional)',
   textPlaceholder: 'Conte como foi o atendimento, sem dados pessoais ou de saúde.',
   attestation:

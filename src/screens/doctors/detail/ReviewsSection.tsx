@@ -1,0 +1,66 @@
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { PagedQuery } from '@/api/pagedQuery';
+import type { ProfessionalDetail, Review } from '@/api/professionals';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { SectionHeader } from '@/components/Headers';
+import { InlineQueryView } from '@/components/InlineQueryView';
+import { Notice } from '@/components/Notice';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { formatDate } from '@/formatting/dates';
+import { spacing } from '@/theme';
+import { ShowMoreButton } from '../ShowMoreButton';
+import { Stars } from '../Stars';
+import { RatingDistribution } from './RatingDistribution';
+
+function ReviewCard({ review }: { review: Review }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Row isWrapping style={styles.heading}>
+        <Stars count={review.stars} />
+        <Text variant="caption" color="textSecondary">
+          {formatDate(`${review.month}-01`, 'monthYear')}
+        </Text>
+      </Row>
+      {review.text !== '' && <Text variant="small">{review.text}</Text>}
+      <Row>
+        <Badge tone="success" icon={SealCheckIcon} label={t('doctors.detail.verified')} />
+      </Row>
+    </Card>
+  );
+}
+
+interface ReviewsSectionProps {
+  professional: ProfessionalDetail;
+  query: PagedQuery<Review>;
+}
+
+export function ReviewsSection({ professional, query }: ReviewsSectionProps) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      <SectionHeader title={t('doctors.detail.reviews')} />
+      {professional.ratingCount === 0 ? (
+        <Notice tone="neutral" icon={ChatCircleIcon} message={t('doctors.detail.noReviews')} />
+      ) : (
+        <>
+          <RatingDistribution professional={professional} />
+          <InlineQueryView query={query} skeletonHeight={128}>
+            {(reviews) => reviews.map((review) => <ReviewCard key={review.id} review={review} />)}
+          </InlineQueryView>
+          <ShowMoreButton query={query} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  heading: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { NearbyProfessional, Slot } from '@/api/professionals';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { TimeZoneLabel } from '@/components/TimeZoneLabel';
+import { Touchable } from '@/components/Touchable';
+import { formatDate } from '@/formatting/dates';
+import { formatNumber } from '@/formatting/numbers';
+import { formatSlotStart } from '@/formatting/slots';
+import { capitalize } from '@/formatting/text';
+import { spacing } from '@/theme';
+import { formatDistance } from '../formatDistance';
+import { ProfessionalIdentity } from '../ProfessionalIdentity';
+import { Star } from '../Stars';
+import { isNearby } from './nearby';
+
+const SHOWN_SLOT_COUNT = 2;
+
+/** A weekday alone is unambiguous only within the next six days. */
+function formatSlotChip({ localDate, localTime }: Slot): string {
+  const isThisWeek = differenceInCalendarDays(parseISO(localDate), new Date()) < 7;
+  const day = capitalize(formatDate(localDate, isThisWeek ? 'weekday' : 'shortDay'));
+  return `${day} ${localTime}`;
+}
+
+function RatingAndDistance({ professional }: { professional: NearbyProfessional }) {
+  const { t } = useTranslation();
+  const { ratingAvg, ratingCount, addressArea, city, distanceKm } = professional;
+  const details = [
+    ratingAvg === null ? t('doctors.search.noReviews') : `(${ratingCount})`,
+    isNearby(professional) ? addressArea : city,
+    formatDistance(distanceKm),
+  ];
+  return (
+    <Row gap="xs">
+      <Star size={16} isFilled={ratingAvg !== null} />
+      {ratingAvg !== null && <Text variant="smallStrong">{formatNumber(ratingAvg, 1)}</Text>}
+      <Text variant="small" color="textSecondary" style={styles.details}>
+        {details.join(' · ')}
+      </Text>
+    </Row>
+  );
+}
+
+/** A search result. Tapping one of its next free times goes straight to the booking form. */
+export function ProfessionalCard({ professional }: { professional: NearbyProfessional }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, distanceKm, nextSlots } = professional;
+  const [firstSlot] = nextSlots;
+  const openDetail = () => navigation.navigate('DoctorDetail', { professional, distanceKm });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={openDetail} style={styles.summary}>
+        <ProfessionalIdentity professional={professional} />
+        <RatingAndDistance professional={professional} />
+      </Touchable>
+      {firstSlot ? (
+        <>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.slots}
+            contentContainerStyle={styles.slotsContent}
+          >
+            {nextSlots.slice(0, SHOWN_SLOT_COUNT).map((slot) => (
+              <Chip
+                key={slot.id}
+                isSelected
+                label={formatSlotChip(slot)}
+                accessibilityLabel={t('doctors.search.bookSlot', {
+                  when: formatSlotStart(slot),
+                  name,
+                })}
+                onPress={() => navigation.navigate('Booking', { professional, slot })}
+              />
+            ))}
+            {nextSlots.length > SHOWN_SLOT_COUNT && (
+              <Chip
+                label={t('doctors.search.moreSlots')}
+                accessibilityLabel={t('doctors.search.moreSlotsLabel', { name })}
+                onPress={openDetail}
+              />
+            )}
+          </ScrollView>
+          <TimeZoneLabel start={firstSlot} />
+        </>
+      ) : (
+        <Text variant="small" color="textSecondary">
+          {t('doctors.search.noSlots')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  summary: { gap: spacing.md },
+  details: { flex: 1 },
+  slots: { marginHorizontal: -spacing.lg },
+  slotsContent: { paddingHorizontal: spacing.lg, gap: 6 },
+});
