@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,8 @@ interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
   /** Rendered at the root: context from inside the screen, such as its route, is not available. */
   children: ReactNode;
 }
@@ -48,12 +50,15 @@ function Handle() {
 }
 
 /** A bottom sheet as tall as its content, which scrolls when it does not fit. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const topInset = useSafeAreaInsets().top + spacing.xl;
-  const paddingBottom = useBottomMargin() + spacing.sm;
+  const bottomMargin = useBottomMargin() + spacing.sm;
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The sheet takes its height from the scrolling content, so that reserves the footer's space.
+  const paddingBottom = footer ? footerHeight + spacing.lg : bottomMargin;
   useAndroidBack(isOpen ? onClose : undefined);
 
   useEffect(() => {
@@ -87,18 +92,21 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       handleComponent={Handle}
     >
       <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom }]}
-        >
+        <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
           <SectionHeader title={title}>
             <IconButton icon={XIcon} accessibilityLabel={t('common.close')} onPress={onClose} />
           </SectionHeader>
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer && (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomMargin }]}
+        >
+          {footer}
+        </View>
+      )}
     </BottomSheetModal>
   );
 }
@@ -116,6 +124,14 @@ const styles = StyleSheet.create({
     marginVertical: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
+  },
+  footer: {
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
   },
   content: { paddingHorizontal: sizes.gutter, gap: spacing.lg },
 });
