@@ -12,6 +12,6 @@ export async function seedDatabase(app: INestApplication): Promise<void> {
   const userIds = await seedAccounts(app);
   await seedCatalog(app);
   await seedClinicCode(app);
-  await seedHistory(app, userIds);
+  seedHistory(app, userIds);
   await seedProfessionals(app, userIds);
 }
