@@ -8,9 +8,18 @@ const MORNING_START_HOUR = 4;
 const NIGHT_START_HOUR = 17;
 const WEEK_DAY_COUNT = 7;
 
-export function getCurrentPeriod(now: Date): Period {
-  const hour = now.getHours();
+function getPeriodOfHour(hour: number): Period {
   return hour >= MORNING_START_HOUR && hour < NIGHT_START_HOUR ? 'am' : 'pm';
+}
+
+export function getCurrentPeriod(now: Date): Period {
+  return getPeriodOfHour(now.getHours());
+}
+
+/** The hours of `period`, from its first. */
+export function getPeriodHours(period: Period): number[] {
+  const hours = Array.from({ length: 24 }, (_, index) => (MORNING_START_HOUR + index) % 24);
+  return hours.filter((hour) => getPeriodOfHour(hour) === period);
 }
 
 /** The device's date that a tick counts for. A night step before 04:00 belongs to the day before. */

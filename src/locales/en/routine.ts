@@ -22,7 +22,8 @@ export const routine: Translation<typeof source> = {
     none: '{{day}}: nothing logged',
   },
   finished: {
-    title: { am: 'Morning complete', pm: 'Night complete' },
+    heading: { am: 'Morning *done*', pm: 'Night *done*' },
+    title: 'Every step is done',
     message: {
       am: 'Outdoors, reapply sunscreen every 2 hours.',
       pm: 'That is all for today. Rest well.',
@@ -103,15 +104,17 @@ export const routine: Translation<typeof source> = {
     description_one: '{{count}} product, at its lowest price. Shipping not included.',
     description_other: '{{count}} products, each counted once. Shipping not included.',
     savingTitle: 'You could save {{saving}}',
+    useCheaper: 'Use the cheaper option',
     savingMessage: '{{category}}: {{product}} suits you too.',
     disclaimer:
       'Educational suggestions that do not replace a dermatologist. Start one new product at a time, and try it on a small area first.',
   },
   swap: {
-    title: 'Swap *product*',
+    title: 'Swap product',
     current: 'Now: {{product}}, {{price}}',
     description: 'Every option suits your skin and your budget.',
-    bothPeriods: 'Swaps morning and night',
+    sharedDescription:
+      'Every option suits your skin and your budget. The swap applies morning and night where the product suits both.',
     samePrice: 'Same price',
     cheaper: '{{price}} less',
     dearer: '{{price}} more',
@@ -127,6 +130,7 @@ export const routine: Translation<typeof source> = {
   },
   changes: {
     title: 'What changed',
+    open: 'See past changes',
     version: 'Version {{version}} · {{date}}',
     cause: {
       analysis: 'After your new *analysis*',
@@ -136,11 +140,10 @@ export const routine: Translation<typeof source> = {
     },
     skinType: 'Skin type',
     fromTo: 'From {{from}} to {{to}}',
-    increase: '{{points}} points higher',
-    decrease: '{{points}} points lower',
+    increase: 'Intensity rose from {{from}} to {{to}}',
+    decrease: 'Intensity fell from {{from}} to {{to}}',
     noStepChanges: 'Your products are still the best options. Keep using them.',
     kind: { added: 'Added', removed: 'Removed', replaced: 'Replaced' },
-    bothPeriods: 'Morning and night',
     previousProduct: 'Before: {{product}}',
     wasManual: 'You had chosen this product.',
     reason: {
@@ -169,6 +172,7 @@ export const routine: Translation<typeof source> = {
     changeTimeOf: '{{reminder}}: change time, now {{time}}',
     hour: 'Hour',
     minute: 'Minute',
+    done: 'Done',
     deniedTitle: 'Notifications are blocked',
     deniedMessage: 'To get reminders, allow notifications from Viço in Settings.',
     failed: 'We could not update your reminders.',

@@ -19,7 +19,8 @@ export const routine = {
     none: '{{day}}: sem registro',
   },
   finished: {
-    title: { am: 'Manhã concluída', pm: 'Noite concluída' },
+    heading: { am: 'Manhã *concluída*', pm: 'Noite *concluída*' },
+    title: 'Todos os passos feitos',
     message: {
       am: 'Ao ar livre, reaplique o protetor a cada 2 horas.',
       pm: 'Por hoje é só. Bom descanso.',
@@ -100,15 +101,17 @@ export const routine = {
     description_one: '{{count}} produto, pelo menor preço. Frete não incluído.',
     description_other: '{{count}} produtos, cada um contado uma vez. Frete não incluído.',
     savingTitle: 'Dá para economizar {{saving}}',
+    useCheaper: 'Usar a opção mais barata',
     savingMessage: '{{category}}: {{product}} também serve para você.',
     disclaimer:
       'Sugestões educativas, que não substituem um dermatologista. Comece um produto novo por vez e teste antes numa área pequena.',
   },
   swap: {
-    title: 'Trocar *produto*',
+    title: 'Trocar produto',
     current: 'Agora: {{product}}, {{price}}',
     description: 'Todas as opções servem para a sua pele e o seu orçamento.',
-    bothPeriods: 'Troca de manhã e à noite',
+    sharedDescription:
+      'Todas as opções servem para a sua pele e o seu orçamento. A troca vale para a manhã e a noite, quando o produto serve para as duas.',
     samePrice: 'Mesmo preço',
     cheaper: '{{price}} a menos',
     dearer: '{{price}} a mais',
@@ -124,6 +127,7 @@ export const routine = {
   },
   changes: {
     title: 'O que mudou',
+    open: 'Ver o que já mudou',
     version: 'Versão {{version}} · {{date}}',
     cause: {
       analysis: 'Depois da sua nova *análise*',
@@ -133,11 +137,10 @@ export const routine = {
     },
     skinType: 'Tipo de pele',
     fromTo: 'De {{from}} para {{to}}',
-    increase: '{{points}} pontos a mais',
-    decrease: '{{points}} pontos a menos',
+    increase: 'A intensidade subiu de {{from}} para {{to}}',
+    decrease: 'A intensidade caiu de {{from}} para {{to}}',
     noStepChanges: 'Seus produtos continuam sendo as melhores opções. Siga com eles.',
     kind: { added: 'Entrou', removed: 'Saiu', replaced: 'Trocado' },
-    bothPeriods: 'Manhã e noite',
     previousProduct: 'Antes: {{product}}',
     wasManual: 'Você tinha escolhido este produto.',
     reason: {
@@ -166,6 +169,7 @@ export const routine = {
     changeTimeOf: '{{reminder}}: mudar horário, agora {{time}}',
     hour: 'Hora',
     minute: 'Minuto',
+    done: 'Pronto',
     deniedTitle: 'As notificações estão bloqueadas',
     deniedMessage: 'Para receber lembretes, permita as notificações do Viço nos ajustes.',
     failed: 'Não deu para atualizar seus lembretes.',

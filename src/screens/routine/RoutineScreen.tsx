@@ -1,6 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRoutine } from '@/api/routine';
 import { TabHeader } from '@/components/Headers';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { NoRoutine } from './NoRoutine';
+import { RoutineSkeleton } from './RoutineSkeleton';
+import { RoutineView } from './RoutineView';
 
 export function RoutineScreen() {
-  return <Screen header={<TabHeader overline="Viço" title="Routine" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const query = useRoutine();
+  const refresh = () =>
+    Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: ['stepLogs'] })]);
+
+  // A tab stays mounted, so returning to it would not pick up a catalogue change by itself.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: ['routine'], stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
+
+  if (query.data) return <RoutineView routine={query.data} onRefresh={refresh} />;
+  return (
+    <Screen
+      header={<TabHeader overline={t('routine.overline')} title={t('routine.title')} />}
+      onRefresh={refresh}
+    >
+      <QueryView query={query} skeleton={<RoutineSkeleton />}>
+        {() => <NoRoutine />}
+      </QueryView>
+    </Screen>
+  );
 }

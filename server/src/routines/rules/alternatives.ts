@@ -84,6 +84,7 @@ export function findCheaperAlternative(state: RoutineState, products: readonly C
       const savingCents = -getPriceDifferenceCents(step, product);
       const isBetterSuggestion =
         product.category === step.category &&
+        product.isTinted === step.product.isTinted &&
         savingCents >= MIN_SAVING_CENTS &&
         savingCents > (best?.savingCents ?? 0) &&
         concerns.every(({ key }) => product.concerns.includes(key)) &&

@@ -5,7 +5,7 @@ import type { ProductCategory } from '../../catalog/product-options.js';
 import type { ConcernKey } from '../../skin-model/skin-model.js';
 import { ADULT_AGE } from '../../users/age.js';
 import type { Budget } from '../../users/profile-options.js';
-import { findConcernActive, getMatchedConcerns } from './product-traits.js';
+import { findConcernActive, getMatchedConcerns, hasSameMainActive } from './product-traits.js';
 import {
   getPeriodSteps,
   isSameStep,
@@ -121,8 +121,16 @@ function addTargetedStep(plan: Plan, concern: ConcernKey, periods: Period[]): vo
   const slots = periods.flatMap((period) =>
     getCategories(concern).map((category): StepSlot => ({ period, category, role: 'targeted' })),
   );
-  const candidates = findCandidates(plan, slots).filter(({ product }) =>
-    product.concerns.includes(concern),
+  // A second product with the same active would be a second purchase for the same effect.
+  const isRedundant = (product: CatalogProduct) =>
+    getTargetedSteps(plan).some(
+      ({ product: other }) =>
+        other?.id !== product.id &&
+        other?.concerns.includes(concern) &&
+        hasSameMainActive(other, product),
+    );
+  const candidates = findCandidates(plan, slots).filter(
+    ({ product }) => product.concerns.includes(concern) && !isRedundant(product),
   );
   const hasActive = ({ product }: Candidate) => findConcernActive(product, concern) !== undefined;
   addBestCandidate(plan, narrowCandidates(candidates, hasActive));
@@ -131,22 +139,23 @@ function addTargetedStep(plan: Plan, concern: ConcernKey, periods: Period[]): vo
 function addAdultSteps(plan: Plan): void {
   const { concerns, budget } = plan.criteria;
   const hasRoom = () => getTargetedSteps(plan).length < MAX_TARGETED_STEP_COUNT[budget];
+
+  // The night needs a third step, so it takes the most severe concern that has a night product.
+  for (const { key } of concerns) {
+    if (!hasThirdNightStep(plan)) addTargetedStep(plan, key, ['pm']);
+  }
   for (const { key } of concerns) {
     if (hasRoom() && getCoveringSteps(plan, key).length === 0) {
       addTargetedStep(plan, key, getOpenPeriods(plan));
     }
   }
 
-  // A top concern above mild is cared for in both periods.
-  const [topConcern] = concerns;
+  // The most severe concern of the whole face is cared for in both periods, unless it is mild.
+  const topConcern = concerns.find(({ key }) => key !== 'dark_circles');
   if (topConcern && hasRoom() && getSeverityLevel(topConcern.severity) !== 'mild') {
     const coveredPeriods = getCoveringSteps(plan, topConcern.key).map((step) => step.period);
     const periods = getOpenPeriods(plan).filter((period) => !coveredPeriods.includes(period));
     addTargetedStep(plan, topConcern.key, periods);
-  }
-
-  for (const { key } of concerns) {
-    if (!hasThirdNightStep(plan)) addTargetedStep(plan, key, ['pm']);
   }
 }
 

@@ -29,11 +29,19 @@ export function hasStrongActive(product: CatalogProduct | null): boolean {
   return getStrongActives(product).length > 0;
 }
 
+export function isMorningProduct({ isLeaveOn, keyActives, spf }: CatalogProduct): boolean {
+  return Boolean(spf) || (isLeaveOn && keyActives.includes('vitamin_c'));
+}
+
 export function findConcernActive(
   product: CatalogProduct,
   concern: ConcernKey,
 ): Active | undefined {
   return product.keyActives.find((active) => ACTIVES_BY_CONCERN[concern].includes(active));
+}
+
+export function hasSameMainActive(left: CatalogProduct, right: CatalogProduct): boolean {
+  return left.keyActives.length > 0 && left.keyActives[0] === right.keyActives[0];
 }
 
 export function getMatchedConcerns(product: CatalogProduct, { concerns }: RoutineCriteria) {
@@ -58,15 +66,16 @@ export function isGentleProduct(product: CatalogProduct): boolean {
   );
 }
 
-export function isEasilyIrritated({ age, skinType, concerns }: RoutineCriteria): boolean {
-  return age < ADULT_AGE || skinType === 'dry' || concerns.some(({ key }) => key === 'redness');
+export function needsMildActives(criteria: RoutineCriteria): boolean {
+  const hasRedness = criteria.concerns.some(({ key }) => key === 'redness');
+  return criteria.age < ADULT_AGE || criteria.isPregnantOrBreastfeeding || hasRedness;
 }
 
 /** The ISO weekdays on which a step with `product` is due. */
 export function getWeekdays(product: CatalogProduct | null, criteria: RoutineCriteria): number[] {
   const strongActives = getStrongActives(product);
   if (strongActives.length === 0) return EVERY_DAY;
-  return strongActives.includes('retinoid') || isEasilyIrritated(criteria)
-    ? TWO_NIGHTS
-    : THREE_NIGHTS;
+  const needsMoreRest =
+    strongActives.includes('retinoid') || criteria.skinType === 'dry' || needsMildActives(criteria);
+  return needsMoreRest ? TWO_NIGHTS : THREE_NIGHTS;
 }

@@ -1,5 +1,6 @@
 import { getSeverityLevel } from '../../analysis/concerns.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
+import type { Active } from '../../catalog/ingredients/actives.js';
 import type { ProductTexture } from '../../catalog/product-options.js';
 import { ADULT_AGE } from '../../users/age.js';
 import type { Budget, Climate } from '../../users/profile-options.js';
@@ -7,17 +8,21 @@ import {
   findConcernActive,
   getMatchedConcerns,
   hasAgeActive,
+  hasSameMainActive,
   hasStrongActive,
-  isEasilyIrritated,
+  needsMildActives,
 } from './product-traits.js';
 import type { RoutineCriteria } from './routine-plan.js';
 import type { StepContext } from './step-fit.js';
 
 const TINTED_MIN_TONE = 4;
 const HIGH_SPF = 50;
+const SOOTHING_ACTIVES: Active[] = ['panthenol', 'centella', 'hyaluronic_acid', 'ceramides'];
 
 /** Points for matching the most severe concern with one of its actives, by the step's role. */
-const CONCERN_POINTS = { targeted: 20, basic: 5, filler: 5 };
+const CONCERN_POINTS = { targeted: 20, basic: 8, filler: 5 };
+const CLAIM_WITHOUT_ACTIVE_WEIGHT = 0.5;
+const COVERED_CONCERN_WEIGHT = 0.4;
 
 const POINTS = {
   preferredTint: 15,
@@ -25,8 +30,10 @@ const POINTS = {
   highSpf: 3,
   ageActive: 6,
   fragranceOrAlcohol: -2,
+  warrantedActive: 4,
+  soothingFiller: 6,
   harshActive: -12,
-  repeatedActive: -6,
+  repeatedActive: -4,
   repeatedBrand: -2,
 };
 
@@ -53,13 +60,18 @@ export function findTintCause({ concerns, tone }: RoutineCriteria) {
   return tone >= TINTED_MIN_TONE ? 'tone' : undefined;
 }
 
-function getConcernPoints(product: CatalogProduct, { slot, criteria }: StepContext): number {
-  const topSeverity = criteria.concerns[0]?.severity ?? 1;
-  const relevance = getMatchedConcerns(product, criteria).reduce(
-    (sum, { key, severity }) => sum + (findConcernActive(product, key) ? severity : severity / 2),
-    0,
-  );
-  return (CONCERN_POINTS[slot.role] * relevance) / topSeverity;
+function getConcernPoints(product: CatalogProduct, context: StepContext): number {
+  const { slot, criteria, otherSteps } = context;
+  let weightedSeverity = 0;
+  for (const { key, severity } of getMatchedConcerns(product, criteria)) {
+    const isCovered = otherSteps.some(
+      ({ role, product: other }) =>
+        role === 'targeted' && other?.id !== product.id && other?.concerns.includes(key),
+    );
+    const claimWeight = findConcernActive(product, key) ? 1 : CLAIM_WITHOUT_ACTIVE_WEIGHT;
+    weightedSeverity += severity * claimWeight * (isCovered ? COVERED_CONCERN_WEIGHT : 1);
+  }
+  return (CONCERN_POINTS[slot.role] * weightedSeverity) / (criteria.concerns[0]?.severity ?? 1);
 }
 
 function getSunscreenPoints(product: CatalogProduct, { criteria }: StepContext): number {
@@ -70,32 +82,45 @@ function getSunscreenPoints(product: CatalogProduct, { criteria }: StepContext):
   );
 }
 
-/** Whether the product's actives are allowed, but more than this skin or this routine calls for. */
-function isHarsh(product: CatalogProduct, { slot, criteria, otherSteps }: StepContext): boolean {
-  if (hasStrongActive(product)) {
-    const isMild = getMatchedConcerns(product, criteria).every(
-      ({ severity }) => getSeverityLevel(severity) === 'mild',
-    );
-    return isMild || isEasilyIrritated(criteria);
-  }
+/** A strong active is worth its rest nights only for a concern above mild, on tolerant skin. */
+function getStrongActivePoints(product: CatalogProduct, { criteria }: StepContext): number {
+  if (!hasStrongActive(product)) return 0;
+  const isMild = getMatchedConcerns(product, criteria).every(
+    ({ severity }) => getSeverityLevel(severity) === 'mild',
+  );
+  return isMild || needsMildActives(criteria) ? POINTS.harshActive : POINTS.warrantedActive;
+}
+
+/** Whether a basic step would add acids or acne actives to skin that already has enough. */
+function isHarshBasic(product: CatalogProduct, { slot, criteria, otherSteps }: StepContext) {
   if (slot.role !== 'basic') return false;
   if (criteria.age < ADULT_AGE && findConcernActive(product, 'acne')) return true;
   const isAcidCleanser = product.ingredientGroups.includes('exfoliating_acids');
   const hasOtherStrongActive = otherSteps.some((step) => hasStrongActive(step.product));
-  return isAcidCleanser && (hasOtherStrongActive || isEasilyIrritated(criteria));
+  return isAcidCleanser && (hasOtherStrongActive || needsMildActives(criteria));
 }
 
-function getRepetitionPoints(product: CatalogProduct, { slot, otherSteps }: StepContext): number {
-  let points = 0;
-  for (const { product: other, role } of otherSteps) {
-    if (!other || other.id === product.id) continue;
-    if (other.brand === product.brand) points += POINTS.repeatedBrand;
-    const areBothTargeted = role === 'targeted' && slot.role === 'targeted';
-    if (areBothTargeted && other.keyActives.some((active) => product.keyActives.includes(active))) {
-      points += POINTS.repeatedActive;
-    }
-  }
-  return points;
+function getRepetitionPoints(product: CatalogProduct, { otherSteps }: StepContext): number {
+  const otherProducts = otherSteps.flatMap(({ product: other }) =>
+    other && other.id !== product.id ? other : [],
+  );
+  const repeatsBrand = otherProducts.some((other) => other.brand === product.brand);
+  const repeatsActive = otherProducts.some(
+    (other) => other.isLeaveOn && hasSameMainActive(other, product),
+  );
+  return (repeatsBrand ? POINTS.repeatedBrand : 0) + (repeatsActive ? POINTS.repeatedActive : 0);
+}
+
+function getSoothingPoints({ keyActives }: CatalogProduct, { slot }: StepContext): number {
+  const isSoothing = keyActives.some((active) => SOOTHING_ACTIVES.includes(active));
+  return slot.role === 'filler' && isSoothing ? POINTS.soothingFiller : 0;
+}
+
+/** A product that another step already uses costs nothing more. */
+function getPricePoints(product: CatalogProduct, { slot, criteria, otherSteps }: StepContext) {
+  const isReused =
+    slot.role === 'targeted' && otherSteps.some((step) => step.product?.id === product.id);
+  return isReused ? 0 : -(product.lowestPriceCents ?? 0) / CENTS_PER_POINT[criteria.budget];
 }
 
 /** How well a product that fits the step suits it. Only differences between scores matter. */
@@ -109,9 +134,11 @@ export function scoreProduct(product: CatalogProduct, context: StepContext): num
     getTexturePoints(product, context) +
     getSunscreenPoints(product, context) +
     getRepetitionPoints(product, context) +
+    getStrongActivePoints(product, context) +
+    getSoothingPoints(product, context) +
+    getPricePoints(product, context) +
     (hasAgeActive(product, criteria) ? POINTS.ageActive : 0) +
     (hasFragranceOrAlcohol ? POINTS.fragranceOrAlcohol : 0) +
-    (isHarsh(product, context) ? POINTS.harshActive : 0) -
-    (product.lowestPriceCents ?? 0) / CENTS_PER_POINT[criteria.budget]
+    (isHarshBasic(product, context) ? POINTS.harshActive : 0)
   );
 }

@@ -6,6 +6,7 @@ import {
   getStrongActives,
   hasStrongActive,
   isGentleProduct,
+  isMorningProduct,
 } from './product-traits.js';
 import type { PlannedStep, RoutineCriteria, StepSlot } from './routine-plan.js';
 
@@ -43,9 +44,7 @@ export interface StepContext {
 export function isSafeInSlot(product: CatalogProduct, { slot, otherSteps }: StepContext): boolean {
   if (product.category !== slot.category) return false;
   if (slot.category === 'sunscreen' && (product.spf ?? 0) < MIN_SPF) return false;
-  if (slot.period === 'pm' && (product.spf || product.keyActives.includes('vitamin_c'))) {
-    return false;
-  }
+  if (slot.period === 'pm' && isMorningProduct(product)) return false;
   if (slot.role === 'filler') return isGentleProduct(product);
 
   const strongActiveCount = getStrongActives(product).length;

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/adapters/adapters';
+import { useAnalysisHistory } from '@/api/analysis';
+import { useBuildRoutine } from '@/api/routine';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { QueryView } from '@/components/QueryView';
+import { RoutineSkeleton } from './RoutineSkeleton';
+
+function AnalysisPrompt() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={ScanSmileyIcon}
+      title={t('routine.empty.noAnalysisTitle')}
+      message={t('routine.empty.noAnalysisMessage')}
+    >
+      <Button
+        label={t('routine.empty.analyse')}
+        onPress={() => navigation.navigate('AnalysisFlow')}
+      />
+    </EmptyState>
+  );
+}
+
+function BuildPrompt() {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const build = useBuildRoutine();
+  return (
+    <EmptyState
+      icon={ListChecksIcon}
+      title={t('routine.empty.noRoutineTitle')}
+      message={t('routine.empty.noRoutineMessage')}
+    >
+      <ErrorNotice error={build.error} />
+      <Button
+        label={t('routine.empty.build')}
+        isLoading={build.isPending}
+        onPress={() => build.mutate(undefined, { onSuccess: () => haptics.play('success') })}
+      />
+    </EmptyState>
+  );
+}
+
+export function NoRoutine() {
+  return (
+    <QueryView query={useAnalysisHistory()} skeleton={<RoutineSkeleton />}>
+      {(analyses) => (analyses.length === 0 ? <AnalysisPrompt /> : <BuildPrompt />)}
+    </QueryView>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMarkUpdatesSeen, useRoutine } from '@/api/routine';
+import { Button } from '@/components/Button';
+import { BackHeader } from '@/components/Headers';
+import { Notice } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import type { RootScreenProps } from '@/navigation/types';
+import { RoutineSkeleton } from './RoutineSkeleton';
+import { RoutineUpdateSection } from './RoutineUpdateSection';
+
+export function RoutineChangesScreen({ navigation }: RootScreenProps<'RoutineChanges'>) {
+  const { t } = useTranslation();
+  const query = useRoutine();
+  const { mutate: markUpdatesSeen } = useMarkUpdatesSeen();
+  const hasUnseenUpdate = query.data?.hasUnseenUpdate;
+  useEffect(() => {
+    if (hasUnseenUpdate) markUpdatesSeen();
+  }, [hasUnseenUpdate, markUpdatesSeen]);
+
+  return (
+    <Screen
+      header={<BackHeader title={t('routine.changes.title')} />}
+      footer={<Button label={t('routine.changes.done')} onPress={() => navigation.goBack()} />}
+    >
+      <QueryView query={query} skeleton={<RoutineSkeleton />}>
+        {(routine) =>
+          routine?.updates.length ? (
+            routine.updates.map((update, index) => (
+              <RoutineUpdateSection key={index} update={update} />
+            ))
+          ) : (
+            <Notice message={t('routine.changes.empty')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

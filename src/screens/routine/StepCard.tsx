@@ -1,0 +1,160 @@
+import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
+import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { isDailyStep } from '@/api/routineSchedule';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CheckCircle } from '@/components/CheckCircle';
+import { Column, Row } from '@/components/Stack';
+import { StepImage } from '@/components/StepImage';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatPrice } from '@/formatting/numbers';
+import type { ChecklistItem } from '@/hooks/useRoutineChecklist';
+import { colors, sizes, spacing } from '@/theme';
+import { describeFrequency, describeMainReason, getProductName } from './describeStep';
+import { useStepImageSize } from './useStepImageSize';
+import type { StepMoves } from './useStepMoves';
+
+export const DRAG_HANDLE_WIDTH = 32;
+
+interface StepCardProps {
+  item: ChecklistItem;
+  moves: StepMoves;
+  onOpenDetails: () => void;
+  onSwap: () => void;
+}
+
+/** Hidden from screen readers, which move a step with the card's actions. */
+function DragHandle({ category }: { category: string }) {
+  const startDrag = useReorderableDrag();
+  if (category === 'sunscreen') {
+    return (
+      <View style={styles.handle}>
+        <LockSimpleIcon size={14} color={colors.outline} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID={`drag-handle-${category}`}
+      onPressIn={startDrag}
+      hitSlop={{ left: spacing.md }}
+      style={styles.handle}
+    >
+      <DotsSixVerticalIcon size={20} weight="bold" color={colors.outline} />
+    </Pressable>
+  );
+}
+
+export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) {
+  const { t } = useTranslation();
+  const imageSize = useStepImageSize();
+  const { step, isDone, isRestDay, toggle } = item;
+  const category = t(`terms.category.${step.category}`);
+  const priceCents = step.product?.lowestPriceCents ?? null;
+  const actions = (['moveUp', 'moveDown'] as const).filter((name) => moves[name]);
+  const amount = t(`routine.amount.${step.category}`);
+
+  return (
+    <Card style={styles.card}>
+      <DragHandle category={step.category} />
+      <Column isFlexible gap="sm">
+        <Row style={styles.top}>
+          <Touchable
+            aria-label={t('routine.step.details', { category, product: getProductName(t, step) })}
+            accessibilityActions={actions.map((name) => ({
+              name,
+              label: t(`routine.step.${name}`),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              moves[nativeEvent.actionName as keyof StepMoves]?.()
+            }
+            onPress={onOpenDetails}
+            style={styles.summary}
+          >
+            <StepImage step={step} size={imageSize} />
+            <Column isFlexible>
+              <Text variant="label" color="textSecondary">{`${step.order} · ${category}`}</Text>
+              <Text variant="cardTitle">{getProductName(t, step)}</Text>
+            </Column>
+          </Touchable>
+          {!isRestDay && (
+            <Touchable
+              role="checkbox"
+              aria-checked={isDone}
+              aria-label={t('routine.step.markDone', { category })}
+              onPress={toggle}
+              style={styles.checkbox}
+            >
+              <CheckCircle isChecked={isDone} />
+            </Touchable>
+          )}
+        </Row>
+
+        <Column gap="xs" style={styles.notes}>
+          <Text variant="small">{describeMainReason(t, step.reasons)}</Text>
+          <Row gap="xs">
+            <DropIcon size={14} color={colors.textSecondary} />
+            <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
+              {isDailyStep(step) ? amount : `${amount} · ${describeFrequency(t, step)}`}
+            </Text>
+          </Row>
+          {isRestDay && (
+            <Row>
+              <Badge icon={MoonStarsIcon} tone="accent" label={t('routine.step.restNight')} />
+            </Row>
+          )}
+        </Column>
+
+        {priceCents !== null && (
+          <Row gap="sm" style={styles.footer}>
+            <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
+              <Text variant="price">{formatPrice(priceCents)}</Text>
+              {`  ${step.product?.brand}`}
+            </Text>
+            <Button
+              variant="link"
+              isCompact
+              icon={SwapIcon}
+              label={t('routine.step.swap')}
+              accessibilityLabel={t('routine.step.swapProduct', { category })}
+              onPress={onSwap}
+            />
+          </Row>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    flexDirection: 'row',
+  },
+  handle: { width: DRAG_HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  top: { alignItems: 'flex-start' },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  checkbox: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  notes: { paddingRight: spacing.sm },
+  flexibleText: { flex: 1 },
+  // The button's touch target is taller than its label.
+  footer: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { setISODay } from 'date-fns/setISODay';
+import type { TFunction } from 'i18next';
+import type { Schemas } from '@/api/client';
+import type { RoutineStep } from '@/api/routine';
+import { isDailyStep } from '@/api/routineSchedule';
+import { formatDate } from '@/formatting/dates';
+import { formatPrice, formatTone } from '@/formatting/numbers';
+import { capitalize } from '@/formatting/text';
+
+type StepReason = Schemas['StepReason'];
+
+// Hermes has no Intl.ListFormat.
+function joinList(t: TFunction, items: string[]): string {
+  const last = items.at(-1) ?? '';
+  if (items.length < 2) return last;
+  return t('routine.list', { start: items.slice(0, -1).join(', '), last });
+}
+
+export function describeReason(t: TFunction, reason: StepReason): string {
+  switch (reason.code) {
+    case 'concern': {
+      const concern = t(`terms.concern.${reason.concern}`).toLowerCase();
+      if (!reason.active) return t('routine.reason.concern', { concern });
+      const active = capitalize(t(`products.active.${reason.active}.name`));
+      return t('routine.reason.concernWithActive', { active, concern });
+    }
+    case 'skin_type':
+      return t('routine.reason.skin_type', {
+        skinType: t(`terms.skinTypePhrase.${reason.skinType}`),
+      });
+    case 'climate':
+      return t(`routine.reason.climate.${reason.climate}`);
+    case 'tone':
+    case 'tinted_for_tone':
+      return t(`routine.reason.${reason.code}`, { tone: formatTone(reason.tone) });
+    case 'spf':
+      return t('routine.reason.spf', { spf: reason.spf });
+    case 'free_of': {
+      const names = reason.sensitivities.map((key) => t(`terms.sensitivity.${key}`).toLowerCase());
+      return t('routine.reason.free_of', { ingredients: joinList(t, names) });
+    }
+    case 'budget':
+      return t('routine.reason.budget', { price: formatPrice(reason.limitCents) });
+    default:
+      return t(`routine.reason.${reason.code}`);
+  }
+}
+
+/** The server lists the most specific reason first. */
+export function describeMainReason(t: TFunction, [reason]: StepReason[]): string {
+  return reason ? describeReason(t, reason) : '';
+}
+
+export function describeFrequency(t: TFunction, step: RoutineStep): string {
+  if (isDailyStep(step)) return t(`routine.step.everyDay.${step.period}`);
+  const days = step.weekdays.map((weekday) => formatDate(setISODay(0, weekday), 'weekday'));
+  return t('routine.step.onNights', { days: joinList(t, days) });
+}
+
+export function getProductName(t: TFunction, step: RoutineStep): string {
+  return step.product?.name ?? t('routine.step.noProduct');
+}
