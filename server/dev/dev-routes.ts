@@ -3,6 +3,8 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
 import { normalizePhone } from '../src/users/phone.js';
+import { addBookingRoutes } from './booking-routes.js';
+import { addClinicCodeRoute } from './clinic-code-route.js';
 import type { FakeSmsSender } from './fake-sms-sender.js';
 import { renderSyntheticFace } from './synthetic-face/render-synthetic-face.js';
 import { TEST_CLINIC_CODE, TEST_LOGINS, TEST_PASSWORD } from './test-logins.js';
@@ -44,4 +46,7 @@ export function addDevRoutes(app: NestExpressApplication, smsSender: FakeSmsSend
       response.attachment('sample-photo.jpg').send(await renderSyntheticFace(query.data));
     else response.status(400).type('text').send(z.prettifyError(query.error));
   });
+
+  addClinicCodeRoute(app);
+  addBookingRoutes(app);
 }
