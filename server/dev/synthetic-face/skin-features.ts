@@ -12,17 +12,17 @@ export type SkinFeatures = Partial<Record<ScoreKey, number>>;
 
 // Relative absorbance per channel: melanin's rises towards blue, haemoglobin's peaks in green.
 const MELANIN: Rgb = [0.74, 1, 1.24];
-const HEMOGLOBIN: Rgb = [0.25, 1, 0.85];
+const HEMOGLOBIN: Rgb = [0.35, 1, 0.87];
 const SHADOW: Rgb = [0.92, 1, 1.04];
 
 function createMirroredPair(patch: Patch): Patch[] {
   return [patch, { ...patch, x: -patch.x, angle: -(patch.angle ?? 0) }];
 }
 
-const FOREHEAD: Patch = { x: 0, y: -40, radiusX: 42, radiusY: 13 };
+const FOREHEAD: Patch = { x: 0, y: -41, radiusX: 44, radiusY: 14 };
 const NOSE: Patch = { x: 0, y: 22, radiusX: 9, radiusY: 17 };
-const CHIN: Patch = { x: 0, y: 99, radiusX: 17, radiusY: 9 };
-const CHEEKS = createMirroredPair({ x: 42, y: 43, radiusX: 15, radiusY: 24 });
+const CHIN: Patch = { x: 0, y: 95, radiusX: 19, radiusY: 9 };
+const CHEEKS = createMirroredPair({ x: 43, y: 40, radiusX: 16, radiusY: 24 });
 const INNER_CHEEKS = createMirroredPair({ x: 34, y: 32, radiusX: 18, radiusY: 13 });
 const WHOLE_FACE = [FOREHEAD, ...CHEEKS, FOREHEAD, ...CHEEKS, CHIN];
 
@@ -56,7 +56,7 @@ function createDisc(center: Point, radius: number): Patch {
 export function paintBlemish(canvas: SkinCanvas, center: Point, random: SeededRandom): void {
   const radius = getRandomBetween(random, 2, 4.5);
   const disc = createDisc(center, radius);
-  canvas.absorbLight(disc, HEMOGLOBIN, getRandomBetween(random, 0.25, 0.6));
+  canvas.absorbLight(disc, HEMOGLOBIN, getRandomBetween(random, 0.2, 0.5));
   canvas.absorbLight(disc, MELANIN, getRandomBetween(random, 0, 0.08));
   const apex = createDisc({ x: center.x, y: center.y - radius / 5 }, radius / 4);
   canvas.absorbLight(apex, SHADOW, -getRandomBetween(random, 0, 0.25));
@@ -67,7 +67,7 @@ export function paintSpot(canvas: SkinCanvas, center: Point, random: SeededRando
   const radiusX = getRandomBetween(random, 1.8, 4.5);
   const radiusY = radiusX * getRandomBetween(random, 0.7, 1);
   const patch = { ...center, radiusX, radiusY, angle: Math.PI * random.getFloat() };
-  canvas.absorbLight(patch, MELANIN, getRandomBetween(random, 0.22, 0.55));
+  canvas.absorbLight(patch, MELANIN, getRandomBetween(random, 0.18, 0.45));
 }
 
 type Painter = (canvas: SkinCanvas, strength: number, random: SeededRandom) => void;
@@ -82,7 +82,7 @@ const PAINTERS: Record<ScoreKey, Painter> = {
   redness: (canvas, strength) => {
     const flush = createMirroredPair({ x: 38, y: 36, radiusX: 30, radiusY: 30 });
     for (const patch of [...flush, { ...NOSE, radiusX: 16, radiusY: 24 }]) {
-      canvas.absorbLight(patch, HEMOGLOBIN, 0.36 * strength);
+      canvas.absorbLight(patch, HEMOGLOBIN, 0.42 * strength);
     }
   },
   wrinkles: (canvas, strength, random) => {
@@ -90,8 +90,15 @@ const PAINTERS: Record<ScoreKey, Painter> = {
       for (const x of [-22, 0, 22]) {
         const angle = x / 300 + getRandomBetween(random, -0.03, 0.03);
         const line = { x, y: y + Math.abs(x) / 25, radiusX: 23, radiusY: 1.1, angle };
-        canvas.absorbLight(line, SHADOW, 0.3 * strength);
+        canvas.absorbLight(line, SHADOW, 0.24 * strength);
       }
+    }
+    const frownLines = createMirroredPair({ x: 4, y: -19, radiusX: 1.1, radiusY: 11 });
+    const eyeLines = [10, 13, 16].flatMap((y) =>
+      createMirroredPair({ x: 35, y, radiusX: 15, radiusY: 0.7, angle: -0.08 }),
+    );
+    for (const line of [...frownLines, ...eyeLines]) {
+      canvas.absorbLight(line, SHADOW, 0.24 * strength);
     }
   },
   pores: (canvas, strength, random) =>
@@ -99,7 +106,7 @@ const PAINTERS: Record<ScoreKey, Painter> = {
       canvas.absorbLight(createDisc(center, 0.7), SHADOW, 0.36 * strength),
     ),
   dehydration: (canvas, strength, random) =>
-    scatterPoints(random, CHEEKS, 260, (center) => {
+    scatterPoints(random, [FOREHEAD, ...CHEEKS], 420, (center) => {
       const angle = random.pickItem([-0.7, 0.7]) + getRandomBetween(random, -0.2, 0.2);
       canvas.absorbLight({ ...center, radiusX: 5, radiusY: 0.5, angle }, SHADOW, 0.2 * strength);
     }),
@@ -109,9 +116,9 @@ const PAINTERS: Record<ScoreKey, Painter> = {
     }
   },
   texture: (canvas, strength, random) =>
-    scatterPoints(random, WHOLE_FACE, 3000, (center) => {
-      const amount = random.pickItem([-0.1, 0.1]) * strength;
-      canvas.absorbLight(createDisc(center, 1.3), SHADOW, amount);
+    scatterPoints(random, WHOLE_FACE, 4000, (center) => {
+      const amount = random.pickItem([-0.17, 0.17]) * strength;
+      canvas.absorbLight(createDisc(center, 1.1), SHADOW, amount);
     }),
   oiliness: (canvas, strength) => {
     const highlights = [
@@ -120,7 +127,7 @@ const PAINTERS: Record<ScoreKey, Painter> = {
       { x: 0, y: 97, radiusX: 11, radiusY: 8 },
       ...createMirroredPair({ x: 38, y: 31, radiusX: 14, radiusY: 11 }),
     ];
-    for (const patch of highlights) canvas.reflectLight(patch, 0.24 * strength);
+    for (const patch of highlights) canvas.reflectLight(patch, 0.3 * strength);
   },
 };
 

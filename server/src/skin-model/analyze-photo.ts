@@ -3,27 +3,46 @@ import type { FaceNetworks } from './face/face-networks.js';
 import { locateLandmarks } from './face/locate-landmarks.js';
 import { segmentSkin } from './face/segment-skin.js';
 import { decodePhoto } from './image/decode-photo.js';
-import { measureSkin } from './metrics/measure-skin.js';
-import { MODEL_PARAMETERS } from './parameters.js';
-import { scoreMeasurements } from './score-measurements.js';
+import { measureSkin, type RawMeasurements } from './metrics/measure-skin.js';
+import { findRetakeReason, isFrameDark } from './quality/check-quality.js';
+import { measurePhotoConditions } from './quality/photo-conditions.js';
+import { MODEL_PARAMETERS } from './scoring/parameters.js';
+import { scoreMeasurements } from './scoring/score-measurements.js';
 import type { SkinModelResult } from './skin-model.js';
-import { computeQuantile } from './statistics.js';
+
+export type PhotoMeasurement =
+  | { status: 'measured'; raw: RawMeasurements }
+  | Extract<SkinModelResult, { status: 'retake' | 'undecodable' }>;
+
+/** Every step that reads pixels. None of them depends on the calibration. */
+export async function measurePhoto(
+  networks: FaceNetworks,
+  photo: Uint8Array,
+): Promise<PhotoMeasurement> {
+  const image = await decodePhoto(photo);
+  if (typeof image === 'string') return { status: 'undecodable', reason: image };
+  if (isFrameDark(image)) return { status: 'retake', reason: 'poor_light' };
+
+  const landmarks = locateLandmarks(networks, image);
+  if (typeof landmarks === 'string') return { status: 'retake', reason: landmarks };
+
+  const face = alignFace(image, landmarks);
+  const conditions = measurePhotoConditions(face);
+  const reason = findRetakeReason(conditions);
+  if (reason) return { status: 'retake', reason };
+
+  const skin = segmentSkin(face);
+  // Texture and oiliness are always reported, so at least one cheek must be bare.
+  if (!skin.zones.left_cheek && !skin.zones.right_cheek)
+    return { status: 'retake', reason: 'face_covered' };
+  return { status: 'measured', raw: measureSkin(skin, conditions) };
+}
 
 export async function analyzePhoto(
   networks: FaceNetworks,
   photo: Uint8Array,
 ): Promise<SkinModelResult> {
-  const image = await decodePhoto(photo);
-  if (typeof image === 'string') return { status: 'undecodable', reason: image };
-  const samples = image.data.filter((_, index) => index % 101 === 0);
-  if (computeQuantile(samples, 0.99) < 110) return { status: 'retake', reason: 'poor_light' };
-  const landmarks = locateLandmarks(networks, image);
-  if (typeof landmarks === 'string') return { status: 'retake', reason: landmarks };
-  const skin = segmentSkin(alignFace(image, landmarks));
-  if (!skin.zones.left_cheek && !skin.zones.right_cheek)
-    return { status: 'retake', reason: 'face_covered' };
-  return {
-    status: 'measured',
-    measurements: scoreMeasurements(measureSkin(skin), MODEL_PARAMETERS),
-  };
+  const result = await measurePhoto(networks, photo);
+  if (result.status !== 'measured') return result;
+  return { status: 'measured', measurements: scoreMeasurements(result.raw, MODEL_PARAMETERS) };
 }

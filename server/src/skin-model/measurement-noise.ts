@@ -1,4 +1,4 @@
-import { MODEL_PARAMETERS } from './parameters.js';
+import { MODEL_PARAMETERS } from './scoring/parameters.js';
 import type { ScoreKey } from './skin-model.js';
 
 /** The change of each score, in points, that 95% of retakes of unchanged skin stay within. */

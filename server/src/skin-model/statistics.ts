@@ -20,13 +20,21 @@ export function computeWeightedMean(items: readonly { value: number; weight: num
   );
 }
 
-/** The linearly interpolated quantile at `fraction` (0 to 1), or NaN when `values` is empty. */
+/** Linearly interpolated quantiles at `fractions` (0 to 1); NaN when `values` is empty. */
+export function computeQuantiles<Fractions extends number[]>(
+  values: ArrayLike<number>,
+  ...fractions: Fractions
+): { [Index in keyof Fractions]: number } {
+  const sorted = new Float64Array(values).sort();
+  return fractions.map((fraction) => {
+    const position = fraction * (sorted.length - 1);
+    const lower = sorted[Math.floor(position)]!;
+    return lower + (sorted[Math.ceil(position)]! - lower) * (position % 1);
+  }) as { [Index in keyof Fractions]: number };
+}
+
 export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
-  if (values.length === 0) return NaN;
-  const sorted = Float64Array.from(values).sort();
-  const position = fraction * (sorted.length - 1);
-  const lower = sorted[Math.floor(position)]!;
-  return lower + (sorted[Math.ceil(position)]! - lower) * (position % 1);
+  return computeQuantiles(values, fraction)[0];
 }
 
 export function computeMedian(values: ArrayLike<number>): number {

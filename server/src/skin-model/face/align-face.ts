@@ -1,5 +1,5 @@
 import { decodeSrgb, getLuminance } from '../image/color.js';
-import { createPlane, type Plane } from '../image/plane.js';
+import { blurPlane, createPlane, type Plane } from '../image/plane.js';
 import {
   getAngle,
   getMidpoint,
@@ -16,12 +16,14 @@ import { type Landmark, LANDMARKS } from './locate-landmarks.js';
  * length and blur radius on it reads as millimetres. The detail grid has two pixels per millimetre.
  */
 export const FACE_GRID = { width: 144, height: 184 };
-export const DETAIL_GRID = { width: FACE_GRID.width * 2, height: FACE_GRID.height * 2 };
+const DETAIL_GRID = { width: FACE_GRID.width * 2, height: FACE_GRID.height * 2 };
 /** The position on the face grid of the point midway between the eyes. */
 export const EYE_MIDPOINT = { x: 72, y: 66 };
 const EYE_DISTANCE_MILLIMETERS = 63;
 /** Added before taking a logarithm, so that black pixels stay finite. */
 const BLACK_LEVEL = 0.0005;
+/** Removes the finest detail, which depends more on the camera and the JPEG than on the skin. */
+const DETAIL_SIGMA_PIXELS = 0.8;
 
 export interface AlignedFace {
   /** Maps the face grid to the photo; its `scale` is in photo pixels per millimetre. */
@@ -87,7 +89,7 @@ function computeLogPlanes({ width, height, data }: RgbImage<Float32Array>) {
     green.data[index] = Math.log(green.data[index]!);
     blue.data[index] = Math.log(blue.data[index]!);
   }
-  return { red, green, blue, luminance, detail };
+  return { red, green, blue, luminance, detail: blurPlane(detail, DETAIL_SIGMA_PIXELS) };
 }
 
 export function alignFace(photo: RgbImage, photoLandmarks: Landmark[]): AlignedFace {
@@ -100,4 +102,9 @@ export function alignFace(photo: RgbImage, photoLandmarks: Landmark[]): AlignedF
     return { x, y, z: landmark.z * toGrid.scale };
   });
   return { toPhoto, landmarks, image, ...computeLogPlanes(image) };
+}
+
+/** The top left of the four detail-grid pixels that cover the face-grid pixel at `index`. */
+export function getDetailIndex(index: number): number {
+  return 4 * index - 2 * (index % FACE_GRID.width);
 }

@@ -21,6 +21,10 @@ export const LANDMARKS = {
   rightEyeInner: 133,
   leftEyeInner: 362,
   leftEyeOuter: 263,
+  noseRoot: 168,
+  noseBridge: 6,
+  rightMouthCorner: 61,
+  leftMouthCorner: 291,
   rightEdge: 234,
   leftEdge: 454,
 } as const;

@@ -1,5 +1,6 @@
 import { getPolygonIndices } from '../image/plane.js';
 import type { Point } from '../image/rgb-image.js';
+import { clamp } from '../statistics.js';
 import { FACE_GRID } from './align-face.js';
 
 /** A Face Mesh landmark index, or one moved down and right by the given millimetres. */
@@ -22,27 +23,37 @@ const REGIONS = {
     [117, 118, 119, 100, 36, 205, 50],
     [346, 347, 348, 329, 266, 425, 280],
   ],
-  noseBridge: [[[193, -8], [417, -8], 351, 122]],
+  /** Between the eyebrows, where frown lines form. */
+  glabella: [[[9, -8, -9], [9, -8, 9], [168, -2, 9], [168, -2, -9]]],
+  /** The under-eye zone, moved clear of the fold that a smile makes in the lower eyelid. */
+  eyeLines: [
+    [[228, 1], [229, 1], [230, 1], [231, 1], [232, 2], [121, 5], [120, 5], [119, 5], [118, 5], [117, 5]],
+    [[448, 1], [449, 1], [450, 1], [451, 1], [452, 2], [350, 5], [349, 5], [348, 5], [347, 5], [346, 5]],
+  ],
   eyes: [
     [33, 7, 163, 144, 145, 153, 154, 155, 133, 173, 157, 158, 159, 160, 161, 246],
     [263, 249, 390, 373, 374, 380, 381, 382, 362, 398, 384, 385, 386, 387, 388, 466],
   ],
 } satisfies Record<string, Vertex[][]>;
 
-/** The indices of the region's pixels on `grid`, given `landmarks` on the face grid. */
+/** Regions keep this far from the grid's border, so that filters need no bounds checks. */
+const BORDER_MILLIMETERS = 6;
+
+/** The indices of the region's pixels on the face grid. */
 export function getRegionIndices(
   landmarks: readonly Point[],
   region: keyof typeof REGIONS,
-  grid = FACE_GRID,
 ): number[] {
-  const scale = grid.width / FACE_GRID.width;
   const polygons: Vertex[][] = REGIONS[region];
   return polygons.flatMap((vertices) => {
     const polygon = vertices.map((vertex) => {
       const [landmarkIndex, down, right = 0] = typeof vertex === 'number' ? [vertex, 0] : vertex;
       const { x, y } = landmarks[landmarkIndex]!;
-      return { x: (x + right) * scale, y: (y + down) * scale };
+      return {
+        x: clamp(x + right, BORDER_MILLIMETERS, FACE_GRID.width - BORDER_MILLIMETERS),
+        y: clamp(y + down, BORDER_MILLIMETERS, FACE_GRID.height - BORDER_MILLIMETERS),
+      };
     });
-    return getPolygonIndices(polygon, grid);
+    return getPolygonIndices(polygon, FACE_GRID);
   });
 }

@@ -11,17 +11,13 @@ export function createPlane({ width, height }: { width: number; height: number }
   return { width, height, data: new Float32Array(width * height) };
 }
 
-/** Returns `first + factor * second`. */
-export function addPlanes(first: Plane, second: Plane, factor: number): Plane {
+/** Returns `first - factor * second`. */
+export function subtractPlanes(first: Plane, second: Plane, factor = 1): Plane {
   const result = createPlane(first);
   for (let index = 0; index < result.data.length; index++) {
-    result.data[index] = first.data[index]! + factor * second.data[index]!;
+    result.data[index] = first.data[index]! - factor * second.data[index]!;
   }
   return result;
-}
-
-export function subtractPlanes(first: Plane, second: Plane): Plane {
-  return addPlanes(first, second, -1);
 }
 
 /**

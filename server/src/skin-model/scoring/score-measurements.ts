@@ -1,0 +1,68 @@
+import type { RawMeasurements } from '../metrics/measure-skin.js';
+import {
+  CONCERN_KEYS,
+  type ConcernKey,
+  type ConcernMeasurement,
+  type ScoreKey,
+  type SkinMeasurements,
+  ZONES,
+} from '../skin-model.js';
+import { computeWeightedMean } from '../statistics.js';
+import { calibrateZones, type ZonePoints } from './calibrate-zones.js';
+import { getConfidence } from './confidence.js';
+import type { ScoringParameters } from './parameters.js';
+import { classifySkinType } from './skin-type.js';
+
+/** Scores equal points up to this value, and approach 100 above it. */
+const LINEAR_RANGE_POINTS = 60;
+
+function toScore(points: number): number {
+  if (points <= LINEAR_RANGE_POINTS) return Math.round(Math.max(0, points));
+  const headroom = 100 - LINEAR_RANGE_POINTS;
+  return Math.round(100 - headroom * Math.exp((LINEAR_RANGE_POINTS - points) / headroom));
+}
+
+function combineZones(zones: ZonePoints[]): number {
+  return toScore(computeWeightedMean(zones));
+}
+
+export function scoreMeasurements(
+  raw: RawMeasurements,
+  parameters: ScoringParameters,
+): SkinMeasurements {
+  const getZones = (key: ScoreKey) => calibrateZones(raw, key, parameters.scores[key]);
+  const tone =
+    1 + parameters.toneBoundaries.filter((boundary) => raw.pigmentation >= boundary).length;
+
+  const scoreConcern = (key: ConcernKey): ConcernMeasurement | null => {
+    const zones = getZones(key);
+    if (zones.length === 0) return null;
+    const coverage = zones.reduce((sum, { weight }) => sum + weight, 0);
+    return {
+      severity: combineZones(zones),
+      confidence: getConfidence(key, { conditions: raw.conditions, tone, coverage }),
+      zones: Object.fromEntries(zones.map(({ zone, value }) => [zone, toScore(value)])),
+    };
+  };
+
+  const shine = getZones('oiliness');
+  const oiliness = combineZones(shine);
+  return {
+    modelVersion: parameters.version,
+    skinType: classifySkinType({
+      oiliness,
+      cheekOiliness: combineZones(
+        shine.filter(({ zone }) => zone === 'left_cheek' || zone === 'right_cheek'),
+      ),
+      redness: combineZones(getZones('redness')),
+      dehydration: combineZones(getZones('dehydration')),
+    }),
+    tone,
+    texture: 100 - combineZones(getZones('texture')),
+    oiliness,
+    concerns: Object.fromEntries(
+      CONCERN_KEYS.map((key) => [key, scoreConcern(key)]),
+    ) as SkinMeasurements['concerns'],
+    coveredZones: ZONES.filter((zone) => !(zone in raw.visibility)),
+  };
+}

@@ -1,0 +1,99 @@
+import { existsSync } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import Papa from 'papaparse';
+import { resolveArgumentPath } from '../../src/cli/resolve-argument-path.js';
+import type { RetakeReason } from '../../src/skin-model/skin-model.js';
+
+export interface LabelledPhoto {
+  path: string;
+  subjectId: string;
+  /** The model-labelled Fitzpatrick class. */
+  tone?: number;
+  age?: number;
+  /** Labelled `neutral` and `smiling` photos of one subject form a retake. */
+  expression?: string;
+  /** `null` for a borderline photo, which may be accepted or refused. */
+  expectedOutcome: 'measured' | RetakeReason | null;
+  /** Set on another encoding of the photo at this path. */
+  referencePath?: string;
+}
+
+type LabelRow = Partial<Record<string, string>>;
+
+const LABEL_FILE = 'labels.csv';
+const POOR_LIGHT_STOPS = -4;
+
+function parseNumber(cell: string | undefined): number | undefined {
+  return cell ? Number(cell) : undefined;
+}
+
+function getExpectedOutcome(row: LabelRow): LabelledPhoto['expectedOutcome'] {
+  const faceCount = parseNumber(row.face_count ?? row.model_labelled_face_count) ?? 1;
+  const stops = parseNumber(row.exposure_stops) ?? 0;
+  if (faceCount !== 1) return faceCount === 0 ? 'no_face' : 'multiple_faces';
+  if (stops !== 0) return stops <= POOR_LIGHT_STOPS ? 'poor_light' : null;
+  if (row.model_labelled_lighting === 'dim_backlit') return 'poor_light';
+  if (row.pose && row.pose !== 'front') return 'head_turned';
+  return row.mode === 'L' ? 'black_and_white' : 'measured';
+}
+
+async function readLabels(directory: string): Promise<LabelledPhoto[]> {
+  const labelPath = join(directory, LABEL_FILE);
+  if (!existsSync(labelPath)) return [];
+  const text = await readFile(labelPath, 'utf8');
+  return Papa.parse<LabelRow>(text, { header: true, skipEmptyLines: true }).data.map(
+    (row, index) => {
+      if (!row.file) throw new Error(`Row ${index + 1} of ${labelPath} has no "file" value.`);
+      const path = join(directory, row.file);
+      return {
+        path,
+        subjectId: row.subject_id || path,
+        tone: parseNumber(row.model_labelled_fitzpatrick),
+        age: parseNumber(row.age ?? row.age_at_photo),
+        expression: row.expression,
+        expectedOutcome: getExpectedOutcome(row),
+        referencePath: row.reference_file ? join(directory, row.reference_file) : undefined,
+      };
+    },
+  );
+}
+
+/** Reads the labels.csv of `directoryArgument` and of each directory directly inside it. */
+export async function loadDataset(directoryArgument: string | undefined): Promise<LabelledPhoto[]> {
+  if (!directoryArgument) throw new Error('Pass the directory of labelled photos as an argument.');
+  const root = resolveArgumentPath(directoryArgument);
+  const directories = [root, ...(await readdir(root)).sort().map((name) => join(root, name))];
+  const photos = (await Promise.all(directories.map(readLabels))).flat();
+  if (photos.length === 0)
+    throw new Error(`No ${LABEL_FILE} lists a photo in ${root} or its subdirectories.`);
+  // An altered photo has the tone of its subject.
+  const getTone = (subjectId: string) =>
+    photos.find((photo) => photo.subjectId === subjectId && photo.tone)?.tone;
+  return photos.map((photo) => ({ ...photo, tone: getTone(photo.subjectId) }));
+}
+
+/** Well-lit frontal photos, without other encodings of the same photo. */
+export function isPortrait(photo: LabelledPhoto): boolean {
+  return photo.expectedOutcome === 'measured' && !photo.referencePath;
+}
+
+/** Each subject's first portrait that is not labelled as smiling. */
+export function selectOnePerSubject<Photo extends LabelledPhoto>(photos: Photo[]): Photo[] {
+  const portraits = photos.filter((photo) => isPortrait(photo) && photo.expression !== 'smiling');
+  return portraits.filter(
+    (photo) => photo === portraits.find(({ subjectId }) => subjectId === photo.subjectId),
+  );
+}
+
+export function findRetakes<Photo extends LabelledPhoto>(photos: Photo[]): [Photo, Photo][] {
+  return selectOnePerSubject(photos).flatMap((neutral): [Photo, Photo][] => {
+    const smiling = photos.find(
+      (photo) =>
+        isPortrait(photo) &&
+        photo.subjectId === neutral.subjectId &&
+        photo.expression === 'smiling',
+    );
+    return smiling ? [[neutral, smiling]] : [];
+  });
+}

@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+import { createSkinModel } from '../../src/skin-model/create-skin-model.js';
+import { benchmarkSkinModel } from './benchmark-skin-model.js';
+import type { LabelledPhoto } from './dataset.js';
+import { type EvaluatedPhoto, printHeading, printLine } from './report.js';
+
+const MEMORY_PHOTO_COUNT = 500;
+const PHOTOS_PER_INTERVAL = 100;
+const MAX_BENCHMARK_PHOTO_COUNT = 50;
+
+/** Reads the whole process's resident memory, so it must run before anything else loads a network. */
+export async function reportMemory(photos: LabelledPhoto[]): Promise<void> {
+  printHeading(
+    'Peak resident memory with one worker',
+    `400 MB or less, flat over ${MEMORY_PHOTO_COUNT} photos`,
+  );
+  const model = createSkinModel({ workerCount: 1, queueLimit: 0 });
+  await model.start();
+  let peakBytes = 0;
+  for (let count = 1; count <= MEMORY_PHOTO_COUNT; count++) {
+    await model.analyze(
+      await readFile(photos[count % photos.length]!.path),
+      new AbortController().signal,
+    );
+    peakBytes = Math.max(peakBytes, process.memoryUsage.rss());
+    if (count % PHOTOS_PER_INTERVAL === 0) {
+      printLine(
+        `photos ${count - PHOTOS_PER_INTERVAL + 1} to ${count}`,
+        `${Math.round(peakBytes / 2 ** 20)} MB`,
+      );
+      peakBytes = 0;
+    }
+  }
+  await model.stop();
+}
+
+export async function reportCpuTime(photos: EvaluatedPhoto[]): Promise<void> {
+  printHeading('CPU time per photo, interleaved', "0.5x or less of Human's default face pipeline");
+  const accepted = photos
+    .filter(({ measurements }) => measurements)
+    .slice(0, MAX_BENCHMARK_PHOTO_COUNT);
+  const jpegs = await Promise.all(accepted.map(({ path }) => readFile(path)));
+  const result = await benchmarkSkinModel(jpegs.length > 0 ? jpegs : undefined);
+  printLine('skin model', `${result.modelMilliseconds.toFixed(0)} ms`);
+  printLine('baseline', `${result.baselineMilliseconds.toFixed(0)} ms`);
+  printLine('ratio', `${result.ratio.toFixed(2)}x (n=${result.runCount})`);
+}
