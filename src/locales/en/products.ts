@@ -91,7 +91,6 @@ export const products: Translation<typeof source> = {
       unknown: 'Is it a match for you?',
     },
     unknown: 'Take an analysis to see whether it suits your skin.',
-    and: 'and',
     suitsSkinType: 'Made for {{skinType}}.',
     helpsWith: 'Helps with {{concerns}}.',
     freeOf: 'Free of {{groups}}.',

@@ -88,7 +88,6 @@ export const products = {
       unknown: 'Combina com você?',
     },
     unknown: 'Faça uma análise para saber se ele serve para a sua pele.',
-    and: 'e',
     suitsSkinType: 'Indicado para {{skinType}}.',
     helpsWith: 'Ajuda com {{concerns}}.',
     freeOf: 'Livre de {{groups}}.',

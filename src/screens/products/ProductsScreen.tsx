@@ -1,6 +1,124 @@
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { ToteIcon } from 'phosphor-react-native/src/icons/Tote';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProducts } from '@/api/products';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { TabHeader } from '@/components/Headers';
+import { IconButton } from '@/components/IconButton';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { Column, Row } from '@/components/Stack';
+import { formatNumber } from '@/formatting/numbers';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { FilterBar } from './list/FilterBar';
+import { FilterSheet } from './list/FilterSheet';
+import { FirstAnalysisHint } from './list/FirstAnalysisHint';
+import {
+  DEFAULT_FILTERS,
+  type FilterSection,
+  hasActiveFilter,
+  toProductQuery,
+} from './list/productFilters';
+import { ProductGrid } from './list/ProductGrid';
 
 export function ProductsScreen() {
-  return <Screen header={<TabHeader overline="Viço" title="Products" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [sheet, setSheet] = useState<{ isOpen: boolean; section?: FilterSection }>({
+    isOpen: false,
+  });
+  const productQuery = toProductQuery(useDebouncedValue(searchText), filters);
+  const query = useProducts(productQuery);
+  const count = query.data?.totalCount;
+
+  const clearSearch = () => {
+    setSearchText('');
+    setFilters(DEFAULT_FILTERS);
+  };
+
+  // Placeholder data belongs to the previous search, so it says nothing about the whole catalogue.
+  const isSearching =
+    Boolean(productQuery.query) || hasActiveFilter(filters) || query.isPlaceholderData;
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title={t('products.noResults.title')}
+      message={t('products.noResults.message')}
+    >
+      <Button label={t('products.noResults.action')} onPress={clearSearch} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={ToteIcon}
+      title={t('products.emptyCatalog.title')}
+      message={t('products.emptyCatalog.message')}
+    >
+      <Button
+        label={t('products.emptyCatalog.action')}
+        isLoading={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
+  );
+
+  const header = (
+    <>
+      <TabHeader
+        title={t('products.title')}
+        overline={
+          count === undefined
+            ? t('products.overline')
+            : t('products.count', { count, formattedCount: formatNumber(count) })
+        }
+      />
+      <Row gap="sm">
+        <Column isFlexible>
+          <SearchField
+            label={t('products.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </Column>
+        <IconButton
+          icon={SlidersHorizontalIcon}
+          accessibilityLabel={t('products.filters.title')}
+          onPress={() => setSheet({ isOpen: true })}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <ProductGrid
+        query={query}
+        searchKey={JSON.stringify(productQuery)}
+        emptyState={emptyState}
+        header={
+          <Column gap="md">
+            <FilterBar
+              filters={filters}
+              onChange={setFilters}
+              onOpenSection={(section) => setSheet({ isOpen: true, section })}
+            />
+            {query.data && <OfflineBanner />}
+            {filters.isForMySkin && <FirstAnalysisHint />}
+          </Column>
+        }
+      />
+      <FilterSheet
+        isOpen={sheet.isOpen}
+        section={sheet.section}
+        filters={filters}
+        resultCount={count}
+        onChange={setFilters}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+      />
+    </Screen>
+  );
 }

@@ -1,9 +1,8 @@
 import { RootStack } from '@/navigation/RootStack';
+import { ProductDetailScreen } from './ProductDetailScreen';
 
 export type ProductsRoutes = { ProductDetail: { productId: string } };
 
 export const productsScreens = (
-  <>
-    <RootStack.Screen name="ProductDetail">{() => null}</RootStack.Screen>
-  </>
+  <RootStack.Screen name="ProductDetail" component={ProductDetailScreen} />
 );

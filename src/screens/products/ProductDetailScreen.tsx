@@ -1,0 +1,92 @@
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
+import { useTranslation } from 'react-i18next';
+import {
+  type Product,
+  type ProductSummary,
+  useCachedProductSummary,
+  useProduct,
+} from '@/api/products';
+import { BackHeader } from '@/components/Headers';
+import { Notice } from '@/components/Notice';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ProductImage } from '@/components/ProductImage';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { RootScreenProps } from '@/navigation/types';
+import { getPackagePalette } from '@/theme/productsColors';
+import { FitNotice } from './detail/FitNotice';
+import { FullIngredientList, KeyIngredients } from './detail/IngredientSections';
+import { OfferList } from './detail/OfferList';
+import { ProductBadges } from './detail/ProductBadges';
+
+const IMAGE_HEIGHT = 184;
+
+function ProductHeading({ product }: { product: ProductSummary }) {
+  return (
+    <Column gap="xs">
+      <ProductImage product={product} size={IMAGE_HEIGHT} variant="plain" />
+      <Text variant="label" color="textSecondary">
+        {[product.brand, product.size].filter(Boolean).join(' · ')}
+      </Text>
+      <Text role="heading" variant="title">
+        {product.name}
+      </Text>
+    </Column>
+  );
+}
+
+function ProductDetails({ product }: { product: Product }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ProductBadges product={product} />
+      <OfflineBanner />
+      {product.isRetired ? (
+        <Notice
+          tone="neutral"
+          icon={ArchiveIcon}
+          title={t('products.offers.retiredTitle')}
+          message={t('products.offers.retired')}
+        />
+      ) : (
+        <>
+          <FitNotice fit={product.fit} />
+          <OfferList offers={product.offers} />
+        </>
+      )}
+      <KeyIngredients product={product} />
+      <FullIngredientList product={product} />
+    </>
+  );
+}
+
+export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>) {
+  const query = useProduct(route.params.productId);
+  const cachedSummary = useCachedProductSummary(route.params.productId);
+  const summary = query.data ?? (query.error ? undefined : cachedSummary);
+
+  const skeleton = (
+    <Skeleton>
+      {!summary && <SkeletonBlock height={IMAGE_HEIGHT + 64} />}
+      <SkeletonBlock height={26} width="60%" />
+      <SkeletonBlock height={84} />
+      <SkeletonBlock height={220} />
+    </Skeleton>
+  );
+
+  return (
+    <Screen
+      header={<BackHeader />}
+      tint={summary && getPackagePalette(summary.brand).background}
+      onRefresh={query.refetch}
+    >
+      {summary && <ProductHeading product={summary} />}
+      <QueryView query={query} skeleton={skeleton}>
+        {(product) => <ProductDetails product={product} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { isPast } from 'date-fns/isPast';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { TFunction } from 'i18next';
+import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
+import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/api/client';
+import { Badge } from '@/components/Badge';
+import { SectionHeader } from '@/components/Headers';
+import { ListCard, ListRow } from '@/components/List';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatDate } from '@/formatting/dates';
+import { formatPrice } from '@/formatting/numbers';
+import { showToast } from '@/store/toast';
+import { colors, spacing } from '@/theme';
+
+type Offer = Schemas['Offer'];
+
+function formatCheckDate(t: TFunction, checkedAt: string): string {
+  if (isToday(checkedAt)) return t('products.offers.checkedToday');
+  if (isYesterday(checkedAt)) return t('products.offers.checkedYesterday');
+  const date = formatDate(checkedAt, isThisYear(checkedAt) ? 'shortDay' : 'full');
+  return t('products.offers.checkedOn', { date });
+}
+
+function OfferRow({ offer, isLowest }: { offer: Offer; isLowest: boolean }) {
+  const { t } = useTranslation();
+  const isStale = offer.isStale || isPast(offer.staleAt);
+  const openStore = () =>
+    openBrowserAsync(offer.url).catch(() => showToast(t('products.offers.openFailed')));
+
+  return (
+    <Touchable role="link" onPress={openStore} style={styles.offer}>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="cardTitle">{offer.store}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatCheckDate(t, offer.checkedAt)}
+          </Text>
+        </Column>
+        <Text variant="price">{formatPrice(offer.priceCents)}</Text>
+        <ArrowUpRightIcon size={18} color={colors.accent} />
+      </Row>
+      {(isLowest || isStale) && (
+        <Row isWrapping gap="xs">
+          {isLowest && <Badge tone="success" label={t('products.offers.lowest')} />}
+          {isStale && <Badge tone="warning" label={t('products.offers.stale')} />}
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+/** `offers` are ordered cheapest first. */
+export function OfferList({ offers }: { offers: Offer[] }) {
+  const { t } = useTranslation();
+  const lowestPriceCents = offers[0]?.priceCents;
+  const hasPriceDifference = lowestPriceCents !== offers.at(-1)?.priceCents;
+
+  return (
+    <Column gap="md">
+      <SectionHeader title={t('products.offers.title')} />
+      <ListCard>
+        {offers.map((offer) => (
+          <OfferRow
+            key={offer.store}
+            offer={offer}
+            isLowest={hasPriceDifference && offer.priceCents === lowestPriceCents}
+          />
+        ))}
+        {offers.length === 0 && (
+          <ListRow
+            icon={StorefrontIcon}
+            title={t('products.noOffer')}
+            description={t('products.offers.none')}
+          />
+        )}
+      </ListCard>
+      {offers.length > 0 && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('products.offers.footnote')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ offer: { paddingVertical: spacing.md, gap: 6 } });

@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import type { Schemas } from '@/api/client';
+import { formatList } from '@/screens/analysis/result/formatZones';
+
+type ProductFit = Schemas['ProductFit'];
+type IngredientGroup = ProductFit['conflicts'][number]['group'];
+
+export interface FitDescription {
+  verdict: 'match' | 'mismatch' | 'overBudget' | 'unknown';
+  sentences: string[];
+}
+
+function formatGroup(t: TFunction, group: IngredientGroup): string {
+  if (group === 'arbutin' || group === 'salicylic_acid') return t(`products.active.${group}.name`);
+  return t(`terms.sensitivity.${group === 'ahas' ? 'exfoliating_acids' : group}`).toLowerCase();
+}
+
+function describeConflicts(t: TFunction, { conflicts }: ProductFit): string[] {
+  // Several causes can exclude one group; the first is reason enough.
+  return conflicts
+    .filter(({ group }, index) => conflicts.findIndex((other) => other.group === group) === index)
+    .map(({ cause, group, ingredients }) =>
+      t(`products.fit.conflict.${cause}`, {
+        group: formatGroup(t, group),
+        ingredients: ingredients.join(', '),
+      }),
+    );
+}
+
+function describeMismatches(t: TFunction, fit: ProductFit): string[] {
+  const skinType = fit.skinType ? t(`terms.skinTypePhrase.${fit.skinType}`) : '';
+  return fit.mismatchReasons.flatMap((reason) => {
+    // The offers section explains these two.
+    if (reason === 'retired' || reason === 'no_offer') return [];
+    if (reason === 'excluded_ingredient') return describeConflicts(t, fit);
+    return t(`products.fit.mismatch.${reason}`, { skinType });
+  });
+}
+
+function describeBenefits(t: TFunction, fit: ProductFit): string[] {
+  const concerns = fit.matchedConcerns.map((key) => t(`terms.concern.${key}`).toLowerCase());
+  const groups = fit.avoidedSensitivities.map((group) => formatGroup(t, group));
+  return [
+    fit.skinType &&
+      t('products.fit.suitsSkinType', { skinType: t(`terms.skinTypePhrase.${fit.skinType}`) }),
+    concerns.length > 0 && t('products.fit.helpsWith', { concerns: formatList(t, concerns) }),
+    groups.length > 0 && t('products.fit.freeOf', { groups: formatList(t, groups) }),
+    fit.isWithinBudgetLimit && t('products.fit.withinBudget'),
+  ].filter((sentence) => typeof sentence === 'string');
+}
+
+export function describeFit(t: TFunction, fit: ProductFit): FitDescription {
+  const mismatches = describeMismatches(t, fit);
+  if (mismatches.length === 1 && fit.mismatchReasons.includes('budget')) {
+    return { verdict: 'overBudget', sentences: [...mismatches, ...describeBenefits(t, fit)] };
+  }
+  if (mismatches.length > 0) return { verdict: 'mismatch', sentences: mismatches };
+  if (fit.skinType === null) return { verdict: 'unknown', sentences: [t('products.fit.unknown')] };
+  return { verdict: 'match', sentences: describeBenefits(t, fit) };
+}
