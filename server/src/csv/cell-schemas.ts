@@ -7,12 +7,15 @@ const FORMULA_ERROR = /^#(?:N\/[AD]|REF!|VAL(?:UE|OR)!|DIV\/0!|N[AO]ME\?|N[UÚ]M
 /** The replacement character, or UTF-8 accents that were read as Latin-1, as in "SÃ©rum". */
 const BROKEN_ENCODING = /\ufffd|Ã[\u00a1-\u00bf]/;
 
+const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
+
 /** Text that may span lines. */
 export const createMultilineTextCell = (maxLength: number) =>
   z
     .string()
     .max(maxLength, { error: `Expected at most ${maxLength} characters.`, abort: true })
     .refine((text) => !FORMULA_ERROR.test(text), 'Expected a value, not a spreadsheet error.')
+    .refine((text) => !CONTROL_CHARACTER.test(text), 'Remove the control characters.')
     .refine(
       (text) => !BROKEN_ENCODING.test(text),
       'The accents are corrupted. Correct them and save the file as "CSV UTF-8".',

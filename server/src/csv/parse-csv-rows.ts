@@ -49,6 +49,7 @@ export function parseCsvRows<Row>(text: string, rowSchema: CsvRowSchema<Row>): C
     (column) => !rowSchema.shape[column].safeParse(undefined).success,
   );
   const { columnNames, records } = parseCsvTable(text, requiredColumns);
+  if (records.length === 0) throw new Error('The file has no rows below its header.');
   const repeatedColumn = knownColumns.find(
     (column) => columnNames.indexOf(column) !== columnNames.lastIndexOf(column),
   );

@@ -24,7 +24,7 @@ function normalizeColumnName(cell: string): string {
 function cleanCell(cell: string): string {
   return cell
     .normalize('NFC')
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .trim();
 }
 

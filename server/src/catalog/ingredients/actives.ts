@@ -17,7 +17,13 @@ export const ACTIVE_PATTERNS = {
   glycolic_acid: createWordPattern('glycolic acid', 'acid[oe] gl[iy]coli(?:co|que)'),
   mandelic_acid: createWordPattern('mandelic acid', 'acid[oe] mandeli(?:co|que)'),
   azelaic_acid: createWordPattern('azelaic acid', 'acido azelaico', 'azeloyl', 'azeloglicina'),
-  vitamin_c: createWordPattern('ascorbic[oa]?', 'ascorb[iy]la?', 'ascorbat[eo]', 'vitamina? c'),
+  // Ascorbyl palmitate protects a formula's oils and is too dilute to act on the skin.
+  vitamin_c: createWordPattern(
+    'ascorbic[oa]?',
+    '(?<!palmitato de |palmitate )ascorb[iy]la?(?! palmitate)',
+    'ascorbat[eo]',
+    'vitamina? c',
+  ),
   niacinamide: createWordPattern('niacinamid[ae]', 'nicotinamid[ae]', 'vitamina? b3'),
   tranexamic_acid: createWordPattern('tranexamico?'),
   kojic_acid: createWordPattern('kojico?'),
@@ -25,9 +31,9 @@ export const ACTIVE_PATTERNS = {
   peptides: createWordPattern('\\w*peptid(?:es?|eos?|os?)'),
   bakuchiol: createWordPattern('bakuchiol'),
   caffeine: createWordPattern('caff?ein[ae]'),
-  centella: createWordPattern('centel(?:l|h)a', 'cica', 'madecassosid[eo]+', 'asiaticosid[eo]+'),
+  centella: createWordPattern('centel[lh]?a', 'cica', 'madecassosid[eo]+', 'asiaticosid[eo]+'),
   ceramides: createWordPattern('ceramid[ae]s?'),
-  hyaluronic_acid: createWordPattern('h[iy]aluron(?:ico?|at[eo])'),
+  hyaluronic_acid: createWordPattern('h[iy]aluron(?:ico?|ique|at[eo])'),
   panthenol: createWordPattern('(?:dex)?panth?enol', '(?:pro)?vitamina? b5'),
   zinc_pca: createWordPattern('zinco? pca', 'pca de zinco'),
   squalane: createWordPattern('squalane', 'esqualano'),
@@ -38,7 +44,7 @@ export const ACTIVE_PATTERNS = {
   iron_oxides: createWordPattern('iron oxides?', 'oxidos? de ferro'),
   vitamin_e: createWordPattern('toco(?:ph|f)er(?:ol|yl|ila?)', 'vitamina? e'),
   lactic_acid: createWordPattern('lactic acid', 'acid[oe] lac?ti(?:co|que)'),
-  glycerin: createWordPattern('gl[iy]cer(?:in[ae]?|ol)'),
+  glycerin: createWordPattern('(?<!yl[ -]|acid/)gl[iy]cer(?:in[ae]?|ol)(?! stearate)'),
 };
 
 export type Active = keyof typeof ACTIVE_PATTERNS;

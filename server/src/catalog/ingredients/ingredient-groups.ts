@@ -7,7 +7,7 @@ export const INGREDIENT_GROUPS = [...SENSITIVITIES, 'arbutin', 'salicylic_acid',
 export type IngredientGroup = (typeof INGREDIENT_GROUPS)[number];
 
 const PERFUME = createWordPattern(
-  'parfum',
+  'parfum\\w*',
   'perfume',
   'fragrance',
   'fragrancias?',
@@ -16,27 +16,33 @@ const PERFUME = createWordPattern(
   'essencia',
 );
 
-/** The fragrance allergens that labels must declare (ANVISA RDC 529/2021, EU 1223/2009). */
+/** The fragrance allergens that labels must declare in Brazil or the EU, with common misspellings. */
 const FRAGRANCE_ALLERGEN = createWordPattern(
   'limonen[eo]',
-  'linal(?:oo?l|yl acetate)',
-  'citronell?ol',
-  'geraniol',
+  'linal\\w+',
+  'citronn?el(?:l?ol?)?',
+  'gerani?ol?',
   'citral',
-  '(?:iso)?eugenol',
+  '(?:iso)?eugeni?ol',
   'co?umarina?',
   'farnesol',
   '(?:amyl|hexyl|amil|hexil)?cinn?amal(?:dehyde|deido)?',
-  '(?:(?:amyl)?cinnamyl|anise|anisyl) alcohol',
-  'alcool (?:(?:amil)?cinamico|cinamilico|anisico|anisilico)',
+  '(?:(?:amyl)?cinnamyl|anise|anisyl|benzyl) ?alcohol',
+  'alcool (?:(?:amil)?cinamico|cinamilico|anisico|anisilico|benzilico)',
   'benzyl (?:salicylate|benzoate|cinnamate)',
   '(?:salicilato|benzoato|cinamato) de benzila',
   'h[iy]drox[iy]citronell?al',
   'h[iy]drox[iy]-?isohex[iy]l',
-  'but[iy]l(?:ph|f)en[iy]l meth?[iy]lpropional',
-  'isometh?[iy]l[ -]?ionon[ae]',
+  'meth?[iy]lpropional',
+  '\\w*ionon[ae]',
   'methyl 2-octynoate',
   'evernia',
+  'menth?ol',
+  '(?<!ene |eno )(?:camphor|canfora)',
+  'vanill?ina?',
+  'terpineol',
+  'pinen[eo]',
+  'geranyl acetate',
 );
 
 const AROMATIC_PLANT = createWordPattern(
@@ -52,33 +58,39 @@ const AROMATIC_PLANT = createWordPattern(
   'rosa (?:damascena|centifolia)',
   'rose flower',
 );
+/** Fatty oils are pressed from seeds and fruit; an oil from these parts of a plant is distilled. */
+const DISTILLED_PART = createWordPattern(
+  '(?:peel|wood|bark|herb|leaf|twig|needle|bud|flower|root) oil',
+);
 const OIL = createWordPattern('oils?', 'oleos?', 'huiles?');
 const ESSENTIAL_OIL = createWordPattern(
   'essential oils?',
   'oleos? essencia(?:l|is)',
   'huiles? essentielles?',
 );
-/** Chia is a Salvia, and citrus seeds are pressed: both give a fatty oil with no scent. */
-const FATTY_OIL = /\bsalvia hispanica\b|\bcitrus\b.*\bseed oil\b/;
+/** Exceptions with no scent: chia, citrus seeds, and plants that are steeped in a carrier oil. */
+const FATTY_OIL =
+  /\bsalvia hispanica\b|\b(?:arnica|calendula|aloe|camellia)\b|\bcitrus\b.*\bseed oil\b/;
 
 function isEssentialOil(name: string): boolean {
   if (ESSENTIAL_OIL.test(name)) return true;
-  return OIL.test(name) && AROMATIC_PLANT.test(name) && !FATTY_OIL.test(name);
+  if (!OIL.test(name) || FATTY_OIL.test(name)) return false;
+  return AROMATIC_PLANT.test(name) || DISTILLED_PART.test(name);
 }
 
 const NAMED_DRYING_ALCOHOL = createWordPattern(
   'alcoh?ol? (?:dena?t\\w*|desnaturado)',
   '(?:sd|denatured|ethyl|isopropyl) alcohol',
   'alcool (?:etilico|isopropilico|de cereais)',
-  'eth?anol',
+  '(?<!ox[iy][ -])eth?anol',
   'isopropanol',
 );
 /** "Alcohol" with no word beside it that makes it another substance, such as "cetyl alcohol". */
 const PLAIN_ALCOHOL =
-  /(?:^|[(/.:-] ?|\b(?:aqua|water\)?|glycerin) )alcoh?ol(?! ?(?:\w+(?:ico|ique|yl)|de lanolina)\b)\b/;
+  /(?:^|(?<!yl)[(/.:-] ?|\b(?:aqua|water\)?|glycerin) )alcoh?ol(?! ?(?:\w+(?:ico|ique|yl)|de lanolina|graxo)\b)\b/;
 
 const SULFATE_SURFACTANT = createWordPattern(
-  '(?:laur(?:yl|eth)|coc(?:o|eth)|myreth)(?:-\\d+)?[ -]sul(?:f|ph)ate',
+  '(?:laur(?:yl|eth)|coc(?:o|eth)|myreth|oleth|pareth|trideceth)(?:-\\d+)?[ -]sul(?:f|ph)ate',
   '(?:laur(?:il|ete?)|coco)[ -]?(?:eter[ -]?)?sulfato',
   'sle?s',
 );

@@ -3,6 +3,9 @@ const LIST_LABEL = /^(?:ingredient(?:e?s)?|composi[cç][aã]o|inci)(?: ?\/ ?[\p{
 /** A comma between digits is part of a name, as in "1,2-Hexanediol" or "Retinol 0,3%". */
 const SEPARATOR = /[;|•·●▪∙]|(?<!\d),|,(?!\d)|(?<=\d{2}),(?=\d,\d-)/;
 
+/** Line breaks, full stops and dashes also occur inside the names of a comma-separated list. */
+const WEAK_SEPARATOR = /\n|\.(?= )|(?<= )[-–](?= )/;
+
 const BRACKETED_TEXT = /\([^()]{0,80}\)|\[[^[\]]{0,80}\]/g;
 
 /** Splits at separators outside brackets, so "Iron Oxides (CI 77491, CI 77492)" stays whole. */
@@ -16,11 +19,11 @@ function splitOutsideBrackets(text: string, separator: RegExp): string[] {
   });
 }
 
-/** Splits a list as labels print it. Line breaks separate only in a list with no other separator. */
+/** Splits a list as labels print it. Every separator is one character long. */
 export function splitIngredients(text: string): string[] {
   const list = text.trim().replace(LIST_LABEL, '');
   const parts = splitOutsideBrackets(list, SEPARATOR);
-  return (parts.length > 1 ? parts : splitOutsideBrackets(list, /\n/))
+  return (parts.length > 1 ? parts : splitOutsideBrackets(list, WEAK_SEPARATOR))
     .map((part) =>
       part
         .replace(/\s+/g, ' ')
