@@ -76,6 +76,16 @@ describe('offline cache', () => {
     expect(screen.getByText(PHONE)).toBeOnTheScreen();
   });
 
+  it('refreshes data that was cached moments before a restart', async () => {
+    await cacheAccount();
+    screen.unmount();
+    fakeApi({ 'GET /me': createAccount({ phone: '+5511990001111' }) });
+
+    await startApp();
+
+    expect(screen.getByText('+5511990001111')).toBeOnTheScreen();
+  });
+
   it('omits a query that did not opt in', async () => {
     await cacheAccount(<AccountPhone isPersisted={false} />);
 

@@ -8,7 +8,12 @@ function QueryProvider({ userId, children }: PropsWithChildren<{ userId: string 
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(userId));
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      // Writes are throttled, so even a recent cache may lack the last change before the app closed.
+      onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
+    >
       {children}
     </PersistQueryClientProvider>
   );

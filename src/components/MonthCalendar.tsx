@@ -88,7 +88,7 @@ interface MonthCalendarProps {
   onSelectDate: (date: string) => void;
 }
 
-/** One month, with weeks from Sunday. Its days are 44 points wide from a width of 308. */
+/** One month, with weeks from Sunday. It belongs directly between a screen's or sheet's gutters. */
 export function MonthCalendar({
   month,
   minMonth,
@@ -152,7 +152,8 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  // The grid takes some of the gutters, so that a day is 44 points wide on a 320-point screen.
+  calendar: { marginHorizontal: -14, paddingLeft: 0, paddingRight: 0 },
   weekdays: { minHeight: 28 },
   cell: {
     alignSelf: 'stretch',

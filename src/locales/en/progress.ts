@@ -3,11 +3,11 @@ import type { Translation } from '../translation';
 
 export const progress: Translation<typeof source> = {
   title: 'Progress',
-  overline: 'Your skin over time',
+  overline: 'Your history',
   analysisCount_one: '{{count}} analysis',
-  analysisCount_other: '{{count}} analyses',
+  analysisCount_other: '{{count}} analyses since {{month}}',
   empty: {
-    title: 'It starts with the *first*',
+    title: 'Your skin, *month by month*',
     message: 'With each analysis, you see here how texture, oiliness and each concern change.',
   },
   trend: { stable: 'Stable', improved: 'Improved', worsened: 'Worse', changed: 'Changed' },
@@ -32,7 +32,7 @@ export const progress: Translation<typeof source> = {
     scale: {
       texture: 'Higher means smoother skin.',
       oiliness: 'Higher means more shine.',
-      concern: 'Lower intensity is better.',
+      concern: 'Lower is better.',
     },
     clinicLegend: 'Analysed at a clinic',
   },
@@ -67,6 +67,7 @@ export const progress: Translation<typeof source> = {
     },
     side: { before: 'Before', after: 'After' },
     map: 'Face map on {{date}}',
+    clinicMap: 'From a clinic, no zones',
     changeDate: '{{side}}: {{date}}. Change the date',
     pickerTitle: { before: 'The date *before*', after: 'The date *after*' },
     calendarHint: 'Marked days have an analysis.',

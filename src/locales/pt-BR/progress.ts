@@ -1,10 +1,10 @@
 export const progress = {
   title: 'Evolução',
-  overline: 'Sua pele no tempo',
+  overline: 'Seu histórico',
   analysisCount_one: '{{count}} análise',
-  analysisCount_other: '{{count}} análises',
+  analysisCount_other: '{{count}} análises desde {{month}}',
   empty: {
-    title: 'Tudo começa com a *primeira*',
+    title: 'Sua pele, *mês a mês*',
     message: 'A cada análise, você vê aqui como a textura, a oleosidade e cada sinal mudam.',
   },
   trend: { stable: 'Estável', improved: 'Melhorou', worsened: 'Piorou', changed: 'Mudou' },
@@ -29,7 +29,7 @@ export const progress = {
     scale: {
       texture: 'Quanto maior, mais lisa a pele.',
       oiliness: 'Quanto maior, mais brilho.',
-      concern: 'Quanto menor a intensidade, melhor.',
+      concern: 'Quanto menor, melhor.',
     },
     clinicLegend: 'Análise feita na clínica',
   },
@@ -64,6 +64,7 @@ export const progress = {
     },
     side: { before: 'Antes', after: 'Depois' },
     map: 'Mapa do rosto em {{date}}',
+    clinicMap: 'Da clínica, sem regiões',
     changeDate: '{{side}}: {{date}}. Trocar a data',
     pickerTitle: { before: 'Data de *antes*', after: 'Data de *depois*' },
     calendarHint: 'Os dias marcados têm análise.',

@@ -34,9 +34,7 @@ export function TodayChecklist({ routine }: { routine: Routine }) {
         <Notice
           tone="success"
           icon={CheckCircleIcon}
-          title={t(
-            isDayComplete ? 'home.checklist.dayComplete' : `routine.finished.title.${period}`,
-          )}
+          title={t(isDayComplete ? 'home.checklist.dayComplete' : 'routine.finished.title')}
           message={t(`routine.finished.message.${period}`)}
         />
       )}

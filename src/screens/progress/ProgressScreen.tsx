@@ -10,7 +10,7 @@ import { TabHeader } from '@/components/Headers';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
-import { formatAnalysisDate } from './analysisDates';
+import { formatAnalysisDate, formatAnalysisMonth } from './analysisDates';
 import { DeleteAnalysisSheet, type DeletionTarget } from './DeleteAnalysisSheet';
 import { ProgressList } from './ProgressList';
 
@@ -44,7 +44,7 @@ export function ProgressScreen() {
   const { t } = useTranslation();
   const query = useAnalysisHistory();
   const history = query.data ?? [];
-  const hasAnalyses = history.length > 0;
+  const firstAnalysis = history.at(-1);
 
   // The target outlives `isConfirming`, so that the sheet keeps its text while it closes.
   const [deletionTarget, setDeletionTarget] = useState<DeletionTarget>();
@@ -58,19 +58,22 @@ export function ProgressScreen() {
     setIsConfirming(true);
   };
 
-  const overline = hasAnalyses
-    ? t('progress.analysisCount', { count: history.length })
+  const overline = firstAnalysis
+    ? t('progress.analysisCount', {
+        count: history.length,
+        month: formatAnalysisMonth(firstAnalysis),
+      })
     : t('progress.overline');
 
   return (
     <Screen
       header={<TabHeader overline={overline} title={t('progress.title')} />}
-      isScrollable={!hasAnalyses}
+      isScrollable={!firstAnalysis}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={skeleton}>
         {() =>
-          hasAnalyses ? (
+          firstAnalysis ? (
             <ProgressList history={history} onRefresh={query.refetch} onDelete={confirmDeletion} />
           ) : (
             <EmptyProgress />

@@ -1,13 +1,20 @@
-import { isThisYear } from 'date-fns/isThisYear';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import type { Analysis } from '@/api/analysis';
 import { formatDate, toIsoDate } from '@/formatting/dates';
+
+const MONTHS_PER_YEAR = 12;
+
+/** True once the date's month has come round again, so that its name alone is ambiguous. */
+function needsYear(date: Date): boolean {
+  return differenceInCalendarMonths(new Date(), date) >= MONTHS_PER_YEAR;
+}
 
 /** The day of the analysis in the device's time zone, as YYYY-MM-DD. */
 export function getAnalysisDate({ createdAt }: Analysis): string {
   return toIsoDate(new Date(createdAt));
 }
 
-/** Names an analysis by its day, and adds the year and the time where `history` needs them. */
+/** Names an analysis by its day, with the time if another analysis of `history` shares the day. */
 export function formatAnalysisDate(
   analysis: Analysis,
   history: Analysis[],
@@ -19,8 +26,14 @@ export function formatAnalysisDate(
   const isDayShared = [history[index - 1], history[index + 1]].some(
     (neighbor) => neighbor && getAnalysisDate(neighbor) === date,
   );
-  const day = isThisYear(createdAt)
-    ? formatDate(createdAt, pattern)
-    : `${formatDate(createdAt, 'shortDay')} ${createdAt.getFullYear()}`;
+  const day = needsYear(createdAt)
+    ? `${formatDate(createdAt, 'shortDay')} ${createdAt.getFullYear()}`
+    : formatDate(createdAt, pattern);
   return isDayShared ? `${day}, ${formatDate(createdAt, 'time')}` : day;
+}
+
+/** The month of the analysis, or its year if it is a year old. */
+export function formatAnalysisMonth(analysis: Analysis): string {
+  const createdAt = new Date(analysis.createdAt);
+  return needsYear(createdAt) ? String(createdAt.getFullYear()) : formatDate(createdAt, 'month');
 }

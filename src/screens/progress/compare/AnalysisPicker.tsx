@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/api/analysis';
 import { Chip } from '@/components/Chip';
 import { MonthCalendar, toIsoMonth } from '@/components/MonthCalendar';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/formatting/dates';
-import { spacing } from '@/theme';
 import { getAnalysisDate } from '../analysisDates';
 import { getItemAt } from '../getItemAt';
 
@@ -35,17 +33,16 @@ export function AnalysisPicker({ analyses, selected, onSelect }: AnalysisPickerP
 
   return (
     <Column gap="md">
-      <View style={styles.calendar}>
-        <MonthCalendar
-          month={month}
-          minMonth={toIsoMonth(getItemAt(dates, -1))}
-          maxMonth={toIsoMonth(getItemAt(dates, 0))}
-          onMonthChange={setMonth}
-          selectableDates={dates}
-          selectedDate={date}
-          onSelectDate={selectDate}
-        />
-      </View>
+      <MonthCalendar
+        month={month}
+        minMonth={toIsoMonth(getItemAt(dates, -1))}
+        maxMonth={toIsoMonth(getItemAt(dates, 0))}
+        onMonthChange={setMonth}
+        selectableDates={dates}
+        selectedDate={date}
+        onSelectDate={selectDate}
+      />
+
       {dayAnalyses.length > 1 ? (
         <Column gap="sm">
           <Text variant="smallStrong">
@@ -71,8 +68,3 @@ export function AnalysisPicker({ analyses, selected, onSelect }: AnalysisPickerP
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // Takes some of the gutters, so that a day is 44 points wide on a 320-point screen.
-  calendar: { marginHorizontal: -(spacing.md + 2) },
-});

@@ -60,8 +60,12 @@ export function ComparisonHero({ history, pair, trend, onChangeDate }: Compariso
                 />
                 <Text variant="small" color="onDarkSecondary" isCentered>
                   {capitalize(t(`terms.skinTypePhrase.${analysis.skinType}`))}
-                  {analysis.source === 'clinic' && ` · ${t('progress.timeline.clinic')}`}
                 </Text>
+                {analysis.source === 'clinic' && (
+                  <Text variant="caption" color="onDarkSecondary" isCentered>
+                    {t('progress.compare.clinicMap')}
+                  </Text>
+                )}
               </Column>
               <Button
                 variant="translucent"

@@ -1,0 +1,135 @@
+import { beforeEach, describe, expect, it } from '@jest/globals';
+import { createAccount } from '@test/accounts';
+import { createErrorResponse, fakeApi } from '@test/fakeApi';
+import { createAnalysisOn, setCurrentDay } from '@test/history';
+import { renderScreen } from '@test/renderScreen';
+import { createRoutine, createStep } from '@test/routines';
+import { screen, userEvent } from '@testing-library/react-native';
+import type { Analysis } from '@/api/analysis';
+import { HomeScreen } from './HomeScreen';
+
+const SUNDAY = 10;
+
+const createPage = (items: object[]) => ({ items, nextCursor: null });
+
+function renderHome(history: Analysis[], routes = {}) {
+  fakeApi({
+    'GET /me': createAccount(),
+    'GET /analysis': createPage(history),
+    'GET /routine': createRoutine(),
+    'GET /steplogs': createPage([]),
+    'GET /appointments': createPage([]),
+    ...routes,
+  });
+  return renderScreen(HomeScreen);
+}
+
+function createTicks(period: 'am' | 'pm') {
+  return createRoutine()
+    .steps.filter((step) => step.period === period)
+    .map(({ category }) => ({ date: '2027-01-10', period, category, done: true }));
+}
+
+beforeEach(() => setCurrentDay(SUNDAY));
+
+describe('latest analysis', () => {
+  it('is replaced by a prompt before the first analysis', async () => {
+    const { navigations } = renderHome([]);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Fazer minha análise' }));
+
+    expect(navigations).toEqual([{ name: 'AnalysisFlow' }]);
+  });
+
+  it('opens its result', async () => {
+    const { navigations } = renderHome([createAnalysisOn(4)]);
+
+    await userEvent.press(await screen.findByRole('button', { name: /há 6 dias/ }));
+
+    expect(navigations).toEqual([{ name: 'AnalysisResult', params: { analysisId: 'analysis-4' } }]);
+  });
+
+  it.each([
+    [{ severities: { acne: 30 } }, 'Cravos e espinhas: melhorou 16 pontos'],
+    [{ texture: 50, severities: { acne: 30 } }, 'Textura: piorou 22 pontos'],
+    [{ severities: { acne: 41 } }, 'Estável desde a análise anterior'],
+  ])('names its main change for %j', async (scores, expectedText) => {
+    renderHome([createAnalysisOn(9, scores), createAnalysisOn(1)]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('names the main concern when there is no earlier analysis', async () => {
+    renderHome([createAnalysisOn(9)]);
+
+    expect(await screen.findByText('Em foco: cravos e espinhas')).toBeOnTheScreen();
+  });
+
+  it("shows the user's correction of the skin type", async () => {
+    const account = createAccount();
+    const profile = { ...account.profile, skinTypeOverride: 'dry' };
+
+    renderHome([createAnalysisOn(9, { skinType: 'oily' })], { 'GET /me': { ...account, profile } });
+
+    expect(await screen.findByText('Pele seca')).toBeOnTheScreen();
+  });
+
+  it('stays visible when the routine fails to load', async () => {
+    renderHome([createAnalysisOn(9)], {
+      'GET /routine': createErrorResponse(500, 'internal_error'),
+    });
+
+    await screen.findByRole('button', { name: 'Tentar de novo' });
+
+    expect(screen.getByRole('button', { name: 'Analisar de novo' })).toBeOnTheScreen();
+  });
+});
+
+describe('checklist', () => {
+  it('appears once the routine is built', async () => {
+    renderHome([createAnalysisOn(9)], {
+      'GET /routine': createErrorResponse(404, 'routine_not_found'),
+      'POST /routine/build': createRoutine(),
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Montar rotina' }));
+
+    expect(await screen.findByText('Rotina da manhã')).toBeOnTheScreen();
+  });
+
+  it('omits a step on its rest night', async () => {
+    setCurrentDay(SUNDAY, 21);
+    const steps = [
+      createStep({ period: 'pm', category: 'cleanser' }),
+      createStep({ period: 'pm', category: 'treatment', weekdays: [1, 4] }),
+    ];
+
+    renderHome([createAnalysisOn(9)], { 'GET /routine': createRoutine({ steps }) });
+
+    expect(await screen.findByRole('checkbox')).toHaveAccessibleName(/^Limpeza/);
+  });
+
+  it('says that all is done when both periods are ticked', async () => {
+    setCurrentDay(SUNDAY, 21);
+    const ticks = [...createTicks('am'), ...createTicks('pm')];
+
+    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(ticks) });
+
+    expect(await screen.findByText('Tudo feito hoje')).toBeOnTheScreen();
+  });
+
+  it('does not call the day done when the morning was skipped', async () => {
+    setCurrentDay(SUNDAY, 21);
+    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(createTicks('pm')) });
+
+    await screen.findByText('3 de 3');
+
+    expect(screen.queryByText('Tudo feito hoje')).toBeNull();
+  });
+
+  it('follows the banner of an unseen routine update', async () => {
+    renderHome([createAnalysisOn(9)], { 'GET /routine': createRoutine({ hasUnseenUpdate: true }) });
+
+    expect(await screen.findByText('Sua rotina foi atualizada')).toBeOnTheScreen();
+  });
+});
