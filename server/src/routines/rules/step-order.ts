@@ -8,17 +8,17 @@ function orderPeriodSteps<Step extends StepKey>(steps: Step[], previousSteps: re
     (previous) => steps.find((step) => isSameStep(step, previous)) ?? [],
   );
   for (const newStep of steps.filter((step) => !orderedSteps.includes(step))) {
-    const index = orderedSteps.findIndex(
-      (step) => getStandardIndex(step) > getStandardIndex(newStep),
+    const precedingIndex = orderedSteps.findLastIndex(
+      (step) => getStandardIndex(step) < getStandardIndex(newStep),
     );
-    orderedSteps.splice(index === -1 ? orderedSteps.length : index, 0, newStep);
+    orderedSteps.splice(precedingIndex + 1, 0, newStep);
   }
   return orderedSteps;
 }
 
 /**
  * Lists the morning and then the night. Steps keep their order in `previousSteps`, and a new step
- * goes before the first one that follows it in the standard order.
+ * goes after the last one that precedes it in the standard order.
  */
 export function orderSteps<Step extends StepKey>(
   steps: readonly Step[],

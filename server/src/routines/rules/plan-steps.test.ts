@@ -1,0 +1,174 @@
+import { describe, expect, it } from 'vitest';
+import { buildProduct } from '../../../test/support/products.js';
+import { buildCriteria } from '../../../test/support/routines.js';
+import type { CatalogProduct } from '../../catalog/catalog-product.js';
+import { planSteps } from './plan-steps.js';
+import { getWeekdays } from './product-traits.js';
+import type { RoutineCriteria } from './routine-plan.js';
+import { getNoProductReason } from './step-reasons.js';
+
+const ACNE = { key: 'acne', severity: 60 } as const;
+const SPOTS = { key: 'spots', severity: 50 } as const;
+const WRINKLES = { key: 'wrinkles', severity: 50 } as const;
+
+type Columns = NonNullable<Parameters<typeof buildProduct>[0]>;
+
+const buildActive = (active: string, columns: Columns = {}) =>
+  buildProduct({ name: active, ingredients: ['Aqua', active], ...columns });
+
+/** The steps that have a product, as "period name". */
+function planNames(products: CatalogProduct[], criteria: Partial<RoutineCriteria> = {}) {
+  return planSteps({ criteria: buildCriteria(criteria), products }).flatMap(
+    ({ period, product }) => (product ? `${period} ${product.name}` : []),
+  );
+}
+
+describe('the profile decides between two products', () => {
+  const cases: [string, Partial<RoutineCriteria>, Partial<RoutineCriteria>, Columns, Columns][] = [
+    ['climate', { climate: 'humid' }, { climate: 'dry' }, { texture: 'gel' }, { texture: 'cream' }],
+    ['tone', { tone: 2 }, { tone: 5 }, {}, { isTinted: true }],
+    ['spots', {}, { concerns: [SPOTS] }, {}, { isTinted: true }],
+    [
+      'age',
+      { age: 29 },
+      { age: 30 },
+      {},
+      { keyIngredients: ['Peptídeos'], lowestPriceCents: 6000 },
+    ],
+    ['budget', {}, { budget: 'low' }, { spf: 70, lowestPriceCents: 8001 }, { spf: 30 }],
+    [
+      'a sensitivity',
+      {},
+      { sensitivities: ['parabens'] },
+      { ingredients: ['Methylparaben'] },
+      { spf: 30 },
+    ],
+    [
+      'pregnancy',
+      {},
+      { isPregnantOrBreastfeeding: true },
+      { ingredients: ['Arbutin'] },
+      { spf: 30 },
+    ],
+  ];
+
+  it.each(cases)('by %s', (_name, firstCriteria, secondCriteria, first, second) => {
+    const products = [
+      buildProduct({ category: 'sunscreen', name: 'first', ...first }),
+      buildProduct({ category: 'sunscreen', name: 'second', ...second }),
+    ];
+
+    expect(planNames(products, firstCriteria)).toEqual(['am first']);
+    expect(planNames(products, secondCriteria)).toEqual(['am second']);
+  });
+});
+
+describe('planSteps', () => {
+  it('keeps the required steps, without products, for an empty catalogue', () => {
+    const steps = planSteps({ criteria: buildCriteria({ concerns: [ACNE] }), products: [] });
+
+    expect(steps.map(({ period, category, product }) => [period, category, product])).toEqual([
+      ['am', 'cleanser', null],
+      ['am', 'moisturizer', null],
+      ['am', 'sunscreen', null],
+      ['pm', 'cleanser', null],
+      ['pm', 'toner', null],
+      ['pm', 'moisturizer', null],
+    ]);
+  });
+
+  it('refuses a sunscreen below SPF 30', () => {
+    expect(planNames([buildProduct({ category: 'sunscreen', spf: 29 })])).toEqual([]);
+  });
+
+  it('uses one cleanser in both periods', () => {
+    const products = ['a', 'b'].map((name) => buildProduct({ category: 'cleanser', name }));
+
+    expect(planNames(products)).toEqual(['am a', 'pm a']);
+  });
+
+  it('puts vitamin C in the morning and a retinoid at night', () => {
+    const products = [buildActive('Ascorbic Acid'), buildActive('Retinol')];
+
+    expect(planNames(products, { concerns: [WRINKLES] })).toEqual([
+      'am Ascorbic Acid',
+      'pm Retinol',
+    ]);
+  });
+
+  it('never combines a retinoid with a leave-on acid', () => {
+    const products = [
+      buildActive('Salicylic Acid', { category: 'treatment' }),
+      buildActive('Retinol'),
+    ];
+
+    expect(planNames(products, { concerns: [ACNE, WRINKLES] })).toEqual(['pm Salicylic Acid']);
+  });
+
+  it('does not pick two products with the same active for one concern', () => {
+    const products = [
+      buildActive('Azelaic Acid', { name: 'gel', category: 'treatment' }),
+      buildActive('Azelaic Acid', { name: 'serum' }),
+    ];
+
+    expect(planNames(products, { concerns: [ACNE] })).toEqual(['am gel', 'pm gel']);
+  });
+
+  it('gives a minor one mild acne product and nothing for other concerns', () => {
+    const products = ['Salicylic Acid', 'Azelaic Acid', 'Ascorbic Acid'].map((name) =>
+      buildActive(name),
+    );
+
+    expect(planNames(products, { age: 15, concerns: [ACNE, SPOTS] })).toEqual(['pm Azelaic Acid']);
+  });
+
+  it('completes the night of clear skin with a toner that has no acid', () => {
+    const products = ['Glycolic Acid', 'Panthenol'].map((name) =>
+      buildActive(name, { category: 'toner' }),
+    );
+
+    expect(planNames(products)).toEqual(['pm Panthenol']);
+  });
+
+  it('keeps the current product when another is only slightly better', () => {
+    const criteria = buildCriteria({ budget: 'low' });
+    const current = buildProduct({ category: 'sunscreen', lowestPriceCents: 5000 });
+    const cheaper = buildProduct({ category: 'sunscreen', lowestPriceCents: 4000 });
+    const previousSteps = planSteps({ criteria, products: [current] });
+
+    const steps = planSteps({ criteria, products: [cheaper, current], previousSteps });
+
+    expect(steps).toEqual(previousSteps);
+  });
+});
+
+describe('getWeekdays', () => {
+  it.each([
+    ['Niacinamide', {}, 7],
+    ['Salicylic Acid', {}, 3],
+    ['Salicylic Acid', { age: 15 }, 2],
+    ['Salicylic Acid', { skinType: 'dry' }, 2],
+    ['Retinol', {}, 2],
+  ] as const)('schedules %s for %o on %i days', (active, criteria, dayCount) => {
+    expect(getWeekdays(buildActive(active), buildCriteria(criteria))).toHaveLength(dayCount);
+  });
+});
+
+describe('getNoProductReason', () => {
+  const cases: [string, Columns][] = [
+    ['none_in_catalog', { spf: 15 }],
+    ['none_for_skin', { skinTypes: ['oily'] }],
+    ['none_without_exclusions', { ingredients: ['Parfum'] }],
+    ['none_within_budget', { lowestPriceCents: 9000 }],
+  ];
+
+  it.each(cases)('reports %s', (code, columns) => {
+    const reason = getNoProductReason([buildProduct({ category: 'sunscreen', ...columns })], {
+      slot: { period: 'am', category: 'sunscreen', role: 'basic' },
+      criteria: buildCriteria({ budget: 'low', sensitivities: ['fragrance'] }),
+      otherSteps: [],
+    });
+
+    expect(reason).toEqual({ code });
+  });
+});

@@ -1,0 +1,67 @@
+import type { ProductCategory } from '../../src/catalog/product-options.js';
+import type { Routine } from '../../src/routines/routines.schema.js';
+import type { Period, RoutineCriteria } from '../../src/routines/rules/routine-plan.js';
+import { createAnalysis } from './analyses.js';
+import { createProduct } from './products.js';
+import { startTestServer } from './test-server.js';
+import { createUser, type TestUser } from './users.js';
+
+/** By default an adult with clear, normal skin and no restriction. */
+export function buildCriteria(overrides: Partial<RoutineCriteria> = {}): RoutineCriteria {
+  return {
+    skinType: 'normal',
+    tone: 2,
+    age: 25,
+    budget: 'high',
+    climate: 'temperate',
+    sensitivities: [],
+    isPregnantOrBreastfeeding: false,
+    concerns: [],
+    ...overrides,
+  };
+}
+
+export async function getRoutine(user: TestUser): Promise<Routine> {
+  return (await user.http.get('/routine').expect(200)).body;
+}
+
+export function findStep(routine: Routine, period: Period, category: ProductCategory) {
+  return routine.steps.find((step) => step.period === period && step.category === category);
+}
+
+export function getCategories(routine: Routine, period: Period): ProductCategory[] {
+  return routine.steps.filter((step) => step.period === period).map((step) => step.category);
+}
+
+export function swapProduct(
+  user: TestUser,
+  period: Period,
+  product: { id: string; category: string },
+) {
+  return user.http
+    .put(`/routine/${period}/steps/${product.category}`)
+    .send({ productId: product.id });
+}
+
+/**
+ * Starts a server with one R$ 50 product for each basic step, a toner and an acne product, and a
+ * user with combination skin and acne at 30 whose routine is built.
+ */
+export async function startWithRoutine() {
+  const server = await startTestServer();
+  const products = {
+    cleanser: createProduct(server, { name: 'Cleanser', category: 'cleanser' }),
+    toner: createProduct(server, { name: 'Toner', category: 'toner' }),
+    treatment: createProduct(server, {
+      name: 'Salicylic gel',
+      category: 'treatment',
+      ingredients: ['Aqua', 'Salicylic Acid'],
+    }),
+    moisturizer: createProduct(server, { name: 'Moisturizer', category: 'moisturizer' }),
+    sunscreen: createProduct(server, { name: 'Sunscreen', category: 'sunscreen' }),
+  };
+  const user = createUser(server);
+  const analysis = createAnalysis(server, user, { severities: { acne: 30 } });
+  const routine: Routine = (await user.http.post('/routine/build').expect(200)).body;
+  return { server, user, products, analysis, routine };
+}
