@@ -18,10 +18,9 @@ export const profile: Translation<typeof source> = {
   },
   questions: {
     budget: {
-      name: 'Budget',
+      name: 'Price range',
       title: 'How much do you want to spend per *product*?',
-      description:
-        'Your routine will only have products within this price. You can change it later.',
+      description: 'Your routine stays within this price. You can change it later.',
       limits: { low: 'Up to R$ 80', mid: 'Up to R$ 200', high: 'Whatever suits best' },
     },
     city: {
@@ -29,7 +28,7 @@ export const profile: Translation<typeof source> = {
       title: 'Where do you *live*?',
       description: 'Your city gives us your climate and the nearest professionals.',
       change: 'Change',
-      climateTitle: 'Its climate',
+      climateTitle: 'Local climate',
       climateHint: 'Suggested from the map. Change it if it feels wrong.',
       saveWithoutCity: 'Save without a city',
     },
@@ -146,7 +145,7 @@ export const profile: Translation<typeof source> = {
     action: 'Sign out',
     title: 'Sign *out*?',
     message:
-      'Your data stays in your account. Reminders and everything saved on this device are removed.',
+      'Your data stays in your account. On this device, reminders stop and the offline copy is removed.',
     confirm: 'Yes, sign out',
   },
   version: 'Viço {{version}}',
@@ -168,7 +167,10 @@ export const profile: Translation<typeof source> = {
         title: 'Appointments and reviews',
         description: 'The professional sees your name, number and note.',
       },
-      device: { title: 'Reminders and offline copy', description: 'Removed when you sign out.' },
+      device: {
+        title: 'Reminders and offline copy',
+        description: 'When you sign out, reminders stop and the copy is removed.',
+      },
     },
   },
   consent: {
@@ -204,7 +206,7 @@ export const profile: Translation<typeof source> = {
   },
   deletion: {
     title: 'Delete your *account*?',
-    description: 'This happens at once and cannot be undone.',
+    description: 'It is immediate and final.',
     consequences: {
       records: 'Your account, profile, analyses and routine are erased.',
       appointments: 'Your upcoming appointments are cancelled.',

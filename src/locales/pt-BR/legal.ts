@@ -15,7 +15,7 @@ export const legal = {
       },
       data: {
         title: 'O que guardamos e por quê',
-        body: 'Celular, data de nascimento e uma versão cifrada da senha, para manter sua conta e conferir sua idade. Seu perfil, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
+        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. Seu perfil, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
       },
       consent: {
         title: 'Dados sensíveis',

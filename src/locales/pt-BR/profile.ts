@@ -69,7 +69,7 @@ export const profile = {
       title: 'Está grávida ou *amamentando*?',
       description: 'Nessa fase, deixamos fora da rotina os ingredientes que pedem cautela.',
       yes: 'Sim',
-      yesHint: 'Converse também com seu médico',
+      yesHint: 'Fale também com seu médico',
       no: 'Não',
       noHint: 'Ou prefiro não dizer',
     },
@@ -93,7 +93,7 @@ export const profile = {
       hints: {
         tone1: 'Sempre queima, nunca bronzeia',
         tone2: 'Queima fácil, bronzeia pouco',
-        tone3: 'Às vezes queima, bronzeia aos poucos',
+        tone3: 'Às vezes queima e bronzeia',
         tone4: 'Queima pouco, bronzeia fácil',
         tone5: 'Raramente queima, bronzeia muito',
         tone6: 'Quase nunca queima',
@@ -142,7 +142,7 @@ export const profile = {
     action: 'Sair da conta',
     title: 'Sair da *conta*?',
     message:
-      'Seus dados continuam na sua conta. Os lembretes e o que estava salvo neste aparelho são removidos.',
+      'Seus dados continuam na sua conta. Neste aparelho, os lembretes param e a cópia offline é removida.',
     confirm: 'Sair',
   },
   version: 'Viço {{version}}',
@@ -163,7 +163,7 @@ export const profile = {
       },
       device: {
         title: 'Lembretes e cópia offline',
-        description: 'Removidos quando você sai da conta.',
+        description: 'Ao sair da conta, os lembretes param e a cópia é removida.',
       },
     },
   },
@@ -200,7 +200,7 @@ export const profile = {
   },
   deletion: {
     title: 'Excluir sua *conta*?',
-    description: 'Isso acontece na hora e não dá para desfazer.',
+    description: 'É na hora e não tem volta.',
     consequences: {
       records: 'Cadastro, perfil, análises e rotina são apagados.',
       appointments: 'Suas próximas consultas são canceladas.',

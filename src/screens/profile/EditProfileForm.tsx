@@ -31,8 +31,10 @@ export function EditProfileForm({
   const city = useWatch({ control, name: 'city' });
   const isRemovingCity = questionKey === 'city' && city === null;
 
+  // The key scrolls to the top after a choice far down the city list.
   return (
     <Screen
+      key={city}
       header={<BackHeader />}
       footer={
         <>

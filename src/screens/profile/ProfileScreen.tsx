@@ -20,8 +20,8 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { RootScreenProps } from '@/navigation/types';
+import { ADULT_AGE } from '@/screens/auth/age';
 import { AccountCard } from './AccountCard';
-import { isAdult } from './age';
 import { GuardianGroup } from './GuardianGroup';
 import { LanguageSwitch } from './LanguageSwitch';
 import { PersonalAnswers, SkinAnswers } from './ProfileAnswerGroups';
@@ -71,7 +71,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
           />
         </ListCard>
       )}
-      <SkinAnswers profile={account.profile} isAdult={isAdult(account)} />
+      <SkinAnswers profile={account.profile} isAdult={account.age >= ADULT_AGE} />
       <PersonalAnswers profile={account.profile} />
       <SettingsGroup title={t('profile.sections.care')}>
         {renderLink('MyAppointments')}

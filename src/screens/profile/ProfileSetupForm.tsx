@@ -60,10 +60,10 @@ export function ProfileSetupForm({
     }),
   );
 
-  // The key starts each step scrolled to its top.
+  // The key scrolls to the top on each step, and after a choice far down the city list.
   return (
     <Screen
-      key={step}
+      key={`${step}:${city}`}
       header={
         <BackHeader onBack={openPreviousStep ?? onExit}>
           <SetupProgress number={stepIndex + 1} total={steps.length} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAccount, useSaveProfile } from '@/api/account';
-import { isAdult } from './age';
+import { ADULT_AGE } from '@/screens/auth/age';
 import { ProfileSetupForm } from './ProfileSetupForm';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -14,7 +14,7 @@ export function ProfileSetupScreen() {
   return (
     <>
       <ProfileSetupForm
-        isAdult={isAdult(account)}
+        isAdult={account.age >= ADULT_AGE}
         isSaving={saveProfile.isPending}
         error={saveProfile.error}
         onSubmit={saveProfile.mutate}
