@@ -2,7 +2,7 @@ import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { Analysis, Concern } from '@/api/analysis';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -23,12 +23,16 @@ interface ClinicResultStepProps {
 export function ClinicResultStep({ analysis, onContinue }: ClinicResultStepProps) {
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<Concern['key']>();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const paddingBottom = useBottomMargin();
   return (
     <Column isFlexible>
-      <Animated.ScrollView ref={scrollRef} bounces={false} showsVerticalScrollIndicator={false}>
+      <Animated.ScrollView
+        onScroll={trackScroll}
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+      >
         <ResultHero analysis={analysis} />
         <Column gap="md" style={styles.content}>
           <ConcernList analysis={analysis} selectedKey={selectedKey} onSelect={setSelectedKey} />

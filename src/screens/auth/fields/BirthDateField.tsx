@@ -18,7 +18,8 @@ export function BirthDateField<Values extends FieldValues>({ hint, ...props }: F
       placeholder={getBirthDateFormat(t)}
       hint={isExistingDate(text) ? formatDate(toIsoBirthDate(text), 'full') : hint}
       keyboardType="number-pad"
-      autoComplete="birthdate-full"
+      // Autofill may order the day and the month differently from the field.
+      autoComplete="off"
       mask={DATE_MASK}
       normalizeText={normalizeDateText}
       {...props}

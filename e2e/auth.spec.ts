@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import {
+  callApi,
+  createAnalysis,
+  createPhone,
+  createUser,
+  getSmsCode,
+  PASSWORD,
+} from './support/api';
+import { openApp } from './support/app';
+import { createAuthActions, issueClinicCode } from './support/auth';
+import { expect, test } from './support/fixtures';
+
+function logIn(phone: string, password = PASSWORD) {
+  return callApi('POST /auth/login', { body: { phone, password } });
+}
+
+function expectHeading(page: Page, name: string) {
+  return expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+/** Signs up a 14-year-old as far as the screen that waits for the guardian's code. */
+async function signUpMinor(page: Page, t: TFunction) {
+  const actions = createAuthActions(page, t);
+  const [phone, guardianPhone] = [createPhone(), createPhone()];
+  await openApp(page);
+  await actions.leaveWelcome('signUp');
+  await actions.fillSignUp(phone, 14);
+  await actions.press('Continuar');
+  await actions.fillGuardian(guardianPhone);
+  await actions.press('Continuar');
+  await expectHeading(page, 'Confira seu SMS');
+  await actions.enterSmsCode(await getSmsCode(phone));
+  await expectHeading(page, 'Falta seu responsável');
+  return { actions, phone };
+}
+
+test('acceptance check 1: Sign-up age block', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  const phone = createPhone();
+  await openApp(page);
+  await actions.leaveWelcome('signUp');
+
+  await actions.fillSignUp(phone, 12);
+  await actions.press('Continuar');
+
+  await expect(page.getByText('Não criamos uma conta nem guardamos seus dados.')).toBeVisible();
+  expect(await getSmsCode(phone)).toBeNull();
+  await expect(logIn(phone)).rejects.toThrow('invalid_credentials');
+});
+
+test('acceptance check 2: Minor needs guardian', async ({ page, t }) => {
+  const { phone } = await signUpMinor(page, t);
+
+  await page.reload();
+
+  await expectHeading(page, 'Falta seu responsável');
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  const { token, user } = await logIn(phone);
+  expect(user.status).toBe('pending_guardian');
+  const minor = { token, userId: user.id, phone };
+  await expect(createAnalysis(minor)).rejects.toThrow('guardian_required');
+});
+
+test('acceptance check 10: Clinic code', async ({ page, otherPage, t }) => {
+  const actions = createAuthActions(page, t);
+  const phone = createPhone();
+  const code = await issueClinicCode(phone);
+  await openApp(page);
+  await actions.leaveWelcome('clinicCode');
+
+  await actions.submitClinicCode(code.toLowerCase());
+  await actions.submitClinicPassword();
+
+  await expect(page.getByText('Aspecto ressecado')).toBeVisible();
+  await actions.press('Continuar');
+  await expectHeading(page, t('profile.questions.budget.title'));
+  const { items } = await callApi('GET /analysis', { user: await logIn(phone) });
+  expect(items).toMatchObject([{ source: 'clinic' }]);
+
+  const otherActions = createAuthActions(otherPage, t);
+  await openApp(otherPage);
+  await otherActions.leaveWelcome('clinicCode');
+  await otherActions.submitClinicCode(code);
+  await expect(otherPage.getByRole('alert')).toContainText('já foi usado');
+});
+
+test('an adult goes from the SMS code to Profile setup', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  const phone = createPhone();
+  await openApp(page);
+  await actions.leaveWelcome('signUp');
+  await actions.fillSignUp(phone, 30);
+  await actions.press('Continuar');
+  await expectHeading(page, 'Confira seu SMS');
+
+  await actions.enterSmsCode(await getSmsCode(phone));
+
+  await expectHeading(page, t('profile.questions.budget.title'));
+});
+
+test("the code sent to a guardian's corrected phone activates the minor", async ({ page, t }) => {
+  const { actions } = await signUpMinor(page, t);
+  const correctedPhone = createPhone();
+  await actions.press('Corrigir os dados do responsável');
+  await actions.getField('Celular do responsável').fill(correctedPhone);
+  await actions.press('Continuar');
+  await expectHeading(page, 'Falta seu responsável');
+
+  await actions.enterSmsCode(await getSmsCode(correctedPhone));
+
+  await expectHeading(page, t('profile.questions.budget.title'));
+});
+
+test('a forgotten password is replaced by SMS', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  const { phone } = await createUser();
+  await openApp(page);
+  await actions.leaveWelcome('signIn');
+  await actions.signIn(phone, 'senha-esquecida');
+  await expect(page.getByRole('alert')).toHaveText('Celular ou senha incorretos.');
+
+  await actions.press('Esqueci a senha');
+  await actions.press('Enviar código');
+  await expectHeading(page, 'Crie uma nova senha');
+  await actions.enterSmsCode(await getSmsCode(phone));
+  await actions.getField('Nova senha').fill('minha-nova-senha');
+  await actions.press('Salvar e entrar');
+
+  await expect(page.getByRole('tab', { name: 'Início' })).toBeVisible();
+  expect((await logIn(phone, 'minha-nova-senha')).user.phone).toBe(phone);
+});
+
+test('a signed-in user redeems a clinic code from Profile', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  const user = await createUser();
+  await openApp(page, user);
+  await actions.press('Abrir perfil');
+  await actions.press('Usar código da clínica');
+
+  await actions.submitClinicCode(await issueClinicCode(user.phone));
+
+  await expect(page.getByRole('button', { name: 'Montar rotina' })).toBeVisible();
+  await expectHeading(page, 'Pele seca');
+});

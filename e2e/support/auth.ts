@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { callApi, PASSWORD } from './api';
+
+/** 1 January reads the same whether the day or the month comes first. */
+export function getBirthDateText(age: number) {
+  return `01/01/${new Date().getFullYear() - age}`;
+}
+
+export async function issueClinicCode(phone: string): Promise<string> {
+  return (await callApi(`POST /dev/clinic-codes/${encodeURIComponent(phone)}`)).code;
+}
+
+/** The user's actions on the account screens, in the language of `t`. */
+export function createAuthActions(page: Page, t: TFunction) {
+  const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const tickCheckbox = () => page.getByRole('checkbox').click();
+
+  return {
+    getField,
+    press,
+    tickCheckbox,
+
+    async leaveWelcome(choice: 'signUp' | 'signIn' | 'clinicCode') {
+      await tickCheckbox();
+      await press(t(`auth.welcome.${choice}`));
+    },
+
+    async fillSignUp(phone: string, age: number) {
+      await getField(t('auth.fields.phone')).fill(phone);
+      await getField(t('auth.fields.birthDate')).fill(getBirthDateText(age));
+      await getField(t('auth.fields.password')).fill(PASSWORD);
+      await tickCheckbox();
+    },
+
+    async fillGuardian(phone: string) {
+      await getField(t('auth.guardian.name')).fill('Marta Albuquerque');
+      await getField(t('auth.guardian.phone')).fill(phone);
+      await tickCheckbox();
+    },
+
+    async signIn(phone: string, password: string) {
+      await getField(t('auth.fields.phone')).fill(phone);
+      await getField(t('auth.fields.password')).fill(password);
+      await press(t('auth.signIn.submit'));
+    },
+
+    enterSmsCode: (code: string) => getField(t('auth.fields.smsCode')).fill(code),
+
+    async submitClinicCode(code: string) {
+      await getField(t('auth.clinicCode.label')).fill(code);
+      await getField(t('auth.clinicCode.label')).press('Enter');
+    },
+
+    async submitClinicPassword() {
+      await getField(t('auth.fields.password')).fill(PASSWORD);
+      await tickCheckbox();
+      await press(t('auth.clinicCode.submit'));
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
+import { fillField, pressButton } from '../../../test/forms';
+import { renderScreen } from '../../../test/renderScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+describe('ResetPasswordScreen', () => {
+  it('adds the birth date to the same code and password when the server asks', async () => {
+    const requests = fakeApi({
+      'POST /auth/reset': { verificationId: 'verification-1' },
+      'POST /auth/reset/confirm': createErrorResponse(422, 'birth_date_required'),
+    });
+    renderScreen(ResetPasswordScreen, { isSignedIn: false, params: { phone: '(11) 91234-5678' } });
+    pressButton('Enviar código');
+    await screen.findByLabelText('Nova senha');
+    fillField('Código de 6 dígitos', '123456');
+    fillField('Nova senha', 'minha-nova-senha');
+    pressButton('Salvar e entrar');
+    await screen.findByLabelText('Data de nascimento');
+
+    fillField('Data de nascimento', '17051990');
+    pressButton('Salvar e entrar');
+
+    await waitFor(() =>
+      expect(requests[2]?.body).toEqual({
+        verificationId: 'verification-1',
+        code: '123456',
+        password: 'minha-nova-senha',
+        birthDate: '1990-05-17',
+      }),
+    );
+  });
+});

@@ -1,0 +1,86 @@
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { useSessionStore } from '@/store/session';
+import { createAccount, TEST_SESSION } from '../../../test/accounts';
+import { createErrorResponse, failToConnect, fakeApi } from '../../../test/fakeApi';
+import { fillField, pressButton } from '../../../test/forms';
+import { renderScreen } from '../../../test/renderScreen';
+import { SignInScreen } from './SignInScreen';
+
+function signIn(phone = '11912345678') {
+  renderScreen(SignInScreen, { isSignedIn: false });
+  fillField('Celular', phone);
+  fillField('Senha', 'minha-senha');
+  pressButton('Entrar');
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+describe('the phone field', () => {
+  const PHONE_TEXTS = [
+    ['(11) 91234-5678', '(11) 91234-5678'],
+    ['+55 11 91234 5678', '(11) 91234-5678'],
+    ['011912345678', '(11) 91234-5678'],
+    ['5511912345678', '(11) 91234-5678'],
+    ['0 21 11 91234-5678', '(11) 91234-5678'],
+    ['\u202A+55 11 91234\u20115678\u202C', '(11) 91234-5678'],
+    ['55991234567', '(55) 99123-4567'],
+    ['+55 91 99123-4567', '(91) 99123-4567'],
+    ['5591991234567', '(91) 99123-4567'],
+    ['+351 912 345 678', '+351912345678'],
+  ];
+
+  it.each(PHONE_TEXTS)('shows the pasted %s as %s', (text, expected) => {
+    renderScreen(SignInScreen, { isSignedIn: false });
+
+    fillField('Celular', text);
+
+    expect(screen.getByLabelText('Celular')).toHaveDisplayValue(expected);
+  });
+
+  it.each(PHONE_TEXTS)('shows the typed %s as %s', (text, expected) => {
+    renderScreen(SignInScreen, { isSignedIn: false });
+
+    for (const character of text) {
+      fillField('Celular', screen.getByLabelText('Celular').props.value + character);
+    }
+
+    expect(screen.getByLabelText('Celular')).toHaveDisplayValue(expected);
+  });
+
+  it('refuses a landline', async () => {
+    signIn('1131234567');
+
+    expect(await screen.findByText(/Informe um celular com DDD/)).toBeOnTheScreen();
+  });
+});
+
+describe('SignInScreen', () => {
+  it('starts the session', async () => {
+    fakeApi({ 'POST /auth/login': { token: TEST_SESSION.token, user: createAccount() } });
+
+    signIn();
+
+    await waitFor(() => expect(useSessionStore.getState().session).toEqual(TEST_SESSION));
+  });
+
+  it('says that it needs a connection, and keeps the fields', async () => {
+    fakeApi({ 'POST /auth/login': failToConnect });
+
+    signIn();
+
+    expect(await screen.findByText(/precisa de conexão/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Senha')).toHaveDisplayValue('minha-senha');
+  });
+
+  it('shows the wait after too many wrong passwords', async () => {
+    const response = createErrorResponse(429, 'too_many_attempts', { 'Retry-After': '540' });
+    fakeApi({ 'POST /auth/login': response });
+
+    signIn();
+
+    expect(await screen.findByText(/Tente de novo em 9 minutos/)).toBeOnTheScreen();
+  });
+});
