@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import {
+  ImportProfessionalsCommand,
+  RestoreProfessionalCommand,
+  RetireProfessionalCommand,
+} from './professional.commands.js';
 
-@Module({})
+@Module({
+  providers: [ImportProfessionalsCommand, RetireProfessionalCommand, RestoreProfessionalCommand],
+})
 export class ProfessionalCommandsModule {}

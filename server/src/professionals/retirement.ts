@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { cancelUpcoming } from '../appointments/appointment-changes.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import type { Database } from '../database/database.js';
@@ -26,4 +26,16 @@ export function retireListing(database: Database, phone: string) {
       .run();
     return { name: listing.name, cancelledCount };
   });
+}
+
+/** Shows a retired listing again, with its reviews. */
+export function restoreListing({ orm }: Database, phone: string) {
+  const [listing] = orm
+    .update(professionals)
+    .set({ retiredAt: null })
+    .where(and(eq(professionals.phone, phone), isNotNull(professionals.retiredAt)))
+    .returning()
+    .all();
+  if (!listing) throw new Error(`No retired listing has the phone ${phone}.`);
+  return listing;
 }

@@ -1,0 +1,28 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { subDays } from 'date-fns/subDays';
+import { eq } from 'drizzle-orm';
+import { appointments } from '../src/appointments/appointments.tables.js';
+import { Database } from '../src/database/database.js';
+import { professionals, slots } from '../src/professionals/professionals.tables.js';
+
+const DAYS_BACK = 30;
+
+/** Lets a browser test do what otherwise takes the operator, or the passing of time. */
+export function addBookingRoutes(app: NestExpressApplication): void {
+  const { orm } = app.get(Database);
+  const router = app.getHttpAdapter().getInstance();
+
+  router.post('/dev/listings', (request, response) => {
+    response.json(orm.insert(professionals).values(request.body).returning().get());
+  });
+
+  router.post('/dev/appointments/:id/backdate', (request, response) => {
+    const isAppointment = eq(appointments.id, request.params.id);
+    const appointment = orm.select().from(appointments).where(isAppointment).get();
+    if (!appointment?.slotId) return void response.sendStatus(404);
+    const startsAt = subDays(appointment.startsAt, DAYS_BACK).toISOString();
+    orm.update(appointments).set({ startsAt }).where(isAppointment).run();
+    orm.update(slots).set({ startsAt }).where(eq(slots.id, appointment.slotId)).run();
+    response.sendStatus(204);
+  });
+}

@@ -1,0 +1,337 @@
+import { describe, expect, it } from 'vitest';
+import { AppointmentsService } from '../src/appointments/appointments.service.js';
+import {
+  MAX_DAILY_REQUEST_COUNT,
+  MAX_PENDING_REQUEST_COUNT,
+} from '../src/appointments/booking.service.js';
+import { APPOINTMENT_STATUSES } from '../src/appointments/transitions.js';
+import { createAnalysis } from './support/analyses.js';
+import {
+  bookSlot,
+  changeStatus,
+  createAppointment,
+  createProfessional,
+  createSlot,
+  listIdsOfAllPages,
+  listItems,
+  startBookingScenario,
+} from './support/booking.js';
+import { setCurrentTime } from './support/test-server.js';
+import { createUser } from './support/users.js';
+
+describe('POST /appointments', () => {
+  it('creates a pending appointment', async () => {
+    const { slot, patient } = await startBookingScenario();
+
+    const { body } = await bookSlot(patient, slot, { note: ' Retorno ' }).expect(201);
+
+    expect(body).toMatchObject({ slotId: slot.id, status: 'pending', note: 'Retorno' });
+  });
+
+  it('gives one 201 and 199 409s for 200 parallel bookings of one slot', async () => {
+    const { server, slot } = await startBookingScenario();
+    const patients = Array.from({ length: 200 }, () => createUser(server));
+
+    const responses = await Promise.all(patients.map((patient) => bookSlot(patient, slot)));
+
+    const outcomes = responses.map(
+      ({ status, body }) => `${status} ${body.errorCode ?? body.status}`,
+    );
+    expect(outcomes.sort()).toEqual(['201 pending', ...Array(199).fill('409 slot_unavailable')]);
+  });
+
+  it('answers a retried request with the same appointment and no second SMS', async () => {
+    const { server, slot, patient } = await startBookingScenario();
+    const first = await bookSlot(patient, slot);
+
+    const retry = await bookSlot(patient, slot).expect(201);
+
+    expect(retry.body.id).toBe(first.body.id);
+    expect(server.smsSender.messages).toHaveLength(1);
+  });
+
+  it('refuses a slot that has started', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const slot = createSlot(server, professional.listing, new Date().toISOString());
+
+    expect((await bookSlot(patient, slot)).body.errorCode).toBe('slot_unavailable');
+  });
+
+  it("refuses the professional's own slot", async () => {
+    const { professional, slot } = await startBookingScenario();
+
+    expect((await bookSlot(professional, slot)).body.errorCode).toBe('own_slot');
+  });
+
+  it.each([
+    ['a blank name', { patientName: '  ' }],
+    ['a note of 501 characters', { note: 'a'.repeat(501) }],
+  ])('refuses %s', async (_title, fields) => {
+    const { slot, patient } = await startBookingScenario();
+
+    expect((await bookSlot(patient, slot, fields)).status).toBe(400);
+  });
+
+  it.each([
+    ['pending', MAX_PENDING_REQUEST_COUNT, 'too_many_pending_requests'],
+    ['cancelled', MAX_DAILY_REQUEST_COUNT, 'too_many_requests'],
+  ] as const)('limits the %s requests of a patient to %i', async (status, limit, errorCode) => {
+    const { server, professional, slot, patient } = await startBookingScenario();
+    for (let count = 1; count < limit; count++)
+      createAppointment(server, professional, patient, status);
+    await bookSlot(patient, slot).expect(201);
+
+    const response = await bookSlot(patient, createSlot(server, professional.listing));
+
+    expect(response.body.errorCode).toBe(errorCode);
+  });
+});
+
+describe('PATCH /appointments/:id', () => {
+  const LEGAL_TRANSITIONS = {
+    patient: ['pending > cancelled', 'confirmed > cancelled'],
+    professional: [
+      'pending > confirmed',
+      'pending > declined',
+      'pending > cancelled',
+      'confirmed > cancelled',
+      'confirmed > completed',
+    ],
+  };
+
+  it.each(['patient', 'professional'] as const)(
+    'refuses every illegal transition by the %s',
+    async (party) => {
+      const scenario = await startBookingScenario();
+      const { server, professional, patient } = scenario;
+      const acceptedTransitions: string[] = [];
+
+      for (const from of APPOINTMENT_STATUSES) {
+        for (const to of APPOINTMENT_STATUSES) {
+          const hasStarted = from !== 'pending';
+          const appointment = createAppointment(server, professional, patient, from, {
+            hasStarted,
+          });
+          const { status } = await changeStatus(scenario[party], appointment, to);
+          if (status !== 403 && status !== 409) acceptedTransitions.push(`${from} > ${to}`);
+        }
+      }
+
+      expect(acceptedTransitions).toEqual(LEGAL_TRANSITIONS[party]);
+    },
+  );
+
+  it('refuses to complete a visit before it starts', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const appointment = createAppointment(server, professional, patient, 'confirmed');
+
+    expect((await changeStatus(professional, appointment, 'completed')).body.errorCode).toBe(
+      'visit_not_started',
+    );
+  });
+
+  it.each([
+    ['patient', 'cancelled'],
+    ['professional', 'declined'],
+  ] as const)('frees the slot when the %s sets %s', async (party, status) => {
+    const scenario = await startBookingScenario();
+    const { body: appointment } = await bookSlot(scenario.patient, scenario.slot);
+
+    await changeStatus(scenario[party], appointment, status).expect(200);
+
+    expect((await bookSlot(createUser(scenario.server), scenario.slot)).status).toBe(201);
+  });
+
+  it('ends cancelled whichever of a cancel and a confirm arrives first', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const races = Array.from({ length: 10 }, (_, index) => {
+      const appointment = createAppointment(server, professional, patient, 'pending');
+      const requests = [
+        changeStatus(patient, appointment, 'cancelled'),
+        changeStatus(professional, appointment, 'confirmed'),
+      ];
+      return Promise.all(index % 2 === 0 ? requests : requests.reverse());
+    });
+
+    await Promise.all(races);
+
+    expect(await listItems(patient, '/appointments')).toMatchObject(
+      Array(10).fill({ status: 'cancelled' }),
+    );
+  });
+
+  it('does not find an appointment for a user who is not a party to it', async () => {
+    const { server, slot, patient } = await startBookingScenario();
+    const { body: appointment } = await bookSlot(patient, slot);
+
+    expect((await changeStatus(createProfessional(server), appointment, 'cancelled')).status).toBe(
+      404,
+    );
+  });
+
+  it('cannot confirm a request once its slot has started', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const appointment = createAppointment(server, professional, patient, 'pending', {
+      hasStarted: true,
+    });
+
+    await changeStatus(professional, appointment, 'confirmed').expect(409);
+
+    expect(await listItems(patient, '/appointments')).toMatchObject([{ status: 'declined' }]);
+  });
+});
+
+describe('GET /appointments', () => {
+  it("pages the user's open appointments soonest first and the others latest first", async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const [confirmed, pending, cancelled, completed] = (
+      ['confirmed', 'pending', 'cancelled', 'completed'] as const
+    ).map((status) => createAppointment(server, professional, patient, status).id);
+    createAppointment(server, professional, createUser(server), 'pending');
+
+    expect(await listIdsOfAllPages(patient, '/appointments?period=upcoming&limit=1')).toEqual([
+      confirmed,
+      pending,
+    ]);
+    expect(await listIdsOfAllPages(patient, '/appointments?period=past&limit=1')).toEqual([
+      cancelled,
+      completed,
+    ]);
+  });
+
+  it.each([
+    [29, 1],
+    [31, 0],
+  ])('%i minutes into a 30-minute visit lists %i upcoming', async (elapsedMinutes, count) => {
+    setCurrentTime('2027-03-01T12:00:00Z');
+    const { server, professional, patient } = await startBookingScenario();
+    const slot = createSlot(server, professional.listing, '2027-03-01T13:00:00.000Z');
+    await changeStatus(professional, (await bookSlot(patient, slot)).body, 'confirmed');
+
+    setCurrentTime(`2027-03-01T13:${elapsedMinutes}:00Z`);
+
+    expect(await listItems(patient, '/appointments?period=upcoming')).toHaveLength(count);
+  });
+});
+
+describe('SMS messages', () => {
+  it('tells the professional of a request by its local time alone', async () => {
+    setCurrentTime('2027-03-01T12:00:00Z');
+    const { server, patient } = await startBookingScenario();
+    const professional = createProfessional(server, { timeZone: 'America/Rio_Branco' });
+    const slot = createSlot(server, professional.listing, '2027-03-11T00:30:00.000Z');
+
+    await bookSlot(patient, slot, { note: 'Mancha no rosto' });
+
+    expect(server.smsSender.messages).toEqual([
+      {
+        to: professional.phone,
+        text: 'Viço: novo pedido de horário para 10 de março às 19:30. Responda na área profissional.',
+      },
+    ]);
+  });
+
+  it.each([
+    ['professional', 'confirmed', 'patient', 'está confirmado'],
+    ['professional', 'declined', 'patient', 'não foi aceito'],
+    ['professional', 'cancelled', 'patient', 'foi cancelado'],
+    ['patient', 'cancelled', 'professional', 'foi cancelado'],
+  ] as const)('when the %s sets %s, tells the %s', async (party, status, otherParty, phrase) => {
+    const scenario = await startBookingScenario();
+    const { server, professional, patient } = scenario;
+
+    await changeStatus(
+      scenario[party],
+      createAppointment(server, professional, patient, 'pending'),
+      status,
+    );
+
+    expect(server.smsSender.messages).toEqual([
+      { to: scenario[otherParty].phone, text: expect.stringContaining(phrase) },
+    ]);
+  });
+
+  it("writes in the recipient's language", async () => {
+    const { server, professional } = await startBookingScenario();
+    const patient = createUser(server, { language: 'en' });
+
+    await changeStatus(
+      professional,
+      createAppointment(server, professional, patient, 'pending'),
+      'confirmed',
+    );
+
+    expect(server.smsSender.messages[0]?.text).toContain('is confirmed');
+  });
+
+  it('tells the patient of a request that expired, without any request arriving', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    createAppointment(server, professional, patient, 'pending', { hasStarted: true });
+
+    server.app.get(AppointmentsService).runMaintenance();
+
+    await expect.poll(() => server.smsSender.messages).toMatchObject([{ to: patient.phone }]);
+  });
+
+  it('keeps the booking when the SMS fails', async () => {
+    const { server, slot, patient } = await startBookingScenario();
+    server.smsSender.isFailing = true;
+
+    await bookSlot(patient, slot).expect(201);
+
+    expect(await listItems(patient, '/appointments')).toMatchObject([{ status: 'pending' }]);
+  });
+});
+
+describe('the shared analysis', () => {
+  async function startSharing(shareAnalysis = true) {
+    const scenario = await startBookingScenario();
+    createAnalysis(scenario.server, scenario.patient, { texture: 40 });
+    createAnalysis(scenario.server, scenario.patient, { texture: 71 });
+    const { body: appointment } = await bookSlot(scenario.patient, scenario.slot, {
+      shareAnalysis,
+    });
+    const readAnalysis = (user = scenario.professional) =>
+      user.http.get(`/me/listing/visits/${appointment.id}/analysis`);
+    return { ...scenario, appointment, readAnalysis };
+  }
+  type Sharing = Awaited<ReturnType<typeof startSharing>>;
+
+  it('is the one that was latest at booking', async () => {
+    const { server, patient, readAnalysis } = await startSharing();
+    createAnalysis(server, patient, { texture: 90 });
+
+    expect((await readAnalysis()).body.texture).toBe(71);
+  });
+
+  it('requires the opt-in', async () => {
+    const { readAnalysis } = await startSharing(false);
+
+    expect((await readAnalysis()).body.errorCode).toBe('analysis_not_shared');
+  });
+
+  it('is hidden from other professionals', async () => {
+    const { server, readAnalysis } = await startSharing();
+
+    expect((await readAnalysis(createProfessional(server))).status).toBe(404);
+  });
+
+  it.each<[string, (sharing: Sharing) => PromiseLike<unknown>]>([
+    [
+      'a cancellation',
+      ({ patient, appointment }) => changeStatus(patient, appointment, 'cancelled'),
+    ],
+    [
+      'a decline',
+      ({ professional, appointment }) => changeStatus(professional, appointment, 'declined'),
+    ],
+    ['a revoked consent', ({ patient }) => patient.http.delete('/me/analysis-consent')],
+    ['the deletion of the analysis', ({ patient }) => patient.http.delete('/analysis')],
+  ])('is hidden after %s', async (_title, endAccess) => {
+    const sharing = await startSharing();
+
+    await endAccess(sharing);
+
+    expect((await sharing.readAnalysis()).body.errorCode).toBe('analysis_not_shared');
+  });
+});

@@ -1,0 +1,125 @@
+import { describe, expect, it } from 'vitest';
+import { appointments } from '../src/appointments/appointments.tables.js';
+import { professionals, slots } from '../src/professionals/professionals.tables.js';
+import { retireListing } from '../src/professionals/retirement.js';
+import { reviews } from '../src/reviews/reviews.tables.js';
+import {
+  bookSlot,
+  createAppointment,
+  createListing,
+  createReview,
+  listItems,
+  startBookingScenario,
+} from './support/booking.js';
+import { createUser } from './support/users.js';
+
+describe('GET /me/export', () => {
+  it("holds the patient's own appointments and reviews", async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const { id, appointmentId } = await createReview(server, professional, patient, {
+      text: 'Ótima',
+    });
+    await createReview(server, professional, createUser(server));
+
+    expect((await patient.http.get('/me/export')).body).toMatchObject({
+      appointments: [{ id: appointmentId, patientName: 'Ana' }],
+      reviews: [{ id, text: 'Ótima' }],
+    });
+  });
+
+  it("holds the professional's listing and agenda, without the patients' details", async () => {
+    const { professional, slot, patient } = await startBookingScenario();
+    await bookSlot(patient, slot, { patientName: 'Beatriz', note: 'Retorno' });
+
+    const { body, text } = await professional.http.get('/me/export');
+
+    expect(body).toMatchObject({
+      listing: professional.listing,
+      listingSlots: [slot],
+      listingAppointments: [{ slotId: slot.id, status: 'pending' }],
+    });
+    expect(text).not.toMatch(/Beatriz|Retorno/);
+  });
+});
+
+describe('DELETE /me by a patient', () => {
+  it('erases the appointments and frees their future slots', async () => {
+    const { server, slot, patient } = await startBookingScenario();
+    await bookSlot(patient, slot);
+
+    await patient.http.delete('/me').expect(204);
+
+    expect(server.database.orm.select().from(appointments).all()).toEqual([]);
+    await bookSlot(createUser(server), slot).expect(201);
+  });
+
+  it('tells the professional of each cancelled visit', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    createAppointment(server, professional, patient, 'confirmed');
+    createAppointment(server, professional, patient, 'completed');
+
+    await patient.http.delete('/me');
+
+    expect(server.smsSender.messages).toMatchObject([{ to: professional.phone }]);
+  });
+
+  it('keeps a published review with no link to the visit, and deletes the others', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    await createReview(server, professional, patient, {
+      stars: 4,
+      text: 'Boa',
+      doctorVerified: true,
+    });
+    await createReview(server, professional, patient, { doctorVerified: false });
+    await createReview(server, professional, patient);
+
+    await patient.http.delete('/me');
+
+    expect(server.database.orm.select().from(reviews).all()).toMatchObject([
+      {
+        stars: 4,
+        text: 'Boa',
+        appointmentId: null,
+        createdAt: expect.stringMatching(/-01T00:00:00.000Z$/),
+      },
+    ]);
+  });
+});
+
+describe('DELETE /me by a professional', () => {
+  it('erases the listing and its slots, also when it is retired', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    createAppointment(server, professional, patient, 'completed');
+    retireListing(server.database, professional.phone);
+
+    await professional.http.delete('/me').expect(204);
+
+    expect(server.database.orm.select().from(professionals).all()).toEqual([]);
+    expect(server.database.orm.select().from(slots).all()).toEqual([]);
+  });
+
+  it('cancels upcoming appointments, and leaves patients their history', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    createAppointment(server, professional, patient, 'confirmed');
+    createAppointment(server, professional, patient, 'completed');
+
+    await professional.http.delete('/me');
+
+    const history = { professional: null, professionalName: professional.listing.name };
+    expect(await listItems(patient, '/appointments')).toMatchObject([
+      { status: 'cancelled', ...history },
+      { status: 'completed', ...history },
+    ]);
+    expect(server.smsSender.messages).toMatchObject([{ to: patient.phone }]);
+  });
+
+  it('leaves a listing whose phone the account never verified', async () => {
+    const { server } = await startBookingScenario();
+    const user = createUser(server, { phoneVerifiedAt: null });
+    const { id } = createListing(server, { phone: user.phone });
+
+    await user.http.delete('/me').expect(204);
+
+    expect((await createUser(server).http.get(`/professionals/${id}`)).status).toBe(200);
+  });
+});

@@ -1,0 +1,172 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createAppointment,
+  createProfessional,
+  createReview,
+  listIdsOfAllPages,
+  listItems,
+  startBookingScenario,
+} from './support/booking.js';
+import { createUser } from './support/users.js';
+
+describe('POST /reviews', () => {
+  it('saves a review that only the patient has verified', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+
+    await createReview(server, professional, patient, { stars: 4 });
+
+    expect(await listItems(patient, '/appointments')).toMatchObject([
+      { review: { stars: 4, status: 'pending', patientVerified: true, doctorVerified: false } },
+    ]);
+  });
+
+  it.each(['pending', 'confirmed', 'declined', 'cancelled'] as const)(
+    'refuses a %s appointment',
+    async (status) => {
+      const { server, professional, patient } = await startBookingScenario();
+      const appointmentId = createAppointment(server, professional, patient, status).id;
+
+      const response = await patient.http.post('/reviews').send({ appointmentId, stars: 5 });
+
+      expect(response.body.errorCode).toBe('visit_not_completed');
+    },
+  );
+
+  it('refuses a second review, even after a rejection', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const { appointmentId } = await createReview(server, professional, patient, {
+      doctorVerified: false,
+    });
+
+    const response = await patient.http.post('/reviews').send({ appointmentId, stars: 1 });
+
+    expect(response.body.errorCode).toBe('already_reviewed');
+  });
+
+  it("does not find another patient's appointment", async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const appointmentId = createAppointment(server, professional, patient, 'completed').id;
+
+    expect(
+      (await createUser(server).http.post('/reviews').send({ appointmentId, stars: 5 })).status,
+    ).toBe(404);
+  });
+
+  it.each([
+    [0, 10, 400],
+    [6, 10, 400],
+    [4.5, 10, 400],
+    [5, 1001, 400],
+    [1, 1000, 201],
+  ])('answers %d stars and %i characters with %i', async (stars, length, status) => {
+    const { server, professional, patient } = await startBookingScenario();
+    const appointmentId = createAppointment(server, professional, patient, 'completed').id;
+
+    const response = await patient.http
+      .post('/reviews')
+      .send({ appointmentId, stars, text: 'a'.repeat(length) });
+
+    expect(response.status).toBe(status);
+  });
+});
+
+describe('PATCH /reviews/:id', () => {
+  it.each([
+    [undefined, 0],
+    [false, 0],
+    [true, 1],
+  ])('with doctorVerified %s, the listing shows %i reviews', async (doctorVerified, count) => {
+    const { server, professional, patient } = await startBookingScenario();
+
+    await createReview(server, professional, patient, { doctorVerified });
+
+    expect(
+      await listItems(patient, `/professionals/${professional.listing.id}/reviews`),
+    ).toHaveLength(count);
+  });
+
+  it('rates the professional by published reviews only', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    await createReview(server, professional, patient, { stars: 5, doctorVerified: true });
+    await createReview(server, professional, patient, { stars: 2, doctorVerified: true });
+    await createReview(server, professional, patient, { stars: 1, doctorVerified: false });
+    await createReview(server, professional, patient, { stars: 1 });
+
+    const { body } = await patient.http.get(`/professionals/${professional.listing.id}`);
+
+    expect(body).toMatchObject({
+      ratingAvg: 3.5,
+      ratingCount: 2,
+      ratingDistribution: [1, 0, 0, 1, 0].map((count, index) => ({ stars: 5 - index, count })),
+    });
+  });
+
+  it('cannot reject a review after seeing it published', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const { id } = await createReview(server, professional, patient, { doctorVerified: true });
+
+    const response = await professional.http
+      .patch(`/reviews/${id}`)
+      .send({ doctorVerified: false });
+
+    expect(response.body.errorCode).toBe('review_already_decided');
+  });
+
+  it("is refused to everyone but the listing's owner", async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const { id } = await createReview(server, professional, patient);
+    const decision = { doctorVerified: true };
+
+    expect((await patient.http.patch(`/reviews/${id}`).send(decision)).status).toBe(403);
+    expect(
+      (await createProfessional(server).http.patch(`/reviews/${id}`).send(decision)).status,
+    ).toBe(404);
+  });
+
+  it('gives the professional no response that holds unpublished stars or text', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const { id } = await createReview(server, professional, patient, { text: 'Confidencial' });
+    const [{ localDate }] = await listItems(professional, '/me/listing/pending-reviews');
+
+    const responses = [
+      await professional.http.get('/me/listing/pending-reviews').expect(200),
+      await professional.http.get(`/me/listing/agenda?date=${localDate}`).expect(200),
+      await professional.http.get('/me/export').expect(200),
+      await professional.http.patch(`/reviews/${id}`).send({ doctorVerified: false }).expect(200),
+      await professional.http.get('/me/export').expect(200),
+    ];
+
+    expect(responses.map(({ text }) => text).join()).not.toMatch(/Confidencial|stars/);
+  });
+});
+
+describe('GET /professionals/:id/reviews', () => {
+  it('pages newest first', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const ids: string[] = [];
+    for (let count = 0; count < 3; count++) {
+      ids.unshift((await createReview(server, professional, patient, { doctorVerified: true })).id);
+    }
+
+    expect(
+      await listIdsOfAllPages(patient, `/professionals/${professional.listing.id}/reviews?limit=2`),
+    ).toEqual(ids);
+  });
+
+  it('names neither the patient nor the visit', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    await createReview(server, professional, patient, { doctorVerified: true });
+
+    const [review] = await listItems(patient, `/professionals/${professional.listing.id}/reviews`);
+
+    expect(Object.keys(review).sort()).toEqual([
+      'doctorVerified',
+      'id',
+      'month',
+      'patientVerified',
+      'stars',
+      'status',
+      'text',
+    ]);
+  });
+});
