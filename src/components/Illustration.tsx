@@ -5,9 +5,21 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors, headerTints, radii, shadows, type Tone, tones } from '@/theme';
 import { FaceMap } from './FaceMap';
 
+interface IllustrationProps {
+  icon: Icon;
+  tone?: Tone;
+  /** By default it follows the screen's height. */
+  size?: number;
+}
+
 /** The face in a disc, with an icon that names the situation. */
-export function Illustration({ icon: BadgeIcon, tone = 'accent' }: { icon: Icon; tone?: Tone }) {
-  const size = useIsShortScreen() ? 120 : 184;
+export function Illustration({
+  icon: BadgeIcon,
+  tone = 'accent',
+  size: fixedSize,
+}: IllustrationProps) {
+  const isShortScreen = useIsShortScreen();
+  const size = fixedSize ?? (isShortScreen ? 120 : 184);
   const iconColor = colors[tones[tone].color];
   return (
     <View aria-hidden style={styles.illustration}>
