@@ -14,8 +14,11 @@ const PACKAGE_PALETTES = [
   { background: '#E3F4F7', body: '#B4E0E8', cap: '#1C6F80' },
 ] as const satisfies PackagePalette[];
 
-/** A brand always gets the same palette. */
+/** Chosen by a hash of `brand`, so that its products share one palette. */
 export function getPackagePalette(brand: string): PackagePalette {
-  const checksum = [...brand].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return PACKAGE_PALETTES[checksum % PACKAGE_PALETTES.length] ?? PACKAGE_PALETTES[0];
+  const hash = [...brand].reduce(
+    (sum, character) => (sum * 37 + character.charCodeAt(0)) % 65_521,
+    0,
+  );
+  return PACKAGE_PALETTES[hash % PACKAGE_PALETTES.length] ?? PACKAGE_PALETTES[0];
 }

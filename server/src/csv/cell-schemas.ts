@@ -4,8 +4,11 @@ import { normalizeText } from '../text/normalize-text.js';
 /** What a spreadsheet writes in place of a formula that failed. */
 const FORMULA_ERROR = /^#(?:N\/[AD]|REF!|VAL(?:UE|OR)!|DIV\/0!|N[AO]ME\?|N[UÚ]M!|#+)$/;
 
-/** The replacement character, or UTF-8 accents that were read as Latin-1, as in "SÃ©rum". */
-const BROKEN_ENCODING = /\ufffd|Ã[\u00a1-\u00bf]/;
+/**
+ * The traces of a wrong encoding: the replacement character, UTF-8 read as Windows-1252 ("SÃ©rum"),
+ * and Windows-1252 read as Central European ("Loçăo"), which detection can choose for a short file.
+ */
+const BROKEN_ENCODING = /\ufffd|Ã[\u00a1-\u00bf]|[ăĂőŐęĘŕŔčńşŞ]/;
 
 const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
 
@@ -18,7 +21,7 @@ export const createMultilineTextCell = (maxLength: number) =>
     .refine((text) => !CONTROL_CHARACTER.test(text), 'Remove the control characters.')
     .refine(
       (text) => !BROKEN_ENCODING.test(text),
-      'The accents are corrupted. Correct them and save the file as "CSV UTF-8".',
+      'The accents were not read correctly. Check them and save the file as "CSV UTF-8".',
     );
 
 /** Text in which every run of white space becomes one space. */

@@ -1,5 +1,5 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
 import { isPast } from 'date-fns/isPast';
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -25,7 +25,10 @@ type Offer = Schemas['Offer'];
 function formatCheckDate(t: TFunction, checkedAt: string): string {
   if (isToday(checkedAt)) return t('products.offers.checkedToday');
   if (isYesterday(checkedAt)) return t('products.offers.checkedYesterday');
-  const date = formatDate(checkedAt, isThisYear(checkedAt) ? 'shortDay' : 'full');
+  const date = formatDate(
+    checkedAt,
+    differenceInYears(new Date(), checkedAt) === 0 ? 'shortDay' : 'full',
+  );
   return t('products.offers.checkedOn', { date });
 }
 

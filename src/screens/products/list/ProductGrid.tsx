@@ -105,7 +105,7 @@ export function ProductGrid({ query, searchKey, header, emptyState }: ProductGri
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
-        <View style={styles.cell}>
+        <View style={[styles.cell, !query.isPending && styles.emptyState]}>
           <QueryView
             query={query}
             skeleton={
@@ -129,5 +129,6 @@ export function ProductGrid({ query, searchKey, header, emptyState }: ProductGri
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING, paddingBottom: CELL_PADDING },
+  emptyState: { paddingTop: spacing.xl },
   footer: { padding: CELL_PADDING },
 });
