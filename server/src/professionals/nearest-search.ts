@@ -6,7 +6,7 @@ import type { Specialty } from './specialties.js';
 
 const EARTH_RADIUS_KM = 6371;
 const MAX_DISTANCE_KM = Math.PI * EARTH_RADIUS_KM;
-const KM_PER_LATITUDE_DEGREE = MAX_DISTANCE_KM / 180;
+const DEGREES_PER_RADIAN = 180 / Math.PI;
 const FIRST_MARGIN_KM = 0.5;
 const MARGIN_GROWTH_FACTOR = 2.5;
 
@@ -32,15 +32,25 @@ function getDistanceKmSql({ lat, lng }: Coordinates) {
     pow(sin(radians(${professionals.lng} - ${lng}) / 2), 2))))`;
 }
 
+/** Spans every longitude when the circle holds a pole or crosses the antimeridian. */
+function getBoundingBox({ lat, lng }: Coordinates, radiusKm: number) {
+  const radiusRadians = radiusKm / EARTH_RADIUS_KM;
+  const latOffset = radiusRadians * DEGREES_PER_RADIAN;
+  const lngOffset =
+    Math.asin(Math.sin(radiusRadians) / Math.cos(lat / DEGREES_PER_RADIAN)) * DEGREES_PER_RADIAN;
+  const isBounded = Math.abs(lat) + latOffset < 90 && Math.abs(lng) + lngOffset < 180;
+  const [west, east] = isBounded ? [lng - lngOffset, lng + lngOffset] : [-180, 180];
+  return { south: lat - latOffset, north: lat + latOffset, west, east };
+}
+
 /**
  * Returns the `count` nearest active listings, nearest first. The radius grows until it holds
- * enough of them, and each attempt reads only that radius's latitude band of the index.
+ * enough of them, and each attempt computes distances only inside that radius's bounding box.
  */
 export function findNearestListings({ orm }: Database, search: NearestSearch) {
   const { origin, specialty, minRating, count } = search;
   const [afterDistanceKm, afterId] = search.after ?? [0, ''];
   const distanceKm = getDistanceKmSql(origin).as('distance_km');
-  const bandDegrees = sql`(${sql.placeholder('radiusKm')} / ${KM_PER_LATITUDE_DEGREE})`;
 
   const query = orm
     .select({ id: professionals.id, distanceKm })
@@ -48,11 +58,8 @@ export function findNearestListings({ orm }: Database, search: NearestSearch) {
     .where(
       and(
         isListingActive,
-        between(
-          professionals.lat,
-          sql`${origin.lat} - ${bandDegrees}`,
-          sql`${origin.lat} + ${bandDegrees}`,
-        ),
+        between(professionals.lat, sql.placeholder('south'), sql.placeholder('north')),
+        between(professionals.lng, sql.placeholder('west'), sql.placeholder('east')),
         specialty && eq(professionals.specialty, specialty),
         // The app shows one decimal, so a 4.46 shown as 4.5 passes a filter of 4.5.
         minRating ? sql`round(${professionals.ratingAvg}, 1) >= ${minRating}` : undefined,
@@ -66,8 +73,8 @@ export function findNearestListings({ orm }: Database, search: NearestSearch) {
 
   for (let marginKm = FIRST_MARGIN_KM; ; marginKm *= MARGIN_GROWTH_FACTOR) {
     const radiusKm = afterDistanceKm + marginKm;
-    const rows = query.all({ radiusKm });
-    // A row beyond the radius may be farther than one outside the band.
+    const rows = query.all(getBoundingBox(origin, radiusKm));
+    // A row beyond the radius may be farther than one outside the box.
     const farthestKm = rows[count - 1]?.distanceKm ?? Infinity;
     if (farthestKm <= radiusKm || radiusKm >= MAX_DISTANCE_KM) return rows;
   }

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/formatting/dates';
 import { capitalize } from '@/formatting/text';
-import { MaskedField } from '@/screens/auth/fields/MaskedField';
+import { MaskedField } from '@/components/MaskedField';
 import { CalendarSheet } from '../CalendarSheet';
 import type { SlotsFormValues } from './slotsFormSchema';
 

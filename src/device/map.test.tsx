@@ -1,0 +1,76 @@
+import { expect, it, jest } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { MapPin } from '@/adapters/map';
+import { deviceMap } from './map';
+
+// The clustering library runs as it is; only the native views are replaced.
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual<typeof import('react-native')>('react-native');
+  return { __esModule: true, default: View, Marker: View, Polyline: View };
+});
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
+
+const REGION = { latitude: -8.05, longitude: -34.9, latitudeDelta: 0.2, longitudeDelta: 0.2 };
+
+function createPin(id: string, lat: number): MapPin {
+  return { id, lat, lng: -34.9, label: '4,9', accessibilityLabel: id };
+}
+
+function renderMap(selectedPinId?: string) {
+  const onSelectPin = jest.fn();
+  const pins = [
+    createPin('a', -8.05),
+    createPin('b', -8.0501),
+    createPin('c', -8.0502),
+    createPin('far', -8.14),
+  ];
+  render(
+    <deviceMap.PinMap
+      initialRegion={REGION}
+      pins={pins}
+      selectedPinId={selectedPinId}
+      onSelectPin={onSelectPin}
+      bottomPadding={0}
+    />,
+  );
+  return onSelectPin;
+}
+
+it.each([true, false])(
+  'with hasGoogleMapsApiKey %s, is available unless Android lacks the key',
+  (hasKey) => {
+    Object.assign(Constants.expoConfig?.extra ?? {}, { hasGoogleMapsApiKey: hasKey });
+
+    expect(deviceMap.isAvailable).toBe(hasKey || Platform.OS === 'ios');
+  },
+);
+
+it('groups neighbouring pins into a cluster that shows their count', () => {
+  renderMap();
+
+  expect(screen.getByText('3')).toBeTruthy();
+  expect(screen.queryByLabelText('a')).toBeNull();
+});
+
+it('keeps the selected pin out of its cluster', () => {
+  renderMap('a');
+
+  expect(screen.getByLabelText('a')).toBeTruthy();
+  expect(screen.getByText('2')).toBeTruthy();
+});
+
+it('reports the pin that the user presses', () => {
+  const onSelectPin = renderMap();
+
+  fireEvent.press(screen.getByLabelText('far'));
+
+  expect(onSelectPin).toHaveBeenCalledWith('far');
+});
+
+it('draws the rating in the pin on iOS only', () => {
+  renderMap();
+
+  expect(screen.queryAllByText('4,9')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
