@@ -60,42 +60,18 @@ export const analysis = {
     timeoutTitle: 'Demorou mais que o *normal*',
     errorTitle: 'Não deu para *analisar*',
   },
-  retake: {
-    nothingSaved: 'Nada foi salvo.',
-    no_face: {
-      title: 'Não achamos um *rosto*',
-      message: 'Precisamos ver o rosto inteiro, da testa ao queixo.',
-    },
-    multiple_faces: {
-      title: 'Tem mais de um *rosto*',
-      message: 'A análise é de uma pessoa por vez.',
-    },
-    poor_light: {
-      title: 'Faltou um pouco de *luz*',
-      message: 'Com mais luz, o resultado fica mais fiel à sua pele.',
-    },
-    too_far: {
-      title: 'Chegue mais *perto*',
-      message: 'De longe, não dá para ver os detalhes da pele.',
-    },
-    blurred: {
-      title: 'A foto saiu *tremida*',
-      message: 'Textura e poros só aparecem em uma foto nítida.',
-    },
-    head_turned: {
-      title: 'Olhe para a *frente*',
-      message: 'Precisamos ver os dois lados do rosto.',
-    },
-    overexposed: { title: 'Sobrou *luz*', message: 'Luz forte apaga a cor e os detalhes da pele.' },
-    uneven_light: {
-      title: 'Um lado ficou na *sombra*',
-      message: 'Uma sombra pode parecer mancha e mudar o resultado.',
-    },
-    black_and_white: {
-      title: 'Faltou a *cor*',
-      message: 'Tom e vermelhidão só aparecem em uma foto colorida.',
-    },
-    face_covered: { title: 'O rosto ficou *coberto*', message: 'Precisamos ver mais da sua pele.' },
+  nothingSaved: 'Nada foi salvo.',
+  retakeTitle: {
+    no_face: 'Não achamos um *rosto*',
+    multiple_faces: 'Tem mais de um *rosto*',
+    poor_light: 'Faltou um pouco de *luz*',
+    too_far: 'Chegue mais *perto*',
+    blurred: 'A foto saiu *tremida*',
+    head_turned: 'Olhe para a *frente*',
+    overexposed: 'Sobrou *luz*',
+    uneven_light: 'Um lado ficou na *sombra*',
+    black_and_white: 'Faltou a *cor*',
+    face_covered: 'O rosto ficou *coberto*',
   },
   tips: {
     faceWindow: 'Fique de frente para uma janela',
@@ -154,7 +130,8 @@ export const analysis = {
     coveredMessage: 'Ficaram fora da análise: {{zones}}.',
     unmeasuredTitle: 'Sem medida nesta análise',
     changingMark: 'Uma pinta ou marca que muda, coça ou sangra precisa de um dermatologista.',
-    correctTitle: 'Corrigir tom ou tipo de pele',
+    correctSkinType: 'Corrigir tipo de pele',
+    correctTone: 'Corrigir tom',
     disclaimer: 'Conteúdo educativo. Não substitui um dermatologista.',
     seeProfessional: 'Ver profissional',
     buildRoutine: 'Montar rotina',
@@ -175,6 +152,16 @@ export const analysis = {
       'O método não foi validado por dermatologistas e não avalia pintas nem a saúde da pele. Para qualquer condição de pele, procure um médico.',
   },
   errors: {
+    no_face: 'Precisamos ver o rosto inteiro, da testa ao queixo.',
+    multiple_faces: 'A análise é de uma pessoa por vez.',
+    poor_light: 'Com mais luz, o resultado fica mais fiel à sua pele.',
+    too_far: 'De longe, não dá para ver os detalhes da pele.',
+    blurred: 'Textura e poros só aparecem em uma foto nítida.',
+    head_turned: 'Precisamos ver os dois lados do rosto.',
+    overexposed: 'Luz forte apaga a cor e os detalhes da pele.',
+    uneven_light: 'Uma sombra pode parecer mancha e mudar o resultado.',
+    black_and_white: 'Tom e vermelhidão só aparecem em uma foto colorida.',
+    face_covered: 'Precisamos ver mais da sua pele.',
     consent_required: 'Autorize a análise de pele para continuar.',
     analysis_busy: 'Muita gente está analisando agora. Tente de novo em {{wait}}.',
     analysis_timeout:

@@ -3,7 +3,7 @@ import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { useAdapters } from '@/adapters/adapters';
 import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/List';
 import { MessageLayout } from './MessageLayout';
@@ -17,6 +17,7 @@ interface NoCameraStepProps {
 
 export function NoCameraStep({ cause, onRetry, onPickFromGallery }: NoCameraStepProps) {
   const { t } = useTranslation();
+  const { systemSettings } = useAdapters();
   const isDenied = cause === 'denied';
   return (
     <MessageLayout
@@ -36,7 +37,7 @@ export function NoCameraStep({ cause, onRetry, onPickFromGallery }: NoCameraStep
           <ListRow
             icon={GearSixIcon}
             title={t('common.openSettings')}
-            onPress={() => Linking.openSettings()}
+            onPress={() => systemSettings.open()}
           />
         )}
         {onRetry && (

@@ -17,8 +17,8 @@ export function RetakeStep({ reason, onRetake, onPickFromGallery }: RetakeStepPr
   return (
     <MessageLayout
       icon={icon}
-      title={t(`analysis.retake.${reason}.title`)}
-      message={`${t('analysis.retake.nothingSaved')} ${t(`analysis.retake.${reason}.message`)}`}
+      title={t(`analysis.retakeTitle.${reason}`)}
+      message={`${t('analysis.nothingSaved')} ${t(`analysis.errors.${reason}`)}`}
       footer={
         <>
           <Button icon={CameraIcon} label={t('analysis.takeAnother')} onPress={onRetake} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
-import { colors, radii } from '@/theme';
+import { radii } from '@/theme';
 import { CaptureCaption, CaptureLayout } from './CaptureLayout';
 import type { Photo } from './usePhotoUpload';
 
@@ -53,7 +53,7 @@ export function ReviewStep({ photo, onSend, onRetake }: ReviewStepProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, borderRadius: radii.card, backgroundColor: colors.onDarkSurface },
+  photo: { flex: 1, borderRadius: radii.card },
   // Matches the live preview. The uploaded photo is not mirrored.
   mirrored: { transform: [{ scaleX: -1 }] },
   button: { flexGrow: 1 },

@@ -4,24 +4,20 @@ import { useAdapters } from '@/adapters/adapters';
 import { useBuildRoutine } from '@/api/routine';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { useBottomMargin } from '@/hooks/useBottomInset';
-import { colors, sizes, spacing } from '@/theme';
+import { Row } from '@/components/Stack';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { spacing } from '@/theme';
 
 interface ResultActionsProps {
   isProfessionalPrimary: boolean;
   onOpenTab: (tab: 'Routine' | 'Doctors') => void;
 }
 
-/** The disclaimer and the two next steps, which stay below the scrolling result. */
 export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultActionsProps) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const buildRoutine = useBuildRoutine();
   const isCompact = useIsShortScreen();
-  const paddingBottom = useBottomMargin();
 
   const openRoutine = () => {
     haptics.play('success');
@@ -29,11 +25,8 @@ export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultAction
   };
 
   return (
-    <Column gap="sm" style={[styles.bar, { paddingBottom }]}>
+    <>
       <ErrorNotice error={buildRoutine.error} />
-      <Text variant="caption" color="textSecondary" isCentered>
-        {t('analysis.result.disclaimer')}
-      </Text>
       <Row gap="sm" isWrapping style={isProfessionalPrimary && styles.reversed}>
         <Button
           variant={isProfessionalPrimary ? 'primary' : 'secondary'}
@@ -51,17 +44,11 @@ export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultAction
           style={styles.button}
         />
       </Row>
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    paddingHorizontal: sizes.gutter,
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
   reversed: { flexDirection: 'row-reverse' },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

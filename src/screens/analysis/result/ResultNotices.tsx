@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
 import { type Analysis, type Concern, useAnalysisHistory } from '@/api/analysis';
 import { Notice } from '@/components/Notice';
+import { formatList } from '@/formatting/lists';
 import { formatTone } from '@/formatting/numbers';
 import { capitalize } from '@/formatting/text';
-import { formatList, formatZones } from './formatZones';
-
-const ADULT_AGE = 18;
+import { ADULT_AGE } from '@/screens/auth/age';
+import { formatZones } from './formatZones';
 
 /** Says where the routine follows something other than this analysis. */
 export function RoutineBasisNotices({ analysis }: { analysis: Analysis }) {

@@ -3,8 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeroBackground } from '@/components/HeroBackground';
 import { Heading } from '@/components/Text';
-import { colors, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { CloseButton } from '../CloseButton';
 
 /** The scroll offset at which the bar is opaque: the hero's text reaches the close button there. */
@@ -27,6 +28,7 @@ export function ResultTopBar({ title, scrollOffset }: ResultTopBarProps) {
     <View style={[styles.bar, { paddingTop }]}>
       {isFocused && <StatusBar style="light" />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]}>
+        <HeroBackground />
         <Heading aria-hidden variant="section" color="onDark" isCentered>
           {title}
         </Heading>
@@ -39,6 +41,7 @@ export function ResultTopBar({ title, scrollOffset }: ResultTopBarProps) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
+    zIndex: 1,
     top: 0,
     left: 0,
     right: 0,
@@ -48,6 +51,5 @@ const styles = StyleSheet.create({
   background: {
     justifyContent: 'flex-end',
     paddingBottom: spacing.lg,
-    backgroundColor: colors.dark,
   },
 });

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/client';
-import { formatList } from '@/screens/analysis/result/formatZones';
+import { formatList } from '@/formatting/lists';
 
 type ProductFit = Schemas['ProductFit'];
 type IngredientGroup = ProductFit['conflicts'][number]['group'];

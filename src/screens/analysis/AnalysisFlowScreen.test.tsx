@@ -1,0 +1,312 @@
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { onlineManager } from '@tanstack/react-query';
+import { createAccount } from '@test/accounts';
+import { createFakePhotoFiles } from '@test/adapters/photoFiles';
+import { createAnalysis } from '@test/analyses';
+import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import { createFakeDevice, fakeDevice } from '@test/photoLibraries';
+import { renderScreen } from '@test/renderScreen';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, BackHandler, Platform } from 'react-native';
+import openApi from '../../../server/openapi.json';
+import { AnalysisFlowScreen } from './AnalysisFlowScreen';
+import { RETAKE_HINTS } from './flow/retakeHints';
+
+type PhotoLibraries = typeof import('@test/photoLibraries');
+
+jest.mock(
+  'expo-camera',
+  () => jest.requireActual<PhotoLibraries>('@test/photoLibraries').fakeCamera,
+);
+jest.mock(
+  'expo-image-picker',
+  () => jest.requireActual<PhotoLibraries>('@test/photoLibraries').fakeImagePicker,
+);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual<PhotoLibraries>('@test/photoLibraries').fakeImageManipulator,
+);
+jest.mock('./camera/measureLighting', () => ({ measureLighting: async () => 'dark' }));
+
+type Routes = Parameters<typeof fakeApi>[0];
+
+const NO_CONSENT = { 'GET /me': createAccount({ analysisConsentAt: null }) };
+
+function openFlow(routes: Routes = {}) {
+  const requests = fakeApi({
+    'GET /me': createAccount(),
+    'POST /analysis': createAnalysis(),
+    ...routes,
+  });
+  const adapters = { photoFiles: createFakePhotoFiles(fakeDevice.cacheFiles) };
+  return { requests, ...renderScreen(AnalysisFlowScreen, { adapters }) };
+}
+
+async function press(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function takePhoto(routes?: Routes) {
+  const flow = openFlow(routes);
+  await press('Tirar foto');
+  await screen.findByText('Ficou nítida?');
+  return flow;
+}
+
+async function sendPhoto(response: Routes[string]) {
+  const flow = await takePhoto({ 'POST /analysis': response });
+  await press('Analisar');
+  return flow;
+}
+
+async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
+  });
+}
+
+beforeEach(() => {
+  Object.assign(fakeDevice, createFakeDevice());
+  AppState.currentState = 'active';
+  jest.clearAllMocks();
+});
+
+describe('consent and permission', () => {
+  it('refuses to continue while the consent is unticked', async () => {
+    const { requests } = openFlow(NO_CONSENT);
+
+    await press('Continuar');
+
+    expect(screen.getByText('Marque a autorização para continuar.')).toBeOnTheScreen();
+    expect(requests.map(({ route }) => route)).toEqual(['GET /me']);
+  });
+
+  it('records the consent, asks for the camera and opens it', async () => {
+    fakeDevice.permission = 'undetermined';
+    openFlow({ ...NO_CONSENT, 'PUT /me/analysis-consent': createAccount() });
+
+    fireEvent.press(await screen.findByRole('checkbox', { checked: false }));
+    await press('Continuar');
+
+    expect(await screen.findByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
+  });
+
+  it('links to the settings when the camera is denied', async () => {
+    fakeDevice.permission = 'denied';
+    const { adapters } = openFlow();
+
+    await press('Abrir ajustes');
+
+    expect(adapters.systemSettings.open).toHaveBeenCalled();
+  });
+
+  it('opens the camera after the user allows it in the settings', async () => {
+    fakeDevice.permission = 'denied';
+    openFlow();
+    await screen.findByText('Sem acesso à câmera');
+    await setAppState('background');
+
+    fakeDevice.permission = 'granted';
+    await setAppState('active');
+
+    expect(await screen.findByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
+  });
+
+  it('says that the analysis needs a connection', async () => {
+    openFlow();
+    await screen.findByText('Encaixe o rosto no contorno');
+
+    act(() => onlineManager.setOnline(false));
+
+    expect(screen.getByText(/A análise precisa de conexão/)).toBeOnTheScreen();
+  });
+});
+
+describe('camera', () => {
+  it('shows the measured lighting', async () => {
+    openFlow();
+
+    expect(await screen.findByText('Pouca luz')).toBeOnTheScreen();
+  });
+
+  it('uses the front camera without mirroring the photo', async () => {
+    openFlow();
+
+    await waitFor(() =>
+      expect(fakeDevice.openCamera).toMatchObject({ facing: 'front', mirror: false }),
+    );
+  });
+
+  it('releases the camera in the background', async () => {
+    openFlow();
+    await waitFor(() => expect(fakeDevice.openCamera).toBeDefined());
+
+    await setAppState('background');
+
+    expect(fakeDevice.openCamera).toBeUndefined();
+  });
+
+  it('offers the gallery when the camera fails to start', async () => {
+    openFlow();
+    await waitFor(() => expect(fakeDevice.openCamera).toBeDefined());
+
+    act(() => fakeDevice.openCamera?.onMountError?.({ message: 'Camera in use.' }));
+
+    expect(screen.getByText('A câmera não abriu')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Escolher da galeria' })).toBeOnTheScreen();
+  });
+});
+
+describe('upload', () => {
+  it('opens the result', async () => {
+    const { navigations } = await sendPhoto(createAnalysis({ id: 'new-id' }));
+
+    await waitFor(() =>
+      expect(navigations).toMatchObject([
+        { name: 'AnalysisResult', params: { analysisId: 'new-id' } },
+      ]),
+    );
+  });
+
+  it('encodes the photo with a longest side of 1024 pixels', async () => {
+    const { navigations } = await sendPhoto(createAnalysis());
+
+    await waitFor(() => expect(navigations).toHaveLength(1));
+
+    expect(fakeDevice.savedSizes).toEqual([{ width: 768, height: 1024 }]);
+  });
+
+  it('has a hint for every quality code of the API', () => {
+    const errorCodes = openApi.paths['/analysis'].post.responses['422'].description.split(', ');
+
+    expect(Object.keys(RETAKE_HINTS).sort()).toEqual(
+      errorCodes.filter((code) => !code.startsWith('photo_')).sort(),
+    );
+  });
+
+  it('shows the hint for a refused photo', async () => {
+    await sendPhoto(createErrorResponse(422, 'too_far'));
+
+    expect(await screen.findByRole('heading', { name: 'Chegue mais perto' })).toBeOnTheScreen();
+  });
+
+  it('shows the wait when the server is busy', async () => {
+    await sendPhoto(createErrorResponse(503, 'analysis_busy', { 'Retry-After': '5' }));
+
+    expect(await screen.findByText(/Tente de novo em 5 segundos/)).toBeOnTheScreen();
+  });
+
+  it('sends the same photo again after a timeout', async () => {
+    const respond = jest.fn().mockReturnValueOnce(createErrorResponse(504, 'analysis_timeout'));
+    const { navigations } = await sendPhoto(respond.mockReturnValueOnce(createAnalysis()));
+
+    await press('Tentar de novo');
+
+    await waitFor(() => expect(navigations).toMatchObject([{ name: 'AnalysisResult' }]));
+  });
+
+  it('asks for the consent again when it was revoked elsewhere', async () => {
+    await takePhoto();
+    fakeApi({ ...NO_CONSENT, 'POST /analysis': createErrorResponse(403, 'consent_required') });
+
+    await press('Analisar');
+
+    expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+  });
+
+  it('aborts the request when the user cancels', async () => {
+    await takePhoto();
+    let requestSignal: AbortSignal | undefined;
+    jest.mocked(fetch).mockImplementationOnce((request) => {
+      requestSignal = (request as Request).signal;
+      return new Promise((_resolve, reject) => requestSignal?.addEventListener('abort', reject));
+    });
+    await press('Analisar');
+    await waitFor(() => expect(requestSignal).toBeDefined());
+
+    await press('Cancelar');
+
+    expect(requestSignal?.aborted).toBe(true);
+    expect(await screen.findByText('Ficou nítida?')).toBeOnTheScreen();
+  });
+});
+
+describe('photo retention', () => {
+  it('writes no file before the user sends the photo', async () => {
+    await takePhoto();
+
+    expect(fakeDevice.savedSizes).toEqual([]);
+  });
+
+  it('deletes the encoded file before the request starts', async () => {
+    let fileCount: number | undefined;
+
+    await sendPhoto(() => {
+      fileCount = fakeDevice.cacheFiles.size;
+      failToConnect();
+    });
+    await screen.findByText('Sem conexão');
+
+    expect(fileCount).toBe(0);
+  });
+
+  it('deletes the copy of the gallery picker once it is decoded', async () => {
+    openFlow();
+
+    await press('Escolher da galeria');
+    await screen.findByText('Ficou nítida?');
+
+    expect(fakeDevice.cacheFiles.size).toBe(0);
+  });
+
+  it('deletes the copy of the gallery picker when decoding fails', async () => {
+    fakeDevice.canDecode = false;
+    openFlow();
+
+    await press('Escolher da galeria');
+    await screen.findByText(/Não deu para abrir essa foto/);
+
+    expect(fakeDevice.cacheFiles.size).toBe(0);
+  });
+
+  it('releases the image on retake', async () => {
+    await takePhoto();
+
+    await press('Refazer');
+
+    expect(fakeDevice.liveImages.size).toBe(0);
+  });
+
+  it('releases the image that the model refuses', async () => {
+    await sendPhoto(createErrorResponse(422, 'poor_light'));
+
+    await screen.findByText('Faltou um pouco de luz');
+
+    expect(fakeDevice.liveImages.size).toBe(0);
+  });
+
+  it('releases the image when the screen closes', async () => {
+    await takePhoto();
+
+    screen.unmount();
+
+    expect(fakeDevice.liveImages.size).toBe(0);
+  });
+});
+
+describe('Android back button', () => {
+  afterEach(() => {
+    Platform.OS = 'ios';
+  });
+
+  it('returns from the review to the camera', async () => {
+    Platform.OS = 'android';
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await takePhoto();
+
+    act(() => void addListener.mock.lastCall?.[1]({} as never));
+
+    expect(screen.getByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
+  });
+});
