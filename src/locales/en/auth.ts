@@ -26,7 +26,7 @@ export const auth: Translation<typeof source> = {
     birthDate: 'Date of birth',
     dayFirstFormat: 'DD/MM/YYYY',
     monthFirstFormat: 'MM/DD/YYYY',
-    birthDateInvalid: 'Enter a real date, as {{format}}.',
+    birthDateInvalid: 'Enter a valid date, as {{format}}.',
     birthDateInFuture: 'That date is in the future. Check the year.',
     smsCode: '6-digit code',
     smsCodeIncomplete: 'Enter the 6 digits from the SMS.',
@@ -46,7 +46,7 @@ export const auth: Translation<typeof source> = {
   },
   smsCode: {
     title: 'Check your *SMS*',
-    description: 'We sent a message to {{phone}}. The code lasts 10 minutes.',
+    description: 'Within 10 minutes, enter the code that we sent to {{phone}}.',
     submit: 'Confirm',
     resend: 'Resend code',
     resendIn: 'Resend in {{count}} s',
@@ -98,7 +98,7 @@ export const auth: Translation<typeof source> = {
     sendCode: 'Send code',
     correct: 'Edit',
     correctLabel: "Edit the guardian's details",
-    dataRights: 'Export or delete my data',
+    dataRights: 'Export or delete data',
     signOut: 'Sign out',
   },
   clinicCode: {

@@ -22,7 +22,7 @@ export const auth = {
     birthDate: 'Data de nascimento',
     dayFirstFormat: 'DD/MM/AAAA',
     monthFirstFormat: 'MM/DD/AAAA',
-    birthDateInvalid: 'Informe uma data que exista, como {{format}}.',
+    birthDateInvalid: 'Informe uma data válida, no formato {{format}}.',
     birthDateInFuture: 'Essa data ainda não chegou. Confira o ano.',
     smsCode: 'Código de 6 dígitos',
     smsCodeIncomplete: 'Digite os 6 dígitos do SMS.',
@@ -43,7 +43,7 @@ export const auth = {
   },
   smsCode: {
     title: 'Confira seu *SMS*',
-    description: 'Enviamos uma mensagem para {{phone}}. O código vale por 10 minutos.',
+    description: 'Digite em até 10 minutos o código que enviamos para {{phone}}.',
     submit: 'Confirmar',
     resend: 'Reenviar código',
     resendIn: 'Reenviar em {{count}} s',
@@ -64,12 +64,12 @@ export const auth = {
     submit: 'Salvar e entrar',
   },
   changePassword: {
-    title: 'Trocar a *senha*',
+    title: 'Alterar *senha*',
     description: 'Você continua aqui, e sua conta sai dos outros aparelhos.',
     currentPassword: 'Senha atual',
     currentPasswordWrong: 'Essa não é a sua senha atual.',
     submit: 'Salvar nova senha',
-    saved: 'Senha trocada.',
+    saved: 'Senha alterada.',
   },
   guardian: {
     title: 'Quem é seu *responsável?*',
@@ -95,7 +95,7 @@ export const auth = {
     sendCode: 'Enviar código',
     correct: 'Corrigir',
     correctLabel: 'Corrigir os dados do responsável',
-    dataRights: 'Exportar ou excluir meus dados',
+    dataRights: 'Exportar ou excluir dados',
     signOut: 'Sair da conta',
   },
   clinicCode: {

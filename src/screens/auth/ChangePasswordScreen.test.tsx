@@ -18,7 +18,7 @@ describe('ChangePasswordScreen', () => {
 
     changePassword();
 
-    expect(await screen.findByText('Senha trocada.')).toBeOnTheScreen();
+    expect(await screen.findByText('Senha alterada.')).toBeOnTheScreen();
   });
 
   it('shows a wrong current password beside its field', async () => {

@@ -9,12 +9,12 @@ import { hasErrorCode } from '@/api/errors';
 import { showToast } from '@/store/toast';
 import { createFieldSchemas } from './fields/fieldSchemas';
 import { PasswordField } from './fields/PasswordField';
-import { FormScreen } from './FormScreen';
+import { FormScreen, omitErrorCode } from './FormScreen';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mutate, isPending, error } = useChangePassword();
+  const changePassword = useChangePassword();
   const { currentPassword, newPassword } = createFieldSchemas(t);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -22,13 +22,13 @@ export function ChangePasswordScreen() {
   });
 
   const submit = handleSubmit((values) =>
-    mutate(values, {
+    changePassword.mutate(values, {
       onSuccess() {
         showToast(t('auth.changePassword.saved'));
         navigation.goBack();
       },
-      onError(requestError) {
-        if (!hasErrorCode(requestError, 'invalid_credentials')) return;
+      onError(error) {
+        if (!hasErrorCode(error, 'invalid_credentials')) return;
         const message = t('auth.changePassword.currentPasswordWrong');
         setError('currentPassword', { message }, { shouldFocus: true });
       },
@@ -41,7 +41,7 @@ export function ChangePasswordScreen() {
       title={t('auth.changePassword.title')}
       description={t('auth.changePassword.description')}
       submitLabel={t('auth.changePassword.submit')}
-      request={{ isPending, error: hasErrorCode(error, 'invalid_credentials') ? null : error }}
+      request={omitErrorCode(changePassword, 'invalid_credentials')}
       onSubmit={submit}
     >
       <PasswordField

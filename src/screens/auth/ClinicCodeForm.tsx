@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import type { Schemas } from '@/api/client';
+import { MaskedField } from '@/components/MaskedField';
 import { fonts } from '@/theme';
-import { MaskedField } from './fields/MaskedField';
 import { type FormProps, FormScreen } from './FormScreen';
 
 const CODE_TEMPLATE = 'XXXX-XXXX';

@@ -12,7 +12,7 @@ import { useBottomMargin } from '@/hooks/useBottomInset';
 import { ConcernList } from '@/screens/analysis/result/ConcernList';
 import { ResultHero } from '@/screens/analysis/result/ResultHero';
 import { ResultTopBar } from '@/screens/analysis/result/ResultTopBar';
-import { sizes, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 interface ClinicResultStepProps {
   analysis: Analysis;
@@ -55,5 +55,10 @@ export function ClinicResultStep({ analysis, onContinue }: ClinicResultStepProps
 
 const styles = StyleSheet.create({
   content: { padding: sizes.gutter },
-  footer: { paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
+  footer: {
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

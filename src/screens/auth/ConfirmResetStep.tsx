@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { toIsoBirthDate } from './fields/birthDateText';
 import { createFieldSchemas } from './fields/fieldSchemas';
 import { PasswordField } from './fields/PasswordField';
 import { SmsCodeField } from './fields/SmsCodeField';
-import { FormScreen } from './FormScreen';
+import { FormScreen, omitErrorCode } from './FormScreen';
 import { ResendButton } from './ResendButton';
 
 interface ConfirmResetStepProps {
@@ -65,10 +66,11 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
 
   return (
     <FormScreen
+      icon={KeyIcon}
       title={t('auth.reset.confirmTitle')}
       description={describeSentSms(t, phone)}
       submitLabel={t('auth.reset.submit')}
-      request={confirmReset}
+      request={omitErrorCode(confirmReset, 'birth_date_required')}
       onSubmit={submit}
     >
       <Column gap="xs">
@@ -81,7 +83,14 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
         <ResendButton onResend={resendCode} />
       </Column>
       <PasswordField control={control} name="password" label={t('auth.fields.newPassword')} isNew />
-      {isBirthDateRequired && <BirthDateField control={control} name="birthDate" autoFocus />}
+      {isBirthDateRequired && (
+        <BirthDateField
+          control={control}
+          name="birthDate"
+          hint={t('auth.errors.birth_date_required')}
+          autoFocus
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,16 +1,27 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
-import { BackHeader, PageTitle } from '@/components/Headers';
-import { IconTile } from '@/components/IconTile';
+import { BackHeader } from '@/components/Headers';
+import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
+import { Column, Row } from '@/components/Stack';
+import { Heading, Text } from '@/components/Text';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+
+const ILLUSTRATION_SIZE = 112;
 
 /** The state of the request that a form submits. A TanStack mutation satisfies it. */
 interface RequestState {
   isPending: boolean;
   error: unknown;
+}
+
+/** For an error that the form shows beside a field instead of above the button. */
+export function omitErrorCode({ isPending, error }: RequestState, errorCode: string): RequestState {
+  return { isPending, error: hasErrorCode(error, errorCode) ? null : error };
 }
 
 export interface FormProps<Values> {
@@ -21,8 +32,8 @@ export interface FormProps<Values> {
 interface FormScreenProps {
   /** `null` on the first screen of a stack. */
   header?: ReactNode;
-  /** Left out on a short screen, where the fields need the room. */
-  icon?: Icon;
+  /** The illustration's badge. A short screen has no illustration, because the fields need the room. */
+  icon: Icon;
   title: string;
   description: string;
   submitLabel: string;
@@ -53,9 +64,16 @@ export function FormScreen({
         </>
       }
     >
-      {icon && !isShortScreen && <IconTile icon={icon} size={56} />}
-      <PageTitle title={title} description={description} />
+      <Column gap="sm">
+        <Row gap="lg" style={styles.titleRow}>
+          <Heading style={styles.title}>{title}</Heading>
+          {!isShortScreen && <Illustration icon={icon} size={ILLUSTRATION_SIZE} />}
+        </Row>
+        <Text color="textSecondary">{description}</Text>
+      </Column>
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ titleRow: { alignItems: 'flex-end' }, title: { flex: 1 } });

@@ -83,7 +83,7 @@ describe('GuardianPendingScreen', () => {
   it('opens export and deletion', async () => {
     const { navigations } = await renderPendingScreen();
 
-    pressButton('Exportar ou excluir meus dados');
+    pressButton('Exportar ou excluir dados');
 
     expect(navigations).toMatchObject([{ name: 'DataRights' }]);
   });

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
@@ -28,6 +29,7 @@ export function SignUpForm({ defaultValues, request, onSubmit }: SignUpFormProps
 
   return (
     <FormScreen
+      icon={SparkleIcon}
       title={t('auth.signUp.title')}
       description={t('auth.signUp.description')}
       submitLabel={t('common.continue')}

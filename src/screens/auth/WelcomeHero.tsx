@@ -23,7 +23,7 @@ export function WelcomeGlow() {
     <View aria-hidden style={styles.glow}>
       <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id={id} cx="75%" cy="42%" rx="85%" ry="58%">
+          <RadialGradient id={id} cx="75%" cy="40%" r="60%">
             <Stop offset={0.25} stopColor={colors.accentSoft} />
             <Stop offset={1} stopColor={colors.accentSoft} stopOpacity={0} />
           </RadialGradient>

@@ -1,10 +1,10 @@
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { MaskedField } from '@/components/MaskedField';
 import { formatDate } from '@/formatting/dates';
 import { isExistingDate, normalizeDateText, toIsoBirthDate } from './birthDateText';
 import type { FieldProps } from './fieldProps';
 import { getBirthDateFormat } from './fieldSchemas';
-import { MaskedField } from './MaskedField';
 
 const DATE_MASK = [/\d/, /\d/, '/', /\d/, /\d/, '/', /\d/, /\d/, /\d/, /\d/];
 

@@ -1,12 +1,13 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MaskArray } from 'react-native-mask-input';
+import { MaskedField } from '@/components/MaskedField';
 import { formatPhone, normalizePhone } from '@/formatting/phone';
 import type { FieldProps } from './fieldProps';
-import { MaskedField } from './MaskedField';
 
 const NATIONAL_DIGIT_COUNT = 11;
-const NATIONAL_MASK = [...'(00) 00000-0000'].map((symbol) => (symbol === '0' ? /\d/ : symbol));
+const NATIONAL_TEMPLATE = '(00) 00000-0000';
+const NATIONAL_MASK = [...NATIONAL_TEMPLATE].map((symbol) => (symbol === '0' ? /\d/ : symbol));
 
 /** Keeps every digit of a number that starts with a country, trunk or carrier code. */
 const PREFIXED_MASK = [/[+\d]/, ...Array<RegExp>(16).fill(/\d/)];
@@ -27,7 +28,7 @@ export function PhoneField<Values extends FieldValues>(props: FieldProps<Values>
   return (
     <MaskedField
       label={t('auth.fields.phone')}
-      placeholder="(11) 91234-5678"
+      placeholder={NATIONAL_TEMPLATE}
       keyboardType="phone-pad"
       autoComplete="tel"
       mask={getPhoneMask}

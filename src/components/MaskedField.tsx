@@ -1,7 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { type Mask, useMaskedInputProps } from 'react-native-mask-input';
-import type { FormTextFieldProps } from '@/components/FormTextField';
-import { TextField } from '@/components/TextField';
+import type { FormTextFieldProps } from './FormTextField';
+import { TextField } from './TextField';
 
 interface MaskedFieldProps<Values extends FieldValues> extends FormTextFieldProps<Values> {
   mask: Mask;

@@ -1,0 +1,44 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { getAccountStatus, getGuardianMode } from './account-status.js';
+
+const UNCONFIRMED = { confirmedAt: null };
+const CONFIRMED = { confirmedAt: '2027-01-10T12:00:00.000Z' };
+
+describe('getGuardianMode', () => {
+  it.each([
+    [13, 'supervision'],
+    [15, 'supervision'],
+    [16, 'acknowledgement'],
+    [17, 'acknowledgement'],
+    [18, null],
+  ])('at age %i is %s', (age, mode) => {
+    expect(getGuardianMode(age)).toBe(mode);
+  });
+});
+
+describe('getAccountStatus', () => {
+  it.each([
+    [15, null, 'pending_guardian'],
+    [15, UNCONFIRMED, 'pending_guardian'],
+    [15, CONFIRMED, 'active'],
+    [16, null, 'pending_guardian'],
+    [16, UNCONFIRMED, 'active'],
+    [18, null, 'active'],
+  ])('at age %i with the guardian %j is %s', (age, guardian, status) => {
+    expect(getAccountStatus(age, guardian)).toBe(status);
+  });
+
+  it('keeps an active account active on its next birthday', () => {
+    const property = fc.property(
+      fc.integer({ min: 13, max: 20 }),
+      fc.constantFrom(null, UNCONFIRMED, CONFIRMED),
+      (age, guardian) => {
+        fc.pre(getAccountStatus(age, guardian) === 'active');
+        expect(getAccountStatus(age + 1, guardian)).toBe('active');
+      },
+    );
+
+    fc.assert(property, { seed: 1 });
+  });
+});
