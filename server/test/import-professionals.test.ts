@@ -65,6 +65,7 @@ describe('import-professionals', () => {
     [{ specialty: 'Estética', registration: 'CRBM 77' }, { registration: 'CRBM 77' }],
     [{ city: 'recife - pe' }, { city: 'Recife, PE' }],
     [{ lat: '-8,0452' }, { lat: -8.0452 }],
+    [{ lng: '-3,49011E+01' }, { lng: -34.9011 }],
     [{ city: 'Rio Branco, AC', lat: '-9.96', lng: '-67.81' }, { timeZone: 'America/Rio_Branco' }],
     [{ time_zone: 'america/noronha' }, { timeZone: 'America/Noronha' }],
   ])('reads %o as %o', (cells, expected) => {

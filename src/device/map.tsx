@@ -35,14 +35,14 @@ function PinMarker({ pin, isSelected, onPress, coordinate }: PinMarkerProps) {
 }
 
 function PinMap({ initialRegion, pins, selectedPinId, onSelectPin, bottomPadding }: PinMapProps) {
-  // Google Maps accepts padding only once the map exists.
-  const [isReady, setIsReady] = useState(false);
+  // Android throws on padding that is set before its map has loaded.
+  const [acceptsPadding, setAcceptsPadding] = useState(Platform.OS === 'ios');
   return (
     <ClusteredMapView
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
-      onMapReady={() => setIsReady(true)}
-      mapPadding={isReady ? { top: 0, left: 0, right: 0, bottom: bottomPadding } : undefined}
+      onMapReady={() => setAcceptsPadding(true)}
+      mapPadding={acceptsPadding ? { top: 0, left: 0, right: 0, bottom: bottomPadding } : undefined}
       radius={CLUSTER_RADIUS}
       clusterColor={colors.accent}
       clusterTextColor={colors.onDark}

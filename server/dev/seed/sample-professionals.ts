@@ -31,6 +31,7 @@ const WEIGHTED_SPECIALTIES: Specialty[] = [
   'aesthetics',
 ];
 const START_MINUTES = [480, 510, 540, 570, 600, 660, 840, 870, 900, 960, 990, 1050];
+const SUNDAY = 0;
 const SPREAD_DEGREES = 0.08;
 
 function createName(random: SeededRandom, specialty: Specialty): string {
@@ -75,7 +76,8 @@ export function createSampleSlots(listing: SampleListing, dayCount: number): Slo
   const random = new SeededRandom(listing.phone);
   const today = toLocalTime(new Date(), listing.timeZone).localDate;
   const dates = Array.from({ length: 21 }, (_, index) => addDaysToDate(today, index + 1));
-  return random.pickItems(dates, dayCount).flatMap((date) => {
+  const workingDates = dates.filter((date) => new Date(date).getUTCDay() !== SUNDAY);
+  return random.pickItems(workingDates, dayCount).flatMap((date) => {
     const midnightMs = Date.parse(toInstant(date, 0, listing.timeZone));
     return random.pickItems(START_MINUTES, random.getInteger(3, 7)).map((minuteOfDay) => ({
       id: randomUUID(),

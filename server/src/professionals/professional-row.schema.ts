@@ -36,7 +36,7 @@ function parseCity(text: string): CellResult<City> {
 
 function parseDegrees(text: string): CellResult<number> {
   const number = text.replace('−', '-').replace(',', '.');
-  if (/^[+-]?\d{1,2}(\.\d+)?$/.test(number)) return { value: Number(number) };
+  if (/^[+-]?\d{1,2}(\.\d+)?(e[+-]?\d+)?$/i.test(number)) return { value: Number(number) };
   return { error: 'Expected decimal degrees, such as -8.0539.' };
 }
 

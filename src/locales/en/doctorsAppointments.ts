@@ -48,7 +48,7 @@ export const appointments: Translation<typeof source.appointments> = {
   bookAgain: 'Book again',
   cancel: 'Cancel',
   cancelTitle: 'Cancel this appointment?',
-  cancelMessage: 'The slot on {{when}} becomes free again, and {{name}} gets a text message.',
+  cancelMessage: 'The slot ({{when}}) becomes free again, and {{name}} gets a text message.',
   cancelConfirm: 'Cancel appointment',
   cancelled: 'Appointment cancelled.',
 };

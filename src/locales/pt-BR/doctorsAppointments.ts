@@ -45,7 +45,7 @@ export const appointments = {
   bookAgain: 'Agendar de novo',
   cancel: 'Cancelar',
   cancelTitle: 'Cancelar esta consulta?',
-  cancelMessage: 'O horário de {{when}} fica livre de novo, e {{name}} recebe um aviso por SMS.',
+  cancelMessage: 'O horário ({{when}}) fica livre de novo, e {{name}} recebe um aviso por SMS.',
   cancelConfirm: 'Cancelar consulta',
   cancelled: 'Consulta cancelada.',
 } as const;

@@ -85,7 +85,12 @@ export function BookingForm({
   );
 
   return (
-    <Screen header={<BackHeader title={t('doctors.booking.title')} />} footer={footer}>
+    // The key scrolls back to the top, where the fresh slots appear when the slot is lost.
+    <Screen
+      key={String(hasSlot)}
+      header={<BackHeader title={t('doctors.booking.title')} />}
+      footer={footer}
+    >
       {children}
       <FormTextField
         control={control}

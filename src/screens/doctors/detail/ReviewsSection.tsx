@@ -43,7 +43,7 @@ interface ReviewsSectionProps {
 export function ReviewsSection({ professional, query }: ReviewsSectionProps) {
   const { t } = useTranslation();
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.section}>
       <SectionHeader title={t('doctors.detail.reviews')} />
       {professional.ratingCount === 0 ? (
         <Notice tone="neutral" icon={ChatCircleIcon} message={t('doctors.detail.noReviews')} />
@@ -61,6 +61,7 @@ export function ReviewsSection({ professional, query }: ReviewsSectionProps) {
 }
 
 const styles = StyleSheet.create({
+  section: { marginTop: spacing.sm },
   card: { gap: spacing.sm },
   heading: { justifyContent: 'space-between' },
 });

@@ -10,14 +10,13 @@ function renderForm(singleSlotResponse: object = createSlot()) {
     'POST /me/listing/slots': singleSlotResponse,
     'POST /me/listing/slot-patterns': { createdCount: 22, skippedCount: 2 },
   });
-  renderScreen(AddSlotsScreen, { params: { listing: OWN_LISTING } });
-  return requests;
+  return { ...renderScreen(AddSlotsScreen, { params: { listing: OWN_LISTING } }), requests };
 }
 
 const submit = () => fireEvent.press(screen.getByRole('button', { name: 'Adicionar' }));
 
 it('adds a weekly pattern and reports the slots that were skipped', async () => {
-  const requests = renderForm();
+  const { requests } = renderForm();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Dom' }));
   submit();
@@ -33,12 +32,22 @@ it('adds a weekly pattern and reports the slots that were skipped', async () => 
   });
 });
 
+it('returns to the agenda on the first day of the pattern', async () => {
+  const { navigations } = renderForm();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Seg' }));
+  submit();
+
+  await screen.findByText(/horários adicionados/);
+  expect(navigations).toMatchObject([{ params: { tab: 'agenda', date: '2027-03-15' } }]);
+});
+
 it.each([
   ['1430', '14:30'],
   ['930', '09:30'],
   ['2:15', '02:15'],
 ])('adds one slot typed as %s at %s', async (text, time) => {
-  const requests = renderForm();
+  const { requests } = renderForm();
   fireEvent.press(screen.getByRole('tab', { name: 'Um horário' }));
 
   fireEvent.changeText(screen.getByLabelText('Hora'), text);

@@ -1,5 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { useAddSlots } from '@/api/listing';
+import { toIsoDate } from '@/formatting/dates';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 import { SlotsForm } from './SlotsForm';
@@ -9,6 +13,13 @@ function toRequest({ mode, date, startTime, minutes, ...weeklyValues }: SlotsFor
   return mode === 'single'
     ? { date, time: startTime, minutes }
     : { startDate: date, startTime, minutes, ...weeklyValues };
+}
+
+function getFirstSlotDate({ mode, date, weekdays }: SlotsFormValues): string {
+  if (mode === 'single') return date;
+  const start = parseISO(date);
+  const dayOffsets = weekdays.map((weekday) => (weekday - getISODay(start) + 7) % 7);
+  return toIsoDate(addDays(start, Math.min(...dayOffsets)));
 }
 
 export function AddSlotsScreen({ navigation, route }: RootScreenProps<'AddSlots'>) {
@@ -22,7 +33,7 @@ export function AddSlotsScreen({ navigation, route }: RootScreenProps<'AddSlots'
         const added = t('doctors.area.slots.added', { count: createdCount });
         const skipped = t('doctors.area.slots.skipped', { count: skippedCount });
         showToast(skippedCount > 0 ? `${added} ${skipped}` : added);
-        navigation.popTo('ProfessionalArea', { tab: 'agenda', date: values.date });
+        navigation.popTo('ProfessionalArea', { tab: 'agenda', date: getFirstSlotDate(values) });
       },
     });
 

@@ -84,7 +84,7 @@ export function SlotsForm({ listing, initialDate, isSubmitting, error, onSubmit 
         name="minutes"
         label={t('doctors.area.slots.duration')}
         values={DURATIONS_MINUTES}
-        formatValue={(minutes) => t('doctors.area.slots.durationOption', { minutes })}
+        describeValue={(minutes) => t('doctors.slots.duration', { minutes })}
       />
       {isWeekly && (
         <NumberChoiceField
@@ -92,7 +92,7 @@ export function SlotsForm({ listing, initialDate, isSubmitting, error, onSubmit 
           name="weekCount"
           label={t('doctors.area.slots.repeat')}
           values={WEEK_COUNTS}
-          formatValue={(count) => t('doctors.area.slots.weekCount', { count })}
+          describeValue={(count) => t('doctors.area.slots.weekCount', { count })}
         />
       )}
       <Text variant="caption" color="textSecondary">

@@ -91,10 +91,16 @@ function ChipGroup({
 interface NumberFieldProps extends FieldProps {
   name: 'minutes' | 'weekCount';
   values: number[];
-  formatValue: (value: number) => string;
+  describeValue: (value: number) => string;
 }
 
-export function NumberChoiceField({ control, label, name, values, formatValue }: NumberFieldProps) {
+export function NumberChoiceField({
+  control,
+  label,
+  name,
+  values,
+  describeValue,
+}: NumberFieldProps) {
   const { field } = useController({ control, name });
   return (
     <ChipGroup label={label}>
@@ -102,7 +108,8 @@ export function NumberChoiceField({ control, label, name, values, formatValue }:
         <Chip
           key={value}
           role="radio"
-          label={formatValue(value)}
+          label={String(value)}
+          accessibilityLabel={describeValue(value)}
           isSelected={value === field.value}
           onPress={() => field.onChange(value)}
         />

@@ -1,0 +1,187 @@
+import type { Page } from '@playwright/test';
+import { callApi, createAnalysis, createUser } from '../support/api';
+import { failApi, openApp, openTab } from '../support/app';
+import {
+  addSlot,
+  bookSlot,
+  createProfessional,
+  createStartedVisit,
+  getFutureDate,
+  setAppointmentStatus,
+  setDevicePosition,
+} from '../support/booking';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+
+async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, `doctors-${name}`);
+}
+
+test('search and detail', async ({ page, t }) => {
+  await openApp(page, await createUser({ profile: { city: null, climate: 'humid' } }));
+  await openTab(page, t('common.tabs.Doctors'));
+  await captureWhenVisible(page, t('doctors.location.promptMessage'), 'search-no-city');
+
+  const chooseCity = async (city: string) => {
+    await pressButton(page, t('doctors.location.change'));
+    await pressButton(page, city);
+  };
+  await pressButton(page, t('doctors.location.chooseCity'));
+  await pressButton(page, new RegExp(t('doctors.location.useDevice')));
+  await captureWhenVisible(page, t('doctors.location.denied'), 'location-denied');
+  let restoreApi = await failApi(page, 'pending', '/professionals');
+  await pressButton(page, 'Natal, RN');
+  await captureScreen(page, 'doctors-search-loading');
+  await restoreApi();
+  for (const failure of ['error', 'offline'] as const) {
+    await pressButton(page, t('doctors.location.change'));
+    await expect(page.getByText('Belém, PA')).toBeVisible();
+    restoreApi = await failApi(page, failure, '/professionals');
+    await pressButton(page, 'Belém, PA');
+    await captureWhenVisible(page, t('common.retry'), `search-${failure}`);
+    await restoreApi();
+  }
+
+  await chooseCity('Boa Vista, RR');
+  await openTab(page, t('doctors.search.view.list'));
+  await captureWhenVisible(page, /50\skm/, 'search-nobody-nearby');
+  await chooseCity('Recife, PE');
+  await captureWhenVisible(page, 'Dra. Helena Exemplo', 'search-list');
+  await openTab(page, t('doctors.search.view.map'));
+  await captureWhenVisible(page, 'Dra. Helena Exemplo', 'search-map');
+
+  await pressButton(page, /^Dra\. Helena Exemplo.*RQE/);
+  await page
+    .getByRole('radio', { name: /^\d\d:\d\d$/ })
+    .first()
+    .click();
+  await captureScreen(page, 'doctors-detail');
+  await pressButton(page, new RegExp(t('doctors.slots.openCalendar', { month: '' })));
+  await captureWhenVisible(page, t('doctors.slots.calendarTitle'), 'detail-calendar');
+  await pressButton(page, t('common.close'));
+  await captureWhenVisible(page, t('doctors.showMore'), 'detail-reviews');
+  await pressButton(page, t('common.back'));
+
+  await pressButton(page, new RegExp(t('doctors.search.specialtyTitle')));
+  await captureWhenVisible(page, t('doctors.search.anySpecialty'), 'search-filter');
+  await page.route('**/professionals?*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.getByRole('radio', { name: t('doctors.specialty.allergy') }).click();
+  await captureWhenVisible(page, t('doctors.search.noMatchMessage'), 'search-empty');
+});
+
+test('booking and appointments', async ({ page, t }) => {
+  const [professional, patient] = [await createProfessional(), await createUser()];
+  await createAnalysis(patient);
+  const contestedSlotId = await addSlot(professional, '09:30');
+  for (const time of ['11:00', '14:00', '15:30']) await addSlot(professional, time);
+  await addSlot(professional, '10:00', 4);
+  await setDevicePosition(page, professional.position);
+  await openApp(page, patient);
+  await openTab(page, t('common.tabs.Doctors'));
+  await pressButton(page, t('doctors.appointments.title'));
+  await captureWhenVisible(page, t('doctors.appointments.findProfessional'), 'appointments-empty');
+  await pressButton(page, t('doctors.appointments.findProfessional'));
+
+  let restoreApi = await failApi(page, 'error', `/professionals/${professional.listingId}`);
+  await pressButton(page, /^Dra\. Clara Exemplo.*Aldeota · 0.1/);
+  await captureWhenVisible(page, t('common.retry'), 'detail-error');
+  await restoreApi();
+  await pressButton(page, t('common.retry'));
+  await captureWhenVisible(page, t('doctors.detail.noReviews'), 'detail-no-reviews');
+  await page.getByRole('radio', { name: '09:30' }).click();
+  await pressButton(page, t('doctors.detail.book'));
+  await pressButton(page, t('doctors.booking.confirm'));
+  await captureWhenVisible(page, t('doctors.booking.nameRequired'), 'booking-invalid');
+  await page.getByLabel(t('doctors.booking.name')).fill('Ana Modelo');
+  await page.getByLabel(t('doctors.booking.note')).fill('Quero rever minha rotina da noite.');
+  await page.getByRole('checkbox').last().click();
+  await captureScreen(page, 'doctors-booking');
+  await pressButton(page, t('common.back'));
+  await captureWhenVisible(page, t('doctors.discard.title'), 'booking-discard');
+  await pressButton(page, t('doctors.discard.cancel'));
+
+  restoreApi = await failApi(page, 'offline');
+  await pressButton(page, t('doctors.booking.confirm'));
+  await captureWhenVisible(page, t('doctors.booking.offline'), 'booking-offline');
+  await restoreApi();
+  await bookSlot(await createUser(), contestedSlotId);
+  await pressButton(page, t('doctors.booking.confirm'));
+  await captureWhenVisible(page, t('doctors.errors.slot_unavailable'), 'booking-slot-lost');
+
+  for (const time of ['16:00', '17:00']) {
+    const appointmentId = await createStartedVisit(professional, patient, time);
+    await setAppointmentStatus(professional, appointmentId, 'completed');
+  }
+  await page.getByRole('radio', { name: '14:00' }).click();
+  await pressButton(page, t('doctors.booking.confirm'));
+  await captureWhenVisible(page, t('doctors.booking.pendingMessage'), 'booking-pending');
+  await pressButton(page, t('doctors.appointments.title'));
+  await captureWhenVisible(page, t('doctors.appointments.analysisShared'), 'appointments-upcoming');
+  await pressButton(page, t('doctors.appointments.cancel'));
+  await captureWhenVisible(page, t('doctors.appointments.cancelTitle'), 'appointments-cancel');
+  await pressButton(page, t('doctors.appointments.cancelConfirm'));
+  await expect(page.getByText(t('doctors.appointments.cancelled'))).toBeVisible();
+
+  await openTab(page, t('doctors.appointments.period.past'));
+  await pressButton(page, t('doctors.review.write'));
+  await page.getByRole('radio', { name: t('doctors.detail.stars', { count: 4 }) }).click();
+  await page.getByLabel(t('doctors.review.text')).fill('Explicou tudo com calma.');
+  await captureScreen(page, 'doctors-review');
+  await pressButton(page, t('doctors.review.submit'));
+  await captureWhenVisible(page, t('doctors.review.status.pending'), 'appointments-past');
+});
+
+test('professional area', async ({ page, t, locale }) => {
+  const [professional, patient] = [await createProfessional(), await createUser()];
+  await openApp(page, professional);
+  await pressButton(page, t('common.openProfile'));
+  const restoreApi = await failApi(page, 'offline', '/me/listing');
+  await pressButton(page, new RegExp(t('doctors.area.title')));
+  await captureWhenVisible(page, t('common.retry'), 'area-offline');
+  await restoreApi();
+  await pressButton(page, t('common.retry'));
+  await captureWhenVisible(page, t('doctors.area.tasks.emptyMessage'), 'area-empty');
+
+  await createAnalysis(patient);
+  for (const time of ['08:00', '10:30', '11:00']) await addSlot(professional, time);
+  const details = { note: 'Quero rever minha rotina da noite.', shareAnalysis: true };
+  await bookSlot(patient, await addSlot(professional, '09:30'), details);
+  await createStartedVisit(professional, patient, '16:00');
+  const appointmentId = await createStartedVisit(professional, patient, '17:00');
+  await setAppointmentStatus(professional, appointmentId, 'completed');
+  await callApi('POST /reviews', { user: patient, body: { appointmentId, stars: 5 } });
+
+  await pressButton(page, t('doctors.area.slots.title'));
+  await page.getByRole('checkbox').nth(-5).click();
+  await captureScreen(page, 'doctors-area-add-weekly');
+  await openTab(page, t('doctors.area.slots.mode.single'));
+  await page.getByLabel(t('doctors.area.slots.time'), { exact: true }).fill('2');
+  await pressButton(page, t('doctors.area.slots.submit'));
+  await captureWhenVisible(page, t('doctors.area.slots.invalidTime'), 'area-add-single-invalid');
+  await openTab(page, t('doctors.area.slots.mode.weekly'));
+  await page.getByLabel(t('doctors.area.slots.startTime'), { exact: true }).fill('0900');
+  await pressButton(page, t('doctors.area.slots.submit'));
+
+  const visitDay = new Date(getFutureDate(2)).toLocaleDateString(
+    locale === 'en' ? 'en-GB' : locale,
+    {
+      timeZone: 'UTC',
+      day: 'numeric',
+      month: 'long',
+    },
+  );
+  await page.getByRole('radio', { name: `, ${visitDay}` }).click();
+  await captureScreen(page, 'doctors-area-agenda');
+  await openTab(page, t('doctors.area.tasksWithCount', { total: 3 }));
+  await captureWhenVisible(page, t('doctors.area.tasks.requests'), 'area-tasks');
+  await pressButton(page, t('doctors.area.visit.viewAnalysis'));
+  await captureWhenVisible(page, t('terms.metric.texture'), 'area-shared-analysis');
+  await pressButton(page, t('common.close'));
+  await captureWhenVisible(page, t('doctors.area.review.confirm'), 'area-review');
+});

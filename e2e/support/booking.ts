@@ -1,0 +1,64 @@
+import { randomInt } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { type ApiUser, callApi, createUser } from './api';
+
+export interface TestProfessional extends ApiUser {
+  listingId: string;
+  name: string;
+  position: { latitude: number; longitude: number };
+}
+
+/** The date `dayCount` days from today in Brasília time, as YYYY-MM-DD. */
+export function getFutureDate(dayCount: number): string {
+  const instant = new Date(Date.now() + dayCount * 24 * 60 * 60 * 1000);
+  return instant.toLocaleDateString('en-CA', { timeZone: 'America/Sao_Paulo' });
+}
+
+/** Creates a listing and its owner at a position of its own, where no other listing is nearer. */
+export async function createProfessional(): Promise<TestProfessional> {
+  const user = await createUser();
+  const name = 'Dra. Clara Exemplo';
+  const [lat, lng] = [-3.9 + randomInt(200) / 1000, -38.7 + randomInt(200) / 1000];
+  const listing = await callApi('POST /dev/listings', {
+    body: {
+      phone: user.phone,
+      name,
+      specialty: 'dermatology',
+      registration: 'CRM-CE 000001',
+      rqe: '00001',
+      city: 'Fortaleza, CE',
+      addressArea: 'Aldeota',
+      lat,
+      lng,
+      timeZone: 'America/Fortaleza',
+    },
+  });
+  return { ...user, listingId: listing.id, name, position: { latitude: lat, longitude: lng } };
+}
+
+export async function addSlot(professional: ApiUser, time: string, dayCount = 2): Promise<string> {
+  const body = { date: getFutureDate(dayCount), time, minutes: 30 };
+  return (await callApi('POST /me/listing/slots', { user: professional, body })).id;
+}
+
+export async function bookSlot(patient: ApiUser, slotId: string, details = {}): Promise<string> {
+  const body = { slotId, patientName: 'Ana Modelo', ...details };
+  return (await callApi('POST /appointments', { user: patient, body })).id;
+}
+
+export function setAppointmentStatus(user: ApiUser, appointmentId: string, status: string) {
+  return callApi(`PATCH /appointments/${appointmentId}`, { user, body: { status } });
+}
+
+/** Books and confirms a visit, and then moves it into the past. */
+export async function createStartedVisit(professional: ApiUser, patient: ApiUser, time: string) {
+  const appointmentId = await bookSlot(patient, await addSlot(professional, time));
+  await setAppointmentStatus(professional, appointmentId, 'confirmed');
+  await callApi(`POST /dev/appointments/${appointmentId}/backdate`);
+  return appointmentId;
+}
+
+export async function setDevicePosition(page: Page, position: TestProfessional['position']) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation(position);
+}
