@@ -1,0 +1,56 @@
+import { writeFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { type ApiUser, getSamplePhoto } from './api';
+import { openApp } from './app';
+import { API_URL, CAMERA_FEED_PATH, PREVIEW_ORIGIN } from './environment';
+import { expect } from './fixtures';
+
+/** Sets the synthetic face that the camera shows the next time it opens. */
+export async function setCameraFeed(query = '') {
+  await writeFile(CAMERA_FEED_PATH, await getSamplePhoto(query));
+}
+
+export async function allowCamera(page: Page) {
+  await setCameraFeed();
+  await page.context().grantPermissions(['camera'], { origin: PREVIEW_ORIGIN });
+}
+
+/** Chromium denies every permission that a grant leaves out. */
+export function denyCamera(page: Page) {
+  return page.context().grantPermissions([], { origin: PREVIEW_ORIGIN });
+}
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens the flow from Home, for a `user` who has no analysis yet. */
+export async function openAnalysisFlow(page: Page, t: TFunction, user: ApiUser) {
+  await openApp(page, user);
+  await pressButton(page, t('home.firstAnalysis.action'));
+}
+
+/** Takes the photo once the lighting hint shows that the camera delivers frames. */
+export async function capturePhoto(page: Page, t: TFunction, lighting: 'good' | 'dark' = 'good') {
+  await expect(page.getByText(t(`analysis.camera.lighting.${lighting}`))).toBeVisible();
+  await pressButton(page, t('analysis.camera.shutter'));
+}
+
+export async function pickPhoto(page: Page, t: TFunction, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, t('analysis.pickFromGallery'));
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** Has the fake skin model answer the app's next upload with `resultName`. */
+export function fakeNextResult(page: Page, resultName: string) {
+  return page.route(
+    `${API_URL}/analysis`,
+    (route) =>
+      route.continue({
+        headers: { ...route.request().headers(), 'x-fake-skin-result': resultName },
+      }),
+    { times: 1 },
+  );
+}
