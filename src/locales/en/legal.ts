@@ -91,8 +91,8 @@ export const legal: Translation<typeof source> = {
         body: "MediaPipe's BlazeFace and Face Mesh models (Google, Apache 2.0 licence), distributed in Vladimir Mandic's Human library (MIT licence).",
       },
       calibration: {
-        title: 'Calibrating the analysis',
-        body: 'The Face Research Lab London Set, by Lisa DeBruine and Benedict Jones (2017). CC BY 4.0 licence.',
+        title: 'Calibrating and testing the analysis',
+        body: 'The Face Research Lab London Set (CC BY 4.0) and Young Adult White Faces (CC BY), by Lisa DeBruine and Benedict Jones (2017), and public-domain portraits from the unitedstates/images project.',
       },
       design: {
         title: 'Type and icons',

@@ -88,8 +88,8 @@ export const legal = {
         body: 'Modelos BlazeFace e Face Mesh do MediaPipe (Google, licença Apache 2.0), distribuídos pela biblioteca Human, de Vladimir Mandic (licença MIT).',
       },
       calibration: {
-        title: 'Calibração da análise',
-        body: 'Face Research Lab London Set, de Lisa DeBruine e Benedict Jones (2017). Licença CC BY 4.0.',
+        title: 'Calibração e testes da análise',
+        body: 'Face Research Lab London Set (CC BY 4.0) e Young Adult White Faces (CC BY), de Lisa DeBruine e Benedict Jones (2017), e retratos em domínio público do projeto unitedstates/images.',
       },
       design: {
         title: 'Letras e ícones',
