@@ -25,7 +25,9 @@ export function getDateLocale() {
 /** A string without an offset, such as YYYY-MM-DD, is read in the device's time zone. */
 export function formatDate(date: Date | string, pattern: keyof typeof DATE_PATTERNS): string {
   const value = typeof date === 'string' ? parseISO(date) : date;
-  return format(value, DATE_PATTERNS[pattern][getLanguage()], { locale: getDateLocale() });
+  const text = format(value, DATE_PATTERNS[pattern][getLanguage()], { locale: getDateLocale() });
+  // date-fns omits the accent from the short form of "sábado".
+  return text.replace(/\bsab\b/, 'sáb');
 }
 
 /** The date in the device's time zone, as YYYY-MM-DD. */
