@@ -100,6 +100,23 @@ test('an adult goes from the SMS code to Profile setup', async ({ page, t }) => 
   await expectHeading(page, t('profile.questions.budget.title'));
 });
 
+test('going back through the sign-up steps keeps what was typed', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  await openApp(page);
+  await actions.leaveWelcome('signUp');
+  await actions.fillSignUp(createPhone(), 16);
+  await actions.press('Continuar');
+  await actions.fillGuardian(createPhone());
+  await actions.press('Continuar');
+  await expectHeading(page, 'Confira seu SMS');
+
+  await actions.press('Voltar');
+  await expect(actions.getField('Nome do responsável')).toHaveValue('Marta Albuquerque');
+  await actions.press('Voltar');
+
+  await expect(actions.getField('Senha')).toHaveValue(PASSWORD);
+});
+
 test("the code sent to a guardian's corrected phone activates the minor", async ({ page, t }) => {
   const { actions } = await signUpMinor(page, t);
   const correctedPhone = createPhone();

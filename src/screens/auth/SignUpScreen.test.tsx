@@ -68,6 +68,12 @@ describe('SignUpScreen', () => {
     expect(await screen.findByText('Marque para criar sua conta.')).toBeOnTheScreen();
   });
 
+  it('points to the consent, which may be out of view, when only it is missing', async () => {
+    submitAccount({ isConsentGiven: false });
+
+    expect(await screen.findByText(/Falta marcar a última opção/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Termos de uso', 'terms'],
     ['Aviso de privacidade', 'privacy'],

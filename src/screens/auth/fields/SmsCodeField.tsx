@@ -79,7 +79,7 @@ export function SmsCodeField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
-    minHeight: 60,
+    minHeight: 56,
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
     borderWidth: 1,
