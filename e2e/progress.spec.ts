@@ -79,6 +79,15 @@ test("choosing the clinic's day in the calendar warns of the different source", 
   await expect(page.getByLabel(/^Textura: de 63 para 73/)).toBeVisible();
 });
 
+test('a past result opens from the timeline', async ({ page, t }) => {
+  await openSeededProgress(page);
+
+  await page.getByRole('button', { name: /Primeira$/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Pele oleosa' })).toBeVisible();
+  await expect(page.getByText(t('analysis.result.disclaimer'))).toBeVisible();
+});
+
 test('a deleted analysis leaves the timeline and the server', async ({ page }) => {
   const user = await createUser();
   const keptAnalysis = await createAnalysis(user);

@@ -32,12 +32,14 @@ test('home from the first visit to a finished routine', async ({ page, t }) => {
   await page.getByRole('button', { name: t('routine.empty.build') }).click();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   for (const step of await page.getByRole('checkbox').all()) await step.click();
+  await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'home-all-done');
 });
 
 for (const [failure, state] of [
   ['pending', 'loading'],
   ['error', 'error'],
+  ['offline', 'no-connection'],
 ] as const) {
   test(`home and progress in their ${state} state`, async ({ page, t }) => {
     await failApi(page, failure, '/analysis');

@@ -13,6 +13,8 @@ const ZONE_WEIGHTS: Record<ConcernKey, Partial<Record<Zone, number>>> = {
   dark_circles: { under_eye: 1 },
 };
 
+const MIN_OILY_SKIN_OILINESS = 56;
+
 interface SampleReading {
   daysAgo: number;
   /** In São Paulo, as HH:mm. */
@@ -56,7 +58,7 @@ export function toAnalysisColumns(reading: SampleReading): Omit<NewAnalysis, 'us
   return {
     source: reading.source ?? 'app',
     modelVersion: isFromClinic ? null : MODEL_PARAMETERS.version,
-    skinType: reading.oiliness > 63 ? 'oily' : 'combination',
+    skinType: reading.oiliness >= MIN_OILY_SKIN_OILINESS ? 'oily' : 'combination',
     tone: 4,
     texture: reading.texture,
     oiliness: reading.oiliness,

@@ -7,7 +7,7 @@ export const progress: Translation<typeof source> = {
   analysisCount_one: '{{count}} analysis',
   analysisCount_other: '{{count}} analyses since {{month}}',
   empty: {
-    title: 'Your skin, *month by month*',
+    title: 'Your skin, *over time*',
     message: 'With each analysis, you see here how texture, oiliness and each concern change.',
   },
   trend: { stable: 'Stable', improved: 'Improved', worsened: 'Worse', changed: 'Changed' },
@@ -69,7 +69,7 @@ export const progress: Translation<typeof source> = {
     map: 'Face map on {{date}}',
     clinicMap: 'From a clinic, no zones',
     changeDate: '{{side}}: {{date}}. Change the date',
-    pickerTitle: { before: 'The date *before*', after: 'The date *after*' },
+    pickerTitle: { before: 'The *earlier* date', after: 'The *later* date' },
     calendarHint: 'Marked days have an analysis.',
     chooseTime: 'Which analysis of {{date}}?',
     caveat: {

@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/Stack';
 import { Heading, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatTone } from '@/formatting/numbers';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { spacing } from '@/theme';
 import { MainChangeBadge } from './MainChangeBadge';
 import { useHeroFaceWidth } from './useHeroFaceWidth';
@@ -32,9 +33,15 @@ interface LatestAnalysisCardProps {
 export function LatestAnalysisCard({ analysis, history, now }: LatestAnalysisCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const faceWidth = useHeroFaceWidth();
   const profile = useAccount().data?.profile;
   const age = formatAge(t, differenceInCalendarDays(now, analysis.createdAt));
+  const overline = (
+    <Text variant="label" color="onDarkAccent">
+      {t(`home.latest.overline.${analysis.source}`, { age })}
+    </Text>
+  );
 
   return (
     <HeroCard>
@@ -42,11 +49,10 @@ export function LatestAnalysisCard({ analysis, history, now }: LatestAnalysisCar
         onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
         style={styles.summary}
       >
+        {isNarrow && overline}
         <Row gap="sm">
           <Column isFlexible gap="xs">
-            <Text variant="label" color="onDarkAccent">
-              {t(`home.latest.overline.${analysis.source}`, { age })}
-            </Text>
+            {!isNarrow && overline}
             <Heading color="onDark">
               {t(`terms.skinTypeTitle.${profile?.skinTypeOverride ?? analysis.skinType}`)}
             </Heading>

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { capitalize } from '@/formatting/text';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '@/theme';
 import { formatAnalysisDate } from './analysisDates';
 import { compareWithPrevious, getOverallTrend } from './comparison';
@@ -43,6 +44,7 @@ export function TimelineRow({
 }: TimelineEntry & { onDelete?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const date = formatAnalysisDate(analysis, history, 'day');
   const isFirst = analysis === history.at(0);
   const isLast = analysis === history.at(-1);
@@ -55,7 +57,7 @@ export function TimelineRow({
           style={styles.link}
         >
           <AnalysisZoneMap analysis={analysis} width={36} />
-          <Row isFlexible isWrapping gap="xs" style={styles.content}>
+          <Column isFlexible gap="xs" style={isNarrow ? styles.stacked : styles.inline}>
             <Column style={styles.texts}>
               <Text variant="cardTitle">{date}</Text>
               <Text variant="caption" color="textSecondary">
@@ -66,7 +68,7 @@ export function TimelineRow({
               </Text>
             </Column>
             {!onDelete && <TimelineBadge analysis={analysis} history={history} />}
-          </Row>
+          </Column>
         </Touchable>
         {onDelete && (
           <IconButton
@@ -106,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  content: { justifyContent: 'space-between' },
+  stacked: { alignItems: 'flex-start' },
+  inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   texts: { flexShrink: 1 },
 });
