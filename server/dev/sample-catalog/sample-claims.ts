@@ -72,7 +72,12 @@ export const SAMPLE_CLAIMS = {
     concerns: ['redness'],
   },
   tinted: {
-    keyIngredients: { 'Óxidos de ferro': 'Iron Oxides', Niacinamida: 'Niacinamide' },
-    concerns: ['spots'],
+    keyIngredients: {
+      'Óxidos de ferro': 'Iron Oxides',
+      Niacinamida: 'Niacinamide',
+      'Ácido hialurônico': 'Sodium Hyaluronate',
+      'Vitamina C': 'Ascorbyl Glucoside',
+    },
+    concerns: ['spots', 'pores', 'redness', 'dehydration', 'wrinkles'],
   },
 } satisfies Record<string, SampleClaim>;

@@ -100,7 +100,7 @@ const FAMILIES: Family[] = [
     variants: [
       { name: 'Hidratante', claim: 'hyaluronic' },
       { name: 'Calmante', claim: 'cica' },
-      { name: 'Refinador de Poros', claim: 'niacinamide' },
+      { name: 'Niacinamida', claim: 'niacinamide' },
       { name: 'Glicólico 7%', claim: 'glycolic' },
       { name: 'Salicílico 1%', claim: 'salicylic' },
     ],
@@ -169,7 +169,7 @@ const FAMILIES: Family[] = [
     variants: [
       { name: 'FPS 30', claim: 'basic', spf: 30 },
       { name: 'Hidratante FPS 50', claim: 'hyaluronic', spf: 50 },
-      { name: 'Toque Seco FPS 60', claim: 'niacinamide', spf: 60 },
+      { name: 'Niacinamida FPS 60', claim: 'niacinamide', spf: 60 },
       { name: 'Antioxidante FPS 70', claim: 'vitaminC', spf: 70 },
       { name: 'Mineral FPS 50', claim: 'mineral', spf: 50 },
       { name: 'Cor Clara FPS 60', claim: 'tinted', spf: 60, toneRange: [1, 2] },
@@ -186,6 +186,9 @@ export const SAMPLE_FORMULAS: SampleFormula[] = FAMILIES.flatMap(({ forms, varia
       ...form,
       ...variant,
       ...SAMPLE_CLAIMS[claim],
+      concerns: SAMPLE_CLAIMS[claim].concerns.filter(
+        (concern) => concern !== 'dark_circles' || family.category === 'eye',
+      ),
       name: `${form.name} ${variant.name}`,
     })),
   ),

@@ -1,4 +1,4 @@
-import { CONCERN_KEYS } from '../skin-model/skin-model.js';
+import { CONCERN_KEYS, type ConcernKey } from '../skin-model/skin-model.js';
 import { memoize } from '../text/memoize.js';
 import type { ProductRow } from './catalog.tables.js';
 import { type Active, ACTIVES_BY_CONCERN } from './ingredients/actives.js';
@@ -31,6 +31,24 @@ export interface CatalogProduct extends PricedProductRow {
 
 const getUniqueItems = <Item>(items: Item[]) => [...new Set(items)];
 
+function deriveConcerns({ category }: ProductRow, keyActives: Active[]): ConcernKey[] {
+  return CONCERN_KEYS.filter(
+    (concern) =>
+      (concern !== 'dark_circles' || category === 'eye') &&
+      ACTIVES_BY_CONCERN[concern].some((active) => keyActives.includes(active)),
+  );
+}
+
+/** Returns a function that gives equal lists one instance, so a scan stays in the CPU's cache. */
+function createListInterner() {
+  const listsByKey = new Map<string, string[]>();
+  return <Item extends string>(list: Item[]): Item[] => {
+    const key = list.join();
+    if (!listsByKey.has(key)) listsByKey.set(key, list);
+    return listsByKey.get(key) as Item[];
+  };
+}
+
 /**
  * Returns a mapper that classifies each distinct ingredient name once. Where the operator gave no
  * key ingredients or no concerns, the mapper derives them from the recognised actives.
@@ -38,33 +56,41 @@ const getUniqueItems = <Item>(items: Item[]) => [...new Set(items)];
 export function createProductMapper() {
   const matchListed = memoize((name) => matchIngredient(name));
   const matchKey = memoize((name) => matchIngredient(name, { isKeyIngredient: true }));
-  const isMainActive = (name: string) =>
-    matchListed(name).actives.some((active) => !AUXILIARY_ACTIVES.includes(active));
+  const internList = createListInterner();
+
+  /** The ingredients that the product is named after, followed by its other actives. */
+  function deriveKeyIngredients({ name, ingredients }: ProductRow): string[] {
+    const namedActives = matchKey(name).actives;
+    const findIngredients = (isSelected: (active: Active) => boolean) =>
+      ingredients.filter((ingredient) => matchListed(ingredient).actives.some(isSelected));
+    return getUniqueItems([
+      ...findIngredients((active) => namedActives.includes(active)),
+      ...findIngredients((active) => !AUXILIARY_ACTIVES.includes(active)),
+    ]).slice(0, MAX_DERIVED_KEY_INGREDIENT_COUNT);
+  }
 
   return (row: PricedProductRow): CatalogProduct => {
     const keyIngredients =
-      row.keyIngredients.length > 0
-        ? row.keyIngredients
-        : row.ingredients.filter(isMainActive).slice(0, MAX_DERIVED_KEY_INGREDIENT_COUNT);
+      row.keyIngredients.length > 0 ? row.keyIngredients : deriveKeyIngredients(row);
     const keyMatches = keyIngredients.map(matchKey);
+    // With no list, only its name shows that "Sérum Retinol" belongs to the night.
+    if (row.ingredients.length === 0) keyMatches.push(matchKey(row.name));
     const matches = [...keyMatches, ...row.ingredients.map(matchListed)];
     const keyActives = getUniqueItems(keyMatches.flatMap((match) => match.actives));
-    const concerns =
-      row.concerns.length > 0
-        ? row.concerns
-        : CONCERN_KEYS.filter((concern) =>
-            ACTIVES_BY_CONCERN[concern].some((active) => keyActives.includes(active)),
-          );
+    const concerns = row.concerns.length > 0 ? row.concerns : deriveConcerns(row, keyActives);
 
+    // `row` is not spread first: V8 would then give each product its own hidden class, which makes
+    // every scan of the catalogue several times slower.
     return {
-      ...row,
-      keyIngredients,
-      concerns,
       isRetired: row.retiredAt !== null,
       isLeaveOn: row.category !== 'cleanser',
-      ingredientGroups: getUniqueItems(matches.flatMap((match) => match.groups)),
+      ingredientGroups: internList(getUniqueItems(matches.flatMap((match) => match.groups))),
       actives: getUniqueItems(matches.flatMap((match) => match.actives)),
       keyActives,
+      ...row,
+      keyIngredients,
+      concerns: internList(concerns),
+      skinTypes: internList(row.skinTypes),
     };
   };
 }

@@ -5,13 +5,13 @@ import { matchIngredient } from './ingredients/match-ingredient.js';
 import type { ProductFit } from './product.schema.js';
 import type { SkinContext } from './skin-context.js';
 
-/** Names from the full list; the key ingredients repeat them, usually in another language. */
+/** Prefers the full list: key ingredients and the name repeat it, usually in another language. */
 function findGroupIngredients(product: CatalogProduct, group: IngredientGroup): string[] {
   const listedNames = product.ingredients.filter((name) =>
     matchIngredient(name).groups.includes(group),
   );
   if (listedNames.length > 0) return listedNames;
-  return product.keyIngredients.filter((name) =>
+  return [...product.keyIngredients, product.name].filter((name) =>
     matchIngredient(name, { isKeyIngredient: true }).groups.includes(group),
   );
 }

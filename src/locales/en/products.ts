@@ -8,6 +8,7 @@ export const products: Translation<typeof source> = {
   count_one: '{{formattedCount}} product',
   count_other: '{{formattedCount}} products',
   search: 'Product, brand or ingredient',
+  shortSearch: 'Search products',
   storeCount_one: 'at {{count}} store',
   storeCount_other: 'compare {{count}} stores',
   noOffer: 'No offer right now',

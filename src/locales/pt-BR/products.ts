@@ -5,6 +5,7 @@ export const products = {
   count_one: '{{formattedCount}} produto',
   count_other: '{{formattedCount}} produtos',
   search: 'Produto, marca ou ingrediente',
+  shortSearch: 'Buscar produtos',
   storeCount_one: 'em {{count}} loja',
   storeCount_other: 'compare em {{count}} lojas',
   noOffer: 'Sem oferta no momento',

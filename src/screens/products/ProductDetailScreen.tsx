@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { getPackagePalette } from '@/theme/productsColors';
 import { FitNotice } from './detail/FitNotice';
@@ -22,12 +23,14 @@ import { FullIngredientList, KeyIngredients } from './detail/IngredientSections'
 import { OfferList } from './detail/OfferList';
 import { ProductBadges } from './detail/ProductBadges';
 
-const IMAGE_HEIGHT = 184;
+const IMAGE_HEIGHTS = { short: 128, tall: 176 };
+const HEADING_SKELETON_HEIGHT = 240;
 
 function ProductHeading({ product }: { product: ProductSummary }) {
+  const imageHeight = useIsShortScreen() ? IMAGE_HEIGHTS.short : IMAGE_HEIGHTS.tall;
   return (
     <Column gap="xs">
-      <ProductImage product={product} size={IMAGE_HEIGHT} variant="plain" />
+      <ProductImage product={product} size={imageHeight} variant="plain" />
       <Text variant="label" color="textSecondary">
         {[product.brand, product.size].filter(Boolean).join(' · ')}
       </Text>
@@ -70,7 +73,7 @@ export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>)
 
   const skeleton = (
     <Skeleton>
-      {!summary && <SkeletonBlock height={IMAGE_HEIGHT + 64} />}
+      {!summary && <SkeletonBlock height={HEADING_SKELETON_HEIGHT} />}
       <SkeletonBlock height={26} width="60%" />
       <SkeletonBlock height={84} />
       <SkeletonBlock height={220} />

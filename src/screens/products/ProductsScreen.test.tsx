@@ -32,6 +32,13 @@ async function press(role: 'button' | 'checkbox' | 'radio', name: string | RegEx
 const search = (text: string) =>
   fireEvent.changeText(screen.getByLabelText('Produto, marca ou ingrediente'), text);
 
+/** A response that the test sends when it chooses. */
+function createDelayedResponse() {
+  let resolveResponse: (page: unknown) => void;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  return { response, send: (page: unknown) => act(async () => resolveResponse(page)) };
+}
+
 describe('list', () => {
   it('opens the detail of a product', async () => {
     const { navigations } = renderProducts(() => createPage(['Sérum']));
@@ -94,9 +101,10 @@ describe('list', () => {
 });
 
 describe('search', () => {
-  it('keeps the previous results while the next ones load', async () => {
+  it('keeps the previous results until the next ones arrive', async () => {
+    const delayed = createDelayedResponse();
     const { getLastQuery } = renderProducts((query) =>
-      query.has('query') ? new Promise(() => undefined) : createPage(['Sérum']),
+      query.has('query') ? delayed.response : createPage(['Sérum']),
     );
     await screen.findByText('Sérum');
 
@@ -104,20 +112,21 @@ describe('search', () => {
     await waitFor(() => expect(getLastQuery()).toContain('query=gel'));
 
     expect(screen.getByText('Sérum')).toBeOnTheScreen();
+    await delayed.send(createPage(['Gel']));
+    expect(await screen.findByText('Gel')).toBeOnTheScreen();
   });
 
   it('ignores the late response of an earlier search', async () => {
-    let sendLateResponse: (page: unknown) => void = () => undefined;
-    const lateResponse = new Promise((resolve) => (sendLateResponse = resolve));
+    const delayed = createDelayedResponse();
     const { getLastQuery } = renderProducts((query) =>
-      query.get('query') === 'g' ? lateResponse : createPage([`Busca ${query.get('query')}`]),
+      query.get('query') === 'g' ? delayed.response : createPage([`Busca ${query.get('query')}`]),
     );
     search('g');
     await waitFor(() => expect(getLastQuery()).toContain('query=g'));
     search('gel');
     await screen.findByText('Busca gel');
 
-    await act(async () => sendLateResponse(createPage(['Busca g'])));
+    await delayed.send(createPage(['Busca g']));
 
     expect(screen.getByText('Busca gel')).toBeOnTheScreen();
   });

@@ -14,6 +14,7 @@ import { SearchField } from '@/components/SearchField';
 import { Column, Row } from '@/components/Stack';
 import { formatNumber } from '@/formatting/numbers';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { FilterBar } from './list/FilterBar';
 import { FilterSheet } from './list/FilterSheet';
 import { FirstAnalysisHint } from './list/FirstAnalysisHint';
@@ -27,6 +28,7 @@ import { ProductGrid } from './list/ProductGrid';
 
 export function ProductsScreen() {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [sheet, setSheet] = useState<{ isOpen: boolean; section?: FilterSection }>({
@@ -79,7 +81,7 @@ export function ProductsScreen() {
       <Row gap="sm">
         <Column isFlexible>
           <SearchField
-            label={t('products.search')}
+            label={t(isNarrowScreen ? 'products.shortSearch' : 'products.search')}
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -79,12 +79,11 @@ export class TextIndex {
     this.postingsByWord.forEach(({ productIndexes, weights }, word) => {
       if (!word.startsWith(prefix)) return;
       const bonus = word === prefix ? WHOLE_WORD_BONUS : 0;
-      productIndexes.forEach((productIndex, position) => {
-        scores[productIndex] = Math.max(
-          scores[productIndex] ?? 0,
-          (weights[position] ?? 0) + bonus,
-        );
-      });
+      for (let position = 0; position < productIndexes.length; position++) {
+        const productIndex = productIndexes[position] ?? 0;
+        const score = (weights[position] ?? 0) + bonus;
+        if (score > (scores[productIndex] ?? 0)) scores[productIndex] = score;
+      }
     });
     return scores;
   }

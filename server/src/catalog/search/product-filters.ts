@@ -1,0 +1,47 @@
+import { normalizeText } from '../../text/normalize-text.js';
+import { createEligibilityFilter } from '../eligibility.js';
+import type { ProductQuery } from '../product.schema.js';
+import type { SkinContext } from '../skin-context.js';
+import type { ColumnDefinition } from './product-columns.js';
+
+/** One definition per filter that `query` sets. `brandSpellings` are all those in the catalogue. */
+export function defineFilters(
+  query: ProductQuery,
+  brandSpellings: string[],
+  context?: SkinContext,
+): ColumnDefinition[] {
+  const { category, brand, skinType, minPriceCents, maxPriceCents } = query;
+  const filters: ColumnDefinition[] = [];
+  if (category) {
+    const categories = [category].flat();
+    filters.push({
+      key: ['category', categories],
+      getValue: (product) => categories.includes(product.category),
+    });
+  }
+  if (brand) {
+    const brandKeys = [brand].flat().map(normalizeText);
+    const brands = brandSpellings.filter((name) => brandKeys.includes(normalizeText(name)));
+    filters.push({ key: ['brand', brands], getValue: (product) => brands.includes(product.brand) });
+  }
+  if (skinType) {
+    filters.push({
+      key: ['skinType', skinType],
+      getValue: (product) => product.skinTypes.includes(skinType),
+    });
+  }
+  if (minPriceCents !== undefined || maxPriceCents !== undefined) {
+    filters.push({
+      key: ['price', minPriceCents, maxPriceCents],
+      getValue: ({ lowestPriceCents: price }) =>
+        price !== null && price >= (minPriceCents ?? 0) && price <= (maxPriceCents ?? Infinity),
+    });
+  }
+  if (context) {
+    filters.push({
+      key: ['eligibility', { ...context, analysis: null }],
+      getValue: createEligibilityFilter(context),
+    });
+  }
+  return filters;
+}
