@@ -99,6 +99,15 @@ test('gallery, retake hints and no connection', async ({ page, t }) => {
   await captureWithText(page, t('analysis.failure.offlineMessage'), 'analysis-offline');
 });
 
+test('camera that fails to start', async ({ page, t }) => {
+  await allowCamera(page);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Camera in use.'));
+  });
+  await openAnalysisFlow(page, t, await createUser());
+  await captureWithText(page, t('analysis.noCamera.failedTitle'), 'analysis-camera-failed');
+});
+
 test('result variants', async ({ page, t, locale }) => {
   const user = await createUser({ profile: { toneOverride: 5, skinTypeOverride: 'dry' } });
   const { id } = await createAnalysis(user);

@@ -125,6 +125,17 @@ describe('GET /analysis/:id', () => {
     expect(response.body.concerns[0].advice).not.toMatch(/retinol/i);
   });
 
+  it('never advises retinol together with salicylic acid', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+    const { id } = createAnalysis(server, user, { severities: { acne: 60, wrinkles: 50 } });
+
+    const response = await user.http.get(`/analysis/${id}`);
+
+    expect(response.text).toMatch(/salicílico/);
+    expect(response.text).not.toMatch(/retinol/i);
+  });
+
   it('gives a minor no wrinkles concern or severity', async () => {
     const server = await startTestServer();
     const user = createUser(server, { age: 17, hasConfirmedGuardian: true });

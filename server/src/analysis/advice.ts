@@ -29,6 +29,11 @@ export function allowsStrongIngredients(
   );
 }
 
+/** Only one concern may name a strong ingredient, because two of them together irritate. */
+export function findStrongAdviceKey(rankedKeys: ConcernKey[]): ConcernKey | undefined {
+  return rankedKeys.find((key) => ADVICE_TEXTS.en[key].strongIngredients !== undefined);
+}
+
 export function getAdvice(
   key: ConcernKey,
   level: SeverityLevel,

@@ -9,7 +9,12 @@ import {
   skinTypeSchema,
   toneSchema,
 } from '../users/skin.schemas.js';
-import { type AdviceRecipient, allowsStrongIngredients, getAdvice } from './advice.js';
+import {
+  type AdviceRecipient,
+  allowsStrongIngredients,
+  findStrongAdviceKey,
+  getAdvice,
+} from './advice.js';
 import { ANALYSIS_SOURCES, type AnalysisRow } from './analysis.tables.js';
 import {
   getSeverities,
@@ -73,14 +78,17 @@ export function toAnalysis(
   recipient: AdviceRecipient,
   language: Language,
 ): Analysis {
-  const isStrongAllowed = allowsStrongIngredients(recipient, row.skinType);
-  const concerns = getTopConcerns(row).map(({ key, severity, confidence, zones }) => {
+  const topConcerns = getTopConcerns(row);
+  const strongAdviceKey = allowsStrongIngredients(recipient, row.skinType)
+    ? findStrongAdviceKey(topConcerns.map(({ key }) => key))
+    : undefined;
+  const concerns = topConcerns.map(({ key, severity, confidence, zones }) => {
     const level = getSeverityLevel(severity);
     return {
       key,
       severity,
       level,
-      advice: getAdvice(key, level, { language, isStrongAllowed }),
+      advice: getAdvice(key, level, { language, isStrongAllowed: key === strongAdviceKey }),
       confidence,
       zones: ZONES.flatMap((zone) =>
         zones[zone] === undefined ? [] : [{ zone, intensity: zones[zone] }],

@@ -111,7 +111,7 @@ export const analysis: Translation<typeof source> = {
     summary: {
       dry: 'Little shine; it needs moisture.',
       oily: 'Shine across the face.',
-      combination: 'More shine on the T-zone.',
+      combination: 'A shinier T-zone.',
       normal: 'Balanced shine.',
       sensitive: 'It needs gentle care.',
     },
@@ -120,7 +120,7 @@ export const analysis: Translation<typeof source> = {
     concernZoneMap: 'Face map, as in a mirror. {{concern}}: {{zones}}',
     mirrorNote: 'As in a mirror. Stronger colour marks where it shows most.',
     concernsTitle: 'What needs attention',
-    concernsHint: 'Intensity from 0 to 100. Tap to see where it shows.',
+    concernsHint: 'Intensity from 0 to 100. Tap to see where.',
     clinicHint: 'Intensity from 0 to 100, as reported by the clinic, with no map of areas.',
     clearTitle: 'Nothing needs attention *now*',
     clearMessage:

@@ -23,7 +23,8 @@ export function createFrameReader(camera: Pick<CameraView, 'takePictureAsync'>):
     try {
       return await processFrame(frame);
     } finally {
-      // A full-size bitmap every two seconds would outrun the garbage collector.
+      // A full-size bitmap every two seconds would outrun the garbage collector. Despite its
+      // type, `takePictureAsync` yields no native reference once the view has unmounted.
       if (frame instanceof SharedRef) frame.release();
     }
   };

@@ -2,7 +2,9 @@ import type { Icon } from 'phosphor-react-native';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { PageTitle } from '@/components/Headers';
 import { Screen } from '@/components/Screen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { CloseButton } from '../CloseButton';
 
 interface MessageLayoutProps {
@@ -18,9 +20,19 @@ export function MessageLayout({ footer, ...content }: MessageLayoutProps) {
   // The step replaces the content of the same screen, which a screen reader does not announce.
   useEffect(() => AccessibilityInfo.announceForAccessibility(content.message), [content.message]);
 
+  // On a short screen, the illustration would push the tips and options out of view.
+  const isCompact = useIsShortScreen() && content.children !== undefined;
+
   return (
     <Screen header={<CloseButton />} footer={footer}>
-      <EmptyState tone="warning" {...content} />
+      {isCompact ? (
+        <>
+          <PageTitle title={content.title} description={content.message} />
+          {content.children}
+        </>
+      ) : (
+        <EmptyState tone="warning" {...content} />
+      )}
     </Screen>
   );
 }

@@ -10,9 +10,10 @@ import { formatDate } from '@/formatting/dates';
 import { sizes, spacing } from '@/theme';
 import { MetricTiles } from './MetricTiles';
 
-// Shares of the screen's width at which the longest title, "Combination", fits beside the map.
 const MAP_WIDTH_RATIO = 0.37;
-const TITLE_SIZE_RATIO = 0.11;
+
+/** The width of the longest word of a title, "Combination", in multiples of the font size. */
+const LONGEST_WORD_EM = 4.9;
 
 const CORNER_RADIUS = 32;
 
@@ -25,7 +26,8 @@ export function ResultHero({ analysis, selectedConcernKey }: ResultHeroProps) {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
-  const fontSize = width * TITLE_SIZE_RATIO;
+  const mapWidth = width * MAP_WIDTH_RATIO;
+  const fontSize = (width - 2 * sizes.gutter - mapWidth) / LONGEST_WORD_EM;
   const date = formatDate(analysis.createdAt, 'shortDay');
 
   return (
@@ -50,7 +52,7 @@ export function ResultHero({ analysis, selectedConcernKey }: ResultHeroProps) {
         <AnalysisZoneMap
           analysis={analysis}
           selectedConcernKey={selectedConcernKey}
-          width={width * MAP_WIDTH_RATIO}
+          width={mapWidth}
           isOnDark
           hasContourLines
           accessibilityLabel={t('analysis.result.zoneMap')}
