@@ -29,6 +29,7 @@ interface AppointmentSummaryProps {
   name: string;
   detail?: string;
   status?: AppointmentStatus;
+  /** Shown at the end of the status line. */
   trailing?: ReactNode;
 }
 
@@ -61,11 +62,13 @@ export function AppointmentSummary(props: AppointmentSummaryProps) {
           )}
           <TimeZoneLabel start={start} />
         </Column>
-        {trailing}
       </Row>
       {status && (
-        <Row>
-          <Badge label={t(`doctors.appointments.status.${status}`)} {...STATUS_BADGES[status]} />
+        <Row gap="sm">
+          <Row isFlexible>
+            <Badge label={t(`doctors.appointments.status.${status}`)} {...STATUS_BADGES[status]} />
+          </Row>
+          {trailing}
         </Row>
       )}
     </Column>

@@ -54,7 +54,7 @@ export const appointments: Translation<typeof source.appointments> = {
 };
 
 export const review: Translation<typeof source.review> = {
-  write: 'Write a review',
+  write: 'Review',
   title: 'How was your *visit*?',
   starsLabel: 'Your rating',
   starsRequired: 'Choose 1 to 5 stars.',

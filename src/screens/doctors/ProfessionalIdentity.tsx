@@ -17,7 +17,7 @@ export function ProfessionalIdentity({ professional, isLarge }: ProfessionalIden
   const { name, physicianTitle, registration, specialty, rqe } = professional;
   const lines = [
     [physicianTitle && t(`doctors.physicianTitle.${physicianTitle}`), registration],
-    [t(`doctors.specialty.${specialty}`), rqe && `RQE ${rqe}`],
+    [t(`doctors.specialty.${specialty}`), rqe && `RQE\u00a0${rqe}`],
   ].map((parts) => parts.filter(Boolean).join(' · '));
 
   return (

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { NearbyProfessional, Slot } from '@/api/professionals';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -20,7 +21,8 @@ import { ProfessionalIdentity } from '../ProfessionalIdentity';
 import { Star } from '../Stars';
 import { isNearby } from './nearby';
 
-const SHOWN_SLOT_COUNT = 2;
+/** From this screen width, two times and the "more" chip fit on one line. */
+const TWO_SLOTS_MIN_WIDTH = 375;
 
 /** A weekday alone is unambiguous only within the next six days. */
 function formatSlotChip({ localDate, localTime }: Slot): string {
@@ -53,6 +55,7 @@ export function ProfessionalCard({ professional }: { professional: NearbyProfess
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, distanceKm, nextSlots } = professional;
+  const shownSlotCount = useSafeAreaFrame().width >= TWO_SLOTS_MIN_WIDTH ? 2 : 1;
   const [firstSlot] = nextSlots;
   const openDetail = () => navigation.navigate('DoctorDetail', { professional, distanceKm });
 
@@ -64,13 +67,8 @@ export function ProfessionalCard({ professional }: { professional: NearbyProfess
       </Touchable>
       {firstSlot ? (
         <>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.slots}
-            contentContainerStyle={styles.slotsContent}
-          >
-            {nextSlots.slice(0, SHOWN_SLOT_COUNT).map((slot) => (
+          <Row isWrapping style={styles.slots}>
+            {nextSlots.slice(0, shownSlotCount).map((slot) => (
               <Chip
                 key={slot.id}
                 isSelected
@@ -82,14 +80,14 @@ export function ProfessionalCard({ professional }: { professional: NearbyProfess
                 onPress={() => navigation.navigate('Booking', { professional, slot })}
               />
             ))}
-            {nextSlots.length > SHOWN_SLOT_COUNT && (
+            {nextSlots.length > shownSlotCount && (
               <Chip
                 label={t('doctors.search.moreSlots')}
                 accessibilityLabel={t('doctors.search.moreSlotsLabel', { name })}
                 onPress={openDetail}
               />
             )}
-          </ScrollView>
+          </Row>
           <TimeZoneLabel start={firstSlot} />
         </>
       ) : (
@@ -105,6 +103,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { gap: spacing.md },
   details: { flex: 1 },
-  slots: { marginHorizontal: -spacing.lg },
-  slotsContent: { paddingHorizontal: spacing.lg, gap: 6 },
+  slots: { gap: 6 },
 });
