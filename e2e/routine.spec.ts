@@ -7,6 +7,8 @@ import { createUserWithRoutine, getRoutine, openRoutineTab, selectPeriod } from 
 
 type Category = 'cleanser' | 'moisturizer' | 'sunscreen';
 
+const LONG_PRESS_DURATION_MS = 600;
+
 const getStepCard = (page: Page, t: TFunction, category: Category) =>
   page.getByRole('button', { name: new RegExp(`^${t(`terms.category.${category}`)}: `) });
 
@@ -18,6 +20,20 @@ const getCheckbox = (page: Page, t: TFunction, category: Category) =>
 async function getMorningCategories(user: ApiUser) {
   const { steps } = await getRoutine(user);
   return steps.filter((step) => step.period === 'am').map((step) => step.category);
+}
+
+/** Drags the step's handle down by `cardCount` cards. */
+async function dragStep(page: Page, category: Category, cardCount: number) {
+  const handle = page.getByTestId(`drag-handle-${category}`);
+  await handle.hover();
+  const box = await handle.boundingBox();
+  if (!box) throw new Error(`The handle of ${category} is not visible.`);
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height * (0.5 + 1.2 * cardCount), {
+    steps: 30,
+  });
+  await page.mouse.up();
 }
 
 test('acceptance check 5: Routine build', async ({ page, t }) => {
@@ -75,16 +91,26 @@ test('reorders a step by dragging its handle', async ({ page, t }) => {
   const [first, second, ...others] = await getMorningCategories(user);
   await openRoutineTab(page, t, user);
   await selectPeriod(page, t, 'am');
-  const target = await page.getByTestId(`drag-handle-${second}`).boundingBox();
-  if (!target) throw new Error(`The handle of ${second} is not visible.`);
 
-  await page.getByTestId(`drag-handle-${first}`).hover();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height * 0.6, { steps: 30 });
-  await page.mouse.up();
+  await dragStep(page, 'cleanser', 1);
 
   await expect.poll(() => getMorningCategories(user)).toEqual([second, first, ...others]);
   await expect(getStepCard(page, t, 'cleanser')).toContainText('2 · ');
+});
+
+test('returns a step that is dropped after the sunscreen', async ({ page, t }) => {
+  await openRoutineTab(page, t, await createUserWithRoutine());
+  await selectPeriod(page, t, 'am');
+  await page.getByText(t('routine.total.title')).scrollIntoViewIfNeeded();
+  const getTop = async (category: Category) =>
+    (await getStepCard(page, t, category).boundingBox())?.y ?? NaN;
+
+  await dragStep(page, 'moisturizer', 1);
+
+  await expect(page.getByText(t('routine.step.sunscreenStaysLast'))).toBeVisible();
+  await expect
+    .poll(async () => (await getTop('moisturizer')) < (await getTop('sunscreen')))
+    .toBe(true);
 });
 
 test('reorders a step with the move buttons', async ({ page, t }) => {

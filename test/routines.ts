@@ -1,4 +1,5 @@
 import type { Routine, RoutineStep } from '@/api/routine';
+import type { StepLog } from '@/api/stepLogs';
 import { createProductSummary } from './products';
 
 export function createStep(overrides: Partial<RoutineStep> = {}): RoutineStep {
@@ -38,6 +39,18 @@ export function createRoutine(overrides: Partial<Routine> = {}): Routine {
     totalCents: 20_000,
     cheaperAlternative: null,
     updates: [],
+    ...overrides,
+  };
+}
+
+export function createStepLog(overrides: Partial<StepLog> = {}): StepLog {
+  return {
+    date: '2027-01-10',
+    period: 'am',
+    category: 'cleanser',
+    stepOrder: 1,
+    done: true,
+    loggedAt: '2027-01-10T11:00:00.000Z',
     ...overrides,
   };
 }

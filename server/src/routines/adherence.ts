@@ -8,8 +8,10 @@ import type { AdherenceDay } from './step-logs.schema.js';
 
 type Schedule = Omit<StepScheduleRow, 'id' | 'userId'>;
 
+const getWeekday = (date: string) => getISODay(parseISO(date));
+
 export function isScheduledOn({ weekdays }: { weekdays: number[] }, date: string): boolean {
-  return weekdays.includes(getISODay(parseISO(date)));
+  return weekdays.includes(getWeekday(date));
 }
 
 export function getNextDate(date: string): string {
@@ -28,18 +30,24 @@ export function countAdherence(
   lastDate: string,
 ): AdherenceDay[] {
   const tickKeys = new Set(ticks.map((tick) => getTickKey(tick.date, tick)));
-  const daysByDate = new Map<string, AdherenceDay>();
+  const [firstDate = lastDate] = schedules.map((schedule) => schedule.startDate).sort();
+  const days: AdherenceDay[] = [];
 
-  for (const schedule of schedules) {
-    const endDate = schedule.endDate ?? getNextDate(lastDate);
-    for (let date = schedule.startDate; date < endDate; date = getNextDate(date)) {
-      const isDone = tickKeys.has(getTickKey(date, schedule));
-      if (!isScheduledOn(schedule, date) || (date === schedule.startDate && !isDone)) continue;
-      const day = daysByDate.get(date) ?? { date, dueStepCount: 0, doneStepCount: 0 };
-      day.dueStepCount += 1;
-      if (isDone) day.doneStepCount += 1;
-      daysByDate.set(date, day);
-    }
+  for (let date = firstDate; date <= lastDate; date = getNextDate(date)) {
+    const weekday = getWeekday(date);
+    const isDone = (schedule: Schedule) => tickKeys.has(getTickKey(date, schedule));
+    const dueSchedules = schedules.filter(
+      (schedule) =>
+        schedule.weekdays.includes(weekday) &&
+        (schedule.startDate < date || (schedule.startDate === date && isDone(schedule))) &&
+        (schedule.endDate === null || date < schedule.endDate),
+    );
+    if (dueSchedules.length === 0) continue;
+    days.push({
+      date,
+      dueStepCount: dueSchedules.length,
+      doneStepCount: dueSchedules.filter(isDone).length,
+    });
   }
-  return [...daysByDate.values()].sort((left, right) => left.date.localeCompare(right.date));
+  return days;
 }

@@ -23,7 +23,14 @@ const stepChangeSchema = z
     previousProductName: z.string().nullable(),
     productName: z.string().nullable(),
     wasManual: z.boolean(),
-    reason: z.enum([...MISFIT_REASONS, 'better_match', 'concern', 'completes_routine']),
+    reason: z.enum([
+      ...MISFIT_REASONS,
+      'better_match',
+      'lower_priority',
+      'other_period',
+      'concern',
+      'completes_routine',
+    ]),
     /** Set when `reason` is `concern`. */
     concern: concernKeySchema.nullable(),
   })

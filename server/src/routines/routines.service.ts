@@ -18,7 +18,7 @@ import { findMisfitReason } from './rules/step-fit.js';
 import { orderSteps } from './rules/step-order.js';
 import { listOpenSchedules } from './step-schedules.queries.js';
 
-const MAX_ALTERNATIVE_COUNT = 20;
+const MAX_ALTERNATIVE_COUNT = 24;
 
 function getStep({ steps }: CurrentRoutine, key: StepKey) {
   const step = steps.find((candidate) => isSameStep(candidate, key));

@@ -22,7 +22,8 @@ import { describeFrequency, describeMainReason, getProductName } from './describ
 import { useStepImageSize } from './useStepImageSize';
 import type { StepMoves } from './useStepMoves';
 
-export const DRAG_HANDLE_WIDTH = 32;
+const DRAG_HANDLE_WIDTH = 32;
+const DRAG_DELAY_MS = 120;
 
 interface StepCardProps {
   item: ChecklistItem;
@@ -46,8 +47,10 @@ function DragHandle({ category }: { category: string }) {
       aria-hidden
       tabIndex={-1}
       testID={`drag-handle-${category}`}
-      onPressIn={startDrag}
-      hitSlop={{ left: spacing.md }}
+      // A drag started by `onPressIn` could begin after a quick tap has ended, and never finish.
+      onLongPress={startDrag}
+      delayLongPress={DRAG_DELAY_MS}
+      hitSlop={{ right: sizes.touchTarget - DRAG_HANDLE_WIDTH }}
       style={styles.handle}
     >
       <DotsSixVerticalIcon size={20} weight="bold" color={colors.outline} />

@@ -7,14 +7,14 @@ import { useScreenContentStyle } from '@/components/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ChecklistItem } from '@/hooks/useRoutineChecklist';
 import { sizes } from '@/theme';
-import { DRAG_HANDLE_WIDTH } from './StepCard';
 
 interface StepListProps {
   items: ChecklistItem[];
   header: ReactElement;
   footer: ReactElement;
   renderItem: (item: ChecklistItem, index: number) => ReactElement;
-  onMove: (fromIndex: number, toIndex: number) => void;
+  /** Returns whether the order changed. */
+  onMove: (fromIndex: number, toIndex: number) => boolean;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -23,9 +23,11 @@ export function StepList({ items, header, footer, renderItem, onMove, onRefresh 
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isDragging, setIsDragging] = useState(false);
+  // The list leaves a dropped card where it fell until it renders again.
+  const [refusedDropCount, setRefusedDropCount] = useState(0);
   // Confined to the handles, the pan does not compete with Android's pull to refresh.
   const panGesture = useMemo(
-    () => Gesture.Pan().hitSlop({ left: 0, width: sizes.gutter + DRAG_HANDLE_WIDTH }),
+    () => Gesture.Pan().hitSlop({ left: 0, width: sizes.gutter + sizes.touchTarget }),
     [],
   );
 
@@ -45,7 +47,10 @@ export function StepList({ items, header, footer, renderItem, onMove, onRefresh 
         'worklet';
         scheduleOnRN(setIsDragging, false);
       }}
-      onReorder={({ from, to }) => onMove(from, to)}
+      onReorder={({ from, to }) => {
+        if (!onMove(from, to)) setRefusedDropCount(refusedDropCount + 1);
+      }}
+      extraData={refusedDropCount}
       refreshControl={<RefreshControl {...refreshProps} enabled={!isDragging} />}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={contentStyle}

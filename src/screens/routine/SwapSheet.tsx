@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -8,6 +9,7 @@ import { ListCard } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { ProductImage } from '@/components/ProductImage';
 import { QueryView } from '@/components/QueryView';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
@@ -20,6 +22,11 @@ import { useProductSwap } from './useProductSwap';
 import { useStepImageSize } from './useStepImageSize';
 
 type Alternative = Schemas['ProductAlternative'];
+
+const SORT_ORDERS = ['fit', 'price'] as const;
+
+const compareByPrice = (left: Alternative, right: Alternative) =>
+  left.priceDifferenceCents - right.priceDifferenceCents;
 
 interface SwapSheetProps {
   step: RoutineStep;
@@ -47,13 +54,15 @@ function AlternativeRow({ alternative, isDisabled, isSaving, onPress }: Alternat
   const { t } = useTranslation();
   const imageSize = useStepImageSize();
   const { product, reasons, priceDifferenceCents } = alternative;
+  // The alternatives of one step share most reasons, and differ in the concerns that they match.
+  const concernReasons = reasons.filter(({ code }) => code === 'concern');
   return (
     <Touchable aria-busy={isSaving} disabled={isDisabled} onPress={onPress} style={styles.row}>
       <ProductImage product={product} size={imageSize} />
       <Column isFlexible gap="xs">
         <Text variant="smallStrong">{product.name}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${product.brand} · ${describeMainReason(t, reasons)}`}
+          {`${product.brand} · ${describeMainReason(t, [...concernReasons, ...reasons])}`}
         </Text>
         <Row gap="sm" isWrapping>
           <Text variant="price">{formatPrice(product.lowestPriceCents ?? 0)}</Text>
@@ -69,6 +78,7 @@ function AlternativeList({ step, onClose }: Omit<SwapSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const query = useAlternatives(step);
   const { swapProduct, savingProductId } = useProductSwap(onClose);
+  const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('fit');
 
   const renderAlternatives = ({ items }: { items: Alternative[] }) => {
     if (items.length === 0) {
@@ -76,14 +86,20 @@ function AlternativeList({ step, onClose }: Omit<SwapSheetProps, 'isOpen'>) {
         <Notice title={t('routine.swap.emptyTitle')} message={t('routine.swap.emptyMessage')} />
       );
     }
+    const sortedItems = sortOrder === 'price' ? [...items].sort(compareByPrice) : items;
     const isShared = items.some(({ periods }) => periods.length > 1);
     return (
       <>
         <Text variant="small" color="textSecondary">
           {isShared ? t('routine.swap.sharedDescription') : t('routine.swap.description')}
         </Text>
+        <SegmentedControl
+          options={SORT_ORDERS.map((value) => ({ value, label: t(`routine.swap.sort.${value}`) }))}
+          value={sortOrder}
+          onChange={setSortOrder}
+        />
         <ListCard>
-          {items.map((alternative) => (
+          {sortedItems.map((alternative) => (
             <AlternativeRow
               key={alternative.product.id}
               alternative={alternative}

@@ -1,7 +1,5 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-
-const NARROW_SCREEN_WIDTH = 360;
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 export function useStepImageSize(): number {
-  return useSafeAreaFrame().width < NARROW_SCREEN_WIDTH ? 48 : 68;
+  return useIsNarrowScreen() ? 48 : 68;
 }

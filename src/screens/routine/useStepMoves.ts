@@ -20,11 +20,11 @@ export function useStepMoves(steps: RoutineStep[]) {
   const reorder = useReorderSteps();
   const movableCount = steps.filter((step) => step.category !== 'sunscreen').length;
 
-  function moveStep(fromIndex: number, requestedIndex: number) {
+  function moveStep(fromIndex: number, requestedIndex: number): boolean {
     const step = steps[fromIndex];
     const toIndex = Math.min(requestedIndex, movableCount - 1);
     if (toIndex !== requestedIndex) showToast(t('routine.step.sunscreenStaysLast'));
-    if (!step || toIndex === fromIndex) return;
+    if (!step || toIndex === fromIndex) return false;
 
     const categories = reorderItems(steps, fromIndex, toIndex).map(({ category }) => category);
     reorder.mutate(
@@ -36,6 +36,7 @@ export function useStepMoves(steps: RoutineStep[]) {
     AccessibilityInfo.announceForAccessibility(
       t('routine.step.moved', { category, order: toIndex + 1 }),
     );
+    return true;
   }
 
   function getMoves(index: number): StepMoves {

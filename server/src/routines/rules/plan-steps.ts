@@ -22,7 +22,8 @@ const MAX_TARGETED_STEP_COUNT: Record<Budget, number> = { low: 2, mid: 3, high: 
 const MAX_MORNING_TARGETED_STEP_COUNT = 2;
 
 /** A product that the user may already have bought is replaced only by a clearly better one. */
-const CURRENT_PRODUCT_POINTS = 5;
+const CURRENT_PRODUCT_POINTS = 7;
+const CURRENT_STEP_POINTS = 1;
 
 /** The night comes first because it admits fewer products, and the morning then reuses them. */
 const BASIC_SLOTS: StepSlot[] = [
@@ -68,17 +69,21 @@ function narrowCandidates(candidates: Candidate[], isPreferred: (item: Candidate
   return preferredCandidates.length > 0 ? preferredCandidates : candidates;
 }
 
+function getContinuityPoints(previousSteps: readonly PlannedStep[], candidate: Candidate): number {
+  const steps = previousSteps.filter((step) => step.product?.id === candidate.product.id);
+  if (steps.length === 0) return 0;
+  const isInSameStep = steps.some((step) => isSameStep(step, candidate));
+  return CURRENT_PRODUCT_POINTS + (isInSameStep ? CURRENT_STEP_POINTS : 0);
+}
+
 /** Adds the candidate with the highest score; the first wins a tie. Returns whether one existed. */
 function addBestCandidate(plan: Plan, candidates: Candidate[]): boolean {
   const { criteria, steps, previousSteps } = plan;
   let best: { candidate: Candidate; score: number } | undefined;
   for (const candidate of candidates) {
-    const isCurrent = previousSteps.some(
-      (step) => step.product?.id === candidate.product.id && isSameStep(step, candidate),
-    );
     const score =
       scoreProduct(candidate.product, { slot: candidate, criteria, otherSteps: steps }) +
-      (isCurrent ? CURRENT_PRODUCT_POINTS : 0);
+      getContinuityPoints(previousSteps, candidate);
     if (!best || score > best.score) best = { candidate, score };
   }
   if (best) steps.push({ ...best.candidate, isManual: false });

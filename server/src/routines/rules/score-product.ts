@@ -34,7 +34,7 @@ const POINTS = {
   soothingFiller: 6,
   harshActive: -12,
   repeatedActive: -4,
-  repeatedBrand: -2,
+  repeatedBrand: -1,
 };
 
 const CREAMY_TEXTURE_POINTS = { cream: 10, balm: 6, lotion: 6, gel: -4, foam: -4 };

@@ -12,7 +12,12 @@ function explainChange(
 ): Pick<StepChange, 'reason' | 'concern'> {
   if (previous?.product) {
     const misfitReason = findMisfitReason(previous.product, getStepContext(state, previous));
-    return { reason: misfitReason ?? (next ? 'better_match' : 'not_needed'), concern: null };
+    const isMoved = state.steps.some((step) => step.product?.id === previous.product?.id);
+    const replacementReason = next ? 'better_match' : 'lower_priority';
+    return {
+      reason: misfitReason ?? (isMoved ? 'other_period' : replacementReason),
+      concern: null,
+    };
   }
   const [concern] =
     next?.product && next.role === 'targeted'
