@@ -1,6 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing, type Tone } from '@/theme';
 import { Illustration } from './Illustration';
 import { Column } from './Stack';
@@ -11,14 +12,17 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message: string;
+  /** For a state below other controls: a short screen omits the illustration. */
+  isCompact?: boolean;
   /** The action, usually one `Button`. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, tone, title, message, isCompact, children }: EmptyStateProps) {
+  const isShortScreen = useIsShortScreen();
   return (
     <Column gap="xl" style={styles.state}>
-      <Illustration icon={icon} tone={tone} />
+      {!(isCompact && isShortScreen) && <Illustration icon={icon} tone={tone} />}
       <Column gap="sm">
         <Heading isCentered>{title}</Heading>
         <Text color="textSecondary" isCentered>

@@ -6,7 +6,13 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  isCompact?: boolean;
+}
+
+export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = error instanceof ConnectionError;
@@ -14,6 +20,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     <EmptyState
       icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
       tone="warning"
+      isCompact={isCompact}
       title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
       message={getErrorMessage(error)}
     >
