@@ -18,15 +18,16 @@ function startServerWithRealModel(environment?: Record<string, string>) {
   });
 }
 
-/** Makes `directory` the working, temporary and home directory until the test finishes. */
-function redirectWrites(directory: string) {
-  const workingDirectory = process.cwd();
+function setWorkingDirectory(directory: string) {
+  const previousDirectory = process.cwd();
   process.chdir(directory);
+  onTestFinished(() => process.chdir(previousDirectory));
+}
+
+/** Must precede the start of the server, because a worker thread copies the environment. */
+function setTemporaryAndHomeDirectory(directory: string) {
   vi.stubEnv('TMPDIR', directory).stubEnv('HOME', directory);
-  onTestFinished(() => {
-    process.chdir(workingDirectory);
-    vi.unstubAllEnvs();
-  });
+  onTestFinished(() => void vi.unstubAllEnvs());
 }
 
 /** Collects the name of every file that changes in `directory`, even one deleted at once. */
@@ -40,19 +41,22 @@ function watchFileNames(directory: string) {
 describe('POST /analysis with the real model', () => {
   it('writes no file besides the database', async () => {
     const directory = createTemporaryDirectory();
+    setTemporaryAndHomeDirectory(directory);
     const server = await startServerWithRealModel({
       DATABASE_PATH: join(directory, 'vico.sqlite'),
     });
     const user = createUser(server);
     const photo = await renderSyntheticFace();
-    redirectWrites(directory);
+    setWorkingDirectory(directory);
+    // The TypeScript loader and the face renderer have written their caches by now.
+    const initialPaths = readdirSync(directory, { recursive: true });
     const changedNames = watchFileNames(directory);
 
     await uploadPhoto(user, photo).expect(201);
 
     await vi.waitFor(() => expect(changedNames).toContain('vico.sqlite-wal'));
-    const fileNames = [...changedNames, ...readdirSync(directory)];
-    expect(fileNames.filter((name) => !DATABASE_FILE_NAME.test(name))).toEqual([]);
+    expect([...changedNames].filter((name) => !DATABASE_FILE_NAME.test(name))).toEqual([]);
+    expect(readdirSync(directory, { recursive: true })).toEqual(initialPaths);
   });
 
   it('stores under 2 KB for an analysis, which cannot hold an image', async () => {
