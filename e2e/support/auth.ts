@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { callApi, PASSWORD } from './api';
 
 /** 1 January reads the same whether the day or the month comes first. */
-export function getBirthDateText(age: number) {
+function getBirthDateText(age: number) {
   return `01/01/${new Date().getFullYear() - age}`;
 }
 

@@ -16,7 +16,7 @@ export const auth: Translation<typeof source> = {
   },
   fields: {
     phone: 'Mobile number',
-    phoneInvalid: 'Enter a mobile number with its area code, like (11) 91234-5678.',
+    phoneInvalid: 'Enter a mobile number, like (11) 91234-5678.',
     password: 'Password',
     newPassword: 'New password',
     passwordHint: 'At least {{count}} characters.',

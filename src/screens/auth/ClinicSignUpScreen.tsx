@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signIn } from '@/api/auth';
 import { useCheckClinicCode, useClinicSignUp } from '@/api/clinicCodes';
+import { Button } from '@/components/Button';
+import { ResultLayout } from '@/screens/analysis/result/ResultLayout';
 import { ClinicCodeForm } from './ClinicCodeForm';
 import { ClinicPasswordForm } from './ClinicPasswordForm';
-import { ClinicResultStep } from './ClinicResultStep';
 
 /** The code, a password, then the analysis. A minor sees it on Home, after the guardian step. */
 export function ClinicSignUpScreen() {
@@ -39,7 +40,12 @@ export function ClinicSignUpScreen() {
     );
 
   if (session?.analysis) {
-    return <ClinicResultStep analysis={session.analysis} onContinue={() => signIn(session)} />;
+    return (
+      <ResultLayout
+        analysis={session.analysis}
+        actions={<Button label={t('common.continue')} onPress={() => signIn(session)} />}
+      />
+    );
   }
   if (checkCode.isSuccess) {
     const { phoneSuffix } = checkCode.data;
