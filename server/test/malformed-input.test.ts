@@ -7,22 +7,19 @@ import { startTestServer, type TestServer } from './support/test-server.js';
 const encodeCursor = (sortKey: unknown) =>
   Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 
+const WRONG_TYPES = [undefined, null, true, [], [[]], {}, { toString: 1 }];
+const NUMBERS = [-1, 0, 1.5, 2 ** 53, 1e308, 'NaN', 'Infinity'];
+const TEXTS = ['', ' ', '\u0000', '\ud800', '🧴', 'a'.repeat(5000), `"'(*%_\\ OR`, '__proto__'];
+const TIMES = ['2027-02-30', '0000-01-01', '9999-12-31', '9999-12-31T23:59:59.999Z', '24:00'];
+const CURSORS = [[], ['x', 'x'], [-1], [1e308, 'x'], [-1, -1, -1]].map(encodeCursor);
 const MALFORMED_VALUES = [
-  ...[undefined, null, true, [], [[]], {}, { toString: 1 }],
-  ...[-1, 0, 1.5, 2 ** 53, 1e308, 'NaN', 'Infinity'],
-  ...[
-    '',
-    ' ',
-    '\u0000',
-    '\ud800',
-    '🧴',
-    'a'.repeat(5000),
-    `"'(*%_\\ OR`,
-    '__proto__',
-    'constructor',
-  ],
-  ...['2027-02-30', '0000-01-01', '9999-12-31', '9999-12-31T23:59:59.999Z', '24:00', '00:00'],
-  ...[[], ['x', 'x'], [-1], [1e308, 'x'], [-1, -1, -1]].map(encodeCursor),
+  ...WRONG_TYPES,
+  ...NUMBERS,
+  ...TEXTS,
+  ...TIMES,
+  ...CURSORS,
+  'constructor',
+  '00:00',
 ];
 
 const TABLES_BY_PATH = [
