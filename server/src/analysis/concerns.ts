@@ -9,7 +9,7 @@ export type SeverityLevel = (typeof SEVERITY_LEVELS)[number];
 /** The lowest severity of each level. A severity below `mild` is not a concern. */
 const LEVEL_THRESHOLDS = { mild: 20, moderate: 40, high: 70 };
 
-export interface TopConcern extends StoredConcern {
+interface TopConcern extends StoredConcern {
   key: ConcernKey;
 }
 

@@ -117,7 +117,7 @@ export const analysis = {
     concernZoneMap: 'Mapa do rosto, como no espelho. {{concern}}: {{zones}}',
     mirrorNote: 'Como no espelho. A cor mais forte mostra onde aparece mais.',
     concernsTitle: 'O que merece atenção',
-    concernsHint: 'Intensidade de 0 a 100. Toque para ver onde aparece.',
+    concernsHint: 'Intensidade de 0 a 100. Toque para ver onde.',
     clinicHint: 'Intensidade de 0 a 100, informada pela clínica, sem mapa das regiões.',
     clearTitle: 'Nada pede atenção *agora*',
     clearMessage:

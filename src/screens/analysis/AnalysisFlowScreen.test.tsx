@@ -28,6 +28,12 @@ jest.mock(
 );
 jest.mock('./camera/measureLighting', () => ({ measureLighting: async () => 'dark' }));
 
+let mockIsFocused = true;
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual<object>('@react-navigation/native'),
+  useIsFocused: () => mockIsFocused,
+}));
+
 type Routes = Parameters<typeof fakeApi>[0];
 
 const NO_CONSENT = { 'GET /me': createAccount({ analysisConsentAt: null }) };
@@ -69,6 +75,7 @@ async function setAppState(state: AppStateStatus) {
 beforeEach(() => {
   Object.assign(fakeDevice, createFakeDevice());
   AppState.currentState = 'active';
+  mockIsFocused = true;
   jest.clearAllMocks();
 });
 
@@ -143,6 +150,15 @@ describe('camera', () => {
     await waitFor(() => expect(fakeDevice.openCamera).toBeDefined());
 
     await setAppState('background');
+
+    expect(fakeDevice.openCamera).toBeUndefined();
+  });
+
+  it('keeps the camera closed while another screen has the focus', async () => {
+    mockIsFocused = false;
+    openFlow();
+
+    await screen.findByText('Encaixe o rosto no contorno');
 
     expect(fakeDevice.openCamera).toBeUndefined();
   });

@@ -26,7 +26,7 @@ export function ReviewStep({ photo, onSend, onRetake }: ReviewStepProps) {
         contentFit={isSelfie ? 'cover' : 'contain'}
         accessible
         accessibilityLabel={t('analysis.review.photo')}
-        style={[styles.photo, isSelfie && styles.mirrored]}
+        style={[styles.photo, isSelfie && styles.selfie]}
       />
       <CaptureCaption
         title={t('analysis.review.title')}
@@ -53,8 +53,8 @@ export function ReviewStep({ photo, onSend, onRetake }: ReviewStepProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, borderRadius: radii.card },
-  // Matches the live preview. The uploaded photo is not mirrored.
-  mirrored: { transform: [{ scaleX: -1 }] },
+  photo: { flex: 1 },
+  // Mirrored like the live preview. The uploaded photo is not.
+  selfie: { borderRadius: radii.card, transform: [{ scaleX: -1 }] },
   button: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import type { PhotoFiles } from '@/adapters/photoFiles';
 const MAX_SIDE_PIXELS = 1024;
 const JPEG_QUALITY = 0.92;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
