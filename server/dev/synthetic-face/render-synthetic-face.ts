@@ -22,10 +22,16 @@ export interface SyntheticFaceOptions extends Partial<Omit<DrawingOptions, 'skin
   seed?: string;
 }
 
-const SKIN_COLORS = ['#e2bfae', '#d6ad96', '#c59a7e', '#ac7f60', '#845c44', '#573c30'];
-const DEFAULT_FEATURES: SkinFeatures = { acne: 0.3, pores: 0.5, dark_circles: 0.5, oiliness: 0.45 };
+const SKIN_COLORS = ['#e2bfae', '#d6ad96', '#c9a087', '#b98f76', '#96715d', '#60463c'];
+const DEFAULT_FEATURES: SkinFeatures = {
+  acne: 0.45,
+  pores: 0.5,
+  dark_circles: 0.5,
+  oiliness: 0.55,
+  texture: 0.4,
+};
 /** The roughness of clear skin. */
-const BASE_FEATURES: SkinFeatures = { texture: 0.12 };
+const BASE_FEATURES: SkinFeatures = { texture: 0.15 };
 const FRAME_WIDTH_MILLIMETERS = 256;
 const FRAME_HEIGHT_MILLIMETERS = 340;
 const FACE_SPACING_MILLIMETERS = 220;
@@ -69,8 +75,7 @@ export async function renderSyntheticFace(options: SyntheticFaceOptions = {}): P
     paintSkinFeatures(canvas, BASE_FEATURES, `${seed}:base`);
     paintSkinFeatures(canvas, features, seed);
   }
-  const gain = 2 ** exposure;
-  return sharp(canvas.toImage([gain, gain, gain]).data, { raw: { width, height, channels: 3 } })
+  return sharp(canvas.toImage(exposure).data, { raw: { width, height, channels: 3 } })
     .jpeg({ quality: 92 })
     .toBuffer();
 }

@@ -1,4 +1,4 @@
-import { decodeSrgb, encodeSrgb, type Rgb } from '../../src/skin-model/image/color.js';
+import { decodeSrgb } from '../../src/skin-model/image/color.js';
 import {
   invertSimilarity,
   type Point,
@@ -6,6 +6,7 @@ import {
   type Similarity,
   transformPoint,
 } from '../../src/skin-model/image/rgb-image.js';
+import { encodeSrgb, type Rgb } from './encode-srgb.js';
 
 /** An elliptical patch in millimetres, with the origin midway between the eyes. */
 export interface Patch extends Point {
@@ -44,11 +45,12 @@ export class SkinCanvas {
     });
   }
 
-  /** Encodes the canvas, after multiplying each channel by its gain. */
-  toImage(gains: Rgb = [1, 1, 1]): RgbImage {
+  /** Encodes the canvas, brightened by `exposure` stops. */
+  toImage(exposure = 0): RgbImage {
+    const gain = 2 ** exposure;
     const data = new Uint8Array(this.light.length);
     for (let index = 0; index < data.length; index++) {
-      data[index] = encodeSrgb(this.light[index]! * gains[index % 3]!);
+      data[index] = encodeSrgb(this.light[index]! * gain);
     }
     return { width: this.photo.width, height: this.photo.height, data };
   }

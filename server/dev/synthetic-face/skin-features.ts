@@ -1,7 +1,7 @@
-import type { Rgb } from '../../src/skin-model/image/color.js';
 import type { Point } from '../../src/skin-model/image/rgb-image.js';
 import { SCORE_KEYS, type ScoreKey } from '../../src/skin-model/skin-model.js';
 import { SeededRandom } from '../seeded-random.js';
+import type { Rgb } from './encode-srgb.js';
 import type { Patch, SkinCanvas } from './skin-canvas.js';
 
 /**
@@ -24,7 +24,8 @@ const NOSE: Patch = { x: 0, y: 22, radiusX: 9, radiusY: 17 };
 const CHIN: Patch = { x: 0, y: 95, radiusX: 19, radiusY: 9 };
 const CHEEKS = createMirroredPair({ x: 43, y: 40, radiusX: 16, radiusY: 24 });
 const INNER_CHEEKS = createMirroredPair({ x: 34, y: 32, radiusX: 18, radiusY: 13 });
-const WHOLE_FACE = [FOREHEAD, ...CHEEKS, FOREHEAD, ...CHEEKS, CHIN];
+const WHOLE_FACE: Patch = { x: 0, y: 20, radiusX: 65, radiusY: 90 };
+const MARK_AREAS = [FOREHEAD, ...CHEEKS, FOREHEAD, ...CHEEKS, CHIN];
 
 function getRandomBetween(random: SeededRandom, min: number, max: number): number {
   return min + (max - min) * random.getFloat();
@@ -53,7 +54,7 @@ function createDisc(center: Point, radius: number): Patch {
 }
 
 /** A raised red blemish, 2 to 5 mm wide at half its contrast. */
-export function paintBlemish(canvas: SkinCanvas, center: Point, random: SeededRandom): void {
+function paintBlemish(canvas: SkinCanvas, center: Point, random: SeededRandom): void {
   const radius = getRandomBetween(random, 2, 4.5);
   const disc = createDisc(center, radius);
   canvas.absorbLight(disc, HEMOGLOBIN, getRandomBetween(random, 0.2, 0.5));
@@ -63,7 +64,7 @@ export function paintBlemish(canvas: SkinCanvas, center: Point, random: SeededRa
 }
 
 /** A flat brown spot, 2 to 5 mm wide at half its contrast. */
-export function paintSpot(canvas: SkinCanvas, center: Point, random: SeededRandom): void {
+function paintSpot(canvas: SkinCanvas, center: Point, random: SeededRandom): void {
   const radiusX = getRandomBetween(random, 1.8, 4.5);
   const radiusY = radiusX * getRandomBetween(random, 0.7, 1);
   const patch = { ...center, radiusX, radiusY, angle: Math.PI * random.getFloat() };
@@ -74,11 +75,11 @@ type Painter = (canvas: SkinCanvas, strength: number, random: SeededRandom) => v
 
 const PAINTERS: Record<ScoreKey, Painter> = {
   acne: (canvas, strength, random) =>
-    scatterPoints(random, WHOLE_FACE, 28 * strength, (center) =>
+    scatterPoints(random, MARK_AREAS, 28 * strength, (center) =>
       paintBlemish(canvas, center, random),
     ),
   spots: (canvas, strength, random) =>
-    scatterPoints(random, WHOLE_FACE, 40 * strength, (center) => paintSpot(canvas, center, random)),
+    scatterPoints(random, MARK_AREAS, 40 * strength, (center) => paintSpot(canvas, center, random)),
   redness: (canvas, strength) => {
     const flush = createMirroredPair({ x: 38, y: 36, radiusX: 30, radiusY: 30 });
     for (const patch of [...flush, { ...NOSE, radiusX: 16, radiusY: 24 }]) {
@@ -116,9 +117,9 @@ const PAINTERS: Record<ScoreKey, Painter> = {
     }
   },
   texture: (canvas, strength, random) =>
-    scatterPoints(random, WHOLE_FACE, 4000, (center) => {
-      const amount = random.pickItem([-0.17, 0.17]) * strength;
-      canvas.absorbLight(createDisc(center, 1.1), SHADOW, amount);
+    scatterPoints(random, [WHOLE_FACE], 12_000, (center) => {
+      const amount = random.pickItem([-0.15, 0.15]) * strength;
+      canvas.absorbLight(createDisc(center, 0.9), SHADOW, amount);
     }),
   oiliness: (canvas, strength) => {
     const highlights = [

@@ -3,6 +3,8 @@ import type { FaceNetworks } from './face/face-networks.js';
 import { locateLandmarks } from './face/locate-landmarks.js';
 import { segmentSkin } from './face/segment-skin.js';
 import { decodePhoto } from './image/decode-photo.js';
+import type { RgbImage } from './image/rgb-image.js';
+import { withScratchMemory } from './image/scratch-memory.js';
 import { measureSkin, type RawMeasurements } from './metrics/measure-skin.js';
 import { findRetakeReason, isFrameDark } from './quality/check-quality.js';
 import { measurePhotoConditions } from './quality/photo-conditions.js';
@@ -14,13 +16,7 @@ export type PhotoMeasurement =
   | { status: 'measured'; raw: RawMeasurements }
   | Extract<SkinModelResult, { status: 'retake' | 'undecodable' }>;
 
-/** Every step that reads pixels. None of them depends on the calibration. */
-export async function measurePhoto(
-  networks: FaceNetworks,
-  photo: Uint8Array,
-): Promise<PhotoMeasurement> {
-  const image = await decodePhoto(photo);
-  if (typeof image === 'string') return { status: 'undecodable', reason: image };
+function measureImage(networks: FaceNetworks, image: RgbImage): PhotoMeasurement {
   if (isFrameDark(image)) return { status: 'retake', reason: 'poor_light' };
 
   const landmarks = locateLandmarks(networks, image);
@@ -36,6 +32,16 @@ export async function measurePhoto(
   if (!skin.zones.left_cheek && !skin.zones.right_cheek)
     return { status: 'retake', reason: 'face_covered' };
   return { status: 'measured', raw: measureSkin(skin, conditions) };
+}
+
+/** Every step that reads pixels. None of them depends on the calibration. */
+export async function measurePhoto(
+  networks: FaceNetworks,
+  photo: Uint8Array,
+): Promise<PhotoMeasurement> {
+  const image = await decodePhoto(photo);
+  if (typeof image === 'string') return { status: 'undecodable', reason: image };
+  return withScratchMemory(() => measureImage(networks, image));
 }
 
 export async function analyzePhoto(

@@ -66,7 +66,7 @@ export interface SkinMeasurements {
   texture: number;
   /** An integer from 0 (no shine) to 100. */
   oiliness: number;
-  /** `null` when every zone of the concern was covered. */
+  /** `null` when every zone of the concern was covered, or too bright to show it. */
   concerns: Record<ConcernKey, ConcernMeasurement | null>;
   /** Zones hidden by hair, a beard or glasses, and therefore not scored. */
   coveredZones: Zone[];

@@ -25,7 +25,7 @@ export function computeQuantiles<Fractions extends number[]>(
   values: ArrayLike<number>,
   ...fractions: Fractions
 ): { [Index in keyof Fractions]: number } {
-  const sorted = new Float64Array(values).sort();
+  const sorted = new Float32Array(values).sort();
   return fractions.map((fraction) => {
     const position = fraction * (sorted.length - 1);
     const lower = sorted[Math.floor(position)]!;

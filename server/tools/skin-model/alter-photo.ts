@@ -1,13 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
+import { encodeSrgb, type Rgb } from '../../dev/synthetic-face/encode-srgb.js';
 import { SkinCanvas } from '../../dev/synthetic-face/skin-canvas.js';
-import { type AlignedFace, EYE_MIDPOINT } from '../../src/skin-model/face/align-face.js';
-import {
-  decodeSrgb,
-  encodeSrgb,
-  getLuminance,
-  type Rgb,
-} from '../../src/skin-model/image/color.js';
+import type { AlignedFace } from '../../src/skin-model/face/align-face.js';
+import { EYE_MIDPOINT } from '../../src/skin-model/face/face-grid.js';
+import { decodeSrgb, getLuminance } from '../../src/skin-model/image/color.js';
 import { decodePhoto } from '../../src/skin-model/image/decode-photo.js';
 import { type RgbImage, transformPoint } from '../../src/skin-model/image/rgb-image.js';
 
@@ -34,7 +31,7 @@ function applyGains(image: RgbImage, gains: Rgb): Promise<Buffer> {
   return encodeJpeg(openImage({ ...image, data }));
 }
 
-export function changeExposure(image: RgbImage, stops: number): Promise<Buffer> {
+function changeExposure(image: RgbImage, stops: number): Promise<Buffer> {
   return applyGains(image, [2 ** stops, 2 ** stops, 2 ** stops]);
 }
 

@@ -69,7 +69,7 @@ function fitZone(subjects: CalibrationSubject[], key: ScoreKey, zone: Zone): Zon
     sharpnessSlope,
     smileSlope,
     offset: computeMedian(correctedValues),
-    weight: 1 / retakeNoise,
+    weight: 1 / retakeNoise ** 2,
   };
 }
 

@@ -1,4 +1,6 @@
-import { getAngle, getDistance, type Point, type RgbImage, warpImage } from '../image/rgb-image.js';
+import { getAngle, getDistance, type Point, type RgbImage } from '../image/rgb-image.js';
+import { warpImage } from '../image/warp-image.js';
+import { computeWeightedMean } from '../statistics.js';
 import { type FaceNetworks, runNetwork } from './face-networks.js';
 
 /** A square around a face, in photo pixels, rotated by `angle` radians. */
@@ -6,6 +8,20 @@ export interface FaceBox {
   center: Point;
   size: number;
   angle: number;
+}
+
+export interface DetectedFace extends FaceBox {
+  probability: number;
+  /** The distance between the eyes as a share of `size`. */
+  eyeSpan: number;
+}
+
+interface Candidate {
+  probability: number;
+  center: Point;
+  size: number;
+  rightEye: Point;
+  leftEye: Point;
 }
 
 const INPUT_SIZE = 256;
@@ -18,18 +34,22 @@ const ANCHOR_GRIDS = [
 const VALUES_PER_BOX = 16;
 /** A probability of 0.27. The mesh network rejects the false positives that this admits. */
 const MIN_LOGIT = -1;
-const MAX_CANDIDATE_COUNT = 4;
+const MAX_FACE_COUNT = 4;
 
-/** Returns face candidates, the most probable first. */
-export function detectFaces(networks: FaceNetworks, image: RgbImage): FaceBox[] {
+function findCandidates(networks: FaceNetworks, image: RgbImage): Candidate[] {
   const side = Math.max(image.width, image.height);
   const scale = side / INPUT_SIZE;
   const origin = { x: (image.width - side) / 2, y: (image.height - side) / 2 };
-  const input = warpImage(image, { origin, scale, angle: 0 }, INPUT_SIZE, INPUT_SIZE);
+  const input = warpImage(
+    image,
+    { origin, scale, angle: 0 },
+    { width: INPUT_SIZE, height: INPUT_SIZE },
+    1,
+  );
   const outputNames = ANCHOR_GRIDS.flatMap((grid) => [grid.logitOutput, grid.boxOutput]);
   const outputs = runNetwork(networks.detector, input, -1, outputNames);
 
-  const candidates: (FaceBox & { logit: number })[] = [];
+  const candidates: Candidate[] = [];
   ANCHOR_GRIDS.forEach(({ stride, anchorsPerCell }, gridIndex) => {
     const columnCount = INPUT_SIZE / stride;
     outputs[gridIndex * 2]!.forEach((logit, anchorIndex) => {
@@ -42,18 +62,56 @@ export function detectFaces(networks: FaceNetworks, image: RgbImage): FaceBox[] 
           origin.y +
           scale * (box[offset + 1]! + (Math.floor(cellIndex / columnCount) + 0.5) * stride),
       });
-      const angle = getAngle(readPoint(4), readPoint(6));
-      candidates.push({ logit, center: readPoint(0), size: scale * box[2]!, angle });
+      const probability = 1 / (1 + Math.exp(-logit));
+      candidates.push({
+        probability,
+        center: readPoint(0),
+        size: scale * box[2]!,
+        rightEye: readPoint(4),
+        leftEye: readPoint(6),
+      });
     });
   });
+  return candidates;
+}
 
-  const faces: FaceBox[] = [];
-  for (const candidate of candidates.sort((left, right) => right.logit - left.logit)) {
-    const isDuplicate = faces.some(
-      (face) =>
-        getDistance(face.center, candidate.center) < Math.max(face.size, candidate.size) / 2,
+/** The mean of overlapping candidates varies less with the framing than the best one does. */
+function mergeCandidates(candidates: Candidate[]): DetectedFace {
+  const average = (getValue: (candidate: Candidate) => number) =>
+    computeWeightedMean(
+      candidates.map((candidate) => ({
+        value: getValue(candidate),
+        weight: candidate.probability,
+      })),
     );
-    if (!isDuplicate) faces.push(candidate);
+  const averagePoint = (key: 'center' | 'rightEye' | 'leftEye') => ({
+    x: average((candidate) => candidate[key].x),
+    y: average((candidate) => candidate[key].y),
+  });
+  const [rightEye, leftEye] = [averagePoint('rightEye'), averagePoint('leftEye')];
+  const size = average((candidate) => candidate.size);
+  return {
+    probability: Math.max(...candidates.map(({ probability }) => probability)),
+    center: averagePoint('center'),
+    size,
+    angle: getAngle(rightEye, leftEye),
+    eyeSpan: getDistance(rightEye, leftEye) / size,
+  };
+}
+
+/** Returns possible faces, the most probable first. */
+export function detectFaces(networks: FaceNetworks, image: RgbImage): DetectedFace[] {
+  const candidates = findCandidates(networks, image).sort(
+    (left, right) => right.probability - left.probability,
+  );
+  const groups: Candidate[][] = [];
+  for (const candidate of candidates) {
+    const group = groups.find(
+      ([best]) =>
+        getDistance(best!.center, candidate.center) < Math.max(best!.size, candidate.size) / 2,
+    );
+    if (group) group.push(candidate);
+    else groups.push([candidate]);
   }
-  return faces.slice(0, MAX_CANDIDATE_COUNT);
+  return groups.slice(0, MAX_FACE_COUNT).map(mergeCandidates);
 }

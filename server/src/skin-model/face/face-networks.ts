@@ -42,8 +42,11 @@ export function runNetwork(
 ): Float32Array[] {
   const gain = (1 - inputMin) / 255;
   for (let index = 0; index < data.length; index++) data[index] = data[index]! * gain + inputMin;
-  return tf.tidy(() => {
-    const outputs = network.execute(tf.tensor4d(data, [1, height, width, 3]), outputNames);
-    return [outputs].flat().map((output) => output.dataSync<'float32'>());
-  });
+  // tidy() visits every element of what it returns, so it returns the tensors and not their data.
+  const outputs = tf.tidy(() =>
+    [network.execute(tf.tensor4d(data, [1, height, width, 3]), outputNames)].flat(),
+  );
+  const values = outputs.map((output) => output.dataSync<'float32'>());
+  tf.dispose(outputs);
+  return values;
 }

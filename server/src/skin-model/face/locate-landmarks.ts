@@ -1,12 +1,5 @@
-import {
-  getAngle,
-  getDistance,
-  getMidpoint,
-  type Point,
-  type RgbImage,
-  transformPoint,
-  warpImage,
-} from '../image/rgb-image.js';
+import { type Point, type RgbImage, transformPoint } from '../image/rgb-image.js';
+import { warpImage } from '../image/warp-image.js';
 import { detectFaces, type FaceBox } from './detect-faces.js';
 import { type FaceNetworks, runNetwork } from './face-networks.js';
 
@@ -32,6 +25,8 @@ export const LANDMARKS = {
 const INPUT_SIZE = 192;
 /** The mesh network expects a margin of 25% on each side of the face. */
 const CROP_TO_FACE_RATIO = 1.5;
+/** The mesh fails on a profile, whose eyes almost coincide; a frontal face has an eye span of 0.4. */
+const PROFILE = { minProbability: 0.7, maxEyeSpan: 0.2 };
 const MIN_FACE_PROBABILITY = 0.5;
 /** A face smaller than this share of the largest one is in the background, and is ignored. */
 const MIN_RELATIVE_FACE_SIZE = 0.25;
@@ -41,7 +36,7 @@ function runMesh(networks: FaceNetworks, image: RgbImage, box: FaceBox): Landmar
   const corner = { x: -INPUT_SIZE / 2, y: -INPUT_SIZE / 2 };
   const origin = transformPoint({ origin: box.center, scale, angle: box.angle }, corner);
   const toPhoto = { origin, scale, angle: box.angle };
-  const input = warpImage(image, toPhoto, INPUT_SIZE, INPUT_SIZE);
+  const input = warpImage(image, toPhoto, { width: INPUT_SIZE, height: INPUT_SIZE }, 1);
   const [mesh, probability] = runNetwork(networks.mesh, input, 0, [
     'output_mesh',
     'output_faceflag',
@@ -53,29 +48,24 @@ function runMesh(networks: FaceNetworks, image: RgbImage, box: FaceBox): Landmar
   });
 }
 
-function getMeshBox(landmarks: Landmark[]): FaceBox {
-  const [top, bottom] = [landmarks[LANDMARKS.foreheadTop]!, landmarks[LANDMARKS.chinBottom]!];
-  return {
-    center: getMidpoint(top, bottom),
-    size: getDistance(top, bottom),
-    angle: getAngle(landmarks[LANDMARKS.rightEyeOuter]!, landmarks[LANDMARKS.leftEyeOuter]!),
-  };
-}
-
 /** Returns the landmarks, in photo pixels, of the only face in `image`. */
 export function locateLandmarks(
   networks: FaceNetworks,
   image: RgbImage,
-): Landmark[] | 'no_face' | 'multiple_faces' {
-  const meshes = detectFaces(networks, image)
-    .map((box) => runMesh(networks, image, box))
-    .filter((mesh) => mesh !== null);
-  const [box, ...otherBoxes] = meshes.map(getMeshBox).sort((left, right) => right.size - left.size);
-  if (!box) return 'no_face';
-  const isSecondFace = (other: FaceBox) =>
-    other.size >= box.size * MIN_RELATIVE_FACE_SIZE &&
-    getDistance(other.center, box.center) > box.size / 2;
-  if (otherBoxes.some(isSecondFace)) return 'multiple_faces';
-  // The detector's box varies with the framing; a second pass on the mesh's own box does not.
-  return runMesh(networks, image, box) ?? 'no_face';
+): Landmark[] | 'no_face' | 'multiple_faces' | 'head_turned' {
+  const detections = detectFaces(networks, image);
+  const [best] = detections;
+  if (best && best.probability > PROFILE.minProbability && best.eyeSpan < PROFILE.maxEyeSpan) {
+    return 'head_turned';
+  }
+
+  const [largest, second] = detections
+    .flatMap((box) => {
+      const landmarks = runMesh(networks, image, box);
+      return landmarks ? { size: box.size, landmarks } : [];
+    })
+    .sort((left, right) => right.size - left.size);
+  if (!largest) return 'no_face';
+  if (second && second.size >= largest.size * MIN_RELATIVE_FACE_SIZE) return 'multiple_faces';
+  return largest.landmarks;
 }

@@ -1,7 +1,7 @@
 import { getPolygonIndices } from '../image/plane.js';
 import type { Point } from '../image/rgb-image.js';
 import { clamp } from '../statistics.js';
-import { FACE_GRID } from './align-face.js';
+import { FACE_GRID } from './face-grid.js';
 
 /** A Face Mesh landmark index, or one moved down and right by the given millimetres. */
 type Vertex = number | readonly [landmarkIndex: number, down: number, right?: number];
@@ -11,8 +11,8 @@ type Vertex = number | readonly [landmarkIndex: number, down: number, right?: nu
 const REGIONS = {
   forehead: [[[103, 0], [67, -4], [109, -5], [10, -5], [338, -5], [297, -4], [332, 0], [334, -8], [296, -7], [336, -6], 9, [107, -6], [66, -7], [105, -8]]],
   nose: [[122, 6, 351, 399, 420, 363, 275, 4, 45, 134, 198, 174]],
-  right_cheek: [[[116, 2, 5], [117, 2], [118, 2], [119, 2], 100, 36, 205, 207, 214, [135, -2, 3], [138, 0, 4], [213, 0, 3], [147, 0, 4], [123, 0, 4]]],
-  left_cheek: [[[345, 2, -5], [346, 2], [347, 2], [348, 2], 329, 266, 425, 427, 434, [364, -2, -3], [367, 0, -4], [433, 0, -3], [376, 0, -4], [352, 0, -4]]],
+  right_cheek: [[[116, 2, 5], [117, 2], [118, 2], [119, 2], 100, 36, 205, [216, 0, -2], [212, 0, -3], 210, [169, -3, 1], [135, -2, 3], [138, 0, 4], [213, 0, 3], [147, 0, 4], [123, 0, 4]]],
+  left_cheek: [[[345, 2, -5], [346, 2], [347, 2], [348, 2], 329, 266, 425, [436, 0, 2], [432, 0, 3], 430, [394, -3, -1], [364, -2, -3], [367, 0, -4], [433, 0, -3], [376, 0, -4], [352, 0, -4]]],
   chin: [[204, [83, 4], [18, 4], [313, 4], 424, 431, [396, -3], [175, -3], [171, -3], 211]],
   under_eye: [
     [[228, -1], [229, -1], [230, -1], [231, -1], 232, 121, 120, 119, 118, 117],
@@ -22,6 +22,11 @@ const REGIONS = {
   upperCheeks: [
     [117, 118, 119, 100, 36, 205, 50],
     [346, 347, 348, 329, 266, 425, 280],
+  ],
+  /** The under-eye zone with a margin, up to the lower lashes. */
+  eyeSockets: [
+    [[33, 0, -6], [133, 0, 4], [121, 4, 4], [119, 4], [117, 4, -4]],
+    [[263, 0, 6], [362, 0, -4], [350, 4, -4], [348, 4], [346, 4, 4]],
   ],
   /** Between the eyebrows, where frown lines form. */
   glabella: [[[9, -8, -9], [9, -8, 9], [168, -2, 9], [168, -2, -9]]],
@@ -39,13 +44,11 @@ const REGIONS = {
 /** Regions keep this far from the grid's border, so that filters need no bounds checks. */
 const BORDER_MILLIMETERS = 6;
 
-/** The indices of the region's pixels on the face grid. */
-export function getRegionIndices(
-  landmarks: readonly Point[],
-  region: keyof typeof REGIONS,
-): number[] {
-  const polygons: Vertex[][] = REGIONS[region];
-  return polygons.flatMap((vertices) => {
+/** The indices of each region's pixels on the face grid. */
+export type Regions = Record<keyof typeof REGIONS, number[]>;
+
+function fillPolygons(landmarks: readonly Point[], polygons: Vertex[][]): number[] {
+  const parts = polygons.map((vertices) => {
     const polygon = vertices.map((vertex) => {
       const [landmarkIndex, down, right = 0] = typeof vertex === 'number' ? [vertex, 0] : vertex;
       const { x, y } = landmarks[landmarkIndex]!;
@@ -56,4 +59,12 @@ export function getRegionIndices(
     });
     return getPolygonIndices(polygon, FACE_GRID);
   });
+  return parts.reduce((indices, part) => indices.concat(part));
+}
+
+/** `landmarks` lie on the face grid. */
+export function locateRegions(landmarks: readonly Point[]): Regions {
+  return Object.fromEntries(
+    Object.entries(REGIONS).map(([name, polygons]) => [name, fillPolygons(landmarks, polygons)]),
+  ) as Regions;
 }

@@ -1,5 +1,6 @@
 import {
   blurPlane,
+  createMaskedBlur,
   createPlane,
   getPlaneValues,
   type Plane,
@@ -7,9 +8,9 @@ import {
 } from '../image/plane.js';
 import { type Zone, ZONES } from '../skin-model.js';
 import { computeMedian, computeQuantile, computeRamp } from '../statistics.js';
-import { type AlignedFace, FACE_GRID, getDetailIndex } from './align-face.js';
+import type { AlignedFace } from './align-face.js';
+import { FACE_GRID } from './face-grid.js';
 import { hasGlasses } from './detect-glasses.js';
-import { getRegionIndices } from './regions.js';
 
 export interface VisibleZone {
   /** The zone's skin pixels on the face grid. */
@@ -20,8 +21,8 @@ export interface VisibleZone {
 
 export interface Skin {
   face: AlignedFace;
-  /** 1 on bare skin and 0 elsewhere, on the face grid. It extends beyond the zones. */
-  mask: Plane;
+  /** Blurs a face-grid plane by 2 mm, without letting hair or eyes bleed into the skin. */
+  smooth: (plane: Plane) => Plane;
   /** Covered zones are absent. */
   zones: Partial<Record<Zone, VisibleZone>>;
   /** The skin pixels of all visible zones. */
@@ -37,32 +38,42 @@ const MAX_DARKENING = 1.3;
 const HAIR = { minRoughnessRatio: 2, minRoughness: 0.022, minDarkening: 0.15 };
 /** Skin never reflects more blue than red, short of a strong colour cast. */
 const MIN_RED_TO_BLUE = -0.2;
-/** Together these two keep a margin of about 2 mm around everything that is not skin. */
-const MARGIN_SIGMA = 1.5;
-const MAX_NEARBY_NON_SKIN_SHARE = 0.1;
+/** These two keep a margin of 2 mm around hair, and let a dark mark up to 5 mm wide stay skin. */
+const MARGIN_SIGMA = 3;
+const MAX_NEARBY_NON_SKIN_SHARE = 0.27;
 const MIN_VISIBLE_SHARE = 0.4;
+const ROUGHNESS_SIGMA = 2;
+const SMOOTHING_SIGMA = 2;
 
 function computeRoughness({ detail }: AlignedFace): Plane {
   const roughness = createPlane(FACE_GRID);
   const { data, width } = detail;
-  for (let index = FACE_GRID.width; index < roughness.data.length - 2 * FACE_GRID.width; index++) {
-    const center = getDetailIndex(index);
-    const surround =
-      data[center - 2]! + data[center + 2]! + data[center - 2 * width]! + data[center + 2 * width]!;
-    roughness.data[index] = Math.abs(data[center]! - surround / 4);
+  for (let row = 1; row < roughness.height - 1; row++) {
+    for (let column = 0; column < roughness.width; column++) {
+      const center = 2 * (row * width + column);
+      const surround =
+        data[center - 2]! +
+        data[center + 2]! +
+        data[center - 2 * width]! +
+        data[center + 2 * width]!;
+      roughness.data[row * roughness.width + column] = Math.abs(data[center]! - surround / 4);
+    }
   }
   return roughness;
 }
 
 function findBareSkin(face: AlignedFace, roughness: Plane): Plane {
   // Red is the channel that shine changes least.
-  const red = blurPlane(face.red, 1);
+  const red = blurPlane(face.red, 0.8);
   const redToBlue = subtractPlanes(face.red, face.blue).data;
-  const localRoughness = blurPlane(roughness, 2);
-  const cheekIndices = getRegionIndices(face.landmarks, 'upperCheeks');
+  const localRoughness = blurPlane(roughness, ROUGHNESS_SIGMA);
+  const cheekIndices = face.regions.upperCheeks;
   const cheekRed = computeQuantile(getPlaneValues(red, cheekIndices), 0.3);
   const cheekRoughness = computeMedian(getPlaneValues(localRoughness, cheekIndices));
   const hairRoughness = Math.max(HAIR.minRoughness, HAIR.minRoughnessRatio * cheekRoughness);
+
+  // A lined dark circle is rough and dark too, and no hair grows there.
+  for (const index of face.regions.eyeSockets) localRoughness.data[index] = 0;
 
   const nonSkin = createPlane(FACE_GRID);
   for (let index = 0; index < red.data.length; index++) {
@@ -87,7 +98,7 @@ export function segmentSkin(face: AlignedFace): Skin {
   const zones: Skin['zones'] = {};
   for (const zone of ZONES) {
     if (zone === 'under_eye' && hasGlasses(face)) continue;
-    const zoneIndices = getRegionIndices(face.landmarks, zone);
+    const zoneIndices = face.regions[zone];
     const indices = zoneIndices.filter((index) => mask.data[index] === 1);
     const visibility = computeRamp(indices.length / zoneIndices.length, MIN_VISIBLE_SHARE, 1);
     if (visibility > 0) zones[zone] = { indices, visibility };
@@ -96,5 +107,5 @@ export function segmentSkin(face: AlignedFace): Skin {
     (all, zone) => all.concat(zone.indices),
     [],
   );
-  return { face, mask, zones, indices, roughness };
+  return { face, smooth: createMaskedBlur(mask, SMOOTHING_SIGMA), zones, indices, roughness };
 }

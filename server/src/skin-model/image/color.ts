@@ -1,7 +1,3 @@
-import { clamp } from '../statistics.js';
-
-export type Rgb = readonly [red: number, green: number, blue: number];
-
 const TABLE_STEPS_PER_LEVEL = 16;
 
 // The transfer function of IEC 61966-2-1, tabulated finely enough for resampled values.
@@ -13,12 +9,6 @@ const LINEAR_TABLE = Float32Array.from({ length: 256 * TABLE_STEPS_PER_LEVEL }, 
 /** Converts an sRGB sample (0 to 255) to linear light (0 to 1). */
 export function decodeSrgb(sample: number): number {
   return LINEAR_TABLE[(sample * TABLE_STEPS_PER_LEVEL + 0.5) | 0]!;
-}
-
-/** Converts linear light to an sRGB sample, clipped to the range from 0 to 255. */
-export function encodeSrgb(linear: number): number {
-  const encoded = linear <= 0.0031308 ? linear * 12.92 : 1.055 * linear ** (1 / 2.4) - 0.055;
-  return clamp(Math.round(encoded * 255), 0, 255);
 }
 
 /** Relative luminance of linear sRGB (ITU-R BT.709). */

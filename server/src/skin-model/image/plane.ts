@@ -1,4 +1,6 @@
+import { computeMean } from '../statistics.js';
 import type { Point } from './rgb-image.js';
+import { allocateFloats } from './scratch-memory.js';
 
 /** One channel of an image, in row-major order. */
 export interface Plane {
@@ -8,7 +10,7 @@ export interface Plane {
 }
 
 export function createPlane({ width, height }: { width: number; height: number }): Plane {
-  return { width, height, data: new Float32Array(width * height) };
+  return { width, height, data: allocateFloats(width * height) };
 }
 
 /** Returns `first - factor * second`. */
@@ -26,9 +28,9 @@ export function subtractPlanes(first: Plane, second: Plane, factor = 1): Plane {
  */
 function filterRowsAndTranspose(input: Plane, output: Float32Array, radius: number): Plane {
   const { width, height, data } = input;
-  const innerRadius = Math.floor(radius);
-  const edgeWeight = radius - innerRadius;
-  const normalization = 1 / (2 * radius + 1);
+  const innerRadius = Math.floor(radius) | 0;
+  const innerWeight = 1 / (2 * radius + 1);
+  const edgeWeight = (radius - innerRadius) * innerWeight;
   for (let row = 0; row < height; row++) {
     const first = row * width;
     const last = first + width - 1;
@@ -37,10 +39,10 @@ function filterRowsAndTranspose(input: Plane, output: Float32Array, radius: numb
       sum += data[first + Math.max(offset, 0)]!;
     }
     let leaving = data[first]!;
-    for (let column = 0; column < width; column++) {
-      const entering = data[Math.min(first + column + innerRadius + 1, last)]!;
-      output[column * height + row] = (sum + edgeWeight * (leaving + entering)) * normalization;
-      leaving = data[Math.max(first + column - innerRadius, first)]!;
+    for (let index = first, target = row; index <= last; index++, target += height) {
+      const entering = data[index + innerRadius < last ? index + innerRadius + 1 : last]!;
+      output[target] = innerWeight * sum + edgeWeight * (leaving + entering);
+      leaving = data[index - innerRadius > first ? index - innerRadius : first]!;
       sum += entering - leaving;
     }
   }
@@ -54,17 +56,30 @@ function getBoxRadius(variance: number): number {
   return inner + ((2 * inner + 1) * missingVariance) / (2 * ((inner + 1) ** 2 - variance));
 }
 
-/** Approximates a Gaussian blur of `sigma` pixels with two box filters, in constant time. */
+/** Up to this sigma, one box filter has only three taps, and a second would add little. */
+const MAX_SINGLE_PASS_SIGMA = 0.8;
+
+/** Approximates a Gaussian blur of `sigma` pixels with box filters, whose cost is constant. */
 export function blurPlane(plane: Plane, sigma: number): Plane {
-  const radius = getBoxRadius(sigma ** 2 / 2);
-  const transposed = new Float32Array(plane.data.length);
-  const output = new Float32Array(plane.data.length);
-  const filterBothAxes = (input: Plane) =>
-    filterRowsAndTranspose(filterRowsAndTranspose(input, transposed, radius), output, radius);
-  return filterBothAxes(filterBothAxes(plane));
+  const passCount = sigma <= MAX_SINGLE_PASS_SIGMA ? 1 : 2;
+  const radius = getBoxRadius(sigma ** 2 / passCount);
+  const transposed = allocateFloats(plane.data.length);
+  const output = allocateFloats(plane.data.length);
+  let result = plane;
+  for (let pass = 0; pass < passCount; pass++) {
+    result = filterRowsAndTranspose(
+      filterRowsAndTranspose(result, transposed, radius),
+      output,
+      radius,
+    );
+  }
+  return result;
 }
 
-/** Blurs only the pixels that `weights` selects, so that hair and eyes do not bleed into skin. */
+/** Below this blurred weight no selected pixel is near, and a pixel keeps its value. */
+const MIN_COVERAGE = 1e-4;
+
+/** Blurs only the pixels that `weights` selects, so that the others do not bleed into them. */
 export function createMaskedBlur(weights: Plane, sigma: number): (plane: Plane) => Plane {
   const coverage = blurPlane(weights, sigma).data;
   return (plane) => {
@@ -75,7 +90,8 @@ export function createMaskedBlur(weights: Plane, sigma: number): (plane: Plane) 
     const result = blurPlane(weighted, sigma);
     for (let index = 0; index < coverage.length; index++) {
       const weight = coverage[index]!;
-      result.data[index] = weight > 1e-4 ? result.data[index]! / weight : plane.data[index]!;
+      result.data[index] =
+        weight > MIN_COVERAGE ? result.data[index]! / weight : plane.data[index]!;
     }
     return result;
   };
@@ -108,8 +124,12 @@ export function getPolygonIndices(
   return indices;
 }
 
-export function getPlaneValues(plane: Plane, indices: readonly number[]): Float32Array {
-  const values = new Float32Array(indices.length);
+export function getPlaneValues(plane: Plane, indices: ArrayLike<number>): Float32Array {
+  const values = allocateFloats(indices.length);
   for (let index = 0; index < indices.length; index++) values[index] = plane.data[indices[index]!]!;
   return values;
+}
+
+export function averagePlane(plane: Plane, indices: ArrayLike<number>): number {
+  return computeMean(getPlaneValues(plane, indices));
 }

@@ -1,5 +1,4 @@
-import { EYE_MIDPOINT, FACE_GRID } from '../face/align-face.js';
-import { getRegionIndices } from '../face/regions.js';
+import { EYE_MIDPOINT, FACE_GRID } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
 import { getPlaneValues } from '../image/plane.js';
 import { computeMedian, computeQuantile } from '../statistics.js';
@@ -11,9 +10,9 @@ const DARK_QUANTILE = 0.3;
 
 /** How much darker than the face the inner under-eye skin is, in red, which shine changes least. */
 export function measureDarkCircles(skin: Skin): ZoneValues {
-  const { red, landmarks } = skin.face;
+  const { red, regions } = skin.face;
   return measureZones(skin, ['under_eye'], () => {
-    const indices = getRegionIndices(landmarks, 'under_eye').filter(
+    const indices = regions.under_eye.filter(
       (index) =>
         Math.abs((index % FACE_GRID.width) + 0.5 - EYE_MIDPOINT.x) < MAX_OFFSET_MILLIMETERS,
     );

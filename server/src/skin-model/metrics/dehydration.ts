@@ -1,13 +1,8 @@
+import { getDetailIndices } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
 import { computeMean } from '../statistics.js';
-import { createLineDepthFilter, type LineShape } from './line-depth.js';
-import {
-  averageDetailPixels,
-  CHEEKS,
-  measureZones,
-  selectUpperFace,
-  type ZoneValues,
-} from './zone-values.js';
+import { type LineShape, measureLineDepth } from './line-depth.js';
+import { CHEEKS, measureZones, selectUpperFace, type ZoneValues } from './zone-values.js';
 
 /** Diagonal and vertical, on the detail grid. Horizontal lines count as wrinkles. */
 const FINE_LINES: LineShape[] = [
@@ -15,17 +10,33 @@ const FINE_LINES: LineShape[] = [
   { along: [3, -3], across: [2, 2] },
   { along: [0, 4], across: [2, 0] },
 ];
+/** A deeper line is a fold or a strand of hair. */
+const MAX_DEPTH = 0.02;
 /** The mean depth on unlined skin; it keeps noise below it from moving the logarithm. */
 const DEPTH_FLOOR = 0.0005;
-/** Shine adds contrast to the skin's relief; this weight slightly more than cancels that. */
-const SHINE_WEIGHT = 0.3;
+/** Shine adds contrast to the skin's relief; this weight cancels that. */
+const SHINE_WEIGHT = 0.2;
+/**
+ * The shine of fully matte skin, which stands out more on darker skin. Less than this comes from
+ * diffuse light, and is no sign of dehydration.
+ */
+const MATTE_SHINE = { intercept: -2.05, pigmentationSlope: 0.5 };
 
 /** A photo cannot show water content. This is an indirect sign: fine lines on skin without shine. */
-export function measureDehydration(skin: Skin, shine: ZoneValues): ZoneValues {
-  const getLineDepth = createLineDepthFilter(skin.face.detail, FINE_LINES);
-  const meanShine = computeMean(Object.values(shine));
+export function measureDehydration(
+  skin: Skin,
+  shine: ZoneValues,
+  pigmentation: number,
+): ZoneValues {
+  const matteShine = MATTE_SHINE.intercept + MATTE_SHINE.pigmentationSlope * pigmentation;
+  const meanShine = Math.max(matteShine, computeMean(Object.values(shine)));
   return measureZones(skin, ['forehead', ...CHEEKS], (indices) => {
-    const lineDepth = averageDetailPixels(selectUpperFace(indices), getLineDepth);
+    const lineDepth = measureLineDepth(
+      skin.face.detail,
+      getDetailIndices(selectUpperFace(indices)),
+      FINE_LINES,
+      MAX_DEPTH,
+    );
     return Math.log(DEPTH_FLOOR + lineDepth) - SHINE_WEIGHT * meanShine;
   });
 }

@@ -1,8 +1,14 @@
-import { FACE_GRID } from '../face/align-face.js';
+import { FACE_GRID } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
-import { blurPlane, createPlane, type Plane, subtractPlanes } from '../image/plane.js';
+import {
+  averagePlane,
+  blurPlane,
+  createPlane,
+  type Plane,
+  subtractPlanes,
+} from '../image/plane.js';
 import { computeRamp } from '../statistics.js';
-import { averagePixels, CHEEKS, measureZones, type ZoneValues } from './zone-values.js';
+import { CHEEKS, measureZones, type ZoneValues } from './zone-values.js';
 
 /** For each pixel, how certainly (0 to 1) it belongs to a red blemish or to a brown spot. */
 export interface MarkMaps {
@@ -14,7 +20,7 @@ export interface MarkMaps {
 const MARK_ZONES = ['forehead', ...CHEEKS, 'chin'] as const;
 /** Half of a ring of radius 4 mm; the negated offsets form the other half. */
 const RING_OFFSETS = [4, 3 + 3 * FACE_GRID.width, 4 * FACE_GRID.width, 3 * FACE_GRID.width - 3];
-const GREEN_SIGMA = 0.9;
+const GREEN_SIGMA = 0.8;
 /** JPEG stores colour more coarsely than luminance. */
 const COLOR_SIGMA = 1.2;
 const ROUGHNESS_SIGMA = 3;
@@ -48,6 +54,10 @@ function getMeanContrast(data: Float32Array, index: number): number {
   return sum / (2 * RING_OFFSETS.length) - data[index]!;
 }
 
+function getVisibility(contrast: number, roughness: number, limits: typeof SPOT_CONTRAST): number {
+  return computeRamp(contrast - limits.roughnessFactor * roughness, limits.min, limits.full);
+}
+
 export function findMarks(skin: Skin): MarkMaps {
   const { red, green, blue } = skin.face;
   const smoothGreen = blurPlane(green, GREEN_SIGMA).data;
@@ -63,18 +73,18 @@ export function findMarks(skin: Skin): MarkMaps {
       if (contrast <= 0) continue;
       const excessShare = getMeanContrast(greenExcess, index) / getMeanContrast(smoothGreen, index);
       const redness = computeRamp(excessShare, BLEMISH_EXCESS_SHARE.min, BLEMISH_EXCESS_SHARE.full);
-      const getVisibility = ({ min, full, roughnessFactor }: typeof SPOT_CONTRAST) =>
-        computeRamp(contrast - roughnessFactor * roughness[index]!, min, full);
-      maps.acne.data[index] = redness * getVisibility(BLEMISH_CONTRAST);
-      maps.spots.data[index] = (1 - redness) * getVisibility(SPOT_CONTRAST);
+      maps.acne.data[index] =
+        redness * getVisibility(contrast, roughness[index]!, BLEMISH_CONTRAST);
+      maps.spots.data[index] =
+        (1 - redness) * getVisibility(contrast, roughness[index]!, SPOT_CONTRAST);
     }
   }
   return maps;
 }
 
 /** 0 without marks; the first few marks add more than later ones. */
-export function measureMarks(skin: Skin, { data }: Plane): ZoneValues {
+export function measureMarks(skin: Skin, map: Plane): ZoneValues {
   return measureZones(skin, MARK_ZONES, (indices) =>
-    Math.log1p(averagePixels(indices, (index) => data[index]!) / UNIT_COVERAGE),
+    Math.log1p(averagePlane(map, indices) / UNIT_COVERAGE),
   );
 }

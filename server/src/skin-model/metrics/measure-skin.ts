@@ -24,19 +24,20 @@ export interface RawMeasurements {
 export function measureSkin(skin: Skin, conditions: PhotoConditions): RawMeasurements {
   const marks = findMarks(skin);
   const shine = measureShine(skin);
+  const pigmentation = measurePigmentation(skin, conditions.eyeWhite);
   return {
     conditions,
-    pigmentation: measurePigmentation(skin, conditions.eyeWhite),
+    pigmentation,
     visibility: Object.fromEntries(
       Object.entries(skin.zones).map(([zone, { visibility }]) => [zone, visibility]),
     ),
     values: {
       acne: measureMarks(skin, marks.acne),
       spots: measureMarks(skin, marks.spots),
-      redness: measureRedness(skin),
+      redness: measureRedness(skin, conditions.clippedRedShare),
       wrinkles: measureWrinkles(skin),
       pores: measurePores(skin),
-      dehydration: measureDehydration(skin, shine),
+      dehydration: measureDehydration(skin, shine, pigmentation),
       dark_circles: measureDarkCircles(skin),
       texture: measureRoughness(skin),
       oiliness: shine,

@@ -1,9 +1,8 @@
 import type { Skin } from '../face/segment-skin.js';
-import { createMaskedBlur, getPlaneValues } from '../image/plane.js';
+import { getPlaneValues } from '../image/plane.js';
 import { computeQuantiles } from '../statistics.js';
 import { CHEEKS, measureZones, selectUpperFace, T_ZONE, type ZoneValues } from './zone-values.js';
 
-const HIGHLIGHT_SIGMA = 2;
 const MATTE_QUANTILE = 0.4;
 const HIGHLIGHT_QUANTILE = 0.95;
 /** The contrast that shading alone gives matte skin; it keeps the logarithm finite. */
@@ -14,7 +13,7 @@ const CONTRAST_FLOOR = 0.02;
  * least, so the blue channel shows it best.
  */
 export function measureShine(skin: Skin): ZoneValues {
-  const blue = createMaskedBlur(skin.mask, HIGHLIGHT_SIGMA)(skin.face.blue);
+  const blue = skin.smooth(skin.face.blue);
   return measureZones(skin, [...T_ZONE, ...CHEEKS], (indices) => {
     const values = getPlaneValues(blue, selectUpperFace(indices));
     const [matte, highlight] = computeQuantiles(values, MATTE_QUANTILE, HIGHLIGHT_QUANTILE);

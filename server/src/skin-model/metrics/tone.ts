@@ -1,9 +1,8 @@
-import { type AlignedFace, getDetailIndex } from '../face/align-face.js';
-import { getRegionIndices } from '../face/regions.js';
+import type { AlignedFace } from '../face/align-face.js';
+import { getDetailIndices } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
-import type { Plane } from '../image/plane.js';
+import { averagePlane, getPlaneValues } from '../image/plane.js';
 import { computeMean } from '../statistics.js';
-import { averagePixels } from './zone-values.js';
 
 /** The white of the eyes, the only neutral surface that every photo of a face contains. */
 export interface EyeWhite {
@@ -26,27 +25,17 @@ const CORRECTION_STRENGTH = 0.6;
 /** Melanin absorbs blue most, and yellowness separates the light tones better than luminance. */
 const YELLOWNESS_WEIGHT = 2;
 
-function averagePlane({ data }: Plane, indices: number[]): number {
-  return averagePixels(indices, (index) => data[index]!);
-}
-
 function measureYellowness({ green, blue }: AlignedFace, indices: number[]): number {
   return averagePlane(green, indices) - averagePlane(blue, indices);
 }
 
 export function measureEyeWhite(face: AlignedFace): EyeWhite {
   const { luminance, detail } = face;
-  const indices = getRegionIndices(face.landmarks, 'eyes').sort(
+  const indices = face.regions.eyes.toSorted(
     (left, right) => luminance.data[right]! - luminance.data[left]!,
   );
   if (indices.length === 0) return { luminance: -Infinity, yellowness: 0 };
-  const detailValues = Float32Array.from(
-    indices.flatMap((index) =>
-      [0, 1, detail.width, detail.width + 1].map(
-        (offset) => detail.data[getDetailIndex(index) + offset]!,
-      ),
-    ),
-  ).sort();
+  const detailValues = getPlaneValues(detail, getDetailIndices(indices)).sort();
   return {
     luminance: computeMean(
       detailValues.subarray(-Math.ceil(detailValues.length * LUMINANCE_SHARE)),

@@ -1,13 +1,8 @@
-import { getRegionIndices } from '../face/regions.js';
+import { getDetailIndices } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
 import { blurPlane } from '../image/plane.js';
-import { createLineDepthFilter, type LineShape } from './line-depth.js';
-import {
-  averageDetailPixels,
-  averagePixels,
-  measureZones,
-  type ZoneValues,
-} from './zone-values.js';
+import { type LineShape, measureLineDepth } from './line-depth.js';
+import { measureZones, type ZoneValues } from './zone-values.js';
 
 /** Near-horizontal lines, on the face grid. */
 const FOREHEAD_LINES = [-1, 0, 1].map((rise): LineShape => ({ along: [3, rise], across: [0, 2] }));
@@ -28,22 +23,23 @@ const DEPTH_FLOORS = { forehead: 0.001, frown: 0.002, eye: 0.002 };
 
 /** The mean depth of lines on the forehead, between the eyebrows and under the eyes. */
 export function measureWrinkles(skin: Skin): ZoneValues {
-  const { luminance, detail, landmarks } = skin.face;
+  const { luminance, detail, regions } = skin.face;
   const measureForehead = (indices: number[]) => {
-    const getLineDepth = createLineDepthFilter(
+    const lineDepth = measureLineDepth(
       blurPlane(luminance, FOREHEAD_SIGMA),
+      indices,
       FOREHEAD_LINES,
     );
-    const getFrownDepth = createLineDepthFilter(blurPlane(luminance, FROWN_SIGMA), FROWN_LINES);
-    const frownDepth = averagePixels(getRegionIndices(landmarks, 'glabella'), (index) =>
-      Math.min(MAX_FROWN_DEPTH, getFrownDepth(index)),
+    const frownDepth = measureLineDepth(
+      blurPlane(luminance, FROWN_SIGMA),
+      regions.glabella,
+      FROWN_LINES,
+      MAX_FROWN_DEPTH,
     );
-    const lineDepth = averagePixels(indices, getLineDepth);
     return Math.log(DEPTH_FLOORS.forehead + lineDepth) + Math.log(DEPTH_FLOORS.frown + frownDepth);
   };
   const measureEyes = () => {
-    const indices = getRegionIndices(landmarks, 'eyeLines');
-    const lineDepth = averageDetailPixels(indices, createLineDepthFilter(detail, EYE_LINES));
+    const lineDepth = measureLineDepth(detail, getDetailIndices(regions.eyeLines), EYE_LINES);
     // Doubled, to match the two terms of the forehead.
     return 2 * Math.log(DEPTH_FLOORS.eye + lineDepth);
   };

@@ -1,4 +1,4 @@
-import { EYE_MIDPOINT, FACE_GRID, getDetailIndex } from '../face/align-face.js';
+import { EYE_MIDPOINT, FACE_GRID } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
 import type { Zone } from '../skin-model.js';
 
@@ -20,27 +20,6 @@ export function measureZones(
     if (zone) values[name] = measure(zone.indices);
   }
   return values;
-}
-
-export function averagePixels(
-  indices: readonly number[],
-  getValue: (index: number) => number,
-): number {
-  let sum = 0;
-  for (const index of indices) sum += getValue(index);
-  return sum / indices.length;
-}
-
-/** Averages over the detail-grid pixels that cover the face-grid pixels at `indices`. */
-export function averageDetailPixels(
-  indices: readonly number[],
-  getValue: (detailIndex: number) => number,
-): number {
-  return averagePixels(indices, (index) => {
-    const top = getDetailIndex(index);
-    const bottom = top + 2 * FACE_GRID.width;
-    return (getValue(top) + getValue(top + 1) + getValue(bottom) + getValue(bottom + 1)) / 4;
-  });
 }
 
 /** The base of the nose, below the eyes. Lower skin has stubble and the folds of a smile. */

@@ -1,9 +1,8 @@
-import { type AlignedFace, EYE_MIDPOINT, FACE_GRID } from '../face/align-face.js';
+import type { AlignedFace } from '../face/align-face.js';
+import { EYE_MIDPOINT, FACE_GRID } from '../face/face-grid.js';
 import { LANDMARKS } from '../face/locate-landmarks.js';
-import { getRegionIndices } from '../face/regions.js';
-import { getPlaneValues, type Plane } from '../image/plane.js';
+import { averagePlane, getPlaneValues, type Plane } from '../image/plane.js';
 import { type EyeWhite, measureEyeWhite } from '../metrics/tone.js';
-import { averagePixels } from '../metrics/zone-values.js';
 import { computeMedian, computeQuantile } from '../statistics.js';
 
 /** How a photo was taken, as opposed to what the skin in it looks like. */
@@ -26,7 +25,7 @@ export interface PhotoConditions {
   /** The shares of the skin where a channel is saturated. */
   clippedRedShare: number;
   clippedGreenShare: number;
-  /** The mean absolute log ratio between channels; 0 in a black and white photo. */
+  /** The size of the skin's log ratios between channels; 0 in a black and white photo. */
   colorfulness: number;
   /** The mean log ratios of red to blue. */
   cheekWarmth: number;
@@ -47,7 +46,8 @@ function measureEyeContrast({ image: { data, width } }: AlignedFace, step: numbe
   for (let row = centerRow + EYE_BAND.top; row < centerRow + EYE_BAND.bottom; row++) {
     for (let column = -EYE_BAND.halfWidth; column < EYE_BAND.halfWidth; column++) {
       const green = 3 * (row * width + centerColumn + column) + 1;
-      sum += (2 * data[green]! - data[green - offset]! - data[green + offset]!) ** 2;
+      const difference = 2 * data[green]! - data[green - offset]! - data[green + offset]!;
+      sum += difference * difference;
     }
   }
   return Math.sqrt(sum);
@@ -69,10 +69,10 @@ function measurePose({ landmarks }: AlignedFace) {
 }
 
 export function measurePhotoConditions(face: AlignedFace): PhotoConditions {
-  const { red, green, blue, landmarks } = face;
-  const cheeks = getRegionIndices(landmarks, 'upperCheeks');
-  const forehead = getRegionIndices(landmarks, 'forehead');
-  const skinIndices = cheeks.concat(forehead, getRegionIndices(landmarks, 'nose'));
+  const { red, green, blue, landmarks, regions } = face;
+  const cheeks = regions.upperCheeks;
+  const forehead = regions.forehead;
+  const skinIndices = cheeks.concat(forehead, regions.nose);
   const midline = landmarks[LANDMARKS.noseBridge]!.x;
   const getCheekLevel = (side: 1 | -1) =>
     computeMedian(
@@ -82,8 +82,9 @@ export function measurePhotoConditions(face: AlignedFace): PhotoConditions {
       ),
     );
   const getClippedShare = ({ data }: Plane) =>
-    averagePixels(skinIndices, (index) => Number(data[index]! > CLIPPING_LEVEL));
-  const getWarmth = (index: number) => red.data[index]! - blue.data[index]!;
+    skinIndices.filter((index) => data[index]! > CLIPPING_LEVEL).length / skinIndices.length;
+  const getRedRatio = (channel: Plane, indices: number[]) =>
+    averagePlane(red, indices) - averagePlane(channel, indices);
   return {
     ...measurePose(face),
     pixelsPerMillimeter: face.toPhoto.scale,
@@ -97,11 +98,8 @@ export function measurePhotoConditions(face: AlignedFace): PhotoConditions {
     sideLightStops: Math.abs(getCheekLevel(1) - getCheekLevel(-1)) / Math.LN2,
     clippedRedShare: getClippedShare(red),
     clippedGreenShare: getClippedShare(green),
-    colorfulness: averagePixels(
-      skinIndices,
-      (index) => Math.abs(getWarmth(index)) + Math.abs(red.data[index]! - green.data[index]!),
-    ),
-    cheekWarmth: averagePixels(cheeks, getWarmth),
-    foreheadWarmth: averagePixels(forehead, getWarmth),
+    colorfulness: Math.hypot(getRedRatio(green, skinIndices), getRedRatio(blue, skinIndices)),
+    cheekWarmth: getRedRatio(blue, cheeks),
+    foreheadWarmth: getRedRatio(blue, forehead),
   };
 }

@@ -13,8 +13,8 @@ export interface ZonePoints {
 // Each covariate is limited to the range that calibration covers, and is 0 at a typical value.
 const SHARPNESS = { min: 0.22, typical: 0.33, max: 0.42 };
 const MOUTH_WIDTH = { min: 48, typical: 52, max: 72 };
-/** Up to tone 3, shine and sensor noise are small beside the light that the skin reflects. */
-const PIGMENTATION = { min: 1.1, max: 2.8 };
+/** In tones 1 and 2, shine and sensor noise are small beside the light that the skin reflects. */
+const PIGMENTATION = { min: 1, max: 2.5 };
 
 /** What moves a metric although the skin's condition is the same. */
 export function getCovariates({ conditions, pigmentation }: RawMeasurements) {

@@ -14,7 +14,7 @@ const isSoft = ({ conditions }: ConfidenceInputs) => conditions.sharpness < 0.25
 const isSideLit = ({ conditions }: ConfidenceInputs) => conditions.sideLightStops > 0.55;
 /** Melanin hides the colour of blood, and a saturated red channel does not record it. */
 const isRedHidden = ({ conditions, tone }: ConfidenceInputs) =>
-  tone >= 5 || conditions.clippedRedShare > 0.2;
+  tone >= 5 || conditions.clippedRedShare > 0.1;
 
 /** The level for a good photo, which follows the metric's repeatability, and what lowers it. */
 const RULES: Record<

@@ -1,10 +1,12 @@
 import type { RawMeasurements } from '../metrics/measure-skin.js';
+import { CHEEKS, T_ZONE } from '../metrics/zone-values.js';
 import {
   CONCERN_KEYS,
   type ConcernKey,
   type ConcernMeasurement,
   type ScoreKey,
   type SkinMeasurements,
+  type Zone,
   ZONES,
 } from '../skin-model.js';
 import { computeWeightedMean } from '../statistics.js';
@@ -45,21 +47,22 @@ export function scoreMeasurements(
     };
   };
 
-  const shine = getZones('oiliness');
-  const oiliness = combineZones(shine);
+  const scoreZones = (key: ScoreKey, selection: readonly Zone[] = ZONES) => {
+    const zones = getZones(key).filter(({ zone }) => selection.includes(zone));
+    return zones.length > 0 ? combineZones(zones) : null;
+  };
+
   return {
     modelVersion: parameters.version,
     skinType: classifySkinType({
-      oiliness,
-      cheekOiliness: combineZones(
-        shine.filter(({ zone }) => zone === 'left_cheek' || zone === 'right_cheek'),
-      ),
-      redness: combineZones(getZones('redness')),
-      dehydration: combineZones(getZones('dehydration')),
+      tZoneOiliness: scoreZones('oiliness', T_ZONE),
+      cheekOiliness: scoreZones('oiliness', CHEEKS),
+      redness: scoreZones('redness'),
+      dehydration: scoreZones('dehydration'),
     }),
     tone,
     texture: 100 - combineZones(getZones('texture')),
-    oiliness,
+    oiliness: combineZones(getZones('oiliness')),
     concerns: Object.fromEntries(
       CONCERN_KEYS.map((key) => [key, scoreConcern(key)]),
     ) as SkinMeasurements['concerns'],

@@ -1,21 +1,26 @@
 import type { SkinType } from '../skin-model.js';
 
-/** Scores from 0 to 100. */
+/** Scores from 0 to 100; `null` when not measured. */
 export interface SkinTypeScores {
-  oiliness: number;
-  cheekOiliness: number;
-  redness: number;
-  dehydration: number;
+  tZoneOiliness: number | null;
+  cheekOiliness: number | null;
+  redness: number | null;
+  dehydration: number | null;
 }
 
 const MIN_SENSITIVE_REDNESS = 55;
 const MIN_OILINESS = 35;
 const MIN_DRY_DEHYDRATION = 45;
 
+function isAtLeast(score: number | null, threshold: number): boolean {
+  return score !== null && score >= threshold;
+}
+
+/** The forehead and nose decide on shine, because a smile changes the highlights of the cheeks. */
 export function classifySkinType(scores: SkinTypeScores): SkinType {
-  if (scores.redness >= MIN_SENSITIVE_REDNESS) return 'sensitive';
-  if (scores.oiliness >= MIN_OILINESS) {
-    return scores.cheekOiliness >= MIN_OILINESS ? 'oily' : 'combination';
+  if (isAtLeast(scores.redness, MIN_SENSITIVE_REDNESS)) return 'sensitive';
+  if (isAtLeast(scores.tZoneOiliness, MIN_OILINESS)) {
+    return isAtLeast(scores.cheekOiliness, MIN_OILINESS) ? 'oily' : 'combination';
   }
-  return scores.dehydration >= MIN_DRY_DEHYDRATION ? 'dry' : 'normal';
+  return isAtLeast(scores.dehydration, MIN_DRY_DEHYDRATION) ? 'dry' : 'normal';
 }

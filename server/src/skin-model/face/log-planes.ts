@@ -1,0 +1,67 @@
+import { decodeSrgb, getLuminance } from '../image/color.js';
+import { blurPlane, createPlane, type Plane } from '../image/plane.js';
+import type { RgbImage } from '../image/rgb-image.js';
+import { DETAIL_GRID, FACE_GRID } from './face-grid.js';
+
+/**
+ * Natural logarithms of linear light. Exposure and white balance add a constant to each plane, so
+ * a difference between two regions depends on neither.
+ */
+export interface LogPlanes {
+  /** On the face grid. */
+  red: Plane;
+  green: Plane;
+  blue: Plane;
+  luminance: Plane;
+  /** Luminance on the detail grid. */
+  detail: Plane;
+}
+
+/** Added before taking a logarithm, so that black pixels stay finite. */
+const BLACK_LEVEL = 0.0005;
+/** Removes the finest detail, which depends more on the camera and the JPEG than on the skin. */
+const DETAIL_SIGMA_PIXELS = 0.75;
+
+const LOG_TABLE_STEPS = 32_768;
+const LOG_TABLE = Float32Array.from({ length: LOG_TABLE_STEPS + 1 }, (_, index) =>
+  Math.log(index / LOG_TABLE_STEPS + BLACK_LEVEL),
+);
+
+function getLog(linear: number): number {
+  return LOG_TABLE[(linear * LOG_TABLE_STEPS + 0.5) | 0]!;
+}
+
+/** `image` lies on the detail grid. */
+export function computeLogPlanes({ data }: RgbImage<Float32Array>): LogPlanes {
+  const detail = createPlane(DETAIL_GRID);
+  const [red, green, blue] = [
+    createPlane(FACE_GRID),
+    createPlane(FACE_GRID),
+    createPlane(FACE_GRID),
+  ];
+  const luminance = createPlane(FACE_GRID);
+  const { width, height } = FACE_GRID;
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      let meanRed = 0;
+      let meanGreen = 0;
+      let meanBlue = 0;
+      for (let corner = 0; corner < 4; corner++) {
+        const detailIndex = (2 * row + (corner >> 1)) * 2 * width + 2 * column + (corner & 1);
+        const linearRed = decodeSrgb(data[detailIndex * 3]!);
+        const linearGreen = decodeSrgb(data[detailIndex * 3 + 1]!);
+        const linearBlue = decodeSrgb(data[detailIndex * 3 + 2]!);
+        detail.data[detailIndex] = getLog(getLuminance(linearRed, linearGreen, linearBlue));
+        meanRed += linearRed / 4;
+        meanGreen += linearGreen / 4;
+        meanBlue += linearBlue / 4;
+      }
+      const index = row * width + column;
+      red.data[index] = getLog(meanRed);
+      green.data[index] = getLog(meanGreen);
+      blue.data[index] = getLog(meanBlue);
+      luminance.data[index] = getLog(getLuminance(meanRed, meanGreen, meanBlue));
+    }
+  }
+  return { red, green, blue, luminance, detail: blurPlane(detail, DETAIL_SIGMA_PIXELS) };
+}

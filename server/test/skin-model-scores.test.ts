@@ -1,0 +1,156 @@
+import { describe, expect, it } from 'vitest';
+import {
+  renderSyntheticFace,
+  type SyntheticFaceOptions,
+} from '../dev/synthetic-face/render-synthetic-face.js';
+import { analyzePhoto } from '../src/skin-model/analyze-photo.js';
+import { loadFaceNetworks } from '../src/skin-model/face/face-networks.js';
+import { SCORE_KEYS, type SkinMeasurements } from '../src/skin-model/skin-model.js';
+import { getSeverity } from '../tools/skin-model/held-out-scores.js';
+
+const networks = await loadFaceNetworks();
+const measurementCache = new Map<string, SkinMeasurements>();
+
+async function measureFace(options: SyntheticFaceOptions = {}): Promise<SkinMeasurements> {
+  const cacheKey = JSON.stringify(options);
+  const cached = measurementCache.get(cacheKey);
+  if (cached) return cached;
+  const result = await analyzePhoto(networks, await renderSyntheticFace(options));
+  if (result.status !== 'measured') throw new Error(`${cacheKey} gave ${JSON.stringify(result)}.`);
+  measurementCache.set(cacheKey, result.measurements);
+  return result.measurements;
+}
+
+function getLargestChange(before: SkinMeasurements, after: SkinMeasurements): number {
+  return Math.max(
+    ...SCORE_KEYS.map((key) => Math.abs(getSeverity(after, key) - getSeverity(before, key))),
+  );
+}
+
+describe.each([2, 6])('skin of tone %i', (tone) => {
+  it.each(SCORE_KEYS)(
+    'scores 25 points worse on %s when that feature is pronounced',
+    async (key) => {
+      const clear = await measureFace({ tone, features: {} });
+
+      const affected = await measureFace({ tone, features: { [key]: 1 } });
+
+      expect(getSeverity(affected, key) - getSeverity(clear, key)).toBeGreaterThanOrEqual(25);
+    },
+  );
+
+  it('scores below 20 on everything when it is clear', async () => {
+    const clear = await measureFace({ tone, features: {} });
+
+    expect(SCORE_KEYS.filter((key) => getSeverity(clear, key) >= 20)).toEqual([]);
+  });
+
+  it.each([
+    ['spots', 'acne'],
+    ['redness', 'acne'],
+    ['oiliness', 'redness'],
+    ['pores', 'spots'],
+    ['dark_circles', 'wrinkles'],
+  ] as const)('does not have its %s mistaken for %s', async (feature, otherKey) => {
+    const measurements = await measureFace({ tone, features: { [feature]: 1 } });
+
+    expect(getSeverity(measurements, otherKey)).toBeLessThan(15);
+  });
+});
+
+describe('severity', () => {
+  it('grows with the number of blemishes', async () => {
+    const few = await measureFace({ tone: 2, features: { acne: 0.3 } });
+    const many = await measureFace({ tone: 2, features: { acne: 1 } });
+
+    expect(getSeverity(many, 'acne')).toBeGreaterThan(getSeverity(few, 'acne'));
+  });
+
+  it.each<SyntheticFaceOptions>([
+    { exposure: 0.5 },
+    { exposure: -0.5 },
+    { tiltDegrees: 5 },
+    { zoom: 0.8 },
+  ])('moves by at most 7 points under %o', async (change) => {
+    expect(getLargestChange(await measureFace(), await measureFace(change))).toBeLessThanOrEqual(7);
+  });
+
+  it('does not depend on the photos analysed before', async () => {
+    const photo = await renderSyntheticFace();
+    const first = await analyzePhoto(networks, photo);
+    await analyzePhoto(networks, await renderSyntheticFace({ tone: 6, hasBeard: true }));
+
+    expect(await analyzePhoto(networks, photo)).toEqual(first);
+  });
+});
+
+describe('tone', () => {
+  it.each([1, 2, 3, 4, 5, 6])(
+    'is within one class of %i for a face drawn in that tone',
+    async (tone) => {
+      const measurements = await measureFace({ tone, features: {} });
+
+      expect(Math.abs(measurements.tone - tone)).toBeLessThanOrEqual(1);
+    },
+  );
+});
+
+describe('skin type', () => {
+  it('is normal for clear skin', async () => {
+    expect((await measureFace({ tone: 2, features: {} })).skinType).toBe('normal');
+  });
+
+  it('is oily when the whole face shines', async () => {
+    expect((await measureFace({ tone: 6, features: { oiliness: 1 } })).skinType).toBe('oily');
+  });
+
+  it('is dry when matte skin has fine lines', async () => {
+    expect((await measureFace({ tone: 2, features: { dehydration: 1 } })).skinType).toBe('dry');
+  });
+});
+
+describe('zones', () => {
+  it('have a higher intensity where the blemishes are', async () => {
+    // A strength of 1/28 paints a single blemish, on the forehead.
+    const { concerns } = await measureFace({ tone: 2, features: { acne: 1 / 28 } });
+
+    expect(concerns.acne?.zones.forehead).toBeGreaterThan(concerns.acne?.zones.chin ?? Infinity);
+  });
+
+  it.each([
+    [{}, []],
+    [{ hasFringe: true }, ['forehead']],
+    [{ hasBeard: true }, ['chin']],
+    [{ hasGlasses: true }, ['under_eye']],
+  ])('of a face with %o are covered at %o', async (options, coveredZones) => {
+    expect((await measureFace(options)).coveredZones).toEqual(coveredZones);
+  });
+
+  it('have no intensity when covered', async () => {
+    expect((await measureFace({ hasBeard: true })).concerns.acne?.zones).not.toHaveProperty('chin');
+  });
+
+  it('leave a concern unmeasured when all of its zones are covered', async () => {
+    expect((await measureFace({ hasGlasses: true })).concerns.dark_circles).toBeNull();
+  });
+});
+
+describe('confidence', () => {
+  it('is low for dehydration, which is measured indirectly', async () => {
+    expect((await measureFace()).concerns.dehydration?.confidence).toBe('low');
+  });
+
+  it('falls when most of the zones of a concern are covered', async () => {
+    const bare = await measureFace();
+    const covered = await measureFace({ hasFringe: true });
+
+    expect([bare, covered].map(({ concerns }) => concerns.wrinkles?.confidence)).toEqual([
+      'high',
+      'medium',
+    ]);
+  });
+
+  it('is low for redness on dark skin', async () => {
+    expect((await measureFace({ tone: 6, features: {} })).concerns.redness?.confidence).toBe('low');
+  });
+});
