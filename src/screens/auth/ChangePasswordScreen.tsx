@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useChangePassword } from '@/api/auth';
 import { hasErrorCode } from '@/api/errors';
 import { showToast } from '@/store/toast';
@@ -18,7 +18,7 @@ export function ChangePasswordScreen() {
   const { currentPassword, newPassword } = createFieldSchemas(t);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
-    resolver: zodResolver(z.object({ currentPassword, newPassword })),
+    resolver: valibotResolver(v.object({ currentPassword, newPassword })),
   });
 
   const submit = handleSubmit((values) =>

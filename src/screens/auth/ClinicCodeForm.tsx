@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { HospitalIcon } from 'phosphor-react-native/src/icons/Hospital';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Schemas } from '@/api/client';
 import { MaskedField } from '@/components/MaskedField';
 import { fonts } from '@/theme';
@@ -19,10 +19,10 @@ interface ClinicCodeFormProps extends FormProps<Schemas['ClinicCodeRequest']> {
 
 export function ClinicCodeForm({ defaultCode = '', onSubmit, ...props }: ClinicCodeFormProps) {
   const { t } = useTranslation();
-  const code = z.string().check(z.length(CODE_TEMPLATE.length, t('auth.clinicCode.incomplete')));
+  const code = v.pipe(v.string(), v.length(CODE_TEMPLATE.length, t('auth.clinicCode.incomplete')));
   const { control, handleSubmit } = useForm({
     defaultValues: { code: defaultCode },
-    resolver: zodResolver(z.object({ code })),
+    resolver: valibotResolver(v.object({ code })),
   });
   const submit = handleSubmit((values) => onSubmit(values));
 

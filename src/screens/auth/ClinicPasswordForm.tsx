@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { ConsentField } from './fields/ConsentField';
 import { createFieldSchemas } from './fields/fieldSchemas';
 import { PasswordField } from './fields/PasswordField';
@@ -17,7 +17,7 @@ export function ClinicPasswordForm({ phoneSuffix, request, onSubmit }: ClinicPas
   const { newPassword, consent } = createFieldSchemas(t);
   const { control, handleSubmit } = useForm({
     defaultValues: { password: '', consent: false },
-    resolver: zodResolver(z.object({ password: newPassword, consent })),
+    resolver: valibotResolver(v.object({ password: newPassword, consent })),
   });
 
   return (

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useConfirmPasswordReset, useRequestPasswordReset } from '@/api/auth';
 import type { Schemas } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
@@ -33,11 +33,11 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
   const fields = createFieldSchemas(t);
   const { control, handleSubmit, resetField, setFocus } = useForm({
     defaultValues: { code: '', password: '', birthDate: '' },
-    resolver: zodResolver(
-      z.object({
+    resolver: valibotResolver(
+      v.object({
         code: fields.smsCode,
         password: fields.newPassword,
-        birthDate: isBirthDateRequired ? fields.birthDate : z.string(),
+        birthDate: isBirthDateRequired ? fields.birthDate : v.string(),
       }),
     ),
   });

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { TFunction } from 'i18next';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Schemas } from '@/api/client';
 import { FormTextField } from '@/components/FormTextField';
 import { normalizePhone } from '@/formatting/phone';
@@ -19,12 +19,20 @@ const MAX_NAME_LENGTH = 100;
 
 function createGuardianSchema(t: TFunction, minorPhone: string) {
   const isDistinctPhone = (phone: string) => normalizePhone(phone) !== normalizePhone(minorPhone);
-  return z.object({
-    name: z.string().check(z.trim(), z.minLength(MIN_NAME_LENGTH, t('auth.guardian.nameRequired'))),
-    phone: createFieldSchemas(t).phone.check(
-      z.refine(isDistinctPhone, t('auth.errors.guardian_phone_not_distinct')),
+  return v.object({
+    name: v.pipe(
+      v.string(),
+      v.trim(),
+      v.minLength(MIN_NAME_LENGTH, t('auth.guardian.nameRequired')),
     ),
-    acknowledged: z.boolean().check(z.refine(Boolean, t('auth.guardian.confirmationRequired'))),
+    phone: v.pipe(
+      createFieldSchemas(t).phone,
+      v.check(isDistinctPhone, t('auth.errors.guardian_phone_not_distinct')),
+    ),
+    acknowledged: v.pipe(
+      v.boolean(),
+      v.check((isChecked) => isChecked, t('auth.guardian.confirmationRequired')),
+    ),
   });
 }
 
@@ -47,7 +55,7 @@ export function GuardianForm({
   const mode = getGuardianMode(minor.age);
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: defaultValues ?? { name: '', phone: '', acknowledged: false },
-    resolver: zodResolver(createGuardianSchema(t, minor.phone)),
+    resolver: valibotResolver(createGuardianSchema(t, minor.phone)),
   });
 
   return (

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { usePreventRemove } from '@react-navigation/native';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useRequestPasswordReset } from '@/api/auth';
 import type { Schemas } from '@/api/client';
 import type { RootScreenProps } from '@/navigation/types';
@@ -21,7 +21,7 @@ function ResetForm({ defaultValues, request, onSubmit }: ResetFormProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues,
-    resolver: zodResolver(z.object({ phone: createFieldSchemas(t).phone })),
+    resolver: valibotResolver(v.object({ phone: createFieldSchemas(t).phone })),
   });
   return (
     <FormScreen

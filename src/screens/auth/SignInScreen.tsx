@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { HandWavingIcon } from 'phosphor-react-native/src/icons/HandWaving';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useLogIn } from '@/api/auth';
 import type { Schemas } from '@/api/client';
 import { Button } from '@/components/Button';
@@ -18,7 +18,7 @@ function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
   const { phone, currentPassword } = createFieldSchemas(t);
   const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { phone: '', password: '' },
-    resolver: zodResolver(z.object({ phone, password: currentPassword })),
+    resolver: valibotResolver(v.object({ phone, password: currentPassword })),
   });
   const submit = handleSubmit((values) => onSubmit(values));
 

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { MINIMUM_AGE } from './age';
 import { BirthDateField } from './fields/BirthDateField';
 import { ConsentField } from './fields/ConsentField';
@@ -24,7 +24,7 @@ export function SignUpForm({ defaultValues, request, onSubmit }: SignUpFormProps
   const { phone, birthDate, newPassword, consent } = createFieldSchemas(t);
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues,
-    resolver: zodResolver(z.object({ phone, birthDate, password: newPassword, consent })),
+    resolver: valibotResolver(v.object({ phone, birthDate, password: newPassword, consent })),
   });
 
   return (

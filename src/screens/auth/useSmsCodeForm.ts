@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { ApiError } from '@/api/errors';
 import { createFieldSchemas } from './fields/fieldSchemas';
 
@@ -11,7 +11,7 @@ export function useSmsCodeForm(confirmation: UseMutationResult<unknown, Error, s
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { code: '' },
-    resolver: zodResolver(z.object({ code: createFieldSchemas(t).smsCode })),
+    resolver: valibotResolver(v.object({ code: createFieldSchemas(t).smsCode })),
   });
   const submit = handleSubmit(({ code }) =>
     confirmation.mutate(code, { onError: (error) => error instanceof ApiError && reset() }),

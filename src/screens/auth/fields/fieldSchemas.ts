@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { normalizePhone } from '@/formatting/phone';
 import { getAge, getServerDate } from '../age';
 import { isExistingDate, isMonthFirst, toIsoBirthDate } from './birthDateText';
@@ -15,37 +15,43 @@ export function getBirthDateFormat(t: TFunction): string {
 
 /** The rules of the fields that several account forms share, with translated messages. */
 export function createFieldSchemas(t: TFunction) {
-  const maxPasswordLength = z.maxLength(
+  const maxPasswordLength = v.maxLength<string, number, string>(
     MAX_PASSWORD_LENGTH,
     t('auth.fields.passwordTooLong', { count: MAX_PASSWORD_LENGTH }),
   );
   return {
-    phone: z
-      .string()
-      .check(z.refine((text) => normalizePhone(text) !== undefined, t('auth.fields.phoneInvalid'))),
-    currentPassword: z
-      .string()
-      .check(z.minLength(1, t('auth.fields.passwordRequired')), maxPasswordLength),
-    newPassword: z
-      .string()
-      .check(
-        z.minLength(
-          MIN_PASSWORD_LENGTH,
-          t('auth.fields.passwordTooShort', { count: MIN_PASSWORD_LENGTH }),
-        ),
-        maxPasswordLength,
+    phone: v.pipe(
+      v.string(),
+      v.check((text) => normalizePhone(text) !== undefined, t('auth.fields.phoneInvalid')),
+    ),
+    currentPassword: v.pipe(
+      v.string(),
+      v.minLength(1, t('auth.fields.passwordRequired')),
+      maxPasswordLength,
+    ),
+    newPassword: v.pipe(
+      v.string(),
+      v.minLength(
+        MIN_PASSWORD_LENGTH,
+        t('auth.fields.passwordTooShort', { count: MIN_PASSWORD_LENGTH }),
       ),
-    birthDate: z.string().check(
-      z.refine(
+      maxPasswordLength,
+    ),
+    birthDate: v.pipe(
+      v.string(),
+      v.check(
         (text) => isExistingDate(text) && getAge(toIsoBirthDate(text)) <= MAXIMUM_AGE,
         t('auth.fields.birthDateInvalid', { format: getBirthDateFormat(t) }),
       ),
-      z.refine(
+      v.check(
         (text) => toIsoBirthDate(text) <= getServerDate(),
         t('auth.fields.birthDateInFuture'),
       ),
     ),
-    smsCode: z.string().check(z.length(SMS_CODE_LENGTH, t('auth.fields.smsCodeIncomplete'))),
-    consent: z.boolean().check(z.refine(Boolean, t('auth.fields.consentRequired'))),
+    smsCode: v.pipe(v.string(), v.length(SMS_CODE_LENGTH, t('auth.fields.smsCodeIncomplete'))),
+    consent: v.pipe(
+      v.boolean(),
+      v.check((isChecked) => isChecked, t('auth.fields.consentRequired')),
+    ),
   };
 }
