@@ -225,6 +225,21 @@ describe('a catalogue change, which emits no event', () => {
     });
   });
 
+  it('gives rest nights to a product whose new formula has a retinoid', async () => {
+    const { server, user, products } = await startWithRoutine();
+
+    server.database.orm
+      .update(productsTable)
+      .set({ ingredients: ['Azelaic Acid', 'Retinol'] })
+      .where(eq(productsTable.id, products.treatment.id))
+      .run();
+
+    expect(findStep(await getRoutine(user), 'pm', 'treatment')).toMatchObject({
+      strongActive: 'retinoid',
+      weekdays: [1, 4],
+    });
+  });
+
   it('fills an empty step when a product arrives', async () => {
     const server = await startTestServer();
     const user = createUser(server);

@@ -72,8 +72,11 @@ export class RoutineStore {
       storedRow?.basedOnAnalysisId === basedOnAnalysisId &&
       storedRow.baselineAnalysisId === baselineAnalysis.id &&
       isDeepStrictEqual(state.steps, previousSteps);
-    // A profile change can alter a step's nights without altering its product.
-    if (isUnchanged && cause !== 'profile') return { row: storedRow, basedOnAnalysisId, ...state };
+    if (isUnchanged) {
+      // A new formula, profile or age can alter a step's nights without replacing its product.
+      this.saveSchedules(userId, state, now);
+      return { row: storedRow, basedOnAnalysisId, ...state };
+    }
 
     const version = (storedRow?.version ?? 1) + (skinChanges.length > 0 ? 1 : 0);
     const update: StoredUpdate = {
@@ -127,15 +130,10 @@ export class RoutineStore {
 
   private saveRoutine(
     columns: Omit<RoutineRow, 'id' | 'updatedAt'>,
-    { criteria, steps }: RoutineState,
+    state: RoutineState,
     now: Date,
   ): RoutineRow {
     const values = { ...columns, updatedAt: now.toISOString() };
-    const scheduledSteps = steps.map(({ period, category, product }) => ({
-      period,
-      category,
-      weekdays: getWeekdays(product, criteria),
-    }));
     return this.database.runTransaction(() => {
       const row = this.database.orm
         .insert(routines)
@@ -143,9 +141,18 @@ export class RoutineStore {
         .onConflictDoUpdate({ target: routines.userId, set: values })
         .returning()
         .get();
-      replaceStepRows(this.database, row.id, steps);
-      updateSchedules(this.database, row.userId, scheduledSteps, getServerDate(now));
+      replaceStepRows(this.database, row.id, state.steps);
+      this.saveSchedules(row.userId, state, now);
       return row;
     });
+  }
+
+  private saveSchedules(userId: string, { criteria, steps }: RoutineState, now: Date): void {
+    const scheduledSteps = steps.map(({ period, category, product }) => ({
+      period,
+      category,
+      weekdays: getWeekdays(product, criteria),
+    }));
+    updateSchedules(this.database, userId, scheduledSteps, getServerDate(now));
   }
 }

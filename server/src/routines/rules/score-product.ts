@@ -26,7 +26,7 @@ const COVERED_CONCERN_WEIGHT = 0.4;
 
 const POINTS = {
   preferredTint: 15,
-  unneededTint: -4,
+  unneededTint: -10,
   highSpf: 3,
   ageActive: 6,
   fragranceOrAlcohol: -2,
@@ -91,10 +91,12 @@ function getStrongActivePoints(product: CatalogProduct, { criteria }: StepContex
   return isMild || needsMildActives(criteria) ? POINTS.harshActive : POINTS.warrantedActive;
 }
 
-/** Whether a basic step would add acids or acne actives to skin that already has enough. */
+/** Whether a basic step adds actives that a minor does not need, or one acid too many. */
 function isHarshBasic(product: CatalogProduct, { slot, criteria, otherSteps }: StepContext) {
   if (slot.role !== 'basic') return false;
-  if (criteria.age < ADULT_AGE && findConcernActive(product, 'acne')) return true;
+  const hasAdultActive =
+    findConcernActive(product, 'acne') ?? findConcernActive(product, 'wrinkles');
+  if (criteria.age < ADULT_AGE && hasAdultActive) return true;
   const isAcidCleanser = product.ingredientGroups.includes('exfoliating_acids');
   const hasOtherStrongActive = otherSteps.some((step) => hasStrongActive(step.product));
   return isAcidCleanser && (hasOtherStrongActive || needsMildActives(criteria));
