@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { callApi, createAnalysis, createUser } from '../support/api';
 import { failApi, openApp, openTab } from '../support/app';
 import {
@@ -19,6 +20,35 @@ const pressButton = (page: Page, name: string | RegExp) =>
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
   await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
   await captureScreen(page, `doctors-${name}`);
+}
+
+/** Opens a screen with `buttonName` in each state of its requests under `path`, ending loaded. */
+async function captureRequestStates(
+  page: Page,
+  t: TFunction,
+  path: string,
+  name: string,
+  buttonName: string | RegExp,
+) {
+  let restoreApi = await failApi(page, 'error', path);
+  let releaseRequests = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(
+    (url) => url.pathname.startsWith(path),
+    (route) => released.then(() => route.fallback()),
+  );
+  await pressButton(page, buttonName);
+  await captureScreen(page, `doctors-${name}-loading`);
+  releaseRequests();
+  await captureWhenVisible(page, t('common.errors.internal_error'), `${name}-error`);
+  await restoreApi();
+
+  restoreApi = await failApi(page, 'offline', path);
+  await pressButton(page, t('common.retry'));
+  await captureWhenVisible(page, t('common.errors.needs_connection'), `${name}-offline`);
+  await restoreApi();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, buttonName);
 }
 
 test('search and detail', async ({ page, t }) => {
@@ -82,17 +112,24 @@ test('booking and appointments', async ({ page, t }) => {
   for (const time of ['11:00', '14:00', '15:30']) await addSlot(professional, time);
   await addSlot(professional, '10:00', 4);
   await setDevicePosition(page, professional.position);
+  // Home would load the appointments, and leave no loading or error state to capture.
+  const restoreAppointments = await failApi(page, 'error', '/appointments');
   await openApp(page, patient);
   await openTab(page, t('common.tabs.Doctors'));
-  await pressButton(page, t('doctors.appointments.title'));
+  await expect(page.getByText(t('doctors.search.nearYou'))).toBeVisible();
+  await restoreAppointments();
+  await captureRequestStates(
+    page,
+    t,
+    '/appointments',
+    'appointments',
+    t('doctors.appointments.title'),
+  );
   await captureWhenVisible(page, t('doctors.appointments.findProfessional'), 'appointments-empty');
   await pressButton(page, t('doctors.appointments.findProfessional'));
 
-  let restoreApi = await failApi(page, 'error', `/professionals/${professional.listingId}`);
-  await pressButton(page, /^Dra\. Clara Exemplo.*Aldeota · 0.1/);
-  await captureWhenVisible(page, t('common.retry'), 'detail-error');
-  await restoreApi();
-  await pressButton(page, t('common.retry'));
+  const detailPath = `/professionals/${professional.listingId}`;
+  await captureRequestStates(page, t, detailPath, 'detail', /^Dra\. Clara Exemplo.*Aldeota · 0.1/);
   await captureWhenVisible(page, t('doctors.detail.noReviews'), 'detail-no-reviews');
   await page.getByRole('radio', { name: '09:30' }).click();
   await pressButton(page, t('doctors.detail.book'));
@@ -106,7 +143,7 @@ test('booking and appointments', async ({ page, t }) => {
   await captureWhenVisible(page, t('doctors.discard.title'), 'booking-discard');
   await pressButton(page, t('doctors.discard.cancel'));
 
-  restoreApi = await failApi(page, 'offline');
+  const restoreApi = await failApi(page, 'offline');
   await pressButton(page, t('doctors.booking.confirm'));
   await captureWhenVisible(page, t('doctors.booking.offline'), 'booking-offline');
   await restoreApi();
@@ -141,11 +178,7 @@ test('professional area', async ({ page, t, locale }) => {
   const [professional, patient] = [await createProfessional(), await createUser()];
   await openApp(page, professional);
   await pressButton(page, t('common.openProfile'));
-  const restoreApi = await failApi(page, 'offline', '/me/listing');
-  await pressButton(page, new RegExp(t('doctors.area.title')));
-  await captureWhenVisible(page, t('common.retry'), 'area-offline');
-  await restoreApi();
-  await pressButton(page, t('common.retry'));
+  await captureRequestStates(page, t, '/me/listing', 'area', new RegExp(t('doctors.area.title')));
   await captureWhenVisible(page, t('doctors.area.tasks.emptyMessage'), 'area-empty');
 
   await createAnalysis(patient);

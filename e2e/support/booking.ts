@@ -18,7 +18,7 @@ export function getFutureDate(dayCount: number): string {
 export async function createProfessional(): Promise<TestProfessional> {
   const user = await createUser();
   const name = 'Dra. Clara Exemplo';
-  const [lat, lng] = [-3.9 + randomInt(200) / 1000, -38.7 + randomInt(200) / 1000];
+  const [lat, lng] = [-4.8 + randomInt(1000) / 1000, -39.5 + randomInt(1000) / 1000];
   const listing = await callApi('POST /dev/listings', {
     body: {
       phone: user.phone,

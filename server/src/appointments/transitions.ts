@@ -9,7 +9,7 @@ export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 export type Party = 'patient' | 'professional';
 
-export type TransitionError = 'professional_only' | 'invalid_transition' | 'visit_not_started';
+type TransitionError = 'professional_only' | 'invalid_transition' | 'visit_not_started';
 
 const NEXT_STATUSES: Record<AppointmentStatus, AppointmentStatus[]> = {
   pending: ['confirmed', 'declined', 'cancelled'],

@@ -3,6 +3,7 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { type PropsWithChildren, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FieldError } from '@/components/FieldError';
 import { ListCard, ListRow } from '@/components/List';
@@ -105,14 +106,15 @@ export function NumberChoiceField({
   return (
     <ChipGroup label={label}>
       {values.map((value) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={String(value)}
-          accessibilityLabel={describeValue(value)}
-          isSelected={value === field.value}
-          onPress={() => field.onChange(value)}
-        />
+        <View key={value} style={styles.numberChip}>
+          <Chip
+            role="radio"
+            label={String(value)}
+            accessibilityLabel={describeValue(value)}
+            isSelected={value === field.value}
+            onPress={() => field.onChange(value)}
+          />
+        </View>
       ))}
     </ChipGroup>
   );
@@ -137,3 +139,5 @@ export function WeekdaysField({ control }: Pick<FieldProps, 'control'>) {
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({ numberChip: { minWidth: 52 } });
