@@ -4,5 +4,5 @@ import type { TFunction } from 'i18next';
 export function formatList(t: TFunction, items: string[]): string {
   const last = items.at(-1) ?? '';
   if (items.length < 2) return last;
-  return t('analysis.pair', { first: items.slice(0, -1).join(', '), last });
+  return t('common.pair', { first: items.slice(0, -1).join(', '), last });
 }

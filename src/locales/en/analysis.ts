@@ -105,7 +105,7 @@ export const analysis: Translation<typeof source> = {
     chin: 'chin',
     under_eye: 'under the eyes',
   },
-  pair: '{{first}} and {{last}}',
+
   result: {
     overline: { app: 'Analysis of {{date}}', clinic: 'At a clinic · {{date}}' },
     summary: {

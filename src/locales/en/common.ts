@@ -6,6 +6,7 @@ export const common: Translation<typeof source> = {
   close: 'Close',
   dismissSheet: 'Dismiss panel',
   cancel: 'Cancel',
+  pair: '{{first}} and {{last}}',
   continue: 'Continue',
   save: 'Save',
   retry: 'Try again',

@@ -102,7 +102,7 @@ export const analysis = {
     chin: 'queixo',
     under_eye: 'abaixo dos olhos',
   },
-  pair: '{{first}} e {{last}}',
+
   result: {
     overline: { app: 'Análise de {{date}}', clinic: 'Na clínica · {{date}}' },
     summary: {

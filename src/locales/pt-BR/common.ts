@@ -3,6 +3,7 @@ export const common = {
   close: 'Fechar',
   dismissSheet: 'Dispensar painel',
   cancel: 'Cancelar',
+  pair: '{{first}} e {{last}}',
   continue: 'Continuar',
   save: 'Salvar',
   retry: 'Tentar de novo',
