@@ -1,8 +1,8 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { ConnectionError } from '@/api/errors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { Notice } from './Notice';
 
@@ -10,11 +10,7 @@ import { Notice } from './Notice';
 export function ErrorNotice({ error }: { error: unknown }) {
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : undefined;
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   const isOffline = error instanceof ConnectionError;

@@ -1,32 +1,38 @@
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useToastStore } from '@/store/toast';
 import { radii, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Renders the message of `showToast`, above the tab bar or a footer. */
+/** Renders the message of `showToast`, above the tab bar, a footer and the keyboard. */
 export function Toast() {
   const message = useToastStore((state) => state.message);
+  useAnnouncement(message);
   if (message === null) return null;
   return (
-    <Snackbar
-      key={message}
-      visible
-      duration={TOAST_DURATION_MS}
-      onDismiss={hideToast}
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
-    >
-      <Text variant="small" color="onDark">
-        {message}
-      </Text>
-    </Snackbar>
+    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Snackbar
+        key={message}
+        visible
+        duration={TOAST_DURATION_MS}
+        onDismiss={hideToast}
+        wrapperStyle={styles.wrapper}
+        style={styles.toast}
+      >
+        <Text variant="small" color="onDark">
+          {message}
+        </Text>
+      </Snackbar>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
   wrapper: { bottom: sizes.tabBar + spacing.md, pointerEvents: 'none' },
   toast: { marginHorizontal: spacing.lg, borderRadius: radii.tile },
 });
