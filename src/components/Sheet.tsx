@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBottomMargin } from '@/hooks/useBottomInset';
+import { registerOpenSheet } from '@/store/openSheets';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { SectionHeader } from './Headers';
 import { IconButton } from './IconButton';
@@ -60,6 +61,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
   // The sheet takes its height from the scrolling content, so that reserves the footer's space.
   const paddingBottom = footer ? footerHeight + spacing.lg : bottomMargin;
   useAndroidBack(isOpen ? onClose : undefined);
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
   useEffect(() => {
     // Dismissing a sheet that the user already swiped away would stop it from opening again.
@@ -92,7 +94,12 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
       handleComponent={Handle}
     >
       <BottomSheetScrollView>
-        <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom }]}
+        >
           <SectionHeader title={title}>
             <IconButton icon={XIcon} accessibilityLabel={t('common.close')} onPress={onClose} />
           </SectionHeader>
