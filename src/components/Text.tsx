@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { type ColorName, colors, fonts, textStyles, type TextVariant } from '@/theme';
+import { type ColorName, colors, fonts, spacing, textStyles, type TextVariant } from '@/theme';
 
 /** Headlines are already large, so they follow the system text size only this far. */
 const HEADLINE_MAX_FONT_SCALE = 1.25;
@@ -19,7 +19,13 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <PaperText
       maxFontSizeMultiplier={isHeadline ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE}
-      style={[textStyles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        textStyles[variant],
+        { color: colors[color] },
+        isHeadline && props.role === 'heading' && styles.accentClearance,
+        isCentered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );
@@ -49,6 +55,8 @@ export function Heading({ variant = 'title', emphasisColor, children, ...props }
 }
 
 const styles = StyleSheet.create({
+  // An accented serif capital (Á, É) is taller than its line, and phones clip text to its view.
+  accentClearance: { paddingTop: spacing.sm, marginTop: -spacing.sm },
   centered: { textAlign: 'center' },
   emphasis: { fontFamily: fonts.serifItalic },
 });
