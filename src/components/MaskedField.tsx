@@ -1,4 +1,5 @@
 import { type FieldValues, useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { type Mask, useMaskedInputProps } from 'react-native-mask-input';
 import type { FormTextFieldProps } from './FormTextField';
 import { TextField } from './TextField';
@@ -15,6 +16,7 @@ export function MaskedField<Values extends FieldValues>({
   name,
   mask,
   normalizeText,
+  returnKeyType,
   ...props
 }: MaskedFieldProps<Values>) {
   const {
@@ -22,6 +24,8 @@ export function MaskedField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const masked = useMaskedInputProps({ mask, value, onChangeText: (text) => onChange(text) });
+  // An iOS number pad has no return key, so React Native would add a toolbar labelled in English.
+  const isIosNumberPad = Platform.OS === 'ios' && props.keyboardType?.endsWith('-pad');
   return (
     <TextField
       ref={ref}
@@ -30,6 +34,7 @@ export function MaskedField<Values extends FieldValues>({
       onBlur={onBlur}
       error={fieldState.error?.message}
       autoCorrect={false}
+      returnKeyType={isIosNumberPad ? undefined : returnKeyType}
       {...props}
     />
   );
