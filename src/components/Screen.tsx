@@ -4,8 +4,11 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, headerTints, sizes, spacing } from '@/theme';
+
+const SUGGESTIONS_HEIGHTS = { short: 64, tall: 160 };
 
 interface ScreenProps {
   /** Stays above the scrolling content; usually a `TabHeader` or a `BackHeader`. */
@@ -17,6 +20,8 @@ interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** False when a child scrolls by itself and pads with `useScreenContentStyle`. */
   isScrollable?: boolean;
+  /** True when results appear below the focused input, which must stay clear of the keyboard. */
+  hasSuggestions?: boolean;
   children: ReactNode;
 }
 
@@ -33,6 +38,7 @@ export function Screen({
   tint = headerTints.default,
   onRefresh,
   isScrollable = true,
+  hasSuggestions,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -40,6 +46,7 @@ export function Screen({
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const suggestionsHeight = SUGGESTIONS_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.md }]}>
@@ -47,7 +54,7 @@ export function Screen({
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xxl}
+          bottomOffset={footerHeight + spacing.xxl + (hasSuggestions ? suggestionsHeight : 0)}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

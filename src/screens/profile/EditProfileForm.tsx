@@ -35,6 +35,7 @@ export function EditProfileForm({
   return (
     <Screen
       key={city}
+      hasSuggestions={questionKey === 'city'}
       header={<BackHeader />}
       footer={
         <>

@@ -64,6 +64,7 @@ export function ProfileSetupForm({
   return (
     <Screen
       key={`${step}:${city}`}
+      hasSuggestions={step === 'city'}
       header={
         <BackHeader onBack={openPreviousStep ?? onExit}>
           <SetupProgress number={stepIndex + 1} total={steps.length} />
