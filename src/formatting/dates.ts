@@ -18,7 +18,7 @@ const DATE_PATTERNS = {
   full: { 'pt-BR': "d 'de' MMMM 'de' yyyy", en: 'd MMMM yyyy' },
 };
 
-export function getDateLocale() {
+function getDateLocale() {
   return getLanguage() === 'en' ? enGB : ptBR;
 }
 
