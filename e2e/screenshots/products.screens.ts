@@ -99,6 +99,22 @@ test('products: loading, failures and a first visit', async ({ page, t }) => {
   await restoreApi();
 });
 
+test('products: a photo and one that fails', async ({ page, t }) => {
+  await page.route(`${API_URL}/photo.png`, (route) => route.fulfill({ path: 'assets/icon.png' }));
+  await page.route(`${API_URL}/products?*`, async (route) => {
+    const json = await (await route.fetch()).json();
+    json.items[0].imageUrl = `${API_URL}/photo.png`;
+    json.items[1].imageUrl = `${API_URL}/missing.png`;
+    await route.fulfill({ json });
+  });
+  await openApp(page, await createUser());
+  await openTab(page, t('common.tabs.Products'));
+  await expect(getCards(page).nth(0)).toBeVisible();
+  await expect(getCards(page).nth(0).getByTestId('product-artwork')).toBeHidden();
+  await expect(getCards(page).nth(1).getByTestId('product-artwork')).toBeVisible();
+  await captureScreen(page, 'products-list-photos');
+});
+
 test('products: empty catalogue', async ({ page, t }) => {
   await page.route(`${API_URL}/products?*`, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null, totalCount: 0 } }),

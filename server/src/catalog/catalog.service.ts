@@ -5,7 +5,7 @@ import { type CatalogProduct, createProductMapper } from './catalog-product.js';
 import { getCatalogRevision, listPricedProducts } from './catalog.queries.js';
 import { products } from './catalog.tables.js';
 
-export interface CatalogSnapshot {
+interface CatalogSnapshot {
   revision: number;
   /** The products that are not retired, ordered by id. */
   products: readonly CatalogProduct[];

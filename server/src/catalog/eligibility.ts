@@ -34,7 +34,7 @@ export interface EligibilityCriteria {
   age: number;
 }
 
-export interface Exclusion {
+interface Exclusion {
   cause: (typeof EXCLUSION_CAUSES)[number];
   group: IngredientGroup;
   isLeaveOnOnly?: boolean;

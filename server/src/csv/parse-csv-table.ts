@@ -10,7 +10,7 @@ export interface CsvRecord {
   cells: string[];
 }
 
-export interface CsvTable {
+interface CsvTable {
   /** Normalised: "Skin Types" is `skin_types`. */
   columnNames: string[];
   records: CsvRecord[];

@@ -3,7 +3,7 @@ import type { Database } from '../database/database.js';
 import { CellError, CsvFileError, type CsvProblem } from './csv-errors.js';
 import { type CsvRows, type CsvRowSchema, parseCsvRows } from './parse-csv-rows.js';
 
-export type RowOutcome = 'created' | 'updated' | 'unchanged';
+type RowOutcome = 'created' | 'updated' | 'unchanged';
 
 export interface CsvImport<Row> {
   rowSchema: CsvRowSchema<Row>;
@@ -15,7 +15,7 @@ export interface CsvImport<Row> {
   createRowWriter(database: Database): (row: Row) => RowOutcome;
 }
 
-export type ImportSummary = Record<RowOutcome, number> & { ignoredColumns: string[] };
+type ImportSummary = Record<RowOutcome, number> & { ignoredColumns: string[] };
 
 class DryRunRollback extends Error {}
 

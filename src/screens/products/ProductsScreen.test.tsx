@@ -29,8 +29,7 @@ async function press(role: 'button' | 'checkbox' | 'radio', name: string | RegEx
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-const search = (text: string) =>
-  fireEvent.changeText(screen.getByLabelText('Produto, marca ou ingrediente'), text);
+const search = (text: string) => fireEvent.changeText(screen.getByRole('searchbox'), text);
 
 /** A response that the test sends when it chooses. */
 function createDelayedResponse() {

@@ -48,6 +48,7 @@ export function ProductsScreen() {
     Boolean(productQuery.query) || hasActiveFilter(filters) || query.isPlaceholderData;
   const emptyState = isSearching ? (
     <EmptyState
+      isCompact
       icon={MagnifyingGlassIcon}
       title={t('products.noResults.title')}
       message={t('products.noResults.message')}
@@ -56,6 +57,7 @@ export function ProductsScreen() {
     </EmptyState>
   ) : (
     <EmptyState
+      isCompact
       icon={ToteIcon}
       title={t('products.emptyCatalog.title')}
       message={t('products.emptyCatalog.message')}
@@ -109,7 +111,7 @@ export function ProductsScreen() {
               onOpenSection={(section) => setSheet({ isOpen: true, section })}
             />
             {query.data && <OfflineBanner />}
-            {filters.isForMySkin && <FirstAnalysisHint />}
+            {filters.isForMySkin && Boolean(count) && <FirstAnalysisHint />}
           </Column>
         }
       />

@@ -2,7 +2,7 @@ import { type Active, ACTIVE_PATTERNS, ACTIVES } from './actives.js';
 import { GROUP_TESTS, INGREDIENT_GROUPS, type IngredientGroup } from './ingredient-groups.js';
 import { normalizeIngredient } from './ingredient-patterns.js';
 
-export interface IngredientMatch {
+interface IngredientMatch {
   groups: IngredientGroup[];
   actives: Active[];
 }

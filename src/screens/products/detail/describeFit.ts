@@ -5,7 +5,7 @@ import { formatList } from '@/formatting/lists';
 type ProductFit = Schemas['ProductFit'];
 type IngredientGroup = ProductFit['conflicts'][number]['group'];
 
-export interface FitDescription {
+interface FitDescription {
   verdict: 'match' | 'mismatch' | 'overBudget' | 'unknown';
   sentences: string[];
 }

@@ -107,6 +107,7 @@ export function ProductGrid({ query, searchKey, header, emptyState }: ProductGri
       ListEmptyComponent={
         <View style={[styles.cell, !query.isPending && styles.emptyState]}>
           <QueryView
+            isCompact
             query={query}
             skeleton={
               <Skeleton>

@@ -14,7 +14,7 @@ const PRICE_RANGES: PriceRange[] = [
   { min: 200 },
 ];
 
-export interface FilterOption {
+interface FilterOption {
   label: string;
   isSelected: boolean;
   /** What pressing the option changes. */
