@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { BackHeader, PageTitle } from '@/components/Headers';
@@ -31,10 +31,10 @@ export function ReviewForm({ visitDescription, status, error, onSubmit }: Review
   const tooLongMessage = t('doctors.booking.tooLong', { limit: MAX_TEXT_LENGTH });
   const { control, handleSubmit } = useForm<ReviewValues>({
     defaultValues: { stars: 0, text: '' },
-    resolver: zodResolver(
-      z.object({
-        stars: z.number().check(z.minimum(1, t('doctors.review.starsRequired'))),
-        text: z.string().check(z.trim(), z.maxLength(MAX_TEXT_LENGTH, tooLongMessage)),
+    resolver: valibotResolver(
+      v.object({
+        stars: v.pipe(v.number(), v.minValue(1, t('doctors.review.starsRequired'))),
+        text: v.pipe(v.string(), v.trim(), v.maxLength(MAX_TEXT_LENGTH, tooLongMessage)),
       }),
     ),
   });

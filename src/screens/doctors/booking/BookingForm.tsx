@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useAccount } from '@/api/account';
 import { useAnalysisHistory } from '@/api/analysis';
 import { usePreviousPatientName } from '@/api/appointments';
@@ -51,18 +51,19 @@ export function BookingForm({
   const hasConsent = Boolean(useAccount().data?.analysisConsentAt);
   const latestAnalysis = useAnalysisHistory().data?.[0];
   const createText = (limit: number) =>
-    z.string().check(z.trim(), z.maxLength(limit, t('doctors.booking.tooLong', { limit })));
+    v.pipe(v.string(), v.trim(), v.maxLength(limit, t('doctors.booking.tooLong', { limit })));
 
   const { control, handleSubmit } = useForm<BookingValues>({
     values: { patientName: usePreviousPatientName() ?? '', note: '', shareAnalysis: false },
     resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(
-      z.object({
-        patientName: createText(MAX_NAME_LENGTH).check(
-          z.minLength(1, t('doctors.booking.nameRequired')),
+    resolver: valibotResolver(
+      v.object({
+        patientName: v.pipe(
+          createText(MAX_NAME_LENGTH),
+          v.minLength(1, t('doctors.booking.nameRequired')),
         ),
         note: createText(MAX_NOTE_LENGTH),
-        shareAnalysis: z.boolean(),
+        shareAnalysis: v.boolean(),
       }),
     ),
   });

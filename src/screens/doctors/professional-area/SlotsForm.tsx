@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 import { useController, useForm } from 'react-hook-form';
@@ -40,7 +40,9 @@ export function SlotsForm({ listing, initialDate, isSubmitting, error, onSubmit 
       weekdays: [],
       weekCount: 4,
     },
-    resolver: zodResolver(createSlotsFormSchema(t)),
+    resolver: valibotResolver(createSlotsFormSchema(t)),
+    // Otherwise the resolver stops at the first invalid field.
+    criteriaMode: 'all',
   });
   const { field: mode } = useController({ control, name: 'mode' });
   const isWeekly = mode.value === 'weekly';

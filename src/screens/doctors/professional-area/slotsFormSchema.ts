@@ -1,16 +1,5 @@
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
-
-export interface SlotsFormValues {
-  mode: 'single' | 'weekly';
-  date: string;
-  startTime: string;
-  minutes: number;
-  /** The fields below apply to the weekly mode only. */
-  endTime: string;
-  weekdays: number[];
-  weekCount: number;
-}
+import * as v from 'valibot';
 
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
@@ -18,20 +7,38 @@ function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-export function createSlotsFormSchema(t: TFunction) {
-  return z.custom<SlotsFormValues>().check(
-    z.superRefine(({ mode, startTime, endTime, minutes, weekdays }, context) => {
-      const addIssue = (name: keyof SlotsFormValues, message: string) =>
-        context.addIssue({ code: 'custom', path: [name], message });
+const valuesSchema = v.object({
+  mode: v.picklist(['single', 'weekly']),
+  date: v.string(),
+  startTime: v.string(),
+  minutes: v.number(),
+  // The fields below apply to the weekly mode only.
+  endTime: v.string(),
+  weekdays: v.array(v.number()),
+  weekCount: v.number(),
+});
 
-      if (!TIME_PATTERN.test(startTime)) addIssue('startTime', t('doctors.area.slots.invalidTime'));
-      if (mode === 'single') return;
-      if (weekdays.length === 0) addIssue('weekdays', t('doctors.area.slots.weekdaysRequired'));
-      if (!TIME_PATTERN.test(endTime)) {
-        addIssue('endTime', t('doctors.area.slots.invalidTime'));
-      } else if (toMinuteOfDay(endTime) - toMinuteOfDay(startTime) < minutes) {
-        addIssue('endTime', t('doctors.area.slots.endTooEarly'));
-      }
-    }),
+export type SlotsFormValues = v.InferOutput<typeof valuesSchema>;
+
+const hasValidStart = ({ startTime }: SlotsFormValues) => TIME_PATTERN.test(startTime);
+
+const hasWeekdays = ({ mode, weekdays }: SlotsFormValues) =>
+  mode === 'single' || weekdays.length > 0;
+
+const hasValidEnd = ({ mode, endTime }: SlotsFormValues) =>
+  mode === 'single' || TIME_PATTERN.test(endTime);
+
+function fitsOneSlot({ mode, startTime, endTime, minutes }: SlotsFormValues): boolean {
+  if (mode === 'single' || !TIME_PATTERN.test(startTime)) return true;
+  return toMinuteOfDay(endTime) - toMinuteOfDay(startTime) >= minutes;
+}
+
+export function createSlotsFormSchema(t: TFunction) {
+  return v.pipe(
+    valuesSchema,
+    v.forward(v.check(hasValidStart, t('doctors.area.slots.invalidTime')), ['startTime']),
+    v.forward(v.check(hasWeekdays, t('doctors.area.slots.weekdaysRequired')), ['weekdays']),
+    v.forward(v.check(hasValidEnd, t('doctors.area.slots.invalidTime')), ['endTime']),
+    v.forward(v.check(fitsOneSlot, t('doctors.area.slots.endTooEarly')), ['endTime']),
   );
 }
