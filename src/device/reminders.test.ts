@@ -9,9 +9,12 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
 }));
+
+const [foregroundHandler] = jest.mocked(Notifications.setNotificationHandler).mock.calls[0];
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -21,6 +24,10 @@ describe('deviceReminders', () => {
   it('reads the permission without prompting', async () => {
     expect(await deviceReminders.hasPermission()).toBe(true);
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('shows a reminder that fires while the app is open', async () => {
+    expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
   });
 
   it('reports a refused prompt', async () => {

@@ -5,6 +5,16 @@ import type { Reminders } from '@/adapters/reminders';
 
 const CHANNEL_ID = 'routine-reminders';
 
+// Without a handler, a reminder that fires while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { type Account, accountQuery } from '@/api/account';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
+import { SheetHost } from '@/components/SheetHost';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { analysisScreens } from '@/screens/analysis/routes';
 import { credentialScreens, guardianScreens, signedOutScreens } from '@/screens/auth/routes';
@@ -76,12 +76,12 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>
           {query.data ? getAccountScreens(query.data) : signedOutScreens}
           <RootStack.Group navigationKey={query.data?.status}>{legalScreens}</RootStack.Group>
         </RootStack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -63,7 +63,7 @@ describe('chart', () => {
 
   it('lets a screen reader step to the previous point', async () => {
     renderProgress([createAnalysisOn(15), createAnalysisOn(1, { severities: { acne: 62 } })]);
-    const chart = await screen.findByRole('slider');
+    const chart = await screen.findByRole('adjustable');
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 

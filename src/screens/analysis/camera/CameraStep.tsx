@@ -14,6 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { showToast } from '@/store/toast';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors } from '@/theme';
 import { CaptureCaption, CaptureLayout } from '../flow/CaptureLayout';
 import { PhotoTips } from '../flow/PhotoTips';
@@ -85,6 +86,9 @@ export function CameraStep({
     });
   };
 
+  const lightingLabel = t(`analysis.camera.lighting.${lighting}`);
+  useAnnouncement(lightingLabel);
+
   return (
     <CaptureLayout
       isLight={isFillLightOn}
@@ -102,12 +106,8 @@ export function CameraStep({
           <FrontCamera onReaderChange={setReader} onError={onCameraError} />
         )}
       </FaceOval>
-      <Row aria-live="polite" style={styles.lighting}>
-        <Badge
-          icon={icon}
-          tone={isFillLightOn ? tone : darkTone}
-          label={t(`analysis.camera.lighting.${lighting}`)}
-        />
+      <Row style={styles.lighting}>
+        <Badge icon={icon} tone={isFillLightOn ? tone : darkTone} label={lightingLabel} />
       </Row>
       <CaptureCaption
         isLight={isFillLightOn}

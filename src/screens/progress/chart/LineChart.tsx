@@ -73,7 +73,8 @@ export function LineChart({
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
-            role="slider"
+            // iOS has no trait for role="slider".
+            accessibilityRole="adjustable"
             aria-label={accessibilityLabel}
             aria-valuemin={0}
             aria-valuemax={points.length - 1}
