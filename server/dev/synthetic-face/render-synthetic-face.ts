@@ -28,10 +28,10 @@ const DEFAULT_FEATURES: SkinFeatures = {
   pores: 0.5,
   dark_circles: 0.5,
   oiliness: 0.55,
-  texture: 0.4,
+  texture: 0.33,
 };
 /** The roughness of clear skin. */
-const BASE_FEATURES: SkinFeatures = { texture: 0.15 };
+const BASE_FEATURES: SkinFeatures = { texture: 0.13 };
 const FRAME_WIDTH_MILLIMETERS = 256;
 const FRAME_HEIGHT_MILLIMETERS = 340;
 const FACE_SPACING_MILLIMETERS = 220;

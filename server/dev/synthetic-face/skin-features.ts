@@ -118,8 +118,8 @@ const PAINTERS: Record<ScoreKey, Painter> = {
   },
   texture: (canvas, strength, random) =>
     scatterPoints(random, [WHOLE_FACE], 12_000, (center) => {
-      const amount = random.pickItem([-0.15, 0.15]) * strength;
-      canvas.absorbLight(createDisc(center, 0.9), SHADOW, amount);
+      const amount = random.pickItem([-0.17, 0.17]) * strength;
+      canvas.absorbLight(createDisc(center, 1), SHADOW, amount);
     }),
   oiliness: (canvas, strength) => {
     const highlights = [

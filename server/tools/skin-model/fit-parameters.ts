@@ -32,6 +32,10 @@ const ANCHORS = { low: { quantile: 0.1, points: 5 }, high: { quantile: 0.9, poin
 const MARK_GAIN = 40;
 const TONES = [1, 2, 3, 4, 5, 6];
 
+function getPhotos({ portrait, retake }: CalibrationSubject): RawMeasurements[] {
+  return retake ? [portrait, retake] : [portrait];
+}
+
 /** The slopes come from changes within a person, which differences between people cannot bias. */
 function fitZone(subjects: CalibrationSubject[], key: ScoreKey, zone: Zone): ZoneParameters | null {
   const getChange = (from: RawMeasurements, to: RawMeasurements | undefined) => {
@@ -91,9 +95,7 @@ function fitScore(subjects: CalibrationSubject[], key: ScoreKey): ScoreParameter
       .filter(({ value }) => !Number.isNaN(value));
 
   // Only tone-labelled photos: they share one camera, whose effect would otherwise pass for tone's.
-  const labelledPhotos = subjects
-    .filter(({ tone }) => tone)
-    .flatMap(({ portrait, retake }) => (retake ? [portrait, retake] : [portrait]));
+  const labelledPhotos = subjects.filter(({ tone }) => tone).flatMap(getPhotos);
   const labelled = getValues(labelledPhotos, 0);
   const toneSlope = fitSlope(
     labelled.map(({ tone }) => tone),
@@ -131,7 +133,8 @@ function fitToneBoundaries(subjects: CalibrationSubject[]): number[] {
   const medians = TONES.map((tone) => {
     const values = subjects
       .filter((subject) => subject.tone === tone)
-      .map(({ portrait }) => portrait.pigmentation);
+      .flatMap(getPhotos)
+      .map(({ pigmentation }) => pigmentation);
     if (values.length === 0) throw new Error(`Calibration needs more subjects of tone ${tone}.`);
     return computeMedian(values);
   });
