@@ -4,11 +4,8 @@ import { normalizeText } from '../text/normalize-text.js';
 /** What a spreadsheet writes in place of a formula that failed. */
 const FORMULA_ERROR = /^#(?:N\/[AD]|REF!|VAL(?:UE|OR)!|DIV\/0!|N[AO]ME\?|N[UÚ]M!|#+)$/;
 
-/**
- * The traces of a wrong encoding: the replacement character, UTF-8 read as Windows-1252 ("SÃ©rum"),
- * and Windows-1252 read as Central European ("Loçăo"), which detection can choose for a short file.
- */
-const BROKEN_ENCODING = /\ufffd|Ã[\u00a1-\u00bf]|[ăĂőŐęĘŕŔčńşŞ]/;
+/** Traces of a wrong encoding: the replacement character, or UTF-8 read as Latin-1 ("SÃ©rum"). */
+const BROKEN_ENCODING = /\ufffd|Ã[\u00a1-\u00bf]/;
 
 const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
 

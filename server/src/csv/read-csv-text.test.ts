@@ -21,6 +21,12 @@ it.each([
   expect(readCsvText(writeFile(bytes))).toBe(TEXT);
 });
 
+it('decodes a Windows-1252 file of one short row', () => {
+  const text = 'sku;name\r\nA;Loção';
+
+  expect(readCsvText(writeFile(Buffer.from(text, 'latin1')))).toBe(text);
+});
+
 it('refuses a file past the size limit', () => {
   const path = writeFile(Buffer.from(TEXT));
   truncateSync(path, MAX_CSV_FILE_MB * 1024 * 1024 + 1);

@@ -1,7 +1,10 @@
 import { readFileSync, statSync } from 'node:fs';
-import chardet from 'chardet';
+import { detect } from 'jschardet';
 
 export const MAX_CSV_FILE_MB = 50;
+
+/** What spreadsheets in Brazil save. With more candidates, a short file is often misjudged. */
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 
 export function readCsvText(path: string): string {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -12,6 +15,7 @@ export function readCsvText(path: string): string {
     );
   }
   const bytes = readFileSync(path);
+  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
   // Without `stream`, Node 20 decodes Windows-1252 bullets and dashes as control characters.
-  return new TextDecoder(chardet.detect(bytes) ?? undefined).decode(bytes, { stream: true });
+  return new TextDecoder(encoding ?? undefined).decode(bytes, { stream: true });
 }
