@@ -44,13 +44,13 @@ export function useSaveProfile() {
 
 /** Switches the app's language at once, then stores it on the server for SMS messages. */
 export function useChangeLanguage() {
-  return useAccountMutation(
-    async (language: Language) => {
-      await setLanguage(language);
-      return requestApi((api) => api.PUT('/me/language', { body: { language } }));
-    },
-    ['analysis'],
-  );
+  const queryClient = useQueryClient();
+  return useAccountMutation(async (language: Language) => {
+    await setLanguage(language);
+    // Advice follows Accept-Language, so it is stale even if the request below fails.
+    void queryClient.invalidateQueries({ queryKey: ['analysis'] });
+    return requestApi((api) => api.PUT('/me/language', { body: { language } }));
+  });
 }
 
 export function useGrantAnalysisConsent() {

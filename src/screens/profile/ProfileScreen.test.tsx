@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
-import { failToConnect, fakeApi } from '@test/fakeApi';
+import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
 import type { Account } from '@/api/account';
 import { useSessionStore } from '@/store/session';
@@ -75,6 +75,19 @@ describe('ProfileScreen', () => {
     fireEvent.press(screen.getByRole('tab', { name: 'English' }));
 
     expect(await screen.findByText(/SMS messages have not/)).toBeOnTheScreen();
+  });
+
+  it('reloads the advice in the new language even if storing the language fails', async () => {
+    const { requests } = await renderProfile(
+      {},
+      { 'PUT /me/language': createErrorResponse(500, 'internal_error') },
+    );
+
+    fireEvent.press(screen.getByRole('tab', { name: 'English' }));
+    await screen.findByText(/SMS messages have not/);
+
+    const historyRequests = requests.filter(({ route }) => route === 'GET /analysis');
+    expect(historyRequests.at(-1)?.headers.get('Accept-Language')).toBe('en');
   });
 
   it('signs out only after a confirmation', async () => {
