@@ -105,11 +105,19 @@ export function useCreateAnalysis() {
   });
 }
 
+/** A 404 counts as success: another device, or a request whose response was lost, deleted it. */
+async function deleteAnalysis(id: string): Promise<void> {
+  try {
+    await requestApi((api) => api.DELETE('/analysis/{id}', { params: { path: { id } } }));
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
+}
+
 export function useDeleteAnalysis() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (id: string) =>
-      requestApi((api) => api.DELETE('/analysis/{id}', { params: { path: { id } } })),
+    mutationFn: deleteAnalysis,
     onSuccess: (_response, id) => {
       queryClient.setQueryData(historyQuery.queryKey, (analyses) =>
         analyses?.filter((analysis) => analysis.id !== id),

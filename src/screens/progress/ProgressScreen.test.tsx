@@ -114,6 +114,17 @@ describe('deletion', () => {
     expect(requests.map(({ route }) => route)).toContain('DELETE /analysis/analysis-1');
   });
 
+  it('reports success for an analysis that was already deleted', async () => {
+    renderProgress([createAnalysisOn(15), createAnalysisOn(1)], {
+      'DELETE /analysis/analysis-1': createErrorResponse(404, 'not_found'),
+    });
+    await requestDeletion();
+
+    await pressButton('Excluir análise');
+
+    expect(await screen.findByText('Análise excluída.')).toBeOnTheScreen();
+  });
+
   it('warns that the routine is deleted with the only analysis', async () => {
     renderProgress([createAnalysisOn(1)]);
 
