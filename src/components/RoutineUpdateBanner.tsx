@@ -10,9 +10,11 @@ export function RoutineUpdateBanner({ routine }: { routine: Routine }) {
   const navigation = useNavigation();
   if (!routine.hasUnseenUpdate) return null;
 
-  const count = routine.updates
+  const changedStepKeys = routine.updates
     .filter((update) => !update.isSeen)
-    .flatMap((update) => update.stepChanges).length;
+    .flatMap((update) => update.stepChanges)
+    .map(({ periods, category }) => `${periods.join()} ${category}`);
+  const count = new Set(changedStepKeys).size;
   return (
     <Notice
       icon={SparkleIcon}

@@ -132,4 +132,13 @@ describe('checklist', () => {
 
     expect(await screen.findByText('Sua rotina foi atualizada')).toBeOnTheScreen();
   });
+
+  it('counts a step once when several unseen updates changed it', async () => {
+    const update = { isSeen: false, stepChanges: [{ periods: ['am'], category: 'sunscreen' }] };
+    const routine = { ...createRoutine({ hasUnseenUpdate: true }), updates: [update, update] };
+
+    renderHome([createAnalysisOn(9)], { 'GET /routine': routine });
+
+    expect(await screen.findByText(/^1 passo mudou/)).toBeOnTheScreen();
+  });
 });
