@@ -1,6 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { createAnalysis } from '@test/analyses';
-import { fakeApi } from '@test/fakeApi';
+import { createErrorResponse, fakeApi } from '@test/fakeApi';
 import { createPage, createSlot, createVisit, OWN_LISTING } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -75,4 +75,18 @@ it('removes a free slot from the agenda after asking', async () => {
   await pressButtons(['Remover horário das 09:30', 'Remover horário']);
 
   expect(await screen.findByText('Nenhum horário neste dia.')).toBeTruthy();
+});
+
+it('replaces the tasks with the cause once the listing is retired', async () => {
+  renderArea({
+    'GET /me/listing/pending-visits': createPage([createVisit({ status: 'pending' })]),
+  });
+  const confirmButton = await screen.findByRole('button', { name: 'Confirmar' });
+  const refusal = createErrorResponse(403, 'listing_required');
+  fakeApi({ 'PATCH /appointments/appointment-1': refusal, 'GET /me/listing': refusal });
+
+  fireEvent.press(confirmButton);
+
+  await screen.findByRole('button', { name: 'Tentar de novo' });
+  expect(screen.queryByRole('button', { name: 'Confirmar' })).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/api/errors';
 import {
   type OwnListing,
   useOwnListing,
@@ -28,7 +29,8 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
   const visitsQuery = usePendingVisits();
   const reviewsQuery = usePendingReviews();
   const refresh = useRefreshListing();
-  const listing = listingQuery.data;
+  const isRetired = hasErrorCode(listingQuery.error, 'listing_required');
+  const listing = isRetired ? undefined : listingQuery.data;
 
   const taskCount = (visitsQuery.data?.length ?? 0) + (reviewsQuery.data?.length ?? 0);
   const total = `${taskCount}${visitsQuery.hasNextPage || reviewsQuery.hasNextPage ? '+' : ''}`;
@@ -69,7 +71,10 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
 
   return (
     <Screen header={header} footer={footer} onRefresh={refresh}>
-      <QueryView query={{ ...listingQuery, refetch: refresh }} skeleton={<CardsSkeleton />}>
+      <QueryView
+        query={{ ...listingQuery, data: listing, refetch: refresh }}
+        skeleton={<CardsSkeleton />}
+      >
         {(ownListing) => (
           <>
             <OfflineBanner />
