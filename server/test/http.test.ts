@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from './support/test-server.js';
+import { createUser } from './support/users.js';
 
 describe('HTTP layer', () => {
   it('reports health without a session', async () => {
@@ -28,6 +29,14 @@ describe('HTTP layer', () => {
     const response = await server.http.post('/auth/login').type('json').send('{"phone":');
 
     expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'invalid_request' });
+  });
+
+  it('names an invalid path parameter', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await user.http.get('/products/abc');
+
+    expect(response.body).toMatchObject({ statusCode: 400, message: 'id: Invalid UUID' });
   });
 
   it('names the limit when a JSON body exceeds 100 KB', async () => {
