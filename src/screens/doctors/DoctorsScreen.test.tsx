@@ -70,6 +70,7 @@ describe('the origin of the search', () => {
     setLocationPermission(true);
     jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services are off.'));
     renderDoctors();
+    await screen.findByText('Perto de Recife, PE');
 
     await pressButton('Mudar local');
     await pressButton(/Usar minha localização/);
