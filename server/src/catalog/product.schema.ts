@@ -27,8 +27,6 @@ export const productSummarySchema = z
   })
   .meta({ id: 'ProductSummary' });
 
-export type ProductSummary = z.infer<typeof productSummarySchema>;
-
 /** A query parameter that may be repeated. */
 const createRepeatableSchema = <Value extends z.ZodType>(valueSchema: Value) =>
   z.union([valueSchema, z.array(valueSchema).max(MAX_FILTER_VALUE_COUNT)]);
