@@ -82,11 +82,14 @@ it('replaces the tasks with the cause once the listing is retired', async () => 
     'GET /me/listing/pending-visits': createPage([createVisit({ status: 'pending' })]),
   });
   const confirmButton = await screen.findByRole('button', { name: 'Confirmar' });
-  const refusal = createErrorResponse(403, 'listing_required');
-  fakeApi({ 'PATCH /appointments/appointment-1': refusal, 'GET /me/listing': refusal });
+  fakeApi({
+    'PATCH /appointments/appointment-1': createErrorResponse(404, 'not_found'),
+    'GET /me/listing': createErrorResponse(403, 'listing_required'),
+  });
 
   fireEvent.press(confirmButton);
 
   await screen.findByRole('button', { name: 'Tentar de novo' });
   expect(screen.queryByRole('button', { name: 'Confirmar' })).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Pendências' })).toBeOnTheScreen();
 });

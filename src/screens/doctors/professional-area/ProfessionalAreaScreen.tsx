@@ -34,9 +34,10 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
 
   const taskCount = (visitsQuery.data?.length ?? 0) + (reviewsQuery.data?.length ?? 0);
   const total = `${taskCount}${visitsQuery.hasNextPage || reviewsQuery.hasNextPage ? '+' : ''}`;
-  const tasksLabel = taskCount
-    ? t('doctors.area.tasksWithCount', { total })
-    : t('doctors.area.tabs.tasks');
+  const tasksLabel =
+    listing && taskCount
+      ? t('doctors.area.tasksWithCount', { total })
+      : t('doctors.area.tabs.tasks');
   const openAddSlots = (ownListing: OwnListing) =>
     navigation.navigate('AddSlots', { listing: ownListing, date });
 
