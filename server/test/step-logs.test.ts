@@ -114,4 +114,18 @@ describe('GET /steplogs/adherence', () => {
       { date: '2026-05-06', dueStepCount: 6, doneStepCount: 0 },
     ]);
   });
+
+  it('counts the night ticks of a routine built after midnight for the evening before', async () => {
+    setCurrentTime('2026-05-06T00:30:00-03:00');
+    const { user } = await startWithRoutine();
+    await postStepLogs(user, { date: '2026-05-05', period: 'pm' });
+
+    const response = await user.http.get('/steplogs/adherence');
+
+    expect(response.body.days[0]).toEqual({
+      date: '2026-05-05',
+      dueStepCount: 1,
+      doneStepCount: 1,
+    });
+  });
 });

@@ -5,7 +5,6 @@ import { getAdviceRecipient } from '../analysis/analysis.queries.js';
 import { CatalogService } from '../catalog/catalog.service.js';
 import { getSkinContext } from '../catalog/skin-context.js';
 import { Database } from '../database/database.js';
-import { getServerDate } from '../users/age.js';
 import type { RoutineUpdate } from './routine-update.schema.js';
 import {
   findAnalysisRow,
@@ -115,7 +114,7 @@ export class RoutineStore {
   deleteRoutine(userId: string): void {
     this.database.runTransaction(() => {
       this.database.orm.delete(routines).where(eq(routines.userId, userId)).run();
-      updateSchedules(this.database, userId, [], getServerDate());
+      updateSchedules(this.database, userId, [], new Date());
     });
   }
 
@@ -153,6 +152,6 @@ export class RoutineStore {
       category,
       weekdays: getWeekdays(product, criteria),
     }));
-    updateSchedules(this.database, userId, scheduledSteps, getServerDate(now));
+    updateSchedules(this.database, userId, scheduledSteps, now);
   }
 }
