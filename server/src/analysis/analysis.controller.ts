@@ -11,6 +11,7 @@ import {
   UseInterceptors,
 } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { z } from 'zod';
 import { CurrentUser } from '../auth/auth.decorators.js';
 import type { AuthenticatedUser } from '../auth/sessions.service.js';
 import { type Language, RequestLanguage } from '../http/language.js';
@@ -79,7 +80,7 @@ export class AnalysisController {
   @FailsWith({ 404: ['not_found'] })
   getAnalysis(
     @CurrentUser() user: AuthenticatedUser,
-    @Param('id') analysisId: string,
+    @Param('id', { schema: z.uuid() }) analysisId: string,
     @RequestLanguage() language: Language,
   ): Analysis {
     return this.analyses.getAnalysis(user.id, analysisId, language);
@@ -88,7 +89,10 @@ export class AnalysisController {
   @Delete(':id')
   @RespondsWithNoContent()
   @FailsWith({ 404: ['not_found'] })
-  deleteAnalysis(@CurrentUser() user: AuthenticatedUser, @Param('id') analysisId: string): void {
+  deleteAnalysis(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: z.uuid() }) analysisId: string,
+  ): void {
     this.analyses.deleteAnalysis(user.id, analysisId);
   }
 
