@@ -30,8 +30,8 @@ const DEFAULT_FEATURES: SkinFeatures = {
   oiliness: 0.55,
   texture: 0.33,
 };
-/** The roughness of clear skin. */
-const BASE_FEATURES: SkinFeatures = { texture: 0.13 };
+/** Even clear skin has some relief, and cheeks and a nose that are redder than the rest. */
+const BASE_FEATURES: SkinFeatures = { texture: 0.13, redness: 0.2 };
 const FRAME_WIDTH_MILLIMETERS = 256;
 const FRAME_HEIGHT_MILLIMETERS = 340;
 const FACE_SPACING_MILLIMETERS = 220;

@@ -79,7 +79,7 @@ function serializeRounded(content: unknown): string {
   return `${JSON.stringify(content, roundNumber)}\n`;
 }
 
-const photos = await loadDataset(process.argv[2]);
+const photos = await loadDataset(process.argv.slice(2));
 const retakes = new Map(findRetakes(photos));
 const subjects: CalibrationSubject[] = [];
 for (const photo of selectOnePerSubject(photos)) {

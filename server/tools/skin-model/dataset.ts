@@ -59,14 +59,22 @@ async function readLabels(directory: string): Promise<LabelledPhoto[]> {
   );
 }
 
-/** Reads the labels.csv of `directoryArgument` and of each directory directly inside it. */
-export async function loadDataset(directoryArgument: string | undefined): Promise<LabelledPhoto[]> {
-  if (!directoryArgument) throw new Error('Pass the directory of labelled photos as an argument.');
-  const root = resolveArgumentPath(directoryArgument);
+/** Reads the labels.csv of `root` and of each directory directly inside it. */
+async function readLabelTree(root: string): Promise<LabelledPhoto[]> {
   const directories = [root, ...(await readdir(root)).sort().map((name) => join(root, name))];
   const photos = (await Promise.all(directories.map(readLabels))).flat();
-  if (photos.length === 0)
+  if (photos.length === 0) {
     throw new Error(`No ${LABEL_FILE} lists a photo in ${root} or its subdirectories.`);
+  }
+  return photos;
+}
+
+export async function loadDataset(directoryArguments: string[]): Promise<LabelledPhoto[]> {
+  if (directoryArguments.length === 0) {
+    throw new Error('Pass one or more directories of labelled photos as arguments.');
+  }
+  const roots = directoryArguments.map(resolveArgumentPath);
+  const photos = (await Promise.all(roots.map(readLabelTree))).flat();
   // An altered photo has the tone of its subject.
   const getTone = (subjectId: string) =>
     photos.find((photo) => photo.subjectId === subjectId && photo.tone)?.tone;

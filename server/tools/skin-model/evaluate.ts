@@ -10,7 +10,7 @@ import { reportSensitivity } from './report-sensitivity.js';
 import { reportEncodings, reportPerturbations, reportRetakes } from './report-stability.js';
 import type { EvaluatedPhoto, EvaluatePhoto } from './report.js';
 
-const dataset = await loadDataset(process.argv[2]);
+const dataset = await loadDataset(process.argv.slice(2));
 console.log(`Model ${MODEL_PARAMETERS.version}, ${dataset.length} photos.`);
 console.log('No subject is scored by parameters fitted to it. "-" means that no photo applies.');
 await reportMemory(dataset);
