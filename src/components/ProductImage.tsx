@@ -7,12 +7,14 @@ import { colors, motion, radii } from '@/theme';
 import { getPackagePalette } from '@/theme/productsColors';
 import { ProductArtwork } from './ProductArtwork';
 
+export const PORTRAIT_ASPECT_RATIO = 0.72;
+
 interface ProductImageProps {
   product: Pick<Schemas['ProductSummary'], 'brand' | 'category' | 'imageUrl'>;
   /** The height, and also the width of a `tile`. */
   size: number;
   /** `wide` fills its parent's width; `plain` does too, and has no background of its own. */
-  variant?: 'tile' | 'wide' | 'plain';
+  variant?: 'tile' | 'portrait' | 'wide' | 'plain';
 }
 
 /** Shows the artwork until the product's photo has loaded, so a missing or failed one needs no state. */
@@ -30,6 +32,7 @@ export function ProductImage({ product, size, variant = 'tile' }: ProductImagePr
         styles.frame,
         { height: size },
         variant === 'tile' && { width: size },
+        variant === 'portrait' && { width: size * PORTRAIT_ASPECT_RATIO },
         hasPhoto && styles.photoFrame,
       ]}
     >

@@ -81,7 +81,7 @@ describe('the steps', () => {
       SUNDAY_NIGHT,
     );
 
-    expect(await screen.findByText('Retinol para linhas de expressão')).toBeOnTheScreen();
+    expect(await screen.findByText('Aurela · Retinol para linhas de expressão')).toBeOnTheScreen();
     expect(screen.getByText('3 a 4 gotas · Noites de seg e qui')).toBeOnTheScreen();
   });
 

@@ -16,10 +16,10 @@ import { StepImage } from '@/components/StepImage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatPrice } from '@/formatting/numbers';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ChecklistItem } from '@/hooks/useRoutineChecklist';
 import { colors, sizes, spacing } from '@/theme';
 import { describeFrequency, describeMainReason, getProductName } from './describeStep';
-import { useStepImageSize } from './useStepImageSize';
 import type { StepMoves } from './useStepMoves';
 
 const DRAG_HANDLE_WIDTH = 32;
@@ -60,17 +60,21 @@ function DragHandle({ category }: { category: string }) {
 
 export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) {
   const { t } = useTranslation();
-  const imageSize = useStepImageSize();
+  const imageSize = useIsNarrowScreen() ? 64 : 96;
   const { step, isDone, isRestDay, toggle } = item;
   const category = t(`terms.category.${step.category}`);
   const priceCents = step.product?.lowestPriceCents ?? null;
   const actions = (['moveUp', 'moveDown'] as const).filter((name) => moves[name]);
+  const reason = describeMainReason(t, step.reasons);
   const amount = t(`routine.amount.${step.category}`);
 
   return (
     <Card style={styles.card}>
       <DragHandle category={step.category} />
-      <Column isFlexible gap="sm">
+      <Pressable aria-hidden tabIndex={-1} onPress={onOpenDetails} style={styles.image}>
+        <StepImage step={step} size={imageSize} variant="portrait" />
+      </Pressable>
+      <Column isFlexible gap="xs">
         <Row style={styles.top}>
           <Touchable
             aria-label={t('routine.step.details', { category, product: getProductName(t, step) })}
@@ -84,11 +88,8 @@ export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) 
             onPress={onOpenDetails}
             style={styles.summary}
           >
-            <StepImage step={step} size={imageSize} />
-            <Column isFlexible>
-              <Text variant="label" color="textSecondary">{`${step.order} · ${category}`}</Text>
-              <Text variant="cardTitle">{getProductName(t, step)}</Text>
-            </Column>
+            <Text variant="label" color="textSecondary">{`${step.order} · ${category}`}</Text>
+            <Text variant="cardTitle">{getProductName(t, step)}</Text>
           </Touchable>
           {!isRestDay && (
             <Touchable
@@ -104,7 +105,9 @@ export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) 
         </Row>
 
         <Column gap="xs" style={styles.notes}>
-          <Text variant="small">{describeMainReason(t, step.reasons)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {step.product ? `${step.product.brand} · ${reason}` : reason}
+          </Text>
           <Row gap="xs">
             <DropIcon size={14} color={colors.textSecondary} />
             <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
@@ -120,9 +123,8 @@ export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) 
 
         {priceCents !== null && (
           <Row gap="sm" style={styles.footer}>
-            <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
-              <Text variant="price">{formatPrice(priceCents)}</Text>
-              {`  ${step.product?.brand}`}
+            <Text variant="price" style={styles.flexibleText}>
+              {formatPrice(priceCents)}
             </Text>
             <Button
               variant="link"
@@ -149,7 +151,8 @@ const styles = StyleSheet.create({
   },
   handle: { width: DRAG_HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
   top: { alignItems: 'flex-start' },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  image: { marginRight: spacing.md, justifyContent: 'center' },
+  summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
   checkbox: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -159,5 +162,5 @@ const styles = StyleSheet.create({
   notes: { paddingRight: spacing.sm },
   flexibleText: { flex: 1 },
   // The button's touch target is taller than its label.
-  footer: { marginVertical: -spacing.sm },
+  footer: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

@@ -16,10 +16,10 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatPrice } from '@/formatting/numbers';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, spacing } from '@/theme';
 import { describeMainReason, getProductName } from './describeStep';
 import { useProductSwap } from './useProductSwap';
-import { useStepImageSize } from './useStepImageSize';
 
 type Alternative = Schemas['ProductAlternative'];
 
@@ -52,7 +52,7 @@ interface AlternativeRowProps {
 
 function AlternativeRow({ alternative, isDisabled, isSaving, onPress }: AlternativeRowProps) {
   const { t } = useTranslation();
-  const imageSize = useStepImageSize();
+  const imageSize = useIsNarrowScreen() ? 48 : 68;
   const { product, reasons, priceDifferenceCents } = alternative;
   // The alternatives of one step share most reasons, and differ in the concerns that they match.
   const concernReasons = reasons.filter(({ code }) => code === 'concern');
