@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { colors, headerTints, sizes, spacing } from '@/theme';
+import { colors, headerTints, pageFade, sizes, spacing } from '@/theme';
 
 const SUGGESTIONS_HEIGHTS = { short: 64, tall: 160 };
 
@@ -46,15 +46,22 @@ export function Screen({
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const suggestionsHeight = SUGGESTIONS_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.md }]}>
       <LinearGradient colors={[tint, colors.page]} style={styles.tint} />
-      {header && <View style={styles.header}>{header}</View>}
+      {header && (
+        <View style={styles.header}>
+          {header}
+          {isScrolled && <View style={styles.headerEdge} />}
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxl + (hasSuggestions ? suggestionsHeight : 0)}
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
@@ -71,6 +78,7 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset - spacing.md }}>
+          <LinearGradient colors={pageFade} style={styles.footerFade} />
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bottomInset }]}
@@ -87,9 +95,25 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   tint: { position: 'absolute', top: 0, left: 0, right: 0, height: 260 },
   header: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md, gap: spacing.md },
+  headerEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.borderStrong,
+  },
   content: { flexGrow: 1, gap: spacing.lg },
   contentAboveFooter: { paddingBottom: spacing.xl },
   fixedContent: { flex: 1 },
+  footerFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -spacing.xl,
+    height: 2 * spacing.xl,
+    pointerEvents: 'none',
+  },
   footer: {
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.md,

@@ -44,5 +44,5 @@ export function SkeletonBlock({ height, width }: SkeletonBlockProps) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
-  block: { borderRadius: radii.card, backgroundColor: colors.border },
+  block: { borderRadius: radii.card, backgroundColor: colors.borderStrong, opacity: 0.7 },
 });

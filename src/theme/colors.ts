@@ -55,7 +55,7 @@ export type Tone = keyof typeof tones;
 /** The colour that fades from the top of a screen into the page. */
 export const headerTints = { default: '#EAF2FD', am: '#FFF4E6', pm: '#DDE4EF' } as const;
 
-/** Hides content that scrolls under the tab bar. */
+/** Hides content that scrolls under the tab bar or a footer. */
 export const pageFade = ['rgba(252, 253, 255, 0)', colors.page, colors.page] as const;
 
 export const heroGradient = ['#0A4DA1', '#04275C', '#0A0B12'] as const;
