@@ -44,7 +44,11 @@ export default defineConfig({
       ],
     },
   },
-  projects: [{ name: 'acceptance', testMatch: '*.spec.ts' }, ...screenshotProjects],
+  projects: [
+    { name: 'acceptance', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts' },
+    ...screenshotProjects,
+  ],
   webServer: [
     {
       command: 'node --import @swc-node/register/esm-register dev/main.ts',
