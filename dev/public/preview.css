@@ -30,7 +30,7 @@ body {
     width: 390px;
     height: min(844px, 100% - 48px);
     border: 8px solid #080a0f;
-    border-radius: 44px;
+    border-radius: 32px;
     box-shadow: 0 24px 60px rgb(10 26 47 / 25%);
   }
   #panel {

@@ -110,8 +110,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    top: -spacing.xl,
-    height: 2 * spacing.xl,
+    top: -spacing.md,
+    height: 2 * spacing.md,
     pointerEvents: 'none',
   },
   footer: {

@@ -58,7 +58,12 @@ export function ReminderTimeSheet({ period, isOpen, onClose }: ReminderTimeSheet
   const { t } = useTranslation();
   const setting = useReminderSettings()[period];
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t(`routine.reminders.switch.${period}`)}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`routine.reminders.switch.${period}`)}
+      footer={<Button label={t('routine.reminders.done')} onPress={onClose} />}
+    >
       <Text variant="display" isCentered>
         {formatReminderTime(setting)}
       </Text>
@@ -74,7 +79,6 @@ export function ReminderTimeSheet({ period, isOpen, onClose }: ReminderTimeSheet
         selectedValue={setting.minute}
         onSelect={(minute) => updateReminderSetting(period, { minute })}
       />
-      <Button label={t('routine.reminders.done')} onPress={onClose} />
     </Sheet>
   );
 }
