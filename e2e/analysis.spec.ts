@@ -7,11 +7,10 @@ import {
   fakeNextResult,
   openAnalysisFlow,
   pickPhoto,
-  pressButton,
   setCameraFeed,
 } from './support/analysis';
 import { type ApiUser, callApi, createAnalysis, createUser, getSamplePhoto } from './support/api';
-import { openApp } from './support/app';
+import { openApp, pressButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { restartOffline, waitUntilCached } from './support/offline';
 

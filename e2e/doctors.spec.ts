@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { type ApiUser, callApi, createUser } from './support/api';
-import { openApp, openTab } from './support/app';
+import { openApp, openTab, pressButton } from './support/app';
 import {
   addSlot,
   bookSlot,
@@ -12,9 +12,6 @@ import {
 } from './support/booking';
 import { expect, test } from './support/fixtures';
 import { waitUntilCached } from './support/offline';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 async function openSearchNear(page: Page, user: ApiUser, professional: TestProfessional) {
   await setDevicePosition(page, professional.position);

@@ -1,12 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { type ApiUser, callApi, createAnalysis, createUser, PASSWORD } from './support/api';
-import { openApp } from './support/app';
+import { openApp, pressButton } from './support/app';
 import { expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openProfile(page: Page, user: ApiUser) {
   await openApp(page, user);

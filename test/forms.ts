@@ -9,6 +9,10 @@ export function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+export async function findAndPressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
 export function tickCheckbox() {
   fireEvent.press(screen.getByRole('checkbox'));
 }

@@ -7,11 +7,10 @@ import {
   fakeNextResult,
   openAnalysisFlow,
   pickPhoto,
-  pressButton,
   setCameraFeed,
 } from '../support/analysis';
 import { callApi, createAnalysis, createUser, getSamplePhoto } from '../support/api';
-import { failApi, openApp } from '../support/app';
+import { failApi, openApp, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';

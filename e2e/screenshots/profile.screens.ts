@@ -8,13 +8,9 @@ import {
   logInAs,
   PASSWORD,
 } from '../support/api';
-import { failApi, openApp } from '../support/app';
+import { failApi, openApp, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openRow(page: Page, title: string) {
   return page

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { type ApiUser, getSamplePhoto } from './api';
-import { openApp } from './app';
+import { openApp, pressButton } from './app';
 import { API_URL, CAMERA_FEED_PATH, PREVIEW_ORIGIN } from './environment';
 import { expect } from './fixtures';
 
@@ -19,10 +19,6 @@ export async function allowCamera(page: Page) {
 /** Chromium denies every permission that a grant leaves out. */
 export function denyCamera(page: Page) {
   return page.context().grantPermissions([], { origin: PREVIEW_ORIGIN });
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Opens the flow from Home, for a `user` who has no analysis yet. */

@@ -21,6 +21,10 @@ export async function openApp(page: Page, user?: ApiUser) {
   await page.goto(PREVIEW_URL);
 }
 
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).click();
 }

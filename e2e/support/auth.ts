@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { callApi, PASSWORD } from './api';
+import { pressButton } from './app';
 
 /** 1 January reads the same whether the day or the month comes first. */
 function getBirthDateText(age: number) {
@@ -14,7 +15,7 @@ export async function issueClinicCode(phone: string): Promise<string> {
 /** The user's actions on the account screens, in the language of `t`. */
 export function createAuthActions(page: Page, t: TFunction) {
   const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const press = (name: string) => pressButton(page, name);
   const tickCheckbox = () => page.getByRole('checkbox').click();
 
   return {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { createAccount } from '@test/accounts';
 import { createFakeMap } from '@test/adapters/map';
 import { fakeApi } from '@test/fakeApi';
+import { findAndPressButton } from '@test/forms';
 import { createNearby, createPage, createSlot } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -37,9 +38,6 @@ function renderDoctors({
   return { ...renderScreen(DoctorsScreen, { adapters }), getLastSearch };
 }
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
 beforeEach(() => {
   setLocationPermission(false);
   const position = { coords: { latitude: -8.0476543, longitude: -34.8771234 } };
@@ -72,10 +70,10 @@ describe('the origin of the search', () => {
     renderDoctors();
     await screen.findByText('Perto de Recife, PE');
 
-    await pressButton('Mudar local');
-    await pressButton(/Usar minha localização/);
+    await findAndPressButton('Mudar local');
+    await findAndPressButton(/Usar minha localização/);
     await screen.findByText(/^Não conseguimos sua localização/);
-    await pressButton('Voltar');
+    await findAndPressButton('Voltar');
 
     expect(screen.getByText('Perto de Recife, PE')).toBeTruthy();
   });
@@ -83,8 +81,8 @@ describe('the origin of the search', () => {
   it('is asked for when the profile has no city', async () => {
     const { getLastSearch } = renderDoctors({ account: createAccount({ profile: null }) });
 
-    await pressButton('Escolher cidade');
-    await pressButton('Manaus, AM');
+    await findAndPressButton('Escolher cidade');
+    await findAndPressButton('Manaus, AM');
 
     await waitFor(() => expect(getLastSearch()).toMatchObject({ city: 'Manaus, AM' }));
   });
@@ -94,8 +92,8 @@ describe('the origin of the search', () => {
     renderDoctors();
     await screen.findByText('Perto de você');
 
-    await pressButton('Mudar local');
-    await pressButton('Manaus, AM');
+    await findAndPressButton('Mudar local');
+    await findAndPressButton('Manaus, AM');
 
     expect(await screen.findByText('Perto de Manaus, AM')).toBeTruthy();
   });
@@ -112,7 +110,7 @@ describe('the results', () => {
   it('open the booking form from a time on the card', async () => {
     const { navigations } = renderDoctors();
 
-    await pressButton('Agendar Qua, 10 mar · 09:30 com Dra. Helena Exemplo');
+    await findAndPressButton('Agendar Qua, 10 mar · 09:30 com Dra. Helena Exemplo');
 
     expect(navigations).toMatchObject([{ name: 'Booking', params: { slot: { id: 'slot-1' } } }]);
   });
@@ -159,7 +157,7 @@ describe('the results', () => {
   ])('are filtered from the chip %s', async (chipName, optionName, expected) => {
     const { getLastSearch } = renderDoctors();
 
-    await pressButton(chipName);
+    await findAndPressButton(chipName);
     fireEvent.press(await screen.findByRole('radio', { name: optionName }));
 
     await waitFor(() => expect(getLastSearch()).toMatchObject(expected));

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
 import { failToConnect, fakeApi } from '@test/fakeApi';
+import { findAndPressButton } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 
@@ -18,22 +19,18 @@ function renderPrivacy(routes = {}) {
   return () => requests.map(({ route }) => route).filter((route) => route.startsWith('DELETE'));
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function revokeWithDeletion() {
-  await pressButton('Retirar autorização');
+  await findAndPressButton('Retirar autorização');
   fireEvent.press(await screen.findByRole('checkbox', { name: /Apagar também/ }));
-  await pressButton('Retirar');
+  await findAndPressButton('Retirar');
 }
 
 describe('PrivacyScreen', () => {
   it('keeps the analyses by default when the consent is revoked', async () => {
     const listDeletions = renderPrivacy();
 
-    await pressButton('Retirar autorização');
-    await pressButton('Retirar');
+    await findAndPressButton('Retirar autorização');
+    await findAndPressButton('Retirar');
 
     await screen.findByText('Autorização retirada.');
     expect(listDeletions()).toEqual(['DELETE /me/analysis-consent']);
@@ -59,8 +56,8 @@ describe('PrivacyScreen', () => {
   it('still deletes the analyses after an earlier revocation', async () => {
     const listDeletions = renderPrivacy({ 'GET /me': createAccount({ analysisConsentAt: null }) });
 
-    await pressButton('Apagar minhas análises');
-    await pressButton('Apagar tudo');
+    await findAndPressButton('Apagar minhas análises');
+    await findAndPressButton('Apagar tudo');
 
     await screen.findByText('Análises apagadas.');
     expect(listDeletions()).toEqual(['DELETE /analysis']);

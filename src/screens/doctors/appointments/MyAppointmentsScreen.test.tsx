@@ -1,13 +1,11 @@
 import { expect, it } from '@jest/globals';
 import { createErrorResponse, fakeApi } from '@test/fakeApi';
+import { findAndPressButton } from '@test/forms';
 import { createAppointment, createPage } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { PatientAppointment } from '@/api/appointments';
 import { MyAppointmentsScreen } from './MyAppointmentsScreen';
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderPast(appointment: PatientAppointment) {
   fakeApi({
@@ -27,8 +25,8 @@ it('cancels an appointment after asking, and removes it from the list', async ()
   });
   renderScreen(MyAppointmentsScreen);
 
-  await pressButton('Cancelar');
-  await pressButton('Cancelar consulta');
+  await findAndPressButton('Cancelar');
+  await findAndPressButton('Cancelar consulta');
 
   expect(await screen.findByText('Nada marcado')).toBeTruthy();
 });
@@ -40,8 +38,8 @@ it('says why a cancellation was refused', async () => {
   });
   renderScreen(MyAppointmentsScreen);
 
-  await pressButton('Cancelar');
-  await pressButton('Cancelar consulta');
+  await findAndPressButton('Cancelar');
+  await findAndPressButton('Cancelar consulta');
 
   expect(await screen.findByText(/^Esta consulta acabou de mudar/)).toBeTruthy();
 });
@@ -49,7 +47,7 @@ it('says why a cancellation was refused', async () => {
 it('opens the review form for a completed visit', async () => {
   const { navigations } = renderPast(createAppointment({ status: 'completed' }));
 
-  await pressButton('Avaliar');
+  await findAndPressButton('Avaliar');
 
   expect(navigations).toMatchObject([{ name: 'WriteReview' }]);
 });
