@@ -5,6 +5,7 @@ import {
   HttpException,
   HttpStatus,
 } from '@nestjs/common';
+import Sqlite from 'better-sqlite3';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { JSON_BODY_LIMIT_BYTES } from './limits.js';
@@ -15,6 +16,17 @@ export const errorResponseSchema = z
   .meta({ id: 'ErrorResponse' });
 
 type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** An operator's import can hold the write lock for longer than a request waits. */
+function mapDatabaseBusy(error: unknown): unknown {
+  if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) return error;
+  return new RetryLaterException({
+    status: HttpStatus.SERVICE_UNAVAILABLE,
+    errorCode: 'database_busy',
+    message: 'Another process holds the database write lock.',
+    retryAfterSeconds: 10,
+  });
+}
 
 function toErrorResponse(exception: unknown): ErrorResponse {
   if (!(exception instanceof HttpException)) {
@@ -42,7 +54,8 @@ function toErrorResponse(exception: unknown): ErrorResponse {
 /** Gives every error the format `{ statusCode, errorCode, message }`. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
-  catch(exception: unknown, host: ArgumentsHost): void {
+  catch(error: unknown, host: ArgumentsHost): void {
+    const exception = mapDatabaseBusy(error);
     const request = host.switchToHttp().getRequest<Request>();
     const response = host.switchToHttp().getResponse<Response>();
     const body = toErrorResponse(exception);
