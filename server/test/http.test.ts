@@ -65,7 +65,7 @@ describe('HTTP layer', () => {
   it('answers 503 while another process holds the write lock', async () => {
     const databasePath = join(createTemporaryDirectory(), 'vico.sqlite');
     const server = await startTestServer({ environment: { DATABASE_PATH: databasePath } });
-    const user = createUser(server);
+    const user = createUser(server, { analysisConsentAt: null, analysisConsentVersion: null });
     server.database.connection.pragma('busy_timeout = 0');
     const otherConnection = new Database(databasePath).connection.exec('begin immediate');
 
