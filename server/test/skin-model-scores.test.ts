@@ -84,6 +84,31 @@ describe('severity', () => {
   });
 });
 
+describe('light skin whose red channel is saturated', () => {
+  const BRIGHT: SyntheticFaceOptions = { tone: 2, exposure: 0.8 };
+
+  it.each(['dark_circles', 'pores'] as const)('keeps its %s within 7 points', async (key) => {
+    const features = { [key]: 0.6 };
+    const normal = await measureFace({ tone: 2, features });
+
+    const bright = await measureFace({ ...BRIGHT, features });
+
+    expect(Math.abs(getSeverity(bright, key) - getSeverity(normal, key))).toBeLessThanOrEqual(7);
+  });
+
+  it('does not have its spots mistaken for acne', async () => {
+    const measurements = await measureFace({ ...BRIGHT, features: { spots: 1 } });
+
+    expect(getSeverity(measurements, 'acne')).toBeLessThan(15);
+  });
+
+  it('has a low confidence for spots', async () => {
+    const { concerns } = await measureFace({ ...BRIGHT, features: { spots: 1 } });
+
+    expect(concerns.spots?.confidence).toBe('low');
+  });
+});
+
 describe('tone', () => {
   it.each([1, 2, 3, 4, 5, 6])(
     'is within one class of %i for a face drawn in that tone',

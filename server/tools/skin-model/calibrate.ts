@@ -10,7 +10,7 @@ import { type CalibrationSubject, fitParameters } from './fit-parameters.js';
 import { type Fold, FOLDS_URL, getAbsoluteChanges, scoreHeldOut } from './held-out-scores.js';
 
 /** Raise it when a metric changes. A hash of the fitted values completes the model's version. */
-const METHOD_VERSION = 1;
+const METHOD_VERSION = 2;
 const PARAMETERS_URL = new URL('../../src/skin-model/scoring/parameters.json', import.meta.url);
 const FOLD_COUNT = 5;
 const SOFTENING = { blurSigma: 1, scale: 0.7 };

@@ -1,6 +1,7 @@
 import { decodeSrgb, getLuminance } from '../image/color.js';
 import { blurPlane, createPlane, type Plane } from '../image/plane.js';
 import type { RgbImage } from '../image/rgb-image.js';
+import { computeRamp } from '../statistics.js';
 import { DETAIL_GRID, FACE_GRID } from './face-grid.js';
 
 /**
@@ -13,7 +14,7 @@ export interface LogPlanes {
   green: Plane;
   blue: Plane;
   luminance: Plane;
-  /** Luminance on the detail grid. */
+  /** Green on the detail grid. On skin, green saturates later than red and has less noise than blue. */
   detail: Plane;
 }
 
@@ -21,6 +22,15 @@ export interface LogPlanes {
 const BLACK_LEVEL = 0.0005;
 /** Removes the finest detail, which depends more on the camera and the JPEG than on the skin. */
 const DETAIL_SIGMA_PIXELS = 0.75;
+/** The log values of red over which it counts as saturated: sRGB samples 242 to 253. */
+const RED_SATURATION = { start: -0.12, full: -0.02 };
+/**
+ * The share of fine contrast that is lost where red is saturated. Red is 30% of JPEG's luma, but
+ * 0.3 overcorrects brightened photos, because the chroma planes keep some of the detail.
+ */
+const SATURATED_CONTRAST_LOSS = 0.2;
+/** JPEG stores the colour of structures wider than this, so they lose no contrast in green. */
+const CHROMA_SIGMA_PIXELS = 3;
 
 const LOG_TABLE_STEPS = 32_768;
 const LOG_TABLE = Float32Array.from({ length: LOG_TABLE_STEPS + 1 }, (_, index) =>
@@ -29,6 +39,29 @@ const LOG_TABLE = Float32Array.from({ length: LOG_TABLE_STEPS + 1 }, (_, index) 
 
 function getLog(linear: number): number {
   return LOG_TABLE[(linear * LOG_TABLE_STEPS + 0.5) | 0]!;
+}
+
+/** From 0 to 1: how far `redLevel`, a value of the red plane, counts as saturated. */
+export function getRedSaturation(redLevel: number): number {
+  return computeRamp(redLevel, RED_SATURATION.start, RED_SATURATION.full);
+}
+
+/**
+ * JPEG stores fine detail once, as luma, for all three channels. A saturated red channel adds no
+ * detail to luma, which lowers the fine contrast of green too. This restores it in `detail`.
+ */
+function restoreFineContrast(detail: Plane, red: Plane): void {
+  const { width, height, data } = detail;
+  const coarse = blurPlane(detail, CHROMA_SIGMA_PIXELS).data;
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const saturation = getRedSaturation(red.data[(row >> 1) * red.width + (column >> 1)]!);
+      if (saturation === 0) continue;
+      const index = row * width + column;
+      const contrast = data[index]! - coarse[index]!;
+      data[index] = coarse[index]! + contrast / (1 - SATURATED_CONTRAST_LOSS * saturation);
+    }
+  }
 }
 
 /** `image` lies on the detail grid. */
@@ -51,7 +84,7 @@ export function computeLogPlanes({ data }: RgbImage<Float32Array>): LogPlanes {
         const linearRed = decodeSrgb(data[detailIndex * 3]!);
         const linearGreen = decodeSrgb(data[detailIndex * 3 + 1]!);
         const linearBlue = decodeSrgb(data[detailIndex * 3 + 2]!);
-        detail.data[detailIndex] = getLog(getLuminance(linearRed, linearGreen, linearBlue));
+        detail.data[detailIndex] = getLog(linearGreen);
         meanRed += linearRed / 4;
         meanGreen += linearGreen / 4;
         meanBlue += linearBlue / 4;
@@ -63,5 +96,7 @@ export function computeLogPlanes({ data }: RgbImage<Float32Array>): LogPlanes {
       luminance.data[index] = getLog(getLuminance(meanRed, meanGreen, meanBlue));
     }
   }
-  return { red, green, blue, luminance, detail: blurPlane(detail, DETAIL_SIGMA_PIXELS) };
+  const smoothDetail = blurPlane(detail, DETAIL_SIGMA_PIXELS);
+  restoreFineContrast(smoothDetail, red);
+  return { red, green, blue, luminance, detail: smoothDetail };
 }

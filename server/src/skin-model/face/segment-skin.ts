@@ -27,7 +27,7 @@ export interface Skin {
   zones: Partial<Record<Zone, VisibleZone>>;
   /** The skin pixels of all visible zones. */
   indices: number[];
-  /** The magnitude of log-luminance detail about 1 mm wide, on the face grid. */
+  /** The magnitude of log-green detail about 1 mm wide, on the face grid. */
   roughness: Plane;
 }
 

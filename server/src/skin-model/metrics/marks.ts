@@ -1,4 +1,5 @@
 import { FACE_GRID } from '../face/face-grid.js';
+import { getRedSaturation, type LogPlanes } from '../face/log-planes.js';
 import type { Skin } from '../face/segment-skin.js';
 import {
   averagePlane,
@@ -29,10 +30,15 @@ const ROUGHNESS_SIGMA = 3;
  * more, and this excess, as a share of the mark's contrast, tells a blemish from a spot.
  */
 const GREEN_PREDICTION = { red: 0.6, blue: 0.4 };
+/**
+ * Where red is saturated, blue alone predicts green. With these values, melanin and haemoglobin
+ * each keep the excess that `GREEN_PREDICTION` gives them.
+ */
+const BLUE_ONLY_PREDICTION = { blue: 0.77, scale: 1.35 };
 const BLEMISH_EXCESS_SHARE = { min: 0.12, full: 0.3 };
 /** Log contrasts over which a mark fades in, after deducting the roughness of the skin around it. */
-const BLEMISH_CONTRAST = { min: 0.01, full: 0.12, roughnessFactor: 1 };
-const SPOT_CONTRAST = { min: 0, full: 0.12, roughnessFactor: 1.5 };
+const BLEMISH_CONTRAST = { min: 0.01, full: 0.12, roughnessFactor: 0.95 };
+const SPOT_CONTRAST = { min: 0, full: 0.12, roughnessFactor: 1.4 };
 /** The share of a zone that counts as one unit: about six small marks over the whole face. */
 const UNIT_COVERAGE = 0.005;
 
@@ -58,20 +64,37 @@ function getVisibility(contrast: number, roughness: number, limits: typeof SPOT_
   return computeRamp(contrast - limits.roughnessFactor * roughness, limits.min, limits.full);
 }
 
-export function findMarks(skin: Skin): MarkMaps {
-  const { red, green, blue } = skin.face;
-  const smoothGreen = blurPlane(green, GREEN_SIGMA).data;
-  const greenExcess = blurPlane(
+/** Returns how much more the mark at a pixel index darkens green than the other channels predict. */
+function createGreenExcess({ red, green, blue }: LogPlanes): (index: number) => number {
+  const fromRedAndBlue = blurPlane(
     subtractPlanes(subtractPlanes(green, red, GREEN_PREDICTION.red), blue, GREEN_PREDICTION.blue),
     COLOR_SIGMA,
   ).data;
+  const fromBlue = blurPlane(
+    subtractPlanes(green, blue, BLUE_ONLY_PREDICTION.blue),
+    COLOR_SIGMA,
+  ).data;
+  return (index) => {
+    const ringRed = red.data[index]! + getMeanContrast(red.data, index);
+    // A mark that is itself unsaturated keeps part of its contrast in red.
+    const saturation = (getRedSaturation(ringRed) + getRedSaturation(red.data[index]!)) / 2;
+    return (
+      (1 - saturation) * getMeanContrast(fromRedAndBlue, index) +
+      saturation * BLUE_ONLY_PREDICTION.scale * getMeanContrast(fromBlue, index)
+    );
+  };
+}
+
+export function findMarks(skin: Skin): MarkMaps {
+  const smoothGreen = blurPlane(skin.face.green, GREEN_SIGMA).data;
+  const getGreenExcess = createGreenExcess(skin.face);
   const roughness = blurPlane(skin.roughness, ROUGHNESS_SIGMA).data;
   const maps = { acne: createPlane(FACE_GRID), spots: createPlane(FACE_GRID) };
   for (const zone of MARK_ZONES) {
     for (const index of skin.zones[zone]?.indices ?? []) {
       const contrast = getRoundContrast(smoothGreen, index);
       if (contrast <= 0) continue;
-      const excessShare = getMeanContrast(greenExcess, index) / getMeanContrast(smoothGreen, index);
+      const excessShare = getGreenExcess(index) / getMeanContrast(smoothGreen, index);
       const redness = computeRamp(excessShare, BLEMISH_EXCESS_SHARE.min, BLEMISH_EXCESS_SHARE.full);
       maps.acne.data[index] =
         redness * getVisibility(contrast, roughness[index]!, BLEMISH_CONTRAST);

@@ -1,12 +1,21 @@
 import type { Skin } from '../face/segment-skin.js';
 import { getPlaneValues } from '../image/plane.js';
-import { computeQuantiles } from '../statistics.js';
-import { CHEEKS, measureZones, selectUpperFace, T_ZONE, type ZoneValues } from './zone-values.js';
+import { computeMean, computeQuantile } from '../statistics.js';
+import {
+  CHEEKS,
+  measureZones,
+  selectCentralFace,
+  selectUpperFace,
+  type ZoneValues,
+} from './zone-values.js';
 
-const MATTE_QUANTILE = 0.4;
-const HIGHLIGHT_QUANTILE = 0.95;
-/** The contrast that shading alone gives matte skin; it keeps the logarithm finite. */
-const CONTRAST_FLOOR = 0.02;
+/** From the midline. Further out, the cheek turns away and reflects the background. */
+const MAX_OFFSET_MILLIMETERS = 48;
+/** Above the shaded part of a zone, which changes with the pose and the expression. */
+const MATTE_QUANTILE = 0.6;
+const HIGHLIGHT_SHARE = 0.2;
+/** The contrast that shading alone gives matte skin; it keeps noise from moving the logarithm. */
+const CONTRAST_FLOOR = 0.1;
 
 /**
  * How far a zone's highlights stand above its matte skin. Shine is white and skin reflects blue
@@ -14,9 +23,15 @@ const CONTRAST_FLOOR = 0.02;
  */
 export function measureShine(skin: Skin): ZoneValues {
   const blue = skin.smooth(skin.face.blue);
-  return measureZones(skin, [...T_ZONE, ...CHEEKS], (indices) => {
-    const values = getPlaneValues(blue, selectUpperFace(indices));
-    const [matte, highlight] = computeQuantiles(values, MATTE_QUANTILE, HIGHLIGHT_QUANTILE);
-    return Math.log(CONTRAST_FLOOR + highlight - matte);
-  });
+  const measureHighlights = (indices: number[]) => {
+    const values = getPlaneValues(blue, indices).sort();
+    const highlight = computeMean(values.subarray(-Math.ceil(values.length * HIGHLIGHT_SHARE)));
+    return Math.log(CONTRAST_FLOOR + highlight - computeQuantile(values, MATTE_QUANTILE));
+  };
+  return {
+    ...measureZones(skin, ['forehead', ...CHEEKS], (indices) =>
+      measureHighlights(selectCentralFace(selectUpperFace(indices), MAX_OFFSET_MILLIMETERS)),
+    ),
+    ...measureZones(skin, ['nose'], () => measureHighlights(skin.face.regions.noseWithTip)),
+  };
 }

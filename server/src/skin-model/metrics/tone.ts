@@ -6,7 +6,7 @@ import { computeMean } from '../statistics.js';
 
 /** The white of the eyes, the only neutral surface that every photo of a face contains. */
 export interface EyeWhite {
-  /** Log luminance. */
+  /** Log green, which equals log luminance on a neutral surface. */
   luminance: number;
   /** The log ratio of green to blue. */
   yellowness: number;

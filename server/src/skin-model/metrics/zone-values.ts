@@ -30,3 +30,11 @@ export function selectUpperFace(indices: readonly number[]): number[] {
   const upperIndices = indices.filter((index) => index < endIndex);
   return upperIndices.length > 0 ? upperIndices : [...indices];
 }
+
+/** The `indices` within `maxOffsetMillimeters` of the midline, or all of them when none is. */
+export function selectCentralFace(indices: number[], maxOffsetMillimeters: number): number[] {
+  const centralIndices = indices.filter(
+    (index) => Math.abs((index % FACE_GRID.width) + 0.5 - EYE_MIDPOINT.x) < maxOffsetMillimeters,
+  );
+  return centralIndices.length > 0 ? centralIndices : indices;
+}

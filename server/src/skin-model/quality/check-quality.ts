@@ -16,7 +16,8 @@ const MIN_PIXELS_PER_MILLIMETER = 1.35;
  * when both the white of the eyes and the skin's highlights are dim.
  */
 const POOR_LIGHT = { eyeWhite: -2.15, highlight: -1.7 };
-const MAX_CLIPPED_SHARE = { red: 0.85, green: 0.2 };
+/** Red saturates first on light skin, but only the colour of marks and redness depend on it. */
+const MAX_CLIPPED_GREEN_SHARE = 0.2;
 const MIN_COLORFULNESS = 0.05;
 /** Studio portraits with a deliberate key light reach 1.2. */
 const MAX_SIDE_LIGHT_STOPS = 1.25;
@@ -44,8 +45,7 @@ export function findRetakeReason(photo: PhotoConditions): RetakeReason | null {
   ) {
     return 'poor_light';
   }
-  if (photo.clippedRedShare > MAX_CLIPPED_SHARE.red) return 'overexposed';
-  if (photo.clippedGreenShare > MAX_CLIPPED_SHARE.green) return 'overexposed';
+  if (photo.clippedGreenShare > MAX_CLIPPED_GREEN_SHARE) return 'overexposed';
   if (photo.colorfulness < MIN_COLORFULNESS) return 'black_and_white';
   if (photo.sideLightStops > MAX_SIDE_LIGHT_STOPS) return 'uneven_light';
   if (photo.sharpness < MIN_SHARPNESS.fine) return 'blurred';

@@ -12,9 +12,9 @@ const MIN_COVERAGE = 0.5;
 
 const isSoft = ({ conditions }: ConfidenceInputs) => conditions.sharpness < 0.25;
 const isSideLit = ({ conditions }: ConfidenceInputs) => conditions.sideLightStops > 0.55;
+const isRedSaturated = ({ conditions }: ConfidenceInputs) => conditions.clippedRedShare > 0.1;
 /** Melanin hides the colour of blood, and a saturated red channel does not record it. */
-const isRedHidden = ({ conditions, tone }: ConfidenceInputs) =>
-  tone >= 5 || conditions.clippedRedShare > 0.1;
+const isRedHidden = (inputs: ConfidenceInputs) => inputs.tone >= 5 || isRedSaturated(inputs);
 
 /** The level for a good photo, which follows the metric's repeatability, and what lowers it. */
 const RULES: Record<
@@ -22,7 +22,7 @@ const RULES: Record<
   { level: Confidence; isImpaired: (inputs: ConfidenceInputs) => boolean }
 > = {
   acne: { level: 'medium', isImpaired: isRedHidden },
-  spots: { level: 'medium', isImpaired: isSoft },
+  spots: { level: 'medium', isImpaired: (inputs) => isSoft(inputs) || isRedSaturated(inputs) },
   redness: { level: 'medium', isImpaired: isRedHidden },
   wrinkles: { level: 'high', isImpaired: isSoft },
   pores: { level: 'high', isImpaired: isSoft },
