@@ -1,4 +1,4 @@
-import { Injectable, NotFoundException } from '@nestjs/common';
+import { Injectable, NotFoundException, type OnApplicationBootstrap } from '@nestjs/common';
 import { addHours, isPast } from 'date-fns';
 import { Database } from '../database/database.js';
 import { listOffers } from './catalog.queries.js';
@@ -12,13 +12,18 @@ import { getSkinContext } from './skin-context.js';
 const STALE_OFFER_AGE_HOURS = 7 * 24;
 
 @Injectable()
-export class ProductsService {
+export class ProductsService implements OnApplicationBootstrap {
   private search: ProductSearch | undefined;
 
   constructor(
     private readonly database: Database,
     private readonly catalog: CatalogService,
   ) {}
+
+  /** Loads the catalogue before the server listens, so that no request waits for it. */
+  onApplicationBootstrap(): void {
+    this.getSearch();
+  }
 
   listProducts(userId: string, query: ProductQuery): ProductPage {
     const context = query.forMySkin === 'true' ? getSkinContext(this.database, userId) : undefined;

@@ -4,14 +4,21 @@ import type { ProductQuery } from '../product.schema.js';
 import type { SkinContext } from '../skin-context.js';
 import type { ColumnDefinition } from './product-columns.js';
 
+const NO_PRICE = -1;
+
+/** A product passes when its column value is within `range`, or is true when there is none. */
+interface FilterDefinition extends ColumnDefinition {
+  range?: { min: number; max: number };
+}
+
 /** One definition per filter that `query` sets. `brandSpellings` are all those in the catalogue. */
 export function defineFilters(
   query: ProductQuery,
   brandSpellings: string[],
   context?: SkinContext,
-): ColumnDefinition[] {
+): FilterDefinition[] {
   const { category, brand, skinType, minPriceCents, maxPriceCents } = query;
-  const filters: ColumnDefinition[] = [];
+  const filters: FilterDefinition[] = [];
   if (category) {
     const categories = [category].flat();
     filters.push({
@@ -32,9 +39,9 @@ export function defineFilters(
   }
   if (minPriceCents !== undefined || maxPriceCents !== undefined) {
     filters.push({
-      key: ['price', minPriceCents, maxPriceCents],
-      getValue: ({ lowestPriceCents: price }) =>
-        price !== null && price >= (minPriceCents ?? 0) && price <= (maxPriceCents ?? Infinity),
+      key: ['price'],
+      getValue: (product) => product.lowestPriceCents ?? NO_PRICE,
+      range: { min: minPriceCents ?? 0, max: maxPriceCents ?? Infinity },
     });
   }
   if (context) {

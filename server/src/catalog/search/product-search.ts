@@ -23,8 +23,17 @@ function insertRanked(entries: RankedProduct[], capacity: number, entry: RankedP
   if (entries.length > capacity) entries.pop();
 }
 
-function passesFilters(filterColumns: Int32Array[], productIndex: number): boolean {
-  for (const column of filterColumns) if (column[productIndex] === 0) return false;
+interface ColumnFilter {
+  column: Int32Array;
+  min: number;
+  max: number;
+}
+
+function passesFilters(filters: ColumnFilter[], productIndex: number): boolean {
+  for (const { column, min, max } of filters) {
+    const value = column[productIndex] ?? 0;
+    if (value < min || value > max) return false;
+  }
   return true;
 }
 
@@ -55,16 +64,18 @@ export class ProductSearch {
     const textScores = query.query ? this.textIndex.scoreProducts(query.query) : undefined;
     const textScoreWeight = getTextScoreWeight(query);
     const baseRanks = this.columns.getColumn(defineBaseRank(query, context?.topConcerns ?? []));
-    const filterColumns = defineFilters(query, this.brandSpellings, context).map((filter) =>
-      this.columns.getColumn(filter),
-    );
+    const filters = defineFilters(query, this.brandSpellings, context).map((filter) => ({
+      column: this.columns.getColumn(filter),
+      min: filter.range?.min ?? 1,
+      max: filter.range?.max ?? 1,
+    }));
 
     const capacity = query.limit + 1;
     const entries: RankedProduct[] = [];
     let totalCount = 0;
     for (let index = 0; index < this.products.length; index++) {
       const textScore = textScores?.[index];
-      if (textScore === 0 || !passesFilters(filterColumns, index)) continue;
+      if (textScore === 0 || !passesFilters(filters, index)) continue;
       totalCount += 1;
 
       const rank = (baseRanks[index] ?? 0) + (textScore ?? 0) * textScoreWeight;
