@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { renderSyntheticFace } from '../dev/synthetic-face/render-synthetic-face.js';
 import { Database } from '../src/database/database.js';
 import { profiles } from '../src/users/users.tables.js';
 import { spawnProductionEntry, startProductionProcess } from './support/production-process.js';
@@ -62,5 +63,19 @@ describe('production entry', () => {
     expect(storedProfiles.map(({ userId }) => userId)).toEqual(
       expect.arrayContaining(acknowledgedUserIds),
     );
+  });
+
+  it('refuses a flood of photos past the queue limit and keeps serving', async () => {
+    const databasePath = createDatabasePath();
+    const [{ token }] = await createUsersWithoutProfile(databasePath, 1);
+    const { http } = await startProductionProcess(databasePath);
+    const photo = await renderSyntheticFace();
+    const uploadPhoto = () =>
+      http.post('/analysis').auth(token, { type: 'bearer' }).attach('photo', photo, 'photo.jpg');
+
+    const responses = await Promise.all(Array.from({ length: 150 }, uploadPhoto));
+
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([201, 503]));
+    expect((await uploadPhoto()).status).toBe(201);
   });
 });

@@ -12,7 +12,7 @@ export function spawnProductionEntry(environment: Record<string, string>) {
   const child = spawn(
     process.execPath,
     ['--import', '@swc-node/register/esm-register', 'src/main.ts'],
-    { env: { PORT: '0', LOG_LEVEL: 'silent', ...environment } },
+    { env: { PORT: '0', LOG_LEVEL: 'silent', ANALYSES_PER_HOUR: '10000', ...environment } },
   );
   const exit = once(child, 'exit');
   onTestFinished(async () => {
