@@ -1,8 +1,5 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
-import { getAge } from '../users/age.js';
-import { profiles, users } from '../users/users.tables.js';
-import type { AdviceRecipient } from './advice.js';
 import { analyses, type AnalysisRow } from './analysis.tables.js';
 
 /** Orders analyses that share a `createdAt` by insertion. */
@@ -35,15 +32,4 @@ export function findAnalyses(
     .orderBy(...NEWEST_FIRST)
     .limit(rowCount)
     .all();
-}
-
-export function getAdviceRecipient({ orm }: Database, userId: string): AdviceRecipient {
-  const row = orm
-    .select({ birthDate: users.birthDate, profile: profiles })
-    .from(users)
-    .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(eq(users.id, userId))
-    .get();
-  if (!row) throw new Error(`No user has the id ${userId}.`);
-  return { age: getAge(row.birthDate), profile: row.profile };
 }

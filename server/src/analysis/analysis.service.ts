@@ -8,7 +8,8 @@ import { createPage, decodeCursor, type Page, type PageQuery } from '../http/pag
 import { ADULT_AGE } from '../users/age.js';
 import { UserDataRegistry } from '../users/user-data.registry.js';
 import { ANALYSIS_CREATED, ANALYSIS_DELETED } from './analysis.events.js';
-import { findAnalyses, getAdviceRecipient, NEWEST_FIRST } from './analysis.queries.js';
+import { getAgeAndProfile } from '../users/users.queries.js';
+import { findAnalyses, NEWEST_FIRST } from './analysis.queries.js';
 import { type Analysis, toAnalysis } from './analysis.schema.js';
 import { analyses, type AnalysisRow, type NewAnalysis } from './analysis.tables.js';
 
@@ -44,7 +45,7 @@ export class AnalysisService implements OnModuleInit {
   /** Saves the analysis, without wrinkles for a minor, and emits `ANALYSIS_CREATED`. */
   saveAnalysis(analysis: NewAnalysis): AnalysisRow {
     return this.database.runTransaction(() => {
-      const isMinor = getAdviceRecipient(this.database, analysis.userId).age < ADULT_AGE;
+      const isMinor = getAgeAndProfile(this.database, analysis.userId).age < ADULT_AGE;
       const concerns = isMinor ? { ...analysis.concerns, wrinkles: null } : analysis.concerns;
       const row = this.database.orm
         .insert(analyses)
@@ -58,14 +59,14 @@ export class AnalysisService implements OnModuleInit {
 
   /** The response for `row`, with advice for its owner's current age and profile. */
   describeAnalysis(row: AnalysisRow, language: Language): Analysis {
-    return toAnalysis(row, getAdviceRecipient(this.database, row.userId), language);
+    return toAnalysis(row, getAgeAndProfile(this.database, row.userId), language);
   }
 
   listAnalyses(userId: string, { cursor, limit }: PageQuery, language: Language): Page<Analysis> {
     const after = decodeCursor(cursor, sortKeySchema);
     const rows = findAnalyses(this.database, userId, { rowCount: limit + 1, after });
     const { items, nextCursor } = createPage(rows, limit, (row) => [row.createdAt, row.rowId]);
-    const recipient = getAdviceRecipient(this.database, userId);
+    const recipient = getAgeAndProfile(this.database, userId);
     return { items: items.map((row) => toAnalysis(row, recipient, language)), nextCursor };
   }
 

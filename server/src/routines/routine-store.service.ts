@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { getAdviceRecipient } from '../analysis/analysis.queries.js';
 import { CatalogService } from '../catalog/catalog.service.js';
 import { getSkinContext } from '../catalog/skin-context.js';
 import { Database } from '../database/database.js';
@@ -56,9 +55,6 @@ export class RoutineStore {
     const { skinChanges, baselineAnalysis, ...state } = evolveRoutine({
       cause,
       context,
-      hasSkinTypeOverride: Boolean(
-        getAdviceRecipient(this.database, userId).profile?.skinTypeOverride,
-      ),
       latestAnalysis,
       previousAnalysis,
       baselineAnalysis: previousBaseline,

@@ -13,7 +13,6 @@ import { findMisfitReason } from './step-fit.js';
 export interface EvolutionInput {
   cause: RoutineUpdate['cause'];
   context: SkinContext;
-  hasSkinTypeOverride: boolean;
   latestAnalysis: AnalysisRow;
   /** The analysis that the routine was last checked against, unless it was deleted. */
   previousAnalysis: AnalysisRow | undefined;
@@ -53,7 +52,7 @@ export function evolveRoutine(input: EvolutionInput): Evolution {
   const { cause, latestAnalysis, previousAnalysis, previousSteps, products } = input;
   const references = [previousAnalysis, input.baselineAnalysis].filter((row) => row !== undefined);
   const skinChanges = findSkinChanges(latestAnalysis, references).filter(
-    (change) => change.kind !== 'skin_type' || !input.hasSkinTypeOverride,
+    (change) => change.kind !== 'skin_type' || !input.context.hasSkinTypeOverride,
   );
   const isNewVersion = skinChanges.length > 0;
   const baselineAnalysis = isNewVersion
