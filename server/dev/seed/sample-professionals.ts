@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getCity } from '../../src/cities/cities.js';
-import { addDaysToDate, toInstant, toLocalTime } from '../../src/professionals/local-time.js';
+import { addDaysToDate } from '../../src/dates/add-days-to-date.js';
+import { toInstant, toLocalTime } from '../../src/professionals/local-time.js';
 import type { NewProfessional, SlotRow } from '../../src/professionals/professionals.tables.js';
 import { isPhysician, requiresRqe, type Specialty } from '../../src/professionals/specialties.js';
 import { SeededRandom } from '../seeded-random.js';

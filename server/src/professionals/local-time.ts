@@ -38,12 +38,6 @@ export function toInstant(localDate: string, minuteOfDay: number, timeZone: stri
   return new Date(+new TZDate(year, month, day, 0, minuteOfDay, timeZone)).toISOString();
 }
 
-export function addDaysToDate(date: string, dayCount: number): string {
-  return addMinutes(new Date(date), dayCount * 24 * 60)
-    .toISOString()
-    .slice(0, 10);
-}
-
 export function getEndsAt({ startsAt, minutes }: Period): string {
   return addMinutes(startsAt, minutes).toISOString();
 }

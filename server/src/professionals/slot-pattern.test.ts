@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addDaysToDate, toInstant, toLocalTime, toMinuteOfDay } from './local-time.js';
+import { addDaysToDate } from '../dates/add-days-to-date.js';
+import { toInstant, toLocalTime, toMinuteOfDay } from './local-time.js';
 import { expandSlotPattern } from './slot-pattern.js';
 
 const dates = fc.integer({ min: 0, max: 1500 }).map((days) => addDaysToDate('2027-01-01', days));

@@ -1,4 +1,5 @@
-import { addDaysToDate, toMinuteOfDay } from './local-time.js';
+import { addDaysToDate } from '../dates/add-days-to-date.js';
+import { toMinuteOfDay } from './local-time.js';
 import type { SlotPattern } from './slots.schema.js';
 
 export interface LocalStart {

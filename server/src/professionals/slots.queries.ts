@@ -1,7 +1,8 @@
 import { and, eq, gt, gte, lt, type Placeholder, sql } from 'drizzle-orm';
 import { appointments, holdsSlot } from '../appointments/appointments.tables.js';
 import type { Database } from '../database/database.js';
-import { addDaysToDate, toInstant } from './local-time.js';
+import { addDaysToDate } from '../dates/add-days-to-date.js';
+import { toInstant } from './local-time.js';
 import { slots } from './professionals.tables.js';
 
 /** Joins a slot to the appointment that holds it. */

@@ -1,7 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+import { addDaysToDate } from '../dates/add-days-to-date.js';
 import type { StepScheduleRow } from './routines.tables.js';
 import type { StepKey } from './rules/routine-plan.js';
 import type { AdherenceDay } from './step-logs.schema.js';
@@ -12,10 +11,6 @@ const getWeekday = (date: string) => getISODay(parseISO(date));
 
 export function isScheduledOn({ weekdays }: { weekdays: number[] }, date: string): boolean {
   return weekdays.includes(getWeekday(date));
-}
-
-export function getNextDate(date: string): string {
-  return formatISO(addDays(parseISO(date), 1), { representation: 'date' });
 }
 
 const getTickKey = (date: string, { period, category }: StepKey) => `${date} ${period} ${category}`;
@@ -33,7 +28,7 @@ export function countAdherence(
   const [firstDate = lastDate] = schedules.map((schedule) => schedule.startDate).sort();
   const days: AdherenceDay[] = [];
 
-  for (let date = firstDate; date <= lastDate; date = getNextDate(date)) {
+  for (let date = firstDate; date <= lastDate; date = addDaysToDate(date, 1)) {
     const weekday = getWeekday(date);
     const isDone = (schedule: Schedule) => tickKeys.has(getTickKey(date, schedule));
     const dueSchedules = schedules.filter(

@@ -3,9 +3,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database } from '../database/database.js';
+import { addDaysToDate } from '../dates/add-days-to-date.js';
 import { createPage, decodeCursor, type Page } from '../http/pagination.js';
 import { getServerDate } from '../users/age.js';
-import { countAdherence, getNextDate } from './adherence.js';
+import { countAdherence } from './adherence.js';
 import { listStepRows } from './routines.queries.js';
 import { stepLogs, stepSchedules } from './routines.tables.js';
 import { isSameStep } from './rules/routine-plan.js';
@@ -16,7 +17,7 @@ const sortKeySchema = z.tuple([z.string(), z.string(), z.string()]);
 
 /** A day of tolerance covers every time zone and a clock that runs fast. */
 function assertNotInFuture(items: NewStepLog[]): void {
-  const maxDate = getNextDate(getServerDate());
+  const maxDate = addDaysToDate(getServerDate(), 1);
   const maxInstantMs = Date.now() + millisecondsInDay;
   const index = items.findIndex(
     ({ date, loggedAt }) => date > maxDate || Date.parse(loggedAt) > maxInstantMs,
