@@ -6,14 +6,13 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { accountQuery } from './account';
-import { requestApi, type Schemas } from './client';
+import { MAX_PAGE_SIZE, requestApi, type Schemas } from './client';
 import { ConnectionError, hasErrorCode } from './errors';
 import { encodeJpegForm, MULTIPART_CONTENT_TYPE } from './multipart';
 
 export type Analysis = Schemas['Analysis'];
 export type Concern = Schemas['Concern'];
 
-const MAX_PAGE_SIZE = 100;
 const ANALYSIS_TIMEOUT_MS = 20_000;
 
 async function fetchHistory(signal: AbortSignal): Promise<Analysis[]> {

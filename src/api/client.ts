@@ -13,6 +13,9 @@ interface ApiResult<Data> {
   response: Response;
 }
 
+/** The largest `limit` that a list route accepts. */
+export const MAX_PAGE_SIZE = 100;
+
 const DEFAULT_TIMEOUT_MS = 15_000;
 
 let baseUrl: string | undefined;

@@ -1,5 +1,5 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { requestApi, type Schemas } from './client';
+import { MAX_PAGE_SIZE, requestApi, type Schemas } from './client';
 import { usePagedQuery } from './pagedQuery';
 
 export type Professional = Schemas['Professional'];
@@ -16,7 +16,6 @@ export interface SearchFilters {
   minRating?: number;
 }
 
-const MAX_PAGE_SIZE = 100;
 const REVIEW_PAGE_SIZE = 5;
 
 /** The key can hold the device position, so the query is never persisted and dropped once unused. */

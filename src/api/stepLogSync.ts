@@ -5,7 +5,9 @@ import { dequeueStepLogs, getQueuedStepLogs } from '@/store/stepLogQueue';
 import { showToast } from '@/store/toast';
 import { requestApi } from './client';
 import { ApiError } from './errors';
-import { MAX_STEP_LOG_COUNT, mergeStepLogs, recentStepLogsQuery, type StepLog } from './stepLogs';
+import { mergeStepLogs, recentStepLogsQuery, type StepLog } from './stepLogs';
+
+const MAX_BATCH_SIZE = 100;
 
 /** Statuses that reject the body itself, so sending it again can never succeed. */
 const REFUSAL_STATUS_CODES = [400, 413, 422];
@@ -30,7 +32,7 @@ async function cacheStepLogs(queryClient: QueryClient, items: StepLog[]): Promis
 }
 
 async function drainQueue(userId: string, queryClient: QueryClient): Promise<void> {
-  let batchSize = MAX_STEP_LOG_COUNT;
+  let batchSize = MAX_BATCH_SIZE;
   // A request carries the current session's token, so the loop ends when the account changes.
   while (useSessionStore.getState().session?.userId === userId) {
     const items = getQueuedStepLogs(userId).slice(0, batchSize);

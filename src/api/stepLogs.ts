@@ -1,12 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useQueuedStepLogs } from '@/store/stepLogQueue';
-import { requestApi, type Schemas } from './client';
+import { MAX_PAGE_SIZE, requestApi, type Schemas } from './client';
 import { getStepDate, getWeekDates } from './routineSchedule';
 
 export type StepLog = Schemas['StepLog'];
-
-/** The API's largest page. A week of both periods has fewer step logs. */
-export const MAX_STEP_LOG_COUNT = 100;
 
 const getStepLogKey = ({ date, period, category }: StepLog) => `${date} ${period} ${category}`;
 
@@ -21,7 +18,8 @@ export const recentStepLogsQuery = queryOptions({
   queryKey: ['stepLogs', 'recent'],
   async queryFn({ signal }): Promise<StepLog[]> {
     const [from] = getWeekDates(getStepDate('pm', new Date()));
-    const params = { query: { from, limit: MAX_STEP_LOG_COUNT } };
+    // A week of both periods has fewer step logs than one page holds.
+    const params = { query: { from, limit: MAX_PAGE_SIZE } };
     return (await requestApi((api) => api.GET('/steplogs', { params }), { signal })).items;
   },
   meta: { persist: 'essential' },
