@@ -1,29 +1,87 @@
+const { readdirSync } = require('node:fs');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const toolingImports = {
-  group: ['**/dev/**', '@test/*', '**/test/**', '**/e2e/**'],
-  message: 'Production code must not import dev/, test/ or e2e/.',
+/** A directory may import the ones before it. */
+const COMPONENT_DIRECTORIES = [
+  'ui',
+  'account',
+  'cities',
+  'analysis',
+  'products',
+  'routine',
+  'booking',
+];
+
+const BASE_PATHS = ['adapters', 'domain', 'formatting', 'hooks', 'locales', 'store', 'theme'];
+const UI_API_PATHS = ['api/errors.ts', 'api/pagedQuery.ts'];
+
+const listDirectories = (path) =>
+  readdirSync(`${__dirname}/src/${path}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => `${path}${entry.name}`);
+
+const componentPaths = COMPONENT_DIRECTORIES.map((name) => `components/${name}`);
+const screenPaths = listDirectories('screens/');
+
+/** What each directory of src/ may import from src/, besides its own files. */
+const ALLOWED_IMPORTS = {
+  adapters: [],
+  domain: ['api/types.ts'],
+  locales: [],
+  theme: [],
+  formatting: ['api/types.ts', 'domain', 'locales'],
+  store: ['adapters', 'api/types.ts', 'domain'],
+  api: ['domain', 'locales', 'store'],
+  hooks: ['adapters', 'api/errors.ts', 'domain', 'store', 'theme'],
+  ...Object.fromEntries(
+    componentPaths.map((path, index) => [
+      path,
+      [...BASE_PATHS, ...componentPaths.slice(0, index), ...(index === 0 ? UI_API_PATHS : ['api'])],
+    ]),
+  ),
+  ...Object.fromEntries(
+    screenPaths.map((path) => [
+      path,
+      [...BASE_PATHS, 'api', 'components', 'navigation/RootStack.ts', 'navigation/types.ts'],
+    ]),
+  ),
+  navigation: [...BASE_PATHS, 'api', 'components', 'screens'],
+  device: ['adapters', 'components', 'theme'],
 };
-const deviceImports = {
-  group: ['@/device/*', '**/device/*'],
-  message: 'Only index.ts imports src/device/. Call useAdapters().',
-};
-const screenImports = {
-  group: ['@/screens/*', '**/screens/*'],
-  message: 'Only navigation and screens may import screens.',
-};
+
+// A directory that the table omits may import nothing, so a new one must be added to it.
+const sourceDirectories = [
+  ...listDirectories('').filter((path) => path !== 'components' && path !== 'screens'),
+  ...listDirectories('components/'),
+  ...screenPaths,
+];
+
+const directoryZones = sourceDirectories.map((path) => ({
+  target: `src/${path}`,
+  from: 'src',
+  except: [path, ...(ALLOWED_IMPORTS[path] ?? [])],
+  message: `ALLOWED_IMPORTS in eslint.config.js lists what src/${path} may import.`,
+}));
+
+const entryZones = [
+  {
+    target: 'src/App.tsx',
+    from: 'src/device',
+    message: 'Only index.ts imports src/device/. Call useAdapters().',
+  },
+  {
+    target: ['index.ts', 'src'],
+    from: ['dev', 'test', 'e2e', 'server'],
+    message: 'Production code must not import dev/, test/, e2e/ or server/.',
+  },
+];
+
 const barrelImports = ['phosphor-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the single module: Metro bundles the whole barrel.',
 }));
-
-const restrictImports = (files, patterns) => ({
-  files,
-  ignores: ['**/*.test.*'],
-  rules: { 'no-restricted-imports': ['error', { paths: barrelImports, patterns }] },
-});
 
 module.exports = defineConfig([
   { ignores: ['server/', 'dist/', '.expo/', 'dev/public/', 'src/api/schema.d.ts'] },
@@ -36,12 +94,18 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  restrictImports(['index.ts', 'src/device/**'], [toolingImports]),
-  restrictImports(['src/App.tsx', 'src/{navigation,screens}/**'], [toolingImports, deviceImports]),
-  restrictImports(
-    ['src/{adapters,api,components,formatting,hooks,locales,store,theme}/**'],
-    [toolingImports, deviceImports, screenImports],
-  ),
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: barrelImports }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...directoryZones, ...entryZones] },
+      ],
+    },
+  },
+  { files: ['eslint.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixture callback is named `use`, which is not a React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

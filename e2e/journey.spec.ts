@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 
 test('a new adult goes from Welcome to a routine built from a selfie', async ({ page, t }) => {
   const phone = createPhone();
-  const { leaveWelcome, fillSignUp, enterSmsCode, press, tickCheckbox } = createAuthActions(
+  const { leaveWelcome, fillSignUp, enterSmsCode, press, pressCheckbox } = createAuthActions(
     page,
     t,
   );
@@ -30,7 +30,7 @@ test('a new adult goes from Welcome to a routine built from a selfie', async ({ 
   await press('Concluir');
 
   await press('Fazer minha análise');
-  await tickCheckbox();
+  await pressCheckbox();
   await press('Continuar');
   await capturePhoto(page, t);
   await press('Analisar');

@@ -27,14 +27,14 @@ async function getStepLogs(user: ApiUser) {
   return (await callApi('GET /steplogs', { user })).items;
 }
 
-async function visitHome(page: Page, user: ApiUser) {
+async function openHome(page: Page, user: ApiUser) {
   await openApp(page, user);
   await waitUntilCached(page, HOME_QUERY_KEYS);
 }
 
 /** Leaves one tick in the device's queue, and returns the function that reconnects. */
-async function tickStepOffline(page: Page, user: ApiUser) {
-  await visitHome(page, user);
+async function logStepOffline(page: Page, user: ApiUser) {
+  await openHome(page, user);
   const reconnect = await restartOffline(page);
   await getCleanserStep(page).click();
   await expect(getCleanserStep(page)).toBeChecked();
@@ -44,7 +44,7 @@ async function tickStepOffline(page: Page, user: ApiUser) {
 test('after one visit to Home, the routine and progress open offline ten days later', async ({
   page,
 }) => {
-  await visitHome(page, await logInAs('adultWithHistory'));
+  await openHome(page, await logInAs('adultWithHistory'));
   await page.clock.setSystemTime(Date.now() + TEN_DAYS_MS);
 
   await restartOffline(page);
@@ -74,11 +74,12 @@ test('a catalogue page that was seen opens after an offline restart', async ({ p
 
 test('an offline tick survives a restart and reaches the server once', async ({ page }) => {
   const user = await createUserWithRoutine();
-  const reconnect = await tickStepOffline(page, user);
+  const reconnect = await logStepOffline(page, user);
   let deliveryCount = 0;
   page.on('response', (response) => {
-    const isTick = response.request().method() === 'POST' && response.url().endsWith('/steplogs');
-    if (isTick) deliveryCount += 1;
+    const isStepLogPost =
+      response.request().method() === 'POST' && response.url().endsWith('/steplogs');
+    if (isStepLogPost) deliveryCount += 1;
   });
 
   await page.reload();
@@ -98,7 +99,7 @@ test('an offline tick survives a restart and reaches the server once', async ({ 
 
 test('reconnecting shows an analysis that was made meanwhile', async ({ page }) => {
   const user = await createUserWithRoutine();
-  await visitHome(page, user);
+  await openHome(page, user);
   const reconnect = await restartOffline(page);
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
   await createAnalysis(user, 'acne_increased');
@@ -110,7 +111,7 @@ test('reconnecting shows an analysis that was made meanwhile', async ({ page }) 
 
 test('a queued tick is sent when its user signs in after the session expired', async ({ page }) => {
   const user = await createUserWithRoutine();
-  const reconnect = await tickStepOffline(page, user);
+  const reconnect = await logStepOffline(page, user);
   await callApi('POST /auth/logout', { user });
   await reconnect();
   await expect.poll(() => page.evaluate(() => localStorage.getItem('session'))).toBeNull();
@@ -127,7 +128,7 @@ test('a queued tick is sent when its user signs in after the session expired', a
 
 test('another account neither sees nor sends a queued tick', async ({ page }) => {
   const [user, otherUser] = [await createUserWithRoutine(), await createUserWithRoutine()];
-  const reconnect = await tickStepOffline(page, user);
+  const reconnect = await logStepOffline(page, user);
   await openApp(page, otherUser);
 
   await reconnect();

@@ -13,6 +13,6 @@ export async function findAndPressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-export function tickCheckbox() {
+export function pressCheckbox() {
   fireEvent.press(screen.getByRole('checkbox'));
 }

@@ -1,4 +1,4 @@
-import type { Schemas } from '@/api/client';
+import type { Schemas } from '@/api/types';
 
 export function createProductSummary(
   overrides: Partial<Schemas['ProductSummary']> = {},

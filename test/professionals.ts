@@ -1,5 +1,5 @@
 import type { PatientAppointment } from '@/api/appointments';
-import type { OwnListing, Visit } from '@/api/listing';
+import type { OwnProfessional, ProfessionalAppointment } from '@/api/professionalArea';
 import type {
   NearbyProfessional,
   Professional,
@@ -23,7 +23,7 @@ export const PROFESSIONAL: Professional = {
   ratingCount: 7,
 };
 
-export const OWN_LISTING: OwnListing = {
+export const OWN_PROFESSIONAL: OwnProfessional = {
   ...PROFESSIONAL,
   today: '2027-03-10',
   lastSlotDate: '2027-09-05',
@@ -81,6 +81,8 @@ export function createAppointment(overrides: Partial<PatientAppointment> = {}): 
   };
 }
 
-export function createVisit(overrides: Partial<Visit> = {}): Visit {
+export function createProfessionalAppointment(
+  overrides: Partial<ProfessionalAppointment> = {},
+): ProfessionalAppointment {
   return { ...createAppointment(), patientPhone: '+5581991234567', ...overrides };
 }

@@ -6,7 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { createQueryClient } from '@/api/queryClient';
-import { UiProviders } from '@/components/UiProviders';
+import { UiProviders } from '@/components/ui/UiProviders';
 import { startSession } from '@/store/session';
 import { TEST_SESSION } from './accounts';
 import { createFakeFileSharing } from './adapters/fileSharing';

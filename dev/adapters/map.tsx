@@ -5,11 +5,11 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import Supercluster from 'supercluster';
 import type { MapAdapter, MapPin, MapRegion, PinMapProps } from '@/adapters/map';
-import { IconButton } from '@/components/IconButton';
-import { RatingPin } from '@/components/RatingPin';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { RatingPin } from '@/components/booking/RatingPin';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 /** The width of the world at zoom 0, which is also supercluster's default extent. */

@@ -16,15 +16,15 @@ export async function issueClinicCode(phone: string): Promise<string> {
 export function createAuthActions(page: Page, t: TFunction) {
   const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
   const press = (name: string) => pressButton(page, name);
-  const tickCheckbox = () => page.getByRole('checkbox').click();
+  const pressCheckbox = () => page.getByRole('checkbox').click();
 
   return {
     getField,
     press,
-    tickCheckbox,
+    pressCheckbox,
 
     async leaveWelcome(choice: 'signUp' | 'signIn' | 'clinicCode') {
-      await tickCheckbox();
+      await pressCheckbox();
       await press(t(`auth.welcome.${choice}`));
     },
 
@@ -32,13 +32,13 @@ export function createAuthActions(page: Page, t: TFunction) {
       await getField(t('auth.fields.phone')).fill(phone);
       await getField(t('auth.fields.birthDate')).fill(getBirthDateText(age));
       await getField(t('auth.fields.password')).fill(PASSWORD);
-      await tickCheckbox();
+      await pressCheckbox();
     },
 
     async fillGuardian(phone: string) {
       await getField(t('auth.guardian.name')).fill('Marta Albuquerque');
       await getField(t('auth.guardian.phone')).fill(phone);
-      await tickCheckbox();
+      await pressCheckbox();
     },
 
     async signIn(phone: string, password: string) {
@@ -56,7 +56,7 @@ export function createAuthActions(page: Page, t: TFunction) {
 
     async submitClinicPassword() {
       await getField(t('auth.fields.password')).fill(PASSWORD);
-      await tickCheckbox();
+      await pressCheckbox();
       await press(t('auth.clinicCode.submit'));
     },
   };

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { type ApiUser, callApi, createUser } from './api';
 
 export interface TestProfessional extends ApiUser {
-  listingId: string;
+  professionalId: string;
   name: string;
   position: { latitude: number; longitude: number };
 }
@@ -14,12 +14,12 @@ export function getFutureDate(dayCount: number): string {
   return instant.toLocaleDateString('en-CA', { timeZone: 'America/Sao_Paulo' });
 }
 
-/** Creates a listing and its owner at a position of its own, where no other listing is nearer. */
+/** Creates a professional with an account, at a random position where no other one is nearer. */
 export async function createProfessional(): Promise<TestProfessional> {
   const user = await createUser();
   const name = 'Dra. Clara Exemplo';
   const [lat, lng] = [-4.8 + randomInt(1000) / 1000, -39.5 + randomInt(1000) / 1000];
-  const listing = await callApi('POST /dev/listings', {
+  const professional = await callApi('POST /dev/listings', {
     body: {
       phone: user.phone,
       name,
@@ -33,7 +33,12 @@ export async function createProfessional(): Promise<TestProfessional> {
       timeZone: 'America/Fortaleza',
     },
   });
-  return { ...user, listingId: listing.id, name, position: { latitude: lat, longitude: lng } };
+  return {
+    ...user,
+    professionalId: professional.id,
+    name,
+    position: { latitude: lat, longitude: lng },
+  };
 }
 
 export async function addSlot(professional: ApiUser, time: string, dayCount = 2): Promise<string> {
@@ -50,8 +55,12 @@ export function setAppointmentStatus(user: ApiUser, appointmentId: string, statu
   return callApi(`PATCH /appointments/${appointmentId}`, { user, body: { status } });
 }
 
-/** Books and confirms a visit, and then moves it into the past. */
-export async function createStartedVisit(professional: ApiUser, patient: ApiUser, time: string) {
+/** Books and confirms an appointment, and then moves it into the past. */
+export async function createStartedAppointment(
+  professional: ApiUser,
+  patient: ApiUser,
+  time: string,
+) {
   const appointmentId = await bookSlot(patient, await addSlot(professional, time));
   await setAppointmentStatus(professional, appointmentId, 'confirmed');
   await callApi(`POST /dev/appointments/${appointmentId}/backdate`);

@@ -1,13 +1,23 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { setLanguage } from '@/locales/i18n';
-import type { Language } from '@/locales/resources';
-import { requestApi, type Schemas } from './client';
+import {
+  type QueryKey,
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { appointmentKeys } from './appointments';
+import { requestApi } from './client';
+import type { Schemas } from './types';
 
 export type Account = Schemas['Account'];
 export type Profile = Schemas['Profile'];
 
+export const accountKeys = {
+  all: ['account'],
+} as const;
+
 export const accountQuery = queryOptions({
-  queryKey: ['account'],
+  queryKey: accountKeys.all,
   queryFn: ({ signal }) => requestApi((api) => api.GET('/me'), { signal }),
   meta: { persist: 'essential' },
 });
@@ -16,10 +26,10 @@ export function useAccount() {
   return useQuery(accountQuery);
 }
 
-/** Caches the account that `mutationFn` returns, and refreshes the resources that depend on it. */
-function useAccountMutation<Input = void>(
+/** Caches the account that `mutationFn` returns, and invalidates the queries under `dependentKeys`. */
+export function useAccountMutation<Input = void>(
   mutationFn: (input: Input) => Promise<Account>,
-  dependentResources: string[] = [],
+  dependentKeys: QueryKey[] = [],
 ) {
   const queryClient = useQueryClient();
   return useMutation({
@@ -28,28 +38,8 @@ function useAccountMutation<Input = void>(
       // A request that started before the change would overwrite it.
       await queryClient.cancelQueries(accountQuery);
       queryClient.setQueryData(accountQuery.queryKey, account);
-      for (const resource of dependentResources) {
-        void queryClient.invalidateQueries({ queryKey: [resource] });
-      }
+      for (const queryKey of dependentKeys) void queryClient.invalidateQueries({ queryKey });
     },
-  });
-}
-
-export function useSaveProfile() {
-  return useAccountMutation(
-    (body: Schemas['ProfileInput']) => requestApi((api) => api.PUT('/me/profile', { body })),
-    ['analysis', 'routine', 'products', 'professionals'],
-  );
-}
-
-/** Switches the app's language at once, then stores it on the server for SMS messages. */
-export function useChangeLanguage() {
-  const queryClient = useQueryClient();
-  return useAccountMutation(async (language: Language) => {
-    await setLanguage(language);
-    // Advice follows Accept-Language, so it is stale even if the request below fails.
-    void queryClient.invalidateQueries({ queryKey: ['analysis'] });
-    return requestApi((api) => api.PUT('/me/language', { body: { language } }));
   });
 }
 
@@ -60,6 +50,6 @@ export function useGrantAnalysisConsent() {
 export function useRevokeAnalysisConsent() {
   return useAccountMutation(
     () => requestApi((api) => api.DELETE('/me/analysis-consent')),
-    ['appointments'],
+    [appointmentKeys.all],
   );
 }

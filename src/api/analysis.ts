@@ -6,12 +6,22 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { accountQuery } from './account';
-import { MAX_PAGE_SIZE, requestApi, type Schemas } from './client';
+import { appointmentKeys } from './appointments';
+import { MAX_PAGE_SIZE, requestApi } from './client';
 import { ConnectionError, hasErrorCode } from './errors';
 import { encodeJpegForm, MULTIPART_CONTENT_TYPE } from './multipart';
+import { productKeys } from './products';
+import { routineKeys } from './routine';
+import type { Schemas } from './types';
 
 export type Analysis = Schemas['Analysis'];
 export type Concern = Schemas['Concern'];
+
+export const analysisKeys = {
+  all: ['analysis'],
+  history: ['analysis', 'history'],
+  detail: (id: string) => ['analysis', 'detail', id],
+} as const;
 
 const ANALYSIS_TIMEOUT_MS = 20_000;
 
@@ -41,23 +51,23 @@ export function uploadPhoto(jpeg: Uint8Array, signal: AbortSignal): Promise<Anal
 }
 
 const historyQuery = queryOptions({
-  queryKey: ['analysis', 'history'],
+  queryKey: analysisKeys.history,
   queryFn: ({ signal }) => fetchHistory(signal),
   meta: { persist: 'essential' },
 });
 
 const createDetailQuery = (id: string) =>
   queryOptions({
-    queryKey: ['analysis', 'detail', id],
+    queryKey: analysisKeys.detail(id),
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/analysis/{id}', { params: { path: { id } } }), { signal }),
   });
 
 /** The latest analysis determines the routine, the products that fit and what a booking shares. */
 function refreshDependentQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: historyQuery.queryKey });
-  for (const resource of ['routine', 'products', 'appointments']) {
-    void queryClient.invalidateQueries({ queryKey: [resource] });
+  void queryClient.invalidateQueries({ queryKey: analysisKeys.history });
+  for (const queryKey of [routineKeys.all, productKeys.all, appointmentKeys.all]) {
+    void queryClient.invalidateQueries({ queryKey });
   }
 }
 

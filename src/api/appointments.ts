@@ -1,16 +1,42 @@
-import { useQuery } from '@tanstack/react-query';
-import { useBookingMutation } from './bookingMutation';
-import { requestApi, type Schemas } from './client';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { requestApi } from './client';
+import { ConnectionError } from './errors';
 import { usePagedQuery } from './pagedQuery';
+import { professionalKeys } from './professionals';
+import type { Schemas } from './types';
 
 export type Appointment = Schemas['Appointment'];
 export type PatientAppointment = Schemas['PatientAppointment'];
 export type AppointmentStatus = Schemas['AppointmentStatus'];
 export type AppointmentPeriod = 'upcoming' | 'past';
 
+export const appointmentKeys = {
+  all: ['appointments'],
+  list: (period: AppointmentPeriod) => ['appointments', period],
+  latest: ['appointments', 'latest'],
+} as const;
+
+/**
+ * A mutation of slots, appointments or reviews. An `ApiError` invalidates them too, because it
+ * usually means that the other party acted first. It stays pending until appointments are refetched.
+ */
+export function useBookingMutation<Variables, Data>(
+  mutationFn: (variables: Variables) => Promise<Data>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: async (_data, error) => {
+      if (error instanceof ConnectionError) return;
+      void queryClient.invalidateQueries({ queryKey: professionalKeys.all });
+      await queryClient.invalidateQueries({ queryKey: appointmentKeys.all });
+    },
+  });
+}
+
 export function useAppointments(period: AppointmentPeriod) {
   return usePagedQuery({
-    queryKey: ['appointments', period],
+    queryKey: appointmentKeys.list(period),
     fetchPage: (cursor, signal) => {
       const query = { period, cursor };
       return requestApi((api) => api.GET('/appointments', { params: { query } }), { signal });
@@ -28,7 +54,7 @@ export function useNextAppointment(): PatientAppointment | undefined {
 export function usePreviousPatientName(): string | undefined {
   const params = { query: { limit: 1 } };
   return useQuery({
-    queryKey: ['appointments', 'latest'],
+    queryKey: appointmentKeys.latest,
     queryFn: ({ signal }) => requestApi((api) => api.GET('/appointments', { params }), { signal }),
   }).data?.items[0]?.patientName;
 }

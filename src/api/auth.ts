@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { endSession, startSession } from '@/store/session';
-import { requestApi, type Schemas } from './client';
+import { requestApi } from './client';
+import type { Schemas } from './types';
 
 export function signIn({ token, user }: Schemas['Session']): void {
   startSession({ token, userId: user.id });

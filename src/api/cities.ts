@@ -1,14 +1,19 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { requestApi, type Schemas } from './client';
+import { requestApi } from './client';
+import type { Schemas } from './types';
 
 export type City = Schemas['City'];
+
+export const cityKeys = {
+  search: (query: string) => ['cities', query],
+} as const;
 
 const RESULT_COUNT = 30;
 
 /** An empty `query` gives the state capitals. */
 export function useCitySearch(query: string) {
   return useQuery({
-    queryKey: ['cities', query],
+    queryKey: cityKeys.search(query),
     queryFn: ({ signal }) =>
       requestApi(
         (api) => api.GET('/cities', { params: { query: { query, limit: RESULT_COUNT } } }),

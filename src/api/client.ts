@@ -3,9 +3,8 @@ import createClient, { type Client } from 'openapi-fetch';
 import { getLanguage } from '@/locales/i18n';
 import { endSession, useSessionStore } from '@/store/session';
 import { ApiError, ConnectionError } from './errors';
-import type { components, paths } from './schema';
-
-export type Schemas = components['schemas'];
+import type { paths } from './schema';
+import type { Schemas } from './types';
 
 interface ApiResult<Data> {
   data?: Data;

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { requestApi, type Schemas } from './client';
+import { requestApi } from './client';
+import type { Schemas } from './types';
 
 export function useCheckClinicCode() {
   return useMutation({

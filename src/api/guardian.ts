@@ -1,10 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { accountQuery } from './account';
-import { requestApi, type Schemas } from './client';
+import { accountKeys } from './account';
+import { requestApi } from './client';
+import type { Schemas } from './types';
+
+export const guardianKeys = {
+  code: [...accountKeys.all, 'guardianCode'],
+} as const;
 
 export function useGuardianCodeStatus() {
   return useQuery({
-    queryKey: [...accountQuery.queryKey, 'guardianCode'],
+    queryKey: guardianKeys.code,
     queryFn: ({ signal }) => requestApi((api) => api.GET('/guardian/code'), { signal }),
   });
 }
@@ -14,7 +19,7 @@ function useGuardianMutation<Input>(mutationFn: (input: Input) => Promise<unknow
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: accountQuery.queryKey }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: accountKeys.all }),
   });
 }
 

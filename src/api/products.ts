@@ -5,8 +5,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { requestApi, type Schemas } from './client';
+import { requestApi } from './client';
 import type { operations } from './schema';
+import type { Schemas } from './types';
 
 export type Product = Schemas['Product'];
 export type ProductSummary = Schemas['ProductSummary'];
@@ -14,7 +15,13 @@ export type ProductQuery = NonNullable<operations['listProducts']['parameters'][
 
 type ProductPages = InfiniteData<Schemas['ProductPage']>;
 
-const LIST_KEY = ['products', 'list'];
+export const productKeys = {
+  all: ['products'],
+  lists: ['products', 'list'],
+  list: (query: ProductQuery) => ['products', 'list', query],
+  facets: ['products', 'facets'],
+  detail: (id: string) => ['products', 'detail', id],
+} as const;
 
 /** A price that changes between two requests can put its product on both pages. */
 function mergePages({ pages }: ProductPages) {
@@ -27,7 +34,7 @@ function mergePages({ pages }: ProductPages) {
 /** Keeps the previous results on screen until those of a changed `query` arrive. */
 export function useProducts(query: ProductQuery) {
   return useInfiniteQuery({
-    queryKey: [...LIST_KEY, query],
+    queryKey: productKeys.list(query),
     queryFn: ({ pageParam: cursor, signal }) =>
       requestApi((api) => api.GET('/products', { params: { query: { ...query, cursor } } }), {
         signal,
@@ -42,7 +49,7 @@ export function useProducts(query: ProductQuery) {
 
 export function useProductFacets() {
   return useQuery({
-    queryKey: ['products', 'facets'],
+    queryKey: productKeys.facets,
     queryFn: ({ signal }) => requestApi((api) => api.GET('/products/facets'), { signal }),
     meta: { persist: 'optional' },
   });
@@ -50,7 +57,7 @@ export function useProductFacets() {
 
 export function useProduct(id: string) {
   return useQuery({
-    queryKey: ['products', 'detail', id],
+    queryKey: productKeys.detail(id),
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/products/{id}', { params: { path: { id } } }), { signal }),
     meta: { persist: 'optional' },
@@ -60,7 +67,7 @@ export function useProduct(id: string) {
 /** The product as a list showed it, so that its detail can open before the response arrives. */
 export function useCachedProductSummary(id: string): ProductSummary | undefined {
   return useQueryClient()
-    .getQueriesData<ProductPages>({ queryKey: LIST_KEY })
+    .getQueriesData<ProductPages>({ queryKey: productKeys.lists })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items)
     .find((product) => product.id === id);

@@ -1,6 +1,7 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { MAX_PAGE_SIZE, requestApi, type Schemas } from './client';
+import { MAX_PAGE_SIZE, requestApi } from './client';
 import { usePagedQuery } from './pagedQuery';
+import type { Schemas } from './types';
 
 export type Professional = Schemas['Professional'];
 export type NearbyProfessional = Schemas['NearbyProfessional'];
@@ -16,12 +17,20 @@ export interface SearchFilters {
   minRating?: number;
 }
 
+export const professionalKeys = {
+  all: ['professionals'],
+  search: (search: SearchOrigin & SearchFilters) => ['professionals', 'search', search],
+  detail: (id: string) => ['professionals', id],
+  slots: (id: string, date: string) => ['professionals', id, 'slots', date],
+  reviews: (id: string) => ['professionals', id, 'reviews'],
+} as const;
+
 const REVIEW_PAGE_SIZE = 5;
 
 /** The key can hold the device position, so the query is never persisted and dropped once unused. */
 export function useProfessionalSearch(search: SearchOrigin & SearchFilters) {
   return usePagedQuery({
-    queryKey: ['professionals', 'search', search],
+    queryKey: professionalKeys.search(search),
     fetchPage: (cursor, signal) => {
       const query = { ...search, cursor, limit: MAX_PAGE_SIZE };
       return requestApi((api) => api.GET('/professionals', { params: { query } }), { signal });
@@ -32,7 +41,7 @@ export function useProfessionalSearch(search: SearchOrigin & SearchFilters) {
 
 export function useProfessional(id: string) {
   return useQuery({
-    queryKey: ['professionals', id],
+    queryKey: professionalKeys.detail(id),
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/professionals/{id}', { params: { path: { id } } }), { signal }),
   });
@@ -41,13 +50,13 @@ export function useProfessional(id: string) {
 /** Returns a function that reloads the professional's detail, slots and reviews. */
 export function useRefreshProfessional(id: string) {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['professionals', id] });
+  return () => queryClient.invalidateQueries({ queryKey: professionalKeys.detail(id) });
 }
 
 export function createFreeSlotsQuery(id: string, date: string) {
   const params = { path: { id }, query: { date, limit: MAX_PAGE_SIZE } };
   return queryOptions({
-    queryKey: ['professionals', id, 'slots', date],
+    queryKey: professionalKeys.slots(id, date),
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/professionals/{id}/slots', { params }), { signal }),
   });
@@ -55,7 +64,7 @@ export function createFreeSlotsQuery(id: string, date: string) {
 
 export function usePublishedReviews(id: string) {
   return usePagedQuery({
-    queryKey: ['professionals', id, 'reviews'],
+    queryKey: professionalKeys.reviews(id),
     fetchPage: (cursor, signal) => {
       const params = { path: { id }, query: { cursor, limit: REVIEW_PAGE_SIZE } };
       return requestApi((api) => api.GET('/professionals/{id}/reviews', { params }), { signal });

@@ -1,6 +1,7 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { requestApi, type Schemas } from './client';
+import { requestApi } from './client';
 import { hasErrorCode } from './errors';
+import type { Schemas } from './types';
 
 export type Routine = Schemas['Routine'];
 export type RoutineStep = Schemas['RoutineStep'];
@@ -9,8 +10,14 @@ export type StepKey = Pick<RoutineStep, 'period' | 'category'>;
 
 export const PERIODS = ['am', 'pm'] as const satisfies Period[];
 
+export const routineKeys = {
+  all: ['routine'],
+  current: ['routine', 'current'],
+  alternatives: ({ period, category }: StepKey) => ['routine', 'alternatives', period, category],
+} as const;
+
 const routineQuery = queryOptions({
-  queryKey: ['routine', 'current'],
+  queryKey: routineKeys.current,
   async queryFn({ signal }): Promise<Routine | null> {
     try {
       return await requestApi((api) => api.GET('/routine'), { signal });
@@ -46,7 +53,7 @@ export function useBuildRoutine() {
 export function useAlternatives({ period, category }: StepKey) {
   const params = { path: { period, category } };
   return useQuery({
-    queryKey: ['routine', 'alternatives', period, category],
+    queryKey: routineKeys.alternatives({ period, category }),
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/routine/{period}/steps/{category}/alternatives', { params }), {
         signal,
@@ -67,7 +74,7 @@ export function useSwapProduct() {
         }),
       ),
     onSuccess: useCacheRoutine(),
-    onError: () => void queryClient.invalidateQueries({ queryKey: ['routine'] }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: routineKeys.all }),
   });
 }
 

@@ -5,7 +5,7 @@ import { dequeueStepLogs, getQueuedStepLogs } from '@/store/stepLogQueue';
 import { showToast } from '@/store/toast';
 import { requestApi } from './client';
 import { ApiError } from './errors';
-import { mergeStepLogs, recentStepLogsQuery, type StepLog } from './stepLogs';
+import { mergeStepLogs, recentStepLogsQuery, type StepLog, stepLogKeys } from './stepLogs';
 
 const MAX_BATCH_SIZE = 100;
 
@@ -46,7 +46,7 @@ async function drainQueue(userId: string, queryClient: QueryClient): Promise<voi
       batchSize = 1;
     } else {
       dequeueStepLogs(userId, 1);
-      showToast(t('routine.tickRefused'));
+      showToast(t('routine.stepLogRejected'));
     }
   }
 }
@@ -57,7 +57,7 @@ export async function syncStepLogs(userId: string, queryClient: QueryClient): Pr
   syncingUserIds.add(userId);
   try {
     await drainQueue(userId, queryClient);
-    void queryClient.invalidateQueries({ queryKey: ['stepLogs'] });
+    void queryClient.invalidateQueries({ queryKey: stepLogKeys.all });
   } catch {
     // The failure is temporary, and `RoutineSync` calls again.
   } finally {

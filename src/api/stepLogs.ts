@@ -1,9 +1,16 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
+import { getStepDate, getWeekDates } from '@/domain/schedule';
 import { useQueuedStepLogs } from '@/store/stepLogQueue';
-import { MAX_PAGE_SIZE, requestApi, type Schemas } from './client';
-import { getStepDate, getWeekDates } from './routineSchedule';
+import { MAX_PAGE_SIZE, requestApi } from './client';
+import type { Schemas } from './types';
 
 export type StepLog = Schemas['StepLog'];
+
+export const stepLogKeys = {
+  all: ['stepLogs'],
+  recent: ['stepLogs', 'recent'],
+  adherence: ['stepLogs', 'adherence'],
+} as const;
 
 const getStepLogKey = ({ date, period, category }: StepLog) => `${date} ${period} ${category}`;
 
@@ -15,7 +22,7 @@ export function mergeStepLogs(savedLogs: StepLog[], newerLogs: StepLog[]): StepL
 
 // The key holds no date, so the cached week is still found when the app opens offline days later.
 export const recentStepLogsQuery = queryOptions({
-  queryKey: ['stepLogs', 'recent'],
+  queryKey: stepLogKeys.recent,
   async queryFn({ signal }): Promise<StepLog[]> {
     const [from] = getWeekDates(getStepDate('pm', new Date()));
     // A week of both periods has fewer step logs than one page holds.
@@ -26,14 +33,14 @@ export const recentStepLogsQuery = queryOptions({
 });
 
 /** The steps ticked in the last seven days, including the ticks that are still queued. */
-export function useRecentTicks(): StepLog[] {
+export function useDoneStepLogs(): StepLog[] {
   const { data: savedLogs = [] } = useQuery(recentStepLogsQuery);
   return mergeStepLogs(savedLogs, useQueuedStepLogs()).filter((log) => log.done);
 }
 
 /** Holds every day, so that any two dates can be compared offline. */
 export const adherenceQuery = queryOptions({
-  queryKey: ['stepLogs', 'adherence'],
+  queryKey: stepLogKeys.adherence,
   queryFn: ({ signal }) => requestApi((api) => api.GET('/steplogs/adherence'), { signal }),
   meta: { persist: 'essential' },
 });

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { type LatLng, Marker } from 'react-native-maps';
 import type { MapAdapter, MapPin, PinMapProps } from '@/adapters/map';
-import { RatingPin } from '@/components/RatingPin';
+import { RatingPin } from '@/components/booking/RatingPin';
 import { colors, fonts } from '@/theme';
 
 const CLUSTER_RADIUS = 56;

@@ -29,8 +29,3 @@ export function formatDate(date: Date | string, pattern: keyof typeof DATE_PATTE
   // date-fns omits the accent from the short form of "sábado".
   return text.replace(/\bsab\b/, 'sáb');
 }
-
-/** The date in the device's time zone, as YYYY-MM-DD. */
-export function toIsoDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
-}

@@ -1,9 +1,12 @@
-import type { Slot } from '@/api/professionals';
+import type { Schemas } from '@/api/types';
 import { formatDate } from './dates';
 import { capitalize } from './text';
 
 /** The start of a slot or an appointment, on the professional's clock. */
-export type LocalStart = Pick<Slot, 'startsAt' | 'localDate' | 'localTime' | 'utcOffsetMinutes'>;
+export type LocalStart = Pick<
+  Schemas['Slot'],
+  'startsAt' | 'localDate' | 'localTime' | 'utcOffsetMinutes'
+>;
 
 /** As in "Qui, 14 jan · 09:30". */
 export function formatSlotStart({ localDate, localTime }: LocalStart): string {

@@ -9,8 +9,8 @@ import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useBottomMargin } from '@/hooks/useBottomInset';
 import { colors, pageFade, radii, shadows, sizes, spacing } from '@/theme';
 import type { TabRoutes } from './types';
@@ -19,7 +19,7 @@ const TAB_ICONS: Record<keyof TabRoutes, Icon> = {
   Home: HouseIcon,
   Routine: ListChecksIcon,
   Products: ShoppingBagIcon,
-  Doctors: StethoscopeIcon,
+  Professionals: StethoscopeIcon,
   Progress: ChartLineUpIcon,
 };
 

@@ -2,13 +2,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { type Account, accountQuery } from '@/api/account';
-import { ErrorState } from '@/components/ErrorState';
-import { Screen } from '@/components/Screen';
-import { SheetHost } from '@/components/SheetHost';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { analysisScreens } from '@/screens/analysis/routes';
 import { credentialScreens, guardianScreens, signedOutScreens } from '@/screens/auth/routes';
-import { doctorsScreens } from '@/screens/doctors/routes';
+import { bookingScreens } from '@/screens/booking/routes';
 import { productsScreens } from '@/screens/products/routes';
 import {
   dataRightsScreens,
@@ -45,7 +45,7 @@ function getAccountScreens(account: Account): ReactNode {
       {analysisScreens}
       {routineScreens}
       {productsScreens}
-      {doctorsScreens}
+      {bookingScreens}
       {progressScreens}
       {profileScreens}
       {credentialScreens}

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DoctorsScreen } from '@/screens/doctors/DoctorsScreen';
+import { ProfessionalsScreen } from '@/screens/booking/ProfessionalsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProductsScreen } from '@/screens/products/ProductsScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
@@ -18,7 +18,7 @@ export function TabNavigator() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Routine" component={RoutineScreen} />
       <Tabs.Screen name="Products" component={ProductsScreen} />
-      <Tabs.Screen name="Doctors" component={DoctorsScreen} />
+      <Tabs.Screen name="Professionals" component={ProfessionalsScreen} />
       <Tabs.Screen name="Progress" component={ProgressScreen} />
     </Tabs.Navigator>
   );

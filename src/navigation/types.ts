@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AnalysisRoutes } from '@/screens/analysis/routes';
 import type { AuthRoutes } from '@/screens/auth/routes';
-import type { DoctorsRoutes } from '@/screens/doctors/routes';
+import type { BookingRoutes } from '@/screens/booking/routes';
 import type { ProductsRoutes } from '@/screens/products/routes';
 import type { ProfileRoutes } from '@/screens/profile/routes';
 import type { ProgressRoutes } from '@/screens/progress/routes';
@@ -12,13 +12,13 @@ export type TabRoutes = {
   Home: undefined;
   Routine: undefined;
   Products: undefined;
-  Doctors: undefined;
+  Professionals: undefined;
   Progress: undefined;
 };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AnalysisRoutes &
   AuthRoutes &
-  DoctorsRoutes &
+  BookingRoutes &
   ProductsRoutes &
   ProfileRoutes &
   ProgressRoutes &

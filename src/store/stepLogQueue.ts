@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { Schemas } from '@/api/client';
+import type { Schemas } from '@/api/types';
 import { useSessionStore } from './session';
 
 type StepLog = Schemas['StepLog'];

@@ -70,5 +70,8 @@ export const concernColors = {
   dark_circles: '#9AA3D9',
 } as const;
 
+/** The cheeks of the drawn face. */
+export const blushColor = '#FFB59E';
+
 /** Swatches of the Fitzpatrick tones; index 0 is tone I. */
 export const skinToneColors = ['#F8E1D0', '#EFC9A8', '#DBA97F', '#B67F55', '#84532F', '#4E2F1C'];

@@ -1,3 +1,6 @@
+export * from './avatarColors';
+export * from './chartColors';
 export * from './colors';
 export * from './layout';
+export * from './packageColors';
 export * from './typography';

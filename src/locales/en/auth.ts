@@ -32,7 +32,6 @@ export const auth: Translation<typeof source> = {
     smsCodeIncomplete: 'Enter the 6 digits from the SMS.',
     consent: 'I accept the Terms of use and allow my data to be used as the Privacy notice says.',
     consentRequired: 'Tick this to create your account.',
-    checkboxUnticked: 'Tick the last item of the form to continue.',
     terms: 'Terms of use',
     privacy: 'Privacy notice',
   },

@@ -23,11 +23,21 @@ export const common: Translation<typeof source> = {
   errorTitle: 'This didn’t *load*',
   crashTitle: 'Something went *wrong*',
   crashBody: 'Your data is safe. Tap below to start again.',
+  showMore: 'Show more',
+  characterCount: '{{length}} of {{limit}} characters',
+  tooLong: 'Use up to {{limit}} characters.',
+  checkboxRequired: 'Tick the last item of the form to continue.',
+  discard: {
+    title: 'Leave without sending?',
+    message: 'What you wrote will be erased.',
+    confirm: 'Leave and erase',
+    cancel: 'Stay here',
+  },
   tabs: {
     Home: 'Home',
     Routine: 'Routine',
     Products: 'Products',
-    Doctors: 'Doctors',
+    Professionals: 'Doctors',
     Progress: 'Progress',
   },
   wait: {

@@ -1,7 +1,7 @@
 import { analysis } from './analysis';
 import { auth } from './auth';
+import { booking } from './booking';
 import { common } from './common';
-import { doctors } from './doctors';
 import { home } from './home';
 import { products } from './products';
 import { profile } from './profile';
@@ -18,6 +18,6 @@ export const en = {
   home,
   routine,
   products,
-  doctors,
+  booking,
   progress,
 };

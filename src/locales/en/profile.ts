@@ -211,7 +211,7 @@ export const profile: Translation<typeof source> = {
       records: 'Your account, profile, analyses and routine are erased.',
       appointments: 'Your upcoming appointments are cancelled.',
       reviews: 'Published reviews stay, with no link to you.',
-      listing: 'Your professional listing is removed and your schedule is cancelled.',
+      professional: 'Your professional listing is removed and your schedule is cancelled.',
     },
     confirmationLabel: 'Type {{word}} to confirm',
     confirm: 'Delete for good',

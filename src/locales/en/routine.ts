@@ -6,8 +6,7 @@ export const routine: Translation<typeof source> = {
   overline: 'Morning and night',
   summary_one: '{{count}} step · about {{minutes}} min',
   summary_other: '{{count}} steps · about {{minutes}} min',
-  tickRefused: 'One tick was not accepted. Check your phone’s date and time.',
-  list: '{{start}} and {{last}}',
+  stepLogRejected: 'One tick was not accepted. Check your phone’s date and time.',
   empty: {
     noAnalysisTitle: 'It starts with your *skin*',
     noAnalysisMessage: 'Take an analysis to get your morning and night steps.',

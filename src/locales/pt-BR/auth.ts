@@ -29,7 +29,6 @@ export const auth = {
     consent:
       'Aceito os Termos de uso e autorizo o uso dos meus dados como diz o Aviso de privacidade.',
     consentRequired: 'Marque para criar sua conta.',
-    checkboxUnticked: 'Falta marcar a última opção do formulário.',
     terms: 'Termos de uso',
     privacy: 'Aviso de privacidade',
   },

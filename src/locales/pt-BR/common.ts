@@ -20,11 +20,21 @@ export const common = {
   errorTitle: 'Não deu para *carregar*',
   crashTitle: 'Algo saiu do *lugar*',
   crashBody: 'Seus dados estão seguros. Toque abaixo para recomeçar.',
+  showMore: 'Mostrar mais',
+  characterCount: '{{length}} de {{limit}} caracteres',
+  tooLong: 'Use até {{limit}} caracteres.',
+  checkboxRequired: 'Falta marcar a última opção do formulário.',
+  discard: {
+    title: 'Sair sem enviar?',
+    message: 'O que você escreveu será apagado.',
+    confirm: 'Sair e apagar',
+    cancel: 'Continuar aqui',
+  },
   tabs: {
     Home: 'Início',
     Routine: 'Rotina',
     Products: 'Produtos',
-    Doctors: 'Médicos',
+    Professionals: 'Médicos',
     Progress: 'Evolução',
   },
   wait: {

@@ -205,7 +205,7 @@ export const profile = {
       records: 'Cadastro, perfil, análises e rotina são apagados.',
       appointments: 'Suas próximas consultas são canceladas.',
       reviews: 'Avaliações publicadas continuam, sem ligação com você.',
-      listing: 'Seu perfil profissional sai do ar e sua agenda é cancelada.',
+      professional: 'Seu perfil profissional sai do ar e sua agenda é cancelada.',
     },
     confirmationLabel: 'Digite {{word}} para confirmar',
     confirm: 'Excluir para sempre',

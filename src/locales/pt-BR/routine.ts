@@ -3,8 +3,7 @@ export const routine = {
   overline: 'Manhã e noite',
   summary_one: '{{count}} passo · cerca de {{minutes}} min',
   summary_other: '{{count}} passos · cerca de {{minutes}} min',
-  tickRefused: 'Uma marcação não foi aceita. Confira a data e a hora do celular.',
-  list: '{{start}} e {{last}}',
+  stepLogRejected: 'Uma marcação não foi aceita. Confira a data e a hora do celular.',
   empty: {
     noAnalysisTitle: 'Tudo começa pela sua *pele*',
     noAnalysisMessage: 'Faça uma análise e receba os passos da manhã e da noite.',

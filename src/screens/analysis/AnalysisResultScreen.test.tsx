@@ -1,14 +1,16 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis, createConcern } from '@test/analyses';
 import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Analysis } from '@/api/analysis';
 import { colors } from '@/theme';
 import { AnalysisResultScreen } from './AnalysisResultScreen';
 
-jest.mock('./result/useCountUp', () => ({ useCountUp: (target: number) => target }));
+jest.mock('@/components/analysis/result/useCountUp', () => ({
+  useCountUp: (target: number) => target,
+}));
 
 async function showResult(analysis: Analysis, routes: Parameters<typeof fakeApi>[0] = {}) {
   fakeApi({
@@ -160,12 +162,12 @@ describe('AnalysisResultScreen', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/precisa de conexão/);
   });
 
-  it('opens the Doctors tab', async () => {
+  it('opens the Professionals tab', async () => {
     const { navigations } = await showResult(createAnalysis());
 
     fireEvent.press(getButton('Ver profissional'));
 
-    expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Doctors' } }]);
+    expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Professionals' } }]);
   });
 
   it('offers a retry when the result cannot be loaded', async () => {

@@ -1,13 +1,13 @@
 import { useAnalysis } from '@/api/analysis';
-import { ErrorState } from '@/components/ErrorState';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Screen } from '@/components/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { hasHighSeverity } from '@/components/analysis/result/ConcernList';
+import { ResultLayout } from '@/components/analysis/result/ResultLayout';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import type { RootScreenProps } from '@/navigation/types';
-import { CloseButton } from './CloseButton';
-import { hasHighSeverity } from './result/ConcernList';
 import { ResultActions } from './result/ResultActions';
-import { ResultLayout } from './result/ResultLayout';
 import { ResultLinks } from './result/ResultLinks';
 import { CoverageNotices, RoutineBasisNotices } from './result/ResultNotices';
 

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useChangePassword } from '@/api/auth';
 import { hasErrorCode } from '@/api/errors';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PasswordField } from '@/components/account/PasswordField';
+import { FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
 import { showToast } from '@/store/toast';
-import { createFieldSchemas } from './fields/fieldSchemas';
-import { PasswordField } from './fields/PasswordField';
-import { FormScreen, omitErrorCode } from './FormScreen';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
-import type { Schemas } from '@/api/client';
-import { MaskedField } from '@/components/MaskedField';
+import type { Schemas } from '@/api/types';
+import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
+import { MaskedField } from '@/components/ui/MaskedField';
 import { fonts } from '@/theme';
-import { type FormProps, FormScreen } from './FormScreen';
 
 const CODE_TEMPLATE = 'XXXX-XXXX';
 const CODE_MASK = [...CODE_TEMPLATE].map((symbol) => (symbol === 'X' ? /[A-Z\d]/ : symbol));

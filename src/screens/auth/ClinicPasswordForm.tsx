@@ -3,10 +3,10 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { ConsentField } from './fields/ConsentField';
-import { createFieldSchemas } from './fields/fieldSchemas';
-import { PasswordField } from './fields/PasswordField';
-import { type FormProps, FormScreen } from './FormScreen';
+import { ConsentField } from '@/components/account/ConsentField';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PasswordField } from '@/components/account/PasswordField';
+import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 
 interface ClinicPasswordFormProps extends FormProps<{ password: string }> {
   phoneSuffix: string;

@@ -5,7 +5,7 @@ import { useSessionStore } from '@/store/session';
 import { createAccount, TEST_SESSION } from '../../../test/accounts';
 import { createAnalysis } from '../../../test/analyses';
 import { fakeApi } from '../../../test/fakeApi';
-import { fillField, pressButton, tickCheckbox } from '../../../test/forms';
+import { fillField, pressButton, pressCheckbox } from '../../../test/forms';
 import { renderScreen } from '../../../test/renderScreen';
 import { ClinicSignUpScreen } from './ClinicSignUpScreen';
 
@@ -21,7 +21,7 @@ async function signUp(analysis: Analysis | null) {
   pressButton('Continuar');
   await screen.findByText(/celular de final 5678/);
   fillField('Senha', 'minha-senha');
-  tickCheckbox();
+  pressCheckbox();
   pressButton('Criar conta');
 }
 

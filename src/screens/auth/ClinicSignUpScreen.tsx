@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signIn } from '@/api/auth';
 import { useCheckClinicCode, useClinicSignUp } from '@/api/clinicCodes';
-import { Button } from '@/components/Button';
-import { ResultLayout } from '@/screens/analysis/result/ResultLayout';
+import { ResultLayout } from '@/components/analysis/result/ResultLayout';
+import { Button } from '@/components/ui/Button';
 import { ClinicCodeForm } from './ClinicCodeForm';
 import { ClinicPasswordForm } from './ClinicPasswordForm';
 

@@ -5,17 +5,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useConfirmPasswordReset, useRequestPasswordReset } from '@/api/auth';
-import type { Schemas } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
-import { Column } from '@/components/Stack';
-import { describeSentSms } from './describeSentSms';
-import { BirthDateField } from './fields/BirthDateField';
-import { toIsoBirthDate } from './fields/birthDateText';
-import { createFieldSchemas } from './fields/fieldSchemas';
-import { PasswordField } from './fields/PasswordField';
-import { SmsCodeField } from './fields/SmsCodeField';
-import { FormScreen, omitErrorCode } from './FormScreen';
-import { ResendButton } from './ResendButton';
+import type { Schemas } from '@/api/types';
+import { BirthDateField } from '@/components/account/BirthDateField';
+import { toIsoBirthDate } from '@/components/account/birthDateText';
+import { describeSentSms } from '@/components/account/describeSentSms';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PasswordField } from '@/components/account/PasswordField';
+import { ResendButton } from '@/components/account/ResendButton';
+import { SmsCodeField } from '@/components/account/SmsCodeField';
+import { FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
+import { Column } from '@/components/ui/Stack';
 
 interface ConfirmResetStepProps {
   phone: string;

@@ -1,16 +1,16 @@
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '@/api/client';
 import { useConfirmGuardian, useGuardianCodeStatus, useSetGuardian } from '@/api/guardian';
-import { Button } from '@/components/Button';
-import { ListCard, ListRow } from '@/components/List';
-import { Column } from '@/components/Stack';
-import { SmsCodeField } from './fields/SmsCodeField';
-import { FormScreen } from './FormScreen';
+import type { Schemas } from '@/api/types';
+import { ResendButton } from '@/components/account/ResendButton';
+import { SmsCodeField } from '@/components/account/SmsCodeField';
+import { useSmsCodeForm } from '@/components/account/useSmsCodeForm';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Column } from '@/components/ui/Stack';
 import { PendingAccountActions } from './PendingAccountActions';
-import { ResendButton } from './ResendButton';
-import { useSmsCodeForm } from './useSmsCodeForm';
 
 interface GuardianCodeStepProps {
   guardian: Schemas['GuardianRequest'];

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useAccount } from '@/api/account';
-import type { Schemas } from '@/api/client';
 import { useSetGuardian } from '@/api/guardian';
-import { BackHeader } from '@/components/Headers';
+import type { Schemas } from '@/api/types';
+import { BackHeader } from '@/components/ui/Headers';
 import { formatPhone } from '@/formatting/phone';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { GuardianCodeStep } from './GuardianCodeStep';

@@ -3,7 +3,7 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/api/auth';
-import { ListCard, ListRow } from '@/components/List';
+import { ListCard, ListRow } from '@/components/ui/List';
 
 /** What a minor can do besides finishing the guardian step. */
 export function PendingAccountActions() {

@@ -6,12 +6,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useRequestPasswordReset } from '@/api/auth';
-import type { Schemas } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PhoneField } from '@/components/account/PhoneField';
+import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { ConfirmResetStep } from './ConfirmResetStep';
-import { createFieldSchemas } from './fields/fieldSchemas';
-import { PhoneField } from './fields/PhoneField';
-import { type FormProps, FormScreen } from './FormScreen';
 
 interface ResetFormProps extends FormProps<Schemas['ResetRequest']> {
   defaultValues: Schemas['ResetRequest'];

@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useLogIn } from '@/api/auth';
-import type { Schemas } from '@/api/client';
-import { Button } from '@/components/Button';
-import { createFieldSchemas } from './fields/fieldSchemas';
-import { PasswordField } from './fields/PasswordField';
-import { PhoneField } from './fields/PhoneField';
-import { type FormProps, FormScreen } from './FormScreen';
+import type { Schemas } from '@/api/types';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PasswordField } from '@/components/account/PasswordField';
+import { PhoneField } from '@/components/account/PhoneField';
+import { Button } from '@/components/ui/Button';
+import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 
 function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
   const { t } = useTranslation();

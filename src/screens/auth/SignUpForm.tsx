@@ -3,13 +3,13 @@ import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { MINIMUM_AGE } from './age';
-import { BirthDateField } from './fields/BirthDateField';
-import { ConsentField } from './fields/ConsentField';
-import { createFieldSchemas } from './fields/fieldSchemas';
-import { PasswordField } from './fields/PasswordField';
-import { PhoneField } from './fields/PhoneField';
-import { type FormProps, FormScreen } from './FormScreen';
+import { BirthDateField } from '@/components/account/BirthDateField';
+import { ConsentField } from '@/components/account/ConsentField';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PasswordField } from '@/components/account/PasswordField';
+import { PhoneField } from '@/components/account/PhoneField';
+import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
+import { MINIMUM_AGE } from '@/domain/age';
 
 export const EMPTY_SIGN_UP = { phone: '', birthDate: '', password: '', consent: false };
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
-import { fillField, pressButton, tickCheckbox } from '../../../test/forms';
+import { fillField, pressButton, pressCheckbox } from '../../../test/forms';
 import { renderScreen } from '../../../test/renderScreen';
 import { SignUpScreen } from './SignUpScreen';
 
@@ -17,7 +17,7 @@ function submitAccount({ birthDate = '20/03/1995', isConsentGiven = true } = {})
   fillField('Celular', '11912345678');
   fillField('Data de nascimento', birthDate);
   fillField('Senha', 'minha-senha');
-  if (isConsentGiven) tickCheckbox();
+  if (isConsentGiven) pressCheckbox();
   pressButton('Continuar');
 }
 
@@ -25,7 +25,7 @@ async function submitGuardian(phone: string) {
   await screen.findByLabelText('Nome do responsável');
   fillField('Nome do responsável', 'Marta');
   fillField('Celular do responsável', phone);
-  tickCheckbox();
+  pressCheckbox();
   pressButton('Continuar');
 }
 

@@ -3,12 +3,12 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignUp } from '@/api/auth';
-import type { Schemas } from '@/api/client';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { ADULT_AGE, getAge, MINIMUM_AGE } from './age';
-import { toIsoBirthDate } from './fields/birthDateText';
+import type { Schemas } from '@/api/types';
+import { toIsoBirthDate } from '@/components/account/birthDateText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ADULT_AGE, getAge, MINIMUM_AGE } from '@/domain/age';
 import { GuardianForm } from './GuardianForm';
 import { EMPTY_SIGN_UP, SignUpForm, type SignUpValues } from './SignUpForm';
 import { VerifyPhoneStep } from './VerifyPhoneStep';

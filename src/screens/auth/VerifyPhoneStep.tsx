@@ -2,14 +2,14 @@ import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDo
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignUp, useVerifyPhone } from '@/api/auth';
-import type { Schemas } from '@/api/client';
-import { Notice } from '@/components/Notice';
-import { Column } from '@/components/Stack';
-import { SmsCodeField } from './fields/SmsCodeField';
-import { FormScreen } from './FormScreen';
-import { describeSentSms } from './describeSentSms';
-import { ResendButton } from './ResendButton';
-import { useSmsCodeForm } from './useSmsCodeForm';
+import type { Schemas } from '@/api/types';
+import { describeSentSms } from '@/components/account/describeSentSms';
+import { ResendButton } from '@/components/account/ResendButton';
+import { SmsCodeField } from '@/components/account/SmsCodeField';
+import { useSmsCodeForm } from '@/components/account/useSmsCodeForm';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
 
 interface VerifyPhoneStepProps {
   signUpRequest: Schemas['SignUpRequest'];

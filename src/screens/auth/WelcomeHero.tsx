@@ -2,10 +2,9 @@ import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { FaceMap, type ZoneHighlight } from '@/components/FaceMap';
-import { Text } from '@/components/Text';
-import { colors, spacing } from '@/theme';
-import { blushColor } from '@/theme/authColors';
+import { FaceMap, type ZoneHighlight } from '@/components/analysis/FaceMap';
+import { Text } from '@/components/ui/Text';
+import { blushColor, colors, spacing } from '@/theme';
 
 const FACE_HIGHLIGHTS: ZoneHighlight[] = [
   { zone: 'forehead', color: colors.card, opacity: 1 },

@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { endSession, type SessionEndReason } from '@/store/session';
-import { pressButton, tickCheckbox } from '../../../test/forms';
+import { pressButton, pressCheckbox } from '../../../test/forms';
 import { renderScreen } from '../../../test/renderScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
@@ -23,7 +23,7 @@ describe('WelcomeScreen', () => {
 
   it.each(CHOICES)('lets "%s" open %s once the disclaimer is accepted', (label, name) => {
     const { navigations } = renderScreen(WelcomeScreen, { isSignedIn: false });
-    tickCheckbox();
+    pressCheckbox();
 
     pressButton(label);
 

@@ -1,12 +1,12 @@
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { useTranslation } from 'react-i18next';
 import { useBuildRoutine } from '@/api/routine';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { IconTile } from '@/components/IconTile';
-import { Column } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
 
 export function BuildRoutinePrompt() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CheckCircle } from '@/components/CheckCircle';
-import { Column } from '@/components/Stack';
-import { StepImage } from '@/components/StepImage';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { ChecklistItem } from '@/hooks/useRoutineChecklist';
+import { StepImage } from '@/components/routine/StepImage';
+import type { ChecklistItem } from '@/components/routine/useRoutineChecklist';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/theme';
 
 export function ChecklistRow({ item: { step, isDone, toggle } }: { item: ChecklistItem }) {

@@ -3,13 +3,13 @@ import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { FaceMap } from '@/components/FaceMap';
-import { SectionHeader } from '@/components/Headers';
-import { HeroCard } from '@/components/HeroCard';
-import { ListCard, ListRow } from '@/components/List';
-import { Column, Row } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/Headers';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { LineFace } from '@/components/ui/LineFace';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Column, Row } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
 import { useHeroFaceWidth } from './useHeroFaceWidth';
 
 const STEPS = [
@@ -35,7 +35,7 @@ export function FirstAnalysisPrompt() {
               {t('home.firstAnalysis.message')}
             </Text>
           </Column>
-          <FaceMap width={faceWidth} isOnDark hasContourLines />
+          <LineFace width={faceWidth} isOnDark hasContourLines />
         </Row>
         <Button
           variant="light"

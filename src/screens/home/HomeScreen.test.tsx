@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createErrorResponse, fakeApi } from '@test/fakeApi';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
 import { renderScreen } from '@test/renderScreen';
 import { createRoutine, createStep } from '@test/routines';
-import { screen, userEvent } from '@testing-library/react-native';
 import type { Analysis } from '@/api/analysis';
 import { HomeScreen } from './HomeScreen';
 
@@ -24,7 +24,7 @@ function renderHome(history: Analysis[], routes = {}) {
   return renderScreen(HomeScreen);
 }
 
-function createTicks(period: 'am' | 'pm') {
+function createStepLogs(period: 'am' | 'pm') {
   return createRoutine()
     .steps.filter((step) => step.period === period)
     .map(({ category }) => ({ date: '2027-01-10', period, category, done: true }));
@@ -111,7 +111,7 @@ describe('checklist', () => {
 
   it('says that all is done when both periods are ticked', async () => {
     setCurrentDay(SUNDAY, 21);
-    const ticks = [...createTicks('am'), ...createTicks('pm')];
+    const ticks = [...createStepLogs('am'), ...createStepLogs('pm')];
 
     renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(ticks) });
 
@@ -120,7 +120,7 @@ describe('checklist', () => {
 
   it('does not call the day done when the morning was skipped', async () => {
     setCurrentDay(SUNDAY, 21);
-    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(createTicks('pm')) });
+    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(createStepLogs('pm')) });
 
     await screen.findByText('3 de 3');
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@/api/analysis';
-import { Badge } from '@/components/Badge';
-import { compareWithPrevious } from '@/screens/progress/comparison';
 import {
   describeChange,
   getChangeIcon,
   getMetricLabel,
-} from '@/screens/progress/metricPresentation';
+} from '@/components/analysis/metricPresentation';
+import { Badge } from '@/components/ui/Badge';
+import { compareWithPrevious } from '@/domain/comparison';
 
 const TONES = { improved: 'onDarkSuccess', worsened: 'onDarkWarning', changed: 'onDark' } as const;
 

@@ -1,12 +1,12 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/api/routine';
-import { SectionHeader } from '@/components/Headers';
-import { ListCard } from '@/components/List';
-import { Notice } from '@/components/Notice';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { useRoutineChecklist } from '@/hooks/useRoutineChecklist';
+import { useRoutineChecklist } from '@/components/routine/useRoutineChecklist';
+import { SectionHeader } from '@/components/ui/Headers';
+import { ListCard } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { ChecklistRow } from './ChecklistRow';
 
 /** The steps that are due in the current period. */

@@ -6,18 +6,18 @@ import {
   useCachedProductSummary,
   useProduct,
 } from '@/api/products';
-import { BackHeader } from '@/components/Headers';
-import { Notice } from '@/components/Notice';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { ProductImage } from '@/components/ProductImage';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { ProductImage } from '@/components/products/ProductImage';
+import { BackHeader } from '@/components/ui/Headers';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { RootScreenProps } from '@/navigation/types';
-import { getPackagePalette } from '@/theme/productsColors';
+import { getPackagePalette } from '@/theme';
 import { FitNotice } from './detail/FitNotice';
 import { FullIngredientList, KeyIngredients } from './detail/IngredientSections';
 import { OfferList } from './detail/OfferList';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Account } from '@/api/account';
-import { FaceMap } from '@/components/FaceMap';
-import { HeroBackground } from '@/components/HeroBackground';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { HeroBackground } from '@/components/ui/HeroBackground';
+import { LineFace } from '@/components/ui/LineFace';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
 import { formatPhone } from '@/formatting/phone';
 import { colors, radii, spacing } from '@/theme';
@@ -26,7 +26,7 @@ export function AccountCard({ account }: { account: Account }) {
         </Text>
       </Column>
       <Column>
-        <FaceMap width={60} isOnDark />
+        <LineFace width={60} isOnDark />
       </Column>
     </Row>
   );

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
 import { useAnalysisHistory, useDeleteAllAnalyses } from '@/api/analysis';
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ActionCard } from '@/components/ui/ActionCard';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatDate } from '@/formatting/dates';
 import { showToast } from '@/store/toast';
-import { ActionCard } from './ActionCard';
 import { RevokeConsentSheet } from './RevokeConsentSheet';
 
 export function AnalysisConsentCard() {

@@ -4,14 +4,14 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters';
 import { fetchDataExport } from '@/api/dataRights';
-import { Button } from '@/components/Button';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { BackHeader, PageTitle } from '@/components/Headers';
-import { Screen } from '@/components/Screen';
-import { toIsoDate } from '@/formatting/dates';
+import { ActionCard } from '@/components/ui/ActionCard';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { BackHeader, PageTitle } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
+import { toIsoDate } from '@/domain/dates';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
-import { ActionCard } from './ActionCard';
 
 export function DataRightsScreen({ navigation }: RootScreenProps<'DataRights'>) {
   const { t } = useTranslation(undefined, { keyPrefix: 'profile.dataRights' });

@@ -6,15 +6,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
 import { useDeleteAccount } from '@/api/dataRights';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { BackHeader, PageTitle } from '@/components/Headers';
-import { IconTile } from '@/components/IconTile';
-import { Screen } from '@/components/Screen';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { BackHeader, PageTitle } from '@/components/ui/Headers';
+import { IconTile } from '@/components/ui/IconTile';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 
 /** The same word in every language. */
 const CONFIRMATION_WORD = 'DELETE';
@@ -25,14 +25,14 @@ const CONSEQUENCES = [
   { key: 'reviews', icon: StarIcon },
 ] as const;
 
-const LISTING_CONSEQUENCE = { key: 'listing', icon: StethoscopeIcon } as const;
+const PROFESSIONAL_CONSEQUENCE = { key: 'professional', icon: StethoscopeIcon } as const;
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'profile.deletion' });
   const isProfessional = useAccount().data?.role === 'professional';
   const deleteAccount = useDeleteAccount();
   const [confirmation, setConfirmation] = useState('');
-  const consequences = isProfessional ? [...CONSEQUENCES, LISTING_CONSEQUENCE] : CONSEQUENCES;
+  const consequences = isProfessional ? [...CONSEQUENCES, PROFESSIONAL_CONSEQUENCE] : CONSEQUENCES;
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount, useSaveProfile } from '@/api/account';
+import { useAccount } from '@/api/account';
+import { useSaveProfile } from '@/api/profile';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 import { EditProfileForm } from './EditProfileForm';

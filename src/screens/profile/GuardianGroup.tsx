@@ -1,10 +1,10 @@
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '@/api/client';
-import { ListRow } from '@/components/List';
+import type { Schemas } from '@/api/types';
+import { ListRow } from '@/components/ui/List';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { formatDate } from '@/formatting/dates';
 import { formatPhone } from '@/formatting/phone';
-import { SettingsGroup } from './SettingsGroup';
 
 export function GuardianGroup({ guardian }: { guardian: Schemas['Guardian'] }) {
   const { t } = useTranslation();

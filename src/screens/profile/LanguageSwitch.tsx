@@ -1,10 +1,10 @@
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useChangeLanguage } from '@/api/account';
-import { ListRow } from '@/components/List';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Column } from '@/components/Stack';
+import { useChangeLanguage } from '@/api/profile';
+import { ListRow } from '@/components/ui/List';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column } from '@/components/ui/Stack';
 import { getLanguage } from '@/locales/i18n';
 import type { Language } from '@/locales/resources';
 import { showToast } from '@/store/toast';

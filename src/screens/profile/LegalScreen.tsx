@@ -1,11 +1,11 @@
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { BackHeader, PageTitle } from '@/components/Headers';
-import { ListCard, ListRow } from '@/components/List';
-import { Screen } from '@/components/Screen';
-import { Column } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { BackHeader, PageTitle } from '@/components/ui/Headers';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 

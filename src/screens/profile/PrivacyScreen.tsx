@@ -6,14 +6,14 @@ import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { BackHeader, PageTitle } from '@/components/Headers';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/List';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/Button';
+import { BackHeader, PageTitle } from '@/components/ui/Headers';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import type { RootScreenProps } from '@/navigation/types';
 import { AnalysisConsentCard } from './AnalysisConsentCard';
-import { SettingsGroup } from './SettingsGroup';
 
 const INVENTORY = [
   {

@@ -10,9 +10,9 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useTranslation } from 'react-i18next';
 import type { Profile } from '@/api/account';
-import { ListRow } from '@/components/List';
+import { ListRow } from '@/components/ui/List';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import type { QuestionKey } from './questions/Question';
-import { SettingsGroup } from './SettingsGroup';
 import { formatToneLabel, useSkinEstimates } from './useSkinEstimates';
 
 function AnswerRow({

@@ -13,19 +13,19 @@ import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
-import { Button } from '@/components/Button';
-import { BackHeader } from '@/components/Headers';
-import { ListCard, ListRow } from '@/components/List';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { BackHeader } from '@/components/ui/Headers';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { Text } from '@/components/ui/Text';
+import { ADULT_AGE } from '@/domain/age';
 import type { RootScreenProps } from '@/navigation/types';
-import { ADULT_AGE } from '@/screens/auth/age';
 import { AccountCard } from './AccountCard';
 import { GuardianGroup } from './GuardianGroup';
 import { LanguageSwitch } from './LanguageSwitch';
 import { PersonalAnswers, SkinAnswers } from './ProfileAnswerGroups';
-import { SettingsGroup } from './SettingsGroup';
 import { SignOutSheet } from './SignOutSheet';
 
 const LINK_ICONS = {

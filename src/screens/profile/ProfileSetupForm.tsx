@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { BackHeader } from '@/components/Headers';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { BackHeader } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { Question, type QuestionKey } from './questions/Question';
 import type { ProfileAnswers } from './questions/types';

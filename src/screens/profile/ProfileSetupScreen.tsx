@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useAccount, useSaveProfile } from '@/api/account';
-import { ADULT_AGE } from '@/screens/auth/age';
+import { useAccount } from '@/api/account';
+import { useSaveProfile } from '@/api/profile';
+import { ADULT_AGE } from '@/domain/age';
 import { ProfileSetupForm } from './ProfileSetupForm';
 import { SignOutSheet } from './SignOutSheet';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRevokeAnalysisConsent } from '@/api/account';
 import { useDeleteAllAnalyses } from '@/api/analysis';
-import { Checkbox } from '@/components/Checkbox';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/store/toast';
 
 interface RevokeConsentSheetProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { colors, radii } from '@/theme';
 
 export function SetupProgress({ number, total }: { number: number; total: number }) {

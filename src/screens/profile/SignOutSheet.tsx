@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/api/auth';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 export function SignOutSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteAnalysis } from '@/api/analysis';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/store/toast';
 
 export interface DeletionTarget {

@@ -3,22 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { Analysis } from '@/api/analysis';
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { colors, spacing } from '@/theme';
-import { formatAnalysisDate } from './analysisDates';
-import { LineChart } from './chart/LineChart';
+import {
+  describeChange,
+  getChangeIcon,
+  getMetricLabel,
+  TREND_TONES,
+} from '@/components/analysis/metricPresentation';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import {
   compareMetric,
   getMethodDifference,
   getMetricKind,
   getMetricValue,
   type MetricKey,
-} from './comparison';
+} from '@/domain/comparison';
+import { colors, spacing } from '@/theme';
+import { formatAnalysisDate } from './analysisDates';
+import { LineChart } from './chart/LineChart';
 import { getItemAt } from './getItemAt';
-import { describeChange, getChangeIcon, getMetricLabel, TREND_TONES } from './metricPresentation';
 
 /** The analyses that measured `metricKey`, oldest first. */
 function getPoints(history: Analysis[], metricKey: MetricKey) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@/api/analysis';
-import { Chip, ChipScroller } from '@/components/Chip';
-import { Column } from '@/components/Stack';
-import { getMeasuredMetricKeys, type MetricKey } from './comparison';
+import { getMetricLabel } from '@/components/analysis/metricPresentation';
+import { Chip, ChipScroller } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Stack';
+import { getMeasuredMetricKeys, type MetricKey } from '@/domain/comparison';
 import { MetricCard } from './MetricCard';
-import { getMetricLabel } from './metricPresentation';
 
 /** The metric chips and the selected metric's chart. The latest main concern comes first. */
 export function MetricTrends({ history }: { history: Analysis[] }) {

@@ -4,18 +4,18 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/api/analysis';
-import { AnalysisZoneMap } from '@/components/AnalysisZoneMap';
-import { Badge } from '@/components/Badge';
-import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { AnalysisZoneMap } from '@/components/analysis/AnalysisZoneMap';
+import { TREND_TONES } from '@/components/analysis/metricPresentation';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { compareWithPrevious, getOverallTrend } from '@/domain/comparison';
 import { capitalize } from '@/formatting/text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '@/theme';
 import { formatAnalysisDate } from './analysisDates';
-import { compareWithPrevious, getOverallTrend } from './comparison';
-import { TREND_TONES } from './metricPresentation';
 
 interface TimelineEntry {
   analysis: Analysis;

@@ -1,6 +1,7 @@
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import type { Analysis } from '@/api/analysis';
-import { formatDate, toIsoDate } from '@/formatting/dates';
+import { toIsoDate } from '@/domain/dates';
+import { formatDate } from '@/formatting/dates';
 
 const MONTHS_PER_YEAR = 12;
 

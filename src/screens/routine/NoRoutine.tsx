@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters';
 import { useAnalysisHistory } from '@/api/analysis';
 import { useBuildRoutine } from '@/api/routine';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { QueryView } from '@/components/QueryView';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { QueryView } from '@/components/ui/QueryView';
 import { RoutineSkeleton } from './RoutineSkeleton';
 
 function AnalysisPrompt() {

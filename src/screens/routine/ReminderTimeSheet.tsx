@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Period } from '@/api/routine';
-import { getPeriodHours } from '@/api/routineSchedule';
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { Sheet } from '@/components/Sheet';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { getPeriodHours } from '@/domain/schedule';
 import { updateReminderSetting, useReminderSettings } from '@/store/reminderSettings';
 
 const MINUTE_STEP = 5;

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkUpdatesSeen, useRoutine } from '@/api/routine';
-import { Button } from '@/components/Button';
-import { BackHeader } from '@/components/Headers';
-import { Notice } from '@/components/Notice';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/Button';
+import { BackHeader } from '@/components/ui/Headers';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
 import type { RootScreenProps } from '@/navigation/types';
 import { RoutineSkeleton } from './RoutineSkeleton';
 import { RoutineUpdateSection } from './RoutineUpdateSection';

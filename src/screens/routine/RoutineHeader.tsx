@@ -3,8 +3,8 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { useTranslation } from 'react-i18next';
 import type { Period } from '@/api/routine';
-import { TabHeader } from '@/components/Headers';
-import { IconButton } from '@/components/IconButton';
+import { TabHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
 import { useReminderSettings } from '@/store/reminderSettings';
 
 const MINUTES_PER_STEP = 0.75;

@@ -2,10 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRoutine } from '@/api/routine';
-import { TabHeader } from '@/components/Headers';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { routineKeys, useRoutine } from '@/api/routine';
+import { stepLogKeys } from '@/api/stepLogs';
+import { TabHeader } from '@/components/ui/Headers';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
 import { NoRoutine } from './NoRoutine';
 import { RoutineSkeleton } from './RoutineSkeleton';
 import { RoutineView } from './RoutineView';
@@ -15,13 +16,13 @@ export function RoutineScreen() {
   const queryClient = useQueryClient();
   const query = useRoutine();
   const refresh = () =>
-    Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: ['stepLogs'] })]);
+    Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: stepLogKeys.all })]);
 
   // A tab stays mounted, so returning to it would not pick up a catalogue change by itself.
   useFocusEffect(
     useCallback(() => {
       void queryClient.refetchQueries(
-        { queryKey: ['routine'], stale: true },
+        { queryKey: routineKeys.all, stale: true },
         { cancelRefetch: false },
       );
     }, [queryClient]),

@@ -1,4 +1,4 @@
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 
 export function RoutineSkeleton() {
   return (

@@ -3,9 +3,9 @@ import { RefreshControl } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useScreenContentStyle } from '@/components/Screen';
+import type { ChecklistItem } from '@/components/routine/useRoutineChecklist';
+import { useScreenContentStyle } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import type { ChecklistItem } from '@/hooks/useRoutineChecklist';
 import { sizes } from '@/theme';
 
 interface StepListProps {

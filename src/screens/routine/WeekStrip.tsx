@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { RoutineStep } from '@/api/routine';
-import { useRecentTicks } from '@/api/stepLogs';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { useDoneStepLogs } from '@/api/stepLogs';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
 import { colors, radii } from '@/theme';
 import { type DayProgress, getWeekProgress } from './weekProgress';
@@ -67,7 +67,7 @@ function Day({ day, isToday }: { day: DayProgress; isToday: boolean }) {
 
 /** The last seven days of one period. A missed day is a plain dot, and no streak is counted. */
 export function WeekStrip({ steps, today }: { steps: RoutineStep[]; today: string }) {
-  const days = getWeekProgress(steps, useRecentTicks(), today);
+  const days = getWeekProgress(steps, useDoneStepLogs(), today);
   return (
     <Row>
       {days.map((day) => (

@@ -1,20 +1,14 @@
 import { setISODay } from 'date-fns/setISODay';
 import type { TFunction } from 'i18next';
-import type { Schemas } from '@/api/client';
 import type { RoutineStep } from '@/api/routine';
-import { isDailyStep } from '@/api/routineSchedule';
+import type { Schemas } from '@/api/types';
+import { isDailyStep } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
+import { formatList } from '@/formatting/lists';
 import { formatPrice, formatTone } from '@/formatting/numbers';
 import { capitalize } from '@/formatting/text';
 
 type StepReason = Schemas['StepReason'];
-
-// Hermes has no Intl.ListFormat.
-function joinList(t: TFunction, items: string[]): string {
-  const last = items.at(-1) ?? '';
-  if (items.length < 2) return last;
-  return t('routine.list', { start: items.slice(0, -1).join(', '), last });
-}
 
 export function describeReason(t: TFunction, reason: StepReason): string {
   switch (reason.code) {
@@ -37,7 +31,7 @@ export function describeReason(t: TFunction, reason: StepReason): string {
       return t('routine.reason.spf', { spf: reason.spf });
     case 'free_of': {
       const names = reason.sensitivities.map((key) => t(`terms.sensitivity.${key}`).toLowerCase());
-      return t('routine.reason.free_of', { ingredients: joinList(t, names) });
+      return t('routine.reason.free_of', { ingredients: formatList(t, names) });
     }
     case 'budget':
       return t('routine.reason.budget', { price: formatPrice(reason.limitCents) });
@@ -54,7 +48,7 @@ export function describeMainReason(t: TFunction, [reason]: StepReason[]): string
 export function describeFrequency(t: TFunction, step: RoutineStep): string {
   if (isDailyStep(step)) return t(`routine.step.everyDay.${step.period}`);
   const days = step.weekdays.map((weekday) => formatDate(setISODay(0, weekday), 'weekday'));
-  return t('routine.step.onNights', { days: joinList(t, days) });
+  return t('routine.step.onNights', { days: formatList(t, days) });
 }
 
 export function getProductName(t: TFunction, step: RoutineStep): string {

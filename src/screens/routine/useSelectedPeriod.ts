@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Period } from '@/api/routine';
-import { getCurrentPeriod, getStepDate } from '@/api/routineSchedule';
+import { getCurrentPeriod, getStepDate } from '@/domain/schedule';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 
 /** The current period, or the one that the user selected until the next period starts. */

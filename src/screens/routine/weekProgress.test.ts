@@ -4,7 +4,7 @@ import { getWeekProgress } from './weekProgress';
 
 const SUNDAY = '2027-01-10';
 const cleanser = createStep({ category: 'cleanser' });
-const saturdayTick = createStepLog({ date: '2027-01-09', category: 'cleanser' });
+const saturdayLog = createStepLog({ date: '2027-01-09', category: 'cleanser' });
 
 describe('getWeekProgress', () => {
   it('counts a step only on its weekdays', () => {
@@ -16,7 +16,7 @@ describe('getWeekProgress', () => {
   it('keeps a past day complete after a step is added', () => {
     const newSerum = createStep({ category: 'serum', scheduledSince: SUNDAY });
 
-    const days = getWeekProgress([cleanser, newSerum], [saturdayTick], SUNDAY);
+    const days = getWeekProgress([cleanser, newSerum], [saturdayLog], SUNDAY);
 
     expect(days.slice(-2)).toEqual([
       { date: '2027-01-09', doneCount: 1, dueCount: 1 },
@@ -25,7 +25,7 @@ describe('getWeekProgress', () => {
   });
 
   it("ignores the other period's ticks", () => {
-    const days = getWeekProgress([cleanser], [{ ...saturdayTick, period: 'pm' }], SUNDAY);
+    const days = getWeekProgress([cleanser], [{ ...saturdayLog, period: 'pm' }], SUNDAY);
 
     expect(days.at(-2)?.doneCount).toBe(0);
   });

@@ -1,6 +1,6 @@
 import type { RoutineStep } from '@/api/routine';
-import { getWeekDates, isRestDay } from '@/api/routineSchedule';
 import type { StepLog } from '@/api/stepLogs';
+import { getWeekDates, isRestDay } from '@/domain/schedule';
 
 export interface DayProgress {
   date: string;

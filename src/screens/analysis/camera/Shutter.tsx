@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii } from '@/theme';
 
 const SHUTTER_SIZE = 76;

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Row } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
 import { useBottomMargin } from '@/hooks/useBottomInset';
-import { colors, sizes, spacing } from '@/theme';
-import { CloseButton } from '../CloseButton';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { colors, sizes, spacing } from '@/theme';
 
 /** These screens do not scroll, so larger text would leave no room for the face. */
 const MAX_FONT_SCALE = 1.3;

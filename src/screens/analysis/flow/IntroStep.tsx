@@ -5,15 +5,15 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGrantAnalysisConsent } from '@/api/account';
-import { Button } from '@/components/Button';
-import { Checkbox } from '@/components/Checkbox';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { FaceMap } from '@/components/FaceMap';
-import { PageTitle } from '@/components/Headers';
-import { ListCard, ListRow } from '@/components/List';
-import { Screen } from '@/components/Screen';
-import { Column, Row } from '@/components/Stack';
-import { CloseButton } from '../CloseButton';
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { PageTitle } from '@/components/ui/Headers';
+import { LineFace } from '@/components/ui/LineFace';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const ASSURANCES = [
@@ -73,7 +73,7 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
             description={t('analysis.intro.description')}
           />
         </Column>
-        {!isShortScreen && <FaceMap width={104} hasContourLines />}
+        {!isShortScreen && <LineFace width={104} hasContourLines />}
       </Row>
       <ListCard>
         {ASSURANCES.map(({ key, icon }) => (

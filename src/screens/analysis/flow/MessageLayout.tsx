@@ -1,11 +1,11 @@
 import type { Icon } from 'phosphor-react-native';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
-import { PageTitle } from '@/components/Headers';
-import { Screen } from '@/components/Screen';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PageTitle } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { CloseButton } from '../CloseButton';
 
 interface MessageLayoutProps {
   icon: Icon;

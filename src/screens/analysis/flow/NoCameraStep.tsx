@@ -4,8 +4,8 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters';
-import { Button } from '@/components/Button';
-import { ListCard, ListRow } from '@/components/List';
+import { Button } from '@/components/ui/Button';
+import { ListCard, ListRow } from '@/components/ui/List';
 import { MessageLayout } from './MessageLayout';
 
 interface NoCameraStepProps {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { MessageLayout } from './MessageLayout';
 
 export function OfflineStep() {

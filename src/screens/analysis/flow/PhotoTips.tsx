@@ -11,9 +11,9 @@ import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UserFocusIcon } from 'phosphor-react-native/src/icons/UserFocus';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme';
 
 const TIP_ICONS = {

@@ -1,6 +1,6 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { MessageLayout } from './MessageLayout';
 import { PhotoTips } from './PhotoTips';
 import { RETAKE_HINTS, type RetakeReason } from './retakeHints';

@@ -3,8 +3,8 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Stack';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
 import { radii } from '@/theme';
 import { CaptureCaption, CaptureLayout } from './CaptureLayout';
 import type { Photo } from './usePhotoUpload';

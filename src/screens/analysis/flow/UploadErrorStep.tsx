@@ -3,7 +3,7 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
 import { ConnectionError, hasErrorCode } from '@/api/errors';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { MessageLayout } from './MessageLayout';
 

@@ -3,8 +3,8 @@ import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { SunDimIcon } from 'phosphor-react-native/src/icons/SunDim';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '@/components/List';
-import { Sheet } from '@/components/Sheet';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Sheet } from '@/components/ui/Sheet';
 
 const TOPICS = [
   { key: 'measure', icon: ScanIcon },

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import { useBuildRoutine } from '@/api/routine';
-import { Button } from '@/components/Button';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { Row } from '@/components/Stack';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Row } from '@/components/ui/Stack';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
 interface ResultActionsProps {
   isProfessionalPrimary: boolean;
-  onOpenTab: (tab: 'Routine' | 'Doctors') => void;
+  onOpenTab: (tab: 'Routine' | 'Professionals') => void;
 }
 
 export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultActionsProps) {
@@ -32,7 +32,7 @@ export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultAction
           variant={isProfessionalPrimary ? 'primary' : 'secondary'}
           isCompact={isCompact}
           label={t('analysis.result.seeProfessional')}
-          onPress={() => onOpenTab('Doctors')}
+          onPress={() => onOpenTab('Professionals')}
           style={styles.button}
         />
         <Button

@@ -5,7 +5,7 @@ import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@/api/analysis';
-import { ListCard, ListRow } from '@/components/List';
+import { ListCard, ListRow } from '@/components/ui/List';
 import { MethodSheet } from './MethodSheet';
 
 /** The method of the estimates, and the ways to correct them. */

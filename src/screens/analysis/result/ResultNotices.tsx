@@ -4,12 +4,12 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
 import { type Analysis, type Concern, useAnalysisHistory } from '@/api/analysis';
-import { Notice } from '@/components/Notice';
+import { formatZones } from '@/components/analysis/result/formatZones';
+import { Notice } from '@/components/ui/Notice';
+import { ADULT_AGE } from '@/domain/age';
 import { formatList } from '@/formatting/lists';
 import { formatTone } from '@/formatting/numbers';
 import { capitalize } from '@/formatting/text';
-import { ADULT_AGE } from '@/screens/auth/age';
-import { formatZones } from './formatZones';
 
 /** Says where the routine follows something other than this analysis. */
 export function RoutineBasisNotices({ analysis }: { analysis: Analysis }) {

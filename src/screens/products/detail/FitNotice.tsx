@@ -5,7 +5,7 @@ import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@/api/products';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { describeFit } from './describeFit';
 
 const VERDICT_STYLES = {

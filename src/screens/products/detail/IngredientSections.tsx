@@ -1,11 +1,11 @@
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@/api/products';
-import { Card } from '@/components/Card';
-import { SectionHeader } from '@/components/Headers';
-import { ListCard, ListRow } from '@/components/List';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/Headers';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 export function KeyIngredients({ product }: { product: Product }) {
   const { t } = useTranslation();

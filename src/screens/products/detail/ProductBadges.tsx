@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@/api/products';
-import { Badge } from '@/components/Badge';
-import { Row } from '@/components/Stack';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Stack';
 import { formatTone } from '@/formatting/numbers';
 import { capitalize } from '@/formatting/text';
 import { terms } from '@/locales/pt-BR/terms';

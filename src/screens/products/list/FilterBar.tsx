@@ -3,7 +3,7 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipScroller } from '@/components/Chip';
+import { Chip, ChipScroller } from '@/components/ui/Chip';
 import { getFilterOptions } from './filterOptions';
 import {
   DEFAULT_FILTERS,

@@ -2,12 +2,12 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProductFacets } from '@/api/products';
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { InlineQueryView } from '@/components/InlineQueryView';
-import { Sheet } from '@/components/Sheet';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { InlineQueryView } from '@/components/ui/InlineQueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/formatting/numbers';
 import { getFilterOptions } from './filterOptions';
 import {

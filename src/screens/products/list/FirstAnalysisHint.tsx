@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 
 /** Until the first analysis, "for my skin" can use only the profile. */
 export function FirstAnalysisHint() {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProductSummary } from '@/api/products';
-import { Card } from '@/components/Card';
-import { ProductImage } from '@/components/ProductImage';
-import { Column } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { ProductImage } from '@/components/products/ProductImage';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatPrice } from '@/formatting/numbers';
 import { spacing } from '@/theme';
 

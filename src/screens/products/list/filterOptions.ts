@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Schemas } from '@/api/client';
+import type { Schemas } from '@/api/types';
 import { terms } from '@/locales/pt-BR/terms';
 import type { FilterSection, PriceRange, ProductFilters } from './productFilters';
 

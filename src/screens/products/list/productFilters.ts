@@ -1,5 +1,5 @@
-import type { Schemas } from '@/api/client';
 import type { ProductQuery } from '@/api/products';
+import type { Schemas } from '@/api/types';
 
 /** In whole reais. A price equal to `max` belongs to the range, and one equal to `min` does not. */
 export interface PriceRange {

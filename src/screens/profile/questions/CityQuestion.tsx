@@ -1,11 +1,11 @@
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { CitySearch } from '@/components/CitySearch';
-import { ListCard, ListRow } from '@/components/List';
-import { Column } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { CitySearch } from '@/components/cities/CitySearch';
+import { Button } from '@/components/ui/Button';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Column } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
 import { ClimateQuestion } from './ClimateQuestion';
 import type { QuestionProps } from './types';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { PageTitle } from '@/components/Headers';
-import { Column } from '@/components/Stack';
+import { PageTitle } from '@/components/ui/Headers';
+import { Column } from '@/components/ui/Stack';
 import { BudgetQuestion } from './BudgetQuestion';
 import { CityQuestion } from './CityQuestion';
 import { ClimateQuestion } from './ClimateQuestion';

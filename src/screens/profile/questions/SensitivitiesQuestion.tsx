@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '@/api/client';
-import { OptionCard } from '@/components/OptionCard';
-import { Column } from '@/components/Stack';
+import type { Schemas } from '@/api/types';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { Column } from '@/components/ui/Stack';
 import type { QuestionProps } from './types';
 
 type Sensitivity = Schemas['Sensitivity'];

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
-import { OptionCard } from '@/components/OptionCard';
-import { Column } from '@/components/Stack';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { Column } from '@/components/ui/Stack';
 import type { ProfileAnswers, QuestionProps } from './types';
 
 type OptionContent = Omit<ComponentProps<typeof OptionCard>, 'isSelected' | 'onPress'>;

@@ -7,8 +7,7 @@ import {
   Path,
   Rect,
 } from '@shopify/react-native-skia';
-import { colors } from '@/theme';
-import { chartAreaGradient } from '@/theme/progressColors';
+import { chartAreaGradient, colors } from '@/theme';
 import { getItemAt } from '../getItemAt';
 import { CHART_HEIGHT, type ChartLayout, PLOT_INSET } from './chartLayout';
 

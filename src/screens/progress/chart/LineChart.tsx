@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { textStyles } from '@/theme';
 import { ChartCanvas } from './ChartCanvas';
 import {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/theme';
 
 interface AdherenceCardProps {

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@/api/analysis';
-import { Chip } from '@/components/Chip';
-import { MonthCalendar, toIsoMonth } from '@/components/MonthCalendar';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Chip } from '@/components/ui/Chip';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { toIsoMonth } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
 import { getAnalysisDate } from '../analysisDates';
 import { getItemAt } from '../getItemAt';

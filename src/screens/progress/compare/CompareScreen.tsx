@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { BackHeader } from '@/components/Headers';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BackHeader } from '@/components/ui/Headers';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Comparison } from './Comparison';
 
 const skeleton = (

@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@/api/analysis';
 import { useAdherence } from '@/api/stepLogs';
-import { SectionHeader } from '@/components/Headers';
-import { InlineQueryView } from '@/components/InlineQueryView';
-import { Notice } from '@/components/Notice';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { getAnalysisDate } from '../analysisDates';
+import { getMetricLabel } from '@/components/analysis/metricPresentation';
+import { SectionHeader } from '@/components/ui/Headers';
+import { InlineQueryView } from '@/components/ui/InlineQueryView';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import {
   compareAnalyses,
   getMeasuredMetricKeys,
   getMethodDifference,
   getOverallTrend,
-} from '../comparison';
+} from '@/domain/comparison';
+import { getAnalysisDate } from '../analysisDates';
 import { getItemAt } from '../getItemAt';
-import { getMetricLabel } from '../metricPresentation';
 import { AdherenceCard } from './AdherenceCard';
 import { AnalysisPicker } from './AnalysisPicker';
 import { type AnalysisPair, ComparisonHero, type Side } from './ComparisonHero';

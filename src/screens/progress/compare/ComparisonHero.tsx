@@ -3,15 +3,15 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Analysis } from '@/api/analysis';
-import { AnalysisZoneMap } from '@/components/AnalysisZoneMap';
-import { Button } from '@/components/Button';
-import { HeroCard } from '@/components/HeroCard';
-import { Column, Row } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { AnalysisZoneMap } from '@/components/analysis/AnalysisZoneMap';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Column, Row } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
+import type { Trend } from '@/domain/comparison';
 import { capitalize } from '@/formatting/text';
 import { spacing } from '@/theme';
 import { formatAnalysisDate } from '../analysisDates';
-import type { Trend } from '../comparison';
 
 const SIDES = ['before', 'after'] as const;
 

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/Badge';
-import { ListCard } from '@/components/List';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import {
+  describeChange,
+  getChangeIcon,
+  getMetricLabel,
+  TREND_TONES,
+} from '@/components/analysis/metricPresentation';
+import { Badge } from '@/components/ui/Badge';
+import { ListCard } from '@/components/ui/List';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { isConcernKey, type MetricChange } from '@/domain/comparison';
 import { concernColors, radii, spacing } from '@/theme';
-import { isConcernKey, type MetricChange } from '../comparison';
-import { describeChange, getChangeIcon, getMetricLabel, TREND_TONES } from '../metricPresentation';
 
 function MetricChangeRow({ change }: { change: MetricChange }) {
   const { t } = useTranslation();

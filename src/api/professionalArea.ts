@@ -1,0 +1,102 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { appointmentKeys, useBookingMutation } from './appointments';
+import { requestApi } from './client';
+import { usePagedQuery } from './pagedQuery';
+import type { Schemas } from './types';
+
+export type OwnProfessional = Schemas['OwnListing'];
+export type ProfessionalAppointment = Schemas['Visit'];
+export type PendingReview = Schemas['PendingReview'];
+
+// These queries hold patients' data, so none of them is persisted on the device.
+const ROOT_KEY = [...appointmentKeys.all, 'professionalArea'];
+
+export const professionalAreaKeys = {
+  all: ROOT_KEY,
+  agenda: (date: string) => [...ROOT_KEY, 'agenda', date],
+  openAppointments: [...ROOT_KEY, 'openAppointments'],
+  pendingReviews: [...ROOT_KEY, 'pendingReviews'],
+  sharedAnalysis: (appointmentId: string) => [...ROOT_KEY, 'analysis', appointmentId],
+} as const;
+
+export function useOwnProfessional() {
+  return useQuery({
+    queryKey: professionalAreaKeys.all,
+    queryFn: ({ signal }) => requestApi((api) => api.GET('/me/listing'), { signal }),
+  });
+}
+
+export function useRefreshProfessionalArea() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: professionalAreaKeys.all });
+}
+
+export function useAgenda(date: string) {
+  const params = { query: { date } };
+  return useQuery({
+    queryKey: professionalAreaKeys.agenda(date),
+    queryFn: ({ signal }) =>
+      requestApi((api) => api.GET('/me/listing/agenda', { params }), { signal }),
+  });
+}
+
+/** The appointments to confirm, decline or complete. */
+export function useOpenAppointments() {
+  return usePagedQuery({
+    queryKey: professionalAreaKeys.openAppointments,
+    fetchPage: (cursor, signal) => {
+      const params = { query: { cursor } };
+      return requestApi((api) => api.GET('/me/listing/pending-visits', { params }), { signal });
+    },
+  });
+}
+
+export function usePendingReviews() {
+  return usePagedQuery({
+    queryKey: professionalAreaKeys.pendingReviews,
+    fetchPage: (cursor, signal) => {
+      const params = { query: { cursor } };
+      return requestApi((api) => api.GET('/me/listing/pending-reviews', { params }), { signal });
+    },
+  });
+}
+
+/** Dropped from memory once unused, because the patient can end the access at any time. */
+export function useSharedAnalysis(id: string) {
+  const params = { path: { id } };
+  return useQuery({
+    queryKey: professionalAreaKeys.sharedAnalysis(id),
+    queryFn: ({ signal }) =>
+      requestApi((api) => api.GET('/me/listing/visits/{id}/analysis', { params }), { signal }),
+    gcTime: 0,
+  });
+}
+
+async function addSlots(body: Schemas['NewSlot'] | Schemas['SlotPattern']) {
+  if ('weekdays' in body)
+    return requestApi((api) => api.POST('/me/listing/slot-patterns', { body }));
+  await requestApi((api) => api.POST('/me/listing/slots', { body }));
+  return { createdCount: 1, skippedCount: 0 };
+}
+
+/** Adds one slot or a weekly pattern. */
+export function useAddSlots() {
+  return useBookingMutation(addSlots);
+}
+
+export function useRemoveSlot() {
+  return useBookingMutation((id: string) =>
+    requestApi((api) => api.DELETE('/me/listing/slots/{id}', { params: { path: { id } } })),
+  );
+}
+
+export function useDecideReview(id: string) {
+  return useBookingMutation((isVerified: boolean) =>
+    requestApi((api) =>
+      api.PATCH('/reviews/{id}', {
+        params: { path: { id } },
+        body: { doctorVerified: isVerified },
+      }),
+    ),
+  );
+}

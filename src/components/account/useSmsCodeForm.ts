@@ -1,0 +1,20 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { ApiError } from '@/api/errors';
+import { createFieldSchemas } from './fieldSchemas';
+
+/** A form whose one field is an SMS code. A code that the server refuses is cleared. */
+export function useSmsCodeForm(confirmation: UseMutationResult<unknown, Error, string>) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, reset } = useForm({
+    defaultValues: { code: '' },
+    resolver: valibotResolver(v.object({ code: createFieldSchemas(t).smsCode })),
+  });
+  const submit = handleSubmit(({ code }) =>
+    confirmation.mutate(code, { onError: (error) => error instanceof ApiError && reset() }),
+  );
+  return { control, submit };
+}

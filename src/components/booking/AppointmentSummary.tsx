@@ -1,0 +1,88 @@
+import type { Icon } from 'phosphor-react-native';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { AppointmentStatus } from '@/api/appointments';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/formatting/dates';
+import { formatSlotStart, type LocalStart } from '@/formatting/slots';
+import { colors, radii, spacing, type Tone } from '@/theme';
+import { TimeZoneLabel } from './TimeZoneLabel';
+
+const STATUS_BADGES: Record<AppointmentStatus, { tone: Tone; icon: Icon }> = {
+  pending: { tone: 'warning', icon: ClockIcon },
+  confirmed: { tone: 'success', icon: CheckIcon },
+  completed: { tone: 'accent', icon: ChecksIcon },
+  declined: { tone: 'neutral', icon: XIcon },
+  cancelled: { tone: 'neutral', icon: XIcon },
+};
+
+interface AppointmentSummaryProps {
+  start: LocalStart;
+  /** The other party. */
+  name: string;
+  detail?: string;
+  status?: AppointmentStatus;
+  /** Shown at the end of the status line. */
+  trailing?: ReactNode;
+}
+
+/** When, with whom, and how an appointment stands. */
+export function AppointmentSummary(props: AppointmentSummaryProps) {
+  const { start, name, detail, status, trailing } = props;
+  const { t } = useTranslation();
+  const isThisYear = start.localDate.startsWith(String(new Date().getFullYear()));
+  return (
+    <Column gap="md">
+      <Row gap="md">
+        <Column aria-hidden={isThisYear} style={styles.dateTile}>
+          <Text variant="label" color="accent">
+            {formatDate(start.localDate, 'shortMonth')}
+          </Text>
+          <Text variant="section">{Number(start.localDate.slice(8))}</Text>
+          {!isThisYear && (
+            <Text variant="tab" color="textSecondary">
+              {start.localDate.slice(0, 4)}
+            </Text>
+          )}
+        </Column>
+        <Column isFlexible>
+          <Text variant="cardTitle">{name}</Text>
+          <Text variant="small">{formatSlotStart(start)}</Text>
+          {detail && (
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+          <TimeZoneLabel start={start} />
+        </Column>
+      </Row>
+      {status && (
+        <Row gap="sm">
+          <Row isFlexible>
+            <Badge label={t(`booking.appointments.status.${status}`)} {...STATUS_BADGES[status]} />
+          </Row>
+          {trailing}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateTile: {
+    minWidth: 56,
+    minHeight: 60,
+    padding: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.tint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,11 @@
+import { Skeleton, SkeletonBlock } from './Skeleton';
+
+export function CardsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={176} />
+      <SkeletonBlock height={176} />
+      <SkeletonBlock height={176} />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function CloseButton({ isOnDark }: { isOnDark?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={XIcon}
+      variant={isOnDark ? 'onDark' : 'card'}
+      accessibilityLabel={t('common.close')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}

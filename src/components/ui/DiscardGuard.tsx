@@ -1,0 +1,24 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Asks before the user leaves a screen that holds unsent text. */
+export function DiscardGuard({ hasUnsentText }: { hasUnsentText: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasUnsentText, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== undefined}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

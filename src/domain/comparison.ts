@@ -1,0 +1,103 @@
+import type { Schemas } from '@/api/types';
+
+type Analysis = Schemas['Analysis'];
+
+export type MetricKey = keyof Analysis['measurementNoise'];
+
+/** `changed` has no verdict: a change in oiliness, or metrics that moved in both directions. */
+export type Trend = 'stable' | 'improved' | 'worsened' | 'changed';
+
+export interface MetricChange {
+  metricKey: MetricKey;
+  before: number;
+  after: number;
+  delta: number;
+  trend: Trend;
+}
+
+/** The trend of a rise and of a fall. Less oil helps oily skin and harms dry skin. */
+const DIRECTION_TRENDS = {
+  texture: { rise: 'improved', fall: 'worsened' },
+  oiliness: { rise: 'changed', fall: 'changed' },
+  concern: { rise: 'worsened', fall: 'improved' },
+} as const;
+
+const METRIC_KEYS: MetricKey[] = [
+  'texture',
+  'oiliness',
+  'acne',
+  'spots',
+  'redness',
+  'pores',
+  'dark_circles',
+  'dehydration',
+  'wrinkles',
+];
+
+export function isConcernKey(key: MetricKey): key is keyof Analysis['severities'] {
+  return key !== 'texture' && key !== 'oiliness';
+}
+
+export function getMetricKind(key: MetricKey): keyof typeof DIRECTION_TRENDS {
+  return isConcernKey(key) ? 'concern' : key;
+}
+
+/** `null` when the metric was not measured, as wrinkles never are for a minor. */
+export function getMetricValue(analysis: Analysis, key: MetricKey): number | null {
+  return isConcernKey(key) ? analysis.severities[key] : analysis[key];
+}
+
+export function getMeasuredMetricKeys(analyses: Analysis[]): MetricKey[] {
+  return METRIC_KEYS.filter((key) =>
+    analyses.some((analysis) => getMetricValue(analysis, key) !== null),
+  );
+}
+
+/** A change within the model's retake noise is `stable`. Undefined if either value is missing. */
+export function compareMetric(
+  earlier: Analysis,
+  later: Analysis,
+  metricKey: MetricKey,
+): MetricChange | undefined {
+  const before = getMetricValue(earlier, metricKey);
+  const after = getMetricValue(later, metricKey);
+  if (before === null || after === null) return undefined;
+
+  const delta = after - before;
+  const noise = Math.max(earlier.measurementNoise[metricKey], later.measurementNoise[metricKey]);
+  const direction = delta > 0 ? 'rise' : 'fall';
+  const trend =
+    Math.abs(delta) <= noise ? 'stable' : DIRECTION_TRENDS[getMetricKind(metricKey)][direction];
+  return { metricKey, before, after, delta, trend };
+}
+
+/** The metrics that both analyses measured: changes beyond the noise first, from the largest. */
+export function compareAnalyses(earlier: Analysis, later: Analysis): MetricChange[] {
+  const getMagnitude = ({ trend, delta }: MetricChange) =>
+    trend === 'stable' ? 0 : Math.abs(delta);
+  return METRIC_KEYS.flatMap((key) => compareMetric(earlier, later, key) ?? []).sort(
+    (left, right) => getMagnitude(right) - getMagnitude(left),
+  );
+}
+
+export function getOverallTrend(changes: MetricChange[]): Trend {
+  const trends = new Set(changes.map(({ trend }) => trend));
+  if (trends.has('improved')) return trends.has('worsened') ? 'changed' : 'improved';
+  if (trends.has('worsened')) return 'worsened';
+  return trends.has('changed') ? 'changed' : 'stable';
+}
+
+/** Why two analyses may differ even on unchanged skin, or undefined if they were measured alike. */
+export function getMethodDifference(left: Analysis, right: Analysis) {
+  if (left.source !== right.source) return 'source';
+  if (left.modelVersion !== right.modelVersion) return 'modelVersion';
+  return undefined;
+}
+
+/** The changes since the last earlier analysis measured alike. `history` is newest first. */
+export function compareWithPrevious(analysis: Analysis, history: Analysis[]) {
+  const previous = history
+    .slice(history.indexOf(analysis) + 1)
+    .find((other) => !getMethodDifference(other, analysis));
+  return previous && compareAnalyses(previous, analysis);
+}

@@ -1,0 +1,11 @@
+import { format } from 'date-fns/format';
+
+/** The date in the device's time zone, as YYYY-MM-DD. */
+export function toIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** The YYYY-MM part of a YYYY-MM-DD date. */
+export function toIsoMonth(isoDate: string): string {
+  return isoDate.slice(0, 7);
+}

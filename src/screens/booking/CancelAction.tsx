@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { type Appointment, useChangeAppointmentStatus } from '@/api/appointments';
+import { CardAction } from '@/components/ui/CardAction';
+import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
+import { formatSlotStart } from '@/formatting/slots';
+
+interface CancelActionProps {
+  appointment: Appointment;
+  otherPartyName: string;
+}
+
+export function CancelAction({ appointment, otherPartyName }: CancelActionProps) {
+  const { t } = useTranslation();
+  const changeStatus = useChangeAppointmentStatus(appointment.id);
+  const when = formatSlotStart(appointment);
+  return (
+    <ConfirmedAction
+      title={t('booking.appointments.cancelTitle')}
+      message={t('booking.appointments.cancelMessage', { when, name: otherPartyName })}
+      confirmLabel={t('booking.appointments.cancelConfirm')}
+      successMessage={t('booking.appointments.cancelled')}
+      runAction={() => changeStatus.mutateAsync('cancelled')}
+    >
+      {(ask) => (
+        <CardAction variant="secondary" label={t('booking.appointments.cancel')} onPress={ask} />
+      )}
+    </ConfirmedAction>
+  );
+}

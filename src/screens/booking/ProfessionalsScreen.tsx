@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '@/adapters/adapters';
+import { useAccount } from '@/api/account';
+import type { SearchFilters } from '@/api/professionals';
+import { Button } from '@/components/ui/Button';
+import { ChipScroller } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { LocationPicker } from './search/LocationPicker';
+import { SearchFilterChips } from './search/SearchFilterChips';
+import { SearchResults, type SearchView } from './search/SearchResults';
+import { type DevicePositionQuery, useDevicePosition } from './search/useDevicePosition';
+
+const VIEWS: SearchView[] = ['map', 'list'];
+
+/** The chosen city, else the device position, else the profile's city. */
+function useSearchOrigin(position: DevicePositionQuery, chosenCity: string | undefined) {
+  const profileCity = useAccount().data?.profile?.city;
+  if (chosenCity) return { city: chosenCity };
+  if (position.data?.status === 'found') return position.data.coordinates;
+  return profileCity ? { city: profileCity } : undefined;
+}
+
+function ProfessionalsHeader(props: { overline: string; onChangeLocation: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = (
+    <>
+      <IconButton
+        icon={MapPinIcon}
+        accessibilityLabel={t('booking.location.change')}
+        onPress={props.onChangeLocation}
+      />
+      <IconButton
+        icon={CalendarBlankIcon}
+        accessibilityLabel={t('booking.appointments.title')}
+        onPress={() => navigation.navigate('MyAppointments')}
+      />
+    </>
+  );
+  return <TabHeader overline={props.overline} title={t('booking.title')} action={actions} />;
+}
+
+export function ProfessionalsScreen() {
+  const { t } = useTranslation();
+  const { map } = useAdapters();
+  // On a short screen the card would cover most of the map, so the list opens first.
+  const isShort = useIsShortScreen();
+  const [view, setView] = useState<SearchView>(map.isAvailable && !isShort ? 'map' : 'list');
+  const [filters, setFilters] = useState<SearchFilters>({});
+  const [chosenCity, setChosenCity] = useState<string>();
+  const [isPickingLocation, setIsPickingLocation] = useState(false);
+  const position = useDevicePosition();
+  const origin = useSearchOrigin(position, chosenCity);
+  const openPicker = () => setIsPickingLocation(true);
+
+  if (isPickingLocation) {
+    const closePicker = () => setIsPickingLocation(false);
+    const chooseCity = (city: string | undefined) => {
+      setChosenCity(city);
+      closePicker();
+    };
+    return <LocationPicker position={position} onChoose={chooseCity} onClose={closePicker} />;
+  }
+
+  if (!origin) {
+    const overline = t('booking.search.noOrigin');
+    return (
+      <Screen header={<ProfessionalsHeader overline={overline} onChangeLocation={openPicker} />}>
+        <EmptyState
+          icon={MapPinIcon}
+          title={t('booking.location.promptTitle')}
+          message={t('booking.location.promptMessage')}
+        >
+          <Button label={t('booking.location.chooseCity')} onPress={openPicker} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      <ProfessionalsHeader
+        overline={
+          'city' in origin
+            ? t('booking.search.nearCity', { city: origin.city })
+            : t('booking.search.nearYou')
+        }
+        onChangeLocation={openPicker}
+      />
+      <ChipScroller>
+        {map.isAvailable && (
+          <View style={styles.viewControl}>
+            <SegmentedControl
+              options={VIEWS.map((value) => ({ value, label: t(`booking.search.view.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </View>
+        )}
+        <SearchFilterChips filters={filters} onChange={setFilters} />
+      </ChipScroller>
+    </>
+  );
+  return (
+    <SearchResults
+      header={header}
+      view={view}
+      origin={origin}
+      filters={filters}
+      onClearFilters={() => setFilters({})}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ viewControl: { minWidth: 148 } });

@@ -1,0 +1,71 @@
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AppointmentPeriod, useAppointments } from '@/api/appointments';
+import { Button } from '@/components/ui/Button';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BackHeader } from '@/components/ui/Headers';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
+import type { RootScreenProps } from '@/navigation/types';
+import { AppointmentCard } from './AppointmentCard';
+
+const PERIODS: AppointmentPeriod[] = ['upcoming', 'past'];
+
+export function MyAppointmentsScreen({ navigation }: RootScreenProps<'MyAppointments'>) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
+  // Both load at once, so that switching does not wait.
+  const queries = { upcoming: useAppointments('upcoming'), past: useAppointments('past') };
+  const query = queries[period];
+
+  const header = (
+    <>
+      <BackHeader title={t('booking.appointments.title')} />
+      <SegmentedControl
+        options={PERIODS.map((value) => ({
+          value,
+          label: t(`booking.appointments.period.${value}`),
+        }))}
+        value={period}
+        onChange={setPeriod}
+      />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={CalendarBlankIcon}
+      title={t(`booking.appointments.empty.${period}.title`)}
+      message={t(`booking.appointments.empty.${period}.message`)}
+    >
+      <Button
+        label={t('booking.appointments.findProfessional')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Professionals' })}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      header={header}
+      onRefresh={() => Promise.all(PERIODS.map((value) => queries[value].refetch()))}
+    >
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
+        {(appointments) => (
+          <>
+            <OfflineBanner />
+            {appointments.length === 0 && emptyState}
+            {appointments.map((appointment) => (
+              <AppointmentCard key={appointment.id} appointment={appointment} />
+            ))}
+            <ShowMoreButton query={query} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

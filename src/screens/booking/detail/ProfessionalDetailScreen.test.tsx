@@ -1,0 +1,58 @@
+import { expect, it } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fakeApi } from '@test/fakeApi';
+import { createDetail, createPage, createSlot, PROFESSIONAL } from '@test/professionals';
+import { renderScreen } from '@test/renderScreen';
+import { ProfessionalDetailScreen } from './ProfessionalDetailScreen';
+
+const createReview = (text: string) => ({ id: text, stars: 5, text, month: '2027-01' });
+
+function renderDetail(detail = createDetail({ availableDates: ['2027-03-10', '2027-03-12'] })) {
+  fakeApi({
+    'GET /professionals/professional-1': detail,
+    'GET /professionals/professional-1/slots': ({ query }) =>
+      createPage([
+        query.get('date') === '2027-03-12'
+          ? createSlot({ id: 'friday-slot', localDate: '2027-03-12', localTime: '16:00' })
+          : createSlot(),
+      ]),
+    'GET /professionals/professional-1/reviews': ({ query }) =>
+      query.has('cursor')
+        ? createPage([createReview('Pontual')])
+        : createPage([createReview('Atenciosa')], 'next'),
+  });
+  return renderScreen(ProfessionalDetailScreen, { params: { professional: PROFESSIONAL } });
+}
+
+it('opens the booking form with a slot of another day', async () => {
+  const { navigations } = renderDetail();
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'sexta-feira, 12 de março' }));
+  fireEvent.press(await screen.findByRole('radio', { name: '16:00' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Agendar' }));
+
+  expect(navigations).toMatchObject([{ name: 'Booking', params: { slot: { id: 'friday-slot' } } }]);
+});
+
+it('describes the rating distribution in text', async () => {
+  renderDetail();
+
+  expect(await screen.findByLabelText(/^5 estrelas: 6\. 4 estrelas: 1\./)).toBeTruthy();
+});
+
+it('adds the next page of reviews on request', async () => {
+  renderDetail();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Mostrar mais' }));
+
+  expect(await screen.findByText('Pontual')).toBeTruthy();
+  expect(screen.getByText('Atenciosa')).toBeTruthy();
+});
+
+it("offers no booking on the user's own professional", async () => {
+  renderDetail(createDetail({ isOwnListing: true }));
+
+  await screen.findByRole('radio', { name: '09:30' });
+
+  expect(screen.queryByRole('button', { name: 'Agendar' })).toBeNull();
+});

@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import * as v from 'valibot';
+
+const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+const valuesSchema = v.object({
+  mode: v.picklist(['single', 'weekly']),
+  date: v.string(),
+  startTime: v.string(),
+  minutes: v.number(),
+  // The fields below apply to the weekly mode only.
+  endTime: v.string(),
+  weekdays: v.array(v.number()),
+  weekCount: v.number(),
+});
+
+export type SlotsFormValues = v.InferOutput<typeof valuesSchema>;
+
+const hasValidStart = ({ startTime }: SlotsFormValues) => TIME_PATTERN.test(startTime);
+
+const hasWeekdays = ({ mode, weekdays }: SlotsFormValues) =>
+  mode === 'single' || weekdays.length > 0;
+
+const hasValidEnd = ({ mode, endTime }: SlotsFormValues) =>
+  mode === 'single' || TIME_PATTERN.test(endTime);
+
+function fitsOneSlot({ mode, startTime, endTime, minutes }: SlotsFormValues): boolean {
+  if (mode === 'single' || !TIME_PATTERN.test(startTime)) return true;
+  return toMinuteOfDay(endTime) - toMinuteOfDay(startTime) >= minutes;
+}
+
+export function createSlotsFormSchema(t: TFunction) {
+  return v.pipe(
+    valuesSchema,
+    v.forward(v.check(hasValidStart, t('booking.professionalArea.slots.invalidTime')), [
+      'startTime',
+    ]),
+    v.forward(v.check(hasWeekdays, t('booking.professionalArea.slots.weekdaysRequired')), [
+      'weekdays',
+    ]),
+    v.forward(v.check(hasValidEnd, t('booking.professionalArea.slots.invalidTime')), ['endTime']),
+    v.forward(v.check(fitsOneSlot, t('booking.professionalArea.slots.endTooEarly')), ['endTime']),
+  );
+}

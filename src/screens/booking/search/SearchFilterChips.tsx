@@ -1,0 +1,52 @@
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { useTranslation } from 'react-i18next';
+import type { SearchFilters, Specialty } from '@/api/professionals';
+import { formatNumber } from '@/formatting/numbers';
+import { FilterChip } from './FilterChip';
+
+const SPECIALTIES: Specialty[] = [
+  'dermatology',
+  'general_medicine',
+  'allergy',
+  'plastic_surgery',
+  'aesthetics',
+];
+const MIN_RATINGS = [4.5, 4, 3];
+
+interface SearchFilterChipsProps {
+  filters: SearchFilters;
+  onChange: (filters: SearchFilters) => void;
+}
+
+export function SearchFilterChips({ filters, onChange }: SearchFilterChipsProps) {
+  const { t } = useTranslation();
+  const { specialty, minRating } = filters;
+  return (
+    <>
+      <FilterChip
+        label={t(specialty ? `booking.specialty.${specialty}` : 'booking.search.specialtyFilter')}
+        title={t('booking.search.specialtyTitle')}
+        options={[
+          { value: undefined, label: t('booking.search.anySpecialty') },
+          ...SPECIALTIES.map((value) => ({ value, label: t(`booking.specialty.${value}`) })),
+        ]}
+        value={specialty}
+        onChange={(value) => onChange({ ...filters, specialty: value })}
+      />
+      <FilterChip
+        label={minRating ? `${formatNumber(minRating, 1)}+` : t('booking.search.ratingFilter')}
+        icon={StarIcon}
+        title={t('booking.search.ratingTitle')}
+        options={[
+          { value: undefined, label: t('booking.search.anyRating') },
+          ...MIN_RATINGS.map((value) => ({
+            value,
+            label: t('booking.search.ratingOption', { rating: formatNumber(value, 1) }),
+          })),
+        ]}
+        value={minRating}
+        onChange={(value) => onChange({ ...filters, minRating: value })}
+      />
+    </>
+  );
+}
