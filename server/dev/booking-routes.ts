@@ -1,9 +1,9 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { subDays } from 'date-fns/subDays';
 import { eq } from 'drizzle-orm';
-import { appointments } from '../src/appointments/appointments.tables.js';
+import { appointments } from '../src/booking/appointments/appointments.tables.js';
+import { professionals, slots } from '../src/booking/professionals/professionals.tables.js';
 import { Database } from '../src/database/database.js';
-import { professionals, slots } from '../src/professionals/professionals.tables.js';
 
 const DAYS_BACK = 30;
 

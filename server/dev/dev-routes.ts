@@ -2,7 +2,7 @@ import { BlockList } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
-import { normalizePhone } from '../src/users/phone.js';
+import { normalizePhone } from '../src/accounts/users/phone.js';
 import { addBookingRoutes } from './booking-routes.js';
 import { addClinicCodeRoute } from './clinic-code-route.js';
 import type { FakeSmsSender } from './fake-sms-sender.js';

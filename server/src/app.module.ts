@@ -2,20 +2,20 @@ import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from 
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { EventEmitterModule } from '@nestjs/event-emitter';
 import { ScheduleModule } from '@nestjs/schedule';
+import { AuthModule } from './accounts/auth/auth.module.js';
+import { SessionsModule } from './accounts/auth/sessions.module.js';
+import { DataRightsModule } from './accounts/data-rights/data-rights.module.js';
+import { GuardiansModule } from './accounts/guardians/guardians.module.js';
+import { UserDataModule } from './accounts/users/user-data.module.js';
+import { UsersModule } from './accounts/users/users.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
-import { AppointmentsModule } from './appointments/appointments.module.js';
-import { AuthModule } from './auth/auth.module.js';
+import { AppointmentsModule } from './booking/appointments/appointments.module.js';
+import { ReviewsModule } from './booking/reviews/reviews.module.js';
+import { ProfessionalsModule } from './booking/search/search.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
 import { CitiesModule } from './cities/cities.module.js';
 import { ClinicCodesModule } from './clinic-codes/clinic-codes.module.js';
-import { DataRightsModule } from './data-rights/data-rights.module.js';
-import { GuardiansModule } from './guardians/guardians.module.js';
-import { ProfessionalsModule } from './professionals/professionals.module.js';
-import { ReviewsModule } from './reviews/reviews.module.js';
-import { RoutinesModule } from './routines/routines.module.js';
-import { UsersModule } from './users/users.module.js';
-import { SessionsModule } from './auth/sessions.module.js';
 import type { Config } from './config/config.js';
 import { ConfigModule } from './config/config.module.js';
 import { DatabaseModule } from './database/database.module.js';
@@ -23,7 +23,7 @@ import { HealthController } from './health/health.controller.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { rateLimitModule } from './http/rate-limit.js';
 import { ValidationPipe } from './http/validation.pipe.js';
-import { UserDataModule } from './users/user-data.module.js';
+import { RoutinesModule } from './routines/routines.module.js';
 
 @Module({
   imports: [

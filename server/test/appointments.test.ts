@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { AppointmentsService } from '../src/appointments/appointments.service.js';
+import { AppointmentsService } from '../src/booking/appointments/appointments.service.js';
 import {
   MAX_DAILY_REQUEST_COUNT,
   MAX_PENDING_REQUEST_COUNT,
-} from '../src/appointments/booking.service.js';
-import { APPOINTMENT_STATUSES } from '../src/appointments/transitions.js';
+} from '../src/booking/appointments/booking.service.js';
+import { APPOINTMENT_STATUSES } from '../src/booking/appointments/transitions.js';
 import { createAnalysis } from './support/analyses.js';
 import {
   bookSlot,

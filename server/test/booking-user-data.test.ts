@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { appointments } from '../src/appointments/appointments.tables.js';
-import { professionals, slots } from '../src/professionals/professionals.tables.js';
-import { retireListing } from '../src/professionals/retirement.js';
-import { reviews } from '../src/reviews/reviews.tables.js';
+import { retireListing } from '../src/booking/agenda/retirement.js';
+import { appointments } from '../src/booking/appointments/appointments.tables.js';
+import { professionals, slots } from '../src/booking/professionals/professionals.tables.js';
+import { reviews } from '../src/booking/reviews/reviews.tables.js';
 import {
   bookSlot,
   createAppointment,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { seedDatabase } from '../dev/seed/seed-database.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/test-logins.js';
-import { UserDataRegistry } from '../src/users/user-data.registry.js';
+import { UserDataRegistry } from '../src/accounts/users/user-data.registry.js';
 import { createTemporaryDirectory } from './support/temporary-directory.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';

@@ -1,13 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { AppointmentsService } from '../src/appointments/appointments.service.js';
+import { restoreListing, retireListing } from '../src/booking/agenda/retirement.js';
+import { AppointmentsService } from '../src/booking/appointments/appointments.service.js';
+import { createProfessionalsImport } from '../src/booking/professionals/professionals.import.js';
+import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { readCsvText } from '../src/csv/read-csv-text.js';
 import { runCsvImport } from '../src/csv/run-csv-import.js';
 import { Database } from '../src/database/database.js';
-import { createProfessionalsImport } from '../src/professionals/professionals.import.js';
-import { professionals } from '../src/professionals/professionals.tables.js';
-import { restoreListing, retireListing } from '../src/professionals/retirement.js';
 import {
   bookSlot,
   createAppointment,

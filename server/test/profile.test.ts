@@ -1,6 +1,6 @@
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import { describe, expect, it } from 'vitest';
-import { ANALYSIS_CONSENT_REVOKED, PROFILE_UPDATED } from '../src/users/users.events.js';
+import { ANALYSIS_CONSENT_REVOKED, PROFILE_UPDATED } from '../src/accounts/users/users.events.js';
 import { setCurrentTime, startTestServer, type TestServer } from './support/test-server.js';
 import { createUser, type TestUser } from './support/users.js';
 

@@ -7,8 +7,8 @@ import { createEligibilityFilter } from '../src/catalog/eligibility.js';
 import { ACTIVES_BY_CONCERN } from '../src/catalog/ingredients/actives.js';
 import { matchIngredient } from '../src/catalog/ingredients/match-ingredient.js';
 import { PRODUCT_CATEGORIES } from '../src/catalog/product-options.js';
-import { SKIN_TYPES } from '../src/skin-model/skin-model.js';
-import { SENSITIVITIES } from '../src/users/profile-options.js';
+import { SENSITIVITIES } from '../src/common/profile-options.js';
+import { SKIN_TYPES } from '../src/common/skin-options.js';
 import { buildSampleProducts } from './support/products.js';
 
 const products = buildSampleProducts(SAMPLE_PRODUCT_COUNT);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { seedDatabase } from '../dev/seed/seed-database.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/test-logins.js';
-import { users } from '../src/users/users.tables.js';
+import { users } from '../src/accounts/users/users.tables.js';
 import { startTestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 

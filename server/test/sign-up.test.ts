@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, it } from 'vitest';
-import { users } from '../src/users/users.tables.js';
+import { users } from '../src/accounts/users/users.tables.js';
 import {
   completeSignUp,
   countRows,

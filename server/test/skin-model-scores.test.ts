@@ -3,9 +3,10 @@ import {
   renderSyntheticFace,
   type SyntheticFaceOptions,
 } from '../dev/synthetic-face/render-synthetic-face.js';
+import { SCORE_KEYS } from '../src/common/skin-options.js';
 import { analyzePhoto } from '../src/skin-model/analyze-photo.js';
 import { loadFaceNetworks } from '../src/skin-model/face/face-networks.js';
-import { SCORE_KEYS, type SkinMeasurements } from '../src/skin-model/skin-model.js';
+import type { SkinMeasurements } from '../src/skin-model/skin-model.js';
 import { getSeverity } from '../tools/skin-model/held-out-scores.js';
 
 const networks = await loadFaceNetworks();

@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns';
 import type { OfferRow, ProductRow, StoreRow } from '../../src/catalog/catalog.tables.js';
-import { normalizeText } from '../../src/text/normalize-text.js';
+import { normalizeText } from '../../src/common/text/normalize-text.js';
 import { SeededRandom } from '../seeded-random.js';
 import {
   createSampleId,

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { ProductRow } from '../../src/catalog/catalog.tables.js';
 import { getExclusions } from '../../src/catalog/eligibility.js';
 import { matchIngredient } from '../../src/catalog/ingredients/match-ingredient.js';
-import { memoize } from '../../src/text/memoize.js';
+import { memoize } from '../../src/common/text/memoize.js';
 import { SeededRandom } from '../seeded-random.js';
 import { ENTRY_BRANDS, SAMPLE_BRANDS, type SampleBrand } from './sample-brands.js';
 import { SAMPLE_FORMULAS, type SampleFormula } from './sample-formulas.js';

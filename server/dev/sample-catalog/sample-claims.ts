@@ -1,4 +1,4 @@
-import type { ConcernKey } from '../../src/skin-model/skin-model.js';
+import type { ConcernKey } from '../../src/common/skin-options.js';
 
 /** What a product is sold for, and the ingredients behind it. */
 export interface SampleClaim {

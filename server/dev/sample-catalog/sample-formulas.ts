@@ -1,5 +1,5 @@
 import type { ProductCategory, ProductTexture } from '../../src/catalog/product-options.js';
-import { SKIN_TYPES, type SkinType } from '../../src/skin-model/skin-model.js';
+import { SKIN_TYPES, type SkinType } from '../../src/common/skin-options.js';
 import { SAMPLE_CLAIMS, type SampleClaim } from './sample-claims.js';
 
 interface Form {

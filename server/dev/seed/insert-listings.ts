@@ -1,6 +1,9 @@
+import {
+  professionals,
+  type SlotRow,
+} from '../../src/booking/professionals/professionals.tables.js';
+import { prepareSlotInsert } from '../../src/booking/slots/slots.queries.js';
 import type { Database } from '../../src/database/database.js';
-import { professionals, type SlotRow } from '../../src/professionals/professionals.tables.js';
-import { prepareSlotInsert } from '../../src/professionals/slots.queries.js';
 import type { SampleListing } from './sample-professionals.js';
 
 const ROWS_PER_INSERT = 1000;

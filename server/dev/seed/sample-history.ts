@@ -1,6 +1,6 @@
 import type { NewAnalysis, StoredConcern } from '../../src/analysis/analysis.tables.js';
+import { CONCERN_KEYS, type ConcernKey, type Zone } from '../../src/common/skin-options.js';
 import { MODEL_PARAMETERS } from '../../src/skin-model/scoring/parameters.js';
-import { CONCERN_KEYS, type ConcernKey, type Zone } from '../../src/skin-model/skin-model.js';
 
 /** Each zone's intensity, relative to the concern's severity. */
 const ZONE_WEIGHTS: Record<ConcernKey, Partial<Record<Zone, number>>> = {

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import type {
+  NewProfessional,
+  SlotRow,
+} from '../../src/booking/professionals/professionals.tables.js';
+import {
+  isPhysician,
+  requiresRqe,
+  type Specialty,
+} from '../../src/booking/professionals/specialties.js';
 import { getCity } from '../../src/cities/cities.js';
-import { addDaysToDate } from '../../src/dates/add-days-to-date.js';
-import { toInstant, toLocalTime } from '../../src/professionals/local-time.js';
-import type { NewProfessional, SlotRow } from '../../src/professionals/professionals.tables.js';
-import { isPhysician, requiresRqe, type Specialty } from '../../src/professionals/specialties.js';
+import { addDaysToDate } from '../../src/common/dates/add-days-to-date.js';
+import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import { SeededRandom } from '../seeded-random.js';
 
 export type SampleListing = NewProfessional & { id: string };

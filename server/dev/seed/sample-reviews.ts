@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import type { reviews } from '../../src/reviews/reviews.tables.js';
+import type { reviews } from '../../src/booking/reviews/reviews.tables.js';
 import { SeededRandom } from '../seeded-random.js';
 import type { SampleListing } from './sample-professionals.js';
 

@@ -1,8 +1,8 @@
 import type { INestApplication } from '@nestjs/common';
-import { hashPassword } from '../../src/auth/password.js';
+import { hashPassword } from '../../src/accounts/auth/password.js';
+import { guardians } from '../../src/accounts/users/guardians.tables.js';
+import { profiles, users } from '../../src/accounts/users/users.tables.js';
 import { Database } from '../../src/database/database.js';
-import { guardians } from '../../src/guardians/guardians.tables.js';
-import { profiles, users } from '../../src/users/users.tables.js';
 import { TEST_LOGINS, TEST_PASSWORD, type TestUserIds } from '../test-logins.js';
 
 const RECIFE = { city: 'Recife, PE', lat: -8.05389, lng: -34.88111, climate: 'humid' } as const;

@@ -1,11 +1,11 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { findLatestAnalysis } from '../../src/analysis/analysis.queries.js';
-import { appointments } from '../../src/appointments/appointments.tables.js';
+import { appointments } from '../../src/booking/appointments/appointments.tables.js';
+import { slots } from '../../src/booking/professionals/professionals.tables.js';
+import { reviews } from '../../src/booking/reviews/reviews.tables.js';
+import { addDaysToDate } from '../../src/common/dates/add-days-to-date.js';
+import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import type { Database } from '../../src/database/database.js';
-import { addDaysToDate } from '../../src/dates/add-days-to-date.js';
-import { toInstant, toLocalTime } from '../../src/professionals/local-time.js';
-import { slots } from '../../src/professionals/professionals.tables.js';
-import { reviews } from '../../src/reviews/reviews.tables.js';
 import type { SampleListing } from './sample-professionals.js';
 
 type Details = Pick<typeof appointments.$inferInsert, 'status' | 'note' | 'sharedAnalysisId'>;

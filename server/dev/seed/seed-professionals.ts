@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { INestApplication } from '@nestjs/common';
+import { reviews } from '../../src/booking/reviews/reviews.tables.js';
+import { updateRating } from '../../src/booking/reviews/update-rating.js';
 import { Database } from '../../src/database/database.js';
-import { reviews } from '../../src/reviews/reviews.tables.js';
-import { updateRating } from '../../src/reviews/update-rating.js';
 import { SeededRandom } from '../seeded-random.js';
 import { TEST_LOGINS, type TestUserIds } from '../test-logins.js';
 import { insertListings } from './insert-listings.js';

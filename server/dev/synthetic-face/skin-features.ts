@@ -1,5 +1,5 @@
+import { SCORE_KEYS, type ScoreKey } from '../../src/common/skin-options.js';
 import type { Point } from '../../src/skin-model/image/rgb-image.js';
-import { SCORE_KEYS, type ScoreKey } from '../../src/skin-model/skin-model.js';
 import { SeededRandom } from '../seeded-random.js';
 import type { Rgb } from './encode-srgb.js';
 import type { Patch, SkinCanvas } from './skin-canvas.js';

@@ -1,5 +1,5 @@
-import type { Language } from '../http/language.js';
-import type { ConcernKey } from '../skin-model/skin-model.js';
+import type { Language } from '../common/language.js';
+import type { ConcernKey } from '../common/skin-options.js';
 import type { SeverityLevel } from './concerns.js';
 
 /** The text of a level names habits only; ingredients belong in the two other fields. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { LANGUAGES } from '../http/language.js';
-import { CONCERN_KEYS } from '../skin-model/skin-model.js';
+import { LANGUAGES } from '../common/language.js';
+import { CONCERN_KEYS } from '../common/skin-options.js';
 import { type AdviceRecipient, allowsStrongIngredients, getAdvice } from './advice.js';
 import { SEVERITY_LEVELS } from './concerns.js';
 

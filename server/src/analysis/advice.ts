@@ -1,7 +1,7 @@
-import type { Language } from '../http/language.js';
-import type { ConcernKey, SkinType } from '../skin-model/skin-model.js';
-import { ADULT_AGE } from '../users/age.js';
-import type { ProfileRow } from '../users/users.tables.js';
+import { ADULT_AGE } from '../accounts/users/age.js';
+import type { ProfileRow } from '../accounts/users/users.tables.js';
+import type { Language } from '../common/language.js';
+import type { ConcernKey, SkinType } from '../common/skin-options.js';
 import { ADVICE_TEXTS } from './advice-texts.js';
 import type { SeverityLevel } from './concerns.js';
 

@@ -4,8 +4,8 @@ import {
   ForbiddenException,
   Injectable,
 } from '@nestjs/common';
-import type { AuthenticatedRequest } from '../auth/auth.decorators.js';
-import type { UserRow } from '../users/users.tables.js';
+import type { AuthenticatedRequest } from '../accounts/users/authenticated-user.js';
+import type { UserRow } from '../accounts/users/users.tables.js';
 
 export function requireAnalysisConsent(user: UserRow | undefined): void {
   if (user?.analysisConsentAt) return;

@@ -12,9 +12,11 @@ import {
 } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { z } from 'zod';
-import { CurrentUser } from '../auth/auth.decorators.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
-import { type Language, RequestLanguage } from '../http/language.js';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
+import { CurrentUser } from '../common/decorators/access.decorators.js';
+import { DisconnectSignal } from '../common/decorators/disconnect-signal.decorator.js';
+import { RequestLanguage } from '../common/decorators/request-language.decorator.js';
+import type { Language } from '../common/language.js';
 import { type Page, type PageQuery, pageQuerySchema } from '../http/pagination.js';
 import { LimitAnalyses } from '../http/rate-limit.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
@@ -22,7 +24,6 @@ import { RETAKE_REASONS } from '../skin-model/skin-model.js';
 import { AnalysisConsentGuard } from './analysis-consent.guard.js';
 import { type Analysis, analysisPageSchema, analysisSchema } from './analysis.schema.js';
 import { AnalysisService } from './analysis.service.js';
-import { DisconnectSignal } from './disconnect-signal.decorator.js';
 import { PhotoAnalysisService } from './photo-analysis.service.js';
 import { PhotoUploadInterceptor } from './photo-upload.interceptor.js';
 

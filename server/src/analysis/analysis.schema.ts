@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import type { Language } from '../http/language.js';
-import { createPageSchema } from '../http/pagination.js';
-import { getMeasurementNoise } from '../skin-model/measurement-noise.js';
-import { CONCERN_KEYS, CONFIDENCE_LEVELS, SCORE_KEYS, ZONES } from '../skin-model/skin-model.js';
+import type { Language } from '../common/language.js';
+import { CONCERN_KEYS, CONFIDENCE_LEVELS, SCORE_KEYS, ZONES } from '../common/skin-options.js';
 import {
   concernKeySchema,
   scoreSchema,
   skinTypeSchema,
   toneSchema,
-} from '../users/skin.schemas.js';
+} from '../common/skin.schemas.js';
+import { createPageSchema } from '../http/pagination.js';
+import { getMeasurementNoise } from '../skin-model/measurement-noise.js';
 import {
   type AdviceRecipient,
   allowsStrongIngredients,

@@ -2,13 +2,13 @@ import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { ADULT_AGE } from '../accounts/users/age.js';
+import { UserDataRegistry } from '../accounts/users/user-data.registry.js';
+import { getAgeAndProfile } from '../accounts/users/users.queries.js';
+import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
-import type { Language } from '../http/language.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../http/pagination.js';
-import { ADULT_AGE } from '../users/age.js';
-import { UserDataRegistry } from '../users/user-data.registry.js';
 import { ANALYSIS_CREATED, ANALYSIS_DELETED } from './analysis.events.js';
-import { getAgeAndProfile } from '../users/users.queries.js';
 import { findAnalyses, NEWEST_FIRST } from './analysis.queries.js';
 import { type Analysis, toAnalysis } from './analysis.schema.js';
 import { analyses, type AnalysisRow, type NewAnalysis } from './analysis.tables.js';

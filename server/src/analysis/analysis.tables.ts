@@ -1,12 +1,8 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createUserIdColumn } from '../accounts/users/users.tables.js';
+import { type ConcernKey, SKIN_TYPES, type Zone } from '../common/skin-options.js';
 import { createIdColumn, createTimestampColumn } from '../database/columns.js';
-import {
-  type ConcernKey,
-  type ConcernMeasurement,
-  SKIN_TYPES,
-  type Zone,
-} from '../skin-model/skin-model.js';
-import { createUserIdColumn } from '../users/users.tables.js';
+import type { ConcernMeasurement } from '../skin-model/skin-model.js';
 
 export const ANALYSIS_SOURCES = ['app', 'clinic'] as const;
 

@@ -1,4 +1,4 @@
-import { CONCERN_KEYS, type ConcernKey } from '../skin-model/skin-model.js';
+import { CONCERN_KEYS, type ConcernKey } from '../common/skin-options.js';
 import type { AnalysisRow, StoredConcern } from './analysis.tables.js';
 
 export const MAX_CONCERN_COUNT = 5;

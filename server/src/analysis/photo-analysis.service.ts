@@ -1,9 +1,9 @@
 import { BadRequestException, GatewayTimeoutException, Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { users } from '../accounts/users/users.tables.js';
+import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
-import type { Language } from '../http/language.js';
 import { type SkinMeasurements, SkinModel } from '../skin-model/skin-model.js';
-import { users } from '../users/users.tables.js';
 import { requireAnalysisConsent } from './analysis-consent.guard.js';
 import type { Analysis } from './analysis.schema.js';
 import { AnalysisService } from './analysis.service.js';

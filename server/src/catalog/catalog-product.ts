@@ -1,5 +1,5 @@
-import { CONCERN_KEYS, type ConcernKey } from '../skin-model/skin-model.js';
-import { memoize } from '../text/memoize.js';
+import { CONCERN_KEYS, type ConcernKey } from '../common/skin-options.js';
+import { memoize } from '../common/text/memoize.js';
 import type { ProductRow } from './catalog.tables.js';
 import { type Active, ACTIVES_BY_CONCERN } from './ingredients/actives.js';
 import type { IngredientGroup } from './ingredients/ingredient-groups.js';

@@ -1,6 +1,6 @@
 import { and, asc, count, eq, getTableColumns, isNull, min, type SQL } from 'drizzle-orm';
+import { normalizeText } from '../common/text/normalize-text.js';
 import type { Database } from '../database/database.js';
-import { normalizeText } from '../text/normalize-text.js';
 import type { PricedProductRow } from './catalog-product.js';
 import { catalogRevisions, offers, products, type StoreRow, stores } from './catalog.tables.js';
 

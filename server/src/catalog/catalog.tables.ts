@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { ConcernKey, SkinType } from '../common/skin-options.js';
 import { createIdColumn } from '../database/columns.js';
-import type { ConcernKey, SkinType } from '../skin-model/skin-model.js';
 import { PRODUCT_CATEGORIES, PRODUCT_TEXTURES } from './product-options.js';
 
 export const products = sqliteTable('products', {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildProduct, buildSampleProducts } from '../../test/support/products.js';
-import { SKIN_TYPES } from '../skin-model/skin-model.js';
-import { BUDGETS, SENSITIVITIES } from '../users/profile-options.js';
+import { BUDGETS, SENSITIVITIES } from '../common/profile-options.js';
+import { SKIN_TYPES } from '../common/skin-options.js';
 import type { PricedProductRow } from './catalog-product.js';
 import {
   createEligibilityFilter,

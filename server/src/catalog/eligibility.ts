@@ -1,6 +1,6 @@
-import type { SkinType } from '../skin-model/skin-model.js';
-import { ADULT_AGE } from '../users/age.js';
-import type { Budget, Sensitivity } from '../users/profile-options.js';
+import { ADULT_AGE } from '../accounts/users/age.js';
+import type { Budget, Sensitivity } from '../common/profile-options.js';
+import type { SkinType } from '../common/skin-options.js';
 import type { CatalogProduct } from './catalog-product.js';
 import type { IngredientGroup } from './ingredients/ingredient-groups.js';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { sensitivitySchema } from '../accounts/users/account.schema.js';
+import { concernKeySchema, skinTypeSchema, toneSchema } from '../common/skin.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
-import { sensitivitySchema } from '../users/account.schema.js';
-import { concernKeySchema, skinTypeSchema, toneSchema } from '../users/skin.schemas.js';
 import { EXCLUSION_CAUSES, MISMATCH_REASONS } from './eligibility.js';
 import { ACTIVES } from './ingredients/actives.js';
 import { INGREDIENT_GROUPS } from './ingredients/ingredient-groups.js';

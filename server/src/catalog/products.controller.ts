@@ -1,7 +1,7 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { z } from 'zod';
-import { CurrentUser } from '../auth/auth.decorators.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
+import { CurrentUser } from '../common/decorators/access.decorators.js';
 import { FailsWith, Responds } from '../http/responses.decorators.js';
 import {
   type Product,

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
+import { normalizeText } from '../common/text/normalize-text.js';
 import type { Database } from '../database/database.js';
-import { normalizeText } from '../text/normalize-text.js';
 import { getStoresByName } from './catalog.queries.js';
 import { offers, type ProductRow, products, type StoreRow, stores } from './catalog.tables.js';
 

@@ -1,10 +1,10 @@
+import { getAgeAndProfile } from '../accounts/users/users.queries.js';
 import { findLatestAnalysis } from '../analysis/analysis.queries.js';
 import type { AnalysisRow } from '../analysis/analysis.tables.js';
 import { getTopConcerns } from '../analysis/concerns.js';
+import type { Climate } from '../common/profile-options.js';
+import type { ConcernKey } from '../common/skin-options.js';
 import type { Database } from '../database/database.js';
-import type { ConcernKey } from '../skin-model/skin-model.js';
-import type { Climate } from '../users/profile-options.js';
-import { getAgeAndProfile } from '../users/users.queries.js';
 import type { EligibilityCriteria } from './eligibility.js';
 
 export interface SkinContext extends EligibilityCriteria {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { CLIMATES } from '../common/profile-options.js';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
-import { CLIMATES } from '../users/profile-options.js';
 
 /** "Name, UF" in a request. */
 export const cityNameSchema = z.string().min(1).max(100);

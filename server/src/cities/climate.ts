@@ -1,5 +1,5 @@
 import { KoppenLookup } from 'koppen-climate-lookup';
-import type { Climate } from '../users/profile-options.js';
+import type { Climate } from '../common/profile-options.js';
 
 // The grid has no cell on Fernando de Noronha, which lies about 360 km from the mainland.
 const SEARCH_RADIUS_KM = 500;

@@ -1,9 +1,9 @@
 import { Command, CommandRunner } from 'nest-commander';
+import { normalizePhone } from '../accounts/users/phone.js';
+import { restoreListing, retireListing } from '../booking/agenda/retirement.js';
+import type { ProfessionalImportRow } from '../booking/professionals/professional-row.schema.js';
+import { createProfessionalsImport } from '../booking/professionals/professionals.import.js';
 import { Database } from '../database/database.js';
-import type { ProfessionalImportRow } from '../professionals/professional-row.schema.js';
-import { createProfessionalsImport } from '../professionals/professionals.import.js';
-import { restoreListing, retireListing } from '../professionals/retirement.js';
-import { normalizePhone } from '../users/phone.js';
 import { ImportCommand } from './import.command.js';
 
 function parsePhoneArgument(text: string): string {

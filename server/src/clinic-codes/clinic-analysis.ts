@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { NewAnalysis, StoredConcern } from '../analysis/analysis.tables.js';
-import { CONCERN_KEYS, type ConcernKey } from '../skin-model/skin-model.js';
+import { CONCERN_KEYS, type ConcernKey } from '../common/skin-options.js';
 import {
   concernKeySchema,
   scoreSchema,
   skinTypeSchema,
   toneSchema,
-} from '../users/skin.schemas.js';
+} from '../common/skin.schemas.js';
 
 /** The JSON file that a clinic supplies. An unknown field is an error, because it may be a typo. */
 export const clinicAnalysisSchema = z.strictObject({

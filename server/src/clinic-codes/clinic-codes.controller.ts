@@ -1,12 +1,13 @@
 import { Body, Controller, Post } from '@nestjs/common';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
+import { ATTEMPT_LIMIT_ERRORS } from '../accounts/verifications/verifications.errors.js';
 import { type Analysis, analysisSchema } from '../analysis/analysis.schema.js';
-import { CurrentUser, Public } from '../auth/auth.decorators.js';
-import { ATTEMPT_LIMIT_ERRORS } from '../auth/auth.errors.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
-import { type Language, RequestLanguage } from '../http/language.js';
+import { CurrentUser, Public } from '../common/decorators/access.decorators.js';
+import { ClientAddress } from '../common/decorators/client-address.decorator.js';
+import { RequestLanguage } from '../common/decorators/request-language.decorator.js';
+import type { Language } from '../common/language.js';
 import { LimitAuthRequests } from '../http/rate-limit.js';
 import { FailsWith, Responds } from '../http/responses.decorators.js';
-import { ClientAddress } from './client-address.decorator.js';
 import {
   type ClinicCodeCheck,
   clinicCodeCheckSchema,

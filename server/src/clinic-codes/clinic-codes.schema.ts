@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { sessionSchema } from '../accounts/auth/auth.schema.js';
+import { acceptanceFields, newPasswordSchema } from '../accounts/users/field.schemas.js';
 import { analysisSchema } from '../analysis/analysis.schema.js';
-import { sessionSchema } from '../auth/auth.schema.js';
-import { acceptanceFields, newPasswordSchema } from '../auth/field.schemas.js';
 import { clinicCodeSchema } from './clinic-code.js';
 
 export const clinicCodeRequestSchema = z

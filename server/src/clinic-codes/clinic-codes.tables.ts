@@ -1,6 +1,6 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { users } from '../accounts/users/users.tables.js';
 import { createTimestampColumn } from '../database/columns.js';
-import { users } from '../users/users.tables.js';
 import type { ClinicAnalysis } from './clinic-analysis.js';
 
 export const clinicCodes = sqliteTable(

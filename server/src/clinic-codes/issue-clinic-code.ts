@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
-import { birthDateSchema } from '../auth/field.schemas.js';
-import { hashText } from '../auth/hash-text.js';
+import { getAge, MINIMUM_AGE } from '../accounts/users/age.js';
+import { birthDateSchema } from '../accounts/users/field.schemas.js';
+import { phoneSchema } from '../accounts/users/phone.js';
+import { hashText } from '../common/text/hash-text.js';
 import type { Database } from '../database/database.js';
-import { getAge, MINIMUM_AGE } from '../users/age.js';
-import { phoneSchema } from '../users/phone.js';
 import { clinicAnalysisSchema } from './clinic-analysis.js';
 import { generateClinicCode } from './clinic-code.js';
 import { clinicCodes } from './clinic-codes.tables.js';

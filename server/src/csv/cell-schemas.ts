@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeText } from '../text/normalize-text.js';
+import { normalizeText } from '../common/text/normalize-text.js';
 
 /** What a spreadsheet writes in place of a formula that failed. */
 const FORMULA_ERROR = /^#(?:N\/[AD]|REF!|VAL(?:UE|OR)!|DIV\/0!|N[AO]ME\?|N[UÚ]M!|#+)$/;

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { normalizeText } from '../text/normalize-text.js';
+import { normalizeText } from '../common/text/normalize-text.js';
 import { CsvFileError } from './csv-errors.js';
 
 const DELIMITERS = [',', ';', '\t'];

@@ -1,7 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { Public } from '../auth/auth.decorators.js';
+import { Public } from '../common/decorators/access.decorators.js';
 import { Database } from '../database/database.js';
 import { FailsWith, Responds } from '../http/responses.decorators.js';
 

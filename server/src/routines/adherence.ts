@@ -1,6 +1,6 @@
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { addDaysToDate } from '../dates/add-days-to-date.js';
+import { addDaysToDate } from '../common/dates/add-days-to-date.js';
 import type { StepScheduleRow } from './routines.tables.js';
 import type { StepKey } from './rules/routine-plan.js';
 import type { AdherenceDay } from './step-logs.schema.js';

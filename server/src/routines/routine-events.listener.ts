@@ -1,8 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
+import { PROFILE_UPDATED } from '../accounts/users/users.events.js';
 import { ANALYSIS_CREATED, ANALYSIS_DELETED } from '../analysis/analysis.events.js';
 import { Database } from '../database/database.js';
-import { PROFILE_UPDATED } from '../users/users.events.js';
 import { RoutineStore } from './routine-store.service.js';
 import { findAnalysisRow, findRoutineRow } from './routines.queries.js';
 

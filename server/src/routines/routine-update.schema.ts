@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { productCategorySchema } from '../catalog/product.schema.js';
-import { concernKeySchema, scoreSchema, skinTypeSchema } from '../users/skin.schemas.js';
+import { concernKeySchema, scoreSchema, skinTypeSchema } from '../common/skin.schemas.js';
 import { periodSchema } from './period.schema.js';
 import { MISFIT_REASONS } from './rules/step-fit.js';
 

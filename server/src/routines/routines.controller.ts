@@ -1,8 +1,8 @@
 import { Body, Controller, Get, Param, Post, Put } from '@nestjs/common';
-import { CurrentUser } from '../auth/auth.decorators.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
 import type { ProductCategory } from '../catalog/product-options.js';
 import { productCategorySchema } from '../catalog/product.schema.js';
+import { CurrentUser } from '../common/decorators/access.decorators.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
 import { periodSchema } from './period.schema.js';
 import {

@@ -1,9 +1,9 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createUserIdColumn } from '../accounts/users/users.tables.js';
 import { analyses } from '../analysis/analysis.tables.js';
 import { products } from '../catalog/catalog.tables.js';
 import { PRODUCT_CATEGORIES } from '../catalog/product-options.js';
 import { createIdColumn } from '../database/columns.js';
-import { createUserIdColumn } from '../users/users.tables.js';
 import type { RoutineUpdate } from './routine-update.schema.js';
 import { PERIODS, STEP_ROLES } from './rules/routine-plan.js';
 

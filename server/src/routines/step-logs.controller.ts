@@ -1,6 +1,6 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { CurrentUser } from '../auth/auth.decorators.js';
-import type { AuthenticatedUser } from '../auth/sessions.service.js';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
+import { CurrentUser } from '../common/decorators/access.decorators.js';
 import type { Page } from '../http/pagination.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
 import {

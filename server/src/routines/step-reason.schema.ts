@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { sensitivitySchema } from '../accounts/users/account.schema.js';
 import { activeSchema } from '../catalog/product.schema.js';
-import { sensitivitySchema } from '../users/account.schema.js';
-import { concernKeySchema, skinTypeSchema, toneSchema } from '../users/skin.schemas.js';
+import { concernKeySchema, skinTypeSchema, toneSchema } from '../common/skin.schemas.js';
 
 /** Why a step has its product, or has none. The app puts each code in words. */
 export const stepReasonSchema = z

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull } from 'drizzle-orm';
+import { getServerDate } from '../common/dates/server-date.js';
 import type { Database } from '../database/database.js';
-import { getServerDate } from '../users/age.js';
 import { stepSchedules } from './routines.tables.js';
 import { isSameStep, type StepKey } from './rules/routine-plan.js';
 

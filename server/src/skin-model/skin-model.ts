@@ -1,33 +1,4 @@
-export const SKIN_TYPES = ['dry', 'oily', 'combination', 'normal', 'sensitive'] as const;
-export type SkinType = (typeof SKIN_TYPES)[number];
-
-export const CONCERN_KEYS = [
-  'acne',
-  'spots',
-  'redness',
-  'wrinkles',
-  'pores',
-  'dehydration',
-  'dark_circles',
-] as const;
-export type ConcernKey = (typeof CONCERN_KEYS)[number];
-
-export const SCORE_KEYS = [...CONCERN_KEYS, 'texture', 'oiliness'] as const;
-export type ScoreKey = (typeof SCORE_KEYS)[number];
-
-/** Left and right are the person's own, in a photo that is not mirrored. */
-export const ZONES = [
-  'forehead',
-  'nose',
-  'left_cheek',
-  'right_cheek',
-  'chin',
-  'under_eye',
-] as const;
-export type Zone = (typeof ZONES)[number];
-
-export const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
-export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
+import type { ConcernKey, Confidence, SkinType, Zone } from '../common/skin-options.js';
 
 /** Reasons for asking the user to take another photo. */
 export const RETAKE_REASONS = [

@@ -1,7 +1,7 @@
 import { createFakeMeasurements } from '../../dev/fake-skin-model.js';
 import { AnalysisService } from '../../src/analysis/analysis.service.js';
 import type { NewAnalysis } from '../../src/analysis/analysis.tables.js';
-import { CONCERN_KEYS, type ConcernKey } from '../../src/skin-model/skin-model.js';
+import { CONCERN_KEYS, type ConcernKey } from '../../src/common/skin-options.js';
 import type { TestServer } from './test-server.js';
 import type { TestUser } from './users.js';
 

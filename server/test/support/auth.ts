@@ -1,4 +1,4 @@
-import { hashPassword } from '../../src/auth/password.js';
+import { hashPassword } from '../../src/accounts/auth/password.js';
 import type { TestServer } from './test-server.js';
 import { createUser, getBirthDateForAge } from './users.js';
 

@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { appointments } from '../../src/appointments/appointments.tables.js';
-import type { AppointmentStatus } from '../../src/appointments/transitions.js';
+import { appointments } from '../../src/booking/appointments/appointments.tables.js';
+import type { AppointmentStatus } from '../../src/booking/appointments/transitions.js';
 import {
   type NewProfessional,
   professionals,
   slots,
-} from '../../src/professionals/professionals.tables.js';
+} from '../../src/booking/professionals/professionals.tables.js';
 import { startTestServer, type TestServer } from './test-server.js';
 import { createUser, type TestUser } from './users.js';
 

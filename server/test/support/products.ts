@@ -6,7 +6,7 @@ import {
   type PricedProductRow,
 } from '../../src/catalog/catalog-product.js';
 import { offers, type ProductRow, products, stores } from '../../src/catalog/catalog.tables.js';
-import { SKIN_TYPES } from '../../src/skin-model/skin-model.js';
+import { SKIN_TYPES } from '../../src/common/skin-options.js';
 import type { TestServer } from './test-server.js';
 
 /** By default a serum for every skin type and tone, with no excluded ingredient and no concern. */

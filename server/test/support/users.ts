@@ -1,8 +1,8 @@
 import supertest from 'supertest';
-import { SessionsService } from '../../src/auth/sessions.service.js';
-import { guardians } from '../../src/guardians/guardians.tables.js';
-import { getServerDate } from '../../src/users/age.js';
-import { profiles, users } from '../../src/users/users.tables.js';
+import { SessionsService } from '../../src/accounts/auth/sessions.service.js';
+import { guardians } from '../../src/accounts/users/guardians.tables.js';
+import { profiles, users } from '../../src/accounts/users/users.tables.js';
+import { getServerDate } from '../../src/common/dates/server-date.js';
 import type { TestServer } from './test-server.js';
 
 export type TestUser = ReturnType<typeof createUser>;

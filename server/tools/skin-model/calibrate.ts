@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
+import { SCORE_KEYS } from '../../src/common/skin-options.js';
 import { measurePhoto } from '../../src/skin-model/analyze-photo.js';
 import { loadFaceNetworks } from '../../src/skin-model/face/face-networks.js';
-import { SCORE_KEYS } from '../../src/skin-model/skin-model.js';
 import { computeQuantile } from '../../src/skin-model/statistics.js';
 import { encodeJpeg, openImage, readImage } from './alter-photo.js';
 import { findRetakes, type LabelledPhoto, loadDataset, selectOnePerSubject } from './dataset.js';

@@ -1,3 +1,4 @@
+import { SCORE_KEYS, type ScoreKey, type Zone, ZONES } from '../../src/common/skin-options.js';
 import type { RawMeasurements } from '../../src/skin-model/metrics/measure-skin.js';
 import { calibrateZones, getCovariates } from '../../src/skin-model/scoring/calibrate-zones.js';
 import type {
@@ -5,7 +6,6 @@ import type {
   ScoringParameters,
   ZoneParameters,
 } from '../../src/skin-model/scoring/parameters.js';
-import { SCORE_KEYS, type ScoreKey, type Zone, ZONES } from '../../src/skin-model/skin-model.js';
 import {
   computeMedian,
   computeQuantiles,

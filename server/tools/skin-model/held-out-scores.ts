@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
+import type { ScoreKey } from '../../src/common/skin-options.js';
 import type { RawMeasurements } from '../../src/skin-model/metrics/measure-skin.js';
 import {
   MODEL_PARAMETERS,
   type ScoringParameters,
 } from '../../src/skin-model/scoring/parameters.js';
 import { scoreMeasurements } from '../../src/skin-model/scoring/score-measurements.js';
-import type { ScoreKey, SkinMeasurements } from '../../src/skin-model/skin-model.js';
+import type { SkinMeasurements } from '../../src/skin-model/skin-model.js';
 
 export interface Fold {
   heldOutSubjectIds: string[];

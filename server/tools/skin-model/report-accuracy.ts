@@ -1,4 +1,4 @@
-import { SCORE_KEYS, type ScoreKey, SKIN_TYPES } from '../../src/skin-model/skin-model.js';
+import { SCORE_KEYS, type ScoreKey, SKIN_TYPES } from '../../src/common/skin-options.js';
 import { computeMedian, computeQuantiles } from '../../src/skin-model/statistics.js';
 import { isPortrait, selectOnePerSubject } from './dataset.js';
 import { getSeverity } from './held-out-scores.js';

@@ -1,8 +1,8 @@
 import { paintSkinFeatures } from '../../dev/synthetic-face/skin-features.js';
+import { SCORE_KEYS, type ScoreKey } from '../../src/common/skin-options.js';
 import { alignFace } from '../../src/skin-model/face/align-face.js';
 import type { FaceNetworks } from '../../src/skin-model/face/face-networks.js';
 import { locateLandmarks } from '../../src/skin-model/face/locate-landmarks.js';
-import { SCORE_KEYS, type ScoreKey } from '../../src/skin-model/skin-model.js';
 import { computeMean } from '../../src/skin-model/statistics.js';
 import { createFaceCanvas, encodeJpeg, openImage, readImage } from './alter-photo.js';
 import { selectOnePerSubject } from './dataset.js';

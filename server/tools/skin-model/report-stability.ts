@@ -1,10 +1,6 @@
 import { basename } from 'node:path';
-import {
-  CONCERN_KEYS,
-  SCORE_KEYS,
-  type ScoreKey,
-  type SkinMeasurements,
-} from '../../src/skin-model/skin-model.js';
+import { CONCERN_KEYS, SCORE_KEYS, type ScoreKey } from '../../src/common/skin-options.js';
+import type { SkinMeasurements } from '../../src/skin-model/skin-model.js';
 import { computeQuantile } from '../../src/skin-model/statistics.js';
 import { PERTURBATIONS, readImage } from './alter-photo.js';
 import { findRetakes, selectOnePerSubject } from './dataset.js';

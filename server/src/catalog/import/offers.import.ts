@@ -1,10 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser } from '../../csv/cell-schemas.js';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
 import { prepareUpsert } from '../../database/prepare-upsert.js';
-import { normalizeText } from '../../text/normalize-text.js';
 import { getStoresByName } from '../catalog.queries.js';
 import { offers, products } from '../catalog.tables.js';
 import { httpsUrlCell, skuCell, storeNameCell } from './catalog-cells.js';

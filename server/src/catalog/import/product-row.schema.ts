@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { type ConcernKey, SKIN_TYPES, type SkinType } from '../../common/skin-options.js';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import {
   applyParser,
   booleanCell,
@@ -9,8 +11,6 @@ import {
   createMultilineTextCell,
   createTextCell,
 } from '../../csv/cell-schemas.js';
-import { type ConcernKey, SKIN_TYPES, type SkinType } from '../../skin-model/skin-model.js';
-import { normalizeText } from '../../text/normalize-text.js';
 import { isMedicine } from '../ingredients/medicines.js';
 import { splitIngredients } from '../ingredients/split-ingredients.js';
 import type { ProductCategory, ProductTexture } from '../product-options.js';

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser, type CellResult } from '../../csv/cell-schemas.js';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
-import { normalizeText } from '../../text/normalize-text.js';
 import { getStoresByName } from '../catalog.queries.js';
 import { offers, stores } from '../catalog.tables.js';
 import { storeNameCell } from './catalog-cells.js';

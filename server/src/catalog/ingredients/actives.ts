@@ -1,4 +1,4 @@
-import type { ConcernKey } from '../../skin-model/skin-model.js';
+import type { ConcernKey } from '../../common/skin-options.js';
 import { createWordPattern } from './ingredient-patterns.js';
 
 export const ACTIVE_PATTERNS = {

@@ -1,4 +1,4 @@
-import { SENSITIVITIES } from '../../users/profile-options.js';
+import { SENSITIVITIES } from '../../common/profile-options.js';
 import { ACTIVE_PATTERNS } from './actives.js';
 import { createWordPattern } from './ingredient-patterns.js';
 

@@ -1,4 +1,4 @@
-import { normalizeText } from '../../text/normalize-text.js';
+import { normalizeText } from '../../common/text/normalize-text.js';
 
 /** "Sem álcool e corantes" up to the end of its clause, or "fragrance-free". */
 const ABSENCE_CLAIM =

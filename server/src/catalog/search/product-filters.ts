@@ -1,4 +1,4 @@
-import { normalizeText } from '../../text/normalize-text.js';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import { createEligibilityFilter } from '../eligibility.js';
 import type { ProductQuery } from '../product.schema.js';
 import type { SkinContext } from '../skin-context.js';

@@ -1,4 +1,4 @@
-import type { ConcernKey } from '../../skin-model/skin-model.js';
+import type { ConcernKey } from '../../common/skin-options.js';
 import type { ProductQuery } from '../product.schema.js';
 import type { ColumnDefinition } from './product-columns.js';
 

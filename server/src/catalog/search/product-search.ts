@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
-import { normalizeText } from '../../text/normalize-text.js';
 import type { CatalogProduct } from '../catalog-product.js';
 import type { ProductQuery } from '../product.schema.js';
 import type { SkinContext } from '../skin-context.js';

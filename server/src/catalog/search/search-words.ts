@@ -1,4 +1,4 @@
-import { normalizeText } from '../../text/normalize-text.js';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import type { Active } from '../ingredients/actives.js';
 import type { ProductCategory } from '../product-options.js';
 

@@ -1,4 +1,4 @@
-import { memoize } from '../../text/memoize.js';
+import { memoize } from '../../common/text/memoize.js';
 import type { CatalogProduct } from '../catalog-product.js';
 import {
   ACTIVE_SEARCH_TEXT,

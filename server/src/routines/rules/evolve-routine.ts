@@ -2,7 +2,7 @@ import type { AnalysisRow } from '../../analysis/analysis.tables.js';
 import { getTopConcerns } from '../../analysis/concerns.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import type { SkinContext } from '../../catalog/skin-context.js';
-import { CONCERN_KEYS } from '../../skin-model/skin-model.js';
+import { CONCERN_KEYS } from '../../common/skin-options.js';
 import type { RoutineUpdate, SkinChange } from '../routine-update.schema.js';
 import { getStepContext, type RoutineState } from './alternatives.js';
 import { planSteps } from './plan-steps.js';

@@ -1,10 +1,10 @@
+import { ADULT_AGE } from '../../accounts/users/age.js';
 import { getSeverityLevel } from '../../analysis/concerns.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import { createEligibilityFilter } from '../../catalog/eligibility.js';
 import type { ProductCategory } from '../../catalog/product-options.js';
-import type { ConcernKey } from '../../skin-model/skin-model.js';
-import { ADULT_AGE } from '../../users/age.js';
-import type { Budget } from '../../users/profile-options.js';
+import type { Budget } from '../../common/profile-options.js';
+import type { ConcernKey } from '../../common/skin-options.js';
 import { findConcernActive, getMatchedConcerns, hasSameMainActive } from './product-traits.js';
 import {
   getPeriodSteps,

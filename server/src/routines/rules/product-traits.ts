@@ -1,7 +1,7 @@
+import { ADULT_AGE } from '../../accounts/users/age.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import { type Active, ACTIVES_BY_CONCERN } from '../../catalog/ingredients/actives.js';
-import type { ConcernKey } from '../../skin-model/skin-model.js';
-import { ADULT_AGE } from '../../users/age.js';
+import type { ConcernKey } from '../../common/skin-options.js';
 import type { RoutineCriteria } from './routine-plan.js';
 
 export const STRONG_ACTIVES = ['retinoid', 'exfoliating_acid'] as const;

@@ -1,8 +1,8 @@
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import type { EligibilityCriteria } from '../../catalog/eligibility.js';
 import type { ProductCategory } from '../../catalog/product-options.js';
-import type { ConcernKey, SkinType } from '../../skin-model/skin-model.js';
-import type { Climate } from '../../users/profile-options.js';
+import type { Climate } from '../../common/profile-options.js';
+import type { ConcernKey, SkinType } from '../../common/skin-options.js';
 
 export const PERIODS = ['am', 'pm'] as const;
 export type Period = (typeof PERIODS)[number];

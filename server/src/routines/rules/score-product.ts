@@ -1,9 +1,9 @@
+import { ADULT_AGE } from '../../accounts/users/age.js';
 import { getSeverityLevel } from '../../analysis/concerns.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import type { Active } from '../../catalog/ingredients/actives.js';
 import type { ProductTexture } from '../../catalog/product-options.js';
-import { ADULT_AGE } from '../../users/age.js';
-import type { Budget, Climate } from '../../users/profile-options.js';
+import type { Budget, Climate } from '../../common/profile-options.js';
 import {
   findConcernActive,
   getMatchedConcerns,

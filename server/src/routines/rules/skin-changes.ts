@@ -1,5 +1,5 @@
 import type { AnalysisRow } from '../../analysis/analysis.tables.js';
-import { CONCERN_KEYS } from '../../skin-model/skin-model.js';
+import { CONCERN_KEYS } from '../../common/skin-options.js';
 import type { SkinChange } from '../routine-update.schema.js';
 
 const MIN_SEVERITY_CHANGE = 15;

@@ -1,6 +1,6 @@
+import { ADULT_AGE } from '../../accounts/users/age.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import { getMismatchReasons, type MismatchReason } from '../../catalog/eligibility.js';
-import { ADULT_AGE } from '../../users/age.js';
 import {
   getMatchedConcerns,
   getStrongActives,

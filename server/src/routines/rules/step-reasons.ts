@@ -1,3 +1,4 @@
+import { ADULT_AGE } from '../../accounts/users/age.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import {
   BUDGET_LIMIT_CENTS,
@@ -5,7 +6,6 @@ import {
   type EligibilityCriteria,
   getMismatchReasons,
 } from '../../catalog/eligibility.js';
-import { ADULT_AGE } from '../../users/age.js';
 import type { StepReason } from '../step-reason.schema.js';
 import { findConcernActive, getMatchedConcerns, hasAgeActive } from './product-traits.js';
 import { findTintCause, getTexturePoints } from './score-product.js';

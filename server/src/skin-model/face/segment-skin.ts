@@ -1,3 +1,4 @@
+import { type Zone, ZONES } from '../../common/skin-options.js';
 import {
   blurPlane,
   createMaskedBlur,
@@ -6,11 +7,10 @@ import {
   type Plane,
   subtractPlanes,
 } from '../image/plane.js';
-import { type Zone, ZONES } from '../skin-model.js';
 import { computeMedian, computeQuantile, computeRamp } from '../statistics.js';
 import type { AlignedFace } from './align-face.js';
-import { FACE_GRID } from './face-grid.js';
 import { hasGlasses } from './detect-glasses.js';
+import { FACE_GRID } from './face-grid.js';
 
 export interface VisibleZone {
   /** The zone's skin pixels on the face grid. */

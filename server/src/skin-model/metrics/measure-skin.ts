@@ -1,6 +1,6 @@
+import type { ScoreKey } from '../../common/skin-options.js';
 import type { Skin } from '../face/segment-skin.js';
 import type { PhotoConditions } from '../quality/photo-conditions.js';
-import type { ScoreKey } from '../skin-model.js';
 import { measureDarkCircles } from './dark-circles.js';
 import { measureDehydration } from './dehydration.js';
 import { findMarks, measureMarks } from './marks.js';

@@ -1,6 +1,6 @@
+import type { Zone } from '../../common/skin-options.js';
 import { EYE_MIDPOINT, FACE_GRID } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
-import type { Zone } from '../skin-model.js';
 
 /** A metric's uncalibrated value in each zone where it was measured. Higher is worse. */
 export type ZoneValues = Partial<Record<Zone, number>>;

@@ -1,5 +1,5 @@
+import { type ScoreKey, type Zone, ZONES } from '../../common/skin-options.js';
 import type { RawMeasurements } from '../metrics/measure-skin.js';
-import { type ScoreKey, type Zone, ZONES } from '../skin-model.js';
 import { clamp } from '../statistics.js';
 import type { ScoreParameters } from './parameters.js';
 

@@ -1,5 +1,5 @@
+import type { ConcernKey, Confidence } from '../../common/skin-options.js';
 import type { PhotoConditions } from '../quality/photo-conditions.js';
-import type { ConcernKey, Confidence } from '../skin-model.js';
 
 export interface ConfidenceInputs {
   conditions: PhotoConditions;

@@ -1,4 +1,4 @@
-import type { ScoreKey, Zone } from '../skin-model.js';
+import type { ScoreKey, Zone } from '../../common/skin-options.js';
 import parameterFile from './parameters.json' with { type: 'json' };
 
 export interface ZoneParameters {

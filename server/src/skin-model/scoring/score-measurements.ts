@@ -1,14 +1,13 @@
-import type { RawMeasurements } from '../metrics/measure-skin.js';
-import { CHEEKS, T_ZONE } from '../metrics/zone-values.js';
 import {
   CONCERN_KEYS,
   type ConcernKey,
-  type ConcernMeasurement,
   type ScoreKey,
-  type SkinMeasurements,
   type Zone,
   ZONES,
-} from '../skin-model.js';
+} from '../../common/skin-options.js';
+import type { RawMeasurements } from '../metrics/measure-skin.js';
+import { CHEEKS, T_ZONE } from '../metrics/zone-values.js';
+import type { ConcernMeasurement, SkinMeasurements } from '../skin-model.js';
 import { computeWeightedMean } from '../statistics.js';
 import { calibrateZones, type ZonePoints } from './calibrate-zones.js';
 import { getConfidence } from './confidence.js';

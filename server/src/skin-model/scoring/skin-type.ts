@@ -1,4 +1,4 @@
-import type { SkinType } from '../skin-model.js';
+import type { SkinType } from '../../common/skin-options.js';
 
 /** Scores from 0 to 100; `null` when not measured. */
 export interface SkinTypeScores {

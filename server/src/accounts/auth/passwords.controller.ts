@@ -1,0 +1,63 @@
+import { Body, Controller, Post, Put } from '@nestjs/common';
+import { CurrentUser, Public } from '../../common/decorators/access.decorators.js';
+import { RequestLanguage } from '../../common/decorators/request-language.decorator.js';
+import type { Language } from '../../common/language.js';
+import { LimitAuthRequests } from '../../http/rate-limit.js';
+import { FailsWith, Responds, RespondsWithNoContent } from '../../http/responses.decorators.js';
+import type { AuthenticatedUser } from '../users/authenticated-user.js';
+import {
+  ATTEMPT_LIMIT_ERRORS,
+  SMS_CODE_ERROR_CODES,
+  SMS_SEND_ERRORS,
+} from '../verifications/verifications.errors.js';
+import {
+  type ChangePasswordRequest,
+  changePasswordRequestSchema,
+  type ConfirmResetRequest,
+  confirmResetRequestSchema,
+  type ResetRequest,
+  resetRequestSchema,
+  type Session,
+  sessionSchema,
+  type Verification,
+  verificationSchema,
+} from './auth.schema.js';
+import { PasswordsService } from './passwords.service.js';
+
+@Controller()
+@LimitAuthRequests()
+export class PasswordsController {
+  constructor(private readonly passwords: PasswordsService) {}
+
+  @Post('auth/reset')
+  @Public()
+  @Responds(verificationSchema)
+  @FailsWith(SMS_SEND_ERRORS)
+  requestPasswordReset(
+    @Body({ schema: resetRequestSchema }) body: ResetRequest,
+    @RequestLanguage() language: Language,
+  ): Promise<Verification> {
+    return this.passwords.requestReset(body.phone, language);
+  }
+
+  @Post('auth/reset/confirm')
+  @Public()
+  @Responds(sessionSchema)
+  @FailsWith({ 400: [...SMS_CODE_ERROR_CODES, 'wrong_birth_date'], 422: ['birth_date_required'] })
+  confirmPasswordReset(
+    @Body({ schema: confirmResetRequestSchema }) body: ConfirmResetRequest,
+    @RequestLanguage() language: Language,
+  ): Promise<Session> {
+    return this.passwords.confirmReset(body, language);
+  }
+
+  @Put('me/password')
+  @RespondsWithNoContent()
+  @FailsWith({ 400: ['invalid_credentials'], ...ATTEMPT_LIMIT_ERRORS })
+  changePassword(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: changePasswordRequestSchema }) body: ChangePasswordRequest,
+  ): Promise<void> {
+    return this.passwords.changePassword(user, body);
+  }
+}

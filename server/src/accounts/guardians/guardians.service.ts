@@ -1,0 +1,117 @@
+import {
+  ConflictException,
+  Injectable,
+  type OnModuleInit,
+  UnprocessableEntityException,
+} from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import type { Language } from '../../common/language.js';
+import { Database } from '../../database/database.js';
+import { getGuardianMode } from '../users/account-status.js';
+import type { Account } from '../users/account.schema.js';
+import { getAge } from '../users/age.js';
+import type { AuthenticatedUser } from '../users/authenticated-user.js';
+import { guardians } from '../users/guardians.tables.js';
+import { UserDataRegistry } from '../users/user-data.registry.js';
+import { UsersService } from '../users/users.service.js';
+import type { UserRow } from '../users/users.tables.js';
+import { AttemptsService } from '../verifications/attempts.service.js';
+import { SMS_TEXTS } from '../verifications/sms-texts.js';
+import { VerificationsService } from '../verifications/verifications.service.js';
+import type { GuardianCodeStatus, GuardianRequest } from './guardians.schema.js';
+
+export function assertDistinctPhones(minorPhone: string, guardianPhone: string): void {
+  if (minorPhone === guardianPhone) {
+    throw new UnprocessableEntityException("The guardian's phone must differ from the minor's.", {
+      errorCode: 'guardian_phone_not_distinct',
+    });
+  }
+}
+
+function assertPending(user: AuthenticatedUser): void {
+  if (user.status !== 'pending_guardian') {
+    throw new ConflictException(`The account status is ${user.status}, not pending_guardian.`, {
+      errorCode: 'guardian_not_pending',
+    });
+  }
+}
+
+@Injectable()
+export class GuardiansService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly attempts: AttemptsService,
+    private readonly userData: UserDataRegistry,
+    private readonly users: UsersService,
+    private readonly verifications: VerificationsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.userData.register({
+      tables: [guardians],
+      exportRecords: (user) => ({ guardian: this.users.getAccount(user.id).guardian }),
+    });
+  }
+
+  async setGuardian(
+    user: AuthenticatedUser,
+    guardian: GuardianRequest,
+    language: Language,
+  ): Promise<Account> {
+    assertPending(user);
+    assertDistinctPhones(user.phone, guardian.phone);
+    if (getGuardianMode(user.age) === 'supervision') await this.sendCode(user, guardian, language);
+    else this.saveGuardian(user, guardian);
+    return this.users.getAccount(user.id);
+  }
+
+  /** Replaces the guardian and invalidates any earlier code. Does nothing for an adult. */
+  saveGuardian(user: UserRow, { name, phone }: GuardianRequest): void {
+    const mode = getGuardianMode(getAge(user.birthDate));
+    if (mode === null) return;
+    const confirmedAt = mode === 'acknowledgement' ? new Date().toISOString() : null;
+    const columns = { name, phone, mode, confirmedAt };
+    this.verifications.deleteUserVerifications('guardian', user.id);
+    this.database.orm
+      .insert(guardians)
+      .values({ userId: user.id, ...columns })
+      .onConflictDoUpdate({ target: guardians.userId, set: columns })
+      .run();
+  }
+
+  /** Saves the guardian with the new code, so that a code always belongs to the saved phone. */
+  async sendCode(user: UserRow, guardian: GuardianRequest, language: Language): Promise<void> {
+    const renderCode = (code: string) =>
+      SMS_TEXTS[language].renderGuardianCode(code, user.phone.slice(-4));
+    const verification = this.database.runTransaction(() => {
+      const attemptId = this.attempts.recordAttempt('guardian_sms', user.phone);
+      this.saveGuardian(user, guardian);
+      const { attemptIds, ...sms } = this.verifications.createVerification({
+        purpose: 'guardian',
+        phone: guardian.phone,
+        userId: user.id,
+        message: { renderCode },
+      });
+      return { ...sms, attemptIds: [...attemptIds, attemptId] };
+    });
+    await this.verifications.sendSms(verification);
+  }
+
+  getCodeStatus(userId: string): GuardianCodeStatus {
+    return { isOpen: Boolean(this.verifications.findOpenVerification('guardian', { userId })) };
+  }
+
+  confirmGuardian(user: AuthenticatedUser, code: string): Account {
+    assertPending(user);
+    this.verifications.checkCode('guardian', { userId: user.id }, code);
+    this.database.runTransaction(() => {
+      this.verifications.deleteUserVerifications('guardian', user.id);
+      this.database.orm
+        .update(guardians)
+        .set({ confirmedAt: new Date().toISOString() })
+        .where(eq(guardians.userId, user.id))
+        .run();
+    });
+    return this.users.getAccount(user.id);
+  }
+}

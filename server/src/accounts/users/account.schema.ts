@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../../common/language.js';
+import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-options.js';
+import { skinTypeSchema } from '../../common/skin.schemas.js';
+import { ACCOUNT_STATUSES } from './account-status.js';
+import { GUARDIAN_MODES } from './guardians.tables.js';
+
+export const sensitivitySchema = z.enum(SENSITIVITIES).meta({ id: 'Sensitivity' });
+
+const profileSchema = z
+  .object({
+    budget: z.enum(BUDGETS),
+    city: z.string().nullable(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    climate: z.enum(CLIMATES),
+    sex: z.enum(SEXES).nullable(),
+    sensitivities: z.array(sensitivitySchema),
+    isPregnantOrBreastfeeding: z.boolean(),
+    toneOverride: z.int().nullable(),
+    skinTypeOverride: skinTypeSchema.nullable(),
+  })
+  .meta({ id: 'Profile' });
+
+const guardianSchema = z
+  .object({
+    name: z.string(),
+    phone: z.string(),
+    mode: z.enum(GUARDIAN_MODES),
+    confirmedAt: z.iso.datetime().nullable(),
+  })
+  .meta({ id: 'Guardian' });
+
+export const accountSchema = z
+  .object({
+    id: z.uuid(),
+    phone: z.string(),
+    birthDate: z.iso.date(),
+    age: z.int(),
+    role: z.enum(['consumer', 'professional']),
+    status: z.enum(ACCOUNT_STATUSES),
+    language: z.enum(LANGUAGES),
+    consentAt: z.iso.datetime(),
+    disclaimerAt: z.iso.datetime(),
+    analysisConsentAt: z.iso.datetime().nullable(),
+    profile: profileSchema.nullable(),
+    guardian: guardianSchema.nullable(),
+  })
+  .meta({ id: 'Account' });
+
+export type Account = z.infer<typeof accountSchema>;

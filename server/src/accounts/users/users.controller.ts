@@ -1,0 +1,55 @@
+import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
+import { AllowPendingGuardian, CurrentUser } from '../../common/decorators/access.decorators.js';
+import { FailsWith, Responds } from '../../http/responses.decorators.js';
+import { type Account, accountSchema } from './account.schema.js';
+import type { AuthenticatedUser } from './authenticated-user.js';
+import {
+  type LanguageInput,
+  languageInputSchema,
+  type ProfileInput,
+  profileInputSchema,
+} from './users.schema.js';
+import { UsersService } from './users.service.js';
+
+@Controller('me')
+export class UsersController {
+  constructor(private readonly users: UsersService) {}
+
+  @Get()
+  @AllowPendingGuardian()
+  @Responds(accountSchema)
+  getAccount(@CurrentUser() user: AuthenticatedUser): Account {
+    return this.users.getAccount(user.id);
+  }
+
+  @Put('profile')
+  @Responds(accountSchema)
+  @FailsWith({ 422: ['unknown_city'] })
+  saveProfile(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: profileInputSchema }) input: ProfileInput,
+  ): Account {
+    return this.users.saveProfile(user, input);
+  }
+
+  @Put('language')
+  @Responds(accountSchema)
+  saveLanguage(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: languageInputSchema }) input: LanguageInput,
+  ): Account {
+    return this.users.saveLanguage(user.id, input.language);
+  }
+
+  @Put('analysis-consent')
+  @Responds(accountSchema)
+  grantAnalysisConsent(@CurrentUser() user: AuthenticatedUser): Account {
+    return this.users.grantAnalysisConsent(user);
+  }
+
+  @Delete('analysis-consent')
+  @Responds(accountSchema)
+  revokeAnalysisConsent(@CurrentUser() user: AuthenticatedUser): Account {
+    return this.users.revokeAnalysisConsent(user.id);
+  }
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { cityNameSchema } from '../../cities/cities.schema.js';
+import { LANGUAGES } from '../../common/language.js';
+import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-options.js';
+import { skinTypeSchema, toneSchema } from '../../common/skin.schemas.js';
+import { sensitivitySchema } from './account.schema.js';
+
+export const profileInputSchema = z
+  .object({
+    budget: z.enum(BUDGETS),
+    city: cityNameSchema.nullable().meta({ description: '"Name, UF", or null for no city.' }),
+    sensitivities: z.array(sensitivitySchema).max(SENSITIVITIES.length),
+    climate: z
+      .enum(CLIMATES)
+      .optional()
+      .meta({ description: "Defaults to the city's climate, or to temperate without a city." }),
+    sex: z.enum(SEXES).nullable().default(null),
+    isPregnantOrBreastfeeding: z.boolean().default(false),
+    toneOverride: toneSchema.nullable().default(null),
+    skinTypeOverride: skinTypeSchema.nullable().default(null),
+  })
+  .meta({ id: 'ProfileInput' });
+
+export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const languageInputSchema = z.object({ language: z.enum(LANGUAGES) });
+
+export type LanguageInput = z.infer<typeof languageInputSchema>;

@@ -1,0 +1,46 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { LANGUAGES } from '../../common/language.js';
+import { BUDGETS, CLIMATES, type Sensitivity, SEXES } from '../../common/profile-options.js';
+import { SKIN_TYPES } from '../../common/skin-options.js';
+import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
+
+export const users = sqliteTable('users', {
+  id: createIdColumn(),
+  phone: text().notNull().unique(),
+  /** `null` for an account created by a clinic code, until an SMS code proves the phone. */
+  phoneVerifiedAt: text(),
+  passwordHash: text().notNull(),
+  birthDate: text().notNull(),
+  /** The language of SMS messages that another user's request triggers. */
+  language: text({ enum: LANGUAGES }).notNull().default('pt-BR'),
+  consentAt: text().notNull(),
+  disclaimerAt: text().notNull(),
+  analysisConsentAt: text(),
+  analysisConsentVersion: text(),
+  createdAt: createTimestampColumn(),
+});
+
+/** A reference to the user who owns the row; deleting the account deletes the row. */
+export const createUserIdColumn = () =>
+  text()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const profiles = sqliteTable('profiles', {
+  userId: createUserIdColumn().primaryKey(),
+  budget: text({ enum: BUDGETS }).notNull(),
+  /** "Name, UF". */
+  city: text(),
+  lat: real(),
+  lng: real(),
+  climate: text({ enum: CLIMATES }).notNull(),
+  sex: text({ enum: SEXES }),
+  sensitivities: text({ mode: 'json' }).$type<Sensitivity[]>().notNull(),
+  isPregnantOrBreastfeeding: integer({ mode: 'boolean' }).notNull().default(false),
+  /** The user's corrections of the estimates from the photo. */
+  toneOverride: integer(),
+  skinTypeOverride: text({ enum: SKIN_TYPES }),
+});
+
+export type UserRow = typeof users.$inferSelect;
+export type ProfileRow = typeof profiles.$inferSelect;

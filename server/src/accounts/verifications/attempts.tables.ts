@@ -1,0 +1,18 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createIdColumn } from '../../database/columns.js';
+
+const ATTEMPT_KINDS = ['sms', 'guardian_sms', 'wrong_password', 'wrong_clinic_code'] as const;
+export type AttemptKind = (typeof ATTEMPT_KINDS)[number];
+
+/** One row for each attempt that counts towards a limit, so that counts survive a restart. */
+export const attempts = sqliteTable(
+  'attempts',
+  {
+    id: createIdColumn(),
+    kind: text({ enum: ATTEMPT_KINDS }).notNull(),
+    /** The hash of a phone number or a client address. */
+    subjectHash: text().notNull(),
+    expiresAt: text().notNull(),
+  },
+  (table) => [index('attempts_subject').on(table.subjectHash, table.kind, table.expiresAt)],
+);

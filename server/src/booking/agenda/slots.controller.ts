@@ -1,0 +1,72 @@
+import { Body, Controller, Delete, Get, HttpStatus, Param, Post, Query } from '@nestjs/common';
+import { z } from 'zod';
+import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
+import { CurrentUser } from '../../common/decorators/access.decorators.js';
+import type { Page } from '../../http/pagination.js';
+import { FailsWith, Responds, RespondsWithNoContent } from '../../http/responses.decorators.js';
+import {
+  type NewSlot,
+  newSlotSchema,
+  type Slot,
+  slotPageSchema,
+  type SlotPattern,
+  type SlotPatternResult,
+  slotPatternResultSchema,
+  slotPatternSchema,
+  type SlotQuery,
+  slotQuerySchema,
+  slotSchema,
+} from '../slots/slots.schema.js';
+import { SlotsService } from './slots.service.js';
+
+@Controller()
+export class SlotsController {
+  constructor(private readonly slots: SlotsService) {}
+
+  @Get('professionals/:id/slots')
+  @Responds(slotPageSchema)
+  @FailsWith({ 404: ['not_found'] })
+  listFreeSlots(
+    @Param('id', { schema: z.uuid() }) id: string,
+    @Query({ schema: slotQuerySchema }) query: SlotQuery,
+  ): Page<Slot> {
+    return this.slots.listFreeSlots(id, query);
+  }
+
+  @Post('me/listing/slots')
+  @Responds(slotSchema, HttpStatus.CREATED)
+  @FailsWith({
+    403: ['listing_required'],
+    409: ['slot_overlap'],
+    422: ['slot_in_past', 'slot_too_far_ahead'],
+  })
+  addSlot(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: newSlotSchema }) body: NewSlot,
+  ): Slot {
+    return this.slots.addSlot(user, body);
+  }
+
+  @Post('me/listing/slot-patterns')
+  @Responds(slotPatternResultSchema, HttpStatus.CREATED)
+  @FailsWith({
+    403: ['listing_required'],
+    422: ['empty_pattern', 'pattern_too_large', 'slot_too_far_ahead'],
+  })
+  addSlotPattern(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: slotPatternSchema }) body: SlotPattern,
+  ): SlotPatternResult {
+    return this.slots.addSlotPattern(user, body);
+  }
+
+  @Delete('me/listing/slots/:id')
+  @RespondsWithNoContent()
+  @FailsWith({ 403: ['listing_required'], 404: ['not_found'], 409: ['slot_taken'] })
+  removeSlot(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: z.uuid() }) id: string,
+  ): void {
+    this.slots.removeSlot(user, id);
+  }
+}

@@ -1,0 +1,66 @@
+import { Body, Controller, Get, HttpStatus, Param, Patch, Post, Query } from '@nestjs/common';
+import { z } from 'zod';
+import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
+import { CurrentUser } from '../../common/decorators/access.decorators.js';
+import type { Page } from '../../http/pagination.js';
+import { FailsWith, Responds } from '../../http/responses.decorators.js';
+import {
+  type Appointment,
+  type AppointmentQuery,
+  appointmentQuerySchema,
+  appointmentSchema,
+  type NewAppointment,
+  newAppointmentSchema,
+  type PatientAppointment,
+  patientAppointmentPageSchema,
+  type StatusChange,
+  statusChangeSchema,
+} from './appointments.schema.js';
+import { AppointmentsService } from './appointments.service.js';
+import { BookingService } from './booking.service.js';
+
+@Controller('appointments')
+export class AppointmentsController {
+  constructor(
+    private readonly appointments: AppointmentsService,
+    private readonly booking: BookingService,
+  ) {}
+
+  @Post()
+  @Responds(appointmentSchema, HttpStatus.CREATED)
+  @FailsWith({
+    409: ['slot_unavailable'],
+    422: ['own_slot', 'too_many_pending_requests'],
+    429: ['too_many_requests'],
+  })
+  bookAppointment(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: newAppointmentSchema }) body: NewAppointment,
+  ): Appointment {
+    return this.booking.bookAppointment(user, body);
+  }
+
+  @Get()
+  @Responds(patientAppointmentPageSchema)
+  listAppointments(
+    @CurrentUser() user: AuthenticatedUser,
+    @Query({ schema: appointmentQuerySchema }) query: AppointmentQuery,
+  ): Page<PatientAppointment> {
+    return this.appointments.listAppointments(user, query);
+  }
+
+  @Patch(':id')
+  @Responds(appointmentSchema)
+  @FailsWith({
+    403: ['professional_only'],
+    404: ['not_found'],
+    409: ['invalid_transition', 'visit_not_started'],
+  })
+  changeAppointmentStatus(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: z.uuid() }) id: string,
+    @Body({ schema: statusChangeSchema }) body: StatusChange,
+  ): Appointment {
+    return this.appointments.changeAppointmentStatus(user, id, body);
+  }
+}

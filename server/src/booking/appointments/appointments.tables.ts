@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { createUserIdColumn } from '../../accounts/users/users.tables.js';
+import { analyses } from '../../analysis/analysis.tables.js';
+import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
+import { professionals, slots } from '../professionals/professionals.tables.js';
+import { APPOINTMENT_STATUSES } from './transitions.js';
+
+/** True for the one appointment that makes its slot taken. */
+export const holdsSlot = sql`"appointments"."status" in ('pending', 'confirmed', 'completed')`;
+
+export const appointments = sqliteTable(
+  'appointments',
+  {
+    id: createIdColumn(),
+    patientId: createUserIdColumn(),
+    slotId: text().references(() => slots.id, { onDelete: 'set null' }),
+    professionalId: text().references(() => professionals.id, { onDelete: 'set null' }),
+    status: text({ enum: APPOINTMENT_STATUSES }).notNull(),
+    patientName: text().notNull(),
+    note: text(),
+    /** The analysis that the professional may read; `null` once that access has ended. */
+    sharedAnalysisId: text().references(() => analyses.id, { onDelete: 'set null' }),
+    createdAt: createTimestampColumn(),
+    // Copied at booking, so that the patient's history outlives the slot and the listing.
+    professionalName: text().notNull(),
+    startsAt: text().notNull(),
+    minutes: integer().notNull(),
+    timeZone: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('appointments_held_slot_id').on(table.slotId).where(holdsSlot),
+    index('appointments_slot_id').on(table.slotId),
+    index('appointments_patient_id_starts_at').on(table.patientId, table.startsAt),
+    index('appointments_professional_id_status').on(
+      table.professionalId,
+      table.status,
+      table.startsAt,
+    ),
+    index('appointments_status_starts_at').on(table.status, table.startsAt),
+    index('appointments_shared_analysis_id').on(table.sharedAnalysisId),
+  ],
+);
+
+/**
+ * SMS messages written in the transaction of their change and deleted when the server sends them.
+ * A rolled-back change therefore sends none, and the CLI can notify without an SMS gateway.
+ */
+export const smsOutbox = sqliteTable('sms_outbox', {
+  id: integer().primaryKey(),
+  recipient: text().notNull(),
+  text: text().notNull(),
+});
+
+export type AppointmentRow = typeof appointments.$inferSelect;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { localPeriodSchema } from '../../common/dates/local-time.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { REVIEW_STATUSES, type ReviewRow } from './reviews.tables.js';
+
+const MAX_TEXT_LENGTH = 1000;
+
+/** All that the professional learns of a review until it is published. */
+export const reviewStateSchema = z
+  .object({
+    id: z.uuid(),
+    status: z.enum(REVIEW_STATUSES),
+    patientVerified: z.boolean(),
+    doctorVerified: z.boolean(),
+  })
+  .meta({ id: 'ReviewState' });
+export type ReviewState = z.infer<typeof reviewStateSchema>;
+
+/** Submitting a review attests the visit, so `patientVerified` is always true. */
+export function toReviewState({ id, status }: Pick<ReviewRow, 'id' | 'status'>): ReviewState {
+  return { id, status, patientVerified: true, doctorVerified: status === 'published' };
+}
+
+export const reviewSchema = z
+  .object({
+    ...reviewStateSchema.shape,
+    stars: z.int(),
+    text: z.string(),
+    month: z.string().meta({ example: '2027-01' }),
+  })
+  .meta({ id: 'Review' });
+export type Review = z.infer<typeof reviewSchema>;
+
+/** Gives only the month, because a date could identify the patient. */
+export function toReview(row: ReviewRow): Review {
+  const { stars, text, createdAt } = row;
+  return { ...toReviewState(row), stars, text, month: createdAt.slice(0, 7) };
+}
+
+export const reviewPageSchema = createPageSchema(reviewSchema);
+
+const pendingReviewSchema = localPeriodSchema
+  .extend({ id: z.uuid(), appointmentId: z.uuid(), patientName: z.string() })
+  .meta({ id: 'PendingReview' });
+export type PendingReview = z.infer<typeof pendingReviewSchema>;
+
+export const pendingReviewPageSchema = createPageSchema(pendingReviewSchema);
+
+export const newReviewSchema = z
+  .object({
+    appointmentId: z.uuid(),
+    stars: z.int().min(1).max(5),
+    text: z.string().trim().max(MAX_TEXT_LENGTH).default(''),
+  })
+  .meta({ id: 'NewReview' });
+export type NewReview = z.infer<typeof newReviewSchema>;
+
+export const reviewDecisionSchema = z
+  .object({ doctorVerified: z.boolean() })
+  .meta({ id: 'ReviewDecision' });
+export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;
