@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { normalizePhone } from '../../accounts/users/phone.js';
 import { findCity } from '../../cities/cities.js';
 import type { City } from '../../cities/cities.schema.js';
-import { STATES } from '../../cities/states.js';
+import { UFS } from '../../cities/states.js';
 import {
   applyParser,
   type CellResult,
@@ -13,8 +13,6 @@ import { isPhysician, type Specialty } from './specialties.js';
 
 /** About 165 km. It admits the largest municipalities, and refuses a lost sign or swapped columns. */
 const MAX_OFFSET_FROM_CITY_DEGREES = 1.5;
-
-const UFS = new Set(Object.values(STATES).map(({ uf }) => uf));
 
 const SPECIALTY_ALIASES: Record<Specialty, string[]> = {
   dermatology: ['dermatologia', 'dermatologista', 'dermatologist'],
