@@ -1,36 +1,64 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { once } from 'node:events';
 import type { NextFunction, Request, Response } from 'express';
+import { estimateSkin, type SkinEstimate } from '../src/analysis/estimate/estimate-skin.js';
+import type { Confidence } from '../src/common/skin-options.js';
 import {
+  type Reading,
   RETAKE_REASONS,
-  type SkinMeasurements,
+  type ScoreReading,
   SkinModel,
   type SkinModelResult,
 } from '../src/skin-model/skin-model.js';
 
-export function createFakeMeasurements(acneSeverity = 46): SkinMeasurements {
+/** With the default `uncertainty` of 0, the estimate passes every score through unchanged. */
+export function createFakeReading({ acne = 46, uncertainty = 0 } = {}): Reading {
+  const createScore = (value: number, confidence: Confidence, zones: ScoreReading['zones']) => ({
+    value,
+    uncertainty,
+    confidence,
+    zones,
+  });
   return {
     modelVersion: 'fake',
     skinType: 'combination',
     tone: 4,
-    texture: 72,
-    oiliness: 58,
-    concerns: {
-      acne: {
-        severity: acneSeverity,
-        confidence: 'medium',
-        zones: { left_cheek: acneSeverity + 12, right_cheek: acneSeverity, chin: acneSeverity },
-      },
-      spots: { severity: 12, confidence: 'medium', zones: { left_cheek: 14, right_cheek: 10 } },
-      redness: { severity: 9, confidence: 'medium', zones: { nose: 12 } },
-      wrinkles: { severity: 6, confidence: 'high', zones: { forehead: 6 } },
-      pores: { severity: 31, confidence: 'medium', zones: { forehead: 30, nose: 44 } },
-      dehydration: { severity: 10, confidence: 'low', zones: { left_cheek: 10, right_cheek: 10 } },
-      dark_circles: { severity: 27, confidence: 'high', zones: { under_eye: 27 } },
+    scores: {
+      acne: createScore(acne, 'medium', { left_cheek: acne + 12, right_cheek: acne, chin: acne }),
+      spots: createScore(12, 'medium', { left_cheek: 14, right_cheek: 10 }),
+      redness: createScore(9, 'medium', { nose: 12 }),
+      wrinkles: createScore(6, 'high', { forehead: 6 }),
+      pores: createScore(31, 'medium', { forehead: 30, nose: 44 }),
+      dehydration: createScore(10, 'low', { left_cheek: 10, right_cheek: 10 }),
+      dark_circles: createScore(27, 'high', { under_eye: 27 }),
+      texture: createScore(72, 'medium', { forehead: 72 }),
+      oiliness: createScore(58, 'low', { forehead: 58 }),
     },
+    hiddenScores: {},
     coveredZones: [],
   };
 }
+
+/** The estimate of a first analysis of the fake reading. */
+export function createFakeMeasurements(): SkinEstimate {
+  const createdAt = new Date().toISOString();
+  return estimateSkin({ createdAt, readings: [createFakeReading()], history: [], answers: null });
+}
+
+const uncertainReading = createFakeReading({ uncertainty: 6 });
+
+/** The reading for each value of `x-fake-skin-result`. */
+const READINGS: Partial<Record<string, Reading>> = {
+  combination: createFakeReading(),
+  acne_increased: createFakeReading({ acne: 66 }),
+  uncertain: uncertainReading,
+  uncertain_acne_increased: createFakeReading({ acne: 74, uncertainty: 6 }),
+  overhead_light: {
+    ...uncertainReading,
+    scores: { ...uncertainReading.scores, dark_circles: null },
+    hiddenScores: { dark_circles: 'overhead_light' },
+  },
+};
 
 const requestedResultName = new AsyncLocalStorage<string | undefined>();
 
@@ -39,7 +67,7 @@ export function readFakeResultHeader(request: Request, _response: Response, next
   requestedResultName.run(request.header('x-fake-skin-result'), next);
 }
 
-/** Answers requests that carry `x-fake-skin-result`, and passes all others to `realModel`. */
+/** Handles requests that carry `x-fake-skin-result`, and passes all others to `realModel`. */
 export class FakeSkinModel extends SkinModel {
   constructor(private readonly realModel?: SkinModel) {
     super();
@@ -55,17 +83,11 @@ export class FakeSkinModel extends SkinModel {
 
     const reason = RETAKE_REASONS.find((retakeReason) => retakeReason === name);
     if (reason) return { status: 'retake', reason };
-    switch (name) {
-      case 'combination':
-        return { status: 'measured', measurements: createFakeMeasurements() };
-      case 'acne_increased':
-        return { status: 'measured', measurements: createFakeMeasurements(66) };
-      case 'timeout':
-        if (!signal.aborted) await once(signal, 'abort');
-        throw signal.reason;
-      default:
-        throw new Error(`Unknown x-fake-skin-result value: ${name}`);
-    }
+    const reading = name && READINGS[name];
+    if (reading) return { status: 'measured', reading };
+    if (name !== 'timeout') throw new Error(`Unknown x-fake-skin-result value: ${name}`);
+    if (!signal.aborted) await once(signal, 'abort');
+    throw signal.reason;
   }
 
   async stop(): Promise<void> {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type IncomingMessage, request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createFakeMeasurements } from '../dev/fake-skin-model.js';
+import { createFakeReading } from '../dev/fake-skin-model.js';
 import { analyses } from '../src/analysis/analysis.tables.js';
 import { MAX_PHOTO_BYTES, UPLOAD_BUDGET_BYTES } from '../src/analysis/photo-upload.interceptor.js';
 import type { SkinModel } from '../src/skin-model/skin-model.js';
@@ -19,7 +19,7 @@ function createInterruptedModel(interrupt: (signal: AbortSignal) => unknown) {
   return createSkinModel(
     vi.fn(async (_photo, signal) => {
       await interrupt(signal);
-      return { status: 'measured', measurements: createFakeMeasurements() } as const;
+      return { status: 'measured', reading: createFakeReading() } as const;
     }),
   );
 }

@@ -6,23 +6,23 @@ import {
 import { SCORE_KEYS } from '../src/common/skin-options.js';
 import { analyzePhoto } from '../src/skin-model/analyze-photo.js';
 import { loadFaceNetworks } from '../src/skin-model/face/face-networks.js';
-import type { SkinMeasurements } from '../src/skin-model/skin-model.js';
+import type { Reading } from '../src/skin-model/skin-model.js';
 import { getSeverity } from '../tools/skin-model/held-out-scores.js';
 
 const networks = await loadFaceNetworks();
-const measurementCache = new Map<string, SkinMeasurements>();
+const measurementCache = new Map<string, Reading>();
 
-async function measureFace(options: SyntheticFaceOptions = {}): Promise<SkinMeasurements> {
+async function measureFace(options: SyntheticFaceOptions = {}): Promise<Reading> {
   const cacheKey = JSON.stringify(options);
   const cached = measurementCache.get(cacheKey);
   if (cached) return cached;
   const result = await analyzePhoto(networks, await renderSyntheticFace(options));
   if (result.status !== 'measured') throw new Error(`${cacheKey} gave ${JSON.stringify(result)}.`);
-  measurementCache.set(cacheKey, result.measurements);
-  return result.measurements;
+  measurementCache.set(cacheKey, result.reading);
+  return result.reading;
 }
 
-function getLargestChange(before: SkinMeasurements, after: SkinMeasurements): number {
+function getLargestChange(before: Reading, after: Reading): number {
   return Math.max(
     ...SCORE_KEYS.map((key) => Math.abs(getSeverity(after, key) - getSeverity(before, key))),
   );
@@ -104,9 +104,9 @@ describe('light skin whose red channel is saturated', () => {
   });
 
   it('has a low confidence for spots', async () => {
-    const { concerns } = await measureFace({ ...BRIGHT, features: { spots: 1 } });
+    const { scores } = await measureFace({ ...BRIGHT, features: { spots: 1 } });
 
-    expect(concerns.spots?.confidence).toBe('low');
+    expect(scores.spots?.confidence).toBe('low');
   });
 });
 
@@ -138,9 +138,9 @@ describe('skin type', () => {
 describe('zones', () => {
   it('have a higher intensity where the blemishes are', async () => {
     // A strength of 1/28 paints a single blemish, on the forehead.
-    const { concerns } = await measureFace({ tone: 2, features: { acne: 1 / 28 } });
+    const { scores } = await measureFace({ tone: 2, features: { acne: 1 / 28 } });
 
-    expect(concerns.acne?.zones.forehead).toBeGreaterThan(concerns.acne?.zones.chin ?? Infinity);
+    expect(scores.acne?.zones.forehead).toBeGreaterThan(scores.acne?.zones.chin ?? Infinity);
   });
 
   it.each([
@@ -153,30 +153,30 @@ describe('zones', () => {
   });
 
   it('have no intensity when covered', async () => {
-    expect((await measureFace({ hasBeard: true })).concerns.acne?.zones).not.toHaveProperty('chin');
+    expect((await measureFace({ hasBeard: true })).scores.acne?.zones).not.toHaveProperty('chin');
   });
 
   it('leave a concern unmeasured when all of its zones are covered', async () => {
-    expect((await measureFace({ hasGlasses: true })).concerns.dark_circles).toBeNull();
+    expect((await measureFace({ hasGlasses: true })).scores.dark_circles).toBeNull();
   });
 });
 
 describe('confidence', () => {
   it('is low for dehydration, which is measured indirectly', async () => {
-    expect((await measureFace()).concerns.dehydration?.confidence).toBe('low');
+    expect((await measureFace()).scores.dehydration?.confidence).toBe('low');
   });
 
   it('falls when most of the zones of a concern are covered', async () => {
     const bare = await measureFace();
     const covered = await measureFace({ hasFringe: true });
 
-    expect([bare, covered].map(({ concerns }) => concerns.wrinkles?.confidence)).toEqual([
+    expect([bare, covered].map(({ scores }) => scores.wrinkles?.confidence)).toEqual([
       'high',
       'medium',
     ]);
   });
 
   it('is low for redness on dark skin', async () => {
-    expect((await measureFace({ tone: 6, features: {} })).concerns.redness?.confidence).toBe('low');
+    expect((await measureFace({ tone: 6, features: {} })).scores.redness?.confidence).toBe('low');
   });
 });

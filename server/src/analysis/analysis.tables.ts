@@ -2,13 +2,13 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createUserIdColumn } from '../accounts/users/users.tables.js';
 import { type ConcernKey, SKIN_TYPES, type Zone } from '../common/skin-options.js';
 import { createIdColumn, createTimestampColumn } from '../database/columns.js';
-import type { ConcernMeasurement } from '../skin-model/skin-model.js';
+import type { ConcernEstimate } from './estimate/estimate-skin.js';
 
 export const ANALYSIS_SOURCES = ['app', 'clinic'] as const;
 
 /** A clinic reports only a severity, so its `confidence` is `null` and its `zones` are empty. */
-export interface StoredConcern extends Omit<ConcernMeasurement, 'confidence'> {
-  confidence: ConcernMeasurement['confidence'] | null;
+export interface StoredConcern extends Omit<ConcernEstimate, 'confidence'> {
+  confidence: ConcernEstimate['confidence'] | null;
 }
 
 export const analyses = sqliteTable(

@@ -3,10 +3,11 @@ import { eq } from 'drizzle-orm';
 import { users } from '../accounts/users/users.tables.js';
 import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
-import { type SkinMeasurements, SkinModel } from '../skin-model/skin-model.js';
+import { type Reading, SkinModel } from '../skin-model/skin-model.js';
 import { requireAnalysisConsent } from './analysis-consent.guard.js';
 import type { Analysis } from './analysis.schema.js';
 import { AnalysisService } from './analysis.service.js';
+import { estimateSkin } from './estimate/estimate-skin.js';
 import { toHttpException } from './photo-errors.js';
 
 const ANALYSIS_TIMEOUT_MS = 20_000;
@@ -34,27 +35,26 @@ export class PhotoAnalysisService {
       throw new BadRequestException('photo: the file is empty.', { errorCode: 'photo_empty' });
     }
 
-    const measurements = await this.measureSkin(photo, disconnectSignal);
+    const reading = await this.measureSkin(photo, disconnectSignal);
     const row = this.database.runTransaction(() => {
       // The consent may have been revoked, or the account deleted, while the model ran.
       const user = this.database.orm.select().from(users).where(eq(users.id, userId)).get();
       requireAnalysisConsent(user);
-      return this.analyses.saveAnalysis({ ...measurements, userId, source: 'app' });
+      const createdAt = new Date().toISOString();
+      const estimate = estimateSkin({ createdAt, readings: [reading], history: [], answers: null });
+      return this.analyses.saveAnalysis({ ...estimate, createdAt, userId, source: 'app' });
     });
     return this.analyses.describeAnalysis(row, language);
   }
 
-  private async measureSkin(
-    photo: Uint8Array,
-    disconnectSignal: AbortSignal,
-  ): Promise<SkinMeasurements> {
+  private async measureSkin(photo: Uint8Array, disconnectSignal: AbortSignal): Promise<Reading> {
     const timeoutSignal = AbortSignal.timeout(ANALYSIS_TIMEOUT_MS);
     const signal = AbortSignal.any([timeoutSignal, disconnectSignal]);
     try {
       const result = await this.skinModel.analyze(photo, signal);
       signal.throwIfAborted();
       if (result.status !== 'measured') throw toHttpException(result);
-      return result.measurements;
+      return result.reading;
     } catch (error) {
       if (timeoutSignal.aborted) {
         throw new GatewayTimeoutException(`The analysis exceeded ${ANALYSIS_TIMEOUT_MS} ms.`, {

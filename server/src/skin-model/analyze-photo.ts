@@ -50,5 +50,5 @@ export async function analyzePhoto(
 ): Promise<SkinModelResult> {
   const result = await measurePhoto(networks, photo);
   if (result.status !== 'measured') return result;
-  return { status: 'measured', measurements: scoreMeasurements(result.raw, MODEL_PARAMETERS) };
+  return { status: 'measured', reading: scoreMeasurements(result.raw, MODEL_PARAMETERS) };
 }

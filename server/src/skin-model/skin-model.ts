@@ -1,4 +1,4 @@
-import type { ConcernKey, Confidence, SkinType, Zone } from '../common/skin-options.js';
+import type { Confidence, ScoreKey, SkinType, Zone } from '../common/skin-options.js';
 
 /** Reasons for asking the user to take another photo. */
 export const RETAKE_REASONS = [
@@ -12,6 +12,8 @@ export const RETAKE_REASONS = [
   'uneven_light',
   'black_and_white',
   'face_covered',
+  'backlit',
+  'filtered',
 ] as const;
 export type RetakeReason = (typeof RETAKE_REASONS)[number];
 
@@ -20,37 +22,50 @@ export type DecodeFailure = 'photo_not_jpeg' | 'photo_corrupt' | 'photo_too_many
 
 export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
 
-export interface ConcernMeasurement {
-  /** An integer from 0 (none) to 100. */
-  severity: number;
+/** Reasons why an accepted photo does not show a score. */
+export const HIDDEN_REASONS = [
+  'covered',
+  'overhead_light',
+  'side_light',
+  'bright_light',
+  'colored_light',
+  'low_detail',
+] as const;
+export type HiddenReason = (typeof HIDDEN_REASONS)[number];
+
+export interface ScoreReading {
+  /** An integer from 0 (none) to 100. For texture, 100 is the smoothest skin. */
+  value: number;
+  /** The standard deviation of `value` under this photo's conditions, in points; 0 is exact. */
+  uncertainty: number;
+  /** How directly a photo shows this score on this skin. */
   confidence: Confidence;
-  /** Intensity from 0 to 100 in each zone where the concern was measured. */
+  /** The value in each zone where the score was measured. */
   zones: Partial<Record<Zone, number>>;
 }
 
-export interface SkinMeasurements {
+/** What one photo shows. It holds no pixels or landmarks. */
+export interface Reading {
   modelVersion: string;
+  /** Both are guesses, which follow the light as much as the skin. */
   skinType: SkinType;
   /** Fitzpatrick class, from 1 to 6. */
   tone: number;
-  /** An integer from 0 to 100; 100 is the smoothest skin. */
-  texture: number;
-  /** An integer from 0 (no shine) to 100. */
-  oiliness: number;
-  /** `null` when every zone of the concern was covered, or too bright to show it. */
-  concerns: Record<ConcernKey, ConcernMeasurement | null>;
+  scores: Record<ScoreKey, ScoreReading | null>;
+  /** The reason for each score that is `null`. */
+  hiddenScores: Partial<Record<ScoreKey, HiddenReason>>;
   /** Zones hidden by hair, a beard or glasses, and therefore not scored. */
   coveredZones: Zone[];
 }
 
 export type SkinModelResult =
-  | { status: 'measured'; measurements: SkinMeasurements }
+  | { status: 'measured'; reading: Reading }
   | { status: 'retake'; reason: RetakeReason }
   | { status: 'undecodable'; reason: DecodeFailure }
   | { status: 'queue_full' };
 
 export abstract class SkinModel {
-  /** Resolves once the model can answer without a start-up delay. */
+  /** Resolves once the model can analyse a photo without a start-up delay. */
   abstract start(): Promise<void>;
 
   /** Rejects when `signal` aborts. Neither `photo` nor anything derived from it is retained. */

@@ -6,7 +6,7 @@ import {
   type ScoringParameters,
 } from '../../src/skin-model/scoring/parameters.js';
 import { scoreMeasurements } from '../../src/skin-model/scoring/score-measurements.js';
-import type { SkinMeasurements } from '../../src/skin-model/skin-model.js';
+import type { Reading } from '../../src/skin-model/skin-model.js';
 
 export interface Fold {
   heldOutSubjectIds: string[];
@@ -22,25 +22,20 @@ export function loadFolds(): Fold[] {
 }
 
 /** Scores with parameters that were not fitted to the subject: its fold's, or the shipped ones. */
-export function scoreHeldOut(
-  folds: Fold[],
-  subjectId: string,
-  raw: RawMeasurements,
-): SkinMeasurements {
+export function scoreHeldOut(folds: Fold[], subjectId: string, raw: RawMeasurements): Reading {
   const fold = folds.find(({ heldOutSubjectIds }) => heldOutSubjectIds.includes(subjectId));
   return scoreMeasurements(raw, fold?.parameters ?? MODEL_PARAMETERS);
 }
 
 /** Higher is worse, for texture too. NaN when the score was not measured. */
-export function getSeverity(measurements: SkinMeasurements, key: ScoreKey): number {
-  if (key === 'texture') return 100 - measurements.texture;
-  if (key === 'oiliness') return measurements.oiliness;
-  return measurements.concerns[key]?.severity ?? NaN;
+export function getSeverity(measurements: Reading, key: ScoreKey): number {
+  const value = measurements.scores[key]?.value ?? NaN;
+  return key === 'texture' ? 100 - value : value;
 }
 
 /** The absolute change of one score in each pair that has it on both sides. */
 export function getAbsoluteChanges(
-  pairs: { before: SkinMeasurements; after: SkinMeasurements }[],
+  pairs: { before: Reading; after: Reading }[],
   key: ScoreKey,
 ): number[] {
   return pairs

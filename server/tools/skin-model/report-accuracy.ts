@@ -97,7 +97,7 @@ export function reportAge(photos: EvaluatedPhoto[]): void {
     'Spearman 0.5 or more, over a wide range of ages',
   );
   const samples = selectOnePerSubject(photos).flatMap(({ tone, age, measurements }) => {
-    const severity = measurements?.concerns.wrinkles?.severity;
+    const severity = measurements?.scores.wrinkles?.value;
     return age && severity !== undefined ? { tone, age, severity } : [];
   });
   printToneRow('Spearman', samples, (group) => {

@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { CONCERN_KEYS, SCORE_KEYS, type ScoreKey } from '../../src/common/skin-options.js';
-import type { SkinMeasurements } from '../../src/skin-model/skin-model.js';
+import type { Reading } from '../../src/skin-model/skin-model.js';
 import { computeQuantile } from '../../src/skin-model/statistics.js';
 import { PERTURBATIONS, readImage } from './alter-photo.js';
 import { findRetakes, selectOnePerSubject } from './dataset.js';
@@ -17,8 +17,8 @@ import {
 
 interface Comparison {
   tone?: number;
-  before: SkinMeasurements;
-  after: SkinMeasurements;
+  before: Reading;
+  after: Reading;
 }
 
 /** A change of this size updates the user's routine. */

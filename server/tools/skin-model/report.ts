@@ -1,10 +1,10 @@
-import type { SkinMeasurements } from '../../src/skin-model/skin-model.js';
+import type { Reading } from '../../src/skin-model/skin-model.js';
 import type { LabelledPhoto } from './dataset.js';
 
 export interface EvaluatedPhoto extends LabelledPhoto {
   /** `measured`, or the reason for refusing the photo. */
   outcome: string;
-  measurements?: SkinMeasurements;
+  measurements?: Reading;
 }
 
 /** Analyses `jpeg`, which shows the subject of `photo`, with parameters not fitted to that subject. */

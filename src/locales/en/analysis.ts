@@ -75,6 +75,8 @@ export const analysis: Translation<typeof source> = {
     uneven_light: 'One side is in *shadow*',
     black_and_white: 'We need *colour*',
     face_covered: 'Your face is *covered*',
+    backlit: 'The light is *behind* you',
+    filtered: 'Your skin looks *smoothed*',
   },
   tips: {
     faceWindow: 'Face a window',
@@ -165,6 +167,9 @@ export const analysis: Translation<typeof source> = {
     uneven_light: 'A shadow can look like a dark spot and change the result.',
     black_and_white: 'Tone and redness only show in a colour photo.',
     face_covered: 'We need to see more of your skin.',
+    backlit: 'With the light behind you, your face is in shadow and loses its detail.',
+    filtered:
+      'A beauty filter or dim light erases pores and texture. Some phones turn the filter on by default.',
     consent_required: 'Allow skin analysis to continue.',
     analysis_busy: 'Many people are analysing right now. Try again in {{wait}}.',
     analysis_timeout: 'No answer came in 20 seconds. You can send the same photo again.',

@@ -72,6 +72,8 @@ export const analysis = {
     uneven_light: 'Um lado ficou na *sombra*',
     black_and_white: 'Faltou a *cor*',
     face_covered: 'O rosto ficou *coberto*',
+    backlit: 'A luz está *atrás* de você',
+    filtered: 'A pele saiu *lisa* demais',
   },
   tips: {
     faceWindow: 'Fique de frente para uma janela',
@@ -162,6 +164,9 @@ export const analysis = {
     uneven_light: 'Uma sombra pode parecer mancha e mudar o resultado.',
     black_and_white: 'Tom e vermelhidão só aparecem em uma foto colorida.',
     face_covered: 'Precisamos ver mais da sua pele.',
+    backlit: 'Na contraluz, o rosto fica na sombra e perde os detalhes.',
+    filtered:
+      'Filtro de beleza ou pouca luz apagam os poros e a textura. Alguns celulares já vêm com o filtro ligado.',
     consent_required: 'Autorize a análise de pele para continuar.',
     analysis_busy: 'Muita gente está analisando agora. Tente de novo em {{wait}}.',
     analysis_timeout:

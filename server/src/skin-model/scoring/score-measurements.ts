@@ -1,13 +1,8 @@
-import {
-  CONCERN_KEYS,
-  type ConcernKey,
-  type ScoreKey,
-  type Zone,
-  ZONES,
-} from '../../common/skin-options.js';
+import { mapKeys } from '../../common/map-keys.js';
+import { SCORE_KEYS, type ScoreKey, type Zone, ZONES } from '../../common/skin-options.js';
 import type { RawMeasurements } from '../metrics/measure-skin.js';
 import { CHEEKS, T_ZONE } from '../metrics/zone-values.js';
-import type { ConcernMeasurement, SkinMeasurements } from '../skin-model.js';
+import type { Reading, ScoreReading } from '../skin-model.js';
 import { computeWeightedMean } from '../statistics.js';
 import { calibrateZones, type ZonePoints } from './calibrate-zones.js';
 import { getConfidence } from './confidence.js';
@@ -16,6 +11,19 @@ import { classifySkinType } from './skin-type.js';
 
 /** Scores equal points up to this value, and approach 100 above it. */
 const LINEAR_RANGE_POINTS = 60;
+
+/** The standard deviation between one person's phone selfies, in points. */
+const UNCERTAINTIES: Record<ScoreKey, number> = {
+  acne: 4.5,
+  spots: 4.5,
+  redness: 9,
+  wrinkles: 9,
+  pores: 8,
+  dehydration: 8,
+  dark_circles: 16,
+  texture: 9,
+  oiliness: 20,
+};
 
 function toScore(points: number): number {
   if (points <= LINEAR_RANGE_POINTS) return Math.round(Math.max(0, points));
@@ -27,24 +35,26 @@ function combineZones(zones: ZonePoints[]): number {
   return toScore(computeWeightedMean(zones));
 }
 
-export function scoreMeasurements(
-  raw: RawMeasurements,
-  parameters: ScoringParameters,
-): SkinMeasurements {
+export function scoreMeasurements(raw: RawMeasurements, parameters: ScoringParameters): Reading {
   const getZones = (key: ScoreKey) => calibrateZones(raw, key, parameters.scores[key]);
   const tone =
     1 + parameters.toneBoundaries.filter((boundary) => raw.pigmentation >= boundary).length;
 
-  const scoreConcern = (key: ConcernKey): ConcernMeasurement | null => {
+  const scores = mapKeys(SCORE_KEYS, (key): ScoreReading | null => {
     const zones = getZones(key);
     if (zones.length === 0) return null;
     const coverage = zones.reduce((sum, { weight }) => sum + weight, 0);
+    const orient = (score: number) => (key === 'texture' ? 100 - score : score);
     return {
-      severity: combineZones(zones),
-      confidence: getConfidence(key, { conditions: raw.conditions, tone, coverage }),
-      zones: Object.fromEntries(zones.map(({ zone, value }) => [zone, toScore(value)])),
+      value: orient(combineZones(zones)),
+      uncertainty: UNCERTAINTIES[key],
+      confidence:
+        key === 'texture' || key === 'oiliness'
+          ? 'low'
+          : getConfidence(key, { conditions: raw.conditions, tone, coverage }),
+      zones: Object.fromEntries(zones.map(({ zone, value }) => [zone, orient(toScore(value))])),
     };
-  };
+  });
 
   const scoreZones = (key: ScoreKey, selection: readonly Zone[] = ZONES) => {
     const zones = getZones(key).filter(({ zone }) => selection.includes(zone));
@@ -60,11 +70,13 @@ export function scoreMeasurements(
       dehydration: scoreZones('dehydration'),
     }),
     tone,
-    texture: 100 - combineZones(getZones('texture')),
-    oiliness: combineZones(getZones('oiliness')),
-    concerns: Object.fromEntries(
-      CONCERN_KEYS.map((key) => [key, scoreConcern(key)]),
-    ) as SkinMeasurements['concerns'],
+    scores,
+    hiddenScores: Object.fromEntries(
+      SCORE_KEYS.filter((key) => !scores[key]).map((key) => [
+        key,
+        key === 'redness' ? 'bright_light' : 'covered',
+      ]),
+    ),
     coveredZones: ZONES.filter((zone) => !(zone in raw.visibility)),
   };
 }

@@ -4,9 +4,11 @@ import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { FaceMaskIcon } from 'phosphor-react-native/src/icons/FaceMask';
 import { HandIcon } from 'phosphor-react-native/src/icons/Hand';
+import { MagicWandIcon } from 'phosphor-react-native/src/icons/MagicWand';
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import { SunDimIcon } from 'phosphor-react-native/src/icons/SunDim';
+import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { UserFocusIcon } from 'phosphor-react-native/src/icons/UserFocus';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { ApiError } from '@/api/errors';
@@ -24,6 +26,8 @@ export const RETAKE_HINTS = {
   uneven_light: { icon: CircleHalfIcon, tips: ['faceWindow', 'avoidDirectSun'] },
   black_and_white: { icon: PaletteIcon, tips: ['noFilter', 'faceWindow'] },
   face_covered: { icon: FaceMaskIcon, tips: ['uncoverFace', 'fillOval'] },
+  backlit: { icon: SunHorizonIcon, tips: ['avoidBacklight', 'faceWindow', 'cleanLens'] },
+  filtered: { icon: MagicWandIcon, tips: ['noFilter', 'cleanLens', 'faceWindow'] },
 } satisfies Record<string, { icon: Icon; tips: PhotoTip[] }>;
 
 export type RetakeReason = keyof typeof RETAKE_HINTS;
