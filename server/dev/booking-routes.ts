@@ -2,7 +2,8 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { subDays } from 'date-fns/subDays';
 import { eq } from 'drizzle-orm';
 import { appointments } from '../src/booking/appointments/appointments.tables.js';
-import { professionals, slots } from '../src/booking/professionals/professionals.tables.js';
+import { professionals } from '../src/booking/professionals/professionals.tables.js';
+import { slots } from '../src/booking/slots/slots.tables.js';
 import { Database } from '../src/database/database.js';
 
 const DAYS_BACK = 30;

@@ -2,17 +2,19 @@ import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from 
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { EventEmitterModule } from '@nestjs/event-emitter';
 import { ScheduleModule } from '@nestjs/schedule';
+import type { Logger } from 'pino';
 import { AuthModule } from './accounts/auth/auth.module.js';
-import { SessionsModule } from './accounts/auth/sessions.module.js';
 import { DataRightsModule } from './accounts/data-rights/data-rights.module.js';
 import { GuardiansModule } from './accounts/guardians/guardians.module.js';
-import { UserDataModule } from './accounts/users/user-data.module.js';
 import { UsersModule } from './accounts/users/users.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
+import { AgendaModule } from './booking/agenda/agenda.module.js';
 import { AppointmentsModule } from './booking/appointments/appointments.module.js';
+import { HistoryModule } from './booking/history/history.module.js';
+import { ProfessionalRoleModule } from './booking/professionals/professional-role.module.js';
 import { ReviewsModule } from './booking/reviews/reviews.module.js';
-import { ProfessionalsModule } from './booking/search/search.module.js';
+import { SearchModule } from './booking/search/search.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
 import { CitiesModule } from './cities/cities.module.js';
 import { ClinicCodesModule } from './clinic-codes/clinic-codes.module.js';
@@ -21,9 +23,11 @@ import { ConfigModule } from './config/config.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthController } from './health/health.controller.js';
 import { ErrorFilter } from './http/error.filter.js';
+import { createLoggerModule } from './http/logging.js';
 import { rateLimitModule } from './http/rate-limit.js';
 import { ValidationPipe } from './http/validation.pipe.js';
 import { RoutinesModule } from './routines/routines.module.js';
+import { SmsModule } from './sms/sms.module.js';
 
 @Module({
   imports: [
@@ -31,20 +35,22 @@ import { RoutinesModule } from './routines/routines.module.js';
     ScheduleModule.forRoot(),
     rateLimitModule,
     DatabaseModule,
-    SessionsModule,
-    UserDataModule,
-    AuthModule,
-    GuardiansModule,
-    UsersModule,
+    SmsModule,
     CitiesModule,
+    UsersModule,
+    GuardiansModule,
+    AuthModule,
+    DataRightsModule,
     AnalysisModule,
     ClinicCodesModule,
     CatalogModule,
     RoutinesModule,
-    ProfessionalsModule,
+    ProfessionalRoleModule,
     AppointmentsModule,
     ReviewsModule,
-    DataRightsModule,
+    AgendaModule,
+    HistoryModule,
+    SearchModule,
   ],
   controllers: [HealthController],
   providers: [
@@ -54,10 +60,14 @@ import { RoutinesModule } from './routines/routines.module.js';
   ],
 })
 export class AppModule {
-  static register(config: Config, adapters: Adapters): DynamicModule {
+  static register(config: Config, adapters: Adapters, logger: Logger): DynamicModule {
     return {
       module: AppModule,
-      imports: [ConfigModule.register(config), AdaptersModule.register(adapters)],
+      imports: [
+        ConfigModule.register(config),
+        AdaptersModule.register(adapters),
+        createLoggerModule(logger),
+      ],
     };
   }
 }

@@ -1,11 +1,12 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { NextFunction, Request, Response } from 'express';
+import { Logger } from 'nestjs-pino';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import type { Config } from './config/config.js';
 import { JSON_BODY_LIMIT_BYTES, REQUEST_TIMEOUT_MS } from './http/limits.js';
-import { createRequestLogger } from './http/request-logger.js';
+import { createLogger, createRequestLogger } from './http/logging.js';
 
 /** Keeps personal data out of proxies and the phone's HTTP cache. */
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
@@ -18,17 +19,15 @@ export async function createApp(
   config: Config,
   adapters: Adapters,
 ): Promise<NestExpressApplication> {
+  const logger = createLogger(config.LOG_LEVEL);
   const app = await NestFactory.create<NestExpressApplication>(
-    AppModule.register(config, adapters),
-    {
-      bodyParser: false,
-      abortOnError: false,
-      logger: config.LOG_LEVEL === 'silent' ? false : ['fatal', 'error', 'warn'],
-    },
+    AppModule.register(config, adapters, logger),
+    { bodyParser: false, abortOnError: false, logger: false },
   );
+  app.useLogger(app.get(Logger));
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.set('etag', false);
-  app.use(createRequestLogger(config.LOG_LEVEL), disableCaching);
+  app.use(createRequestLogger(logger), disableCaching);
   app.useSecurityHeaders();
   app.useBodyParser('json', { limit: JSON_BODY_LIMIT_BYTES });
   app.getHttpServer().headersTimeout = REQUEST_TIMEOUT_MS;

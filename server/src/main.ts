@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { loadConfig, parseEnvironment } from './config/config.js';
 import { createApp } from './create-app.js';
 import { createSkinModel } from './skin-model/create-skin-model.js';
@@ -13,4 +14,4 @@ const app = await createApp(config, {
 });
 app.enableShutdownHooks();
 await app.listen(config.PORT);
-console.log(`Viço API listening on ${await app.getUrl()}`);
+new Logger('Main').log(`Viço API listening on ${await app.getUrl()}`);

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { retireListing } from '../src/booking/agenda/retirement.js';
 import { appointments } from '../src/booking/appointments/appointments.tables.js';
-import { professionals, slots } from '../src/booking/professionals/professionals.tables.js';
+import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { reviews } from '../src/booking/reviews/reviews.tables.js';
+import { slots } from '../src/booking/slots/slots.tables.js';
 import {
   bookSlot,
   createAppointment,

@@ -1,9 +1,10 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { deleteOffer, deleteStore } from '../src/catalog/catalog.queries.js';
 import { offers, products, stores } from '../src/catalog/catalog.tables.js';
 import { offersImport } from '../src/catalog/import/offers.import.js';
 import { productsImport } from '../src/catalog/import/products.import.js';
 import { storesImport } from '../src/catalog/import/stores.import.js';
-import { deleteOffer, deleteStore, setProductsRetired } from '../src/catalog/retirement.js';
+import { setProductsRetired } from '../src/catalog/retirement.js';
 import { runCsvImport } from '../src/csv/run-csv-import.js';
 import { Database } from '../src/database/database.js';
 import { getCsvProblems } from './support/csv.js';

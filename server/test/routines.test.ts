@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { insertSampleCatalog } from '../dev/sample-catalog/insert-sample-catalog.js';
-import {
-  routines,
-  routineSteps,
-  stepLogs,
-  stepSchedules,
-} from '../src/routines/routines.tables.js';
+import { routines, routineSteps } from '../src/routines/routines.tables.js';
+import { stepLogs } from '../src/routines/step-logs.tables.js';
+import { stepSchedules } from '../src/routines/step-schedules.tables.js';
 import { createAnalysis } from './support/analyses.js';
 import { createProduct } from './support/products.js';
 import {

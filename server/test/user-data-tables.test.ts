@@ -1,7 +1,8 @@
 import type { Database as Connection } from 'better-sqlite3';
 import { getTableName } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { UserDataRegistry, type UserDataSource } from '../src/accounts/users/user-data.registry.js';
+import type { UserDataSource } from '../src/accounts/users/user-data-source.js';
+import { UserDataRegistry } from '../src/accounts/users/user-data.registry.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 

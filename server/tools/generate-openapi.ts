@@ -5,13 +5,18 @@ import { FakeSkinModel } from '../dev/fake-skin-model.js';
 import { FakeSmsSender } from '../dev/fake-sms-sender.js';
 import { AppModule } from '../src/app.module.js';
 import { loadConfig } from '../src/config/config.js';
+import { createLogger } from '../src/http/logging.js';
 
 // Preview mode reads the routes without creating any provider.
 const app = await NestFactory.create(
-  AppModule.register(loadConfig({}), {
-    smsSender: new FakeSmsSender(),
-    skinModel: new FakeSkinModel(),
-  }),
+  AppModule.register(
+    loadConfig({}),
+    {
+      smsSender: new FakeSmsSender(),
+      skinModel: new FakeSkinModel(),
+    },
+    createLogger('silent'),
+  ),
   { preview: true, logger: ['error'] },
 );
 

@@ -1,8 +1,6 @@
-import {
-  professionals,
-  type SlotRow,
-} from '../../src/booking/professionals/professionals.tables.js';
-import { prepareSlotInsert } from '../../src/booking/slots/slots.queries.js';
+import { professionals } from '../../src/booking/professionals/professionals.tables.js';
+import { insertSlot } from '../../src/booking/slots/slots.queries.js';
+import type { SlotRow } from '../../src/booking/slots/slots.tables.js';
 import type { Database } from '../../src/database/database.js';
 import type { SampleListing } from './sample-professionals.js';
 
@@ -15,6 +13,5 @@ export function insertListings(database: Database, listings: SampleListing[], sl
       .values(listings.slice(index, index + ROWS_PER_INSERT))
       .run();
   }
-  const insertSlot = prepareSlotInsert(database);
-  slotRows.forEach((slot) => insertSlot.run(slot));
+  for (const slot of slotRows) insertSlot(database, slot);
 }

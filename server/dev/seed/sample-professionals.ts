@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  NewProfessional,
-  SlotRow,
-} from '../../src/booking/professionals/professionals.tables.js';
+import type { NewProfessional } from '../../src/booking/professionals/professionals.tables.js';
 import {
   isPhysician,
   requiresRqe,
   type Specialty,
 } from '../../src/booking/professionals/specialties.js';
+import type { SlotRow } from '../../src/booking/slots/slots.tables.js';
 import { getCity } from '../../src/cities/cities.js';
-import { addDaysToDate } from '../../src/common/dates/add-days-to-date.js';
+import { addDaysToDate } from '../../src/common/dates/calendar-date.js';
 import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import { SeededRandom } from '../seeded-random.js';
 

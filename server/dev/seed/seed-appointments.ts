@@ -1,9 +1,9 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { findLatestAnalysis } from '../../src/analysis/analysis.queries.js';
 import { appointments } from '../../src/booking/appointments/appointments.tables.js';
-import { slots } from '../../src/booking/professionals/professionals.tables.js';
 import { reviews } from '../../src/booking/reviews/reviews.tables.js';
-import { addDaysToDate } from '../../src/common/dates/add-days-to-date.js';
+import { slots } from '../../src/booking/slots/slots.tables.js';
+import { addDaysToDate } from '../../src/common/dates/calendar-date.js';
 import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import type { Database } from '../../src/database/database.js';
 import type { SampleListing } from './sample-professionals.js';

@@ -1,5 +1,8 @@
 import type { INestApplication } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { clinicCodes } from '../../src/clinic-codes/clinic-codes.tables.js';
 import { issueClinicCode } from '../../src/clinic-codes/issue-clinic-code.js';
+import { hashText } from '../../src/common/text/hash-text.js';
 import { Database } from '../../src/database/database.js';
 import { TEST_CLINIC_CODE } from '../test-logins.js';
 
@@ -20,5 +23,11 @@ export const SAMPLE_CLINIC_PATIENT = {
 };
 
 export async function seedClinicCode(app: INestApplication): Promise<void> {
-  issueClinicCode(app.get(Database), SAMPLE_CLINIC_PATIENT, TEST_CLINIC_CODE);
+  const database = app.get(Database);
+  const { code } = issueClinicCode(database, SAMPLE_CLINIC_PATIENT);
+  database.orm
+    .update(clinicCodes)
+    .set({ codeHash: hashText(TEST_CLINIC_CODE) })
+    .where(eq(clinicCodes.codeHash, hashText(code)))
+    .run();
 }

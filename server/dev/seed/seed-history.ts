@@ -1,16 +1,16 @@
 import type { INestApplication } from '@nestjs/common';
 import { millisecondsInDay } from 'date-fns/constants';
-import { eq } from 'drizzle-orm';
-import { ANALYSIS_CONSENT_VERSION } from '../../src/accounts/users/users.service.js';
-import { users } from '../../src/accounts/users/users.tables.js';
-import { analyses } from '../../src/analysis/analysis.tables.js';
+import { getUser } from '../../src/accounts/users/users.queries.js';
+import { UsersService } from '../../src/accounts/users/users.service.js';
+import { AnalysisService } from '../../src/analysis/analysis.service.js';
 import { getServerDate } from '../../src/common/dates/server-date.js';
 import { Database } from '../../src/database/database.js';
-import { isScheduledOn } from '../../src/routines/adherence.js';
 import type { Routine } from '../../src/routines/routines.schema.js';
 import { RoutinesService } from '../../src/routines/routines.service.js';
 import type { NewStepLog } from '../../src/routines/step-logs.schema.js';
 import { StepLogsService } from '../../src/routines/step-logs.service.js';
+import { isScheduledOn } from '../../src/routines/step-schedules.js';
+import { runAtTime } from '../run-at-time.js';
 import { SeededRandom } from '../seeded-random.js';
 import type { TestUserIds } from '../test-logins.js';
 import { SAMPLE_READINGS, toAnalysisColumns } from './sample-history.js';
@@ -50,29 +50,18 @@ function createStepLogs(routine: Routine, daysAgo: number): NewStepLog[] {
 /** Replays three months of `adultWithHistory`, up to yesterday. The last update stays unseen. */
 export function seedHistory(app: INestApplication, userIds: TestUserIds): void {
   const userId = userIds.adultWithHistory;
-  const { orm } = app.get(Database);
+  const analyses = app.get(AnalysisService);
+  const users = app.get(UsersService);
   const routines = app.get(RoutinesService);
   const stepLogs = app.get(StepLogsService);
 
   SAMPLE_READINGS.forEach((reading, index) => {
-    const instant = getInstant(reading.daysAgo, reading.time);
-    const createdAt = instant.toISOString();
-    if (index === 0) {
-      const consent = {
-        analysisConsentAt: createdAt,
-        analysisConsentVersion: ANALYSIS_CONSENT_VERSION,
-      };
-      orm.update(users).set(consent).where(eq(users.id, userId)).run();
-    } else {
+    const routine = runAtTime(getInstant(reading.daysAgo, reading.time), () => {
+      users.grantAnalysisConsent(getUser(app.get(Database), userId));
       routines.markUpdatesSeen(userId);
-    }
-
-    // A direct insert emits no event, whose listener would date the routine's update today.
-    orm
-      .insert(analyses)
-      .values({ ...toAnalysisColumns(reading), userId, createdAt })
-      .run();
-    const routine = routines.buildRoutine(userId, instant);
+      analyses.saveAnalysis({ ...toAnalysisColumns(reading), userId });
+      return routines.buildRoutine(userId);
+    });
 
     const nextDaysAgo = SAMPLE_READINGS[index + 1]?.daysAgo ?? 0;
     for (let daysAgo = reading.daysAgo; daysAgo > nextDaysAgo; daysAgo -= 1) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { INestApplication } from '@nestjs/common';
+import { updateRating } from '../../src/booking/reviews/reviews.queries.js';
 import { reviews } from '../../src/booking/reviews/reviews.tables.js';
-import { updateRating } from '../../src/booking/reviews/update-rating.js';
 import { Database } from '../../src/database/database.js';
 import { SeededRandom } from '../seeded-random.js';
 import { TEST_LOGINS, type TestUserIds } from '../test-logins.js';

@@ -1,35 +1,87 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
-import { analyses, type AnalysisRow } from './analysis.tables.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
+import { analyses, type AnalysisRow, type NewAnalysis } from './analysis.tables.js';
 
 /** Orders analyses that share a `createdAt` by insertion. */
 const rowId = sql<number>`${analyses}.rowid`;
 
-export const NEWEST_FIRST = [desc(analyses.createdAt), desc(rowId)];
+const NEWEST_FIRST = [desc(analyses.createdAt), desc(rowId)];
 
-export function findLatestAnalysis({ orm }: Database, userId: string): AnalysisRow | undefined {
+const getLatestAnalysisQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(analyses)
+    .where(eq(analyses.userId, sql.placeholder('userId')))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .prepare(),
+);
+
+export function findLatestAnalysis(database: Database, userId: string): AnalysisRow | undefined {
+  return getLatestAnalysisQuery(database).get({ userId });
+}
+
+const getAnalysisQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(analyses)
+    .where(eq(analyses.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+/** `id` is `null` where a foreign key's analysis was deleted. */
+export function findAnalysis(database: Database, id: string | null): AnalysisRow | undefined {
+  return id === null ? undefined : getAnalysisQuery(database).get({ id });
+}
+
+const getAnalysisPageQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ ...getTableColumns(analyses), rowId })
+    .from(analyses)
+    .where(
+      and(
+        eq(analyses.userId, sql.placeholder('userId')),
+        sql`(${analyses.createdAt}, ${rowId}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('rowId')})`,
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(sql.placeholder('rowCount'))
+    .prepare(),
+);
+
+/** Sorts before every analysis in newest-first order. */
+const FIRST_PAGE_SORT_KEY = { createdAt: '9999', rowId: 0 };
+
+/** Up to `rowCount` analyses, newest first, that follow the sort key `after`. */
+export function listAnalysisPage(
+  database: Database,
+  userId: string,
+  { rowCount, after }: { rowCount: number; after?: [createdAt: string, rowId: number] },
+) {
+  const sortKey = after ? { createdAt: after[0], rowId: after[1] } : FIRST_PAGE_SORT_KEY;
+  return getAnalysisPageQuery(database).all({ userId, rowCount, ...sortKey });
+}
+
+/** Newest first. */
+export function listUserAnalyses({ orm }: Database, userId: string): AnalysisRow[] {
   return orm
     .select()
     .from(analyses)
     .where(eq(analyses.userId, userId))
     .orderBy(...NEWEST_FIRST)
-    .limit(1)
-    .get();
+    .all();
 }
 
-/** Up to `rowCount` analyses, newest first, that follow the sort key `after`. */
-export function findAnalyses(
-  { orm }: Database,
-  userId: string,
-  { rowCount, after }: { rowCount: number; after?: [createdAt: string, rowId: number] },
-) {
-  const followsCursor =
-    after && sql`(${analyses.createdAt}, ${rowId}) < (${after[0]}, ${after[1]})`;
+export function insertAnalysis({ orm }: Database, columns: NewAnalysis): AnalysisRow {
+  return orm.insert(analyses).values(columns).returning().get();
+}
+
+/** Without `analysisId`, deletes all of the user's analyses. Returns the number of deleted rows. */
+export function deleteAnalyses({ orm }: Database, userId: string, analysisId?: string): number {
+  const matchesId = analysisId === undefined ? undefined : eq(analyses.id, analysisId);
   return orm
-    .select({ ...getTableColumns(analyses), rowId })
-    .from(analyses)
-    .where(and(eq(analyses.userId, userId), followsCursor))
-    .orderBy(...NEWEST_FIRST)
-    .limit(rowCount)
-    .all();
+    .delete(analyses)
+    .where(and(eq(analyses.userId, userId), matchesId))
+    .run().changes;
 }

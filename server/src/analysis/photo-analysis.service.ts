@@ -1,6 +1,5 @@
 import { BadRequestException, GatewayTimeoutException, Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
-import { users } from '../accounts/users/users.tables.js';
+import { findUser } from '../accounts/users/users.queries.js';
 import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
 import { type Reading, SkinModel } from '../skin-model/skin-model.js';
@@ -38,8 +37,7 @@ export class PhotoAnalysisService {
     const reading = await this.measureSkin(photo, disconnectSignal);
     const row = this.database.runTransaction(() => {
       // The consent may have been revoked, or the account deleted, while the model ran.
-      const user = this.database.orm.select().from(users).where(eq(users.id, userId)).get();
-      requireAnalysisConsent(user);
+      requireAnalysisConsent(findUser(this.database, userId));
       const createdAt = new Date().toISOString();
       const estimate = estimateSkin({ createdAt, readings: [reading], history: [], answers: null });
       return this.analyses.saveAnalysis({ ...estimate, createdAt, userId, source: 'app' });

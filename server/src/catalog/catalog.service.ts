@@ -1,9 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { eq, isNull } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { type CatalogProduct, createProductMapper } from './catalog-product.js';
-import { getCatalogRevision, listPricedProducts } from './catalog.queries.js';
-import { products } from './catalog.tables.js';
+import { findPricedProduct, getCatalogRevision, listActiveProducts } from './catalog.queries.js';
 
 interface CatalogSnapshot {
   revision: number;
@@ -23,8 +21,7 @@ export class CatalogService {
     // Read before the products: a write between the two reads then causes one more reload.
     const revision = getCatalogRevision(this.database);
     if (this.snapshot?.revision !== revision) {
-      const rows = listPricedProducts(this.database, isNull(products.retiredAt));
-      const activeProducts = rows.map(createProductMapper());
+      const activeProducts = listActiveProducts(this.database).map(createProductMapper());
       const productsById = new Map(activeProducts.map((product) => [product.id, product]));
       this.snapshot = { revision, products: activeProducts, productsById };
     }
@@ -33,9 +30,9 @@ export class CatalogService {
 
   /** Also finds a retired product. */
   findProduct(productId: string): CatalogProduct | undefined {
-    return (
-      this.getSnapshot().productsById.get(productId) ??
-      listPricedProducts(this.database, eq(products.id, productId)).map(createProductMapper())[0]
-    );
+    const activeProduct = this.getSnapshot().productsById.get(productId);
+    if (activeProduct) return activeProduct;
+    const row = findPricedProduct(this.database, productId);
+    return row && createProductMapper()(row);
   }
 }

@@ -1,15 +1,16 @@
-import { and, eq } from 'drizzle-orm';
 import { normalizeText } from '../common/text/normalize-text.js';
 import type { Database } from '../database/database.js';
-import { getStoresByName } from './catalog.queries.js';
-import { offers, type ProductRow, products, type StoreRow, stores } from './catalog.tables.js';
+import {
+  deleteOffer,
+  deleteStore,
+  findProductBySku,
+  getStoresByName,
+  updateProduct,
+} from './catalog.queries.js';
+import type { ProductRow, StoreRow } from './catalog.tables.js';
 
-function getProduct({ orm }: Database, sku: string): ProductRow {
-  const product = orm
-    .select()
-    .from(products)
-    .where(eq(products.sku, sku.trim().toUpperCase()))
-    .get();
+function getProduct(database: Database, sku: string): ProductRow {
+  const product = findProductBySku(database, sku.trim().toUpperCase());
   if (!product) throw new Error(`No product has the sku ${sku}.`);
   return product;
 }
@@ -30,28 +31,20 @@ export function setProductsRetired(
   return database.runTransaction(() =>
     skus.map((sku) => {
       const product = getProduct(database, sku);
-      database.orm.update(products).set({ retiredAt }).where(eq(products.id, product.id)).run();
+      updateProduct(database, product.id, { retiredAt });
       return product;
     }),
   );
 }
 
-export function deleteOffer(database: Database, sku: string, storeName: string): void {
+export function retireOffer(database: Database, sku: string, storeName: string): void {
   const product = getProduct(database, sku);
   const store = getStore(database, storeName);
-  const { changes } = database.orm
-    .delete(offers)
-    .where(and(eq(offers.productId, product.id), eq(offers.storeId, store.id)))
-    .run();
-  if (changes === 0) throw new Error(`${store.name} has no offer for the sku ${product.sku}.`);
+  if (deleteOffer(database, { productId: product.id, storeId: store.id })) return;
+  throw new Error(`${store.name} has no offer for the sku ${product.sku}.`);
 }
 
 /** Returns the number of offers deleted with the store. */
-export function deleteStore(database: Database, storeName: string): number {
-  return database.runTransaction(() => {
-    const store = getStore(database, storeName);
-    const { changes } = database.orm.delete(offers).where(eq(offers.storeId, store.id)).run();
-    database.orm.delete(stores).where(eq(stores.id, store.id)).run();
-    return changes;
-  });
+export function retireStore(database: Database, storeName: string): number {
+  return database.runTransaction(() => deleteStore(database, getStore(database, storeName).id));
 }

@@ -1,5 +1,5 @@
 import { Command, CommandRunner } from 'nest-commander';
-import { deleteOffer, deleteStore, setProductsRetired } from '../catalog/retirement.js';
+import { retireOffer, retireStore, setProductsRetired } from '../catalog/retirement.js';
 import { Database } from '../database/database.js';
 
 @Command({
@@ -43,7 +43,7 @@ export class RetireOfferCommand extends CommandRunner {
   }
 
   async run([sku, storeName]: [string, string]): Promise<void> {
-    deleteOffer(this.database, sku, storeName);
+    retireOffer(this.database, sku, storeName);
     console.log(`Removed the offer of ${sku} at ${storeName}.`);
   }
 }
@@ -59,7 +59,7 @@ export class RetireStoreCommand extends CommandRunner {
   }
 
   async run([storeName]: [string]): Promise<void> {
-    const offerCount = deleteStore(this.database, storeName);
+    const offerCount = retireStore(this.database, storeName);
     console.log(`Removed ${storeName}. Offers removed: ${offerCount}.`);
   }
 }

@@ -1,6 +1,6 @@
 import { Command, CommandRunner } from 'nest-commander';
 import { normalizePhone } from '../accounts/users/phone.js';
-import { restoreListing, retireListing } from '../booking/agenda/retirement.js';
+import { restoreProfessional, retireProfessional } from '../booking/agenda/retirement.js';
 import type { ProfessionalImportRow } from '../booking/professionals/professional-row.schema.js';
 import { createProfessionalsImport } from '../booking/professionals/professionals.import.js';
 import { Database } from '../database/database.js';
@@ -15,7 +15,7 @@ function parsePhoneArgument(text: string): string {
 @Command({
   name: 'import-professionals',
   arguments: '<file>',
-  description: 'Create or update professional listings from a CSV file',
+  description: 'Create or update professionals from a CSV file',
 })
 export class ImportProfessionalsCommand extends ImportCommand<ProfessionalImportRow> {
   protected readonly csvImport = createProfessionalsImport(console.warn);
@@ -24,7 +24,7 @@ export class ImportProfessionalsCommand extends ImportCommand<ProfessionalImport
 @Command({
   name: 'retire-professional',
   arguments: '<phone>',
-  description: 'Hide a listing and cancel its upcoming appointments',
+  description: 'Hide a professional and cancel its upcoming appointments',
 })
 export class RetireProfessionalCommand extends CommandRunner {
   constructor(private readonly database: Database) {
@@ -32,7 +32,7 @@ export class RetireProfessionalCommand extends CommandRunner {
   }
 
   async run([phone]: [string]): Promise<void> {
-    const { name, cancelledCount } = retireListing(this.database, parsePhoneArgument(phone));
+    const { name, cancelledCount } = retireProfessional(this.database, parsePhoneArgument(phone));
     console.log(`Retired ${name}. Appointments cancelled: ${cancelledCount}.`);
   }
 }
@@ -40,7 +40,7 @@ export class RetireProfessionalCommand extends CommandRunner {
 @Command({
   name: 'restore-professional',
   arguments: '<phone>',
-  description: 'Show a retired listing again',
+  description: 'Show a retired professional again',
 })
 export class RestoreProfessionalCommand extends CommandRunner {
   constructor(private readonly database: Database) {
@@ -48,6 +48,6 @@ export class RestoreProfessionalCommand extends CommandRunner {
   }
 
   async run([phone]: [string]): Promise<void> {
-    console.log(`Restored ${restoreListing(this.database, parsePhoneArgument(phone)).name}.`);
+    console.log(`Restored ${restoreProfessional(this.database, parsePhoneArgument(phone)).name}.`);
   }
 }

@@ -1,57 +1,35 @@
-import {
-  BadRequestException,
-  ConflictException,
-  Injectable,
-  type OnModuleInit,
-} from '@nestjs/common';
+import { BadRequestException, ConflictException, Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { and, eq, gt, lte } from 'drizzle-orm';
-import { findUserByPhone } from '../accounts/auth/auth.queries.js';
 import { LoginService } from '../accounts/auth/login.service.js';
 import { hashPassword } from '../accounts/auth/password.js';
 import { SignUpService } from '../accounts/auth/sign-up.service.js';
-import { UserDataRegistry } from '../accounts/users/user-data.registry.js';
+import { findUserByPhone } from '../accounts/users/users.queries.js';
 import type { UserRow } from '../accounts/users/users.tables.js';
 import { AttemptsService } from '../accounts/verifications/attempts.service.js';
 import type { Analysis } from '../analysis/analysis.schema.js';
 import { AnalysisService } from '../analysis/analysis.service.js';
 import type { Language } from '../common/language.js';
-import { hashText } from '../common/text/hash-text.js';
 import { Database } from '../database/database.js';
 import { type ClinicAnalysis, toAnalysisColumns } from './clinic-analysis.js';
+import {
+  deleteExpiredClinicCodes,
+  findUnexpiredClinicCode,
+  markClinicCodeUsed,
+} from './clinic-codes.queries.js';
 import type { ClinicCodeCheck, ClinicSession, ClinicSignUpRequest } from './clinic-codes.schema.js';
-import { type ClinicCodeRow, clinicCodes } from './clinic-codes.tables.js';
+import type { ClinicCodeRow } from './clinic-codes.tables.js';
 
 type UnusedCode = ClinicCodeRow & { analysisPayload: ClinicAnalysis };
 
 @Injectable()
-export class ClinicCodesService implements OnModuleInit {
+export class ClinicCodesService {
   constructor(
     private readonly database: Database,
     private readonly analyses: AnalysisService,
     private readonly attempts: AttemptsService,
     private readonly login: LoginService,
     private readonly signUpService: SignUpService,
-    private readonly userData: UserDataRegistry,
   ) {}
-
-  onModuleInit(): void {
-    const { orm } = this.database;
-    const matchUser = (user: UserRow) => eq(clinicCodes.phone, user.phone);
-    // An unused code's analysis is left out: only the code proves that it is this user's.
-    const { createdAt, expiresAt, usedBy } = clinicCodes;
-    this.userData.register({
-      tables: [clinicCodes],
-      exportRecords: (user) => ({
-        clinicCodes: orm
-          .select({ createdAt, expiresAt, usedBy })
-          .from(clinicCodes)
-          .where(matchUser(user))
-          .all(),
-      }),
-      deleteRecords: (user) => orm.delete(clinicCodes).where(matchUser(user)).run(),
-    });
-  }
 
   checkCode(code: string, clientAddress: string): ClinicCodeCheck {
     return { phoneSuffix: this.getCodeForNewAccount(code, clientAddress).phone.slice(-4) };
@@ -94,19 +72,13 @@ export class ClinicCodesService implements OnModuleInit {
 
   @Cron(CronExpression.EVERY_HOUR)
   purgeExpiredCodes(): void {
-    const now = new Date().toISOString();
-    this.database.orm.delete(clinicCodes).where(lte(clinicCodes.expiresAt, now)).run();
+    deleteExpiredClinicCodes(this.database);
   }
 
   /** Call it outside a transaction: a rollback would undo the count of a wrong code. */
   private getUnusedCode(code: string, clientAddress: string): UnusedCode {
     this.attempts.assertBelowLimit('wrong_clinic_code', clientAddress);
-    const now = new Date().toISOString();
-    const row = this.database.orm
-      .select()
-      .from(clinicCodes)
-      .where(and(eq(clinicCodes.codeHash, hashText(code)), gt(clinicCodes.expiresAt, now)))
-      .get();
+    const row = findUnexpiredClinicCode(this.database, code);
     if (row?.analysisPayload) return { ...row, analysisPayload: row.analysisPayload };
 
     this.attempts.recordAttempt('wrong_clinic_code', clientAddress);
@@ -128,11 +100,7 @@ export class ClinicCodesService implements OnModuleInit {
   /** Marks the code as used and saves its analysis, dated when the code was issued. */
   private importAnalysis(clinicCode: UnusedCode, userId: string, language: Language): Analysis {
     const { codeHash, analysisPayload, createdAt } = clinicCode;
-    this.database.orm
-      .update(clinicCodes)
-      .set({ usedBy: userId, analysisPayload: null })
-      .where(eq(clinicCodes.codeHash, codeHash))
-      .run();
+    markClinicCodeUsed(this.database, codeHash, userId);
     const columns = { ...toAnalysisColumns(analysisPayload), userId, createdAt };
     return this.analyses.describeAnalysis(this.analyses.saveAnalysis(columns), language);
   }

@@ -7,7 +7,7 @@ import { hashText } from '../common/text/hash-text.js';
 import type { Database } from '../database/database.js';
 import { clinicAnalysisSchema } from './clinic-analysis.js';
 import { generateClinicCode } from './clinic-code.js';
-import { clinicCodes } from './clinic-codes.tables.js';
+import { insertClinicCode } from './clinic-codes.queries.js';
 
 const CODE_LIFETIME_DAYS = 30;
 
@@ -20,20 +20,23 @@ const patientSchema = z.object({
   analysis: clinicAnalysisSchema,
 });
 
-/** Stores the hash of `code`. Throws an error that names every invalid field of `patient`. */
+/** Stores the hash of a new code. Throws an error that names every invalid field of `patient`. */
 export function issueClinicCode(
   database: Database,
   patient: { phone: string; birthDate: string; analysis: unknown },
-  code = generateClinicCode(),
 ): { code: string; expiresAt: string } {
   const result = patientSchema.safeParse(patient);
   if (!result.success) throw new Error(`No code was issued:\n${z.prettifyError(result.error)}`);
 
   const { phone, birthDate, analysis } = result.data;
+  const code = generateClinicCode();
   const expiresAt = addDays(new Date(), CODE_LIFETIME_DAYS).toISOString();
-  database.orm
-    .insert(clinicCodes)
-    .values({ codeHash: hashText(code), phone, birthDate, analysisPayload: analysis, expiresAt })
-    .run();
+  insertClinicCode(database, {
+    codeHash: hashText(code),
+    phone,
+    birthDate,
+    analysisPayload: analysis,
+    expiresAt,
+  });
   return { code, expiresAt };
 }

@@ -51,6 +51,20 @@ export class Database implements OnApplicationShutdown {
     return tableNames.every((name) => !this.connection.prepare(`select 1 from "${name}"`).get());
   }
 
+  /** Throws when the connection cannot run a statement. */
+  checkConnection(): void {
+    this.connection.prepare('select 1').get();
+  }
+
+  /**
+   * `secure_delete` zeroes a deleted row, but not the copies that a page rebuild left in unused
+   * space, which VACUUM drops, nor the older page versions in the WAL.
+   */
+  eraseDeletedRows(): void {
+    this.connection.exec('VACUUM');
+    this.connection.pragma('wal_checkpoint(TRUNCATE)');
+  }
+
   onApplicationShutdown(): void {
     this.connection.close();
   }

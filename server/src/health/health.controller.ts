@@ -1,5 +1,4 @@
 import { Controller, Get } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Public } from '../common/decorators/access.decorators.js';
 import { Database } from '../database/database.js';
@@ -17,7 +16,7 @@ export class HealthController {
   @Responds(healthSchema)
   @FailsWith({ 500: ['internal_error'] })
   getHealth(): z.infer<typeof healthSchema> {
-    this.database.orm.get(sql`select 1`);
+    this.database.checkConnection();
     return { status: 'ok' };
   }
 }

@@ -1,48 +1,46 @@
-import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
-import { addDaysToDate } from '../common/dates/add-days-to-date.js';
-import type { StepScheduleRow } from './routines.tables.js';
+import { listDates } from '../common/dates/calendar-date.js';
 import type { StepKey } from './rules/routine-plan.js';
 import type { AdherenceDay } from './step-logs.schema.js';
+import { isScheduledOn } from './step-schedules.js';
+import type { StepScheduleRow } from './step-schedules.tables.js';
 
 type Schedule = Omit<StepScheduleRow, 'id' | 'userId'>;
 
-const getWeekday = (date: string) => getISODay(parseISO(date));
+type DoneStep = StepKey & { date: string };
 
-export function isScheduledOn({ weekdays }: { weekdays: number[] }, date: string): boolean {
-  return weekdays.includes(getWeekday(date));
-}
-
-const getTickKey = (date: string, { period, category }: StepKey) => `${date} ${period} ${category}`;
+const getStepLogKey = (date: string, { period, category }: StepKey) =>
+  `${date} ${period} ${category}`;
 
 /**
- * Counts the steps due and done on each date up to `lastDate`, omitting dates with none due.
- * A step is not missed on a rest night, nor on the day it joined the routine.
+ * The steps that are due on each of `dates`. A step is not due on a rest night, and on the day it
+ * joins the routine it is due only once it is done.
  */
+export function listDueSteps(schedules: Schedule[], doneSteps: DoneStep[], dates: string[]) {
+  const doneKeys = new Set(doneSteps.map((step) => getStepLogKey(step.date, step)));
+  return dates.map((date) => {
+    const steps = schedules.flatMap((schedule) => {
+      const { period, category, startDate, endDate } = schedule;
+      if (date < startDate || (endDate !== null && date >= endDate)) return [];
+      const isDone = doneKeys.has(getStepLogKey(date, schedule));
+      const isDue = isScheduledOn(schedule, date) && (date > startDate || isDone);
+      return isDue ? [{ period, category, isDone }] : [];
+    });
+    return { date, steps };
+  });
+}
+
+/** Counts the steps due and done on each date up to `lastDate`, omitting dates with none due. */
 export function countAdherence(
   schedules: Schedule[],
-  ticks: (StepKey & { date: string })[],
+  doneSteps: DoneStep[],
   lastDate: string,
 ): AdherenceDay[] {
-  const tickKeys = new Set(ticks.map((tick) => getTickKey(tick.date, tick)));
   const [firstDate = lastDate] = schedules.map((schedule) => schedule.startDate).sort();
-  const days: AdherenceDay[] = [];
-
-  for (let date = firstDate; date <= lastDate; date = addDaysToDate(date, 1)) {
-    const weekday = getWeekday(date);
-    const isDone = (schedule: Schedule) => tickKeys.has(getTickKey(date, schedule));
-    const dueSchedules = schedules.filter(
-      (schedule) =>
-        schedule.weekdays.includes(weekday) &&
-        (schedule.startDate < date || (schedule.startDate === date && isDone(schedule))) &&
-        (schedule.endDate === null || date < schedule.endDate),
-    );
-    if (dueSchedules.length === 0) continue;
-    days.push({
+  return listDueSteps(schedules, doneSteps, listDates(firstDate, lastDate))
+    .filter(({ steps }) => steps.length > 0)
+    .map(({ date, steps }) => ({
       date,
-      dueStepCount: dueSchedules.length,
-      doneStepCount: dueSchedules.filter(isDone).length,
-    });
-  }
-  return days;
+      dueStepCount: steps.length,
+      doneStepCount: steps.filter((step) => step.isDone).length,
+    }));
 }

@@ -1,7 +1,6 @@
 import type { CatalogProduct } from '../catalog/catalog-product.js';
 import type { CurrentRoutine } from './routine-store.service.js';
 import type { Alternatives, Routine } from './routines.schema.js';
-import type { StepScheduleRow } from './routines.tables.js';
 import {
   findCheaperAlternative,
   getPriceDifferenceCents,
@@ -32,11 +31,11 @@ function getReasons(
 
 export function toRoutine(
   routine: CurrentRoutine,
-  schedules: StepScheduleRow[],
+
   products: readonly CatalogProduct[],
 ): Routine {
   const steps = routine.steps.map((step) => {
-    const schedule = schedules.find((row) => isSameStep(row, step));
+    const schedule = routine.openSchedules.find((row) => isSameStep(row, step));
     if (!schedule) throw new Error(`The step ${step.period} ${step.category} has no schedule.`);
     return {
       period: step.period,

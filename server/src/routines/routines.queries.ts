@@ -1,34 +1,53 @@
-import { asc, eq, getTableColumns } from 'drizzle-orm';
-import { analyses } from '../analysis/analysis.tables.js';
+import { asc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
-import { routines, routineSteps } from './routines.tables.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
+import { type RoutineRow, routines, routineSteps, type StoredUpdate } from './routines.tables.js';
 import { getPeriodSteps, PERIODS, type PlannedStep } from './rules/routine-plan.js';
 
-export function findRoutineRow({ orm }: Database, userId: string) {
-  return orm.select().from(routines).where(eq(routines.userId, userId)).get();
+const getRoutineQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(routines)
+    .where(eq(routines.userId, sql.placeholder('userId')))
+    .prepare(),
+);
+
+export function findRoutineRow(database: Database, userId: string): RoutineRow | undefined {
+  return getRoutineQuery(database).get({ userId });
 }
 
-export function findAnalysisRow({ orm }: Database, analysisId: string | null | undefined) {
-  if (!analysisId) return undefined;
-  return orm.select().from(analyses).where(eq(analyses.id, analysisId)).get();
+export function upsertRoutineRow({ orm }: Database, row: RoutineRow): void {
+  orm.insert(routines).values(row).onConflictDoUpdate({ target: routines.id, set: row }).run();
 }
 
-/** The morning and then the night, each in the user's order. */
-export function listStepRows({ orm }: Database, userId: string) {
-  return orm
+export function replaceUpdates({ orm }: Database, userId: string, updates: StoredUpdate[]): void {
+  orm.update(routines).set({ updates }).where(eq(routines.userId, userId)).run();
+}
+
+export function deleteRoutineRow({ orm }: Database, userId: string): void {
+  orm.delete(routines).where(eq(routines.userId, userId)).run();
+}
+
+const getStepsQuery = definePreparedQuery((orm) =>
+  orm
     .select(getTableColumns(routineSteps))
     .from(routineSteps)
     .innerJoin(routines, eq(routines.id, routineSteps.routineId))
-    .where(eq(routines.userId, userId))
+    .where(eq(routines.userId, sql.placeholder('userId')))
     .orderBy(asc(routineSteps.period), asc(routineSteps.order))
-    .all();
+    .prepare(),
+);
+
+/** The morning and then the night, each in the user's order. */
+export function listStepRows(database: Database, userId: string) {
+  return getStepsQuery(database).all({ userId });
 }
 
 export function replaceStepRows(
   { orm }: Database,
   routineId: string,
   steps: readonly PlannedStep[],
-) {
+): void {
   const rows = PERIODS.flatMap((period) =>
     getPeriodSteps(steps, period).map(({ category, role, product, isManual }, index) => ({
       routineId,

@@ -10,13 +10,12 @@ import type { ProductCategory } from '../catalog/product-options.js';
 import { Database } from '../database/database.js';
 import { type CurrentRoutine, RoutineStore } from './routine-store.service.js';
 import { toAlternative, toRoutine } from './routine.mapper.js';
-import { findRoutineRow } from './routines.queries.js';
+import { findRoutineRow, replaceUpdates } from './routines.queries.js';
 import type { Alternatives, Routine } from './routines.schema.js';
 import { applySwap, getStepContext, rankAlternatives } from './rules/alternatives.js';
 import { getPeriodSteps, isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
 import { findMisfitReason } from './rules/step-fit.js';
 import { orderSteps } from './rules/step-order.js';
-import { listOpenSchedules } from './step-schedules.queries.js';
 
 const MAX_ALTERNATIVE_COUNT = 24;
 
@@ -43,11 +42,11 @@ export class RoutinesService {
   ) {}
 
   /** Creates the routine, or brings an existing one up to date and keeps the user's choices. */
-  buildRoutine(userId: string, now = new Date()): Routine {
+  buildRoutine(userId: string): Routine {
     const row = findRoutineRow(this.database, userId);
     const latestAnalysisId = findLatestAnalysis(this.database, userId)?.id;
     const cause = row?.basedOnAnalysisId === latestAnalysisId ? 'catalog' : 'analysis';
-    const routine = this.store.refreshRoutine(userId, cause, now);
+    const routine = this.store.refreshRoutine(userId, cause);
     if (routine) return this.describeRoutine(routine);
     throw new ConflictException('A routine requires at least one analysis.', {
       errorCode: 'analysis_required',
@@ -103,23 +102,24 @@ export class RoutinesService {
   }
 
   markUpdatesSeen(userId: string): void {
-    const updates = findRoutineRow(this.database, userId)?.updates ?? [];
-    this.store.saveUpdates(
-      userId,
-      updates.map((update) => ({ ...update, isSeen: true })),
-    );
+    this.database.runTransaction(() => {
+      const updates = this.store.refreshExistingRoutine(userId, 'catalog')?.row.updates ?? [];
+      replaceUpdates(
+        this.database,
+        userId,
+        updates.map((update) => ({ ...update, isSeen: true })),
+      );
+    });
   }
 
-  /** Another process changes the catalogue and emits no event, so every read is a recheck. */
   private loadRoutine(userId: string): CurrentRoutine {
     const routine =
-      findRoutineRow(this.database, userId) && this.store.refreshRoutine(userId, 'catalog');
+      findRoutineRow(this.database, userId) && this.store.computeRoutine(userId, 'catalog');
     if (routine) return routine;
     throw new NotFoundException('The user has no routine.', { errorCode: 'routine_not_found' });
   }
 
   private describeRoutine(routine: CurrentRoutine): Routine {
-    const schedules = listOpenSchedules(this.database, routine.row.userId);
-    return toRoutine(routine, schedules, this.catalog.getSnapshot().products);
+    return toRoutine(routine, this.catalog.getSnapshot().products);
   }
 }

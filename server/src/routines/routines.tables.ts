@@ -14,7 +14,7 @@ export interface StoredUpdate extends RoutineUpdate {
 
 const createAnalysisIdColumn = () => text().references(() => analyses.id, { onDelete: 'set null' });
 
-const createStepKeyColumns = () => ({
+export const createStepKeyColumns = () => ({
   period: text({ enum: PERIODS }).notNull(),
   category: text({ enum: PRODUCT_CATEGORIES }).notNull(),
 });
@@ -55,35 +55,4 @@ export const routineSteps = sqliteTable(
   (table) => [primaryKey({ columns: [table.routineId, table.period, table.category] })],
 );
 
-/** When each step was due, kept so that adherence stays right after the routine changes. */
-export const stepSchedules = sqliteTable(
-  'step_schedules',
-  {
-    id: createIdColumn(),
-    userId: createUserIdColumn(),
-    ...createStepKeyColumns(),
-    weekdays: text({ mode: 'json' }).$type<number[]>().notNull(),
-    startDate: text().notNull(),
-    /** Exclusive; `null` while the step is in the routine. */
-    endDate: text(),
-  },
-  (table) => [index('step_schedules_user_id').on(table.userId, table.endDate)],
-);
-
-export const stepLogs = sqliteTable(
-  'step_logs',
-  {
-    userId: createUserIdColumn(),
-    /** YYYY-MM-DD, as the device set it. */
-    date: text().notNull(),
-    ...createStepKeyColumns(),
-    /** The step's position when it was ticked; `null` if the routine did not have the step. */
-    stepOrder: integer(),
-    done: integer({ mode: 'boolean' }).notNull(),
-    loggedAt: text().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.date, table.period, table.category] })],
-);
-
 export type RoutineRow = typeof routines.$inferSelect;
-export type StepScheduleRow = typeof stepSchedules.$inferSelect;

@@ -6,6 +6,10 @@ import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.de
 import {
   type Adherence,
   adherenceSchema,
+  type DueSteps,
+  type DueStepsQuery,
+  dueStepsQuerySchema,
+  dueStepsSchema,
   type StepLog,
   type StepLogBatch,
   stepLogBatchSchema,
@@ -41,6 +45,15 @@ export class StepLogsController {
   @Get('adherence')
   @Responds(adherenceSchema)
   getAdherence(@CurrentUser() user: AuthenticatedUser): Adherence {
-    return this.stepLogs.getAdherence(user.id);
+    return this.stepLogs.getAdherence(user);
+  }
+
+  @Get('due-steps')
+  @Responds(dueStepsSchema)
+  getDueSteps(
+    @CurrentUser() user: AuthenticatedUser,
+    @Query({ schema: dueStepsQuerySchema }) query: DueStepsQuery,
+  ): DueSteps {
+    return this.stepLogs.getDueSteps(user.id, query);
   }
 }

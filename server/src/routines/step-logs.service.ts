@@ -1,18 +1,27 @@
 import { Injectable, UnprocessableEntityException } from '@nestjs/common';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { addDaysToDate } from '../common/dates/add-days-to-date.js';
+import type { UserRow } from '../accounts/users/users.tables.js';
+import { addDaysToDate, listDates } from '../common/dates/calendar-date.js';
+import { toLocalTime } from '../common/dates/local-time.js';
 import { getServerDate } from '../common/dates/server-date.js';
 import { Database } from '../database/database.js';
 import { createPage, decodeCursor, type Page } from '../http/pagination.js';
-import { countAdherence } from './adherence.js';
+import { countAdherence, listDueSteps } from './adherence.js';
+import { RoutineStore } from './routine-store.service.js';
 import { listStepRows } from './routines.queries.js';
-import { stepLogs, stepSchedules } from './routines.tables.js';
 import { isSameStep } from './rules/routine-plan.js';
-import type { Adherence, NewStepLog, StepLog, StepLogQuery } from './step-logs.schema.js';
+import { listDoneSteps, listStepLogPage, upsertStepLog } from './step-logs.queries.js';
+import type {
+  Adherence,
+  DueSteps,
+  DueStepsQuery,
+  NewStepLog,
+  StepLog,
+  StepLogQuery,
+} from './step-logs.schema.js';
+import { listSchedules } from './step-schedules.queries.js';
 
-const SORT_COLUMNS = [stepLogs.date, stepLogs.period, stepLogs.category];
 const sortKeySchema = z.tuple([z.string(), z.string(), z.string()]);
 
 /** A day of tolerance covers every time zone and a clock that runs fast. */
@@ -31,30 +40,26 @@ function assertNotInFuture(items: NewStepLog[]): void {
 
 @Injectable()
 export class StepLogsService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly store: RoutineStore,
+  ) {}
 
   /** Saves all of `items` or none. For each date, period and category, the latest `loggedAt` wins. */
   saveStepLogs(userId: string, items: NewStepLog[]): void {
     assertNotInFuture(items);
-    const steps = listStepRows(this.database, userId);
-
     this.database.runTransaction(() => {
+      // The user followed the rechecked routine, so its schedules are the ones to count against.
+      this.store.refreshExistingRoutine(userId, 'catalog');
+      const steps = listStepRows(this.database, userId);
       for (const item of items) {
-        const values = {
+        upsertStepLog(this.database, {
+          ...item,
+          userId,
           stepOrder: item.stepOrder ?? steps.find((step) => isSameStep(step, item))?.order ?? null,
-          done: item.done,
           // In UTC with milliseconds, instants compare correctly as text.
           loggedAt: new Date(item.loggedAt).toISOString(),
-        };
-        this.database.orm
-          .insert(stepLogs)
-          .values({ ...item, ...values, userId })
-          .onConflictDoUpdate({
-            target: [stepLogs.userId, ...SORT_COLUMNS],
-            set: values,
-            setWhere: lte(stepLogs.loggedAt, values.loggedAt),
-          })
-          .run();
+        });
       }
     });
   }
@@ -62,35 +67,19 @@ export class StepLogsService {
   /** Oldest first; `from` and `to` are inclusive. */
   listStepLogs(userId: string, { from, to, cursor, limit }: StepLogQuery): Page<StepLog> {
     const after = decodeCursor(cursor, sortKeySchema);
-    const rows = this.database.orm
-      .select()
-      .from(stepLogs)
-      .where(
-        and(
-          eq(stepLogs.userId, userId),
-          from ? gte(stepLogs.date, from) : undefined,
-          to ? lte(stepLogs.date, to) : undefined,
-          after && sql`${SORT_COLUMNS} > ${after}`,
-        ),
-      )
-      .orderBy(...SORT_COLUMNS)
-      .limit(limit + 1)
-      .all();
+    const rows = listStepLogPage(this.database, userId, { from, to, after, rowCount: limit + 1 });
     return createPage(rows, limit, (row) => [row.date, row.period, row.category]);
   }
 
-  getAdherence(userId: string): Adherence {
-    const { orm } = this.database;
-    const schedules = orm
-      .select()
-      .from(stepSchedules)
-      .where(eq(stepSchedules.userId, userId))
-      .all();
-    const ticks = orm
-      .select({ date: stepLogs.date, period: stepLogs.period, category: stepLogs.category })
-      .from(stepLogs)
-      .where(and(eq(stepLogs.userId, userId), eq(stepLogs.done, true)))
-      .all();
-    return { days: countAdherence(schedules, ticks, getServerDate()) };
+  getAdherence({ id, timeZone }: UserRow): Adherence {
+    const today = toLocalTime(new Date(), timeZone).localDate;
+    const doneSteps = listDoneSteps(this.database, id, { to: today });
+    return { days: countAdherence(listSchedules(this.database, id), doneSteps, today) };
+  }
+
+  getDueSteps(userId: string, range: DueStepsQuery): DueSteps {
+    const schedules = listSchedules(this.database, userId);
+    const doneSteps = listDoneSteps(this.database, userId, range);
+    return { days: listDueSteps(schedules, doneSteps, listDates(range.from, range.to)) };
   }
 }

@@ -1,8 +1,12 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { smsOutbox } from '../booking/appointments/appointments.tables.js';
+import { Interval } from '@nestjs/schedule';
 import { Database } from '../database/database.js';
-import { SmsSender } from './sms-sender.js';
+import { dequeueMessages } from './sms-outbox.queries.js';
+import { type SmsMessage, SmsSender } from './sms-sender.js';
 
+const DELIVERY_INTERVAL_MS = 1000;
+
+/** Polls the outbox, which requests, jobs and operator commands all write to. */
 @Injectable()
 export class SmsOutboxService {
   private readonly logger = new Logger(SmsOutboxService.name);
@@ -12,20 +16,17 @@ export class SmsOutboxService {
     private readonly smsSender: SmsSender,
   ) {}
 
-  /**
-   * Sends the queued messages once the caller's synchronous transaction has ended. Each gets one
-   * attempt, and no response waits for it.
-   */
-  scheduleDelivery(): void {
-    Promise.resolve()
-      .then(() => this.sendQueuedMessages())
-      .catch((error: Error) => this.logger.warn(`An appointment SMS failed: ${error.message}`));
+  /** Each message gets one attempt. */
+  @Interval(DELIVERY_INTERVAL_MS)
+  async sendQueuedMessages(): Promise<void> {
+    await Promise.all(dequeueMessages(this.database).map((message) => this.sendMessage(message)));
   }
 
-  private async sendQueuedMessages(): Promise<void> {
-    const messages = this.database.orm.delete(smsOutbox).returning().all();
-    await Promise.all(
-      messages.map(({ recipient, text }) => this.smsSender.send({ to: recipient, text })),
-    );
+  private async sendMessage(message: SmsMessage): Promise<void> {
+    try {
+      await this.smsSender.send(message);
+    } catch (error) {
+      this.logger.warn(`A queued SMS was not sent: ${String(error)}`);
+    }
   }
 }

@@ -4,8 +4,8 @@ import type { AppointmentStatus } from '../../src/booking/appointments/transitio
 import {
   type NewProfessional,
   professionals,
-  slots,
 } from '../../src/booking/professionals/professionals.tables.js';
+import { slots } from '../../src/booking/slots/slots.tables.js';
 import { startTestServer, type TestServer } from './test-server.js';
 import { createUser, type TestUser } from './users.js';
 

@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { BadRequestException, Injectable } from '@nestjs/common';
 import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
+import { findUserByPhone, updateUser } from '../users/users.queries.js';
 import { UsersService } from '../users/users.service.js';
 import type { UserRow } from '../users/users.tables.js';
 import { AttemptsService } from '../verifications/attempts.service.js';
-import { findUserByPhone, updateUser } from './auth.queries.js';
 import type { LoginRequest, Session } from './auth.schema.js';
 import { hashPassword, verifyPassword } from './password.js';
 import { SessionsService } from './sessions.service.js';
 
 @Injectable()
 export class LoginService {
-  // Verified in place of a missing account's hash, so that both answers take the same time.
+  // Verified in place of a missing account's hash, so that both responses take the same time.
   private readonly unknownAccountHash = hashPassword(randomUUID());
 
   constructor(

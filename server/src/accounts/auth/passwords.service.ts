@@ -2,11 +2,15 @@ import { BadRequestException, Injectable, UnprocessableEntityException } from '@
 import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
+import { findUserByPhone, updateUser } from '../users/users.queries.js';
 import type { UserRow } from '../users/users.tables.js';
 import { SMS_TEXTS } from '../verifications/sms-texts.js';
+import {
+  deleteVerifications,
+  incrementWrongAttemptCount,
+} from '../verifications/verifications.queries.js';
 import { VerificationsService } from '../verifications/verifications.service.js';
 import type { VerificationRow } from '../verifications/verifications.tables.js';
-import { findUserByPhone, updateUser } from './auth.queries.js';
 import type {
   ChangePasswordRequest,
   ConfirmResetRequest,
@@ -15,7 +19,7 @@ import type {
 } from './auth.schema.js';
 import { LoginService } from './login.service.js';
 import { hashPassword } from './password.js';
-import { SessionsService } from './sessions.service.js';
+import { deleteOtherSessions, deleteUserSessions } from './sessions.queries.js';
 
 /** Replaces a password, after an SMS code or the current password. */
 @Injectable()
@@ -23,7 +27,7 @@ export class PasswordsService {
   constructor(
     private readonly database: Database,
     private readonly login: LoginService,
-    private readonly sessions: SessionsService,
+
     private readonly verifications: VerificationsService,
   ) {}
 
@@ -55,8 +59,8 @@ export class PasswordsService {
     return this.database.runTransaction(() => {
       const phoneVerifiedAt = user.phoneVerifiedAt ?? new Date().toISOString();
       updateUser(this.database, user.id, { passwordHash, phoneVerifiedAt });
-      this.verifications.deleteUserVerifications('password_reset', user.id);
-      this.sessions.deleteUserSessions(user.id);
+      deleteVerifications(this.database, 'password_reset', { userId: user.id });
+      deleteUserSessions(this.database, user.id);
       return this.login.startSession(user, language);
     });
   }
@@ -66,8 +70,8 @@ export class PasswordsService {
     await this.login.checkCredentials(user.phone, request.currentPassword);
     this.database.runTransaction(() => {
       updateUser(this.database, user.id, { passwordHash });
-      this.verifications.deleteUserVerifications('password_reset', user.id);
-      this.sessions.deleteOtherSessions(user);
+      deleteVerifications(this.database, 'password_reset', { userId: user.id });
+      deleteOtherSessions(this.database, user);
     });
   }
 
@@ -79,7 +83,7 @@ export class PasswordsService {
       });
     }
     if (birthDate !== user.birthDate) {
-      this.verifications.recordWrongAttempt(verification);
+      incrementWrongAttemptCount(this.database, verification.id);
       throw new BadRequestException('birthDate: does not match the account.', {
         errorCode: 'wrong_birth_date',
       });

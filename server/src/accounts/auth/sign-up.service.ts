@@ -3,10 +3,11 @@ import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
 import { assertDistinctPhones, GuardiansService } from '../guardians/guardians.service.js';
 import { ADULT_AGE, getAge, MINIMUM_AGE } from '../users/age.js';
-import { type UserRow, users } from '../users/users.tables.js';
+import { findUserByPhone, insertUser } from '../users/users.queries.js';
+import type { NewUser, UserRow } from '../users/users.tables.js';
 import { SMS_TEXTS } from '../verifications/sms-texts.js';
+import { deleteVerifications } from '../verifications/verifications.queries.js';
 import { VerificationsService } from '../verifications/verifications.service.js';
-import { findUserByPhone } from './auth.queries.js';
 import type { Session, SignUpRequest, Verification, VerifyRequest } from './auth.schema.js';
 import { LoginService } from './login.service.js';
 import { hashPassword } from './password.js';
@@ -31,7 +32,7 @@ export class SignUpService {
     const guardian = age < ADULT_AGE ? request.guardian : undefined;
     if (guardian) assertDistinctPhones(phone, guardian.phone);
 
-    // Hashed for a registered phone too, so that both answers take the same time.
+    // Hashed for a registered phone too, so that both responses take the same time.
     const passwordHash = await hashPassword(request.password);
     const now = new Date().toISOString();
     const pendingSignUp = { passwordHash, birthDate, consentAt: now, disclaimerAt: now, guardian };
@@ -76,8 +77,8 @@ export class SignUpService {
   }
 
   /** Inserts the account and deletes every pending sign-up of its phone. */
-  createUser(columns: typeof users.$inferInsert): UserRow {
-    this.verifications.deletePendingSignUps(columns.phone);
-    return this.database.orm.insert(users).values(columns).returning().get();
+  createUser(columns: NewUser): UserRow {
+    deleteVerifications(this.database, 'sign_up', { phone: columns.phone });
+    return insertUser(this.database, columns);
   }
 }

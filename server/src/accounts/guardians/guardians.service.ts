@@ -1,22 +1,20 @@
-import {
-  ConflictException,
-  Injectable,
-  type OnModuleInit,
-  UnprocessableEntityException,
-} from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { ConflictException, Injectable, UnprocessableEntityException } from '@nestjs/common';
 import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
 import { getGuardianMode } from '../users/account-status.js';
 import type { Account } from '../users/account.schema.js';
 import { getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
-import { guardians } from '../users/guardians.tables.js';
-import { UserDataRegistry } from '../users/user-data.registry.js';
+import { updateGuardian, upsertGuardian } from '../users/guardians.queries.js';
+import type { GuardianContact } from '../users/guardians.tables.js';
 import { UsersService } from '../users/users.service.js';
 import type { UserRow } from '../users/users.tables.js';
 import { AttemptsService } from '../verifications/attempts.service.js';
 import { SMS_TEXTS } from '../verifications/sms-texts.js';
+import {
+  deleteVerifications,
+  findOpenVerification,
+} from '../verifications/verifications.queries.js';
 import { VerificationsService } from '../verifications/verifications.service.js';
 import type { GuardianCodeStatus, GuardianRequest } from './guardians.schema.js';
 
@@ -37,21 +35,14 @@ function assertPending(user: AuthenticatedUser): void {
 }
 
 @Injectable()
-export class GuardiansService implements OnModuleInit {
+export class GuardiansService {
   constructor(
     private readonly database: Database,
     private readonly attempts: AttemptsService,
-    private readonly userData: UserDataRegistry,
+
     private readonly users: UsersService,
     private readonly verifications: VerificationsService,
   ) {}
-
-  onModuleInit(): void {
-    this.userData.register({
-      tables: [guardians],
-      exportRecords: (user) => ({ guardian: this.users.getAccount(user.id).guardian }),
-    });
-  }
 
   async setGuardian(
     user: AuthenticatedUser,
@@ -66,21 +57,16 @@ export class GuardiansService implements OnModuleInit {
   }
 
   /** Replaces the guardian and invalidates any earlier code. Does nothing for an adult. */
-  saveGuardian(user: UserRow, { name, phone }: GuardianRequest): void {
+  saveGuardian(user: UserRow, { name, phone }: GuardianContact): void {
     const mode = getGuardianMode(getAge(user.birthDate));
     if (mode === null) return;
     const confirmedAt = mode === 'acknowledgement' ? new Date().toISOString() : null;
-    const columns = { name, phone, mode, confirmedAt };
-    this.verifications.deleteUserVerifications('guardian', user.id);
-    this.database.orm
-      .insert(guardians)
-      .values({ userId: user.id, ...columns })
-      .onConflictDoUpdate({ target: guardians.userId, set: columns })
-      .run();
+    deleteVerifications(this.database, 'guardian', { userId: user.id });
+    upsertGuardian(this.database, { userId: user.id, name, phone, mode, confirmedAt });
   }
 
   /** Saves the guardian with the new code, so that a code always belongs to the saved phone. */
-  async sendCode(user: UserRow, guardian: GuardianRequest, language: Language): Promise<void> {
+  async sendCode(user: UserRow, guardian: GuardianContact, language: Language): Promise<void> {
     const renderCode = (code: string) =>
       SMS_TEXTS[language].renderGuardianCode(code, user.phone.slice(-4));
     const verification = this.database.runTransaction(() => {
@@ -98,19 +84,15 @@ export class GuardiansService implements OnModuleInit {
   }
 
   getCodeStatus(userId: string): GuardianCodeStatus {
-    return { isOpen: Boolean(this.verifications.findOpenVerification('guardian', { userId })) };
+    return { isOpen: Boolean(findOpenVerification(this.database, 'guardian', { userId })) };
   }
 
   confirmGuardian(user: AuthenticatedUser, code: string): Account {
     assertPending(user);
     this.verifications.checkCode('guardian', { userId: user.id }, code);
     this.database.runTransaction(() => {
-      this.verifications.deleteUserVerifications('guardian', user.id);
-      this.database.orm
-        .update(guardians)
-        .set({ confirmedAt: new Date().toISOString() })
-        .where(eq(guardians.userId, user.id))
-        .run();
+      deleteVerifications(this.database, 'guardian', { userId: user.id });
+      updateGuardian(this.database, user.id, { confirmedAt: new Date().toISOString() });
     });
     return this.users.getAccount(user.id);
   }

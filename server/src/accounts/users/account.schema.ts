@@ -4,6 +4,7 @@ import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-op
 import { skinTypeSchema } from '../../common/skin.schemas.js';
 import { ACCOUNT_STATUSES } from './account-status.js';
 import { GUARDIAN_MODES } from './guardians.tables.js';
+import { ROLES } from './role-resolver.js';
 
 export const sensitivitySchema = z.enum(SENSITIVITIES).meta({ id: 'Sensitivity' });
 
@@ -37,9 +38,10 @@ export const accountSchema = z
     phone: z.string(),
     birthDate: z.iso.date(),
     age: z.int(),
-    role: z.enum(['consumer', 'professional']),
+    role: z.enum(ROLES),
     status: z.enum(ACCOUNT_STATUSES),
     language: z.enum(LANGUAGES),
+    timeZone: z.string().describe("The IANA name of the device's time zone."),
     consentAt: z.iso.datetime(),
     disclaimerAt: z.iso.datetime(),
     analysisConsentAt: z.iso.datetime().nullable(),

@@ -12,3 +12,5 @@ export const guardians = sqliteTable('guardians', {
 });
 
 export type GuardianRow = typeof guardians.$inferSelect;
+
+export type GuardianContact = Pick<GuardianRow, 'name' | 'phone'>;

@@ -8,6 +8,8 @@ import {
   languageInputSchema,
   type ProfileInput,
   profileInputSchema,
+  type TimeZoneInput,
+  timeZoneInputSchema,
 } from './users.schema.js';
 import { UsersService } from './users.service.js';
 
@@ -39,6 +41,16 @@ export class UsersController {
     @Body({ schema: languageInputSchema }) input: LanguageInput,
   ): Account {
     return this.users.saveLanguage(user.id, input.language);
+  }
+
+  @Put('time-zone')
+  @AllowPendingGuardian()
+  @Responds(accountSchema)
+  saveTimeZone(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: timeZoneInputSchema }) input: TimeZoneInput,
+  ): Account {
+    return this.users.saveTimeZone(user.id, input.timeZone);
   }
 
   @Put('analysis-consent')

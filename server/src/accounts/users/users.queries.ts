@@ -1,15 +1,55 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { getAge } from './age.js';
-import { profiles, users } from './users.tables.js';
+import { guardians } from './guardians.tables.js';
+import { type NewUser, type ProfileRow, profiles, type UserRow, users } from './users.tables.js';
 
-export function getAgeAndProfile({ orm }: Database, userId: string) {
-  const row = orm
-    .select({ birthDate: users.birthDate, profile: profiles })
+const getAccountQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ user: users, profile: profiles, guardian: guardians })
     .from(users)
     .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(eq(users.id, userId))
-    .get();
-  if (!row) throw new Error(`No user has the id ${userId}.`);
-  return { age: getAge(row.birthDate), profile: row.profile };
+    .leftJoin(guardians, eq(guardians.userId, users.id))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare(),
+);
+
+export function getAccountRows(database: Database, userId: string) {
+  const rows = getAccountQuery(database).get({ userId });
+  if (!rows) throw new Error(`No user has the id ${userId}.`);
+  return rows;
+}
+
+export function getAgeAndProfile(database: Database, userId: string) {
+  const { user, profile } = getAccountRows(database, userId);
+  return { age: getAge(user.birthDate), profile };
+}
+
+export function getUser(database: Database, userId: string): UserRow {
+  return getAccountRows(database, userId).user;
+}
+
+export function findUser(database: Database, userId: string): UserRow | undefined {
+  return getAccountQuery(database).get({ userId })?.user;
+}
+
+export function findUserByPhone({ orm }: Database, phone: string): UserRow | undefined {
+  return orm.select().from(users).where(eq(users.phone, phone)).get();
+}
+
+export function insertUser({ orm }: Database, columns: NewUser): UserRow {
+  return orm.insert(users).values(columns).returning().get();
+}
+
+export function updateUser({ orm }: Database, userId: string, columns: Partial<UserRow>): void {
+  orm.update(users).set(columns).where(eq(users.id, userId)).run();
+}
+
+export function deleteUser({ orm }: Database, userId: string): void {
+  orm.delete(users).where(eq(users.id, userId)).run();
+}
+
+export function upsertProfile({ orm }: Database, row: ProfileRow): void {
+  orm.insert(profiles).values(row).onConflictDoUpdate({ target: profiles.userId, set: row }).run();
 }

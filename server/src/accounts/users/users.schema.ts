@@ -26,3 +26,24 @@ export type ProfileInput = z.infer<typeof profileInputSchema>;
 export const languageInputSchema = z.object({ language: z.enum(LANGUAGES) });
 
 export type LanguageInput = z.infer<typeof languageInputSchema>;
+
+function findCanonicalTimeZone(timeZone: string): string | undefined {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+export const timeZoneInputSchema = z.object({
+  timeZone: z
+    .string()
+    .max(60)
+    .transform((input, context) => {
+      const timeZone = findCanonicalTimeZone(input);
+      if (timeZone === undefined) context.addIssue('expected an IANA name such as America/Manaus');
+      return timeZone ?? z.NEVER;
+    }),
+});
+
+export type TimeZoneInput = z.infer<typeof timeZoneInputSchema>;

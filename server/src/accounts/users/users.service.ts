@@ -1,7 +1,5 @@
 import { BadRequestException, Injectable } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
-import { eq } from 'drizzle-orm';
-import { findOwnedListing } from '../../booking/professionals/professionals.queries.js';
 import { getCity } from '../../cities/cities.js';
 import type { Language } from '../../common/language.js';
 import { SENSITIVITIES } from '../../common/profile-options.js';
@@ -10,36 +8,28 @@ import { getAccountStatus } from './account-status.js';
 import type { Account } from './account.schema.js';
 import { ADULT_AGE, getAge } from './age.js';
 import type { AuthenticatedUser } from './authenticated-user.js';
-import { guardians } from './guardians.tables.js';
+import { RoleResolver } from './role-resolver.js';
 import { ANALYSIS_CONSENT_REVOKED, PROFILE_UPDATED } from './users.events.js';
+import { getAccountRows, updateUser, upsertProfile } from './users.queries.js';
 import type { ProfileInput } from './users.schema.js';
-import { profiles, type UserRow, users } from './users.tables.js';
+import type { UserRow } from './users.tables.js';
 
 /** Increment it whenever the meaning of the analysis consent text in the app changes. */
-export const ANALYSIS_CONSENT_VERSION = '1';
+const ANALYSIS_CONSENT_VERSION = '1';
 
 @Injectable()
 export class UsersService {
   constructor(
     private readonly database: Database,
     private readonly events: EventEmitter2,
+    private readonly roles: RoleResolver,
   ) {}
 
   getAccount(userId: string): Account {
-    const row = this.database.orm
-      .select({ user: users, profile: profiles, guardian: guardians })
-      .from(users)
-      .leftJoin(profiles, eq(profiles.userId, users.id))
-      .leftJoin(guardians, eq(guardians.userId, users.id))
-      .where(eq(users.id, userId))
-      .get();
-    if (!row) throw new Error(`No user has the id ${userId}.`);
-
-    const { user, profile, guardian } = row;
+    const { user, profile, guardian } = getAccountRows(this.database, userId);
     const age = getAge(user.birthDate);
     const status = getAccountStatus(age, guardian);
-    const role = findOwnedListing(this.database, user) ? 'professional' : 'consumer';
-    return { ...user, age, role, status, profile, guardian };
+    return { ...user, age, role: this.roles.getRole(user), status, profile, guardian };
   }
 
   /** Replaces the whole profile: an omitted optional field returns to its default. */
@@ -59,18 +49,19 @@ export class UsersService {
       sensitivities: SENSITIVITIES.filter((key) => input.sensitivities.includes(key)),
     };
     this.database.runTransaction(() => {
-      this.database.orm
-        .insert(profiles)
-        .values({ userId: user.id, ...columns })
-        .onConflictDoUpdate({ target: profiles.userId, set: columns })
-        .run();
+      upsertProfile(this.database, { userId: user.id, ...columns });
       this.events.emit(PROFILE_UPDATED, user.id);
     });
     return this.getAccount(user.id);
   }
 
   saveLanguage(userId: string, language: Language): Account {
-    this.updateUser(userId, { language });
+    updateUser(this.database, userId, { language });
+    return this.getAccount(userId);
+  }
+
+  saveTimeZone(userId: string, timeZone: string): Account {
+    updateUser(this.database, userId, { timeZone });
     return this.getAccount(userId);
   }
 
@@ -80,7 +71,7 @@ export class UsersService {
       user.analysisConsentAt === null ||
       user.analysisConsentVersion !== ANALYSIS_CONSENT_VERSION
     ) {
-      this.updateUser(user.id, {
+      updateUser(this.database, user.id, {
         analysisConsentAt: new Date().toISOString(),
         analysisConsentVersion: ANALYSIS_CONSENT_VERSION,
       });
@@ -90,13 +81,9 @@ export class UsersService {
 
   revokeAnalysisConsent(userId: string): Account {
     this.database.runTransaction(() => {
-      this.updateUser(userId, { analysisConsentAt: null, analysisConsentVersion: null });
+      updateUser(this.database, userId, { analysisConsentAt: null, analysisConsentVersion: null });
       this.events.emit(ANALYSIS_CONSENT_REVOKED, userId);
     });
     return this.getAccount(userId);
-  }
-
-  private updateUser(userId: string, columns: Partial<UserRow>): void {
-    this.database.orm.update(users).set(columns).where(eq(users.id, userId)).run();
   }
 }

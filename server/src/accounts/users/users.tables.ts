@@ -13,6 +13,8 @@ export const users = sqliteTable('users', {
   birthDate: text().notNull(),
   /** The language of SMS messages that another user's request triggers. */
   language: text({ enum: LANGUAGES }).notNull().default('pt-BR'),
+  /** The device's time zone, which dates step schedules as the device dates step logs. */
+  timeZone: text().notNull().default('America/Sao_Paulo'),
   consentAt: text().notNull(),
   disclaimerAt: text().notNull(),
   analysisConsentAt: text(),
@@ -44,3 +46,5 @@ export const profiles = sqliteTable('profiles', {
 
 export type UserRow = typeof users.$inferSelect;
 export type ProfileRow = typeof profiles.$inferSelect;
+
+export type NewUser = typeof users.$inferInsert;

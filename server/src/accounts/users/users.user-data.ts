@@ -1,24 +1,16 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { UserDataRegistry, type UserDataSource } from './user-data.registry.js';
+import { Injectable } from '@nestjs/common';
+import { ProvidesUserData, type UserDataSource } from './user-data-source.js';
 import { UsersService } from './users.service.js';
-import { profiles, type UserRow, users } from './users.tables.js';
+import type { UserRow } from './users.tables.js';
 
 @Injectable()
-export class AccountDataSource implements UserDataSource, OnModuleInit {
-  readonly tables = [users, profiles];
-
-  constructor(
-    private readonly usersService: UsersService,
-    private readonly registry: UserDataRegistry,
-  ) {}
-
-  onModuleInit(): void {
-    this.registry.register(this);
-  }
+@ProvidesUserData({ tableNames: ['users', 'profiles', 'guardians'] })
+export class UsersUserData implements UserDataSource {
+  constructor(private readonly usersService: UsersService) {}
 
   /** Lists the columns one by one, so that a secret added to `users` is not exported by default. */
   exportRecords(user: UserRow) {
-    const { role, status, profile } = this.usersService.getAccount(user.id);
+    const { role, status, profile, guardian } = this.usersService.getAccount(user.id);
     return {
       user: {
         id: user.id,
@@ -28,6 +20,7 @@ export class AccountDataSource implements UserDataSource, OnModuleInit {
         role,
         status,
         language: user.language,
+        timeZone: user.timeZone,
         consentAt: user.consentAt,
         disclaimerAt: user.disclaimerAt,
         analysisConsentAt: user.analysisConsentAt,
@@ -35,6 +28,7 @@ export class AccountDataSource implements UserDataSource, OnModuleInit {
         createdAt: user.createdAt,
       },
       profile,
+      guardian,
     };
   }
 }

@@ -1,9 +1,12 @@
 import { Module } from '@nestjs/common';
+import { UsersModule } from '../users/users.module.js';
 import { AttemptsService } from './attempts.service.js';
 import { VerificationsService } from './verifications.service.js';
+import { VerificationsUserData } from './verifications.user-data.js';
 
 @Module({
-  providers: [AttemptsService, VerificationsService],
+  imports: [UsersModule],
+  providers: [AttemptsService, VerificationsService, VerificationsUserData],
   exports: [AttemptsService, VerificationsService],
 })
 export class VerificationsModule {}

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createIdColumn } from '../../database/columns.js';
-import type { GuardianRequest } from '../guardians/guardians.schema.js';
+import type { GuardianContact } from '../users/guardians.tables.js';
 import { type UserRow, users } from '../users/users.tables.js';
 
 const VERIFICATION_PURPOSES = ['sign_up', 'password_reset', 'guardian'] as const;
@@ -11,10 +11,10 @@ export interface PendingSignUp extends Pick<
   UserRow,
   'passwordHash' | 'birthDate' | 'consentAt' | 'disclaimerAt'
 > {
-  guardian?: GuardianRequest;
+  guardian?: GuardianContact;
 }
 
-/** One row for each SMS code that awaits its answer. */
+/** One row for each SMS code that was sent and not yet used. */
 export const verifications = sqliteTable(
   'verifications',
   {

@@ -4,16 +4,17 @@ import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
 import { type Page, type PageQuery, pageQuerySchema } from '../../http/pagination.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
-import { type SharedAnalysis, sharedAnalysisSchema } from '../appointments/appointments.schema.js';
 import {
   type Agenda,
+  type AgendaAppointment,
+  agendaAppointmentPageSchema,
   type AgendaQuery,
   agendaQuerySchema,
   agendaSchema,
-  type OwnListing,
-  ownListingSchema,
-  type Visit,
-  visitPageSchema,
+  type OwnProfessional,
+  ownProfessionalSchema,
+  type SharedAnalysis,
+  sharedAnalysisSchema,
 } from './agenda.schema.js';
 import { AgendaService } from './agenda.service.js';
 
@@ -23,9 +24,9 @@ export class AgendaController {
   constructor(private readonly agenda: AgendaService) {}
 
   @Get()
-  @Responds(ownListingSchema)
-  getOwnListing(@CurrentUser() user: AuthenticatedUser): OwnListing {
-    return this.agenda.getOwnListing(user);
+  @Responds(ownProfessionalSchema)
+  getOwnListing(@CurrentUser() user: AuthenticatedUser): OwnProfessional {
+    return this.agenda.describeOwnProfessional(user);
   }
 
   @Get('agenda')
@@ -38,12 +39,12 @@ export class AgendaController {
   }
 
   @Get('pending-visits')
-  @Responds(visitPageSchema)
+  @Responds(agendaAppointmentPageSchema)
   listVisitsAwaitingAction(
     @CurrentUser() user: AuthenticatedUser,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Page<Visit> {
-    return this.agenda.listVisitsAwaitingAction(user, query);
+  ): Page<AgendaAppointment> {
+    return this.agenda.listAppointmentsAwaitingAction(user, query);
   }
 
   @Get('visits/:id/analysis')

@@ -1,20 +1,16 @@
-import { Body, Controller, Delete, Get, HttpStatus, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, HttpStatus, Param, Post } from '@nestjs/common';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
-import type { Page } from '../../http/pagination.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../../http/responses.decorators.js';
 import {
   type NewSlot,
   newSlotSchema,
   type Slot,
-  slotPageSchema,
   type SlotPattern,
   type SlotPatternResult,
   slotPatternResultSchema,
   slotPatternSchema,
-  type SlotQuery,
-  slotQuerySchema,
   slotSchema,
 } from '../slots/slots.schema.js';
 import { SlotsService } from './slots.service.js';
@@ -22,16 +18,6 @@ import { SlotsService } from './slots.service.js';
 @Controller()
 export class SlotsController {
   constructor(private readonly slots: SlotsService) {}
-
-  @Get('professionals/:id/slots')
-  @Responds(slotPageSchema)
-  @FailsWith({ 404: ['not_found'] })
-  listFreeSlots(
-    @Param('id', { schema: z.uuid() }) id: string,
-    @Query({ schema: slotQuerySchema }) query: SlotQuery,
-  ): Page<Slot> {
-    return this.slots.listFreeSlots(id, query);
-  }
 
   @Post('me/listing/slots')
   @Responds(slotSchema, HttpStatus.CREATED)

@@ -1,32 +1,28 @@
-import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
-import { users } from '../../accounts/users/users.tables.js';
+import { findUser, findUserByPhone } from '../../accounts/users/users.queries.js';
+import type { Language } from '../../common/language.js';
 import type { Database } from '../../database/database.js';
-import { professionals } from '../professionals/professionals.tables.js';
+import { queueSms } from '../../sms/sms-outbox.queries.js';
+import { findProfessional } from '../professionals/professionals.queries.js';
 import { type AppointmentEvent, formatAppointmentMessage } from './appointment-messages.js';
-import { type AppointmentRow, appointments, smsOutbox } from './appointments.tables.js';
+import { listUpcomingAppointments, updateAppointment } from './appointments.queries.js';
+import type { AppointmentRow } from './appointments.tables.js';
 import type { AppointmentStatus, Party } from './transitions.js';
 
-export const isOpen = inArray(appointments.status, ['pending', 'confirmed']);
-
-function findRecipient({ orm }: Database, party: Party, appointment: AppointmentRow) {
-  if (party === 'patient') {
-    return orm
-      .select({ phone: users.phone, language: users.language })
-      .from(users)
-      .where(eq(users.id, appointment.patientId))
-      .get();
-  }
-  if (appointment.professionalId === null) return undefined;
-  return orm
-    .select({ phone: professionals.phone, language: users.language })
-    .from(professionals)
-    .leftJoin(users, eq(users.phone, professionals.phone))
-    .where(eq(professionals.id, appointment.professionalId))
-    .get();
+function findRecipient(
+  database: Database,
+  party: Party,
+  appointment: AppointmentRow,
+): { phone: string; language: Language } | undefined {
+  if (party === 'patient') return findUser(database, appointment.patientId);
+  const professional =
+    appointment.professionalId && findProfessional(database, appointment.professionalId);
+  if (!professional) return undefined;
+  const { phone } = professional;
+  return { phone, language: findUserByPhone(database, phone)?.language ?? 'pt-BR' };
 }
 
-/** Adds the SMS for the party that did not cause `event` to the outbox. */
-export function queueMessage(
+/** Queues the SMS for the party that did not cause `event`. */
+export function queueAppointmentSms(
   database: Database,
   event: AppointmentEvent,
   appointment: AppointmentRow,
@@ -38,8 +34,8 @@ export function queueMessage(
     appointment,
   );
   if (!recipient) return;
-  const text = formatAppointmentMessage(event, appointment, recipient.language ?? 'pt-BR');
-  database.orm.insert(smsOutbox).values({ recipient: recipient.phone, text }).run();
+  const text = formatAppointmentMessage(event, appointment, recipient.language);
+  queueSms(database, { to: recipient.phone, text });
 }
 
 function getEvent(status: AppointmentStatus, party: Party): AppointmentEvent | undefined {
@@ -48,38 +44,29 @@ function getEvent(status: AppointmentStatus, party: Party): AppointmentEvent | u
   return party === 'patient' ? 'cancelledByPatient' : 'cancelledByProfessional';
 }
 
-/** Moves the appointments that match `condition` to `status` in one conditional update. */
+/** Stores `status` and queues its SMS. Call it in the transaction that read `appointment`. */
 export function changeStatus(
   database: Database,
-  condition: SQL | undefined,
+  appointment: AppointmentRow,
   { status, party }: { status: AppointmentStatus; party: Party },
-): AppointmentRow[] {
+): AppointmentRow {
   const endsAnalysisAccess = status === 'cancelled' || status === 'declined';
+  const columns = { status, ...(endsAnalysisAccess && { sharedAnalysisId: null }) };
+  updateAppointment(database, appointment.id, columns);
   const event = getEvent(status, party);
+  if (event) queueAppointmentSms(database, event, appointment);
+  return { ...appointment, ...columns };
+}
+
+/** Cancels the party's open appointments that have not started, and returns their number. */
+export function cancelUpcomingAppointments(
+  database: Database,
+  party: Party,
+  partyId: string,
+): number {
   return database.runTransaction(() => {
-    const rows = database.orm
-      .update(appointments)
-      .set({ status, ...(endsAnalysisAccess && { sharedAnalysisId: null }) })
-      .where(condition)
-      .returning()
-      .all();
-    if (event) rows.forEach((row) => queueMessage(database, event, row));
-    return rows;
+    const rows = listUpcomingAppointments(database, party, partyId);
+    for (const row of rows) changeStatus(database, row, { status: 'cancelled', party });
+    return rows.length;
   });
-}
-
-/** Cancels the open appointments that match `condition` and have not started. */
-export function cancelUpcoming(database: Database, condition: SQL, party: Party): AppointmentRow[] {
-  const isUpcoming = and(isOpen, gt(appointments.startsAt, new Date().toISOString()));
-  return changeStatus(database, and(condition, isUpcoming), { status: 'cancelled', party });
-}
-
-/** Declines the pending requests whose slot has started. */
-export function declineExpiredRequests(database: Database): void {
-  const now = new Date().toISOString();
-  const isExpired = and(eq(appointments.status, 'pending'), lte(appointments.startsAt, now));
-  // Most calls find none, and then take no write lock.
-  if (!database.orm.select({ id: appointments.id }).from(appointments).where(isExpired).get())
-    return;
-  changeStatus(database, isExpired, { status: 'declined', party: 'professional' });
 }

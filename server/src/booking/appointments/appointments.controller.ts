@@ -1,18 +1,13 @@
-import { Body, Controller, Get, HttpStatus, Param, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, HttpStatus, Param, Patch, Post } from '@nestjs/common';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
-import type { Page } from '../../http/pagination.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
 import {
   type Appointment,
-  type AppointmentQuery,
-  appointmentQuerySchema,
   appointmentSchema,
   type NewAppointment,
   newAppointmentSchema,
-  type PatientAppointment,
-  patientAppointmentPageSchema,
   type StatusChange,
   statusChangeSchema,
 } from './appointments.schema.js';
@@ -38,15 +33,6 @@ export class AppointmentsController {
     @Body({ schema: newAppointmentSchema }) body: NewAppointment,
   ): Appointment {
     return this.booking.bookAppointment(user, body);
-  }
-
-  @Get()
-  @Responds(patientAppointmentPageSchema)
-  listAppointments(
-    @CurrentUser() user: AuthenticatedUser,
-    @Query({ schema: appointmentQuerySchema }) query: AppointmentQuery,
-  ): Page<PatientAppointment> {
-    return this.appointments.listAppointments(user, query);
   }
 
   @Patch(':id')

@@ -1,20 +1,15 @@
 import { Module } from '@nestjs/common';
-import { SmsOutboxService } from '../../sms/sms-outbox.service.js';
-import { AgendaController } from '../agenda/agenda.controller.js';
-import { AgendaService } from '../agenda/agenda.service.js';
+import { UsersModule } from '../../accounts/users/users.module.js';
+import { AnalysisModule } from '../../analysis/analysis.module.js';
+import { SmsModule } from '../../sms/sms.module.js';
 import { AppointmentsController } from './appointments.controller.js';
 import { AppointmentsService } from './appointments.service.js';
 import { AppointmentsUserData } from './appointments.user-data.js';
 import { BookingService } from './booking.service.js';
 
 @Module({
-  controllers: [AppointmentsController, AgendaController],
-  providers: [
-    AppointmentsService,
-    BookingService,
-    AgendaService,
-    SmsOutboxService,
-    AppointmentsUserData,
-  ],
+  imports: [AnalysisModule, SmsModule, UsersModule],
+  controllers: [AppointmentsController],
+  providers: [AppointmentsService, AppointmentsUserData, BookingService],
 })
 export class AppointmentsModule {}

@@ -1,11 +1,6 @@
 import { z } from 'zod';
-import { analysisSchema } from '../../analysis/analysis.schema.js';
-import { localPeriodSchema, toLocalTime } from '../../common/dates/local-time.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { professionalSchema, toProfessional } from '../professionals/professionals.schema.js';
-import type { ProfessionalRow } from '../professionals/professionals.tables.js';
-import { reviewSchema, toReview } from '../reviews/reviews.schema.js';
-import type { ReviewRow } from '../reviews/reviews.tables.js';
+import { toLocalTime } from '../../common/dates/local-time.js';
+import { localTimeSpanSchema } from '../slots/slot-time.js';
 import type { AppointmentRow } from './appointments.tables.js';
 import { APPOINTMENT_STATUSES } from './transitions.js';
 
@@ -15,7 +10,7 @@ const MAX_NOTE_LENGTH = 500;
 const statusSchema = z.enum(APPOINTMENT_STATUSES).meta({ id: 'AppointmentStatus' });
 
 /** The fields that both parties see. */
-export const appointmentSchema = localPeriodSchema
+export const appointmentSchema = localTimeSpanSchema
   .extend({
     id: z.uuid(),
     slotId: z.uuid().nullable(),
@@ -40,36 +35,9 @@ export function toAppointment(row: AppointmentRow): Appointment {
   };
 }
 
-const patientAppointmentSchema = z
-  .object({
-    ...appointmentSchema.shape,
-    professional: professionalSchema.nullable().describe('null once the listing is gone.'),
-    review: reviewSchema.nullable(),
-  })
-  .meta({ id: 'PatientAppointment' });
-export type PatientAppointment = z.infer<typeof patientAppointmentSchema>;
-
-export function toPatientAppointment(row: {
-  appointments: AppointmentRow;
-  professionals: ProfessionalRow | null;
-  reviews: ReviewRow | null;
-}): PatientAppointment {
-  return {
-    ...toAppointment(row.appointments),
-    professional: row.professionals && toProfessional(row.professionals),
-    review: row.reviews && toReview(row.reviews),
-  };
-}
-
-export const patientAppointmentPageSchema = createPageSchema(patientAppointmentSchema);
-
 /** The start and id of the last appointment of a page. */
 export const appointmentCursorSchema = z.tuple([z.string(), z.string()]);
-
-export const appointmentQuerySchema = pageQuerySchema.extend({
-  period: z.enum(['upcoming', 'past']).optional(),
-});
-export type AppointmentQuery = z.infer<typeof appointmentQuerySchema>;
+export type AppointmentCursor = z.infer<typeof appointmentCursorSchema>;
 
 export const newAppointmentSchema = z
   .object({
@@ -83,17 +51,3 @@ export type NewAppointment = z.infer<typeof newAppointmentSchema>;
 
 export const statusChangeSchema = z.object({ status: statusSchema }).meta({ id: 'StatusChange' });
 export type StatusChange = z.infer<typeof statusChangeSchema>;
-
-/** Leaves out the advice, which depends on profile answers that the patient did not share. */
-export const sharedAnalysisSchema = z
-  .object(analysisSchema.shape)
-  .pick({
-    createdAt: true,
-    skinType: true,
-    tone: true,
-    texture: true,
-    oiliness: true,
-    severities: true,
-  })
-  .meta({ id: 'SharedAnalysis' });
-export type SharedAnalysis = z.infer<typeof sharedAnalysisSchema>;

@@ -3,11 +3,12 @@ import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqli
 import { createUserIdColumn } from '../../accounts/users/users.tables.js';
 import { analyses } from '../../analysis/analysis.tables.js';
 import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
-import { professionals, slots } from '../professionals/professionals.tables.js';
+import { professionals } from '../professionals/professionals.tables.js';
+import { slots } from '../slots/slots.tables.js';
 import { APPOINTMENT_STATUSES } from './transitions.js';
 
-/** True for the one appointment that makes its slot taken. */
-export const holdsSlot = sql`"appointments"."status" in ('pending', 'confirmed', 'completed')`;
+/** True for the one appointment that may occupy a slot. */
+export const OCCUPIES_SLOT = sql`"appointments"."status" in ('pending', 'confirmed', 'completed')`;
 
 export const appointments = sqliteTable(
   'appointments',
@@ -22,14 +23,14 @@ export const appointments = sqliteTable(
     /** The analysis that the professional may read; `null` once that access has ended. */
     sharedAnalysisId: text().references(() => analyses.id, { onDelete: 'set null' }),
     createdAt: createTimestampColumn(),
-    // Copied at booking, so that the patient's history outlives the slot and the listing.
+    // Copied at booking, so that the patient's history outlives the slot and the professional.
     professionalName: text().notNull(),
     startsAt: text().notNull(),
     minutes: integer().notNull(),
     timeZone: text().notNull(),
   },
   (table) => [
-    uniqueIndex('appointments_held_slot_id').on(table.slotId).where(holdsSlot),
+    uniqueIndex('appointments_held_slot_id').on(table.slotId).where(OCCUPIES_SLOT),
     index('appointments_slot_id').on(table.slotId),
     index('appointments_patient_id_starts_at').on(table.patientId, table.startsAt),
     index('appointments_professional_id_status').on(
@@ -42,14 +43,6 @@ export const appointments = sqliteTable(
   ],
 );
 
-/**
- * SMS messages written in the transaction of their change and deleted when the server sends them.
- * A rolled-back change therefore sends none, and the CLI can notify without an SMS gateway.
- */
-export const smsOutbox = sqliteTable('sms_outbox', {
-  id: integer().primaryKey(),
-  recipient: text().notNull(),
-  text: text().notNull(),
-});
-
 export type AppointmentRow = typeof appointments.$inferSelect;
+
+export type NewAppointmentRow = typeof appointments.$inferInsert;

@@ -1,66 +1,49 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
-import { UserDataRegistry, type UserDataSource } from '../../accounts/users/user-data.registry.js';
+import { Injectable } from '@nestjs/common';
+import { ProvidesUserData, type UserDataSource } from '../../accounts/users/user-data-source.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
-import { SmsOutboxService } from '../../sms/sms-outbox.service.js';
-import { findListingOfUser } from '../professionals/professionals.queries.js';
-import { professionals, slots } from '../professionals/professionals.tables.js';
-import { cancelUpcoming } from './appointment-changes.js';
-import { appointments, smsOutbox } from './appointments.tables.js';
+import { findProfessionalOfUser } from '../professionals/professional-access.js';
+import { deleteProfessional } from '../professionals/professionals.queries.js';
+import type { ProfessionalRow } from '../professionals/professionals.tables.js';
+import { listProfessionalSlots } from '../slots/slots.queries.js';
+import { cancelUpcomingAppointments } from './appointment-changes.js';
+import { listPartyAppointments } from './appointments.queries.js';
 
-/** Covers the user's appointments as a patient, and the listing that the user owns. */
+/** Covers the user both as a patient and as a professional. */
 @Injectable()
-export class AppointmentsUserData implements UserDataSource, OnModuleInit {
-  readonly tables = [appointments, smsOutbox, professionals, slots];
+@ProvidesUserData({ tableNames: ['appointments', 'professionals', 'slots'] })
+export class AppointmentsUserData implements UserDataSource {
+  constructor(private readonly database: Database) {}
 
-  constructor(
-    private readonly database: Database,
-    private readonly registry: UserDataRegistry,
-    private readonly outbox: SmsOutboxService,
-  ) {}
-
-  onModuleInit(): void {
-    this.registry.register(this);
-  }
-
-  exportRecords(user: UserRow): Record<string, unknown> {
-    const { orm } = this.database;
-    const listing = findListingOfUser(this.database, user);
+  exportRecords(user: UserRow) {
+    const professional = findProfessionalOfUser(this.database, user);
     return {
-      appointments: orm
-        .select()
-        .from(appointments)
-        .where(eq(appointments.patientId, user.id))
-        .orderBy(appointments.startsAt)
-        .all(),
-      ...(listing && { listing, ...this.exportAgenda(listing.id) }),
+      appointments: listPartyAppointments(this.database, 'patient', user.id),
+      ...(professional && this.exportProfessional(professional)),
     };
   }
 
   deleteRecords(user: UserRow): void {
-    const { orm } = this.database;
-    cancelUpcoming(this.database, eq(appointments.patientId, user.id), 'patient');
-    const listing = findListingOfUser(this.database, user);
-    if (listing) {
-      cancelUpcoming(this.database, eq(appointments.professionalId, listing.id), 'professional');
-      orm.delete(professionals).where(eq(professionals.id, listing.id)).run();
-    }
-    orm.delete(smsOutbox).where(eq(smsOutbox.recipient, user.phone)).run();
-    this.outbox.scheduleDelivery();
+    cancelUpcomingAppointments(this.database, 'patient', user.id);
+    const professional = findProfessionalOfUser(this.database, user);
+    if (!professional) return;
+    cancelUpcomingAppointments(this.database, 'professional', professional.id);
+    deleteProfessional(this.database, professional.id);
   }
 
-  /** Names and notes are the patients' data, so a professional's export leaves them out. */
-  private exportAgenda(listingId: string) {
-    const { orm } = this.database;
-    const { id, slotId, status, startsAt, minutes } = appointments;
+  /** Names and notes are the patients' data, so a professional's export omits them. */
+  private exportProfessional(professional: ProfessionalRow) {
+    const rows = listPartyAppointments(this.database, 'professional', professional.id);
     return {
-      listingSlots: orm.select().from(slots).where(eq(slots.professionalId, listingId)).all(),
-      listingAppointments: orm
-        .select({ id, slotId, status, startsAt, minutes })
-        .from(appointments)
-        .where(eq(appointments.professionalId, listingId))
-        .all(),
+      listing: professional,
+      listingSlots: listProfessionalSlots(this.database, professional.id),
+      listingAppointments: rows.map(({ id, slotId, status, startsAt, minutes }) => ({
+        id,
+        slotId,
+        status,
+        startsAt,
+        minutes,
+      })),
     };
   }
 }

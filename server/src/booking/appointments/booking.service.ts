@@ -7,112 +7,89 @@ import {
 import { addHours } from 'date-fns/addHours';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, or } from 'drizzle-orm';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { findLatestAnalysis } from '../../analysis/analysis.queries.js';
 import { Database } from '../../database/database.js';
 import { RetryLaterException } from '../../http/retry-later.exception.js';
-import { SmsOutboxService } from '../../sms/sms-outbox.service.js';
-import { isListingActive } from '../professionals/professionals.queries.js';
-import { professionals, slots } from '../professionals/professionals.tables.js';
-import { holdsThisSlot } from '../slots/slots.queries.js';
-import { declineExpiredRequests, queueMessage } from './appointment-changes.js';
+import { isInFuture } from '../slots/slot-time.js';
+import { queueAppointmentSms } from './appointment-changes.js';
+import {
+  findSlotWithHolder,
+  insertAppointment,
+  listRecentAppointments,
+} from './appointments.queries.js';
 import { type Appointment, type NewAppointment, toAppointment } from './appointments.schema.js';
-import { type AppointmentRow, appointments } from './appointments.tables.js';
+import type { AppointmentRow } from './appointments.tables.js';
 
-export const MAX_PENDING_REQUEST_COUNT = 5;
+export const MAX_PENDING_APPOINTMENT_COUNT = 5;
 
-/** Each request sends an SMS, so cancelled ones count too. */
-export const MAX_DAILY_REQUEST_COUNT = 20;
+/** Each booking sends an SMS, so cancelled ones count too. */
+export const MAX_DAILY_APPOINTMENT_COUNT = 20;
 
 @Injectable()
 export class BookingService {
-  constructor(
-    private readonly database: Database,
-    private readonly outbox: SmsOutboxService,
-  ) {}
+  constructor(private readonly database: Database) {}
 
   /** A patient who already holds the slot gets that appointment, so a retry books nothing new. */
   bookAppointment(user: UserRow, request: NewAppointment): Appointment {
-    declineExpiredRequests(this.database);
-    const row = this.database.runTransaction(() => this.findOrInsertAppointment(user, request));
-    this.outbox.scheduleDelivery();
-    return toAppointment(row);
+    return toAppointment(
+      this.database.runTransaction(() => this.findOrInsertAppointment(user, request)),
+    );
   }
 
   private findOrInsertAppointment(user: UserRow, request: NewAppointment): AppointmentRow {
-    const { orm } = this.database;
     const { slotId } = request;
-    const target = orm
-      .select({ slot: slots, listing: professionals, holder: appointments })
-      .from(slots)
-      .innerJoin(professionals, and(eq(professionals.id, slots.professionalId), isListingActive))
-      .leftJoin(appointments, holdsThisSlot)
-      .where(and(eq(slots.id, slotId), gt(slots.startsAt, new Date().toISOString())))
-      .get();
-    if (target?.holder?.patientId === user.id) return target.holder;
-    if (!target || target.holder) {
+    const target = findSlotWithHolder(this.database, slotId);
+    const isOffered = target?.professional.retiredAt === null && isInFuture(target.slot);
+    if (isOffered && target.holder?.patientId === user.id) return target.holder;
+    if (!isOffered || target.holder) {
       throw new ConflictException(`The slot ${slotId} is taken, has started or was removed.`, {
         errorCode: 'slot_unavailable',
       });
     }
-    const { slot, listing } = target;
-    if (listing.phone === user.phone) {
-      throw new UnprocessableEntityException(`The slot ${slotId} is in the user's own listing.`, {
+    const { slot, professional } = target;
+    if (professional.phone === user.phone) {
+      throw new UnprocessableEntityException(`The slot ${slotId} is in the user's own agenda.`, {
         errorCode: 'own_slot',
       });
     }
-    this.assertWithinRequestLimits(user);
+    this.assertWithinBookingLimits(user);
 
     const isSharing = request.shareAnalysis && user.analysisConsentAt !== null;
-    const row = orm
-      .insert(appointments)
-      .values({
-        slotId,
-        patientId: user.id,
-        professionalId: listing.id,
-        status: 'pending',
-        patientName: request.patientName,
-        note: request.note || null,
-        sharedAnalysisId: isSharing ? findLatestAnalysis(this.database, user.id)?.id : null,
-        professionalName: listing.name,
-        startsAt: slot.startsAt,
-        minutes: slot.minutes,
-        timeZone: listing.timeZone,
-      })
-      .returning()
-      .get();
-    queueMessage(this.database, 'requested', row);
+    const row = insertAppointment(this.database, {
+      slotId,
+      patientId: user.id,
+      professionalId: professional.id,
+      status: 'pending',
+      patientName: request.patientName,
+      note: request.note || null,
+      sharedAnalysisId: isSharing ? findLatestAnalysis(this.database, user.id)?.id : null,
+      professionalName: professional.name,
+      startsAt: slot.startsAt,
+      minutes: slot.minutes,
+      timeZone: professional.timeZone,
+    });
+    queueAppointmentSms(this.database, 'requested', row);
     return row;
   }
 
-  private assertWithinRequestLimits(user: UserRow): void {
+  private assertWithinBookingLimits(user: UserRow): void {
     const dayAgo = subHours(new Date(), 24).toISOString();
-    const requests = this.database.orm
-      .select({ status: appointments.status, createdAt: appointments.createdAt })
-      .from(appointments)
-      .where(
-        and(
-          eq(appointments.patientId, user.id),
-          or(eq(appointments.status, 'pending'), gt(appointments.createdAt, dayAgo)),
-        ),
-      )
-      .orderBy(appointments.createdAt)
-      .all();
+    const rows = listRecentAppointments(this.database, user.id, dayAgo);
 
-    if (requests.filter(({ status }) => status === 'pending').length >= MAX_PENDING_REQUEST_COUNT) {
+    if (rows.filter(({ status }) => status === 'pending').length >= MAX_PENDING_APPOINTMENT_COUNT) {
       throw new UnprocessableEntityException(
-        `The limit of ${MAX_PENDING_REQUEST_COUNT} pending requests was reached.`,
+        `The limit of ${MAX_PENDING_APPOINTMENT_COUNT} pending appointments was reached.`,
         { errorCode: 'too_many_pending_requests' },
       );
     }
-    const recentRequests = requests.filter(({ createdAt }) => createdAt > dayAgo);
-    const oldestCounted = recentRequests.at(-MAX_DAILY_REQUEST_COUNT);
+    const lastDayRows = rows.filter(({ createdAt }) => createdAt > dayAgo);
+    const oldestCounted = lastDayRows.at(-MAX_DAILY_APPOINTMENT_COUNT);
     if (oldestCounted) {
       throw new RetryLaterException({
         status: HttpStatus.TOO_MANY_REQUESTS,
         errorCode: 'too_many_requests',
-        message: `The limit of ${MAX_DAILY_REQUEST_COUNT} booking requests in 24 h was reached.`,
+        message: `The limit of ${MAX_DAILY_APPOINTMENT_COUNT} bookings in 24 h was reached.`,
         retryAfterSeconds: differenceInSeconds(addHours(oldestCounted.createdAt, 24), new Date()),
       });
     }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { CsvImport } from '../../csv/run-csv-import.js';
-import { prepareUpsert } from '../../database/prepare-upsert.js';
 import { type ProfessionalImportRow, professionalRowSchema } from './professional-row.schema.js';
-import { type ProfessionalRow, professionals } from './professionals.tables.js';
+import { findProfessionalByPhone, prepareProfessionalUpsert } from './professionals.queries.js';
+import type { ProfessionalRow } from './professionals.tables.js';
 import { requiresRqe } from './specialties.js';
 
 /** An optional column that the file lacks keeps its stored value. */
-function toListing(row: ProfessionalImportRow, stored: ProfessionalRow | undefined) {
+function mergeProfessional(row: ProfessionalImportRow, stored: ProfessionalRow | undefined) {
   const { phone, name, registration, city, lat, lng } = row;
   const rqe = row.rqe === undefined ? (stored?.rqe ?? null) : row.rqe;
   const keepsTimeZone = row.time_zone === undefined && stored?.city === city.name;
@@ -38,22 +38,20 @@ export function createProfessionalsImport(
     getRowKey: (row) => row.phone,
 
     createRowWriter(database) {
-      const upsert = prepareUpsert(database, professionals, [professionals.id]);
-      const storedRows = database.orm.select().from(professionals).all();
-      const storedByPhone = new Map(storedRows.map((stored) => [stored.phone, stored]));
+      const upsertProfessional = prepareProfessionalUpsert(database);
 
       return (row) => {
-        const stored = storedByPhone.get(row.phone);
-        const listing = toListing(row, stored);
-        if (listing.specialty !== row.specialty) {
+        const stored = findProfessionalByPhone(database, row.phone);
+        const professional = mergeProfessional(row, stored);
+        if (professional.specialty !== row.specialty) {
           warn(
             `${row.name} has no rqe, so the specialty is general_medicine, not ${row.specialty}.`,
           );
         }
-        if (listing.retiredAt !== null) {
+        if (professional.retiredAt !== null) {
           warn(`${row.name} stays retired until you run restore-professional ${row.phone}.`);
         }
-        return upsert(listing, stored);
+        return upsertProfessional(professional, stored);
       };
     },
   };

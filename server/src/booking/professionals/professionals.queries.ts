@@ -1,39 +1,95 @@
-import { ForbiddenException, NotFoundException } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
-import type { UserRow } from '../../accounts/users/users.tables.js';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { prepareUpsert } from '../../database/prepare-upsert.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
+import { type BoundingBox, type Coordinates, EARTH_RADIUS_KM } from './bounding-box.js';
 import { type ProfessionalRow, professionals } from './professionals.tables.js';
+import type { Specialty } from './specialties.js';
 
-type Owner = Pick<UserRow, 'phone' | 'phoneVerifiedAt'>;
+export const isProfessionalActive = isNull(professionals.retiredAt);
 
-export const isListingActive = isNull(professionals.retiredAt);
-
-/** The active or retired listing of the phone that `user` has verified. */
-export function findListingOfUser({ orm }: Database, user: Owner): ProfessionalRow | undefined {
-  if (user.phoneVerifiedAt === null) return undefined;
-  return orm.select().from(professionals).where(eq(professionals.phone, user.phone)).get();
-}
-
-/** The active listing that gives `user` the `professional` role. */
-export function findOwnedListing(database: Database, user: Owner): ProfessionalRow | undefined {
-  const listing = findListingOfUser(database, user);
-  return listing?.retiredAt === null ? listing : undefined;
-}
-
-export function getOwnedListing(database: Database, user: Owner): ProfessionalRow {
-  const listing = findOwnedListing(database, user);
-  if (listing) return listing;
-  throw new ForbiddenException('The account owns no active listing.', {
-    errorCode: 'listing_required',
-  });
-}
-
-export function getActiveListing({ orm }: Database, id: string): ProfessionalRow {
-  const listing = orm
+const getProfessionalQuery = definePreparedQuery((orm) =>
+  orm
     .select()
     .from(professionals)
-    .where(and(eq(professionals.id, id), isListingActive))
-    .get();
-  if (!listing) throw new NotFoundException(`No active professional has the id ${id}.`);
-  return listing;
+    .where(eq(professionals.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+/** Also finds a retired professional. */
+export function findProfessional(database: Database, id: string): ProfessionalRow | undefined {
+  return getProfessionalQuery(database).get({ id });
+}
+
+const getProfessionalByPhoneQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(professionals)
+    .where(eq(professionals.phone, sql.placeholder('phone')))
+    .prepare(),
+);
+
+/** Also finds a retired professional. */
+export function findProfessionalByPhone(
+  database: Database,
+  phone: string,
+): ProfessionalRow | undefined {
+  return getProfessionalByPhoneQuery(database).get({ phone });
+}
+
+export interface NearestSearch {
+  origin: Coordinates;
+  specialty?: Specialty;
+  minRating?: number;
+  /** The distance and id of the last result of the previous page. */
+  after?: [distanceKm: number, id: string];
+  rowCount: number;
+}
+
+/** The haversine formula. */
+function getDistanceKmSql({ lat, lng }: Coordinates) {
+  return sql<number>`${2 * EARTH_RADIUS_KM} * asin(min(1, sqrt(
+    pow(sin(radians(${professionals.lat} - ${lat}) / 2), 2) +
+    cos(radians(${lat})) * cos(radians(${professionals.lat})) *
+    pow(sin(radians(${professionals.lng} - ${lng}) / 2), 2))))`;
+}
+
+/** Returns a function that lists the nearest active professionals within a bounding box. */
+export function prepareNearestQuery({ orm }: Database, search: NearestSearch) {
+  const { origin, specialty, minRating, after, rowCount } = search;
+  const distanceKm = getDistanceKmSql(origin).as('distance_km');
+  const query = orm
+    .select({ id: professionals.id, distanceKm })
+    .from(professionals)
+    .where(
+      and(
+        isProfessionalActive,
+        between(professionals.lat, sql.placeholder('south'), sql.placeholder('north')),
+        between(professionals.lng, sql.placeholder('west'), sql.placeholder('east')),
+        specialty && eq(professionals.specialty, specialty),
+        // The app shows one decimal, so a 4.46 shown as 4.5 passes a filter of 4.5.
+        minRating ? sql`round(${professionals.ratingAvg}, 1) >= ${minRating}` : undefined,
+        after && sql`(${distanceKm}, ${professionals.id}) > ${after}`,
+      ),
+    )
+    .orderBy(sql`${distanceKm}`, professionals.id)
+    .limit(rowCount)
+    .prepare();
+  return (box: BoundingBox) => query.all(box);
+}
+
+export function prepareProfessionalUpsert(database: Database) {
+  return prepareUpsert(database, professionals, [professionals.id]);
+}
+
+export function updateProfessional(
+  { orm }: Database,
+  id: string,
+  columns: Partial<ProfessionalRow>,
+): void {
+  orm.update(professionals).set(columns).where(eq(professionals.id, id)).run();
+}
+
+export function deleteProfessional({ orm }: Database, id: string): void {
+  orm.delete(professionals).where(eq(professionals.id, id)).run();
 }

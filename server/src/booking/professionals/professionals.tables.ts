@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createIdColumn } from '../../database/columns.js';
 import { SPECIALTIES } from './specialties.js';
 
@@ -7,7 +7,7 @@ export const professionals = sqliteTable(
   'professionals',
   {
     id: createIdColumn(),
-    /** The account that has verified this phone owns the listing. */
+    /** The account that has verified this phone is the professional's. */
     phone: text().notNull().unique(),
     name: text().notNull(),
     specialty: text({ enum: SPECIALTIES }).notNull(),
@@ -33,21 +33,5 @@ export const professionals = sqliteTable(
   ],
 );
 
-export const slots = sqliteTable(
-  'slots',
-  {
-    id: createIdColumn(),
-    professionalId: text()
-      .notNull()
-      .references(() => professionals.id, { onDelete: 'cascade' }),
-    startsAt: text().notNull(),
-    minutes: integer().notNull(),
-  },
-  (table) => [
-    uniqueIndex('slots_professional_id_starts_at').on(table.professionalId, table.startsAt),
-  ],
-);
-
 export type ProfessionalRow = typeof professionals.$inferSelect;
 export type NewProfessional = typeof professionals.$inferInsert;
-export type SlotRow = typeof slots.$inferSelect;

@@ -1,7 +1,13 @@
 import { Module } from '@nestjs/common';
+import { UsersModule } from '../../accounts/users/users.module.js';
+import { AppointmentsModule } from '../appointments/appointments.module.js';
 import { ReviewsController } from './reviews.controller.js';
 import { ReviewsService } from './reviews.service.js';
 import { ReviewsUserData } from './reviews.user-data.js';
 
-@Module({ controllers: [ReviewsController], providers: [ReviewsService, ReviewsUserData] })
+@Module({
+  imports: [AppointmentsModule, UsersModule],
+  controllers: [ReviewsController],
+  providers: [ReviewsService, ReviewsUserData],
+})
 export class ReviewsModule {}

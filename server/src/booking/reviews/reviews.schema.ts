@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { localPeriodSchema } from '../../common/dates/local-time.js';
 import { createPageSchema } from '../../http/pagination.js';
+import { localTimeSpanSchema } from '../slots/slot-time.js';
 import { REVIEW_STATUSES, type ReviewRow } from './reviews.tables.js';
 
 const MAX_TEXT_LENGTH = 1000;
@@ -16,7 +16,7 @@ export const reviewStateSchema = z
   .meta({ id: 'ReviewState' });
 export type ReviewState = z.infer<typeof reviewStateSchema>;
 
-/** Submitting a review attests the visit, so `patientVerified` is always true. */
+/** Submitting a review attests the appointment, so `patientVerified` is always true. */
 export function toReviewState({ id, status }: Pick<ReviewRow, 'id' | 'status'>): ReviewState {
   return { id, status, patientVerified: true, doctorVerified: status === 'published' };
 }
@@ -39,7 +39,7 @@ export function toReview(row: ReviewRow): Review {
 
 export const reviewPageSchema = createPageSchema(reviewSchema);
 
-const pendingReviewSchema = localPeriodSchema
+const pendingReviewSchema = localTimeSpanSchema
   .extend({ id: z.uuid(), appointmentId: z.uuid(), patientName: z.string() })
   .meta({ id: 'PendingReview' });
 export type PendingReview = z.infer<typeof pendingReviewSchema>;

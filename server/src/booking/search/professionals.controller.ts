@@ -4,6 +4,7 @@ import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
 import type { Page } from '../../http/pagination.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
+import { ProfessionalsService } from './professionals.service.js';
 import {
   type NearbyProfessional,
   nearbyProfessionalPageSchema,
@@ -11,8 +12,7 @@ import {
   professionalDetailSchema,
   type SearchQuery,
   searchQuerySchema,
-} from '../professionals/professionals.schema.js';
-import { ProfessionalsService } from './professionals.service.js';
+} from './search.schema.js';
 
 @Controller('professionals')
 export class ProfessionalsController {

@@ -1,23 +1,23 @@
 import { Injectable, UnprocessableEntityException } from '@nestjs/common';
-import { and, count, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { profiles, type UserRow } from '../../accounts/users/users.tables.js';
+import { getAccountRows } from '../../accounts/users/users.queries.js';
+import type { UserRow } from '../../accounts/users/users.tables.js';
 import { getCity } from '../../cities/cities.js';
-import { getDistinctLocalDates } from '../../common/dates/local-time.js';
 import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
-import { type Coordinates, findNearestListings } from '../professionals/nearest-search.js';
-import { findOwnedListing, getActiveListing } from '../professionals/professionals.queries.js';
+import type { Coordinates } from '../professionals/bounding-box.js';
 import {
-  type NearbyProfessional,
-  type ProfessionalDetail,
-  type SearchQuery,
-  toProfessional,
-} from '../professionals/professionals.schema.js';
-import { professionals, slots } from '../professionals/professionals.tables.js';
-import { reviews } from '../reviews/reviews.tables.js';
-import { isSlotBookable } from '../slots/slots.queries.js';
-import { toSlot } from '../slots/slots.schema.js';
+  findOwnProfessional,
+  getActiveProfessional,
+} from '../professionals/professional-access.js';
+import { findProfessional } from '../professionals/professionals.queries.js';
+import { toProfessional } from '../professionals/professionals.schema.js';
+import { countReviewsByStars } from '../reviews/reviews.queries.js';
+import { getDateRange, getDistinctLocalDates } from '../slots/slot-time.js';
+import { type Slot, type SlotQuery, toSlot } from '../slots/slots.schema.js';
+import { listFreeSlots } from './free-slots.queries.js';
+import { findNearestProfessionals } from './nearest-search.js';
+import type { NearbyProfessional, ProfessionalDetail, SearchQuery } from './search.schema.js';
 
 const NEXT_SLOT_COUNT = 3;
 
@@ -25,71 +25,53 @@ const searchCursorSchema = z.tuple([z.number().min(0), z.string()]);
 
 @Injectable()
 export class ProfessionalsService {
-  // Prepared once, because a search runs them for each of its results.
-  private readonly listingQuery;
-  private readonly nextSlotsQuery;
-
-  constructor(private readonly database: Database) {
-    const id = sql.placeholder('id');
-    this.listingQuery = database.orm
-      .select()
-      .from(professionals)
-      .where(eq(professionals.id, id))
-      .prepare();
-    this.nextSlotsQuery = database.orm
-      .select()
-      .from(slots)
-      .where(isSlotBookable(id, sql.placeholder('now')))
-      .orderBy(slots.startsAt)
-      .limit(NEXT_SLOT_COUNT)
-      .prepare();
-  }
+  constructor(private readonly database: Database) {}
 
   searchProfessionals(user: UserRow, query: SearchQuery): Page<NearbyProfessional> {
-    const matches = findNearestListings(this.database, {
+    const matches = findNearestProfessionals(this.database, {
       origin: this.getOrigin(user, query),
       specialty: query.specialty,
       minRating: query.minRating,
       after: decodeCursor(query.cursor, searchCursorSchema),
-      count: query.limit + 1,
+      rowCount: query.limit + 1,
     });
     const page = createPage(matches, query.limit, ({ distanceKm, id }) => [distanceKm, id]);
-    const now = new Date().toISOString();
-
-    const items = page.items.flatMap(({ id, distanceKm }) =>
-      this.listingQuery.all({ id }).map((listing) => ({
-        ...toProfessional(listing),
-        distanceKm,
-        nextSlots: this.nextSlotsQuery.all({ id, now }).map((row) => toSlot(row, listing.timeZone)),
-      })),
-    );
+    const items = page.items.flatMap(({ id, distanceKm }) => {
+      const professional = findProfessional(this.database, id);
+      if (!professional) return [];
+      const slotRows = listFreeSlots(this.database, id, { rowCount: NEXT_SLOT_COUNT });
+      const nextSlots = slotRows.map((row) => toSlot(row, professional.timeZone));
+      return { ...toProfessional(professional), distanceKm, nextSlots };
+    });
     return { ...page, items };
   }
 
   getProfessional(user: UserRow, id: string): ProfessionalDetail {
-    const { orm } = this.database;
-    const listing = getActiveListing(this.database, id);
-    const freeSlots = orm
-      .select({ startsAt: slots.startsAt })
-      .from(slots)
-      .where(isSlotBookable(id, new Date().toISOString()))
-      .orderBy(slots.startsAt)
-      .all();
-    const starCounts = orm
-      .select({ stars: reviews.stars, count: count() })
-      .from(reviews)
-      .where(and(eq(reviews.professionalId, id), eq(reviews.status, 'published')))
-      .groupBy(reviews.stars)
-      .all();
+    const professional = getActiveProfessional(this.database, id);
+    const freeSlots = listFreeSlots(this.database, id);
+    const starCounts = countReviewsByStars(this.database, id);
 
     return {
-      ...toProfessional(listing),
-      isOwnListing: findOwnedListing(this.database, user)?.id === id,
-      availableDates: getDistinctLocalDates(freeSlots, listing.timeZone),
+      ...toProfessional(professional),
+      isOwnListing: findOwnProfessional(this.database, user)?.id === id,
+      availableDates: getDistinctLocalDates(freeSlots, professional.timeZone),
       ratingDistribution: [5, 4, 3, 2, 1].map(
         (stars) => starCounts.find((row) => row.stars === stars) ?? { stars, count: 0 },
       ),
     };
+  }
+
+  listFreeSlots(professionalId: string, { date, cursor, limit }: SlotQuery): Page<Slot> {
+    const { timeZone } = getActiveProfessional(this.database, professionalId);
+    const [after] = decodeCursor(cursor, z.tuple([z.string()])) ?? [];
+    const range = date === undefined ? undefined : getDateRange(date, timeZone);
+    const rows = listFreeSlots(this.database, professionalId, {
+      range,
+      after,
+      rowCount: limit + 1,
+    });
+    const freeSlots = rows.map((row) => toSlot(row, timeZone));
+    return createPage(freeSlots, limit, (slot) => [slot.startsAt]);
   }
 
   /** The coordinates in the query, else its city, else the profile's city. */
@@ -97,8 +79,7 @@ export class ProfessionalsService {
     if (lat !== undefined && lng !== undefined) return { lat, lng };
     if (city !== undefined) return getCity(city);
 
-    const { orm } = this.database;
-    const profile = orm.select().from(profiles).where(eq(profiles.userId, user.id)).get();
+    const { profile } = getAccountRows(this.database, user.id);
     if (profile?.city) return getCity(profile.city);
     throw new UnprocessableEntityException('Expected lat and lng, city, or a profile city.', {
       errorCode: 'location_required',

@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
-import { SlotsController } from '../agenda/slots.controller.js';
-import { SlotsService } from '../agenda/slots.service.js';
+import { UsersModule } from '../../accounts/users/users.module.js';
+import { CitiesModule } from '../../cities/cities.module.js';
+import { AppointmentsModule } from '../appointments/appointments.module.js';
+import { ReviewsModule } from '../reviews/reviews.module.js';
+import { FreeSlotsController } from './free-slots.controller.js';
 import { ProfessionalsController } from './professionals.controller.js';
 import { ProfessionalsService } from './professionals.service.js';
 
 @Module({
-  controllers: [ProfessionalsController, SlotsController],
-  providers: [ProfessionalsService, SlotsService],
+  imports: [AppointmentsModule, CitiesModule, ReviewsModule, UsersModule],
+  controllers: [ProfessionalsController, FreeSlotsController],
+  providers: [ProfessionalsService],
 })
-export class ProfessionalsModule {}
+export class SearchModule {}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addDaysToDate } from '../../common/dates/add-days-to-date.js';
+import { addDaysToDate } from '../../common/dates/calendar-date.js';
 import { toInstant, toLocalTime, toMinuteOfDay } from '../../common/dates/local-time.js';
 import { expandSlotPattern } from './slot-pattern.js';
 

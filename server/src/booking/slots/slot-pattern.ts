@@ -1,14 +1,10 @@
-import { addDaysToDate } from '../../common/dates/add-days-to-date.js';
+import { addDaysToDate, getIsoWeekday } from '../../common/dates/calendar-date.js';
 import { toMinuteOfDay } from '../../common/dates/local-time.js';
 import type { SlotPattern } from './slots.schema.js';
 
 export interface LocalStart {
   date: string;
   minuteOfDay: number;
-}
-
-function getIsoWeekday(date: string): number {
-  return new Date(date).getUTCDay() || 7;
 }
 
 /** The starts of the back-to-back slots that fit between `startTime` and `endTime`, in order. */

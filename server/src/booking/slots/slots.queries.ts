@@ -1,29 +1,36 @@
-import { and, eq, gt, gte, lt, type Placeholder, sql } from 'drizzle-orm';
-import { addDaysToDate } from '../../common/dates/add-days-to-date.js';
-import { toInstant } from '../../common/dates/local-time.js';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
-import { appointments, holdsSlot } from '../appointments/appointments.tables.js';
-import { slots } from '../professionals/professionals.tables.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
+import { type SlotRow, slots } from './slots.tables.js';
 
-/** Joins a slot to the appointment that holds it. */
-export const holdsThisSlot = and(eq(appointments.slotId, slots.id), holdsSlot);
-
-export const isSlotFree = sql`not exists (select 1 from ${appointments} where ${holdsThisSlot})`;
-
-export function isSlotBookable(professionalId: string | Placeholder, now: string | Placeholder) {
-  return and(eq(slots.professionalId, professionalId), gt(slots.startsAt, now), isSlotFree);
+export function listProfessionalSlots({ orm }: Database, professionalId: string): SlotRow[] {
+  return orm.select().from(slots).where(eq(slots.professionalId, professionalId)).all();
 }
 
-export function isSlotOnDate(localDate: string, timeZone: string) {
-  return and(
-    gte(slots.startsAt, toInstant(localDate, 0, timeZone)),
-    lt(slots.startsAt, toInstant(addDaysToDate(localDate, 1), 0, timeZone)),
-  );
+const getSlotsBetweenQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(slots)
+    .where(
+      and(
+        eq(slots.professionalId, sql.placeholder('professionalId')),
+        gt(slots.startsAt, sql.placeholder('after')),
+        lt(slots.startsAt, sql.placeholder('before')),
+      ),
+    )
+    .prepare(),
+);
+
+/** The slots that start strictly between the instants `after` and `before`. */
+export function listSlotsBetween(
+  database: Database,
+  range: { professionalId: string; after: string; before: string },
+): SlotRow[] {
+  return getSlotsBetweenQuery(database).all(range);
 }
 
-/** A statement for inserting many slots: building the SQL costs more than running it. */
-export function prepareSlotInsert({ orm }: Database) {
-  return orm
+const getSlotInsert = definePreparedQuery((orm) =>
+  orm
     .insert(slots)
     .values({
       id: sql.placeholder('id'),
@@ -31,5 +38,21 @@ export function prepareSlotInsert({ orm }: Database) {
       startsAt: sql.placeholder('startsAt'),
       minutes: sql.placeholder('minutes'),
     })
-    .prepare();
+    .prepare(),
+);
+
+export function insertSlot(database: Database, row: SlotRow): void {
+  getSlotInsert(database).run(row);
+}
+
+export function deleteSlot({ orm }: Database, slotId: string): void {
+  orm.delete(slots).where(eq(slots.id, slotId)).run();
+}
+
+export function deleteFutureSlots({ orm }: Database, professionalId: string): void {
+  const now = new Date().toISOString();
+  orm
+    .delete(slots)
+    .where(and(eq(slots.professionalId, professionalId), gt(slots.startsAt, now)))
+    .run();
 }

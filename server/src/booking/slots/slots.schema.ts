@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { localPeriodSchema, toLocalTime } from '../../common/dates/local-time.js';
+import { toLocalTime } from '../../common/dates/local-time.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import type { SlotRow } from '../professionals/professionals.tables.js';
+import { localTimeSpanSchema } from './slot-time.js';
+import type { SlotRow } from './slots.tables.js';
 
 /** At this length a day's slots fit in one page of 100. */
 const MIN_SLOT_MINUTES = 15;
@@ -12,7 +13,7 @@ export const localDateSchema = z.iso.date().regex(/^2/, 'expected a year from 20
 const localTimeSchema = z.iso.time({ precision: -1 });
 const slotMinutesSchema = z.int().min(MIN_SLOT_MINUTES).max(MAX_SLOT_MINUTES);
 
-export const slotSchema = localPeriodSchema
+export const slotSchema = localTimeSpanSchema
   .extend({ id: z.uuid(), professionalId: z.uuid(), taken: z.boolean() })
   .meta({ id: 'Slot' });
 export type Slot = z.infer<typeof slotSchema>;

@@ -1,12 +1,14 @@
-import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser } from '../../csv/cell-schemas.js';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
-import { prepareUpsert } from '../../database/prepare-upsert.js';
-import { getStoresByName } from '../catalog.queries.js';
-import { offers, products } from '../catalog.tables.js';
+import {
+  findOffer,
+  findProductBySku,
+  getStoresByName,
+  prepareOfferUpsert,
+} from '../catalog.queries.js';
 import { httpsUrlCell, skuCell, storeNameCell } from './catalog-cells.js';
 import { parseCheckDate } from './parse-check-date.js';
 import { parsePriceCents } from './parse-price.js';
@@ -33,28 +35,12 @@ export const offersImport: CsvImport<OfferImportRow> = {
   getRowKey: (row) => JSON.stringify([row.sku, normalizeText(row.store)]),
 
   createRowWriter(database) {
-    const { orm } = database;
     const importedAt = new Date().toISOString();
     const storesByName = getStoresByName(database);
-    const selectProduct = orm
-      .select({ id: products.id })
-      .from(products)
-      .where(eq(products.sku, sql.placeholder('sku')))
-      .prepare();
-    const selectOffer = orm
-      .select()
-      .from(offers)
-      .where(
-        and(
-          eq(offers.productId, sql.placeholder('productId')),
-          eq(offers.storeId, sql.placeholder('storeId')),
-        ),
-      )
-      .prepare();
-    const upsertOffer = prepareUpsert(database, offers, [offers.productId, offers.storeId]);
+    const upsertOffer = prepareOfferUpsert(database);
 
     return (row) => {
-      const product = selectProduct.get({ sku: row.sku });
+      const product = findProductBySku(database, row.sku);
       if (!product)
         throw new CellError('sku', `No product has the sku ${row.sku}. Run import-products first.`);
       const store = storesByName.get(normalizeText(row.store));
@@ -72,7 +58,7 @@ export const offersImport: CsvImport<OfferImportRow> = {
         url: row.url,
         checkedAt: row.checked_at ?? importedAt,
       };
-      return upsertOffer(offer, selectOffer.get(key));
+      return upsertOffer(offer, findOffer(database, key));
     };
   },
 };

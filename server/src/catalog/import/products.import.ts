@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
-import { prepareUpsert } from '../../database/prepare-upsert.js';
-import { type ProductRow, products } from '../catalog.tables.js';
+import { findProductBySku, prepareProductUpsert } from '../catalog.queries.js';
+import type { ProductRow } from '../catalog.tables.js';
 import { type ProductImportRow, productRowSchema } from './product-row.schema.js';
 
 /** A column that the file lacks keeps the stored value; an empty cell resets it. */
@@ -49,15 +48,10 @@ export const productsImport: CsvImport<ProductImportRow> = {
   getRowKey: (row) => row.sku,
 
   createRowWriter(database) {
-    const selectProduct = database.orm
-      .select()
-      .from(products)
-      .where(eq(products.sku, sql.placeholder('sku')))
-      .prepare();
-    const upsertProduct = prepareUpsert(database, products, [products.id]);
+    const upsertProduct = prepareProductUpsert(database);
 
     return (row) => {
-      const stored = selectProduct.get({ sku: row.sku });
+      const stored = findProductBySku(database, row.sku);
       const product = mergeProduct(row, stored);
       if (product.minTone > product.maxTone) {
         throw new CellError(

@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser, type CellResult } from '../../csv/cell-schemas.js';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
-import { getStoresByName } from '../catalog.queries.js';
-import { offers, stores } from '../catalog.tables.js';
+import { getStoresByName, hasStoreOffers, prepareStoreUpsert } from '../catalog.queries.js';
 import { storeNameCell } from './catalog-cells.js';
 import { getStoreHost } from './store-host.js';
 
@@ -30,27 +29,18 @@ export const storesImport: CsvImport<StoreImportRow> = {
   getRowKey: (row) => normalizeText(row.store),
 
   createRowWriter(database) {
-    const { orm } = database;
+    const upsertStore = prepareStoreUpsert(database);
     const storesByName = getStoresByName(database);
 
     return ({ store: name, host }) => {
       const stored = storesByName.get(normalizeText(name));
-      if (!stored) {
-        orm.insert(stores).values({ name, host }).run();
-        return 'created';
-      }
-      if (stored.name === name && stored.host === host) return 'unchanged';
-      if (
-        stored.host !== host &&
-        orm.select().from(offers).where(eq(offers.storeId, stored.id)).get()
-      ) {
+      if (stored && stored.host !== host && hasStoreOffers(database, stored.id)) {
         throw new CellError(
           'host',
           `${stored.name} has offers on ${stored.host}. Run retire-store before changing its host.`,
         );
       }
-      orm.update(stores).set({ name, host }).where(eq(stores.id, stored.id)).run();
-      return 'updated';
+      return upsertStore({ id: stored?.id ?? randomUUID(), name, host }, stored);
     };
   },
 };

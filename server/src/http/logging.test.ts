@@ -1,15 +1,16 @@
 import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
 import express from 'express';
+import { pino } from 'pino';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createRequestLogger } from './request-logger.js';
+import { createRequestLogger } from './logging.js';
 
 describe('createRequestLogger', () => {
   it.each([200, 500])('logs only the method, route pattern and status of a %i', async (status) => {
     const destination = new PassThrough();
     const app = express()
-      .use(createRequestLogger('info', destination))
+      .use(createRequestLogger(pino({ base: null }, destination)))
       .get('/professionals/:id', (_request, response) => void response.sendStatus(status));
     const logLine = once(destination, 'data');
 

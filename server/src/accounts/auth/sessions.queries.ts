@@ -1,0 +1,59 @@
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
+import type { AuthenticatedUser } from '../users/authenticated-user.js';
+import { guardians } from '../users/guardians.tables.js';
+import { users } from '../users/users.tables.js';
+import { sessions } from './sessions.tables.js';
+
+const getSessionUserQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ user: users, guardian: guardians })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(guardians, eq(guardians.userId, users.id))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare(),
+);
+
+/** The user and the guardian of a session that has not expired. */
+export function findSessionUser(database: Database, tokenHash: string) {
+  return getSessionUserQuery(database).get({ tokenHash, now: new Date().toISOString() });
+}
+
+export function listUserSessions({ orm }: Database, userId: string) {
+  const { createdAt, expiresAt } = sessions;
+  return orm
+    .select({ createdAt, expiresAt })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .all();
+}
+
+export function insertSession({ orm }: Database, columns: typeof sessions.$inferInsert): void {
+  orm.insert(sessions).values(columns).run();
+}
+
+export function deleteSession({ orm }: Database, tokenHash: string): void {
+  orm.delete(sessions).where(eq(sessions.tokenHash, tokenHash)).run();
+}
+
+export function deleteOtherSessions({ orm }: Database, user: AuthenticatedUser): void {
+  orm
+    .delete(sessions)
+    .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, user.sessionTokenHash)))
+    .run();
+}
+
+export function deleteUserSessions({ orm }: Database, userId: string): void {
+  orm.delete(sessions).where(eq(sessions.userId, userId)).run();
+}
+
+export function deleteExpiredSessions({ orm }: Database): void {
+  orm.delete(sessions).where(lte(sessions.expiresAt, new Date().toISOString())).run();
+}

@@ -1,0 +1,135 @@
+import { and, eq, getTableColumns, gt, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../../database/database.js';
+import { professionals } from '../professionals/professionals.tables.js';
+import { slots } from '../slots/slots.tables.js';
+import {
+  type AppointmentRow,
+  appointments,
+  type NewAppointmentRow,
+  OCCUPIES_SLOT,
+} from './appointments.tables.js';
+import type { AppointmentStatus, Party } from './transitions.js';
+
+type Instant = string | Placeholder;
+
+/**
+ * A pending appointment is declined from the instant that its slot starts. A job stores that
+ * status within a minute, and until then the expressions below derive it, so that no read writes.
+ */
+function isExpired(now: Instant): SQL {
+  return sql`(${appointments.status} = 'pending' and ${appointments.startsAt} <= ${now})`;
+}
+
+/** Every column as of `now`. Select these, not the table, unless the query excludes expired rows. */
+export function getCurrentColumns(now: Instant) {
+  return {
+    ...getTableColumns(appointments),
+    status: sql<AppointmentStatus>`iif(${isExpired(now)}, 'declined', ${appointments.status})`,
+    sharedAnalysisId: sql<
+      string | null
+    >`iif(${isExpired(now)}, null, ${appointments.sharedAnalysisId})`,
+  };
+}
+
+/** Pending or confirmed, as of `now`. */
+export function isOpen(now: Instant): SQL {
+  return sql`(${appointments.status} in ('pending', 'confirmed') and not ${isExpired(now)})`;
+}
+
+/** Joins a slot to the appointment that holds it at `now`. */
+export function holdsSlot(now: Instant): SQL {
+  return sql`(${appointments.slotId} = ${slots.id} and ${OCCUPIES_SLOT} and not ${isExpired(now)})`;
+}
+
+function selectCurrentAppointments({ orm }: Database) {
+  return orm.select(getCurrentColumns(new Date().toISOString())).from(appointments);
+}
+
+export function findAppointment(database: Database, id: string): AppointmentRow | undefined {
+  return selectCurrentAppointments(database).where(eq(appointments.id, id)).get();
+}
+
+function matchParty(party: Party, partyId: string): SQL {
+  return eq(party === 'patient' ? appointments.patientId : appointments.professionalId, partyId);
+}
+
+/** Earliest first. `partyId` is a user's id for a patient, and a professional's id otherwise. */
+export function listPartyAppointments(
+  database: Database,
+  party: Party,
+  partyId: string,
+): AppointmentRow[] {
+  return selectCurrentAppointments(database)
+    .where(matchParty(party, partyId))
+    .orderBy(appointments.startsAt)
+    .all();
+}
+
+/** The patient's appointments that are pending or were created after `createdAfter`, oldest first. */
+export function listRecentAppointments(
+  database: Database,
+  patientId: string,
+  createdAfter: string,
+): AppointmentRow[] {
+  const isRecent = or(eq(appointments.status, 'pending'), gt(appointments.createdAt, createdAfter));
+  return selectCurrentAppointments(database)
+    .where(and(matchParty('patient', patientId), isRecent))
+    .orderBy(appointments.createdAt)
+    .all();
+}
+
+/** The party's open appointments that have not started. */
+export function listUpcomingAppointments(
+  database: Database,
+  party: Party,
+  partyId: string,
+): AppointmentRow[] {
+  const now = new Date().toISOString();
+  return selectCurrentAppointments(database)
+    .where(and(matchParty(party, partyId), isOpen(now), gt(appointments.startsAt, now)))
+    .all();
+}
+
+/** The expired appointments whose stored status is still `pending`. */
+export function listExpiredAppointments(database: Database): AppointmentRow[] {
+  return selectCurrentAppointments(database).where(isExpired(new Date().toISOString())).all();
+}
+
+/** A subquery. */
+export function selectPatientAppointmentIds({ orm }: Database, patientId: string) {
+  return orm
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(matchParty('patient', patientId));
+}
+
+/** A slot with its professional, and with the appointment that holds it or `null`. */
+export function findSlotWithHolder({ orm }: Database, slotId: string) {
+  return orm
+    .select({ slot: slots, professional: professionals, holder: appointments })
+    .from(slots)
+    .innerJoin(professionals, eq(professionals.id, slots.professionalId))
+    .leftJoin(appointments, holdsSlot(new Date().toISOString()))
+    .where(eq(slots.id, slotId))
+    .get();
+}
+
+export function insertAppointment({ orm }: Database, columns: NewAppointmentRow): AppointmentRow {
+  return orm.insert(appointments).values(columns).returning().get();
+}
+
+export function updateAppointment(
+  { orm }: Database,
+  id: string,
+  columns: Partial<AppointmentRow>,
+): void {
+  orm.update(appointments).set(columns).where(eq(appointments.id, id)).run();
+}
+
+export function clearSharedAnalyses({ orm }: Database, patientId: string): void {
+  orm
+    .update(appointments)
+    .set({ sharedAnalysisId: null })
+    .where(matchParty('patient', patientId))
+    .run();
+}

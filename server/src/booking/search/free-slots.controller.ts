@@ -1,0 +1,28 @@
+import { Controller, Get, Param, Query } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { z } from 'zod';
+import type { Page } from '../../http/pagination.js';
+import { FailsWith, Responds } from '../../http/responses.decorators.js';
+import {
+  type Slot,
+  slotPageSchema,
+  type SlotQuery,
+  slotQuerySchema,
+} from '../slots/slots.schema.js';
+import { ProfessionalsService } from './professionals.service.js';
+
+@ApiTags('Slots')
+@Controller()
+export class FreeSlotsController {
+  constructor(private readonly professionals: ProfessionalsService) {}
+
+  @Get('professionals/:id/slots')
+  @Responds(slotPageSchema)
+  @FailsWith({ 404: ['not_found'] })
+  listFreeSlots(
+    @Param('id', { schema: z.uuid() }) id: string,
+    @Query({ schema: slotQuerySchema }) query: SlotQuery,
+  ): Page<Slot> {
+    return this.professionals.listFreeSlots(id, query);
+  }
+}

@@ -1,0 +1,82 @@
+import { and, between, eq, lte, sql } from 'drizzle-orm';
+import type { Database } from '../database/database.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
+import { type StepLogRow, stepLogs } from './step-logs.tables.js';
+
+const SORT_COLUMNS = [stepLogs.date, stepLogs.period, stepLogs.category];
+
+/** Inclusive. An omitted date leaves that side unbounded. */
+interface DateRange {
+  from?: string;
+  to?: string;
+}
+
+const matchesUserAndRange = and(
+  eq(stepLogs.userId, sql.placeholder('userId')),
+  between(stepLogs.date, sql.placeholder('from'), sql.placeholder('to')),
+);
+
+function getRangeParameters({ from = '0000', to = '9999-12-31' }: DateRange) {
+  return { from, to };
+}
+
+const getStepLogPageQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(stepLogs)
+    .where(
+      and(
+        matchesUserAndRange,
+        sql`${SORT_COLUMNS} > ${['date', 'period', 'category'].map(sql.placeholder)}`,
+      ),
+    )
+    .orderBy(...SORT_COLUMNS)
+    .limit(sql.placeholder('rowCount'))
+    .prepare(),
+);
+
+interface StepLogPageQuery extends DateRange {
+  after?: [date: string, period: string, category: string];
+  rowCount: number;
+}
+
+/** Up to `rowCount` step logs, oldest first, that follow the sort key `after`. */
+export function listStepLogPage(
+  database: Database,
+  userId: string,
+  query: StepLogPageQuery,
+): StepLogRow[] {
+  const [date, period, category] = query.after ?? ['', '', ''];
+  const parameters = { userId, date, period, category, rowCount: query.rowCount };
+  return getStepLogPageQuery(database).all({ ...parameters, ...getRangeParameters(query) });
+}
+
+const getDoneStepsQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ date: stepLogs.date, period: stepLogs.period, category: stepLogs.category })
+    .from(stepLogs)
+    .where(and(matchesUserAndRange, eq(stepLogs.done, true)))
+    .prepare(),
+);
+
+export function listDoneSteps(database: Database, userId: string, range: DateRange) {
+  return getDoneStepsQuery(database).all({ userId, ...getRangeParameters(range) });
+}
+
+export function listUserStepLogs({ orm }: Database, userId: string): StepLogRow[] {
+  return orm.select().from(stepLogs).where(eq(stepLogs.userId, userId)).all();
+}
+
+/** Keeps a stored step log of the same date, period and category if its `loggedAt` is later. */
+export function upsertStepLog({ orm }: Database, row: StepLogRow): void {
+  const { stepOrder, done, loggedAt } = row;
+  orm
+    .insert(stepLogs)
+    .values(row)
+    .onConflictDoUpdate({
+      target: [stepLogs.userId, ...SORT_COLUMNS],
+      set: { stepOrder, done, loggedAt },
+      setWhere: lte(stepLogs.loggedAt, loggedAt),
+    })
+    .run();
+}
