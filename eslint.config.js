@@ -13,8 +13,15 @@ const COMPONENT_DIRECTORIES = [
   'booking',
 ];
 
-const BASE_PATHS = ['adapters', 'domain', 'formatting', 'hooks', 'locales', 'store', 'theme'];
-const UI_API_PATHS = ['api/errors.ts', 'api/pagedQuery.ts'];
+const BASE_PATHS = ['adapters', 'formatting', 'hooks', 'locales', 'store', 'theme'];
+const FEATURE_PATHS = [...BASE_PATHS, 'api', 'domain'];
+const UI_PATHS = [
+  ...BASE_PATHS,
+  'api/errors.ts',
+  'api/pagedQuery.ts',
+  'domain/dates.ts',
+  'domain/textLimits.ts',
+];
 
 const listDirectories = (path) =>
   readdirSync(`${__dirname}/src/${path}`, { withFileTypes: true })
@@ -33,20 +40,20 @@ const ALLOWED_IMPORTS = {
   formatting: ['api/types.ts', 'domain', 'locales'],
   store: ['adapters', 'api/types.ts', 'domain'],
   api: ['domain', 'locales', 'store'],
-  hooks: ['adapters', 'api/errors.ts', 'domain', 'store', 'theme'],
+  hooks: ['adapters', 'api/errors.ts', 'store', 'theme'],
   ...Object.fromEntries(
     componentPaths.map((path, index) => [
       path,
-      [...BASE_PATHS, ...componentPaths.slice(0, index), ...(index === 0 ? UI_API_PATHS : ['api'])],
+      path === 'components/ui' ? UI_PATHS : [...FEATURE_PATHS, ...componentPaths.slice(0, index)],
     ]),
   ),
   ...Object.fromEntries(
     screenPaths.map((path) => [
       path,
-      [...BASE_PATHS, 'api', 'components', 'navigation/RootStack.ts', 'navigation/types.ts'],
+      [...FEATURE_PATHS, 'components', 'navigation/RootStack.ts', 'navigation/types.ts'],
     ]),
   ),
-  navigation: [...BASE_PATHS, 'api', 'components', 'screens'],
+  navigation: [...FEATURE_PATHS, 'components', 'screens'],
   device: ['adapters', 'components', 'theme'],
 };
 

@@ -9,16 +9,16 @@ interface TestLogins {
   clinicCode: string;
 }
 
-/** Polls `url`, so that the panel also fills in when the API starts after the page. */
+/** Polls `url`, so that the panel also loads when the API starts after the page. */
 function usePolledJson<Body>(url: string): Body | undefined {
   const [body, setBody] = useState<Body>();
   useEffect(() => {
-    const poll = () =>
+    const fetchBody = () =>
       fetch(url)
         .then((response) => response.json())
         .then(setBody, () => setBody(undefined));
-    void poll();
-    const timer = setInterval(poll, POLL_INTERVAL_MS);
+    void fetchBody();
+    const timer = setInterval(fetchBody, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [url]);
   return body;

@@ -7,7 +7,7 @@ import { browserReminders } from './adapters/reminders';
 import { browserTokenStorage } from './adapters/tokenStorage';
 import { PreviewPanel } from './PreviewPanel';
 
-// The browser tests run their own API, and name its port in the address.
+// The browser tests run their own API, and pass its port in the URL.
 const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? 3000);
 const apiUrl = `http://${location.hostname}:${apiPort}`;
 

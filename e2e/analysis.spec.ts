@@ -11,6 +11,7 @@ import {
 } from './support/analysis';
 import { type ApiUser, callApi, createAnalysis, createUser, getSamplePhoto } from './support/api';
 import { openApp, pressButton } from './support/app';
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { restartOffline, waitUntilCached } from './support/offline';
 
@@ -96,16 +97,18 @@ test('analyses a gallery photo when the camera is denied', async ({ page, t }) =
 });
 
 test('offers a retry after the timeout, and saves only the retry', async ({ page, t }) => {
+  await page.clock.install();
   const user = await createUser();
   await allowCamera(page);
   await openAnalysisFlow(page, t, user);
   await capturePhoto(page, t);
   await fakeNextResult(page, 'timeout');
-  await pressButton(page, 'Analisar');
-  await expect(page.getByRole('heading', { name: 'Demorou mais que o normal' })).toBeVisible({
-    timeout: 2 * ANALYSIS_TIMEOUT_MS,
-  });
+  const upload = page.waitForRequest(`${API_URL}/analysis`);
 
+  await pressButton(page, 'Analisar');
+  await upload;
+  await page.clock.fastForward(ANALYSIS_TIMEOUT_MS);
+  await expect(page.getByRole('heading', { name: 'Demorou mais que o normal' })).toBeVisible();
   await pressButton(page, 'Tentar de novo');
 
   await expect(page.getByText(DISCLAIMER)).toBeVisible();

@@ -8,7 +8,7 @@ import {
   getSmsCode,
   PASSWORD,
 } from './support/api';
-import { openApp } from './support/app';
+import { openApp, pressButton } from './support/app';
 import { createAuthActions, issueClinicCode } from './support/auth';
 import { expect, test } from './support/fixtures';
 
@@ -20,16 +20,16 @@ function expectHeading(page: Page, name: string) {
   return expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
-/** Signs up a 14-year-old as far as the screen that waits for the guardian's code. */
+/** Signs up a 14-year-old up to the screen for the guardian's code. */
 async function signUpMinor(page: Page, t: TFunction) {
   const actions = createAuthActions(page, t);
   const [phone, guardianPhone] = [createPhone(), createPhone()];
   await openApp(page);
-  await actions.leaveWelcome('signUp');
+  await actions.openFromWelcome('signUp');
   await actions.fillSignUp(phone, 14);
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
   await actions.fillGuardian(guardianPhone);
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
   await expectHeading(page, 'Confira seu SMS');
   await actions.enterSmsCode(await getSmsCode(phone));
   await expectHeading(page, 'Falta seu responsável');
@@ -40,10 +40,10 @@ test('acceptance check 1: Sign-up age block', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
   const phone = createPhone();
   await openApp(page);
-  await actions.leaveWelcome('signUp');
+  await actions.openFromWelcome('signUp');
 
   await actions.fillSignUp(phone, 12);
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
 
   await expect(page.getByText('Não criamos uma conta nem guardamos seus dados.')).toBeVisible();
   expect(await getSmsCode(phone)).toBeNull();
@@ -68,37 +68,37 @@ test('acceptance check 10: Clinic code', async ({ page, otherPage, t }) => {
   const phone = createPhone();
   const code = await issueClinicCode(phone);
   await openApp(page);
-  await actions.leaveWelcome('clinicCode');
+  await actions.openFromWelcome('clinicCode');
 
   await actions.submitClinicCode(code.toLowerCase());
   await actions.submitClinicPassword();
 
   await expect(page.getByText('Aspecto ressecado')).toBeVisible();
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
   await expectHeading(page, t('profile.questions.budget.title'));
   const { items } = await callApi('GET /analysis', { user: await logIn(phone) });
   expect(items).toMatchObject([{ source: 'clinic' }]);
 
   const otherActions = createAuthActions(otherPage, t);
   await openApp(otherPage);
-  await otherActions.leaveWelcome('clinicCode');
+  await otherActions.openFromWelcome('clinicCode');
   await otherActions.submitClinicCode(code);
   await expect(otherPage.getByRole('alert')).toContainText('já foi usado');
 });
 
-test('going back through the sign-up steps keeps what was typed', async ({ page, t }) => {
+test('going back through the sign-up steps keeps the field values', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
   await openApp(page);
-  await actions.leaveWelcome('signUp');
+  await actions.openFromWelcome('signUp');
   await actions.fillSignUp(createPhone(), 16);
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
   await actions.fillGuardian(createPhone());
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
   await expectHeading(page, 'Confira seu SMS');
 
-  await actions.press('Voltar');
+  await pressButton(page, 'Voltar');
   await expect(actions.getField('Nome do responsável')).toHaveValue('Marta Albuquerque');
-  await actions.press('Voltar');
+  await pressButton(page, 'Voltar');
 
   await expect(actions.getField('Senha')).toHaveValue(PASSWORD);
 });
@@ -106,9 +106,9 @@ test('going back through the sign-up steps keeps what was typed', async ({ page,
 test("the code sent to a guardian's corrected phone activates the minor", async ({ page, t }) => {
   const { actions } = await signUpMinor(page, t);
   const correctedPhone = createPhone();
-  await actions.press('Corrigir os dados do responsável');
+  await pressButton(page, 'Corrigir os dados do responsável');
   await actions.getField('Celular do responsável').fill(correctedPhone);
-  await actions.press('Continuar');
+  await pressButton(page, 'Continuar');
   await expectHeading(page, 'Falta seu responsável');
 
   await actions.enterSmsCode(await getSmsCode(correctedPhone));
@@ -120,16 +120,16 @@ test('a forgotten password is replaced by SMS', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
   const { phone } = await createUser();
   await openApp(page);
-  await actions.leaveWelcome('signIn');
+  await actions.openFromWelcome('signIn');
   await actions.signIn(phone, 'senha-esquecida');
   await expect(page.getByRole('alert')).toHaveText('Celular ou senha incorretos.');
 
-  await actions.press('Esqueci a senha');
-  await actions.press('Enviar código');
+  await pressButton(page, 'Esqueci a senha');
+  await pressButton(page, 'Enviar código');
   await expectHeading(page, 'Crie uma nova senha');
   await actions.enterSmsCode(await getSmsCode(phone));
   await actions.getField('Nova senha').fill('minha-nova-senha');
-  await actions.press('Salvar e entrar');
+  await pressButton(page, 'Salvar e entrar');
 
   await expect(page.getByRole('tab', { name: 'Início' })).toBeVisible();
   expect((await logIn(phone, 'minha-nova-senha')).user.phone).toBe(phone);
@@ -139,8 +139,8 @@ test('a signed-in user redeems a clinic code from Profile', async ({ page, t }) 
   const actions = createAuthActions(page, t);
   const user = await createUser();
   await openApp(page, user);
-  await actions.press('Abrir perfil');
-  await actions.press('Usar código da clínica');
+  await pressButton(page, 'Abrir perfil');
+  await pressButton(page, 'Usar código da clínica');
 
   await actions.submitClinicCode(await issueClinicCode(user.phone));
 

@@ -95,26 +95,33 @@ test('acceptance check 9: Review gate', async ({ page, otherPage }) => {
   await expect(page.getByText('Confirmada por paciente e profissional')).toBeVisible();
 });
 
-test('a professional opens a week of slots and confirms a request for one', async ({ page }) => {
+test('a professional adds a weekly pattern of bookable slots', async ({ page }) => {
   const [professional, patient] = [await createProfessional(), await createUser()];
   await openProfessionalArea(page, professional);
+
   await pressButton(page, 'Adicionar horários');
   await page.getByRole('checkbox', { name: 'Qua' }).click();
   await pressButton(page, 'Adicionar');
   await expect(page.getByText(/\d+ horários adicionados/)).toBeVisible();
 
-  const slots = await callApi(`GET /professionals/${professional.professionalId}/slots`, {
+  const { items } = await callApi(`GET /professionals/${professional.professionalId}/slots`, {
     user: patient,
   });
-  await bookSlot(patient, slots.items.at(-1).id);
+  expect(items).toContainEqual(expect.objectContaining({ localTime: '09:00' }));
+});
+
+test('a professional confirms a pending appointment', async ({ page }) => {
+  const [professional, patient] = [await createProfessional(), await createUser()];
+  await bookSlot(patient, await addSlot(professional, '09:30'));
   await openProfessionalArea(page, professional);
+
   await pressButton(page, 'Confirmar');
 
   await expect(page.getByText('Tudo em dia')).toBeVisible();
   expect(await listStatuses(patient)).toEqual(['confirmed']);
 });
 
-test('the device position never reaches the storage of the phone', async ({ page }) => {
+test('the device position is never written to local storage', async ({ page }) => {
   const professional = await createProfessional();
   const position = { latitude: -3.98712, longitude: -38.45678 };
   await openSearchNear(page, await createUser(), { ...professional, position });

@@ -1,8 +1,11 @@
 import { createAnalysis, createUser } from './support/api';
 import { openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getMiddayTimeZone } from './support/timeZone';
 
-test('a routine built on Home shares its ticks with the Routine tab', async ({ page }) => {
+test.use({ timezoneId: getMiddayTimeZone() });
+
+test('a step checked on Home is checked on the Routine tab', async ({ page }) => {
   const user = await createUser();
   await createAnalysis(user);
   await openApp(page, user);

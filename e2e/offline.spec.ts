@@ -10,18 +10,13 @@ import {
 import { openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
 import { HOME_QUERY_KEYS, restartOffline, waitUntilCached } from './support/offline';
+import { createUserWithRoutine } from './support/routine';
+import { getMiddayTimeZone } from './support/timeZone';
 
-const TEN_DAYS_MS = 10 * 24 * 60 * 60 * 1000;
+const TWELVE_DAYS_MS = 12 * 24 * 60 * 60 * 1000;
 const OFFLINE_BANNER = 'Sem conexão. Mostrando o que já estava salvo.';
 
 const getCleanserStep = (page: Page) => page.getByRole('checkbox', { name: /^Limpeza/ });
-
-async function createUserWithRoutine() {
-  const user = await createUser();
-  await createAnalysis(user);
-  await callApi('POST /routine/build', { user });
-  return user;
-}
 
 async function getStepLogs(user: ApiUser) {
   return (await callApi('GET /steplogs', { user })).items;
@@ -32,7 +27,7 @@ async function openHome(page: Page, user: ApiUser) {
   await waitUntilCached(page, HOME_QUERY_KEYS);
 }
 
-/** Leaves one tick in the device's queue, and returns the function that reconnects. */
+/** Queues one step log on the device, and returns the function that reconnects. */
 async function logStepOffline(page: Page, user: ApiUser) {
   await openHome(page, user);
   const reconnect = await restartOffline(page);
@@ -41,11 +36,13 @@ async function logStepOffline(page: Page, user: ApiUser) {
   return reconnect;
 }
 
-test('after one visit to Home, the routine and progress open offline ten days later', async ({
+test('after opening Home once, the routine and progress open offline days later', async ({
   page,
 }) => {
-  await openHome(page, await logInAs('adultWithHistory'));
-  await page.clock.setSystemTime(Date.now() + TEN_DAYS_MS);
+  const user = await logInAs('adultWithHistory');
+  const [latestAnalysis] = (await callApi('GET /analysis', { user })).items;
+  await openHome(page, user);
+  await page.clock.setSystemTime(Date.parse(latestAnalysis.createdAt) + TWELVE_DAYS_MS);
 
   await restartOffline(page);
 
@@ -58,7 +55,7 @@ test('after one visit to Home, the routine and progress open offline ten days la
   await expect(page.getByText(/passos feitos entre as duas datas/)).toBeVisible();
 });
 
-test('a catalogue page that was seen opens after an offline restart', async ({ page }) => {
+test('a cached catalogue page opens after an offline restart', async ({ page }) => {
   const user = await createUser();
   await openApp(page, user);
   const response = page.waitForResponse(/\/products\?/);
@@ -72,32 +69,7 @@ test('a catalogue page that was seen opens after an offline restart', async ({ p
   await expect(page.getByText(product.name).first()).toBeVisible();
 });
 
-test('an offline tick survives a restart and reaches the server once', async ({ page }) => {
-  const user = await createUserWithRoutine();
-  const reconnect = await logStepOffline(page, user);
-  let deliveryCount = 0;
-  page.on('response', (response) => {
-    const isStepLogPost =
-      response.request().method() === 'POST' && response.url().endsWith('/steplogs');
-    if (isStepLogPost) deliveryCount += 1;
-  });
-
-  await page.reload();
-  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
-  await expect(getCleanserStep(page)).toBeChecked();
-  await reconnect();
-  await expect.poll(() => getStepLogs(user)).toMatchObject([{ category: 'cleanser', done: true }]);
-  await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('step-log-queue')))
-    .not.toContain(user.userId);
-  await page.reload();
-
-  await expect(getCleanserStep(page)).toBeChecked();
-  expect(deliveryCount).toBe(1);
-});
-
-test('reconnecting shows an analysis that was made meanwhile', async ({ page }) => {
+test('reconnecting shows an analysis that was created while offline', async ({ page }) => {
   const user = await createUserWithRoutine();
   await openHome(page, user);
   const reconnect = await restartOffline(page);
@@ -109,31 +81,66 @@ test('reconnecting shows an analysis that was made meanwhile', async ({ page }) 
   await expect(page.getByText('Cravos e espinhas: piorou 20 pontos')).toBeVisible();
 });
 
-test('a queued tick is sent when its user signs in after the session expired', async ({ page }) => {
-  const user = await createUserWithRoutine();
-  const reconnect = await logStepOffline(page, user);
-  await callApi('POST /auth/logout', { user });
-  await reconnect();
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('session'))).toBeNull();
+test.describe('step log queue', () => {
+  test.use({ timezoneId: getMiddayTimeZone() });
 
-  const { token } = await callApi('POST /auth/login', {
-    body: { phone: user.phone, password: PASSWORD },
+  test('a queued step log persists across a restart and reaches the server once', async ({
+    page,
+  }) => {
+    const user = await createUserWithRoutine();
+    const reconnect = await logStepOffline(page, user);
+    let deliveryCount = 0;
+    page.on('response', (response) => {
+      const isStepLogPost =
+        response.request().method() === 'POST' && response.url().endsWith('/steplogs');
+      if (isStepLogPost) deliveryCount += 1;
+    });
+
+    await page.reload();
+    await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+    await expect(getCleanserStep(page)).toBeChecked();
+    await reconnect();
+    await expect
+      .poll(() => getStepLogs(user))
+      .toMatchObject([{ category: 'cleanser', done: true }]);
+    await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('step-log-queue')))
+      .not.toContain(user.userId);
+    await page.reload();
+
+    await expect(getCleanserStep(page)).toBeChecked();
+    expect(deliveryCount).toBe(1);
   });
-  await openApp(page, { ...user, token });
 
-  await expect
-    .poll(() => getStepLogs({ ...user, token }))
-    .toMatchObject([{ category: 'cleanser' }]);
-});
+  test('a queued step log is sent when its user signs in after the session expired', async ({
+    page,
+  }) => {
+    const user = await createUserWithRoutine();
+    const reconnect = await logStepOffline(page, user);
+    await callApi('POST /auth/logout', { user });
+    await reconnect();
+    await expect.poll(() => page.evaluate(() => localStorage.getItem('session'))).toBeNull();
 
-test('another account neither sees nor sends a queued tick', async ({ page }) => {
-  const [user, otherUser] = [await createUserWithRoutine(), await createUserWithRoutine()];
-  const reconnect = await logStepOffline(page, user);
-  await openApp(page, otherUser);
+    const { token } = await callApi('POST /auth/login', {
+      body: { phone: user.phone, password: PASSWORD },
+    });
+    await openApp(page, { ...user, token });
 
-  await reconnect();
+    await expect
+      .poll(() => getStepLogs({ ...user, token }))
+      .toMatchObject([{ category: 'cleanser' }]);
+  });
 
-  await expect(getCleanserStep(page)).not.toBeChecked();
-  await waitUntilCached(page, [otherUser.userId, ...HOME_QUERY_KEYS]);
-  expect(await getStepLogs(otherUser)).toEqual([]);
+  test('another account neither sees nor sends a queued step log', async ({ page }) => {
+    const [user, otherUser] = [await createUserWithRoutine(), await createUserWithRoutine()];
+    const reconnect = await logStepOffline(page, user);
+    await openApp(page, otherUser);
+
+    await reconnect();
+
+    await expect(getCleanserStep(page)).not.toBeChecked();
+    await waitUntilCached(page, [otherUser.userId, ...HOME_QUERY_KEYS]);
+    expect(await getStepLogs(otherUser)).toEqual([]);
+  });
 });

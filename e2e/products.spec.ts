@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { type ApiUser, callApi, createAnalysis, createUser } from './support/api';
-import { failApi, openApp, openTab } from './support/app';
+import { openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
+import { restartOffline, waitUntilCached } from './support/offline';
 
 const THREE_OFFER_PRODUCT = 'Sérum Niacinamida 5%';
 
@@ -89,14 +90,12 @@ test('scrolling loads the next page', async ({ page }) => {
   }).toPass({ intervals: [0] });
 });
 
-test('the list and a product already seen open offline after a restart', async ({ page }) => {
+test('a cached product detail opens offline after a restart', async ({ page }) => {
   await openProducts(page);
   await getCards(page).first().click();
   await expect(page.getByText('Onde comprar')).toBeVisible();
-  await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('"staleAt"'));
-  await failApi(page, 'offline');
-
-  await page.reload();
+  await waitUntilCached(page, ['"staleAt"']);
+  await restartOffline(page);
   await openTab(page, 'Produtos');
   await getCards(page).first().click();
 

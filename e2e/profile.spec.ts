@@ -101,7 +101,7 @@ test('a corrected skin type changes the products of the routine', async ({ page 
   }
 });
 
-test('the language switch survives a restart and reaches the server', async ({ page }) => {
+test('the language persists across a restart and is saved on the server', async ({ page }) => {
   const user = await createUser();
   await openProfile(page, user);
 

@@ -29,7 +29,7 @@ test('the chart is redrawn for the selected metric', async ({ page }) => {
   await expect.poll(async () => (await canvas.screenshot()).equals(acneImage)).toBe(false);
 });
 
-test('a tap on the chart reads the nearest analysis', async ({ page }) => {
+test('a tap on the chart selects the nearest analysis', async ({ page }) => {
   await openSeededProgress(page);
   await page.getByRole('radio', { name: 'Textura' }).click();
   const chart = page.getByRole('slider', { name: 'Gráfico: Textura' });
@@ -39,7 +39,7 @@ test('a tap on the chart reads the nearest analysis', async ({ page }) => {
   await expect(chart).toHaveAttribute('aria-valuetext', /: 52$/);
 });
 
-test('a drag across the chart follows the finger', async ({ page }) => {
+test('a drag across the chart selects the nearest analysis', async ({ page }) => {
   await openSeededProgress(page);
   await page.getByRole('radio', { name: 'Textura' }).click();
   const chart = page.getByRole('slider', { name: 'Gráfico: Textura' });
@@ -88,7 +88,7 @@ test('a past result opens from the timeline', async ({ page, t }) => {
   await expect(page.getByText(t('analysis.result.disclaimer'))).toBeVisible();
 });
 
-test('a deleted analysis leaves the timeline and the server', async ({ page }) => {
+test('a deleted analysis is removed from the timeline and the server', async ({ page }) => {
   const user = await createUser();
   const keptAnalysis = await createAnalysis(user);
   await createAnalysis(user, 'acne_increased');

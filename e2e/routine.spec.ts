@@ -4,10 +4,12 @@ import { type ApiUser, callApi, createAnalysis, createUser } from './support/api
 import { openTab } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createUserWithRoutine, getRoutine, openRoutineTab, selectPeriod } from './support/routine';
+import { getMiddayTimeZone } from './support/timeZone';
 
 type Category = 'cleanser' | 'moisturizer' | 'sunscreen';
 
-const LONG_PRESS_DURATION_MS = 600;
+/** The z-index that ReorderableList gives the card that is being dragged. */
+const DRAGGED_CARD_SELECTOR = '[style*="z-index: 999"]';
 
 const getStepCard = (page: Page, t: TFunction, category: Category) =>
   page.getByRole('button', { name: new RegExp(`^${t(`terms.category.${category}`)}: `) });
@@ -29,12 +31,14 @@ async function dragStep(page: Page, category: Category, cardCount: number) {
   const box = await handle.boundingBox();
   if (!box) throw new Error(`The handle of ${category} is not visible.`);
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  await expect(page.locator(DRAGGED_CARD_SELECTOR).filter({ has: handle })).toBeVisible();
   await page.mouse.move(box.x + box.width / 2, box.y + box.height * (0.5 + 1.2 * cardCount), {
     steps: 30,
   });
   await page.mouse.up();
 }
+
+test.use({ timezoneId: getMiddayTimeZone() });
 
 test('acceptance check 5: Routine build', async ({ page, t }) => {
   const user = await createUser({ profile: { budget: 'low' } });
@@ -98,7 +102,7 @@ test('reorders a step by dragging its handle', async ({ page, t }) => {
   await expect(getStepCard(page, t, 'cleanser')).toContainText('2 · ');
 });
 
-test('returns a step that is dropped after the sunscreen', async ({ page, t }) => {
+test('restores the position of a step that is dropped after the sunscreen', async ({ page, t }) => {
   await openRoutineTab(page, t, await createUserWithRoutine());
   await selectPeriod(page, t, 'am');
   await page.getByText(t('routine.total.title')).scrollIntoViewIfNeeded();
@@ -125,7 +129,7 @@ test('reorders a step with the move buttons', async ({ page, t }) => {
   await expect.poll(() => getMorningCategories(user)).toEqual([second, first, ...others]);
 });
 
-test('saves a tick and shows it after a restart', async ({ page, t }) => {
+test('saves a step log and shows it after a restart', async ({ page, t }) => {
   const user = await createUserWithRoutine();
   await openRoutineTab(page, t, user);
   await selectPeriod(page, t, 'am');

@@ -7,6 +7,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { AccountQueryProvider } from '@/api/AccountQueryProvider';
 import { setApiUrl } from '@/api/client';
 import { watchConnectivity } from '@/api/connectivity';
+import { TimeZoneSync } from '@/components/account/TimeZoneSync';
 import { RoutineSync } from '@/components/routine/RoutineSync';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { UiProviders } from '@/components/ui/UiProviders';
@@ -32,13 +33,14 @@ function App({ adapters, startup }: { adapters: Adapters; startup: Promise<unkno
         <AccountQueryProvider>
           <RootNavigator />
           <RoutineSync />
+          <TimeZoneSync />
         </AccountQueryProvider>
       </ErrorBoundary>
     </UiProviders>
   );
 }
 
-/** Starts the app with the API address and the adapters that an entry point chose. */
+/** Starts the app with the API address and the adapters of an entry point. */
 export function registerApp({ apiUrl, adapters }: { apiUrl: string; adapters: Adapters }): void {
   void SplashScreen.preventAutoHideAsync();
   setApiUrl(apiUrl);

@@ -11,6 +11,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     role: 'consumer',
     status: 'active',
     language: 'pt-BR',
+    timeZone: 'America/Sao_Paulo',
     consentAt: '2027-01-01T12:00:00.000Z',
     disclaimerAt: '2027-01-01T12:00:00.000Z',
     analysisConsentAt: '2027-01-01T12:00:00.000Z',

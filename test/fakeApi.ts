@@ -5,9 +5,16 @@ interface FakeRequest {
   query: URLSearchParams;
   headers: Headers;
   body: unknown;
+  signal: AbortSignal;
 }
 
 type Handler = (request: FakeRequest) => unknown;
+
+export type FakeRoutes = Record<string, Handler | object | null>;
+
+export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor };
+}
 
 export function createErrorResponse(statusCode: number, errorCode: string, headers = {}) {
   const body = JSON.stringify({ statusCode, errorCode, message: errorCode });
@@ -19,11 +26,17 @@ export function failToConnect(): never {
   throw new Error('fetch failed');
 }
 
+/** A handler that stays pending until the app aborts the request. */
+export function waitUntilAborted({ signal }: FakeRequest): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+}
+
 /**
- * Answers the app's requests. A key is a method and path, such as `'GET /me'`. A value is the JSON
- * body, a `Response`, or a function that returns either. Returns the requests received so far.
+ * Replaces `fetch`. A key of `routes` is a method and path, such as `'GET /me'`. A value is the JSON
+ * body, a `Response`, or a function that returns either. A request to any other route fails the
+ * test. Returns the requests received so far.
  */
-export function fakeApi(routes: Record<string, Handler | object | null>) {
+export function fakeApi(routes: FakeRoutes) {
   const requests: FakeRequest[] = [];
   globalThis.fetch = jest.fn(async (input: Request) => {
     const url = new URL(input.url);
@@ -33,11 +46,16 @@ export function fakeApi(routes: Record<string, Handler | object | null>) {
       query: url.searchParams,
       headers: input.headers,
       body: isJson ? await input.json() : undefined,
+      signal: input.signal,
     };
     requests.push(request);
 
     const handler = routes[request.route];
-    if (handler === undefined) return createErrorResponse(404, 'not_found');
+    if (handler === undefined) {
+      // The app would catch an exception. test/setup.ts fails the test on console.error.
+      console.error(`fakeApi received the undeclared route "${request.route}".`);
+      failToConnect();
+    }
     const result = typeof handler === 'function' ? await handler(request) : handler;
     if (result instanceof Response) return result.clone();
     return result == null ? new Response(null, { status: 204 }) : Response.json(result);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Replaces a field's text at once, as a paste does. */
 export function fillField(label: string, text: string) {
@@ -9,8 +9,16 @@ export function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-export async function findAndPressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export async function findAndPressControl(
+  role: 'button' | 'checkbox' | 'radio' | 'tab',
+  name: string | RegExp,
+) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function findAndPressButton(name: string | RegExp) {
+  return findAndPressControl('button', name);
 }
 
 export function pressCheckbox() {

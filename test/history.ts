@@ -10,7 +10,7 @@ export function createAnalysisOn(
   return createAnalysis({ id: `analysis-${day}`, createdAt, ...overrides });
 }
 
-/** Starts the clock at `hour` on `day` of January 2027. */
+/** Sets the clock to `hour` on `day` of January 2027. */
 export function setCurrentDay(day: number, hour = 10): void {
-  jest.useFakeTimers({ now: new Date(2027, 0, day, hour), advanceTimers: true });
+  jest.setSystemTime(new Date(2027, 0, day, hour));
 }

@@ -13,8 +13,8 @@ export function createFakeDevice() {
     liveImages: new Set<object>(),
     savedSizes: [] as Size[],
     permission: 'granted',
-    /** The user's answer to the permission prompt. */
-    promptAnswer: 'granted',
+    /** The status that the permission prompt sets. */
+    promptResult: 'granted',
     openCamera: undefined as CameraViewProps | undefined,
     canDecode: true,
   };
@@ -92,7 +92,7 @@ export const fakeCamera = {
   useCameraPermissions: createPermissionHook({
     getMethod: getPermission,
     requestMethod() {
-      if (fakeDevice.permission === 'undetermined') fakeDevice.permission = fakeDevice.promptAnswer;
+      if (fakeDevice.permission === 'undetermined') fakeDevice.permission = fakeDevice.promptResult;
       return getPermission();
     },
   }),

@@ -30,10 +30,6 @@ export const OWN_PROFESSIONAL: OwnProfessional = {
   agendaDates: ['2027-03-10'],
 };
 
-export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
-  return { items, nextCursor };
-}
-
 /** By default Wednesday 10 March 2027 at 09:30 in Recife. */
 export function createSlot(overrides: Partial<Slot> = {}): Slot {
   return {

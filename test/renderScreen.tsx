@@ -16,17 +16,6 @@ import { createFakeReminders } from './adapters/reminders';
 
 const Stack = createNativeStackNavigator();
 
-function createTestQueryClient() {
-  const queryClient = createQueryClient();
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  // A finite gcTime leaves a timer that keeps Jest from exiting.
-  queryClient.setDefaultOptions({
-    queries,
-    mutations: { ...mutations, gcTime: Infinity },
-  });
-  return queryClient;
-}
-
 /**
  * Renders `Component` as the only screen of a stack, with the app's providers and fake adapters.
  * `navigations` collects the `{ name, params }` of every attempt to open another screen.
@@ -36,7 +25,7 @@ export function renderScreen(
   { params = {}, isSignedIn = true, adapters: adapterOverrides = {} } = {},
 ) {
   if (isSignedIn) startSession(TEST_SESSION);
-  const queryClient = createTestQueryClient();
+  const queryClient = createQueryClient();
   const navigations: unknown[] = [];
   const adapters = {
     fileSharing: createFakeFileSharing(),

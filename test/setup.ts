@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
@@ -6,6 +7,7 @@ import { setApiUrl } from '@/api/client';
 import { setLanguage } from '@/locales/i18n';
 import { useSessionStore } from '@/store/session';
 import { hideToast } from '@/store/toast';
+import { fakeApi } from './fakeApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,9 +23,27 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 10_000 });
+// Measured on the fake clock, which `waitFor` and `findBy*` advance.
+configure({ asyncUtilTimeout: 3000 });
+
+const DEFAULT_TIME = new Date('2027-01-10T10:00:00-03:00');
+
+/** Bottom Sheet looks up a native view, and Jest has none. */
+const IGNORED_WARNING = "Couldn't find the scrollable node handle id!";
+
+const loggedErrors: Error[] = [];
+
+function recordError(...values: unknown[]) {
+  const message = format(...values);
+  if (message !== IGNORED_WARNING) loggedErrors.push(new Error(`Console output: ${message}`));
+}
 
 beforeEach(async () => {
+  // A real timer could fire outside act(), and a real clock would make results depend on the date.
+  jest.useFakeTimers({ now: DEFAULT_TIME, doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.spyOn(console, 'error').mockImplementation(recordError);
+  jest.spyOn(console, 'warn').mockImplementation(recordError);
+  fakeApi({});
   setApiUrl('http://localhost');
   useSessionStore.setState({ session: null, endReason: null });
   onlineManager.setOnline(true);
@@ -34,4 +54,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   jest.useRealTimers();
+  const [firstError] = loggedErrors.splice(0);
+  if (firstError) throw firstError;
 });

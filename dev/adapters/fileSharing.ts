@@ -1,6 +1,6 @@
 import type { FileSharing } from '@/adapters/fileSharing';
 
-/** Downloads the file in place of opening a share sheet. */
+/** Downloads the file instead of opening a share sheet. */
 export const browserFileSharing: FileSharing = {
   async shareJsonFile(fileName, content) {
     const link = document.createElement('a');

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { callApi, createPhone, createUser, getSmsCode, PASSWORD } from '../support/api';
-import { failApi, openApp } from '../support/app';
+import { failApi, openApp, pressButton } from '../support/app';
 import { createAuthActions, issueClinicCode } from '../support/auth';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
-const RESEND_TIMEOUT_MS = 45_000;
+const RESEND_DELAY_MS = 30_000;
 
 async function captureWithText(page: Page, name: string, text: string) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -18,15 +18,16 @@ function getWrongCode(code: string) {
 }
 
 test('welcome and sign-up', async ({ page, t }) => {
+  await page.clock.install();
   const actions = createAuthActions(page, t);
   const [phone, guardianPhone] = [createPhone(), createPhone()];
-  const pressContinue = () => actions.press(t('common.continue'));
+  const pressContinue = () => pressButton(page, t('common.continue'));
   await openApp(page);
   await captureWithText(page, 'auth-welcome', t('auth.welcome.disclaimer'));
-  await actions.press(t('auth.welcome.signUp'));
+  await pressButton(page, t('auth.welcome.signUp'));
   await captureWithText(page, 'auth-welcome-unaccepted', t('auth.welcome.disclaimerRequired'));
 
-  await actions.leaveWelcome('signUp');
+  await actions.openFromWelcome('signUp');
   await captureWithText(page, 'auth-sign-up', t('auth.signUp.title'));
   await pressContinue();
   await captureWithText(page, 'auth-sign-up-invalid', t('auth.fields.phoneInvalid'));
@@ -34,8 +35,8 @@ test('welcome and sign-up', async ({ page, t }) => {
   await pressContinue();
   await captureWithText(page, 'auth-sign-up-underage', t('auth.signUp.underageTitle'));
 
-  await actions.press(t('auth.signUp.backToStart'));
-  await actions.press(t('auth.welcome.signUp'));
+  await pressButton(page, t('auth.signUp.backToStart'));
+  await pressButton(page, t('auth.welcome.signUp'));
   await actions.fillSignUp(phone, 14);
   await captureScreen(page, 'auth-sign-up-filled');
   await pressContinue();
@@ -51,9 +52,8 @@ test('welcome and sign-up', async ({ page, t }) => {
   await captureScreen(page, 'auth-sms-code');
   const code = await getSmsCode(phone);
   await actions.enterSmsCode(getWrongCode(code));
-  await expect(page.getByText(t('auth.smsCode.resend'))).toBeVisible({
-    timeout: RESEND_TIMEOUT_MS,
-  });
+  await page.clock.fastForward(RESEND_DELAY_MS);
+  await expect(page.getByText(t('auth.smsCode.resend'))).toBeVisible();
   await captureWithText(page, 'auth-sms-code-wrong', t('auth.errors.invalid_code'));
 
   await actions.enterSmsCode(code);
@@ -70,7 +70,7 @@ test('clinic code', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
   const code = await issueClinicCode(createPhone());
   await openApp(page);
-  await actions.leaveWelcome('clinicCode');
+  await actions.openFromWelcome('clinicCode');
   await captureWithText(page, 'auth-clinic-code', t('auth.clinicCode.title'));
 
   // Injected, because the real limit would block this address for every later test.
@@ -96,11 +96,11 @@ test('change password, expired session, sign-in and reset', async ({ page, t }) 
   await callApi('POST /auth/clinic-code', { body });
   const user = await createUser();
   await openApp(page, user);
-  await actions.press(t('common.openProfile'));
-  await actions.press(t('profile.links.ChangePassword'));
+  await pressButton(page, t('common.openProfile'));
+  await pressButton(page, t('profile.links.ChangePassword'));
   await actions.getField(t('auth.changePassword.currentPassword')).fill('wrong-password');
   await actions.getField(t('auth.fields.newPassword')).fill(PASSWORD);
-  await actions.press(t('auth.changePassword.submit'));
+  await pressButton(page, t('auth.changePassword.submit'));
   await captureWithText(
     page,
     'auth-change-password',
@@ -108,20 +108,20 @@ test('change password, expired session, sign-in and reset', async ({ page, t }) 
   );
 
   await callApi('POST /auth/logout', { user });
-  await actions.press(t('auth.changePassword.submit'));
+  await pressButton(page, t('auth.changePassword.submit'));
   await captureWithText(page, 'auth-welcome-expired', t('common.errors.invalid_session'));
 
-  await actions.leaveWelcome('signIn');
+  await actions.openFromWelcome('signIn');
   await captureWithText(page, 'auth-sign-in', t('auth.signIn.title'));
   await actions.signIn(phone, 'wrong-password');
   await captureWithText(page, 'auth-sign-in-wrong', t('auth.errors.invalid_credentials'));
 
-  await actions.press(t('auth.signIn.forgotPassword'));
+  await pressButton(page, t('auth.signIn.forgotPassword'));
   await captureWithText(page, 'auth-reset', t('auth.reset.title'));
-  await actions.press(t('auth.reset.sendCode'));
+  await pressButton(page, t('auth.reset.sendCode'));
   await captureWithText(page, 'auth-reset-confirm', t('auth.reset.confirmTitle'));
   await actions.enterSmsCode(await getSmsCode(phone));
   await actions.getField(t('auth.fields.newPassword')).fill(PASSWORD);
-  await actions.press(t('auth.reset.submit'));
+  await pressButton(page, t('auth.reset.submit'));
   await captureWithText(page, 'auth-reset-birth-date', t('auth.errors.birth_date_required'));
 });

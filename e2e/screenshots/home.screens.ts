@@ -18,7 +18,7 @@ test('home with history', async ({ page, t }) => {
   await captureScreen(page, 'home-offline');
 });
 
-test('home from the first visit to a finished routine', async ({ page, t }) => {
+test('home from an empty account to a completed routine', async ({ page, t }) => {
   const user = await createUser();
   await openApp(page, user);
   await expect(page.getByText(t('home.firstAnalysis.title'))).toBeVisible();

@@ -60,7 +60,7 @@ test('products: list, filters and details', async ({ page, t }) => {
   await captureScreen(page, 'product-detail-retired');
 });
 
-test('products: loading, failures and a first visit', async ({ page, t }) => {
+test('products: loading, failures and no analysis', async ({ page, t }) => {
   await openApp(page, await createUser());
   let restoreApi = await failApi(page, 'pending', '/products');
   await openTab(page, t('common.tabs.Products'));

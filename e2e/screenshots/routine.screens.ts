@@ -122,7 +122,7 @@ test('routine loading, error and empty states', async ({ page, t }) => {
   await expect(page.getByText(t('routine.empty.noRoutineMessage'))).toBeVisible();
   await captureScreen(page, 'routine-not-built');
 
-  // The sample catalogue fills every step, so the response is thinned out here.
+  // The sample catalogue fills every step, so the test removes products from the response.
   await page.route(`${API_URL}/routine/build`, async (route) => {
     const routine = await (await route.fetch()).json();
     for (const step of routine.steps.filter(({ order }: { order: number }) => order === 1)) {

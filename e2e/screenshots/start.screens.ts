@@ -22,7 +22,7 @@ test('start without a cached account', async ({ page, t }) => {
   await captureScreen(page, 'start-offline');
 });
 
-test('screen that throws while rendering', async ({ page, t, problems }) => {
+test('screen that throws while rendering', async ({ page, t, browserErrors }) => {
   await page.route(`${API_URL}/analysis?*`, (route) =>
     route.fulfill({ json: { items: [{}], nextCursor: null } }),
   );
@@ -31,5 +31,5 @@ test('screen that throws while rendering', async ({ page, t, problems }) => {
   // The development bundle covers the app with its own report of the injected error.
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
   await captureScreen(page, 'start-crash');
-  problems.length = 0;
+  browserErrors.length = 0;
 });

@@ -16,7 +16,7 @@ export async function allowCamera(page: Page) {
   await page.context().grantPermissions(['camera'], { origin: PREVIEW_ORIGIN });
 }
 
-/** Chromium denies every permission that a grant leaves out. */
+/** Chromium denies every permission that a grant omits. */
 export function denyCamera(page: Page) {
   return page.context().grantPermissions([], { origin: PREVIEW_ORIGIN });
 }
@@ -39,7 +39,7 @@ export async function pickPhoto(page: Page, t: TFunction, buffer: Buffer) {
   await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
-/** Has the fake skin model answer the app's next upload with `resultName`. */
+/** Makes the fake skin model return `resultName` for the app's next upload. */
 export function fakeNextResult(page: Page, resultName: string) {
   return page.route(
     `${API_URL}/analysis`,

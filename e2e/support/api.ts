@@ -67,7 +67,7 @@ export async function createUser({
   return user;
 }
 
-/** Signs in to a seeded account, which every test shares: change nothing that others read. */
+/** Signs in to a seeded account, which every test shares, so a test must not modify it. */
 export async function logInAs(
   name: 'newAdult' | 'adultWithHistory' | 'pendingMinor' | 'professional',
 ): Promise<ApiUser> {

@@ -30,8 +30,8 @@ export function openTab(page: Page, name: string) {
 }
 
 /**
- * Makes the API requests under `path` fail as `failure` says, while Metro stays reachable.
- * Returns a function that lets them through again.
+ * Makes the API requests under `path` fail with `failure`, while Metro stays reachable.
+ * Returns a function that removes the failure.
  */
 export async function failApi(page: Page, failure: 'offline' | 'error' | 'pending', path = '/') {
   const matchUrl = (url: URL) => url.href.startsWith(`${API_URL}${path}`);

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { callApi, PASSWORD } from './api';
 import { pressButton } from './app';
 
-/** 1 January reads the same whether the day or the month comes first. */
+/** 1 January is the same text in day-first and month-first formats. */
 function getBirthDateText(age: number) {
   return `01/01/${new Date().getFullYear() - age}`;
 }
@@ -15,17 +15,16 @@ export async function issueClinicCode(phone: string): Promise<string> {
 /** The user's actions on the account screens, in the language of `t`. */
 export function createAuthActions(page: Page, t: TFunction) {
   const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
-  const press = (name: string) => pressButton(page, name);
+
   const pressCheckbox = () => page.getByRole('checkbox').click();
 
   return {
     getField,
-    press,
     pressCheckbox,
 
-    async leaveWelcome(choice: 'signUp' | 'signIn' | 'clinicCode') {
+    async openFromWelcome(choice: 'signUp' | 'signIn' | 'clinicCode') {
       await pressCheckbox();
-      await press(t(`auth.welcome.${choice}`));
+      await pressButton(page, t(`auth.welcome.${choice}`));
     },
 
     async fillSignUp(phone: string, age: number) {
@@ -44,7 +43,7 @@ export function createAuthActions(page: Page, t: TFunction) {
     async signIn(phone: string, password: string) {
       await getField(t('auth.fields.phone')).fill(phone);
       await getField(t('auth.fields.password')).fill(password);
-      await press(t('auth.signIn.submit'));
+      await pressButton(page, t('auth.signIn.submit'));
     },
 
     enterSmsCode: (code: string) => getField(t('auth.fields.smsCode')).fill(code),
@@ -57,7 +56,7 @@ export function createAuthActions(page: Page, t: TFunction) {
     async submitClinicPassword() {
       await getField(t('auth.fields.password')).fill(PASSWORD);
       await pressCheckbox();
-      await press(t('auth.clinicCode.submit'));
+      await pressButton(page, t('auth.clinicCode.submit'));
     },
   };
 }

@@ -55,7 +55,7 @@ export function setAppointmentStatus(user: ApiUser, appointmentId: string, statu
   return callApi(`PATCH /appointments/${appointmentId}`, { user, body: { status } });
 }
 
-/** Books and confirms an appointment, and then moves it into the past. */
+/** Books and confirms an appointment, and then backdates it. */
 export async function createStartedAppointment(
   professional: ApiUser,
   patient: ApiUser,

@@ -6,20 +6,20 @@ export { expect };
 
 const LOCAL_URL = /^(data:|blob:|https?:\/\/(localhost|127\.0\.0\.1)[:/])/;
 
-/** Chromium logs every 4xx response and refused connection; the app handles those itself. */
+/** Chromium logs every 4xx response and failed connection; the app handles those itself. */
 const NETWORK_LOG = /^Failed to load resource/;
 
-/** Adds to `problems` every console error, uncaught exception and request outside loopback. */
-async function watchContext(context: BrowserContext, problems: string[]) {
+/** Adds to `browserErrors` every console error, uncaught exception and request outside loopback. */
+async function watchContext(context: BrowserContext, browserErrors: string[]) {
   context.on('console', (message) => {
     const isError = message.type() === 'error' && !NETWORK_LOG.test(message.text());
-    if (isError) problems.push(`Console error: ${message.text()}`);
+    if (isError) browserErrors.push(`Console error: ${message.text()}`);
   });
-  context.on('weberror', (event) => problems.push(`Uncaught: ${event.error().stack}`));
+  context.on('weberror', (event) => browserErrors.push(`Uncaught: ${event.error().stack}`));
   await context.route(
     (url) => !LOCAL_URL.test(url.href),
     (route) => {
-      problems.push(`Request outside loopback: ${route.request().url()}`);
+      browserErrors.push(`Request outside loopback: ${route.request().url()}`);
       return route.abort();
     },
   );
@@ -30,7 +30,7 @@ async function watchContext(context: BrowserContext, problems: string[]) {
 export const test = base.extend<{
   /** Translates into the project's language, without the asterisks that mark emphasis. */
   t: TFunction;
-  problems: string[];
+  browserErrors: string[];
   /** A second user's phone. */
   otherPage: Page;
 }>({
@@ -43,19 +43,19 @@ export const test = base.extend<{
     await use(await i18n.init({ ...i18nOptions, lng: locale, postProcess: 'plainText' }));
   },
 
-  problems: [
+  browserErrors: [
     async ({ context }, use) => {
-      const problems: string[] = [];
-      await watchContext(context, problems);
-      await use(problems);
-      expect(problems).toEqual([]);
+      const browserErrors: string[] = [];
+      await watchContext(context, browserErrors);
+      await use(browserErrors);
+      expect(browserErrors).toEqual([]);
     },
     { auto: true },
   ],
 
-  otherPage: async ({ browser, problems }, use) => {
+  otherPage: async ({ browser, browserErrors }, use) => {
     const context = await browser.newContext();
-    await watchContext(context, problems);
+    await watchContext(context, browserErrors);
     await use(await context.newPage());
     await context.close();
   },

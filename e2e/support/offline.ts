@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import { failApi } from './app';
 
-/** The query keys that one visit to Home saves, as they appear in the stored JSON. */
+/** The query keys that opening Home persists, as they appear in the stored JSON. */
 export const HOME_QUERY_KEYS = [
   '["account"]',
   '["analysis","history"]',
   '["routine","current"]',
+  '["routine","dueSteps"]',
   '["stepLogs","recent"]',
   '["stepLogs","adherence"]',
 ];

@@ -7,7 +7,7 @@ import type { Reminders } from './reminders';
 import type { SystemSettings } from './systemSettings';
 import type { TokenStorage } from './tokenStorage';
 
-/** The platform services that an entry point hands to the app. */
+/** The platform services that an entry point passes to the app. */
 export interface Adapters {
   fileSharing: FileSharing;
   haptics: Haptics;

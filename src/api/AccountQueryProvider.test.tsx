@@ -26,7 +26,7 @@ function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Mounts a new provider, which has only the device's storage, and lets it write. */
+/** Mounts a new provider, with an empty memory cache, and waits for its throttled write. */
 async function startApp(content: ReactElement = <AccountPhone />) {
   render(<AccountQueryProvider>{content}</AccountQueryProvider>);
   await advanceTime(0);
@@ -46,7 +46,6 @@ async function restartOffline({ dayCount = 0 } = {}) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   startSession(TEST_SESSION);
 });
 
@@ -76,7 +75,7 @@ describe('offline cache', () => {
     expect(screen.getByText(PHONE)).toBeOnTheScreen();
   });
 
-  it('refreshes data that was cached moments before a restart', async () => {
+  it('refetches restored data that is not yet stale', async () => {
     await cacheAccount();
     screen.unmount();
     fakeApi({ 'GET /me': createAccount({ phone: '+5511990001111' }) });
@@ -142,7 +141,7 @@ describe('reconnection', () => {
     expect(await screen.findByText('+5511990001111')).toBeOnTheScreen();
   });
 
-  it('does not retry a server error by itself', async () => {
+  it('does not retry a server error automatically', async () => {
     const requests = fakeApi({ 'GET /me': createErrorResponse(500, 'internal_error') });
     await startApp();
 

@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useSessionStore } from '@/store/session';
 import { appointmentKeys } from './appointments';
 import { requestApi } from './client';
 import type { Schemas } from './types';
@@ -22,8 +23,10 @@ export const accountQuery = queryOptions({
   meta: { persist: 'essential' },
 });
 
+/** Sends no request while signed out. */
 export function useAccount() {
-  return useQuery(accountQuery);
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+  return useQuery({ ...accountQuery, enabled: isSignedIn });
 }
 
 /** Caches the account that `mutationFn` returns, and invalidates the queries under `dependentKeys`. */
@@ -41,6 +44,12 @@ export function useAccountMutation<Input = void>(
       for (const queryKey of dependentKeys) void queryClient.invalidateQueries({ queryKey });
     },
   });
+}
+
+export function useSaveTimeZone() {
+  return useAccountMutation((timeZone: string) =>
+    requestApi((api) => api.PUT('/me/time-zone', { body: { timeZone } })),
+  );
 }
 
 export function useGrantAnalysisConsent() {

@@ -71,7 +71,6 @@ describe('uploadPhoto under expo/fetch', () => {
   });
 
   it('cancels the native request after 20 seconds', async () => {
-    jest.useFakeTimers();
     mockStartRequest.mockImplementation(
       () =>
         new Promise((_resolve, reject) =>

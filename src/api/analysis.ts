@@ -76,7 +76,7 @@ export function useAnalysisHistory() {
   return useQuery(historyQuery);
 }
 
-/** Starts from the history's copy, so that a result opens at once and offline. */
+/** Takes `initialData` from the cached history, so that a result opens without a request. */
 export function useAnalysis(id: string) {
   const history = useQueryClient().getQueryState(historyQuery.queryKey);
   return useQuery({

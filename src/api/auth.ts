@@ -7,7 +7,7 @@ export function signIn({ token, user }: Schemas['Session']): void {
   startSession({ token, userId: user.id });
 }
 
-/** Sends the SMS code. Calling it again with the same body is the resend. */
+/** Sends the SMS code. A second call with the same body resends it. */
 export function useSignUp() {
   return useMutation({
     mutationFn: (body: Schemas['SignUpRequest']) =>
@@ -53,7 +53,7 @@ export function useChangePassword() {
   });
 }
 
-/** Signs out at once, with or without a connection. A token that was not revoked expires. */
+/** Signs out immediately, with or without a connection. A token that was not revoked expires. */
 export function useSignOut(): () => void {
   const { mutate } = useMutation({
     mutationFn() {

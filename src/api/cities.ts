@@ -4,13 +4,14 @@ import type { Schemas } from './types';
 
 export type City = Schemas['City'];
 
+/** @public */
 export const cityKeys = {
   search: (query: string) => ['cities', query],
 } as const;
 
 const RESULT_COUNT = 30;
 
-/** An empty `query` gives the state capitals. */
+/** An empty `query` returns the state capitals. */
 export function useCitySearch(query: string) {
   return useQuery({
     queryKey: cityKeys.search(query),

@@ -16,7 +16,6 @@ function emitAppState(state: AppStateStatus) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   focusManager.setFocused(true);
   watchConnectivity();
 });
@@ -34,7 +33,7 @@ describe('watchConnectivity', () => {
     expect(onlineManager.isOnline()).toBe(false);
   });
 
-  it('goes online when the network returns and the API answers', async () => {
+  it('goes online when the network returns and the API responds', async () => {
     fakeApi({ 'GET /health': {} });
     await emitNetworkState(false);
 
@@ -61,7 +60,7 @@ describe('watchConnectivity', () => {
     expect(requests).toHaveLength(3);
   });
 
-  it('stops probing once the API answers', async () => {
+  it('stops probing once the API responds', async () => {
     const requests = fakeApi({ 'GET /health': {} });
     onlineManager.setOnline(false);
 

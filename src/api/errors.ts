@@ -1,4 +1,4 @@
-/** The server answered with an error. `errorCode` selects the text that the user sees. */
+/** The API returned an error. `errorCode` selects the text that the user sees. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: number,
@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The server did not answer. */
+/** No response came from the API. */
 export class ConnectionError extends Error {
   constructor(readonly reason: 'unreachable' | 'timeout') {
     super(`The API request failed: ${reason}.`);

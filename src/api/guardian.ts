@@ -3,6 +3,7 @@ import { accountKeys } from './account';
 import { requestApi } from './client';
 import type { Schemas } from './types';
 
+/** @public */
 export const guardianKeys = {
   code: [...accountKeys.all, 'guardianCode'],
 } as const;

@@ -64,7 +64,7 @@ export function useProduct(id: string) {
   });
 }
 
-/** The product as a list showed it, so that its detail can open before the response arrives. */
+/** The product from a cached list, so that its detail can render before the response arrives. */
 export function useCachedProductSummary(id: string): ProductSummary | undefined {
   return useQueryClient()
     .getQueriesData<ProductPages>({ queryKey: productKeys.lists })

@@ -11,6 +11,7 @@ export type PendingReview = Schemas['PendingReview'];
 // These queries hold patients' data, so none of them is persisted on the device.
 const ROOT_KEY = [...appointmentKeys.all, 'professionalArea'];
 
+/** @public */
 export const professionalAreaKeys = {
   all: ROOT_KEY,
   agenda: (date: string) => [...ROOT_KEY, 'agenda', date],
@@ -61,7 +62,7 @@ export function usePendingReviews() {
   });
 }
 
-/** Dropped from memory once unused, because the patient can end the access at any time. */
+/** Removed from the cache once unused, because the patient can revoke the access at any time. */
 export function useSharedAnalysis(id: string) {
   const params = { path: { id } };
   return useQuery({

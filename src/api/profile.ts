@@ -16,7 +16,7 @@ export function useSaveProfile() {
   );
 }
 
-/** Switches the app's language at once, then stores it on the server for SMS messages. */
+/** Switches the app's language immediately, then stores it on the server for SMS messages. */
 export function useChangeLanguage() {
   const queryClient = useQueryClient();
   return useAccountMutation(async (language: Language) => {

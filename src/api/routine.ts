@@ -13,6 +13,7 @@ export const PERIODS = ['am', 'pm'] as const satisfies Period[];
 export const routineKeys = {
   all: ['routine'],
   current: ['routine', 'current'],
+  dueSteps: ['routine', 'dueSteps'],
   alternatives: ({ period, category }: StepKey) => ['routine', 'alternatives', period, category],
 } as const;
 
@@ -40,6 +41,7 @@ function useCacheRoutine() {
   return async (routine: Routine) => {
     await queryClient.cancelQueries(routineQuery);
     queryClient.setQueryData(routineQuery.queryKey, routine);
+    void queryClient.invalidateQueries({ queryKey: routineKeys.dueSteps });
   };
 }
 
@@ -90,7 +92,7 @@ function applyStepOrder(routine: Routine, { period, categories }: StepOrder): Ro
   return { ...routine, steps };
 }
 
-/** Shows the new order at once, and restores the previous one if the request fails. */
+/** Shows the new order optimistically, and restores the previous one if the request fails. */
 export function useReorderSteps() {
   const queryClient = useQueryClient();
   return useMutation({

@@ -5,28 +5,30 @@ import { dequeueStepLogs, getQueuedStepLogs } from '@/store/stepLogQueue';
 import { showToast } from '@/store/toast';
 import { requestApi } from './client';
 import { ApiError } from './errors';
+import { routineKeys } from './routine';
 import { mergeStepLogs, recentStepLogsQuery, type StepLog, stepLogKeys } from './stepLogs';
 
 const MAX_BATCH_SIZE = 100;
 
 /** Statuses that reject the body itself, so sending it again can never succeed. */
-const REFUSAL_STATUS_CODES = [400, 413, 422];
+const REJECTION_STATUS_CODES = [400, 413, 422];
 
 const syncingUserIds = new Set<string>();
 
-/** Resolves to false if the server refuses `items`, and rejects if a retry may succeed. */
+/** Returns false if the server rejects `items`, and throws if a retry may succeed. */
 async function postStepLogs(items: StepLog[]): Promise<boolean> {
   try {
     await requestApi((api) => api.POST('/steplogs', { body: { items } }));
     return true;
   } catch (error) {
-    if (error instanceof ApiError && REFUSAL_STATUS_CODES.includes(error.statusCode)) return false;
+    if (error instanceof ApiError && REJECTION_STATUS_CODES.includes(error.statusCode))
+      return false;
     throw error;
   }
 }
 
 async function cacheStepLogs(queryClient: QueryClient, items: StepLog[]): Promise<void> {
-  // A read that started before the write would remove the ticks from the screen.
+  // A read that started before the write would overwrite `items`.
   await queryClient.cancelQueries(recentStepLogsQuery);
   queryClient.setQueryData(recentStepLogsQuery.queryKey, (logs = []) => mergeStepLogs(logs, items));
 }
@@ -42,7 +44,7 @@ async function drainQueue(userId: string, queryClient: QueryClient): Promise<voi
       await cacheStepLogs(queryClient, items);
       dequeueStepLogs(userId, items.length);
     } else if (items.length > 1) {
-      // Sending one item at a time identifies the refused one.
+      // Sending one item at a time identifies the rejected one.
       batchSize = 1;
     } else {
       dequeueStepLogs(userId, 1);
@@ -51,13 +53,14 @@ async function drainQueue(userId: string, queryClient: QueryClient): Promise<voi
   }
 }
 
-/** Sends the account's queued ticks in order. What cannot be sent now stays in the queue. */
+/** Sends the account's queued step logs in order. Unsent ones stay in the queue. */
 export async function syncStepLogs(userId: string, queryClient: QueryClient): Promise<void> {
   if (syncingUserIds.has(userId)) return;
   syncingUserIds.add(userId);
   try {
     await drainQueue(userId, queryClient);
     void queryClient.invalidateQueries({ queryKey: stepLogKeys.all });
+    void queryClient.invalidateQueries({ queryKey: routineKeys.dueSteps });
   } catch {
     // The failure is temporary, and `RoutineSync` calls again.
   } finally {

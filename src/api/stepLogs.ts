@@ -1,10 +1,15 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { getStepDate, getWeekDates } from '@/domain/schedule';
+import { addDaysToDate } from '@/domain/dates';
+import { getStepDate, WEEK_DAY_COUNT } from '@/domain/schedule';
 import { useQueuedStepLogs } from '@/store/stepLogQueue';
 import { MAX_PAGE_SIZE, requestApi } from './client';
+import { routineKeys } from './routine';
 import type { Schemas } from './types';
 
 export type StepLog = Schemas['StepLog'];
+
+/** The longest range that `GET /steplogs/due-steps` accepts. */
+const MAX_DUE_STEPS_DAY_COUNT = 31;
 
 export const stepLogKeys = {
   all: ['stepLogs'],
@@ -12,19 +17,24 @@ export const stepLogKeys = {
   adherence: ['stepLogs', 'adherence'],
 } as const;
 
-const getStepLogKey = ({ date, period, category }: StepLog) => `${date} ${period} ${category}`;
+const getStepLogId = ({ date, period, category }: StepLog) => `${date} ${period} ${category}`;
 
 /** Keeps one step log per date, period and category: the one that comes last. */
 export function mergeStepLogs(savedLogs: StepLog[], newerLogs: StepLog[]): StepLog[] {
   const logs = [...savedLogs, ...newerLogs];
-  return [...new Map(logs.map((log) => [getStepLogKey(log), log])).values()];
+  return [...new Map(logs.map((log) => [getStepLogId(log), log])).values()];
+}
+
+/** The first date that either period's week can show. */
+function getWeekStartDate(): string {
+  return addDaysToDate(getStepDate('pm', new Date()), 1 - WEEK_DAY_COUNT);
 }
 
 // The key holds no date, so the cached week is still found when the app opens offline days later.
 export const recentStepLogsQuery = queryOptions({
   queryKey: stepLogKeys.recent,
   async queryFn({ signal }): Promise<StepLog[]> {
-    const [from] = getWeekDates(getStepDate('pm', new Date()));
+    const from = getWeekStartDate();
     // A week of both periods has fewer step logs than one page holds.
     const params = { query: { from, limit: MAX_PAGE_SIZE } };
     return (await requestApi((api) => api.GET('/steplogs', { params }), { signal })).items;
@@ -32,10 +42,24 @@ export const recentStepLogsQuery = queryOptions({
   meta: { persist: 'essential' },
 });
 
-/** The steps ticked in the last seven days, including the ticks that are still queued. */
+/** The step logs of the last seven days with `done` set, including the queued ones. */
 export function useDoneStepLogs(): StepLog[] {
   const { data: savedLogs = [] } = useQuery(recentStepLogsQuery);
   return mergeStepLogs(savedLogs, useQueuedStepLogs()).filter((log) => log.done);
+}
+
+/** The steps due on each date from the last week on. Later dates keep the week correct offline. */
+export function useDueSteps() {
+  return useQuery({
+    queryKey: routineKeys.dueSteps,
+    queryFn({ signal }) {
+      const from = getWeekStartDate();
+      const params = { query: { from, to: addDaysToDate(from, MAX_DUE_STEPS_DAY_COUNT - 1) } };
+      return requestApi((api) => api.GET('/steplogs/due-steps', { params }), { signal });
+    },
+    select: ({ days }) => days,
+    meta: { persist: 'essential' },
+  });
 }
 
 /** Holds every day, so that any two dates can be compared offline. */

@@ -23,7 +23,7 @@ describe('getApiUrl', () => {
     expect(getApiUrl()).toBe('http://laptop.example:3000');
   });
 
-  it('names the missing variable in a release build', () => {
+  it("throws an error with the variable's name in a release build", () => {
     expect(getApiUrl).toThrow('EXPO_PUBLIC_API_URL');
   });
 });

@@ -10,7 +10,6 @@ const shareMock = jest.mocked(shareAsync);
 const getSharedFile = () => new File(shareMock.mock.lastCall?.[0] ?? '');
 
 beforeEach(() => {
-  jest.useFakeTimers();
   shareMock.mockReset();
 });
 

@@ -1,23 +1,41 @@
-import { describe, expect, it, jest } from '@jest/globals';
-import * as ExpoHaptics from 'expo-haptics';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { deviceHaptics } from './haptics';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  selectionAsync: jest.fn(async () => undefined),
-  impactAsync: jest.fn(async () => undefined),
-  notificationAsync: jest.fn(async () => undefined),
-}));
+const mockMotor = { isPresent: true, playedPatterns: [] as string[] };
+
+jest.mock('expo-haptics', () => {
+  async function playPattern(pattern: string) {
+    if (!mockMotor.isPresent) throw new Error('The device has no vibration motor.');
+    mockMotor.playedPatterns.push(pattern);
+  }
+  return {
+    ...jest.requireActual<object>('expo-haptics'),
+    selectionAsync: () => playPattern('selection'),
+    impactAsync: (style: string) => playPattern(`impact ${style}`),
+    notificationAsync: (type: string) => playPattern(`notification ${type}`),
+  };
+});
+
+beforeEach(() => {
+  Object.assign(mockMotor, { isPresent: true, playedPatterns: [] });
+});
 
 describe('deviceHaptics', () => {
-  it.each([
-    ['selection', ExpoHaptics.selectionAsync, []],
-    ['light', ExpoHaptics.impactAsync, ['light']],
-    ['medium', ExpoHaptics.impactAsync, ['medium']],
-    ['success', ExpoHaptics.notificationAsync, ['success']],
-  ])('plays the %s effect', (effect, nativeFunction, expectedArguments) => {
-    deviceHaptics.play(effect);
+  it('plays a different pattern for each effect', () => {
+    for (const effect of ['selection', 'light', 'medium', 'success'] as const) {
+      deviceHaptics.play(effect);
+    }
 
-    expect(nativeFunction).toHaveBeenLastCalledWith(...expectedArguments);
+    expect(new Set(mockMotor.playedPatterns).size).toBe(4);
+  });
+
+  // Jest fails a test that leaves an unhandled rejection.
+  it('ignores the rejection of a device without a vibration motor', async () => {
+    mockMotor.isPresent = false;
+
+    deviceHaptics.play('light');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(mockMotor.playedPatterns).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { MapPin } from '@/adapters/map';
 import { deviceMap } from './map';
 
-// The clustering library runs as it is; only the native views are replaced.
+// Only the native views are mocked, so the real clustering library runs.
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual<typeof import('react-native')>('react-native');
   return { __esModule: true, default: View, Marker: View, Polyline: View };

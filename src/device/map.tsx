@@ -36,13 +36,13 @@ function PinMarker({ pin, isSelected, onPress, coordinate }: PinMarkerProps) {
 
 function PinMap({ initialRegion, pins, selectedPinId, onSelectPin, bottomPadding }: PinMapProps) {
   // Android throws on padding that is set before its map has loaded.
-  const [acceptsPadding, setAcceptsPadding] = useState(Platform.OS === 'ios');
+  const [canSetPadding, setCanSetPadding] = useState(Platform.OS === 'ios');
   return (
     <ClusteredMapView
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
-      onMapReady={() => setAcceptsPadding(true)}
-      mapPadding={acceptsPadding ? { top: 0, left: 0, right: 0, bottom: bottomPadding } : undefined}
+      onMapReady={() => setCanSetPadding(true)}
+      mapPadding={canSetPadding ? { top: 0, left: 0, right: 0, bottom: bottomPadding } : undefined}
       radius={CLUSTER_RADIUS}
       clusterColor={colors.accent}
       clusterTextColor={colors.onDark}

@@ -34,7 +34,7 @@ describe('devicePhotoFiles', () => {
   });
 
   it.each(['Camera', 'ImageManipulator', 'ImagePicker'])(
-    'deletes a file left in %s',
+    'deletes a leftover file in %s',
     async (name) => {
       const file = createCacheFile(name);
 

@@ -1,60 +1,84 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import {
+  createNotificationState,
+  getForegroundBehavior,
+  notificationState,
+} from '@test/notificationLibrary';
 import { deviceReminders } from './reminders';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual<object>('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual<object>('expo-notifications/build/NotificationChannelManager.types'),
-  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-}));
+jest.mock(
+  'expo-notifications',
+  () =>
+    jest.requireActual<typeof import('@test/notificationLibrary')>('@test/notificationLibrary')
+      .fakeNotifications,
+);
 
-const [foregroundHandler] = jest.mocked(Notifications.setNotificationHandler).mock.calls[0];
+const MORNING = { id: 'routine-am', hour: 7, minute: 5, title: 'Bom dia', body: 'Hora da rotina' };
+
+const listScheduled = () => [...notificationState.scheduled.values()];
 
 beforeEach(() => {
-  jest.clearAllMocks();
+  Object.assign(notificationState, createNotificationState());
 });
 
-describe('deviceReminders', () => {
-  it('reads the permission without prompting', async () => {
+describe('permission', () => {
+  it('shows no prompt when the permission is read', async () => {
+    await deviceReminders.hasPermission();
+
+    expect(notificationState.promptCount).toBe(0);
+  });
+
+  it('has the permission after the user accepts the prompt', async () => {
+    await deviceReminders.requestPermission();
+
     expect(await deviceReminders.hasPermission()).toBe(true);
-    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it('shows a reminder that fires while the app is open', async () => {
-    expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
-  });
+  it('returns false when the user denies the prompt', async () => {
+    notificationState.isPromptAccepted = false;
 
-  it('reports a refused prompt', async () => {
     expect(await deviceReminders.requestPermission()).toBe(false);
   });
 
-  it('creates a named channel for the prompt, on Android only', async () => {
+  it('creates a named channel on Android only', async () => {
     await deviceReminders.requestPermission();
 
-    const channels = jest.mocked(Notifications.setNotificationChannelAsync).mock.calls;
-    const expectedNames = Platform.OS === 'android' ? ['Lembretes'] : [];
-    expect(channels.map(([, channel]) => channel.name)).toEqual(expectedNames);
+    const channelNames = [...notificationState.channels.values()].map(({ name }) => name);
+    expect(channelNames).toEqual(Platform.OS === 'android' ? ['Lembretes'] : []);
+  });
+});
+
+describe('scheduling', () => {
+  it("repeats daily at the reminder's time", async () => {
+    await deviceReminders.schedule(MORNING);
+
+    expect(listScheduled()).toMatchObject([
+      {
+        content: { title: 'Bom dia', body: 'Hora da rotina' },
+        trigger: { type: 'daily', channelId: 'routine-reminders', hour: 7, minute: 5 },
+      },
+    ]);
   });
 
-  it("schedules a daily notification under the reminder's id", async () => {
-    await deviceReminders.schedule({ id: 'routine-am', hour: 7, minute: 5, title: 'A', body: 'B' });
+  it('replaces a reminder that has the same id', async () => {
+    await deviceReminders.schedule(MORNING);
 
-    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-      identifier: 'routine-am',
-      content: { title: 'A', body: 'B' },
-      trigger: { type: 'daily', channelId: 'routine-reminders', hour: 7, minute: 5 },
-    });
+    await deviceReminders.schedule({ ...MORNING, hour: 8 });
+
+    expect(listScheduled()).toMatchObject([{ trigger: { hour: 8 } }]);
   });
 
-  it('cancels by id', async () => {
+  it('cancels only the reminder with the given id', async () => {
+    await deviceReminders.schedule(MORNING);
+    await deviceReminders.schedule({ ...MORNING, id: 'routine-pm', hour: 21 });
+
     await deviceReminders.cancel('routine-am');
 
-    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('routine-am');
+    expect(listScheduled()).toMatchObject([{ trigger: { hour: 21 } }]);
+  });
+
+  it('shows a banner while the app is in the foreground', async () => {
+    expect(await getForegroundBehavior()).toMatchObject({ shouldShowBanner: true });
   });
 });

@@ -1,16 +1,21 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import * as SecureStore from 'expo-secure-store';
 import { deviceTokenStorage } from './tokenStorage';
 
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
-    deleteItemAsync: async (key) => void items.delete(key),
-  };
-});
+const mockKeychain = new Map();
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
+  getItemAsync: async (key) => mockKeychain.get(key)?.value ?? null,
+  setItemAsync: async (key, value, options) => void mockKeychain.set(key, { value, ...options }),
+  deleteItemAsync: async (key) => void mockKeychain.delete(key),
+}));
+
+/** iOS copies every keychain item to another device, except those marked as this device's only. */
+function restoreBackupOnAnotherDevice() {
+  for (const [key, item] of mockKeychain) {
+    if (item.keychainAccessible === 'this-device-only') mockKeychain.delete(key);
+  }
+}
 
 describe('deviceTokenStorage', () => {
   it('reads the value that it wrote', async () => {
@@ -30,8 +35,8 @@ describe('deviceTokenStorage', () => {
   it('keeps the value out of device backups', async () => {
     await deviceTokenStorage.write('session');
 
-    expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), 'session', {
-      keychainAccessible: 'this-device-only',
-    });
+    restoreBackupOnAnotherDevice();
+
+    expect(await deviceTokenStorage.read()).toBeNull();
   });
 });

@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 
 export type GuardianMode = Schemas['Guardian']['mode'];
 
-// The server enforces these ages. The app needs them to choose a step before it sends anything.
+// The server enforces these ages. The app needs them to choose a step before it sends a request.
 export const MINIMUM_AGE = 13;
 const ACKNOWLEDGEMENT_AGE = 16;
 export const ADULT_AGE = 18;

@@ -17,18 +17,21 @@ describe('compareMetric', () => {
     [40, 33, 'stable'],
     [40, 48, 'worsened'],
     [40, 32, 'improved'],
-  ])('reads a severity from %i to %i, with a noise of 7, as %s', (before, after, expectedTrend) => {
-    const change = compareMetric(createAcneAnalysis(before), createAcneAnalysis(after), 'acne');
+  ])(
+    'classifies a severity from %i to %i, with a noise of 7, as %s',
+    (before, after, expectedTrend) => {
+      const change = compareMetric(createAcneAnalysis(before), createAcneAnalysis(after), 'acne');
 
-    expect(change?.trend).toBe(expectedTrend);
-  });
+      expect(change?.trend).toBe(expectedTrend);
+    },
+  );
 
   it.each([
     ['texture', 60, 80, 'improved'],
     ['texture', 80, 60, 'worsened'],
     ['oiliness', 60, 80, 'changed'],
     ['oiliness', 80, 60, 'changed'],
-  ] as const)('reads %s from %i to %i as %s', (key, before, after, expectedTrend) => {
+  ] as const)('classifies %s from %i to %i as %s', (key, before, after, expectedTrend) => {
     const change = compareMetric(
       createAnalysis({ [key]: before }),
       createAnalysis({ [key]: after }),
@@ -56,14 +59,14 @@ describe('compareMetric', () => {
 });
 
 describe('compareAnalyses', () => {
-  it('puts the largest change first', () => {
+  it('sorts the largest change first', () => {
     const earlier = createAnalysis({ texture: 60, severities: { pores: 50 } });
     const later = createAnalysis({ texture: 70, severities: { pores: 20 } });
 
     expect(compareAnalyses(earlier, later)[0]).toMatchObject({ metricKey: 'pores', delta: -30 });
   });
 
-  it('puts a small change beyond its noise before a larger one within its noise', () => {
+  it('sorts a small change beyond its noise before a larger one within its noise', () => {
     const earlier = createAnalysis({ texture: 50, severities: { pores: 50 } });
     const later = createAnalysis({ texture: 70, severities: { pores: 40 } });
     later.measurementNoise.texture = 25;
@@ -79,7 +82,7 @@ describe('getOverallTrend', () => {
     [{ texture: 50, oiliness: 50, severities: { acne: 70 } }, 'worsened'],
     [{ texture: 70, oiliness: 50, severities: { acne: 70 } }, 'changed'],
     [{ texture: 50, oiliness: 80, severities: { acne: 50 } }, 'changed'],
-  ])('reads a move from 50 to %j as %s', (scores, expectedTrend) => {
+  ])('classifies a change from 50 to %j as %s', (scores, expectedTrend) => {
     const earlier = createAnalysis({ texture: 50, oiliness: 50, severities: { acne: 50 } });
 
     expect(getOverallTrend(compareAnalyses(earlier, createAnalysis(scores)))).toBe(expectedTrend);
@@ -118,7 +121,7 @@ describe('compareWithPrevious', () => {
     expect(compareWithPrevious(latest, history)?.[0]).toMatchObject({ before: 50, after: 30 });
   });
 
-  it('finds nothing to compare after a change of model version', () => {
+  it('returns undefined after a change of model version', () => {
     const latest = createAnalysis({ modelVersion: '2' });
     const history = [latest, createAnalysis({ modelVersion: '1' })];
 

@@ -87,14 +87,14 @@ export function getOverallTrend(changes: MetricChange[]): Trend {
   return trends.has('changed') ? 'changed' : 'stable';
 }
 
-/** Why two analyses may differ even on unchanged skin, or undefined if they were measured alike. */
+/** The field in which the two measurement methods differ, or undefined if they are equal. */
 export function getMethodDifference(left: Analysis, right: Analysis) {
   if (left.source !== right.source) return 'source';
   if (left.modelVersion !== right.modelVersion) return 'modelVersion';
   return undefined;
 }
 
-/** The changes since the last earlier analysis measured alike. `history` is newest first. */
+/** The changes since the previous analysis with the same method. `history` is newest first. */
 export function compareWithPrevious(analysis: Analysis, history: Analysis[]) {
   const previous = history
     .slice(history.indexOf(analysis) + 1)

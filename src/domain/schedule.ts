@@ -2,14 +2,14 @@ import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import type { Schemas } from '@/api/types';
-import { toIsoDate } from './dates';
+import { addDaysToDate, toIsoDate } from './dates';
 
 type Period = Schemas['Period'];
 type RoutineStep = Schemas['RoutineStep'];
 
-const MORNING_START_HOUR = 4;
+export const MORNING_START_HOUR = 4;
 const NIGHT_START_HOUR = 17;
-const WEEK_DAY_COUNT = 7;
+export const WEEK_DAY_COUNT = 7;
 
 function getPeriodOfHour(hour: number): Period {
   return hour >= MORNING_START_HOUR && hour < NIGHT_START_HOUR ? 'am' : 'pm';
@@ -25,7 +25,7 @@ export function getPeriodHours(period: Period): number[] {
   return hours.filter((hour) => getPeriodOfHour(hour) === period);
 }
 
-/** The device's date that a tick counts for. A night step before 04:00 belongs to the day before. */
+/** A step log's date, in the device's zone. A night step before 04:00 belongs to the day before. */
 export function getStepDate(period: Period, now: Date): string {
   const isAfterMidnight = period === 'pm' && now.getHours() < MORNING_START_HOUR;
   return toIsoDate(isAfterMidnight ? subDays(now, 1) : now);
@@ -34,7 +34,7 @@ export function getStepDate(period: Period, now: Date): string {
 /** The seven dates that end on `lastDate`, oldest first. */
 export function getWeekDates(lastDate: string): string[] {
   return Array.from({ length: WEEK_DAY_COUNT }, (_, index) =>
-    toIsoDate(subDays(parseISO(lastDate), WEEK_DAY_COUNT - 1 - index)),
+    addDaysToDate(lastDate, index + 1 - WEEK_DAY_COUNT),
   );
 }
 

@@ -3,7 +3,7 @@ import { useErrorMessage } from './useErrorMessage';
 
 /**
  * Returns a function that reports the outcome of a list item's action. It uses a toast, because the
- * refreshed list may no longer hold the item, whether the action succeeded or was refused.
+ * refreshed list may no longer hold the item, whether the action succeeded or was rejected.
  */
 export function useActionToast() {
   const getErrorMessage = useErrorMessage();

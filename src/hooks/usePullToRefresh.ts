@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 /** Props for a `RefreshControl` or list, whose spinner ignores background refetches. */
-export function usePullToRefresh(refresh?: () => Promise<unknown>) {
+export function usePullToRefresh(refetchData?: () => Promise<unknown>) {
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = () => {
     setRefreshing(true);
-    void refresh?.().finally(() => setRefreshing(false));
+    void refetchData?.().finally(() => setRefreshing(false));
   };
   return { refreshing, onRefresh };
 }

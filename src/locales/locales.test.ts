@@ -37,7 +37,7 @@ const DIAGNOSIS_TERMS = {
   ],
 };
 
-// `\b` knows only ASCII letters, so it would end a word at an accent.
+// `\b` matches only ASCII letters, so it would end a word at an accent.
 const DIAGNOSIS_TERM = new RegExp(
   `(?<!\\p{L})(${Object.values(DIAGNOSIS_TERMS).flat().join('|')})(?!\\p{L})`,
   'iu',

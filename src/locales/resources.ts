@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-/** Each feature names its own error codes; `apiErrors` gathers them for `useErrorMessage`. */
+/** Each feature declares its own error codes; `apiErrors` merges them for `useErrorMessage`. */
 function withApiErrors(features: typeof ptBR | typeof en) {
   const errorSections = Object.values(features).map((feature) =>
     'errors' in feature ? feature.errors : {},

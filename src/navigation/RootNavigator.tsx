@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { type Account, accountQuery } from '@/api/account';
+import { type Account, useAccount } from '@/api/account';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SheetHost } from '@/components/ui/SheetHost';
@@ -28,7 +27,7 @@ const navigationTheme = {
   colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent },
 };
 
-/** The account's state decides which screens exist; the first one is shown. */
+/** The screens available in the account's state. The first one is the initial route. */
 function getAccountScreens(account: Account): ReactNode {
   if (account.status === 'pending_guardian') {
     return (
@@ -56,7 +55,7 @@ function getAccountScreens(account: Account): ReactNode {
 
 export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.session !== null);
-  const query = useQuery({ ...accountQuery, enabled: isSignedIn });
+  const query = useAccount();
 
   if (isSignedIn && !query.data) {
     return (

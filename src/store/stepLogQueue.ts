@@ -9,7 +9,7 @@ type StepLog = Schemas['StepLog'];
 const EMPTY_QUEUE: StepLog[] = [];
 
 /**
- * The ticks that the server has not acknowledged, oldest first. They are stored apart from the
+ * The step logs that the server has not acknowledged, oldest first. They are stored outside the
  * query cache, which is discarded when a session ends and when the app is updated.
  */
 const useQueueStore = create(

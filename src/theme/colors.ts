@@ -6,7 +6,7 @@ export const colors = {
 
   text: '#080A0F',
   textSecondary: '#5D6673',
-  /** For graphics only: it misses 4.5:1 as text. */
+  /** For graphics only: its contrast as text is below 4.5:1. */
   accentGraphic: '#147CFF',
   accent: '#075FD1',
   accentDeep: '#0A4DA1',

@@ -8,7 +8,7 @@ import { getBirthDateFormat } from './fieldSchemas';
 
 const DATE_MASK = [/\d/, /\d/, '/', /\d/, /\d/, '/', /\d/, /\d/, /\d/, /\d/];
 
-/** Spells out the date once it is complete, so that a swapped day and month is noticed. */
+/** Shows a complete date in full, so that the user can detect a swapped day and month. */
 export function BirthDateField<Values extends FieldValues>({ hint, ...props }: FieldProps<Values>) {
   const { t } = useTranslation();
   const text = useWatch({ control: props.control, name: props.name });

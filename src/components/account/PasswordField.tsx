@@ -5,8 +5,8 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
+import { TEXT_LIMITS } from '@/domain/textLimits';
 import type { FieldProps } from './fieldProps';
-import { MIN_PASSWORD_LENGTH } from './fieldSchemas';
 
 export function PasswordField<Values extends FieldValues>({
   isNew,
@@ -17,7 +17,9 @@ export function PasswordField<Values extends FieldValues>({
   return (
     <FormTextField
       label={t('auth.fields.password')}
-      hint={isNew ? t('auth.fields.passwordHint', { count: MIN_PASSWORD_LENGTH }) : undefined}
+      hint={
+        isNew ? t('auth.fields.passwordHint', { count: TEXT_LIMITS.password.minLength }) : undefined
+      }
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}

@@ -24,17 +24,17 @@ function useCountdown(durationSeconds: number) {
     const timer = setInterval(() => setCurrentTime(Date.now()), 1000);
     return () => clearInterval(timer);
   }, [isRunning]);
-  return { remainingSeconds, restart: () => setStartTime(Date.now()) };
+  return { remainingSeconds, restartCountdown: () => setStartTime(Date.now()) };
 }
 
 /** Counts down from its mount and from each resend, then offers to call `onResend`. */
 export function ResendButton({ onResend }: { onResend: () => Promise<unknown> }) {
   const { t } = useTranslation();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
-  const resend = useMutation({
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const resendCode = useMutation({
     mutationFn: onResend,
     onSuccess() {
-      restart();
+      restartCountdown();
       showToast(t('auth.smsCode.resent'));
     },
   });
@@ -54,10 +54,10 @@ export function ResendButton({ onResend }: { onResend: () => Promise<unknown> })
         variant="link"
         isCompact
         label={t('auth.smsCode.resend')}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate()}
+        isLoading={resendCode.isPending}
+        onPress={() => resendCode.mutate()}
       />
-      <ErrorNotice error={resend.error} />
+      <ErrorNotice error={resendCode.error} />
     </Column>
   );
 }

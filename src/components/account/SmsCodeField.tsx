@@ -13,7 +13,7 @@ interface SmsCodeFieldProps<Values extends FieldValues> extends UseControllerPro
   onComplete: () => void;
 }
 
-/** One input lies over the six cells, so that autofill, paste and screen readers see one field. */
+/** One input overlays the six cells, so that autofill, paste and screen readers get one field. */
 export function SmsCodeField<Values extends FieldValues>({
   autoFocus,
   onComplete,

@@ -29,7 +29,7 @@ describe('isExistingDate', () => {
     ['20/13/1995', false],
     ['20/03/0095', false],
     ['20/03/95', false],
-  ])('for %s is %s', (text, expected) => {
+  ])('for %s returns %s', (text, expected) => {
     expect(isExistingDate(text)).toBe(expected);
   });
 });

@@ -2,10 +2,9 @@ import type { TFunction } from 'i18next';
 import * as v from 'valibot';
 import { getAge, getServerDate } from '@/domain/age';
 import { normalizePhone } from '@/domain/phone';
+import { TEXT_LIMITS } from '@/domain/textLimits';
 import { isExistingDate, isMonthFirst, toIsoBirthDate } from './birthDateText';
 
-export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
 export const SMS_CODE_LENGTH = 6;
 const MAXIMUM_AGE = 120;
 
@@ -16,8 +15,8 @@ export function getBirthDateFormat(t: TFunction): string {
 /** The rules of the fields that several account forms share, with translated messages. */
 export function createFieldSchemas(t: TFunction) {
   const maxPasswordLength = v.maxLength<string, number, string>(
-    MAX_PASSWORD_LENGTH,
-    t('auth.fields.passwordTooLong', { count: MAX_PASSWORD_LENGTH }),
+    TEXT_LIMITS.password.maxLength,
+    t('auth.fields.passwordTooLong', { count: TEXT_LIMITS.password.maxLength }),
   );
   return {
     phone: v.pipe(
@@ -32,8 +31,8 @@ export function createFieldSchemas(t: TFunction) {
     newPassword: v.pipe(
       v.string(),
       v.minLength(
-        MIN_PASSWORD_LENGTH,
-        t('auth.fields.passwordTooShort', { count: MIN_PASSWORD_LENGTH }),
+        TEXT_LIMITS.password.minLength,
+        t('auth.fields.passwordTooShort', { count: TEXT_LIMITS.password.minLength }),
       ),
       maxPasswordLength,
     ),

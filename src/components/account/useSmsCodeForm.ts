@@ -6,15 +6,15 @@ import * as v from 'valibot';
 import { ApiError } from '@/api/errors';
 import { createFieldSchemas } from './fieldSchemas';
 
-/** A form whose one field is an SMS code. A code that the server refuses is cleared. */
+/** A form whose one field is an SMS code. A code that the server rejects is cleared. */
 export function useSmsCodeForm(confirmation: UseMutationResult<unknown, Error, string>) {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { code: '' },
     resolver: valibotResolver(v.object({ code: createFieldSchemas(t).smsCode })),
   });
-  const submit = handleSubmit(({ code }) =>
+  const submitCode = handleSubmit(({ code }) =>
     confirmation.mutate(code, { onError: (error) => error instanceof ApiError && reset() }),
   );
-  return { control, submit };
+  return { control, submitCode };
 }

@@ -5,7 +5,7 @@ import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { isConcernKey, type MetricChange, type MetricKey, type Trend } from '@/domain/comparison';
 import type { Tone } from '@/theme';
 
-/** Colour tells whether a change is good; the icon tells only which way the number moved. */
+/** The colour shows the trend; the icon shows only the sign of the change. */
 export const TREND_TONES = {
   stable: 'neutral',
   improved: 'success',

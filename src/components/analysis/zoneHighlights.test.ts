@@ -4,7 +4,7 @@ import { concernColors } from '@/theme';
 import { getZoneHighlights } from './zoneHighlights';
 
 describe('getZoneHighlights', () => {
-  it('leaves out a zone far below the most intense one', () => {
+  it('omits a zone below 60% of the highest intensity', () => {
     const concern = createConcern({
       zones: [
         { zone: 'forehead', intensity: 10 },

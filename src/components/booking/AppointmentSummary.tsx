@@ -33,7 +33,7 @@ interface AppointmentSummaryProps {
   trailing?: ReactNode;
 }
 
-/** When, with whom, and how an appointment stands. */
+/** An appointment's start, other party and status. */
 export function AppointmentSummary(props: AppointmentSummaryProps) {
   const { start, name, detail, status, trailing } = props;
   const { t } = useTranslation();

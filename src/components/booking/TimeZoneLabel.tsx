@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { formatForeignOffset, type LocalStart } from '@/formatting/slots';
 
-/** Says that `start` is on the professional's clock. Renders nothing when the device's agrees. */
+/** Shows the professional's UTC offset. Renders nothing when it equals the device's. */
 export function TimeZoneLabel({ start }: { start: LocalStart }) {
   const { t } = useTranslation();
   const offset = formatForeignOffset(start);

@@ -34,7 +34,7 @@ it('replaces the artwork once the photo has loaded', () => {
   expect(queryArtwork()).toBeNull();
 });
 
-it('returns to the artwork when it is reused for another product', () => {
+it('shows the artwork again when the component is reused for another product', () => {
   render(createImage('https://example.com/a.jpg'));
   sendPhotoEvent('load');
 

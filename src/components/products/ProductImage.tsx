@@ -19,7 +19,7 @@ interface ProductImageProps {
 /** Shows the artwork until the product's photo has loaded, so a missing or failed one needs no state. */
 export function ProductImage({ product, size, variant = 'tile' }: ProductImageProps) {
   const { brand, category, imageUrl } = product;
-  // The address, and not a flag, because a list reuses this component for other products.
+  // A URL, not a boolean, because a list reuses this component for other products.
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const palette = getPackagePalette(brand);
   const hasPhoto = loadedUrl === imageUrl;

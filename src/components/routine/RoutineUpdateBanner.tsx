@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/api/routine';
 import { Notice } from '@/components/ui/Notice';
 
-/** Opens what changed and why. Renders nothing once the user has seen the update. */
+/** Links to the routine's changes. Renders nothing once the user has seen the update. */
 export function RoutineUpdateBanner({ routine }: { routine: Routine }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

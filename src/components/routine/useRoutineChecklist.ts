@@ -10,10 +10,10 @@ export interface ChecklistItem {
   isDone: boolean;
   /** The step is not due today, and is not counted. */
   isRestDay: boolean;
-  toggle: () => void;
+  toggleDone: () => void;
 }
 
-/** Today's steps of `selectedPeriod`, or of the current period, with their ticks. */
+/** Today's steps of `selectedPeriod`, or of the current period, with their done state. */
 export function useRoutineChecklist(routine: Routine, selectedPeriod?: Period) {
   const { haptics } = useAdapters();
   const now = useCurrentMinute();
@@ -47,7 +47,7 @@ export function useRoutineChecklist(routine: Routine, selectedPeriod?: Period) {
     step,
     isDone: isDone(step),
     isRestDay: isRestDay(step, date),
-    toggle: () => toggleStep(step),
+    toggleDone: () => toggleStep(step),
   }));
   const dueCount = dueSteps.length;
   return { period, date, items, doneCount, dueCount, isComplete: doneCount === dueCount };

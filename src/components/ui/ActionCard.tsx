@@ -16,7 +16,7 @@ interface ActionCardProps {
   children: ReactNode;
 }
 
-/** Explains one thing that the user can do with their data, above the button that does it. */
+/** A card that describes one action, above its buttons. */
 export function ActionCard({ icon, tone, title, badge, body, children }: ActionCardProps) {
   return (
     <Card>

@@ -2,7 +2,7 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '@/theme';
 
-/** The mark of a choice. The control around it carries the role and the state. */
+/** The checked indicator. The parent control sets the accessibility role and state. */
 export function CheckCircle({ isChecked }: { isChecked: boolean }) {
   return (
     <View style={[styles.circle, isChecked && styles.checked]}>

@@ -48,7 +48,7 @@ export function Chip({
   );
 }
 
-/** One scrolling line of chips that runs through the screen's gutters. */
+/** A horizontal list of chips that extends into the screen's gutters. */
 export function ChipScroller({ children }: PropsWithChildren) {
   return (
     <ScrollView

@@ -28,7 +28,7 @@ describe('ConfirmSheet', () => {
     expect(onConfirm).toHaveBeenCalledTimes(1);
   });
 
-  it('says that the action needs a connection after a connection error', async () => {
+  it('shows the connection error', async () => {
     renderSheet({ error: new ConnectionError('unreachable') });
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/precisa de conexão/);

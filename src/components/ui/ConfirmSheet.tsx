@@ -16,11 +16,11 @@ interface ConfirmSheetProps {
   error?: unknown;
   onConfirm: () => void;
   onClose: () => void;
-  /** A further choice, shown below the message. */
+  /** An additional option, shown below the message. */
   children?: ReactNode;
 }
 
-/** Asks before a destructive action. */
+/** Requires confirmation of a destructive action. */
 export function ConfirmSheet({
   isOpen,
   title,

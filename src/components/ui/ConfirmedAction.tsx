@@ -9,8 +9,8 @@ interface ConfirmedActionProps {
   confirmLabel: string;
   successMessage: string;
   runAction: () => Promise<unknown>;
-  /** Renders the control that asks the question. */
-  children: (ask: () => void) => ReactNode;
+  /** Renders the control that opens the confirmation sheet. */
+  children: (openConfirmation: () => void) => ReactNode;
 }
 
 /** A list item's destructive action, which runs only after the user confirms it. */
@@ -18,9 +18,9 @@ export function ConfirmedAction(props: ConfirmedActionProps) {
   const { successMessage, runAction, children, ...texts } = props;
   const { t } = useTranslation();
   const reportOutcome = useActionToast();
-  const [step, setStep] = useState<'idle' | 'asking' | 'running'>('idle');
+  const [step, setStep] = useState<'idle' | 'confirming' | 'running'>('idle');
 
-  const confirm = async () => {
+  const confirmAction = async () => {
     setStep('running');
     await reportOutcome(runAction(), successMessage);
     setStep('idle');
@@ -28,13 +28,13 @@ export function ConfirmedAction(props: ConfirmedActionProps) {
 
   return (
     <>
-      {children(() => setStep('asking'))}
+      {children(() => setStep('confirming'))}
       <ConfirmSheet
         {...texts}
         isOpen={step !== 'idle'}
         cancelLabel={t('common.back')}
         isLoading={step === 'running'}
-        onConfirm={confirm}
+        onConfirm={confirmAction}
         onClose={() => setStep('idle')}
       />
     </>

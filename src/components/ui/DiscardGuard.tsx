@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the user leaves a screen that holds unsent text. */
+/** Requires confirmation before leaving the screen while `hasUnsentText` is true. */
 export function DiscardGuard({ hasUnsentText }: { hasUnsentText: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { Notice } from './Notice';
 
-/** Says why an action failed. Renders nothing while `error` is null. */
+/** Shows the message of a failed action's `error`. Renders nothing while `error` is null. */
 export function ErrorNotice({ error }: { error: unknown }) {
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : undefined;

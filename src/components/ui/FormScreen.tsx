@@ -32,7 +32,7 @@ export interface FormProps<Values> {
 interface FormScreenProps {
   /** `null` on the first screen of a stack. */
   header?: ReactNode;
-  /** The illustration's badge. A short screen has no illustration, because the fields need the room. */
+  /** The illustration's badge. A short screen has no illustration, because the fields need the space. */
   icon: Icon;
   title: string;
   description: string;
@@ -42,7 +42,7 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-/** The layout of every account form. Its button and request error stay above the keyboard. */
+/** The layout of a short form. Its button and request error stay above the keyboard. */
 export function FormScreen({
   header = <BackHeader />,
   icon,

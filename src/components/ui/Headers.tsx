@@ -64,7 +64,7 @@ export function BackHeader({ title, onBack, children }: BackHeaderProps) {
   );
 }
 
-/** The question or statement that opens a form screen. */
+/** The heading and description at the top of a form screen. */
 export function PageTitle({ title, description }: { title: string; description?: string }) {
   return (
     <Column gap="sm">

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/theme';
 import { HeroBackground } from './HeroBackground';
 
-/** The navy card that opens a screen. Its content uses the `onDark` colours. */
+/** The navy card at the top of a screen. Its content uses the `onDark` colours. */
 export function HeroCard({ children }: PropsWithChildren) {
   return (
     <View style={styles.card}>

@@ -8,11 +8,11 @@ import { LineFace } from './LineFace';
 interface IllustrationProps {
   icon: Icon;
   tone?: Tone;
-  /** By default it follows the screen's height. */
+  /** The default depends on the screen's height. */
   size?: number;
 }
 
-/** The face in a disc, with an icon that names the situation. */
+/** The face in a disc, with `icon` as a badge. */
 export function Illustration({
   icon: BadgeIcon,
   tone = 'accent',

@@ -11,7 +11,7 @@ interface InlineQueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** `QueryView` for one section of a screen: its error leaves room for the other sections. */
+/** `QueryView` for one section of a screen: its error does not replace the other sections. */
 export function InlineQueryView<Data>({
   query,
   skeletonHeight,

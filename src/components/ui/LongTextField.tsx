@@ -2,7 +2,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
 
-/** A multi-line field that counts its characters. Pasted text past `limit` is kept, not cut. */
+/** A multi-line field that counts its characters. Pasted text past `limit` is not truncated. */
 export function LongTextField<Values extends FieldValues>({
   limit,
   ...props

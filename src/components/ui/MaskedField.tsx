@@ -6,7 +6,7 @@ import { TextField } from './TextField';
 
 interface MaskedFieldProps<Values extends FieldValues> extends FormTextFieldProps<Values> {
   mask: Mask;
-  /** Runs before the mask, which drops what it does not expect and would corrupt pasted text. */
+  /** Runs before the mask, which drops unmatched characters and would corrupt pasted text. */
   normalizeText: (text: string, previousText: string) => string;
 }
 

@@ -52,7 +52,7 @@ describe('MonthCalendar', () => {
     expect(screen.getByRole('button', { name: 'Próximo mês' })).toBeDisabled();
   });
 
-  it('names the month in the current language', async () => {
+  it('shows the month in the current language', async () => {
     await setLanguage('en');
 
     renderCalendar({ month: '2027-01' });

@@ -148,7 +148,7 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  // The grid takes some of the gutters, so that a day is 44 points wide on a 320-point screen.
+  // The grid extends into the gutters, so that a day is 44 points wide on a 320-point screen.
   calendar: { marginHorizontal: -14, paddingLeft: 0, paddingRight: 0 },
   weekdays: { minHeight: 28 },
   cell: {

@@ -25,7 +25,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The padding of a list that scrolls inside a `Screen`: gutters, and room for the tab bar. */
+/** The padding of a list that scrolls inside a `Screen`: the gutters and the tab bar's height. */
 export function useScreenContentStyle() {
   const paddingBottom = useBottomInset() + spacing.xl;
   return { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, paddingBottom };

@@ -2,11 +2,10 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
+import { TEXT_LIMITS } from '@/domain/textLimits';
 import { colors, fonts, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-
-const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
   /** Both the placeholder and the accessible name. */
@@ -31,7 +30,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={TEXT_LIMITS.searchQuery.maxLength}
         style={styles.input}
       />
       {value !== '' && (

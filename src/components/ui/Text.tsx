@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { Text as PaperText } from 'react-native-paper';
 import { type ColorName, colors, fonts, spacing, textStyles, type TextVariant } from '@/theme';
 
-/** Headlines are already large, so they follow the system text size only this far. */
+/** Headlines are already large, so their font scale has a lower limit. */
 const HEADLINE_MAX_FONT_SCALE = 1.25;
 const MAX_FONT_SCALE = 2;
 

@@ -11,7 +11,7 @@ beforeEach(() => {
   announce.mockClear();
 });
 
-describe('useAnnouncement', () => {
+describe('screen reader announcements', () => {
   it('announces a field error', () => {
     renderScreen(() => <FieldError message="Confira o número." />);
 
@@ -19,7 +19,6 @@ describe('useAnnouncement', () => {
   });
 
   it('announces a toast', () => {
-    jest.useFakeTimers();
     renderScreen(() => null);
 
     act(() => showToast('Perfil salvo.'));

@@ -1,13 +1,20 @@
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, BackHandler, Platform } from 'react-native';
 import { createAccount } from '@test/accounts';
 import { createFakePhotoFiles } from '@test/adapters/photoFiles';
 import { createAnalysis } from '@test/analyses';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import {
+  createErrorResponse,
+  failToConnect,
+  fakeApi,
+  type FakeRoutes,
+  waitUntilAborted,
+} from '@test/fakeApi';
+import { findAndPressButton } from '@test/forms';
 import { createFakeDevice, fakeDevice } from '@test/photoLibraries';
 import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, BackHandler, Platform } from 'react-native';
 import openApi from '../../../server/openapi.json';
 import { AnalysisFlowScreen } from './AnalysisFlowScreen';
 import { RETAKE_HINTS } from './flow/retakeHints';
@@ -34,11 +41,9 @@ jest.mock('@react-navigation/native', () => ({
   useIsFocused: () => mockIsFocused,
 }));
 
-type Routes = Parameters<typeof fakeApi>[0];
-
 const NO_CONSENT = { 'GET /me': createAccount({ analysisConsentAt: null }) };
 
-function openFlow(routes: Routes = {}) {
+function openFlow(routes: FakeRoutes = {}) {
   const requests = fakeApi({
     'GET /me': createAccount(),
     'POST /analysis': createAnalysis(),
@@ -48,20 +53,16 @@ function openFlow(routes: Routes = {}) {
   return { requests, ...renderScreen(AnalysisFlowScreen, { adapters }) };
 }
 
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function takePhoto(routes?: Routes) {
+async function takePhoto(routes?: FakeRoutes) {
   const flow = openFlow(routes);
-  await press('Tirar foto');
+  await findAndPressButton('Tirar foto');
   await screen.findByText('Ficou nítida?');
   return flow;
 }
 
-async function sendPhoto(response: Routes[string]) {
+async function sendPhoto(response: FakeRoutes[string]) {
   const flow = await takePhoto({ 'POST /analysis': response });
-  await press('Analisar');
+  await findAndPressButton('Analisar');
   return flow;
 }
 
@@ -80,21 +81,21 @@ beforeEach(() => {
 });
 
 describe('consent and permission', () => {
-  it('refuses to continue while the consent is unticked', async () => {
+  it('shows an error and sends nothing while the consent is unchecked', async () => {
     const { requests } = openFlow(NO_CONSENT);
 
-    await press('Continuar');
+    await findAndPressButton('Continuar');
 
     expect(screen.getByText('Marque a autorização para continuar.')).toBeOnTheScreen();
     expect(requests.map(({ route }) => route)).toEqual(['GET /me']);
   });
 
-  it('records the consent, asks for the camera and opens it', async () => {
+  it('opens the camera after the consent and the permission are granted', async () => {
     fakeDevice.permission = 'undetermined';
     openFlow({ ...NO_CONSENT, 'PUT /me/analysis-consent': createAccount() });
 
     fireEvent.press(await screen.findByRole('checkbox', { checked: false }));
-    await press('Continuar');
+    await findAndPressButton('Continuar');
 
     expect(await screen.findByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
   });
@@ -103,7 +104,7 @@ describe('consent and permission', () => {
     fakeDevice.permission = 'denied';
     const { adapters } = openFlow();
 
-    await press('Abrir ajustes');
+    await findAndPressButton('Abrir ajustes');
 
     expect(adapters.systemSettings.open).toHaveBeenCalled();
   });
@@ -120,7 +121,7 @@ describe('consent and permission', () => {
     expect(await screen.findByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
   });
 
-  it('says that the analysis needs a connection', async () => {
+  it('shows the offline state without a connection', async () => {
     openFlow();
     await screen.findByText('Encaixe o rosto no contorno');
 
@@ -201,49 +202,52 @@ describe('upload', () => {
     );
   });
 
-  it('shows the hint for a refused photo', async () => {
+  it('shows the hint for a rejected photo', async () => {
     await sendPhoto(createErrorResponse(422, 'too_far'));
 
     expect(await screen.findByRole('heading', { name: 'Chegue mais perto' })).toBeOnTheScreen();
   });
 
-  it('shows the wait when the server is busy', async () => {
+  it('shows the Retry-After delay for analysis_busy', async () => {
     await sendPhoto(createErrorResponse(503, 'analysis_busy', { 'Retry-After': '5' }));
 
     expect(await screen.findByText(/Tente de novo em 5 segundos/)).toBeOnTheScreen();
   });
 
   it('sends the same photo again after a timeout', async () => {
-    const respond = jest.fn().mockReturnValueOnce(createErrorResponse(504, 'analysis_timeout'));
-    const { navigations } = await sendPhoto(respond.mockReturnValueOnce(createAnalysis()));
+    const handleRequest = jest
+      .fn()
+      .mockReturnValueOnce(createErrorResponse(504, 'analysis_timeout'));
+    const { navigations } = await sendPhoto(handleRequest.mockReturnValueOnce(createAnalysis()));
 
-    await press('Tentar de novo');
+    await findAndPressButton('Tentar de novo');
 
     await waitFor(() => expect(navigations).toMatchObject([{ name: 'AnalysisResult' }]));
   });
 
-  it('asks for the consent again when it was revoked elsewhere', async () => {
+  it('shows the consent step again after consent_required', async () => {
     await takePhoto();
     fakeApi({ ...NO_CONSENT, 'POST /analysis': createErrorResponse(403, 'consent_required') });
 
-    await press('Analisar');
+    await findAndPressButton('Analisar');
 
     expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
   });
 
   it('aborts the request when the user cancels', async () => {
-    await takePhoto();
-    let requestSignal: AbortSignal | undefined;
-    jest.mocked(fetch).mockImplementationOnce((request) => {
-      requestSignal = (request as Request).signal;
-      return new Promise((_resolve, reject) => requestSignal?.addEventListener('abort', reject));
-    });
-    await press('Analisar');
-    await waitFor(() => expect(requestSignal).toBeDefined());
+    const { requests } = await sendPhoto(waitUntilAborted);
+    await waitFor(() => expect(requests.at(-1)?.route).toBe('POST /analysis'));
 
-    await press('Cancelar');
+    await findAndPressButton('Cancelar');
 
-    expect(requestSignal?.aborted).toBe(true);
+    await waitFor(() => expect(requests.at(-1)?.signal.aborted).toBe(true));
+  });
+
+  it('shows the photo again when the user cancels', async () => {
+    await sendPhoto(waitUntilAborted);
+
+    await findAndPressButton('Cancelar');
+
     expect(await screen.findByText('Ficou nítida?')).toBeOnTheScreen();
   });
 });
@@ -270,7 +274,7 @@ describe('photo retention', () => {
   it('deletes the copy of the gallery picker once it is decoded', async () => {
     openFlow();
 
-    await press('Escolher da galeria');
+    await findAndPressButton('Escolher da galeria');
     await screen.findByText('Ficou nítida?');
 
     expect(fakeDevice.cacheFiles.size).toBe(0);
@@ -280,7 +284,7 @@ describe('photo retention', () => {
     fakeDevice.canDecode = false;
     openFlow();
 
-    await press('Escolher da galeria');
+    await findAndPressButton('Escolher da galeria');
     await screen.findByText(/Não deu para abrir essa foto/);
 
     expect(fakeDevice.cacheFiles.size).toBe(0);
@@ -289,12 +293,12 @@ describe('photo retention', () => {
   it('releases the image on retake', async () => {
     await takePhoto();
 
-    await press('Refazer');
+    await findAndPressButton('Refazer');
 
     expect(fakeDevice.liveImages.size).toBe(0);
   });
 
-  it('releases the image that the model refuses', async () => {
+  it('releases the image that the model rejects', async () => {
     await sendPhoto(createErrorResponse(422, 'poor_light'));
 
     await screen.findByText('Faltou um pouco de luz');

@@ -21,7 +21,7 @@ import { UploadErrorStep } from './flow/UploadErrorStep';
 import { usePhotoUpload } from './flow/usePhotoUpload';
 import { pickGalleryImage } from './photo/pickGalleryImage';
 
-/** The steps share one route, because the photo lives in memory and cannot be a route parameter. */
+/** The steps share one route, because the photo is held in memory and cannot be a route parameter. */
 export function AnalysisFlowScreen({ navigation }: RootScreenProps<'AnalysisFlow'>) {
   const { t } = useTranslation();
   const { haptics, photoFiles } = useAdapters();
@@ -41,9 +41,9 @@ export function AnalysisFlowScreen({ navigation }: RootScreenProps<'AnalysisFlow
     if (isForeground) void refreshPermission();
   }, [isForeground, refreshPermission]);
 
-  const retake = () => upload.replacePhoto(undefined);
-  const stepBack = upload.isSending ? upload.cancel : retake;
-  useAndroidBack(upload.photo || upload.error ? stepBack : undefined);
+  const retakePhoto = () => upload.replacePhoto(undefined);
+  const openPreviousStep = upload.isSending ? upload.cancelUpload : retakePhoto;
+  useAndroidBack(upload.photo || upload.error ? openPreviousStep : undefined);
 
   const pickFromGallery = async () => {
     if (isPicking) return;
@@ -60,15 +60,21 @@ export function AnalysisFlowScreen({ navigation }: RootScreenProps<'AnalysisFlow
   const retakeReason = getRetakeReason(upload.error);
   if (retakeReason) {
     return (
-      <RetakeStep reason={retakeReason} onRetake={retake} onPickFromGallery={pickFromGallery} />
+      <RetakeStep
+        reason={retakeReason}
+        onRetake={retakePhoto}
+        onPickFromGallery={pickFromGallery}
+      />
     );
   }
   if (upload.error) {
-    return <UploadErrorStep error={upload.error} onRetry={upload.send} onRetake={retake} />;
+    return (
+      <UploadErrorStep error={upload.error} onRetry={upload.sendPhoto} onRetake={retakePhoto} />
+    );
   }
-  if (upload.isSending) return <AnalyzingStep onCancel={upload.cancel} />;
+  if (upload.isSending) return <AnalyzingStep onCancel={upload.cancelUpload} />;
   if (upload.photo)
-    return <ReviewStep photo={upload.photo} onSend={upload.send} onRetake={retake} />;
+    return <ReviewStep photo={upload.photo} onSend={upload.sendPhoto} onRetake={retakePhoto} />;
 
   if (!isOnline) return <OfflineStep />;
   if (!permission) return <CaptureLayout />;

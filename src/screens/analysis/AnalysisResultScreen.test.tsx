@@ -2,7 +2,13 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis, createConcern } from '@test/analyses';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import {
+  createErrorResponse,
+  createPage,
+  failToConnect,
+  fakeApi,
+  type FakeRoutes,
+} from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
 import type { Analysis } from '@/api/analysis';
 import { colors } from '@/theme';
@@ -12,10 +18,10 @@ jest.mock('@/components/analysis/result/useCountUp', () => ({
   useCountUp: (target: number) => target,
 }));
 
-async function showResult(analysis: Analysis, routes: Parameters<typeof fakeApi>[0] = {}) {
+async function renderResult(analysis: Analysis, routes: FakeRoutes = {}) {
   fakeApi({
     'GET /me': createAccount(),
-    'GET /analysis': { items: [analysis], nextCursor: null },
+    'GET /analysis': createPage([analysis]),
     [`GET /analysis/${analysis.id}`]: analysis,
     ...routes,
   });
@@ -29,15 +35,15 @@ const getButton = (name: string | RegExp) => screen.getByRole('button', { name }
 
 describe('AnalysisResultScreen', () => {
   it('shows the skin type, tone and texture', async () => {
-    await showResult(createAnalysis({ skinType: 'combination', tone: 4, texture: 72 }));
+    await renderResult(createAnalysis({ skinType: 'combination', tone: 4, texture: 72 }));
 
     expect(screen.getByRole('heading', { name: 'Pele mista' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Tom IV')).toBeOnTheScreen();
     expect(screen.getByLabelText('Textura: 72 de 100')).toBeOnTheScreen();
   });
 
-  it('states the level, zones, advice and confidence of a concern in words', async () => {
-    await showResult(
+  it('shows the level, zones, advice and confidence of a concern as text', async () => {
+    await renderResult(
       createAnalysis({ concerns: [createConcern({ advice: 'Não esprema.', confidence: 'low' })] }),
     );
 
@@ -46,9 +52,9 @@ describe('AnalysisResultScreen', () => {
     );
   });
 
-  it('maps the zones of the chosen concern', async () => {
+  it('shows the zone map of the selected concern', async () => {
     const spots = createConcern({ key: 'spots', zones: [{ zone: 'left_cheek', intensity: 40 }] });
-    await showResult(createAnalysis({ concerns: [createConcern(), spots] }));
+    await renderResult(createAnalysis({ concerns: [createConcern(), spots] }));
 
     fireEvent.press(getButton(/Manchas aparentes/));
 
@@ -57,14 +63,14 @@ describe('AnalysisResultScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says that clear skin needs no attention', async () => {
-    await showResult(createAnalysis({ concerns: [] }));
+  it('shows the empty state when there is no concern', async () => {
+    await renderResult(createAnalysis({ concerns: [] }));
 
     expect(screen.getByRole('heading', { name: 'Nada pede atenção agora' })).toBeOnTheScreen();
   });
 
   it('keeps the disclaimer and the warning about changing marks for clear skin', async () => {
-    await showResult(createAnalysis({ concerns: [] }));
+    await renderResult(createAnalysis({ concerns: [] }));
 
     expect(screen.getByText(/Não substitui um dermatologista/)).toBeOnTheScreen();
     expect(screen.getByText(/muda, coça ou sangra/)).toBeOnTheScreen();
@@ -73,20 +79,20 @@ describe('AnalysisResultScreen', () => {
   it.each([
     ['moderate', 'Montar rotina'],
     ['high', 'Ver profissional'],
-  ] as const)('makes a %s concern lead to "%s"', async (level, primaryLabel) => {
-    await showResult(createAnalysis({ concerns: [createConcern({ level })] }));
+  ] as const)('for a %s concern shows "%s" as the primary button', async (level, primaryLabel) => {
+    await renderResult(createAnalysis({ concerns: [createConcern({ level })] }));
 
     expect(getButton(primaryLabel)).toHaveStyle({ backgroundColor: colors.text });
   });
 
-  it('names the covered zones', async () => {
-    await showResult(createAnalysis({ coveredZones: ['forehead', 'chin'] }));
+  it('lists the covered zones', async () => {
+    await renderResult(createAnalysis({ coveredZones: ['forehead', 'chin'] }));
 
     expect(screen.getByText('Ficaram fora da análise: testa e queixo.')).toBeOnTheScreen();
   });
 
-  it('names the concerns that a clinic did not measure', async () => {
-    await showResult(
+  it('lists the concerns that a clinic did not measure', async () => {
+    await renderResult(
       createAnalysis({ source: 'clinic', severities: { wrinkles: null, pores: null } }),
     );
 
@@ -94,7 +100,7 @@ describe('AnalysisResultScreen', () => {
   });
 
   it('offers no zone map for the concern of a clinic', async () => {
-    await showResult(
+    await renderResult(
       createAnalysis({
         source: 'clinic',
         concerns: [createConcern({ zones: [], confidence: null })],
@@ -105,37 +111,37 @@ describe('AnalysisResultScreen', () => {
     expect(screen.queryByRole('button', { name: /Cravos e espinhas/ })).toBeNull();
   });
 
-  it('does not mention fine lines to a minor', async () => {
-    await showResult(createAnalysis({ severities: { wrinkles: null } }), {
+  it('omits wrinkles for a minor', async () => {
+    await renderResult(createAnalysis({ severities: { wrinkles: null } }), {
       'GET /me': createAccount({ age: 15 }),
     });
 
     expect(screen.queryByText(/linhas de expressão/i)).toBeNull();
   });
 
-  it('acknowledges the corrections of tone and skin type', async () => {
+  it('shows the tone and skin type overrides', async () => {
     const profile = {
       ...createAccount().profile!,
       toneOverride: 5,
       skinTypeOverride: 'dry' as const,
     };
 
-    await showResult(createAnalysis(), { 'GET /me': createAccount({ profile }) });
+    await renderResult(createAnalysis(), { 'GET /me': createAccount({ profile }) });
 
     expect(await screen.findByText(/Você corrigiu para pele seca e tom V\./)).toBeOnTheScreen();
   });
 
-  it('says that the routine follows a newer analysis', async () => {
+  it('shows a notice when a newer analysis exists', async () => {
     const analysis = createAnalysis({ createdAt: '2027-01-01T12:00:00.000Z' });
     const newer = createAnalysis({ id: 'analysis-2', createdAt: '2027-01-09T12:00:00.000Z' });
 
-    await showResult(analysis, { 'GET /analysis': { items: [newer, analysis], nextCursor: null } });
+    await renderResult(analysis, { 'GET /analysis': createPage([newer, analysis]) });
 
     expect(await screen.findByText(/A rotina usa a mais recente/)).toBeOnTheScreen();
   });
 
-  it('explains the limits of the method', async () => {
-    await showResult(createAnalysis());
+  it('shows the limits of the method in its sheet', async () => {
+    await renderResult(createAnalysis());
 
     fireEvent.press(getButton('Como estimamos'));
 
@@ -143,7 +149,7 @@ describe('AnalysisResultScreen', () => {
   });
 
   it('opens the Routine tab once the routine is built', async () => {
-    const { navigations } = await showResult(createAnalysis(), {
+    const { navigations } = await renderResult(createAnalysis(), {
       'POST /routine/build': { version: 1 },
     });
 
@@ -154,8 +160,8 @@ describe('AnalysisResultScreen', () => {
     );
   });
 
-  it('says that building the routine needs a connection', async () => {
-    await showResult(createAnalysis(), { 'POST /routine/build': failToConnect });
+  it('shows the connection error when building the routine offline', async () => {
+    await renderResult(createAnalysis(), { 'POST /routine/build': failToConnect });
 
     fireEvent.press(getButton('Montar rotina'));
 
@@ -163,7 +169,7 @@ describe('AnalysisResultScreen', () => {
   });
 
   it('opens the Professionals tab', async () => {
-    const { navigations } = await showResult(createAnalysis());
+    const { navigations } = await renderResult(createAnalysis());
 
     fireEvent.press(getButton('Ver profissional'));
 

@@ -13,7 +13,7 @@ function changePassword(newPassword = 'minha-nova-senha') {
 }
 
 describe('ChangePasswordScreen', () => {
-  it('confirms the change', async () => {
+  it('shows a toast after the change', async () => {
     fakeApi({ 'PUT /me/password': null });
 
     changePassword();
@@ -32,7 +32,7 @@ describe('ChangePasswordScreen', () => {
   it.each([
     [7, 'Use pelo menos 8 caracteres.'],
     [129, 'Use no máximo 128 caracteres.'],
-  ])('refuses a new password of %i characters', async (length, message) => {
+  ])('rejects a new password of %i characters', async (length, message) => {
     changePassword('x'.repeat(length));
 
     expect(await screen.findByText(message)).toBeOnTheScreen();

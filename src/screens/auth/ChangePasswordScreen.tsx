@@ -21,7 +21,7 @@ export function ChangePasswordScreen() {
     resolver: valibotResolver(v.object({ currentPassword, newPassword })),
   });
 
-  const submit = handleSubmit((values) =>
+  const submitPasswords = handleSubmit((values) =>
     changePassword.mutate(values, {
       onSuccess() {
         showToast(t('auth.changePassword.saved'));
@@ -42,7 +42,7 @@ export function ChangePasswordScreen() {
       description={t('auth.changePassword.description')}
       submitLabel={t('auth.changePassword.submit')}
       request={omitErrorCode(changePassword, 'invalid_credentials')}
-      onSubmit={submit}
+      onSubmit={submitPasswords}
     >
       <PasswordField
         control={control}

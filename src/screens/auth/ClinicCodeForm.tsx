@@ -24,14 +24,14 @@ export function ClinicCodeForm({ defaultCode = '', onSubmit, ...props }: ClinicC
     defaultValues: { code: defaultCode },
     resolver: valibotResolver(v.object({ code })),
   });
-  const submit = handleSubmit((values) => onSubmit(values));
+  const submitCode = handleSubmit((values) => onSubmit(values));
 
   return (
     <FormScreen
       icon={HospitalIcon}
       title={t('auth.clinicCode.title')}
       description={t('auth.clinicCode.description')}
-      onSubmit={submit}
+      onSubmit={submitCode}
       {...props}
     >
       <MaskedField
@@ -46,7 +46,7 @@ export function ClinicCodeForm({ defaultCode = '', onSubmit, ...props }: ClinicC
         autoCapitalize="characters"
         autoComplete="off"
         returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitCode()}
         contentStyle={styles.code}
       />
     </FormScreen>

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Analysis } from '@/api/analysis';
 import { useSessionStore } from '@/store/session';
@@ -25,10 +25,6 @@ async function signUp(analysis: Analysis | null) {
   pressButton('Criar conta');
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 describe('ClinicSignUpScreen', () => {
   it.each(['peta2345', ' PETA 2345 ', 'Peta-2345'])('shows "%s" as PETA-2345', (text) => {
     renderScreen(ClinicSignUpScreen, { isSignedIn: false });
@@ -38,7 +34,7 @@ describe('ClinicSignUpScreen', () => {
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('PETA-2345');
   });
 
-  it('does not spend an attempt on an incomplete code', async () => {
+  it('sends no request for an incomplete code', async () => {
     const requests = fakeApi({});
     renderScreen(ClinicSignUpScreen, { isSignedIn: false });
     fillField(CODE_LABEL, 'PETA234');
@@ -49,7 +45,13 @@ describe('ClinicSignUpScreen', () => {
     expect(requests).toEqual([]);
   });
 
-  it('shows the analysis, then signs in', async () => {
+  it("shows the clinic's analysis after sign-up", async () => {
+    await signUp(createAnalysis({ source: 'clinic' }));
+
+    expect(await screen.findByText('Cravos e espinhas')).toBeOnTheScreen();
+  });
+
+  it('starts the session when the user continues from the analysis', async () => {
     await signUp(createAnalysis({ source: 'clinic' }));
     await screen.findByText('Cravos e espinhas');
 
@@ -58,7 +60,7 @@ describe('ClinicSignUpScreen', () => {
     expect(useSessionStore.getState().session).toEqual(TEST_SESSION);
   });
 
-  it('signs a minor in at once, for the guardian step', async () => {
+  it('starts the session immediately when the response has no analysis', async () => {
     await signUp(null);
 
     await waitFor(() => expect(useSessionStore.getState().session).toEqual(TEST_SESSION));

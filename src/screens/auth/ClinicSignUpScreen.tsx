@@ -17,7 +17,7 @@ export function ClinicSignUpScreen() {
   const session = signUp.data;
 
   usePreventRemove(checkCode.isSuccess, () => {
-    // The code is spent once the account exists, so from then on the only way is forward.
+    // The single-use code is redeemed once the account exists, so going back signs in instead.
     if (session) return signIn(session);
     if (signUp.isPending) return;
     checkCode.reset();

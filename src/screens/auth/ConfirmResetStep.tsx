@@ -22,7 +22,7 @@ interface ConfirmResetStepProps {
   initialVerification: Schemas['Verification'];
 }
 
-/** Takes the code and the new password, and the birth date once the server asks for it. */
+/** The form for the code and the new password. `birth_date_required` adds the birth date. */
 export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetStepProps) {
   const { t } = useTranslation();
   const [{ verificationId }, setVerification] = useState(initialVerification);
@@ -42,7 +42,7 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
     ),
   });
 
-  const submit = handleSubmit(({ code, password, birthDate }) =>
+  const submitReset = handleSubmit(({ code, password, birthDate }) =>
     confirmReset.mutate(
       {
         verificationId,
@@ -71,7 +71,7 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
       description={describeSentSms(t, phone)}
       submitLabel={t('auth.reset.submit')}
       request={omitErrorCode(confirmReset, 'birth_date_required')}
-      onSubmit={submit}
+      onSubmit={submitReset}
     >
       <Column gap="xs">
         <SmsCodeField

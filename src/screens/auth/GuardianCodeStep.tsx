@@ -17,13 +17,13 @@ interface GuardianCodeStepProps {
   onCorrect: () => void;
 }
 
-/** Waits for the guardian's code, or offers to send one when none is open. */
+/** The field for the guardian's code, or a send button when no code is open. */
 export function GuardianCodeStep({ guardian, onCorrect }: GuardianCodeStepProps) {
   const { t } = useTranslation();
   const codeStatus = useGuardianCodeStatus();
   const setGuardian = useSetGuardian();
   const confirmGuardian = useConfirmGuardian();
-  const { control, submit } = useSmsCodeForm(confirmGuardian);
+  const { control, submitCode } = useSmsCodeForm(confirmGuardian);
   // While the status is unknown the field stays, because the guardian may hold a valid code.
   const isCodeOpen = codeStatus.data?.isOpen ?? true;
 
@@ -31,7 +31,7 @@ export function GuardianCodeStep({ guardian, onCorrect }: GuardianCodeStepProps)
     description: t('auth.guardian.pendingDescription'),
     submitLabel: t('auth.smsCode.submit'),
     request: confirmGuardian,
-    onSubmit: submit,
+    onSubmit: submitCode,
   };
   const closedCodeProps = {
     description: t('auth.guardian.noCodeDescription'),
@@ -73,7 +73,7 @@ export function GuardianCodeStep({ guardian, onCorrect }: GuardianCodeStepProps)
       </ListCard>
       {isCodeOpen && (
         <Column gap="xs">
-          <SmsCodeField control={control} name="code" onComplete={submit} />
+          <SmsCodeField control={control} name="code" onComplete={submitCode} />
           <ResendButton onResend={resendCode} />
         </Column>
       )}

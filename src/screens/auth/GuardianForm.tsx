@@ -13,9 +13,7 @@ import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { getGuardianMode } from '@/domain/age';
 import { normalizePhone } from '@/domain/phone';
-
-const MIN_NAME_LENGTH = 2;
-const MAX_NAME_LENGTH = 100;
+import { TEXT_LIMITS } from '@/domain/textLimits';
 
 function createGuardianSchema(t: TFunction, minorPhone: string) {
   const isDistinctPhone = (phone: string) => normalizePhone(phone) !== normalizePhone(minorPhone);
@@ -23,7 +21,7 @@ function createGuardianSchema(t: TFunction, minorPhone: string) {
     name: v.pipe(
       v.string(),
       v.trim(),
-      v.minLength(MIN_NAME_LENGTH, t('auth.guardian.nameRequired')),
+      v.minLength(TEXT_LIMITS.guardianName.minLength, t('auth.guardian.nameRequired')),
     ),
     phone: v.pipe(
       createFieldSchemas(t).phone,
@@ -72,7 +70,7 @@ export function GuardianForm({
         control={control}
         name="name"
         label={t('auth.guardian.name')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={TEXT_LIMITS.guardianName.maxLength}
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="next"

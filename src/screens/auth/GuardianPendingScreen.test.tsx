@@ -1,5 +1,6 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import type { FakeRoutes } from '@test/fakeApi';
 import { useSessionStore } from '@/store/session';
 import { createAccount, TEST_SESSION } from '../../../test/accounts';
 import { createErrorResponse, failToConnect, fakeApi } from '../../../test/fakeApi';
@@ -16,7 +17,7 @@ const minor = createAccount({
   guardian: { name: 'Marta', phone: '+5521998765432', mode: 'supervision', confirmedAt: null },
 });
 
-async function renderPendingScreen(routes: Parameters<typeof fakeApi>[0] = {}) {
+async function renderPendingScreen(routes: FakeRoutes = {}) {
   const requests = fakeApi({ 'GET /me': minor, 'GET /guardian/code': { isOpen: true }, ...routes });
   const { navigations } = renderScreen(GuardianPendingScreen);
   await screen.findByText('Sair da conta');
@@ -24,12 +25,8 @@ async function renderPendingScreen(routes: Parameters<typeof fakeApi>[0] = {}) {
   return { navigations, findRequest };
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 describe('GuardianPendingScreen', () => {
-  it('asks for the guardian when the account has none', async () => {
+  it('shows the guardian form when the account has no guardian', async () => {
     await renderPendingScreen({ 'GET /me': { ...minor, guardian: null } });
 
     expect(screen.getByLabelText('Nome do responsável')).toBeOnTheScreen();
@@ -49,7 +46,7 @@ describe('GuardianPendingScreen', () => {
     );
   });
 
-  it('clears a wrong code and says why', async () => {
+  it('shows the error for a wrong code', async () => {
     await renderPendingScreen({
       'POST /guardian/confirm': createErrorResponse(400, 'invalid_code'),
     });
@@ -57,6 +54,16 @@ describe('GuardianPendingScreen', () => {
     fillField(CODE_LABEL, '123456');
 
     expect(await screen.findByText(/Código incorreto/)).toBeOnTheScreen();
+  });
+
+  it('clears a wrong code', async () => {
+    await renderPendingScreen({
+      'POST /guardian/confirm': createErrorResponse(400, 'invalid_code'),
+    });
+
+    fillField(CODE_LABEL, '123456');
+    await screen.findByRole('alert');
+
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
   });
 

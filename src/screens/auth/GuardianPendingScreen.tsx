@@ -26,7 +26,7 @@ export function GuardianPendingScreen() {
 
   if (!account) return null;
   const guardian = account.guardian ? toGuardianRequest(account.guardian) : undefined;
-  // A failed SMS still saves the guardian. The form stays, so that its error is seen.
+  // A failed SMS still saves the guardian. The form stays mounted to show its error.
   if (guardian && !isCorrecting && setGuardian.isIdle) {
     return <GuardianCodeStep guardian={guardian} onCorrect={() => setIsCorrecting(true)} />;
   }

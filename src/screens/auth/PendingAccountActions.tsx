@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/api/auth';
 import { ListCard, ListRow } from '@/components/ui/List';
 
-/** What a minor can do besides finishing the guardian step. */
+/** The other actions available in the status `pending_guardian`. */
 export function PendingAccountActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();

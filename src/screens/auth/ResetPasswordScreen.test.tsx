@@ -1,16 +1,12 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
 import { fillField, pressButton } from '../../../test/forms';
 import { renderScreen } from '../../../test/renderScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 describe('ResetPasswordScreen', () => {
-  it('adds the birth date to the same code and password when the server asks', async () => {
+  it('resends the code and password with the birth date after birth_date_required', async () => {
     const requests = fakeApi({
       'POST /auth/reset': { verificationId: 'verification-1' },
       'POST /auth/reset/confirm': createErrorResponse(422, 'birth_date_required'),

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '@/store/session';
 import { createAccount, TEST_SESSION } from '../../../test/accounts';
@@ -13,10 +13,6 @@ function signIn(phone = '11912345678') {
   fillField('Senha', 'minha-senha');
   pressButton('Entrar');
 }
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
 
 describe('the phone field', () => {
   const PHONE_TEXTS = [
@@ -50,7 +46,7 @@ describe('the phone field', () => {
     expect(screen.getByLabelText('Celular')).toHaveDisplayValue(expected);
   });
 
-  it('refuses a landline', async () => {
+  it('rejects a landline', async () => {
     signIn('1131234567');
 
     expect(await screen.findByText(/Informe um celular com DDD/)).toBeOnTheScreen();
@@ -66,16 +62,24 @@ describe('SignInScreen', () => {
     await waitFor(() => expect(useSessionStore.getState().session).toEqual(TEST_SESSION));
   });
 
-  it('says that it needs a connection, and keeps the fields', async () => {
+  it('shows the connection error while offline', async () => {
     fakeApi({ 'POST /auth/login': failToConnect });
 
     signIn();
 
     expect(await screen.findByText(/precisa de conexão/)).toBeOnTheScreen();
+  });
+
+  it('keeps the password after a connection error', async () => {
+    fakeApi({ 'POST /auth/login': failToConnect });
+
+    signIn();
+    await screen.findByRole('alert');
+
     expect(screen.getByLabelText('Senha')).toHaveDisplayValue('minha-senha');
   });
 
-  it('shows the wait after too many wrong passwords', async () => {
+  it('shows the Retry-After delay for too_many_attempts', async () => {
     const response = createErrorResponse(429, 'too_many_attempts', { 'Retry-After': '540' });
     fakeApi({ 'POST /auth/login': response });
 

@@ -20,7 +20,7 @@ function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
     defaultValues: { phone: '', password: '' },
     resolver: valibotResolver(v.object({ phone, password: currentPassword })),
   });
-  const submit = handleSubmit((values) => onSubmit(values));
+  const submitCredentials = handleSubmit((values) => onSubmit(values));
 
   return (
     <FormScreen
@@ -29,7 +29,7 @@ function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
       description={t('auth.signIn.description')}
       submitLabel={t('auth.signIn.submit')}
       request={request}
-      onSubmit={submit}
+      onSubmit={submitCredentials}
     >
       <PhoneField
         control={control}
@@ -41,7 +41,7 @@ function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
         control={control}
         name="password"
         returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitCredentials()}
       />
       <Button
         variant="link"

@@ -1,12 +1,17 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createAccount, TEST_SESSION } from '@test/accounts';
 import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
 import { fillField, pressButton, pressCheckbox } from '../../../test/forms';
 import { renderScreen } from '../../../test/renderScreen';
 import { SignUpScreen } from './SignUpScreen';
 
 const CODE_LABEL = 'Código de 6 dígitos';
-const SIGN_UP_ROUTES = { 'POST /auth/signup': { verificationId: 'verification-1' } };
+const SESSION_RESPONSE = { token: TEST_SESSION.token, user: createAccount() };
+const SIGN_UP_ROUTES = {
+  'POST /auth/signup': { verificationId: 'verification-1' },
+  'POST /auth/verify': SESSION_RESPONSE,
+};
 
 function getBirthDateText(age: number) {
   return `01/01/${new Date().getFullYear() - age}`;
@@ -28,10 +33,6 @@ async function submitGuardian(phone: string) {
   pressCheckbox();
   pressButton('Continuar');
 }
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
 
 describe('SignUpScreen', () => {
   it('sends the birth date as YYYY-MM-DD', async () => {
@@ -56,7 +57,7 @@ describe('SignUpScreen', () => {
     ['31/02/1995', /Informe uma data válida/],
     ['20/03/1850', /Informe uma data válida/],
     ['20/03/2999', /Essa data ainda não chegou/],
-  ])('refuses the birth date %s', async (birthDate, message) => {
+  ])('rejects the birth date %s', async (birthDate, message) => {
     submitAccount({ birthDate });
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -68,7 +69,7 @@ describe('SignUpScreen', () => {
     expect(await screen.findByText('Marque para criar sua conta.')).toBeOnTheScreen();
   });
 
-  it('points to the consent, which may be out of view, when only it is missing', async () => {
+  it('shows a toast when the consent is the only invalid field', async () => {
     submitAccount({ isConsentGiven: false });
 
     expect(await screen.findByText(/Falta marcar a última opção/)).toBeOnTheScreen();
@@ -88,13 +89,13 @@ describe('SignUpScreen', () => {
   it.each([
     [15, /recebe um código por SMS/],
     [16, /Não enviamos SMS a ele/],
-  ])('explains the guardian step for age %i', async (age, description) => {
+  ])("shows the guardian step's description for age %i", async (age, description) => {
     submitAccount({ birthDate: getBirthDateText(age) });
 
     expect(await screen.findByText(description)).toBeOnTheScreen();
   });
 
-  it("refuses the minor's own phone as the guardian's", async () => {
+  it("rejects the minor's own phone as the guardian's", async () => {
     submitAccount({ birthDate: getBirthDateText(14) });
 
     await submitGuardian('+55 11 91234-5678');
@@ -103,11 +104,11 @@ describe('SignUpScreen', () => {
   });
 
   it('retries after an SMS failure', async () => {
-    const respond = jest
+    const handleRequest = jest
       .fn()
       .mockReturnValueOnce(createErrorResponse(502, 'sms_failed'))
       .mockReturnValue({ verificationId: 'verification-1' });
-    fakeApi({ 'POST /auth/signup': respond });
+    fakeApi({ 'POST /auth/signup': handleRequest });
     submitAccount();
     await screen.findByText('Não conseguimos enviar o SMS. Tente de novo.');
 
@@ -128,15 +129,26 @@ describe('SignUpScreen', () => {
     );
   });
 
-  it('offers a resend after 30 seconds, and verifies against the new SMS', async () => {
-    let smsCount = 0;
-    const requests = fakeApi({
-      'POST /auth/signup': () => ({ verificationId: `verification-${++smsCount}` }),
-    });
+  it('offers a resend after 30 seconds', async () => {
+    fakeApi(SIGN_UP_ROUTES);
     submitAccount();
     await screen.findByText('Reenviar em 30 s');
 
     await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(screen.getByRole('button', { name: 'Reenviar código' })).toBeOnTheScreen();
+  });
+
+  it('sends the verificationId of the resent SMS', async () => {
+    let smsCount = 0;
+    const requests = fakeApi({
+      'POST /auth/signup': () => ({ verificationId: `verification-${++smsCount}` }),
+      'POST /auth/verify': SESSION_RESPONSE,
+    });
+    submitAccount();
+    await screen.findByText('Reenviar em 30 s');
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
     pressButton('Reenviar código');
     await screen.findByText('Reenviar em 30 s');
     fillField(CODE_LABEL, '123456');

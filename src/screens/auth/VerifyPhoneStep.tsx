@@ -21,7 +21,7 @@ export function VerifyPhoneStep({ signUpRequest, initialVerification }: VerifyPh
   const [{ verificationId }, setVerification] = useState(initialVerification);
   const signUp = useSignUp();
   const verifyPhone = useVerifyPhone(verificationId);
-  const { control, submit } = useSmsCodeForm(verifyPhone);
+  const { control, submitCode } = useSmsCodeForm(verifyPhone);
 
   const resendCode = async () => {
     verifyPhone.reset();
@@ -35,10 +35,10 @@ export function VerifyPhoneStep({ signUpRequest, initialVerification }: VerifyPh
       description={describeSentSms(t, signUpRequest.phone)}
       submitLabel={t('auth.smsCode.submit')}
       request={verifyPhone}
-      onSubmit={submit}
+      onSubmit={submitCode}
     >
       <Column gap="xs">
-        <SmsCodeField control={control} name="code" autoFocus onComplete={submit} />
+        <SmsCodeField control={control} name="code" autoFocus onComplete={submitCode} />
         <ResendButton onResend={resendCode} />
       </Column>
       <Notice tone="neutral" message={t('auth.smsCode.registeredHint')} />

@@ -12,7 +12,7 @@ const CHOICES = [
 ];
 
 describe('WelcomeScreen', () => {
-  it.each(CHOICES)('asks for the disclaimer before "%s"', (label) => {
+  it.each(CHOICES)('requires the disclaimer before "%s"', (label) => {
     const { navigations } = renderScreen(WelcomeScreen, { isSignedIn: false });
 
     pressButton(label);
@@ -21,7 +21,7 @@ describe('WelcomeScreen', () => {
     expect(navigations).toEqual([]);
   });
 
-  it.each(CHOICES)('lets "%s" open %s once the disclaimer is accepted', (label, name) => {
+  it.each(CHOICES)('navigates from "%s" to %s once the disclaimer is accepted', (label, name) => {
     const { navigations } = renderScreen(WelcomeScreen, { isSignedIn: false });
     pressCheckbox();
 
@@ -33,7 +33,7 @@ describe('WelcomeScreen', () => {
   it.each<[SessionEndReason, string]>([
     ['expired', 'Sua sessão terminou. Entre de novo para continuar.'],
     ['account_deleted', 'Sua conta e seus dados foram excluídos.'],
-  ])('explains a session that ended as %s', (reason, message) => {
+  ])('shows a notice for the end reason %s', (reason, message) => {
     endSession(reason);
 
     renderScreen(WelcomeScreen, { isSignedIn: false });

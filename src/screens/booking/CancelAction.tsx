@@ -21,8 +21,12 @@ export function CancelAction({ appointment, otherPartyName }: CancelActionProps)
       successMessage={t('booking.appointments.cancelled')}
       runAction={() => changeStatus.mutateAsync('cancelled')}
     >
-      {(ask) => (
-        <CardAction variant="secondary" label={t('booking.appointments.cancel')} onPress={ask} />
+      {(openConfirmation) => (
+        <CardAction
+          variant="secondary"
+          label={t('booking.appointments.cancel')}
+          onPress={openConfirmation}
+        />
       )}
     </ConfirmedAction>
   );

@@ -3,9 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { createAccount } from '@test/accounts';
 import { createFakeMap } from '@test/adapters/map';
-import { fakeApi } from '@test/fakeApi';
+import { createPage, fakeApi } from '@test/fakeApi';
 import { findAndPressButton } from '@test/forms';
-import { createNearby, createPage, createSlot } from '@test/professionals';
+import { createNearby, createSlot } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { ProfessionalsScreen } from './ProfessionalsScreen';
 
@@ -19,6 +19,11 @@ jest.mock('expo-location', () => ({
 function setLocationPermission(granted: boolean) {
   const response = { granted } as Location.LocationPermissionResponse;
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(response);
+}
+
+function turnLocationServicesOff() {
+  setLocationPermission(true);
+  jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services are off.'));
 }
 
 function renderSearch({ items = [createNearby()], account = createAccount(), adapters = {} } = {}) {
@@ -42,8 +47,8 @@ beforeEach(() => {
     .mockResolvedValue(position as Location.LocationObject);
 });
 
-describe('the origin of the search', () => {
-  it('is the device position, rounded to about 100 m', async () => {
+describe('search origin', () => {
+  it('uses the device position, rounded to three decimals', async () => {
     setLocationPermission(true);
     const { getLastSearch } = renderSearch();
 
@@ -52,7 +57,7 @@ describe('the origin of the search', () => {
     await waitFor(() => expect(getLastSearch()).toMatchObject({ lat: '-8.048', lng: '-34.877' }));
   });
 
-  it("is the profile's city when the permission is denied", async () => {
+  it("uses the profile's city when the permission is denied", async () => {
     const { getLastSearch } = renderSearch();
 
     await screen.findByText('Dra. Helena Exemplo');
@@ -60,21 +65,27 @@ describe('the origin of the search', () => {
     expect(getLastSearch()).toMatchObject({ city: 'Recife, PE' });
   });
 
-  it("is the profile's city when location services are off", async () => {
-    setLocationPermission(true);
-    jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services are off.'));
+  it("uses the profile's city when location services are off", async () => {
+    turnLocationServicesOff();
+    const { getLastSearch } = renderSearch();
+
+    await screen.findByText('Dra. Helena Exemplo');
+
+    expect(getLastSearch()).toMatchObject({ city: 'Recife, PE' });
+  });
+
+  it('shows an error in the picker when location services are off', async () => {
+    turnLocationServicesOff();
     renderSearch();
     await screen.findByText('Perto de Recife, PE');
 
     await findAndPressButton('Mudar local');
     await findAndPressButton(/Usar minha localização/);
-    await screen.findByText(/^Não conseguimos sua localização/);
-    await findAndPressButton('Voltar');
 
-    expect(screen.getByText('Perto de Recife, PE')).toBeTruthy();
+    expect(await screen.findByText(/^Não conseguimos sua localização/)).toBeOnTheScreen();
   });
 
-  it('is asked for when the profile has no city', async () => {
+  it('prompts for a city when the profile has none', async () => {
     const { getLastSearch } = renderSearch({ account: createAccount({ profile: null }) });
 
     await findAndPressButton('Escolher cidade');
@@ -83,7 +94,7 @@ describe('the origin of the search', () => {
     await waitFor(() => expect(getLastSearch()).toMatchObject({ city: 'Manaus, AM' }));
   });
 
-  it('is a chosen city even when the device position is known', async () => {
+  it('prefers a selected city to the device position', async () => {
     setLocationPermission(true);
     renderSearch();
     await screen.findByText('Perto de você');
@@ -95,15 +106,15 @@ describe('the origin of the search', () => {
   });
 });
 
-describe('the results', () => {
-  it('show the title, registration, specialty and RQE of a physician', async () => {
+describe('search results', () => {
+  it('shows the title, registration, specialty and RQE of a physician', async () => {
     renderSearch();
 
     expect(await screen.findByText('MÉDICA · CRM-PE 000001')).toBeTruthy();
     expect(screen.getByText('Dermatologia · RQE 00001')).toBeTruthy();
   });
 
-  it('open the booking form from a time on the card', async () => {
+  it('opens the booking form from a slot on the card', async () => {
     const { navigations } = renderSearch();
 
     await findAndPressButton('Agendar Qua, 10 mar · 09:30 com Dra. Helena Exemplo');
@@ -111,7 +122,7 @@ describe('the results', () => {
     expect(navigations).toMatchObject([{ name: 'Booking', params: { slot: { id: 'slot-1' } } }]);
   });
 
-  it('show the card of the pin that the user selects', async () => {
+  it('shows the card of the selected pin', async () => {
     renderSearch({ items: [createNearby(), createNearby({ id: 'other', name: 'Dr. Caio' })] });
 
     fireEvent.press(await screen.findByRole('tab', { name: 'Mapa' }));
@@ -121,7 +132,7 @@ describe('the results', () => {
     expect(screen.queryByText('Dra. Helena Exemplo')).toBeNull();
   });
 
-  it('are a list alone where the map is unavailable', async () => {
+  it('shows only the list when the map is unavailable', async () => {
     renderSearch({ adapters: { map: { ...createFakeMap(), isAvailable: false } } });
 
     await screen.findByText('Dra. Helena Exemplo');
@@ -130,7 +141,7 @@ describe('the results', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it('say so when the nearest professional is far away', async () => {
+  it('shows a notice when the nearest professional is over 50 km away', async () => {
     renderSearch({ items: [createNearby({ distanceKm: 240 })] });
 
     expect(await screen.findByText(/Estes são os mais próximos/)).toBeTruthy();
@@ -139,7 +150,7 @@ describe('the results', () => {
   it.each([
     [-180, 0],
     [-300, 1],
-  ])('at a UTC offset of %i minutes carry %i time zone labels', async (utcOffsetMinutes, count) => {
+  ])('at a UTC offset of %i minutes shows %i time zone labels', async (utcOffsetMinutes, count) => {
     renderSearch({ items: [createNearby({ nextSlots: [createSlot({ utcOffsetMinutes })] })] });
 
     await screen.findByText('Dra. Helena Exemplo');
@@ -150,7 +161,7 @@ describe('the results', () => {
   it.each([
     [/^Nota mínima/, '4,5 ou mais', { minRating: '4.5' }],
     [/^Área de atuação/, 'Estética', { specialty: 'aesthetics' }],
-  ])('are filtered from the chip %s', async (chipName, optionName, expected) => {
+  ])('applies the filter of the chip %s', async (chipName, optionName, expected) => {
     const { getLastSearch } = renderSearch();
 
     await findAndPressButton(chipName);

@@ -75,7 +75,7 @@ export function SlotPicker({ professional, initialDate = '', ...choice }: SlotPi
   const { t } = useTranslation();
   const [chosenDate, setChosenDate] = useState(initialDate);
   const { availableDates } = professional;
-  // The chosen day leaves `availableDates` when its last slot is taken.
+  // `chosenDate` is removed from `availableDates` when its last slot is taken.
   const date = availableDates.find((candidate) => candidate >= chosenDate) ?? availableDates.at(-1);
   const title = t('booking.slots.title');
 

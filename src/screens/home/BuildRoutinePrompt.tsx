@@ -10,7 +10,7 @@ import { Heading, Text } from '@/components/ui/Text';
 
 export function BuildRoutinePrompt() {
   const { t } = useTranslation();
-  const build = useBuildRoutine();
+  const buildRoutine = useBuildRoutine();
 
   return (
     <Card>
@@ -22,11 +22,11 @@ export function BuildRoutinePrompt() {
             {t('home.noRoutine.message')}
           </Text>
         </Column>
-        <ErrorNotice error={build.error} />
+        <ErrorNotice error={buildRoutine.error} />
         <Button
           label={t('routine.empty.build')}
-          isLoading={build.isPending}
-          onPress={() => build.mutate()}
+          isLoading={buildRoutine.isPending}
+          onPress={() => buildRoutine.mutate()}
         />
       </Column>
     </Card>

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/theme';
 
-export function ChecklistRow({ item: { step, isDone, toggle } }: { item: ChecklistItem }) {
+export function ChecklistRow({ item: { step, isDone, toggleDone } }: { item: ChecklistItem }) {
   const { t } = useTranslation();
   const category = t(`terms.category.${step.category}`);
   const productName = step.product?.name ?? t('routine.step.noProduct');
@@ -17,7 +17,7 @@ export function ChecklistRow({ item: { step, isDone, toggle } }: { item: Checkli
       role="checkbox"
       aria-checked={isDone}
       aria-label={`${category}: ${productName}`}
-      onPress={toggle}
+      onPress={toggleDone}
       style={styles.row}
     >
       <StepImage step={step} size={46} />

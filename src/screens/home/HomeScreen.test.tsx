@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
-import { createErrorResponse, fakeApi } from '@test/fakeApi';
+import { createErrorResponse, createPage, fakeApi } from '@test/fakeApi';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
 import { renderScreen } from '@test/renderScreen';
 import { createRoutine, createStep } from '@test/routines';
@@ -10,14 +10,14 @@ import { HomeScreen } from './HomeScreen';
 
 const SUNDAY = 10;
 
-const createPage = (items: object[]) => ({ items, nextCursor: null });
-
 function renderHome(history: Analysis[], routes = {}) {
   fakeApi({
     'GET /me': createAccount(),
     'GET /analysis': createPage(history),
     'GET /routine': createRoutine(),
     'GET /steplogs': createPage([]),
+    'GET /steplogs/adherence': { days: [] },
+    'GET /steplogs/due-steps': { days: [] },
     'GET /appointments': createPage([]),
     ...routes,
   });
@@ -53,13 +53,13 @@ describe('latest analysis', () => {
     [{ severities: { acne: 30 } }, 'Cravos e espinhas: melhorou 16 pontos'],
     [{ texture: 50, severities: { acne: 30 } }, 'Textura: piorou 22 pontos'],
     [{ severities: { acne: 41 } }, 'Estável desde a análise anterior'],
-  ])('names its main change for %j', async (scores, expectedText) => {
+  ])('shows its largest change for %j', async (scores, expectedText) => {
     renderHome([createAnalysisOn(9, scores), createAnalysisOn(1)]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('names the main concern when there is no earlier analysis', async () => {
+  it('shows the main concern when there is no earlier analysis', async () => {
     renderHome([createAnalysisOn(9)]);
 
     expect(await screen.findByText('Em foco: cravos e espinhas')).toBeOnTheScreen();
@@ -109,16 +109,16 @@ describe('checklist', () => {
     expect(await screen.findByRole('checkbox')).toHaveAccessibleName(/^Limpeza/);
   });
 
-  it('says that all is done when both periods are ticked', async () => {
+  it('shows the day as complete when both periods are done', async () => {
     setCurrentDay(SUNDAY, 21);
-    const ticks = [...createStepLogs('am'), ...createStepLogs('pm')];
+    const stepLogs = [...createStepLogs('am'), ...createStepLogs('pm')];
 
-    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(ticks) });
+    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(stepLogs) });
 
     expect(await screen.findByText('Tudo feito hoje')).toBeOnTheScreen();
   });
 
-  it('does not call the day done when the morning was skipped', async () => {
+  it('does not show the day as complete when the morning is not done', async () => {
     setCurrentDay(SUNDAY, 21);
     renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(createStepLogs('pm')) });
 
@@ -127,7 +127,7 @@ describe('checklist', () => {
     expect(screen.queryByText('Tudo feito hoje')).toBeNull();
   });
 
-  it('follows the banner of an unseen routine update', async () => {
+  it('shows the banner of an unseen routine update', async () => {
     renderHome([createAnalysisOn(9)], { 'GET /routine': createRoutine({ hasUnseenUpdate: true }) });
 
     expect(await screen.findByText('Sua rotina foi atualizada')).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { MORNING_START_HOUR } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { BuildRoutinePrompt } from './BuildRoutinePrompt';
@@ -31,7 +32,7 @@ const skeleton = (
 
 function getPartOfDay(now: Date) {
   const hour = now.getHours();
-  if (hour < 4 || hour >= 18) return 'evening';
+  if (hour < MORNING_START_HOUR || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
@@ -42,7 +43,7 @@ export function HomeScreen() {
   const historyQuery = useAnalysisHistory();
   const routineQuery = useRoutine();
 
-  // With this, one visit to Home caches everything that Routine and Progress show offline.
+  // Progress shows adherence offline even if the user has opened only Home.
   useEffect(() => {
     if (historyQuery.isSuccess) void queryClient.prefetchQuery(adherenceQuery);
   }, [queryClient, historyQuery.isSuccess, historyQuery.dataUpdatedAt]);

@@ -18,7 +18,7 @@ import { spacing } from '@/theme';
 import { MainChangeBadge } from './MainChangeBadge';
 import { useHeroFaceWidth } from './useHeroFaceWidth';
 
-function formatAge(t: TFunction, dayCount: number): string {
+function formatElapsedDays(t: TFunction, dayCount: number): string {
   if (dayCount <= 0) return t('home.latest.today');
   return dayCount === 1 ? t('home.latest.yesterday') : t('home.latest.daysAgo', { dayCount });
 }
@@ -36,7 +36,7 @@ export function LatestAnalysisCard({ analysis, history, now }: LatestAnalysisCar
   const isNarrow = useIsNarrowScreen();
   const faceWidth = useHeroFaceWidth();
   const profile = useAccount().data?.profile;
-  const age = formatAge(t, differenceInCalendarDays(now, analysis.createdAt));
+  const age = formatElapsedDays(t, differenceInCalendarDays(now, analysis.createdAt));
   const overline = (
     <Text variant="label" color="onDarkAccent">
       {t(`home.latest.overline.${analysis.source}`, { age })}

@@ -10,7 +10,7 @@ import { compareWithPrevious } from '@/domain/comparison';
 
 const TONES = { improved: 'onDarkSuccess', worsened: 'onDarkWarning', changed: 'onDark' } as const;
 
-/** The analysis's largest change, or its main concern if there is nothing to compare with. */
+/** The analysis's largest change, or its main concern if no earlier analysis is comparable. */
 export function MainChangeBadge({
   analysis,
   history,

@@ -1,6 +1,7 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/api/routine';
+import { useDueSteps } from '@/api/stepLogs';
 import { useRoutineChecklist } from '@/components/routine/useRoutineChecklist';
 import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard } from '@/components/ui/List';
@@ -14,6 +15,8 @@ export function TodayChecklist({ routine }: { routine: Routine }) {
   const { t } = useTranslation();
   const { period, date, items, doneCount, dueCount, isComplete } = useRoutineChecklist(routine);
   const morning = useRoutineChecklist(routine, 'am');
+  // Keeps the Routine tab's week in the offline cache even if the user has opened only Home.
+  useDueSteps();
   const isDayComplete = period === 'pm' && morning.date === date && morning.isComplete;
 
   return (

@@ -24,7 +24,7 @@ describe('offers', () => {
     expect(openBrowserAsync).toHaveBeenLastCalledWith('https://loja.example.com/p?id=7');
   });
 
-  it('says so when the browser does not open', async () => {
+  it('shows a toast when the browser fails to open', async () => {
     jest.mocked(openBrowserAsync).mockRejectedValueOnce(new Error('No browser is installed.'));
     renderDetail();
 
@@ -53,13 +53,13 @@ describe('offers', () => {
     expect(await screen.findByRole('link')).toHaveTextContent(/O preço pode ter mudado/);
   });
 
-  it('says that no store has the product', async () => {
+  it('shows the empty state when there is no offer', async () => {
     renderDetail({ offers: [] });
 
     expect(await screen.findByText('Sem oferta no momento')).toBeOnTheScreen();
   });
 
-  it('gives a retired product no offers section', async () => {
+  it('omits the offers of a retired product', async () => {
     renderDetail({ isRetired: true, offers: [] });
 
     await screen.findByText('Fora do catálogo');
@@ -114,13 +114,13 @@ describe('fit', () => {
 });
 
 describe('ingredients', () => {
-  it('says what a key ingredient does', async () => {
+  it('shows the benefit of a key ingredient', async () => {
     renderDetail({ keyIngredients: [{ name: 'Pantenol', active: 'panthenol' }] });
 
     expect(await screen.findByText('Hidrata, acalma e traz conforto.')).toBeOnTheScreen();
   });
 
-  it('says that the full list is unknown', async () => {
+  it('shows a placeholder for an empty ingredient list', async () => {
     renderDetail({ ingredients: [] });
 
     expect(

@@ -1,12 +1,13 @@
 import '@test/flashList';
 import { describe, expect, it } from '@jest/globals';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, createPage, failToConnect, fakeApi } from '@test/fakeApi';
+import { findAndPressButton, findAndPressControl } from '@test/forms';
 import { createProductSummary } from '@test/products';
 import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ProductsScreen } from './ProductsScreen';
 
-function createPage(names: string[], nextCursor: string | null = null) {
+function createProductPage(names: string[], nextCursor: string | null = null) {
   const items = names.map((name) => createProductSummary({ id: name, name }));
   return { items, nextCursor, totalCount: names.length };
 }
@@ -15,7 +16,7 @@ function renderProducts(getPage: (query: URLSearchParams) => unknown) {
   const requests = fakeApi({
     'GET /products': ({ query }) => getPage(query),
     'GET /products/facets': { brands: ['Aurela', 'Botanê'] },
-    'GET /analysis': { items: [], nextCursor: null },
+    'GET /analysis': createPage([]),
   });
   const getLastQuery = () =>
     requests
@@ -25,29 +26,25 @@ function renderProducts(getPage: (query: URLSearchParams) => unknown) {
   return { getLastQuery, ...renderScreen(ProductsScreen) };
 }
 
-async function press(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+const typeSearchText = (text: string) => fireEvent.changeText(screen.getByRole('searchbox'), text);
 
-const search = (text: string) => fireEvent.changeText(screen.getByRole('searchbox'), text);
-
-/** A response that the test sends when it chooses. */
+/** A response that stays pending until `sendPage` is called. */
 function createDelayedResponse() {
   let resolveResponse: (page: unknown) => void;
   const response = new Promise((resolve) => (resolveResponse = resolve));
-  return { response, send: (page: unknown) => act(async () => resolveResponse(page)) };
+  return { response, sendPage: (page: unknown) => act(async () => resolveResponse(page)) };
 }
 
 describe('list', () => {
   it('opens the detail of a product', async () => {
-    const { navigations } = renderProducts(() => createPage(['Sérum']));
+    const { navigations } = renderProducts(() => createProductPage(['Sérum']));
 
-    await press('button', /Sérum/);
+    await findAndPressButton(/Sérum/);
 
     expect(navigations).toMatchObject([{ name: 'ProductDetail', params: { productId: 'Sérum' } }]);
   });
 
-  it('says that a product has no offer', async () => {
+  it('labels a product without an offer', async () => {
     const items = [createProductSummary({ lowestPriceCents: null, offerCount: 0 })];
     renderProducts(() => ({ items, nextCursor: null, totalCount: 1 }));
 
@@ -56,7 +53,9 @@ describe('list', () => {
 
   it('appends the next page without repeating a product', async () => {
     renderProducts((query) =>
-      query.has('cursor') ? createPage(['Gel', 'Creme']) : createPage(['Sérum', 'Gel'], 'next'),
+      query.has('cursor')
+        ? createProductPage(['Gel', 'Creme'])
+        : createProductPage(['Sérum', 'Gel'], 'next'),
     );
 
     await screen.findByText('Creme');
@@ -64,18 +63,27 @@ describe('list', () => {
     expect(screen.getAllByText('Gel')).toHaveLength(1);
   });
 
-  it('keeps its products and offers a retry when the next page fails', async () => {
+  it('keeps the loaded products when the next page fails', async () => {
+    renderProducts((query) =>
+      query.has('cursor') ? failToConnect() : createProductPage(['Sérum'], 'next'),
+    );
+
+    await screen.findByRole('alert');
+
+    expect(screen.getByText('Sérum')).toBeOnTheScreen();
+  });
+
+  it('loads a failed next page on retry', async () => {
     let getNextPage: () => unknown = failToConnect;
     renderProducts((query) =>
-      query.has('cursor') ? getNextPage() : createPage(['Sérum'], 'next'),
+      query.has('cursor') ? getNextPage() : createProductPage(['Sérum'], 'next'),
     );
     await screen.findByRole('alert');
 
-    getNextPage = () => createPage(['Creme']);
-    await press('button', 'Tentar de novo');
+    getNextPage = () => createProductPage(['Creme']);
+    await findAndPressButton('Tentar de novo');
 
     expect(await screen.findByText('Creme')).toBeOnTheScreen();
-    expect(screen.getByText('Sérum')).toBeOnTheScreen();
   });
 
   it('loads on a retry after an error', async () => {
@@ -83,17 +91,22 @@ describe('list', () => {
     renderProducts(() => response);
     await screen.findByText(/Não deu para/);
 
-    response = createPage(['Sérum']);
-    await press('button', 'Tentar de novo');
+    response = createProductPage(['Sérum']);
+    await findAndPressButton('Tentar de novo');
 
     expect(await screen.findByText('Sérum')).toBeOnTheScreen();
   });
 
-  it('tells an empty catalogue from a search without results', async () => {
-    renderProducts(() => createPage([]));
-    await screen.findByText(/a caminho/);
+  it('shows the empty state of an empty catalogue', async () => {
+    renderProducts(() => createProductPage([]));
 
-    search('xampu');
+    expect(await screen.findByText(/a caminho/)).toBeOnTheScreen();
+  });
+
+  it('offers to clear a search without results', async () => {
+    renderProducts(() => createProductPage([]));
+
+    typeSearchText('xampu');
 
     expect(await screen.findByRole('button', { name: 'Limpar busca e filtros' })).toBeOnTheScreen();
   });
@@ -103,29 +116,31 @@ describe('search', () => {
   it('keeps the previous results until the next ones arrive', async () => {
     const delayed = createDelayedResponse();
     const { getLastQuery } = renderProducts((query) =>
-      query.has('query') ? delayed.response : createPage(['Sérum']),
+      query.has('query') ? delayed.response : createProductPage(['Sérum']),
     );
     await screen.findByText('Sérum');
 
-    search('gel');
+    typeSearchText('gel');
     await waitFor(() => expect(getLastQuery()).toContain('query=gel'));
 
     expect(screen.getByText('Sérum')).toBeOnTheScreen();
-    await delayed.send(createPage(['Gel']));
+    await delayed.sendPage(createProductPage(['Gel']));
     expect(await screen.findByText('Gel')).toBeOnTheScreen();
   });
 
   it('ignores the late response of an earlier search', async () => {
     const delayed = createDelayedResponse();
     const { getLastQuery } = renderProducts((query) =>
-      query.get('query') === 'g' ? delayed.response : createPage([`Busca ${query.get('query')}`]),
+      query.get('query') === 'g'
+        ? delayed.response
+        : createProductPage([`Busca ${query.get('query')}`]),
     );
-    search('g');
+    typeSearchText('g');
     await waitFor(() => expect(getLastQuery()).toContain('query=g'));
-    search('gel');
+    typeSearchText('gel');
     await screen.findByText('Busca gel');
 
-    await delayed.send(createPage(['Busca g']));
+    await delayed.sendPage(createProductPage(['Busca g']));
 
     expect(screen.getByText('Busca gel')).toBeOnTheScreen();
   });
@@ -133,12 +148,12 @@ describe('search', () => {
 
 describe('filters', () => {
   it('sends every selected filter', async () => {
-    const { getLastQuery } = renderProducts(() => createPage(['Gel']));
-    await press('button', 'Filtros');
+    const { getLastQuery } = renderProducts(() => createProductPage(['Gel']));
+    await findAndPressButton('Filtros');
 
     for (const name of ['Tônico', 'Limpeza', 'Botanê', 'R$ 50 a 80', 'Oleosa'])
-      await press('checkbox', name);
-    await press('radio', 'Menor preço');
+      await findAndPressControl('checkbox', name);
+    await findAndPressControl('radio', 'Menor preço');
 
     await waitFor(() =>
       expect(getLastQuery()).toBe(
@@ -148,29 +163,33 @@ describe('filters', () => {
   });
 
   it('counts the results while the sheet is open', async () => {
-    renderProducts((query) => createPage(query.has('category') ? ['Gel'] : ['Gel', 'Creme']));
-    await press('button', 'Categoria');
+    renderProducts((query) =>
+      createProductPage(query.has('category') ? ['Gel'] : ['Gel', 'Creme']),
+    );
+    await findAndPressButton('Categoria');
 
-    await press('checkbox', 'Limpeza');
+    await findAndPressControl('checkbox', 'Limpeza');
 
     expect(await screen.findByRole('button', { name: 'Ver 1 produto' })).toBeOnTheScreen();
   });
 
-  it('returns to every product on "clear"', async () => {
-    renderProducts((query) => createPage(query.has('forMySkin') ? ['Gel'] : ['Gel', 'Creme']));
-    await press('checkbox', 'Para minha pele');
+  it('shows every product after the filters are cleared', async () => {
+    renderProducts((query) =>
+      createProductPage(query.has('forMySkin') ? ['Gel'] : ['Gel', 'Creme']),
+    );
+    await findAndPressControl('checkbox', 'Para minha pele');
     await screen.findByText('1 produto');
 
-    await press('button', 'Limpar');
+    await findAndPressButton('Limpar');
 
     expect(await screen.findByText('2 produtos')).toBeOnTheScreen();
   });
 
-  it('suggests an analysis when "for my skin" has none to use', async () => {
-    const { navigations } = renderProducts(() => createPage(['Gel']));
-    await press('checkbox', 'Para minha pele');
+  it('links to the analysis from "for my skin" when the user has none', async () => {
+    const { navigations } = renderProducts(() => createProductPage(['Gel']));
+    await findAndPressControl('checkbox', 'Para minha pele');
 
-    await press('button', /Faça uma análise/);
+    await findAndPressButton(/Faça uma análise/);
 
     expect(navigations).toMatchObject([{ name: 'AnalysisFlow' }]);
   });

@@ -43,7 +43,7 @@ export function ProductsScreen() {
     setFilters(DEFAULT_FILTERS);
   };
 
-  // Placeholder data belongs to the previous search, so it says nothing about the whole catalogue.
+  // Placeholder data belongs to the previous search, so it does not imply an empty catalogue.
   const isSearching =
     Boolean(productQuery.query) || hasActiveFilter(filters) || query.isPlaceholderData;
   const emptyState = isSearching ? (

@@ -15,8 +15,8 @@ import { RevokeConsentSheet } from './RevokeConsentSheet';
 export function AnalysisConsentCard() {
   const { t } = useTranslation(undefined, { keyPrefix: 'profile.consent' });
   const consentAt = useAccount().data?.analysisConsentAt;
-  // Deletion stays on offer while the history is unknown.
-  const offersDeletion = useAnalysisHistory().data?.length !== 0;
+  // Also true while the history has not loaded.
+  const canDeleteAnalyses = useAnalysisHistory().data?.length !== 0;
   const deleteAnalyses = useDeleteAllAnalyses();
   const [openSheet, setOpenSheet] = useState<'revoke' | 'delete' | null>(null);
 
@@ -51,7 +51,7 @@ export function AnalysisConsentCard() {
             onPress={() => setOpenSheet('revoke')}
           />
         )}
-        {offersDeletion && (
+        {canDeleteAnalyses && (
           <Button
             variant="secondary"
             isCompact
@@ -63,7 +63,7 @@ export function AnalysisConsentCard() {
       </ActionCard>
       <RevokeConsentSheet
         isOpen={openSheet === 'revoke'}
-        offersDeletion={offersDeletion}
+        canDeleteAnalyses={canDeleteAnalyses}
         onClose={closeSheet}
       />
       <ConfirmSheet

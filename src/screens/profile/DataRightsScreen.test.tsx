@@ -25,13 +25,13 @@ describe('DataRightsScreen', () => {
     );
   });
 
-  it('says that the export needs a connection', async () => {
+  it('shows the connection error while offline', async () => {
     startExport(failToConnect);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/precisa de conexão/);
   });
 
-  it('says when the file cannot be shared', async () => {
+  it('shows a toast when sharing the file fails', async () => {
     startExport().mockRejectedValue(new Error('No space left on device.'));
 
     expect(await screen.findByText(/Não deu para compartilhar/)).toBeOnTheScreen();

@@ -23,7 +23,7 @@ export function EditProfileForm({
   onSubmit,
 }: EditProfileFormProps) {
   const { t } = useTranslation();
-  // A save replaces the whole profile, so the untouched answers follow a refreshed account.
+  // A save replaces the whole profile, so unedited fields take the values of a refetched account.
   const { control, handleSubmit } = useForm({
     values: savedAnswers,
     resetOptions: { keepDirtyValues: true },
@@ -31,7 +31,7 @@ export function EditProfileForm({
   const city = useWatch({ control, name: 'city' });
   const isRemovingCity = questionKey === 'city' && city === null;
 
-  // The key scrolls to the top after a choice far down the city list.
+  // A new key resets the scroll offset after a selection in the long city list.
   return (
     <Screen
       key={city}

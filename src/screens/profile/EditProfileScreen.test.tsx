@@ -1,12 +1,16 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
-import { failToConnect, fakeApi } from '@test/fakeApi';
+import { createPage, failToConnect, fakeApi } from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
 import { EditProfileScreen } from './EditProfileScreen';
 
 async function saveChoice(questionKey: string, name: RegExp, response: object = createAccount()) {
-  const requests = fakeApi({ 'GET /me': createAccount(), 'PUT /me/profile': response });
+  const requests = fakeApi({
+    'GET /me': createAccount(),
+    'GET /analysis': createPage([]),
+    'PUT /me/profile': response,
+  });
   const { navigations } = renderScreen(EditProfileScreen, { params: { questionKey } });
   fireEvent.press(await screen.findByRole('radio', { name }));
   fireEvent.press(screen.getByRole('button', { name: 'Salvar' }));

@@ -15,7 +15,7 @@ const LANGUAGES: Language[] = ['pt-BR', 'en'];
 export function LanguageSwitch() {
   const { t, i18n } = useTranslation();
   const changeLanguage = useChangeLanguage();
-  // `t` is bound to the language of this render, and the message belongs in the new one.
+  // `t` is bound to the language of this render, and the message must use the new language.
   const onError = () => showToast(i18n.t('profile.language.notSaved'));
 
   return (

@@ -33,7 +33,7 @@ describe('LegalScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('mailto:privacidade@example.com');
   });
 
-  it('points to the store page when no contact is configured', () => {
+  it('shows the fallback text when no contact is configured', () => {
     renderDocument('privacy');
 
     expect(screen.getByText(/loja de aplicativos/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
-import { failToConnect, fakeApi } from '@test/fakeApi';
+import { createPage, failToConnect, fakeApi } from '@test/fakeApi';
 import { findAndPressButton } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
 import { PrivacyScreen } from './PrivacyScreen';
@@ -10,7 +10,7 @@ import { PrivacyScreen } from './PrivacyScreen';
 function renderPrivacy(routes = {}) {
   const requests = fakeApi({
     'GET /me': createAccount(),
-    'GET /analysis': { items: [createAnalysis()], nextCursor: null },
+    'GET /analysis': createPage([createAnalysis()]),
     'DELETE /me/analysis-consent': createAccount({ analysisConsentAt: null }),
     'DELETE /analysis': null,
     ...routes,
@@ -36,7 +36,7 @@ describe('PrivacyScreen', () => {
     expect(listDeletions()).toEqual(['DELETE /me/analysis-consent']);
   });
 
-  it('deletes the analyses with the revocation when the user asks', async () => {
+  it('deletes the analyses with the revocation when that option is checked', async () => {
     const listDeletions = renderPrivacy();
 
     await revokeWithDeletion();

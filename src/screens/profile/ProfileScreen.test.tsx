@@ -2,7 +2,8 @@ import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import { createErrorResponse, createPage, failToConnect, fakeApi } from '@test/fakeApi';
+import { findAndPressButton, pressButton } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
 import type { Account } from '@/api/account';
 import { useSessionStore } from '@/store/session';
@@ -11,7 +12,7 @@ import { ProfileScreen } from './ProfileScreen';
 async function renderProfile(account: Partial<Account> = {}, routes = {}) {
   const requests = fakeApi({
     'GET /me': createAccount(account),
-    'GET /analysis': { items: [createAnalysis({ skinType: 'oily' })], nextCursor: null },
+    'GET /analysis': createPage([createAnalysis({ skinType: 'oily' })]),
     'PUT /me/language': createAccount({ language: 'en' }),
     'POST /auth/logout': null,
     ...routes,
@@ -69,7 +70,7 @@ describe('ProfileScreen', () => {
     );
   });
 
-  it('says in the new language that SMS messages have not changed while offline', async () => {
+  it('shows the failure toast in the new language while offline', async () => {
     await renderProfile({}, { 'PUT /me/language': failToConnect });
 
     fireEvent.press(screen.getByRole('tab', { name: 'English' }));
@@ -90,13 +91,20 @@ describe('ProfileScreen', () => {
     expect(historyRequests.at(-1)?.headers.get('Accept-Language')).toBe('en');
   });
 
-  it('signs out only after a confirmation', async () => {
+  it('keeps the session until the user confirms the sign-out', async () => {
     await renderProfile();
-    fireEvent.press(screen.getByRole('button', { name: 'Sair da conta' }));
-    const confirmButton = await screen.findByRole('button', { name: 'Sair' });
-    expect(useSessionStore.getState().session).not.toBeNull();
 
-    fireEvent.press(confirmButton);
+    pressButton('Sair da conta');
+    await screen.findByRole('button', { name: 'Sair' });
+
+    expect(useSessionStore.getState().session).not.toBeNull();
+  });
+
+  it('ends the session when the user confirms the sign-out', async () => {
+    await renderProfile();
+
+    pressButton('Sair da conta');
+    await findAndPressButton('Sair');
 
     await waitFor(() => expect(useSessionStore.getState().endReason).toBe('signed_out'));
   });

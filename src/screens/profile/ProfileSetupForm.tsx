@@ -44,8 +44,8 @@ export function ProfileSetupForm({
   const { budget, city, sex } = useWatch({ control });
   const [stepIndex, setStepIndex] = useState(0);
 
-  const asksAboutPregnancy = isAdult && sex !== 'male';
-  const steps: QuestionKey[] = asksAboutPregnancy ? [...COMMON_STEPS, 'pregnancy'] : COMMON_STEPS;
+  const hasPregnancyStep = isAdult && sex !== 'male';
+  const steps: QuestionKey[] = hasPregnancyStep ? [...COMMON_STEPS, 'pregnancy'] : COMMON_STEPS;
   const step = steps[stepIndex] ?? 'budget';
   const isLastStep = stepIndex === steps.length - 1;
   const isSkippingCity = step === 'city' && !city;
@@ -56,11 +56,11 @@ export function ProfileSetupForm({
   const submitAnswers = handleSubmit((answers) =>
     onSubmit({
       ...answers,
-      isPregnantOrBreastfeeding: asksAboutPregnancy && answers.isPregnantOrBreastfeeding,
+      isPregnantOrBreastfeeding: hasPregnancyStep && answers.isPregnantOrBreastfeeding,
     }),
   );
 
-  // The key scrolls to the top on each step, and after a choice far down the city list.
+  // A new key resets the scroll offset on each step, and after a selection in the city list.
   return (
     <Screen
       key={`${step}:${city}`}

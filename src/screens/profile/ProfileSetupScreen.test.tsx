@@ -1,7 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
-import { failToConnect, fakeApi } from '@test/fakeApi';
+import { createPage, failToConnect, fakeApi } from '@test/fakeApi';
+import { findAndPressButton, findAndPressControl } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
@@ -10,7 +11,7 @@ const CURITIBA = { name: 'Curitiba, PR', lat: -25.4, lng: -49.3, climate: 'cold'
 function renderSetup({ age = 30, routes = {} } = {}) {
   const requests = fakeApi({
     'GET /me': createAccount({ age, profile: null }),
-    'GET /cities': { items: [CURITIBA], nextCursor: null },
+    'GET /cities': createPage([CURITIBA]),
     'PUT /me/profile': createAccount(),
     ...routes,
   });
@@ -18,20 +19,16 @@ function renderSetup({ age = 30, routes = {} } = {}) {
   return () => requests.findLast(({ route }) => route === 'PUT /me/profile')?.body;
 }
 
-async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openCityStep() {
-  await pressControl('radio', /Econômico/);
-  await pressControl('button', 'Continuar');
+  await findAndPressControl('radio', /Econômico/);
+  await findAndPressButton('Continuar');
 }
 
 async function openSensitivitiesStep(sex = 'Feminino') {
   await openCityStep();
-  await pressControl('button', 'Continuar sem cidade');
-  await pressControl('radio', sex);
-  await pressControl('button', 'Continuar');
+  await findAndPressButton('Continuar sem cidade');
+  await findAndPressControl('radio', sex);
+  await findAndPressButton('Continuar');
 }
 
 describe('ProfileSetupScreen', () => {
@@ -45,13 +42,13 @@ describe('ProfileSetupScreen', () => {
     renderSetup();
     await openCityStep();
 
-    await pressControl('button', 'Curitiba, PR');
+    await findAndPressButton('Curitiba, PR');
 
     expect(await screen.findByRole('radio', { name: /Frio/ })).toBeChecked();
   });
 
-  it('says when no city matches', async () => {
-    renderSetup({ routes: { 'GET /cities': { items: [], nextCursor: null } } });
+  it('shows the empty state when no city matches', async () => {
+    renderSetup({ routes: { 'GET /cities': createPage([]) } });
 
     await openCityStep();
 
@@ -62,7 +59,7 @@ describe('ProfileSetupScreen', () => {
     renderSetup();
     await openCityStep();
 
-    await pressControl('button', 'Voltar');
+    await findAndPressButton('Voltar');
 
     expect(await screen.findByRole('radio', { name: /Econômico/ })).toBeChecked();
   });
@@ -70,11 +67,11 @@ describe('ProfileSetupScreen', () => {
   it('saves every answer after the last step', async () => {
     const getSavedProfile = renderSetup();
     await openSensitivitiesStep();
-    await pressControl('checkbox', /Lanolina/);
-    await pressControl('button', 'Continuar');
-    await pressControl('radio', /^Sim/);
+    await findAndPressControl('checkbox', /Lanolina/);
+    await findAndPressButton('Continuar');
+    await findAndPressControl('radio', /^Sim/);
 
-    await pressControl('button', 'Concluir');
+    await findAndPressButton('Concluir');
 
     await waitFor(() =>
       expect(getSavedProfile()).toMatchObject({
@@ -87,7 +84,7 @@ describe('ProfileSetupScreen', () => {
     );
   });
 
-  it('does not ask a minor about pregnancy', async () => {
+  it('omits the pregnancy question for a minor', async () => {
     renderSetup({ age: 17 });
 
     await openSensitivitiesStep();
@@ -98,14 +95,14 @@ describe('ProfileSetupScreen', () => {
   it('drops the pregnancy answer once that question no longer applies', async () => {
     const getSavedProfile = renderSetup();
     await openSensitivitiesStep();
-    await pressControl('button', 'Continuar');
-    await pressControl('radio', /^Sim/);
-    await pressControl('button', 'Voltar');
-    await pressControl('button', 'Voltar');
-    await pressControl('radio', 'Masculino');
-    await pressControl('button', 'Continuar');
+    await findAndPressButton('Continuar');
+    await findAndPressControl('radio', /^Sim/);
+    await findAndPressButton('Voltar');
+    await findAndPressButton('Voltar');
+    await findAndPressControl('radio', 'Masculino');
+    await findAndPressButton('Continuar');
 
-    await pressControl('button', 'Concluir');
+    await findAndPressButton('Concluir');
 
     await waitFor(() =>
       expect(getSavedProfile()).toMatchObject({ isPregnantOrBreastfeeding: false }),
@@ -115,9 +112,9 @@ describe('ProfileSetupScreen', () => {
   it('keeps the answers when the save fails', async () => {
     renderSetup({ age: 17, routes: { 'PUT /me/profile': failToConnect } });
     await openSensitivitiesStep();
-    await pressControl('checkbox', /Lanolina/);
+    await findAndPressControl('checkbox', /Lanolina/);
 
-    await pressControl('button', 'Concluir');
+    await findAndPressButton('Concluir');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/precisa de conexão/);
     expect(screen.getByRole('checkbox', { name: /Lanolina/ })).toBeChecked();

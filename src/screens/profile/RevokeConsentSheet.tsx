@@ -8,11 +8,15 @@ import { showToast } from '@/store/toast';
 
 interface RevokeConsentSheetProps {
   isOpen: boolean;
-  offersDeletion: boolean;
+  canDeleteAnalyses: boolean;
   onClose: () => void;
 }
 
-export function RevokeConsentSheet({ isOpen, offersDeletion, onClose }: RevokeConsentSheetProps) {
+export function RevokeConsentSheet({
+  isOpen,
+  canDeleteAnalyses,
+  onClose,
+}: RevokeConsentSheetProps) {
   const { t } = useTranslation();
   const revokeConsent = useRevokeAnalysisConsent();
   const deleteAnalyses = useDeleteAllAnalyses();
@@ -43,7 +47,7 @@ export function RevokeConsentSheet({ isOpen, offersDeletion, onClose }: RevokeCo
       onConfirm={() => revokeConsent.mutate(undefined, { onSuccess: handleRevoked })}
       onClose={closeSheet}
     >
-      {offersDeletion && (
+      {canDeleteAnalyses && (
         <Checkbox
           label={t('profile.consent.alsoDelete')}
           isChecked={shouldDelete}

@@ -7,7 +7,7 @@ export function formatToneLabel(t: TFunction, tone: number): string {
   return t('profile.questions.tone.label', { numeral: formatTone(tone) });
 }
 
-/** Says what the latest analysis estimated for each of the two values that the user can correct. */
+/** Returns the labels of the latest analysis's skin type and tone. */
 export function useSkinEstimates(): { skinType: string; tone: string } {
   const { t } = useTranslation();
   const analysis = useAnalysisHistory().data?.[0];

@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createAnalysis } from '@test/analyses';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import { createErrorResponse, createPage, failToConnect, fakeApi } from '@test/fakeApi';
+import { findAndPressButton } from '@test/forms';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import type { Analysis } from '@/api/analysis';
 import { ProgressScreen } from './ProgressScreen';
 
@@ -11,12 +12,8 @@ import { ProgressScreen } from './ProgressScreen';
 jest.mock('@shopify/react-native-skia', () => ({}));
 
 function renderProgress(history: Analysis[], routes = {}) {
-  const requests = fakeApi({ 'GET /analysis': { items: history, nextCursor: null }, ...routes });
+  const requests = fakeApi({ 'GET /analysis': createPage(history), ...routes });
   return { requests, ...renderScreen(ProgressScreen) };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => setCurrentDay(20));
@@ -36,7 +33,7 @@ describe('chart', () => {
     ).toBeOnTheScreen();
   });
 
-  it('calls a higher texture an improvement', async () => {
+  it('shows a higher texture as an improvement', async () => {
     renderProgress([createAnalysisOn(15, { texture: 80 }), createAnalysisOn(1, { texture: 60 })]);
 
     await userEvent.press(await screen.findByRole('radio', { name: 'Textura' }));
@@ -44,7 +41,7 @@ describe('chart', () => {
     expect(screen.getByText('Melhorou 20 pontos')).toBeOnTheScreen();
   });
 
-  it('leaves out a severity that was not measured', async () => {
+  it('omits a severity that was not measured', async () => {
     renderProgress([
       createAnalysisOn(15, { severities: { acne: 38 } }),
       createAnalysisOn(1, { severities: { acne: null } }),
@@ -61,7 +58,7 @@ describe('chart', () => {
     expect(screen.queryByRole('radio', { name: 'Linhas de expressão' })).toBeNull();
   });
 
-  it('lets a screen reader step to the previous point', async () => {
+  it('selects the previous point on the decrement action', async () => {
     renderProgress([createAnalysisOn(15), createAnalysisOn(1, { severities: { acne: 62 } })]);
     const chart = await screen.findByRole('adjustable');
 
@@ -75,7 +72,7 @@ describe('timeline', () => {
   it('opens a past result', async () => {
     const { navigations } = renderProgress([createAnalysisOn(15), createAnalysisOn(1)]);
 
-    await pressButton(/^1 de janeiro/);
+    await findAndPressButton(/^1 de janeiro/);
 
     expect(navigations).toEqual([{ name: 'AnalysisResult', params: { analysisId: 'analysis-1' } }]);
   });
@@ -99,8 +96,8 @@ describe('timeline', () => {
 
 describe('deletion', () => {
   async function requestDeletion() {
-    await pressButton('Editar');
-    await pressButton('Excluir a análise de 1 de janeiro');
+    await findAndPressButton('Editar');
+    await findAndPressButton('Excluir a análise de 1 de janeiro');
   }
 
   it('deletes an analysis after confirmation', async () => {
@@ -109,8 +106,9 @@ describe('deletion', () => {
     });
     await requestDeletion();
 
-    await pressButton('Excluir análise');
+    await findAndPressButton('Excluir análise');
 
+    await screen.findByText('Análise excluída.');
     expect(requests.map(({ route }) => route)).toContain('DELETE /analysis/analysis-1');
   });
 
@@ -120,7 +118,7 @@ describe('deletion', () => {
     });
     await requestDeletion();
 
-    await pressButton('Excluir análise');
+    await findAndPressButton('Excluir análise');
 
     expect(await screen.findByText('Análise excluída.')).toBeOnTheScreen();
   });
@@ -133,11 +131,11 @@ describe('deletion', () => {
     expect(await screen.findByText(/a sua rotina também é apagada/)).toBeOnTheScreen();
   });
 
-  it('says that it needs a connection', async () => {
+  it('shows the connection error while offline', async () => {
     renderProgress([createAnalysisOn(1)], { 'DELETE /analysis/analysis-1': failToConnect });
     await requestDeletion();
 
-    await pressButton('Excluir análise');
+    await findAndPressButton('Excluir análise');
 
     expect(await screen.findByText(/precisa de conexão/)).toBeOnTheScreen();
   });
@@ -147,7 +145,7 @@ describe('without analyses', () => {
   it('offers the first analysis', async () => {
     const { navigations } = renderProgress([]);
 
-    await pressButton('Fazer minha análise');
+    await findAndPressButton('Fazer minha análise');
 
     expect(navigations).toEqual([{ name: 'AnalysisFlow' }]);
   });
@@ -155,9 +153,9 @@ describe('without analyses', () => {
   it('loads the history again on retry', async () => {
     renderProgress([], { 'GET /analysis': createErrorResponse(500, 'internal_error') });
     await screen.findByRole('button', { name: 'Tentar de novo' });
-    fakeApi({ 'GET /analysis': { items: [createAnalysisOn(1)], nextCursor: null } });
+    fakeApi({ 'GET /analysis': createPage([createAnalysisOn(1)]) });
 
-    await pressButton('Tentar de novo');
+    await findAndPressButton('Tentar de novo');
 
     expect(await screen.findByText('1 de janeiro')).toBeOnTheScreen();
   });

@@ -5,8 +5,8 @@ import { formatDate } from '@/formatting/dates';
 
 const MONTHS_PER_YEAR = 12;
 
-/** True once the date's month has come round again, so that its name alone is ambiguous. */
-function needsYear(date: Date): boolean {
+/** True from 12 calendar months after `date`, when the month's name alone is ambiguous. */
+function isYearRequired(date: Date): boolean {
   return differenceInCalendarMonths(new Date(), date) >= MONTHS_PER_YEAR;
 }
 
@@ -15,7 +15,7 @@ export function getAnalysisDate({ createdAt }: Analysis): string {
   return toIsoDate(new Date(createdAt));
 }
 
-/** Names an analysis by its day, with the time if another analysis of `history` shares the day. */
+/** Formats the day of `analysis`, with the time if another analysis of `history` shares the day. */
 export function formatAnalysisDate(
   analysis: Analysis,
   history: Analysis[],
@@ -27,7 +27,7 @@ export function formatAnalysisDate(
   const isDayShared = [history[index - 1], history[index + 1]].some(
     (neighbor) => neighbor && getAnalysisDate(neighbor) === date,
   );
-  const day = needsYear(createdAt)
+  const day = isYearRequired(createdAt)
     ? `${formatDate(createdAt, 'shortDay')} ${createdAt.getFullYear()}`
     : formatDate(createdAt, pattern);
   return isDayShared ? `${day}, ${formatDate(createdAt, 'time')}` : day;
@@ -36,5 +36,7 @@ export function formatAnalysisDate(
 /** The month of the analysis, or its year if it is a year old. */
 export function formatAnalysisMonth(analysis: Analysis): string {
   const createdAt = new Date(analysis.createdAt);
-  return needsYear(createdAt) ? String(createdAt.getFullYear()) : formatDate(createdAt, 'month');
+  return isYearRequired(createdAt)
+    ? String(createdAt.getFullYear())
+    : formatDate(createdAt, 'month');
 }

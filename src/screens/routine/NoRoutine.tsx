@@ -31,18 +31,18 @@ function AnalysisPrompt() {
 function BuildPrompt() {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const build = useBuildRoutine();
+  const buildRoutine = useBuildRoutine();
   return (
     <EmptyState
       icon={ListChecksIcon}
       title={t('routine.empty.noRoutineTitle')}
       message={t('routine.empty.noRoutineMessage')}
     >
-      <ErrorNotice error={build.error} />
+      <ErrorNotice error={buildRoutine.error} />
       <Button
         label={t('routine.empty.build')}
-        isLoading={build.isPending}
-        onPress={() => build.mutate(undefined, { onSuccess: () => haptics.play('success') })}
+        isLoading={buildRoutine.isPending}
+        onPress={() => buildRoutine.mutate(undefined, { onSuccess: () => haptics.play('success') })}
       />
     </EmptyState>
   );

@@ -53,7 +53,7 @@ interface ReminderTimeSheetProps {
   onClose: () => void;
 }
 
-/** Each choice is saved at once. */
+/** Each selection is saved immediately. */
 export function ReminderTimeSheet({ period, isOpen, onClose }: ReminderTimeSheetProps) {
   const { t } = useTranslation();
   const setting = useReminderSettings()[period];
@@ -83,5 +83,5 @@ export function ReminderTimeSheet({ period, isOpen, onClose }: ReminderTimeSheet
   );
 }
 
-// Digits differ in width, and equal chips line up in columns.
+// Digits differ in width, so a minimum width aligns the chips in columns.
 const styles = StyleSheet.create({ choice: { minWidth: 56 } });

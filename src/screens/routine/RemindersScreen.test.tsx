@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_SESSION } from '@test/accounts';
 import { createFakeReminders } from '@test/adapters/reminders';
+import { findAndPressButton } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
 import { removeReminderSettings } from '@/store/reminderSettings';
 import { RemindersScreen } from './RemindersScreen';
@@ -23,15 +24,25 @@ afterEach(() => {
 });
 
 describe('RemindersScreen', () => {
-  it('starts switched off, without asking for permission', async () => {
-    const { reminders } = await renderReminders();
+  it('starts with the reminder off', async () => {
+    await renderReminders();
 
     expect(getMorningSwitch()).not.toBeChecked();
+  });
+
+  it('requests no permission on opening', async () => {
+    const { reminders } = await renderReminders();
+
     expect(reminders.promptCount).toBe(0);
+  });
+
+  it('shows no warning before the permission is requested', async () => {
+    await renderReminders();
+
     expect(screen.queryByText(BLOCKED_TITLE)).toBeNull();
   });
 
-  it('asks for permission when a reminder is switched on', async () => {
+  it('requests the permission when a reminder is enabled', async () => {
     const { reminders } = await renderReminders();
 
     fireEvent(getMorningSwitch(), 'valueChange', true);
@@ -40,13 +51,21 @@ describe('RemindersScreen', () => {
     expect(reminders.promptCount).toBe(1);
   });
 
-  it('stays off and offers the settings when permission is denied', async () => {
-    const { systemSettings } = await renderReminders({ isPromptAccepted: false });
+  it('keeps the reminder off when the permission is denied', async () => {
+    await renderReminders({ isPromptAccepted: false });
 
     fireEvent(getMorningSwitch(), 'valueChange', true);
-    fireEvent.press(await screen.findByRole('button', { name: 'Abrir ajustes' }));
+    await screen.findByText(BLOCKED_TITLE);
 
     expect(getMorningSwitch()).not.toBeChecked();
+  });
+
+  it('links to the system settings when the permission is denied', async () => {
+    const { systemSettings } = await renderReminders({ isPromptAccepted: false });
+    fireEvent(getMorningSwitch(), 'valueChange', true);
+
+    await findAndPressButton('Abrir ajustes');
+
     expect(systemSettings.open).toHaveBeenCalled();
   });
 

@@ -15,10 +15,14 @@ export function RoutineScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = useRoutine();
-  const refresh = () =>
-    Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: stepLogKeys.all })]);
+  const refreshRoutine = () =>
+    Promise.all(
+      [routineKeys.all, stepLogKeys.all].map((queryKey) =>
+        queryClient.invalidateQueries({ queryKey }),
+      ),
+    );
 
-  // A tab stays mounted, so returning to it would not pick up a catalogue change by itself.
+  // A tab stays mounted, so refetchOnMount does not run when the user returns to it.
   useFocusEffect(
     useCallback(() => {
       void queryClient.refetchQueries(
@@ -28,11 +32,11 @@ export function RoutineScreen() {
     }, [queryClient]),
   );
 
-  if (query.data) return <RoutineView routine={query.data} onRefresh={refresh} />;
+  if (query.data) return <RoutineView routine={query.data} onRefresh={refreshRoutine} />;
   return (
     <Screen
       header={<TabHeader overline={t('routine.overline')} title={t('routine.title')} />}
-      onRefresh={refresh}
+      onRefresh={refreshRoutine}
     >
       <QueryView query={query} skeleton={<RoutineSkeleton />}>
         {() => <NoRoutine />}

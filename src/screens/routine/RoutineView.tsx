@@ -32,7 +32,7 @@ export function RoutineView({ routine, onRefresh }: RoutineViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [period, selectPeriod] = useSelectedPeriod();
-  const { date, items, dueCount, isComplete } = useRoutineChecklist(routine, period);
+  const { date, items, doneCount, dueCount, isComplete } = useRoutineChecklist(routine, period);
   const steps = items.map(({ step }) => step);
   const { moveStep, getMoves } = useStepMoves(steps);
 
@@ -59,7 +59,7 @@ export function RoutineView({ routine, onRefresh }: RoutineViewProps) {
         value={period}
         onChange={selectPeriod}
       />
-      <WeekStrip steps={steps} today={date} />
+      <WeekStrip period={period} today={{ date, doneCount, dueCount }} />
     </Column>
   );
   const footer = (

@@ -61,7 +61,7 @@ function DragHandle({ category }: { category: string }) {
 export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) {
   const { t } = useTranslation();
   const imageSize = useIsNarrowScreen() ? 64 : 96;
-  const { step, isDone, isRestDay, toggle } = item;
+  const { step, isDone, isRestDay, toggleDone } = item;
   const category = t(`terms.category.${step.category}`);
   const priceCents = step.product?.lowestPriceCents ?? null;
   const actions = (['moveUp', 'moveDown'] as const).filter((name) => moves[name]);
@@ -96,7 +96,7 @@ export function StepCard({ item, moves, onOpenDetails, onSwap }: StepCardProps) 
               role="checkbox"
               aria-checked={isDone}
               aria-label={t('routine.step.markDone', { category })}
-              onPress={toggle}
+              onPress={toggleDone}
               style={styles.checkbox}
             >
               <CheckCircle isChecked={isDone} />

@@ -23,8 +23,8 @@ export function StepList({ items, header, footer, renderItem, onMove, onRefresh 
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isDragging, setIsDragging] = useState(false);
-  // The list leaves a dropped card where it fell until it renders again.
-  const [refusedDropCount, setRefusedDropCount] = useState(0);
+  // ReorderableList keeps a card at its drop position until the next render.
+  const [rejectedDropCount, setRejectedDropCount] = useState(0);
   // Confined to the handles, the pan does not compete with Android's pull to refresh.
   const panGesture = useMemo(
     () => Gesture.Pan().hitSlop({ left: 0, width: sizes.gutter + sizes.touchTarget }),
@@ -48,9 +48,9 @@ export function StepList({ items, header, footer, renderItem, onMove, onRefresh 
         scheduleOnRN(setIsDragging, false);
       }}
       onReorder={({ from, to }) => {
-        if (!onMove(from, to)) setRefusedDropCount(refusedDropCount + 1);
+        if (!onMove(from, to)) setRejectedDropCount(rejectedDropCount + 1);
       }}
-      extraData={refusedDropCount}
+      extraData={rejectedDropCount}
       refreshControl={<RefreshControl {...refreshProps} enabled={!isDragging} />}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={contentStyle}

@@ -2,13 +2,15 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import type { RoutineStep } from '@/api/routine';
-import { useDoneStepLogs } from '@/api/stepLogs';
+import type { Period } from '@/api/routine';
+import { useDoneStepLogs, useDueSteps } from '@/api/stepLogs';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { getWeekDates } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
+import { useQueuedStepLogs } from '@/store/stepLogQueue';
 import { colors, radii } from '@/theme';
-import { type DayProgress, getWeekProgress } from './weekProgress';
+import { type DayProgress, getPastDayProgress } from './weekProgress';
 
 const MARK_SIZE = 28;
 const RING_WIDTH = 2.5;
@@ -66,12 +68,19 @@ function Day({ day, isToday }: { day: DayProgress; isToday: boolean }) {
 }
 
 /** The last seven days of one period. A missed day is a plain dot, and no streak is counted. */
-export function WeekStrip({ steps, today }: { steps: RoutineStep[]; today: string }) {
-  const days = getWeekProgress(steps, useDoneStepLogs(), today);
+export function WeekStrip({ period, today }: { period: Period; today: DayProgress }) {
+  const history = {
+    dueDays: useDueSteps().data ?? [],
+    doneLogs: useDoneStepLogs(),
+    queuedLogs: useQueuedStepLogs(),
+  };
+  const days = getWeekDates(today.date).map((date) =>
+    date === today.date ? today : getPastDayProgress(date, period, history),
+  );
   return (
     <Row>
       {days.map((day) => (
-        <Day key={day.date} day={day} isToday={day.date === today} />
+        <Day key={day.date} day={day} isToday={day === today} />
       ))}
     </Row>
   );

@@ -4,17 +4,17 @@ import { type StepKey, useSwapProduct } from '@/api/routine';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { showToast } from '@/store/toast';
 
-/** Swaps a step's product, and tells the user how it went. */
+/** Swaps a step's product, and shows the outcome in a toast. */
 export function useProductSwap(onSwapped?: () => void) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const getErrorMessage = useErrorMessage();
-  const swap = useSwapProduct();
+  const swapMutation = useSwapProduct();
 
   // `mutateAsync` settles even if the sheet that started the swap has closed.
   async function swapProduct({ period, category }: StepKey, productId: string) {
     try {
-      await swap.mutateAsync({ period, category, productId });
+      await swapMutation.mutateAsync({ period, category, productId });
       haptics.play('selection');
       showToast(t('routine.swap.done'));
       onSwapped?.();
@@ -23,5 +23,8 @@ export function useProductSwap(onSwapped?: () => void) {
     }
   }
 
-  return { swapProduct, savingProductId: swap.isPending ? swap.variables.productId : undefined };
+  return {
+    swapProduct,
+    savingProductId: swapMutation.isPending ? swapMutation.variables.productId : undefined,
+  };
 }

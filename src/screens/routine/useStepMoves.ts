@@ -6,7 +6,7 @@ import { type RoutineStep, useReorderSteps } from '@/api/routine';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { showToast } from '@/store/toast';
 
-/** A direction is `undefined` where the step cannot move that way. */
+/** A direction is `undefined` if the step cannot move in it. */
 export interface StepMoves {
   moveUp?: () => void;
   moveDown?: () => void;
@@ -17,7 +17,7 @@ export function useStepMoves(steps: RoutineStep[]) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const getErrorMessage = useErrorMessage();
-  const reorder = useReorderSteps();
+  const reorderSteps = useReorderSteps();
   const movableCount = steps.filter((step) => step.category !== 'sunscreen').length;
 
   function moveStep(fromIndex: number, requestedIndex: number): boolean {
@@ -27,7 +27,7 @@ export function useStepMoves(steps: RoutineStep[]) {
     if (!step || toIndex === fromIndex) return false;
 
     const categories = reorderItems(steps, fromIndex, toIndex).map(({ category }) => category);
-    reorder.mutate(
+    reorderSteps.mutate(
       { period: step.period, categories },
       { onError: (error) => showToast(getErrorMessage(error)) },
     );

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: CORNER_RADIUS,
     overflow: 'hidden',
   },
-  // Leaves room for the close button, which does not scroll.
+  // Reserves space for the close button, which does not scroll.
   summary: { alignSelf: 'flex-end', paddingTop: sizes.touchTarget + spacing.lg },
 });

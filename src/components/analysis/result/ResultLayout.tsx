@@ -21,7 +21,7 @@ interface ResultLayoutProps {
   actions: ReactNode;
 }
 
-/** A result with the disclaimer and the warning that every result carries. Needs no session. */
+/** A result with the disclaimer and the warning that every result shows. Needs no session. */
 export function ResultLayout({
   analysis,
   beforeConcerns,

@@ -16,7 +16,7 @@ interface ResultTopBarProps {
   scrollOffset: SharedValue<number>;
 }
 
-/** Floats over the hero, and gains a background as the content scrolls under it. */
+/** Overlays the hero. Its background fades in as the content scrolls under it. */
 export function ResultTopBar({ title, scrollOffset }: ResultTopBarProps) {
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;

@@ -10,10 +10,10 @@ export function useCountUp(target: number): number {
 
   useEffect(() => {
     const startTime = performance.now();
-    let frameId = requestAnimationFrame(function advance() {
+    let frameId = requestAnimationFrame(function advanceFrame() {
       const elapsedShare = Math.min(1, (performance.now() - startTime) / DURATION_MS);
       setProgress(1 - (1 - elapsedShare) ** 3);
-      if (elapsedShare < 1) frameId = requestAnimationFrame(advance);
+      if (elapsedShare < 1) frameId = requestAnimationFrame(advanceFrame);
     });
     return () => cancelAnimationFrame(frameId);
   }, []);

@@ -71,7 +71,7 @@ export function CameraStep({
   const [isFillLightOn, setIsFillLightOn] = useState(false);
   const [areTipsOpen, setAreTipsOpen] = useState(false);
 
-  // Android never settles a capture whose camera was released, so the state ends with the reader.
+  // Android never settles a capture whose camera was released, so the state is tied to `reader`.
   const isCapturing = reader !== undefined && capturingReader === reader;
   const lighting = useLighting(isCapturing ? undefined : reader?.readFrame);
   const { icon, ringColor, tone, darkTone } = LIGHTING_STYLES[lighting];

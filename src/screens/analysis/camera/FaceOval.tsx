@@ -28,7 +28,7 @@ export function FaceOval({ ringColor, surroundColor, children }: FaceOvalProps) 
   const surround =
     `M0 0H${width}V${height}H0Z` +
     `M${oval.cx - rx} ${oval.cy}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0Z`;
-  // One point inside each edge, so that no rounding lets the preview show beside the surround.
+  // One point inside each edge, so that rounding cannot expose the preview beside the surround.
   const cameraSize = {
     width: Math.min(width - 2, 2 * rx * CAMERA_WIDTH_RATIO),
     height: Math.min(height - 2, 2 * ry * CAMERA_WIDTH_RATIO),

@@ -18,7 +18,7 @@ export function FrontCamera({ onReaderChange, onError }: FrontCameraProps) {
     <CameraView
       ref={cameraRef}
       facing="front"
-      // The preview is mirrored regardless. The photo must not be: the model names sides from it.
+      // The preview is mirrored regardless. The photo must not be: the model derives left and right from it.
       mirror={false}
       animateShutter={false}
       onCameraReady={() => {

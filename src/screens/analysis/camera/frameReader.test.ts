@@ -12,7 +12,7 @@ function createCamera(frame = createFrame()) {
   const takePictureAsync = jest.fn(async () => {
     if (isCapturing) throw new Error('Camera is not ready.');
     isCapturing = true;
-    await new Promise((resolve) => setTimeout(resolve));
+    await Promise.resolve();
     isCapturing = false;
     return frame;
   });

@@ -23,7 +23,7 @@ export function createFrameReader(camera: Pick<CameraView, 'takePictureAsync'>):
     try {
       return await processFrame(frame);
     } finally {
-      // A full-size bitmap every two seconds would outrun the garbage collector. Despite its
+      // Garbage collection is too infrequent for a full-size bitmap every two seconds. Despite its
       // type, `takePictureAsync` yields no native reference once the view has unmounted.
       if (frame instanceof SharedRef) frame.release();
     }

@@ -11,7 +11,7 @@ import { useBottomMargin } from '@/hooks/useBottomInset';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors, sizes, spacing } from '@/theme';
 
-/** These screens do not scroll, so larger text would leave no room for the face. */
+/** These screens do not scroll, so larger text would shrink the camera view. */
 const MAX_FONT_SCALE = 1.3;
 
 interface CaptureLayoutProps {
@@ -23,7 +23,7 @@ interface CaptureLayoutProps {
   children?: ReactNode;
 }
 
-/** The full-screen frame of the camera, the review and the wait for the result. */
+/** The full-screen layout of the camera, review and analyzing steps. */
 export function CaptureLayout({ isLight, action, background, children }: CaptureLayoutProps) {
   const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + spacing.md;

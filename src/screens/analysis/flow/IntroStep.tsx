@@ -28,7 +28,7 @@ interface IntroStepProps {
   onContinue: () => void;
 }
 
-/** Explains the use of the camera before the system asks for it, and records the consent. */
+/** Shows the purpose of the camera before the permission prompt, and records the consent. */
 export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
   const [isChecked, setIsChecked] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
-  const submit = () => {
+  const submitConsent = () => {
     setWasSubmitted(true);
     if (hasConsent) onContinue();
     // The callbacks of `mutate` are dropped on unmount, which the new consent can cause.
@@ -61,7 +61,7 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
           <Button
             label={t('common.continue')}
             isLoading={grantConsent.isPending}
-            onPress={submit}
+            onPress={submitConsent}
           />
         </>
       }

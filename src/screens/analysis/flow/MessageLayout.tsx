@@ -15,7 +15,7 @@ interface MessageLayoutProps {
   children?: ReactNode;
 }
 
-/** A step that says why the analysis cannot continue, and what to do. */
+/** The layout of a step that shows an error and its recovery actions. */
 export function MessageLayout({ footer, ...content }: MessageLayoutProps) {
   // The step replaces the content of the same screen, which a screen reader does not announce.
   useEffect(() => AccessibilityInfo.announceForAccessibility(content.message), [content.message]);

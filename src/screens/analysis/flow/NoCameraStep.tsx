@@ -10,7 +10,7 @@ import { MessageLayout } from './MessageLayout';
 
 interface NoCameraStepProps {
   cause: 'denied' | 'failed';
-  /** Omitted when the system will not ask for the permission again. */
+  /** Omitted when the system will not show the permission prompt again. */
   onRetry?: () => void;
   onPickFromGallery: () => void;
 }

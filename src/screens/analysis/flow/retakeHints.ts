@@ -14,7 +14,7 @@ import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { ApiError } from '@/api/errors';
 import type { PhotoTip } from './PhotoTips';
 
-/** The hint for each error code with which the model asks for another photo. */
+/** The hint for each error code that requires a retake. */
 export const RETAKE_HINTS = {
   no_face: { icon: UserFocusIcon, tips: ['fillOval', 'eyeLevel', 'faceWindow'] },
   multiple_faces: { icon: UsersIcon, tips: ['beAlone', 'plainBackground'] },

@@ -11,7 +11,7 @@ export interface Photo {
   source: 'camera' | 'gallery';
 }
 
-/** Holds one photo in memory, until it is replaced, refused or the screen closes, and sends it. */
+/** Holds one photo in memory, until it is replaced, rejected or the screen closes, and sends it. */
 export function usePhotoUpload(onSuccess: (analysis: Analysis) => void) {
   const { photoFiles } = useAdapters();
   const mutation = useCreateAnalysis();
@@ -21,17 +21,17 @@ export function usePhotoUpload(onSuccess: (analysis: Analysis) => void) {
   useEffect(() => () => photo?.image.release(), [photo]);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const cancel = () => {
+  const cancelUpload = () => {
     controllerRef.current?.abort();
     mutation.reset();
   };
 
   const replacePhoto = (nextPhoto: Photo | undefined) => {
-    cancel();
+    cancelUpload();
     setPhoto(nextPhoto);
   };
 
-  const send = () => {
+  const sendPhoto = () => {
     if (!photo) return;
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
@@ -48,5 +48,5 @@ export function usePhotoUpload(onSuccess: (analysis: Analysis) => void) {
   };
 
   const isSending = mutation.isPending || mutation.isSuccess;
-  return { photo, isSending, error: mutation.error, send, cancel, replacePhoto };
+  return { photo, isSending, error: mutation.error, sendPhoto, cancelUpload, replacePhoto };
 }

@@ -8,7 +8,7 @@ import type { Analysis } from '@/api/analysis';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { MethodSheet } from './MethodSheet';
 
-/** The method of the estimates, and the ways to correct them. */
+/** Links to the method sheet and to the tone and skin type overrides. */
 export function ResultLinks({ source }: Pick<Analysis, 'source'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();

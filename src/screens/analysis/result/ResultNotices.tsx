@@ -11,7 +11,7 @@ import { formatList } from '@/formatting/lists';
 import { formatTone } from '@/formatting/numbers';
 import { capitalize } from '@/formatting/text';
 
-/** Says where the routine follows something other than this analysis. */
+/** Shows a notice if the routine uses a newer analysis or an override instead of `analysis`. */
 export function RoutineBasisNotices({ analysis }: { analysis: Analysis }) {
   const { t } = useTranslation();
   const latestAnalysis = useAnalysisHistory().data?.[0];
@@ -44,7 +44,7 @@ export function RoutineBasisNotices({ analysis }: { analysis: Analysis }) {
   );
 }
 
-/** Names the zones and concerns that the analysis left out. */
+/** Lists the zones and concerns that `analysis` did not measure. */
 export function CoverageNotices({ analysis }: { analysis: Analysis }) {
   const { t } = useTranslation();
   const isAdult = (useAccount().data?.age ?? 0) >= ADULT_AGE;

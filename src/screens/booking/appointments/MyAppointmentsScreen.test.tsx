@@ -1,11 +1,21 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse, fakeApi } from '@test/fakeApi';
+import { createErrorResponse, createPage, fakeApi } from '@test/fakeApi';
 import { findAndPressButton } from '@test/forms';
-import { createAppointment, createPage } from '@test/professionals';
+import { createAppointment } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import type { PatientAppointment } from '@/api/appointments';
 import { MyAppointmentsScreen } from './MyAppointmentsScreen';
+
+const PENDING_REVIEW = {
+  id: 'review-1',
+  stars: 4,
+  text: '',
+  month: '2027-03',
+  status: 'pending',
+  patientVerified: true,
+  doctorVerified: false,
+} as const;
 
 function renderPast(appointment: PatientAppointment) {
   fakeApi({
@@ -17,7 +27,7 @@ function renderPast(appointment: PatientAppointment) {
   return result;
 }
 
-it('cancels an appointment after asking, and removes it from the list', async () => {
+it('removes an appointment from the list after a confirmed cancellation', async () => {
   const upcoming = [createAppointment()];
   fakeApi({
     'GET /appointments': () => createPage(upcoming),
@@ -31,7 +41,7 @@ it('cancels an appointment after asking, and removes it from the list', async ()
   expect(await screen.findByText('Nada marcado')).toBeTruthy();
 });
 
-it('says why a cancellation was refused', async () => {
+it('shows the error of a rejected cancellation', async () => {
   fakeApi({
     'GET /appointments': createPage([createAppointment()]),
     'PATCH /appointments/appointment-1': createErrorResponse(409, 'invalid_transition'),
@@ -52,17 +62,21 @@ it('opens the review form for a completed appointment', async () => {
   expect(navigations).toMatchObject([{ name: 'WriteReview' }]);
 });
 
-it('shows a sent review as awaiting confirmation, and offers no second one', async () => {
-  const state = { status: 'pending', patientVerified: true, doctorVerified: false } as const;
-  const review = { ...state, id: 'review-1', stars: 4, text: '', month: '2027-03' };
-  renderPast(createAppointment({ status: 'completed', review }));
+it('shows a submitted review as awaiting confirmation', async () => {
+  renderPast(createAppointment({ status: 'completed', review: PENDING_REVIEW }));
 
-  await screen.findByText('Avaliação aguardando confirmação');
+  expect(await screen.findByText('Avaliação aguardando confirmação')).toBeOnTheScreen();
+});
+
+it('offers no second review', async () => {
+  renderPast(createAppointment({ status: 'completed', review: PENDING_REVIEW }));
+
+  await screen.findByText('Dra. Helena Exemplo');
 
   expect(screen.queryByRole('button', { name: 'Avaliar' })).toBeNull();
 });
 
-it('keeps the name of a professional whose professional is gone', async () => {
+it('shows the name of a retired professional', async () => {
   renderPast(createAppointment({ status: 'completed', professional: null }));
 
   expect(await screen.findByText('Dra. Helena Exemplo')).toBeTruthy();

@@ -19,7 +19,7 @@ const PERIODS: AppointmentPeriod[] = ['upcoming', 'past'];
 export function MyAppointmentsScreen({ navigation }: RootScreenProps<'MyAppointments'>) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
-  // Both load at once, so that switching does not wait.
+  // Both queries start on mount, so that switching needs no request.
   const queries = { upcoming: useAppointments('upcoming'), past: useAppointments('past') };
   const query = queries[period];
 

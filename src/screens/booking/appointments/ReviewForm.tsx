@@ -10,9 +10,8 @@ import { BackHeader, PageTitle } from '@/components/ui/Headers';
 import { LongTextField } from '@/components/ui/LongTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { TEXT_LIMITS } from '@/domain/textLimits';
 import { StarInput } from './StarInput';
-
-const MAX_TEXT_LENGTH = 1000;
 
 interface ReviewValues {
   stars: number;
@@ -28,13 +27,17 @@ interface ReviewFormProps {
 
 export function ReviewForm({ appointmentDescription, status, error, onSubmit }: ReviewFormProps) {
   const { t } = useTranslation();
-  const tooLongMessage = t('common.tooLong', { limit: MAX_TEXT_LENGTH });
+  const tooLongMessage = t('common.tooLong', { limit: TEXT_LIMITS.reviewText.maxLength });
   const { control, handleSubmit } = useForm<ReviewValues>({
     defaultValues: { stars: 0, text: '' },
     resolver: valibotResolver(
       v.object({
         stars: v.pipe(v.number(), v.minValue(1, t('booking.review.starsRequired'))),
-        text: v.pipe(v.string(), v.trim(), v.maxLength(MAX_TEXT_LENGTH, tooLongMessage)),
+        text: v.pipe(
+          v.string(),
+          v.trim(),
+          v.maxLength(TEXT_LIMITS.reviewText.maxLength, tooLongMessage),
+        ),
       }),
     ),
   });
@@ -69,7 +72,7 @@ export function ReviewForm({ appointmentDescription, status, error, onSubmit }: 
         name="text"
         label={t('booking.review.text')}
         placeholder={t('booking.review.textPlaceholder')}
-        limit={MAX_TEXT_LENGTH}
+        limit={TEXT_LIMITS.reviewText.maxLength}
       />
       <Notice icon={SealCheckIcon} message={t('booking.review.attestation')} />
       <DiscardGuard hasUnsentText={status !== 'success' && text.trim() !== ''} />

@@ -1,6 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, fakeApi } from '@test/fakeApi';
+import { pressButton } from '@test/forms';
 import { createAppointment } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { WriteReviewScreen } from './WriteReviewScreen';
@@ -13,22 +14,31 @@ function renderWithText(response: object = {}) {
 }
 
 const chooseStars = () => fireEvent.press(screen.getByRole('radio', { name: '4 estrelas' }));
-const submit = () => fireEvent.press(screen.getByRole('button', { name: 'Enviar avaliação' }));
+const submitReview = () => pressButton('Enviar avaliação');
 
-it('sends the stars and the text, and leaves the screen', async () => {
-  const { requests, navigations } = renderWithText();
+it('sends the stars and the text', async () => {
+  const { requests } = renderWithText();
 
   chooseStars();
-  submit();
+  submitReview();
+  await screen.findByText(/^Avaliação enviada/);
 
-  await waitFor(() => expect(navigations).toEqual(['GO_BACK']));
   expect(requests[0]?.body).toEqual({ appointmentId: 'appointment-1', stars: 4, text: 'Pontual' });
 });
 
-it('asks for the stars before sending', async () => {
+it('goes back after the review is saved', async () => {
+  const { navigations } = renderWithText();
+
+  chooseStars();
+  submitReview();
+
+  await waitFor(() => expect(navigations).toEqual(['GO_BACK']));
+});
+
+it('sends nothing without a rating', async () => {
   const { requests } = renderWithText();
 
-  submit();
+  submitReview();
 
   await screen.findByText('Escolha de 1 a 5 estrelas.');
   expect(requests).toEqual([]);
@@ -38,7 +48,7 @@ it('keeps the text when the review is not saved', async () => {
   renderWithText(createErrorResponse(500, 'internal_error'));
 
   chooseStars();
-  submit();
+  submitReview();
 
   await screen.findByRole('alert');
   expect(screen.getByDisplayValue('Pontual')).toBeTruthy();

@@ -11,7 +11,7 @@ export function WriteReviewScreen({ navigation, route }: RootScreenProps<'WriteR
   const { t } = useTranslation();
   const { mutate, status, error } = useCreateReview();
 
-  // An effect, so that the form has released its guard against leaving.
+  // An effect, so that `DiscardGuard` is disabled before `goBack` runs.
   useEffect(() => {
     if (status !== 'success') return;
     showToast(t('booking.review.submitted'));

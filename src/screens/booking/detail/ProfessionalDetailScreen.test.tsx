@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fakeApi } from '@test/fakeApi';
-import { createDetail, createPage, createSlot, PROFESSIONAL } from '@test/professionals';
+import { createPage, fakeApi } from '@test/fakeApi';
+import { createDetail, createSlot, PROFESSIONAL } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { ProfessionalDetailScreen } from './ProfessionalDetailScreen';
 
@@ -40,7 +40,7 @@ it('describes the rating distribution in text', async () => {
   expect(await screen.findByLabelText(/^5 estrelas: 6\. 4 estrelas: 1\./)).toBeTruthy();
 });
 
-it('adds the next page of reviews on request', async () => {
+it('appends the next page of reviews', async () => {
   renderDetail();
 
   fireEvent.press(await screen.findByRole('button', { name: 'Mostrar mais' }));
@@ -49,7 +49,7 @@ it('adds the next page of reviews on request', async () => {
   expect(screen.getByText('Atenciosa')).toBeTruthy();
 });
 
-it("offers no booking on the user's own professional", async () => {
+it("offers no booking on the professional's own detail screen", async () => {
   renderDetail(createDetail({ isOwnListing: true }));
 
   await screen.findByRole('radio', { name: '09:30' });

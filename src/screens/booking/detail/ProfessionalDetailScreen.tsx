@@ -55,7 +55,7 @@ export function ProfessionalDetailScreen({
   const { id } = route.params.professional;
   const query = useProfessional(id);
   const reviewsQuery = usePublishedReviews(id);
-  const refresh = useRefreshProfessional(id);
+  const refreshProfessional = useRefreshProfessional(id);
   const professional = query.data ?? route.params.professional;
   const [slot, setSlot] = useState<Slot>();
   const isBookable = query.data?.isOwnListing === false && query.data.availableDates.length > 0;
@@ -70,7 +70,7 @@ export function ProfessionalDetailScreen({
     <Screen
       header={<BackHeader />}
       footer={isBookable && <BookingBar slot={slot} onBook={openBooking} />}
-      onRefresh={refresh}
+      onRefresh={refreshProfessional}
     >
       <ProfessionalIdentity professional={professional} isLarge />
       <ProfessionalFacts professional={professional} distanceKm={route.params.distanceKm} />

@@ -18,11 +18,9 @@ import { LongTextField } from '@/components/ui/LongTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { TEXT_LIMITS } from '@/domain/textLimits';
 import { formatDate } from '@/formatting/dates';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-const MAX_NAME_LENGTH = 100;
-const MAX_NOTE_LENGTH = 500;
 
 export interface BookingValues {
   patientName: string;
@@ -50,7 +48,7 @@ export function BookingForm({
   const isOffline = !useIsOnline() || error instanceof ConnectionError;
   const hasConsent = Boolean(useAccount().data?.analysisConsentAt);
   const latestAnalysis = useAnalysisHistory().data?.[0];
-  const createText = (limit: number) =>
+  const createTextSchema = (limit: number) =>
     v.pipe(v.string(), v.trim(), v.maxLength(limit, t('common.tooLong', { limit })));
 
   const { control, handleSubmit } = useForm<BookingValues>({
@@ -59,10 +57,10 @@ export function BookingForm({
     resolver: valibotResolver(
       v.object({
         patientName: v.pipe(
-          createText(MAX_NAME_LENGTH),
-          v.minLength(1, t('booking.form.nameRequired')),
+          createTextSchema(TEXT_LIMITS.patientName.maxLength),
+          v.minLength(TEXT_LIMITS.patientName.minLength, t('booking.form.nameRequired')),
         ),
-        note: createText(MAX_NOTE_LENGTH),
+        note: createTextSchema(TEXT_LIMITS.appointmentNote.maxLength),
         shareAnalysis: v.boolean(),
       }),
     ),
@@ -86,7 +84,7 @@ export function BookingForm({
   );
 
   return (
-    // The key scrolls back to the top, where the fresh slots appear when the slot is lost.
+    // A new key resets the scroll offset, because the slot picker appears at the top.
     <Screen
       key={String(hasSlot)}
       header={<BackHeader title={t('booking.form.title')} />}
@@ -105,7 +103,7 @@ export function BookingForm({
         name="note"
         label={t('booking.form.note')}
         placeholder={t('booking.form.notePlaceholder')}
-        limit={MAX_NOTE_LENGTH}
+        limit={TEXT_LIMITS.appointmentNote.maxLength}
       />
       {hasConsent && latestAnalysis && (
         <Controller

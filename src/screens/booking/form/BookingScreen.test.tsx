@@ -2,18 +2,19 @@ import { expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
 import {
-  createAppointment,
-  createDetail,
+  createErrorResponse,
   createPage,
-  createSlot,
-  PROFESSIONAL,
-} from '@test/professionals';
+  failToConnect,
+  fakeApi,
+  type FakeRoutes,
+} from '@test/fakeApi';
+import { findAndPressControl, pressButton } from '@test/forms';
+import { createAppointment, createDetail, createSlot, PROFESSIONAL } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { BookingScreen } from './BookingScreen';
 
-function renderBooking(routes: Parameters<typeof fakeApi>[0] = {}) {
+function renderBooking(routes: FakeRoutes = {}) {
   const requests = fakeApi({
     'GET /me': createAccount(),
     'GET /analysis': createPage([createAnalysis()]),
@@ -36,18 +37,27 @@ async function fillForm(note = 'Retorno') {
   fireEvent.changeText(screen.getByLabelText('Recado (opcional)'), note);
 }
 
-const confirm = () => fireEvent.press(screen.getByRole('button', { name: 'Confirmar pedido' }));
+const submitBooking = () => pressButton('Confirmar pedido');
 
-it('sends the request without the analysis, and shows that it is pending', async () => {
+it('books without sharing the analysis by default', async () => {
   const getBookings = renderBooking();
   await fillForm();
 
-  confirm();
+  submitBooking();
+  await screen.findByText('Aguardando confirmação');
 
-  expect(await screen.findByText('Aguardando confirmação')).toBeTruthy();
   expect(getBookings()).toEqual([
     { slotId: 'slot-1', patientName: 'Bia', note: 'Retorno', shareAnalysis: false },
   ]);
+});
+
+it('shows the new appointment as pending', async () => {
+  renderBooking();
+  await fillForm();
+
+  submitBooking();
+
+  expect(await screen.findByText('Aguardando confirmação')).toBeOnTheScreen();
 });
 
 it('shares the analysis when the user opts in', async () => {
@@ -55,13 +65,13 @@ it('shares the analysis when the user opts in', async () => {
   await fillForm();
 
   fireEvent.press(screen.getByRole('checkbox'));
-  confirm();
+  submitBooking();
 
   await screen.findByText('Aguardando confirmação');
   expect(getBookings()).toMatchObject([{ shareAnalysis: true }]);
 });
 
-it('fills in the name of an earlier booking without erasing a typed note', async () => {
+it('prefills the previous patient name without clearing the note', async () => {
   renderBooking({ 'GET /appointments': createPage([createAppointment({ patientName: 'Carla' })]) });
 
   fireEvent.changeText(screen.getByLabelText('Recado (opcional)'), 'Retorno');
@@ -70,35 +80,44 @@ it('fills in the name of an earlier booking without erasing a typed note', async
   expect(screen.getByDisplayValue('Retorno')).toBeTruthy();
 });
 
-it('refuses a note past the limit and sends nothing', async () => {
+it('rejects a note over 500 characters', async () => {
   const getBookings = renderBooking();
   await fillForm('a'.repeat(501));
 
-  confirm();
+  submitBooking();
 
   expect(await screen.findByText('Use até 500 caracteres.')).toBeTruthy();
   expect(getBookings()).toEqual([]);
 });
 
-it('offers fresh slots and keeps the note after losing the slot', async () => {
+it('shows the free slots after slot_unavailable', async () => {
+  renderBooking({ 'POST /appointments': createErrorResponse(409, 'slot_unavailable') });
+  await fillForm();
+
+  submitBooking();
+  await screen.findByText(/não está mais disponível/);
+
+  expect(await screen.findByRole('radio', { name: '14:00' })).toBeOnTheScreen();
+});
+
+it('books another slot with the same note after slot_unavailable', async () => {
   const responses = [createErrorResponse(409, 'slot_unavailable'), createAppointment()];
   const getBookings = renderBooking({ 'POST /appointments': () => responses.shift() });
   await fillForm();
-  confirm();
-  await screen.findByText(/não está mais disponível/);
+  submitBooking();
 
-  fireEvent.press(await screen.findByRole('radio', { name: '14:00' }));
-  confirm();
-
+  await findAndPressControl('radio', '14:00');
+  submitBooking();
   await screen.findByText('Aguardando confirmação');
+
   expect(getBookings()[1]).toMatchObject({ slotId: 'slot-2', note: 'Retorno' });
 });
 
-it('says that booking needs a connection', async () => {
+it('shows the offline notice after a connection error', async () => {
   renderBooking({ 'POST /appointments': failToConnect });
   await fillForm();
 
-  confirm();
+  submitBooking();
 
   expect(await screen.findByText(/^Agendar precisa de conexão/)).toBeTruthy();
 });

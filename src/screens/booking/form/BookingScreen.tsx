@@ -23,7 +23,7 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
   const booking = useBookAppointment();
   const [slot, setSlot] = useState(route.params.slot);
   const [isChangingSlot, setIsChangingSlot] = useState(false);
-  const isSlotLost = hasErrorCode(booking.error, 'slot_unavailable');
+  const isSlotUnavailable = hasErrorCode(booking.error, 'slot_unavailable');
 
   if (booking.data) {
     return (
@@ -40,9 +40,9 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
     setIsChangingSlot(false);
     booking.reset();
   };
-  const submit = (values: BookingValues) =>
+  const submitBooking = (values: BookingValues) =>
     booking.mutate({ ...values, slotId: slot.id }, { onSuccess: () => haptics.play('success') });
-  const isPickingSlot = isChangingSlot || isSlotLost;
+  const isPickingSlot = isChangingSlot || isSlotUnavailable;
   const duration = t('booking.slots.duration', { minutes: slot.minutes });
 
   return (
@@ -50,7 +50,7 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
       hasSlot={!isPickingSlot}
       isSubmitting={booking.isPending}
       error={booking.error}
-      onSubmit={submit}
+      onSubmit={submitBooking}
     >
       {isPickingSlot ? (
         <InlineQueryView query={detailQuery} skeletonHeight={200}>
@@ -58,7 +58,7 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
             <SlotPicker
               professional={detail}
               initialDate={slot.localDate}
-              selectedSlotId={isSlotLost ? undefined : slot.id}
+              selectedSlotId={isSlotUnavailable ? undefined : slot.id}
               onSelectSlot={selectSlot}
             />
           )}

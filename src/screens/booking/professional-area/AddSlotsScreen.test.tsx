@@ -1,6 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, fakeApi } from '@test/fakeApi';
+import { pressButton } from '@test/forms';
 import { createSlot, OWN_PROFESSIONAL } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { AddSlotsScreen } from './AddSlotsScreen';
@@ -16,15 +17,15 @@ function renderForm(singleSlotResponse: object = createSlot()) {
   };
 }
 
-const submit = () => fireEvent.press(screen.getByRole('button', { name: 'Adicionar' }));
+const submitSlots = () => pressButton('Adicionar');
 
-it('adds a weekly pattern and reports the slots that were skipped', async () => {
+it('sends a weekly pattern', async () => {
   const { requests } = renderForm();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Dom' }));
-  submit();
+  submitSlots();
+  await screen.findByText(/horários adicionados/);
 
-  await screen.findByText('22 horários adicionados. 2 já estavam na agenda.');
   expect(requests[0]?.body).toEqual({
     startDate: '2027-03-10',
     weekdays: [7],
@@ -35,11 +36,22 @@ it('adds a weekly pattern and reports the slots that were skipped', async () => 
   });
 });
 
+it('shows the counts of created and skipped slots', async () => {
+  renderForm();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Dom' }));
+  submitSlots();
+
+  expect(
+    await screen.findByText('22 horários adicionados. 2 já estavam na agenda.'),
+  ).toBeOnTheScreen();
+});
+
 it('returns to the agenda on the first day of the pattern', async () => {
   const { navigations } = renderForm();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Seg' }));
-  submit();
+  submitSlots();
 
   await screen.findByText(/horários adicionados/);
   expect(navigations).toMatchObject([{ params: { tab: 'agenda', date: '2027-03-15' } }]);
@@ -54,27 +66,27 @@ it.each([
   fireEvent.press(screen.getByRole('tab', { name: 'Um horário' }));
 
   fireEvent.changeText(screen.getByLabelText('Hora'), text);
-  submit();
+  submitSlots();
 
   await screen.findByText('1 horário adicionado.');
   expect(requests[0]?.body).toEqual({ date: '2027-03-10', time, minutes: 30 });
 });
 
-it('names each field that makes the pattern empty', async () => {
+it('shows an error on each field that makes the pattern empty', async () => {
   renderForm();
 
   fireEvent.changeText(screen.getByLabelText('Até'), '0915');
-  submit();
+  submitSlots();
 
   expect(await screen.findByText('Escolha ao menos um dia.')).toBeTruthy();
   expect(screen.getByText('Precisa caber ao menos uma consulta.')).toBeTruthy();
 });
 
-it('says that a slot overlaps another', async () => {
+it('shows the error for slot_overlap', async () => {
   renderForm(createErrorResponse(409, 'slot_overlap'));
   fireEvent.press(screen.getByRole('tab', { name: 'Um horário' }));
 
-  submit();
+  submitSlots();
 
   expect(await screen.findByText('Já existe um horário nesse período.')).toBeTruthy();
 });

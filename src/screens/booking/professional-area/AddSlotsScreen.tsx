@@ -27,7 +27,7 @@ export function AddSlotsScreen({ navigation, route }: RootScreenProps<'AddSlots'
   const { t } = useTranslation();
   const addSlots = useAddSlots();
 
-  const submit = (values: SlotsFormValues) =>
+  const submitSlots = (values: SlotsFormValues) =>
     addSlots.mutate(toRequest(values), {
       onSuccess: ({ createdCount, skippedCount }) => {
         const added = t('booking.professionalArea.slots.added', { count: createdCount });
@@ -43,7 +43,7 @@ export function AddSlotsScreen({ navigation, route }: RootScreenProps<'AddSlots'
       initialDate={date < professional.today ? professional.today : date}
       isSubmitting={addSlots.isPending}
       error={addSlots.error}
-      onSubmit={submit}
+      onSubmit={submitSlots}
     />
   );
 }

@@ -38,14 +38,14 @@ function FreeSlotRow({ slot }: { slot: Slot }) {
         successMessage={t('booking.professionalArea.agenda.removed')}
         runAction={() => removeSlot.mutateAsync(slot.id)}
       >
-        {(ask) => (
+        {(openConfirmation) => (
           <IconButton
             variant="plain"
             icon={TrashIcon}
             accessibilityLabel={t('booking.professionalArea.agenda.remove', {
               time: slot.localTime,
             })}
-            onPress={ask}
+            onPress={openConfirmation}
           />
         )}
       </ConfirmedAction>

@@ -27,11 +27,11 @@ export function PendingReviewCard({ review }: { review: PendingReview }) {
             successMessage={t('booking.professionalArea.review.rejected')}
             runAction={() => mutateAsync(false)}
           >
-            {(ask) => (
+            {(openConfirmation) => (
               <CardAction
                 variant="secondary"
                 label={t('booking.professionalArea.review.reject')}
-                onPress={ask}
+                onPress={openConfirmation}
               />
             )}
           </ConfirmedAction>

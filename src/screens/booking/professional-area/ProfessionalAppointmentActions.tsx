@@ -18,7 +18,7 @@ export function ProfessionalAppointmentActions({
   const reportOutcome = useActionToast();
   const { mutateAsync, isPending, variables } = useChangeAppointmentStatus(appointment.id);
 
-  const renderAdvance = (status: 'confirmed' | 'completed', label: string) => (
+  const renderTransition = (status: 'confirmed' | 'completed', label: string) => (
     <CardAction
       label={label}
       isLoading={isPending && variables === status}
@@ -39,15 +39,15 @@ export function ProfessionalAppointmentActions({
           successMessage={t('booking.professionalArea.appointment.declined')}
           runAction={() => mutateAsync('declined')}
         >
-          {(ask) => (
+          {(openConfirmation) => (
             <CardAction
               variant="secondary"
               label={t('booking.professionalArea.appointment.decline')}
-              onPress={ask}
+              onPress={openConfirmation}
             />
           )}
         </ConfirmedAction>
-        {renderAdvance('confirmed', t('booking.professionalArea.appointment.confirm'))}
+        {renderTransition('confirmed', t('booking.professionalArea.appointment.confirm'))}
       </Row>
     );
   }
@@ -56,7 +56,7 @@ export function ProfessionalAppointmentActions({
     <Row isWrapping gap="sm">
       <CancelAction appointment={appointment} otherPartyName={appointment.patientName} />
       {appointment.hasStarted &&
-        renderAdvance('completed', t('booking.professionalArea.appointment.complete'))}
+        renderTransition('completed', t('booking.professionalArea.appointment.complete'))}
     </Row>
   );
 }

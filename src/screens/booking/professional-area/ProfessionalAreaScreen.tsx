@@ -28,7 +28,7 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
   const professionalQuery = useOwnProfessional();
   const appointmentsQuery = useOpenAppointments();
   const reviewsQuery = usePendingReviews();
-  const refresh = useRefreshProfessionalArea();
+  const refreshArea = useRefreshProfessionalArea();
   const isRetired = hasErrorCode(professionalQuery.error, 'listing_required');
   const professional = isRetired ? undefined : professionalQuery.data;
 
@@ -73,9 +73,9 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
   );
 
   return (
-    <Screen header={header} footer={footer} onRefresh={refresh}>
+    <Screen header={header} footer={footer} onRefresh={refreshArea}>
       <QueryView
-        query={{ ...professionalQuery, data: professional, refetch: refresh }}
+        query={{ ...professionalQuery, data: professional, refetch: refreshArea }}
         skeleton={<CardsSkeleton />}
       >
         {(ownProfessional) => (

@@ -52,7 +52,7 @@ interface TaskListProps {
   onAddSlots: () => void;
 }
 
-/** Everything that awaits the professional's answer. */
+/** The appointments and reviews that need an action from the professional. */
 export function TaskList({ appointmentsQuery, reviewsQuery, onAddSlots }: TaskListProps) {
   const { t } = useTranslation();
   if (appointmentsQuery.data?.length === 0 && reviewsQuery.data?.length === 0) {

@@ -28,7 +28,7 @@ const hasWeekdays = ({ mode, weekdays }: SlotsFormValues) =>
 const hasValidEnd = ({ mode, endTime }: SlotsFormValues) =>
   mode === 'single' || TIME_PATTERN.test(endTime);
 
-function fitsOneSlot({ mode, startTime, endTime, minutes }: SlotsFormValues): boolean {
+function hasTimeForOneSlot({ mode, startTime, endTime, minutes }: SlotsFormValues): boolean {
   if (mode === 'single' || !TIME_PATTERN.test(startTime)) return true;
   return toMinuteOfDay(endTime) - toMinuteOfDay(startTime) >= minutes;
 }
@@ -43,6 +43,8 @@ export function createSlotsFormSchema(t: TFunction) {
       'weekdays',
     ]),
     v.forward(v.check(hasValidEnd, t('booking.professionalArea.slots.invalidTime')), ['endTime']),
-    v.forward(v.check(fitsOneSlot, t('booking.professionalArea.slots.endTooEarly')), ['endTime']),
+    v.forward(v.check(hasTimeForOneSlot, t('booking.professionalArea.slots.endTooEarly')), [
+      'endTime',
+    ]),
   );
 }

@@ -50,7 +50,7 @@ function RatingAndDistance({ professional }: { professional: NearbyProfessional 
   );
 }
 
-/** A search result. Tapping one of its next free times goes straight to the booking form. */
+/** A search result. Each slot chip opens the booking form. */
 export function ProfessionalCard({ professional }: { professional: NearbyProfessional }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

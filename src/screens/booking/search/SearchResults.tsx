@@ -75,7 +75,7 @@ function ResultsList({ query }: { query: ReturnType<typeof useProfessionalSearch
 export function SearchResults({ header, view, origin, ...filterProps }: SearchResultsProps) {
   const search = { ...origin, ...filterProps.filters };
   const query = useProfessionalSearch(search);
-  // A new search opens a new map region, and the list at its top.
+  // A new key resets the map's region and the list's scroll offset.
   const searchKey = JSON.stringify(search);
 
   return (

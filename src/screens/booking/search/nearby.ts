@@ -4,7 +4,7 @@ import type { NearbyProfessional } from '@/api/professionals';
 export const NEARBY_RADIUS_KM = 50;
 
 /** The map opens on at most this many professionals; the others appear on zooming out. */
-const FRAMED_COUNT = 30;
+const MAX_INITIAL_PIN_COUNT = 30;
 const MARGIN_FACTOR = 1.35;
 const MIN_SPAN_DEGREES = 0.02;
 
@@ -12,19 +12,19 @@ export function isNearby({ distanceKm }: NearbyProfessional): boolean {
   return distanceKm <= NEARBY_RADIUS_KM;
 }
 
-function frameValues(values: number[]) {
+function getCenterAndSpan(values: number[]) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
   return { center: (min + max) / 2, span: Math.max((max - min) * MARGIN_FACTOR, MIN_SPAN_DEGREES) };
 }
 
-/** Frames the nearest professional and those around them. `professionals` is nearest first. */
+/** The region of the nearest professional and those within 50 km. The input is nearest first. */
 export function getInitialRegion(professionals: NearbyProfessional[]): MapRegion {
   const maxDistanceKm = (professionals[0]?.distanceKm ?? 0) + NEARBY_RADIUS_KM;
-  const framed = professionals
-    .slice(0, FRAMED_COUNT)
+  const visibleProfessionals = professionals
+    .slice(0, MAX_INITIAL_PIN_COUNT)
     .filter(({ distanceKm }) => distanceKm <= maxDistanceKm);
-  const latitudes = frameValues(framed.map(({ lat }) => lat));
-  const longitudes = frameValues(framed.map(({ lng }) => lng));
+  const latitudes = getCenterAndSpan(visibleProfessionals.map(({ lat }) => lat));
+  const longitudes = getCenterAndSpan(visibleProfessionals.map(({ lng }) => lng));
   return {
     latitude: latitudes.center,
     longitude: longitudes.center,

@@ -8,7 +8,7 @@ type DevicePosition =
 
 const MAX_POSITION_AGE_MS = minutesToMilliseconds(10);
 
-/** Three decimals are about 100 m, which is all that the search needs to know. */
+/** Three decimals are about 100 m, which is enough precision for the search. */
 function roundCoordinate(degrees: number): number {
   return Number(degrees.toFixed(3));
 }
@@ -30,7 +30,7 @@ async function findDevicePosition(): Promise<DevicePosition> {
 
 export type DevicePositionQuery = ReturnType<typeof useDevicePosition>;
 
-/** Asks for the permission on mount, and again only on `refetch`. The result stays in memory. */
+/** Requests the permission on mount, and again only on `refetch`. The result stays in memory. */
 export function useDevicePosition() {
   return useQuery({
     queryKey: ['devicePosition'],

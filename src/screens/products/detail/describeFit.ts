@@ -16,7 +16,7 @@ function formatGroup(t: TFunction, group: IngredientGroup): string {
 }
 
 function describeConflicts(t: TFunction, { conflicts }: ProductFit): string[] {
-  // Several causes can exclude one group; the first is reason enough.
+  // Several causes can exclude one group; only the first is shown.
   return conflicts
     .filter(({ group }, index) => conflicts.findIndex((other) => other.group === group) === index)
     .map(({ cause, group, ingredients }) =>
@@ -30,7 +30,7 @@ function describeConflicts(t: TFunction, { conflicts }: ProductFit): string[] {
 function describeMismatches(t: TFunction, fit: ProductFit): string[] {
   const skinType = fit.skinType ? t(`terms.skinTypePhrase.${fit.skinType}`) : '';
   return fit.mismatchReasons.flatMap((reason) => {
-    // The offers section explains these two.
+    // The offers section shows these two reasons.
     if (reason === 'retired' || reason === 'no_offer') return [];
     if (reason === 'excluded_ingredient') return describeConflicts(t, fit);
     return t(`products.fit.mismatch.${reason}`, { skinType });

@@ -21,7 +21,7 @@ const TWO_COLUMN_MAX_FONT_SCALE = 1.3;
 
 interface ProductGridProps {
   query: ReturnType<typeof useProducts>;
-  /** Identifies the search. The grid returns to its top when this changes. */
+  /** Identifies the search. A change resets the scroll offset. */
   searchKey: string;
   header: ReactElement;
   emptyState: ReactElement;
@@ -90,7 +90,7 @@ export function ProductGrid({ query, searchKey, header, emptyState }: ProductGri
       renderItem={renderProduct}
       keyExtractor={(product) => product.id}
       numColumns={PixelRatio.getFontScale() > TWO_COLUMN_MAX_FONT_SCALE ? 1 : 2}
-      // The default would follow a product that is also in the results of the next search.
+      // The default would scroll to a product that is also in the results of the next search.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}

@@ -17,7 +17,7 @@ const PRICE_RANGES: PriceRange[] = [
 interface FilterOption {
   label: string;
   isSelected: boolean;
-  /** What pressing the option changes. */
+  /** The change to apply when the option is pressed. */
   change: Partial<ProductFilters>;
 }
 

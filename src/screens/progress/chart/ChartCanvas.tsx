@@ -11,7 +11,7 @@ import { chartAreaGradient, colors } from '@/theme';
 import { getItemAt } from '../getItemAt';
 import { CHART_HEIGHT, type ChartLayout, PLOT_INSET } from './chartLayout';
 
-/** With less room than this for each point, markers would hide the line. */
+/** With less width than this for each point, markers would hide the line. */
 const MIN_MARKER_SPACING = 12;
 
 interface MarkerProps {

@@ -24,7 +24,7 @@ interface LineChartProps {
   selectedIndex: number;
   onSelect: (index: number) => void;
   accessibilityLabel: string;
-  /** What a screen reader says for the selected point. */
+  /** The accessibility value of the selected point. */
   selectedPointText: string;
 }
 

@@ -25,7 +25,7 @@ describe('getChartLayout', () => {
     expect(markers[0]?.x).toBe(WIDTH / 2);
   });
 
-  it('puts a value on the line of its tick', () => {
+  it('positions a value on its axis tick', () => {
     const { markers, ticks } = getChartLayout(createPoints(['2027-01-01T08:00'], [25]), WIDTH);
 
     expect(ticks).toContainEqual({ value: 25, y: markers[0]?.y });
@@ -35,7 +35,7 @@ describe('getChartLayout', () => {
     [0, [0, 25, 50]],
     [51, [0, 25, 50, 75]],
     [100, [0, 25, 50, 75, 100]],
-  ])('gives a maximum of %i the ticks %j', (value, expectedTicks) => {
+  ])('for a maximum of %i returns the axis ticks %j', (value, expectedTicks) => {
     const { ticks } = getChartLayout(createPoints(['2027-01-01T08:00'], [value]), WIDTH);
 
     expect(ticks.map((tick) => tick.value)).toEqual(expectedTicks);

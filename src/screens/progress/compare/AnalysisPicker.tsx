@@ -17,7 +17,7 @@ interface AnalysisPickerProps {
   onSelect: (analysis: Analysis) => void;
 }
 
-/** A calendar of the days with analyses. A day with several also asks for the time. */
+/** A calendar of the days with analyses. A day with several also shows their times. */
 export function AnalysisPicker({ analyses, selected, onSelect }: AnalysisPickerProps) {
   const { t } = useTranslation();
   const [date, setDate] = useState(getAnalysisDate(selected));

@@ -1,15 +1,16 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createAnalysis } from '@test/analyses';
-import { fakeApi } from '@test/fakeApi';
+import { createPage, fakeApi } from '@test/fakeApi';
+import { findAndPressControl } from '@test/forms';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
 import { renderScreen } from '@test/renderScreen';
-import { screen, userEvent } from '@testing-library/react-native';
 import type { Analysis } from '@/api/analysis';
 import { CompareScreen } from './CompareScreen';
 
 function renderComparison(history: Analysis[], adherenceDays: object[] = []) {
   fakeApi({
-    'GET /analysis': { items: history, nextCursor: null },
+    'GET /analysis': createPage(history),
     'GET /steplogs/adherence': { days: adherenceDays },
   });
   renderScreen(CompareScreen);
@@ -17,7 +18,7 @@ function renderComparison(history: Analysis[], adherenceDays: object[] = []) {
 
 async function selectDate(side: 'Antes' | 'Depois', name: RegExp) {
   await userEvent.press(await screen.findByRole('button', { name: new RegExp(`^${side}:`) }));
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await findAndPressControl('radio', name);
 }
 
 beforeEach(() => setCurrentDay(20));
@@ -40,7 +41,7 @@ describe('CompareScreen', () => {
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
-  it('names a concern that only one analysis measured', async () => {
+  it('lists a concern that only one analysis measured', async () => {
     renderComparison([createAnalysisOn(15), createAnalysisOn(1, { severities: { pores: null } })]);
 
     expect(await screen.findByText(/Sem comparação.*Poros aparentes/)).toBeOnTheScreen();
@@ -73,9 +74,10 @@ describe('CompareScreen', () => {
     expect(await screen.findByText(/Não havia passos de rotina/)).toBeOnTheScreen();
   });
 
-  it('keeps the dates in order when the new earlier date is the later one', async () => {
+  it('swaps the dates when the new "before" follows "after"', async () => {
     renderComparison([createAnalysisOn(15), createAnalysisOn(8), createAnalysisOn(1)]);
     await selectDate('Depois', /, 8 de janeiro/);
+    await waitFor(() => expect(screen.queryAllByRole('radio')).toHaveLength(0));
 
     await selectDate('Antes', /15 de janeiro/);
 
@@ -83,7 +85,7 @@ describe('CompareScreen', () => {
     expect(screen.getByRole('button', { name: /^Depois: 15 jan/ })).toBeOnTheScreen();
   });
 
-  it('asks for the time on a day with two analyses', async () => {
+  it('offers both times on a day with two analyses', async () => {
     const createdAt = new Date(2027, 0, 8, 22, 30).toISOString();
     const evening = createAnalysis({ id: 'evening', createdAt });
     renderComparison([createAnalysisOn(15), evening, createAnalysisOn(8), createAnalysisOn(1)]);
@@ -94,7 +96,7 @@ describe('CompareScreen', () => {
     expect(screen.getByRole('button', { name: /^Antes: 8 jan, 22:30/ })).toBeOnTheScreen();
   });
 
-  it('asks for another analysis when there is only one', async () => {
+  it('offers a new analysis when there is only one', async () => {
     renderComparison([createAnalysisOn(1)]);
 
     expect(await screen.findByRole('button', { name: 'Analisar de novo' })).toBeOnTheScreen();

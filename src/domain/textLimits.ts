@@ -1,0 +1,9 @@
+/** The lengths that the server accepts. */
+export const TEXT_LIMITS = {
+  password: { minLength: 8, maxLength: 128 },
+  guardianName: { minLength: 2, maxLength: 100 },
+  patientName: { minLength: 1, maxLength: 100 },
+  appointmentNote: { minLength: 0, maxLength: 500 },
+  reviewText: { minLength: 0, maxLength: 1000 },
+  searchQuery: { minLength: 0, maxLength: 100 },
+} as const;
