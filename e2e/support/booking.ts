@@ -19,7 +19,7 @@ export async function createProfessional(): Promise<TestProfessional> {
   const user = await createUser();
   const name = 'Dra. Clara Exemplo';
   const [lat, lng] = [-4.8 + randomInt(1000) / 1000, -39.5 + randomInt(1000) / 1000];
-  const professional = await callApi('POST /dev/listings', {
+  const professional = await callApi('POST /dev/professionals', {
     body: {
       phone: user.phone,
       name,

@@ -8,12 +8,12 @@ import { Database } from '../src/database/database.js';
 
 const DAYS_BACK = 30;
 
-/** Lets a browser test do what otherwise takes the operator, or the passing of time. */
+/** Routes for browser tests that create a professional and backdate an appointment. */
 export function addBookingRoutes(app: NestExpressApplication): void {
   const { orm } = app.get(Database);
   const router = app.getHttpAdapter().getInstance();
 
-  router.post('/dev/listings', (request, response) => {
+  router.post('/dev/professionals', (request, response) => {
     response.json(orm.insert(professionals).values(request.body).returning().get());
   });
 

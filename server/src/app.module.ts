@@ -12,7 +12,7 @@ import { AnalysisModule } from './analysis/analysis.module.js';
 import { AgendaModule } from './booking/agenda/agenda.module.js';
 import { AppointmentsModule } from './booking/appointments/appointments.module.js';
 import { HistoryModule } from './booking/history/history.module.js';
-import { ProfessionalRoleModule } from './booking/professionals/professional-role.module.js';
+import { ProfessionalsModule } from './booking/professionals/professionals.module.js';
 import { ReviewsModule } from './booking/reviews/reviews.module.js';
 import { SearchModule } from './booking/search/search.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
@@ -45,7 +45,7 @@ import { SmsModule } from './sms/sms.module.js';
     ClinicCodesModule,
     CatalogModule,
     RoutinesModule,
-    ProfessionalRoleModule,
+    ProfessionalsModule,
     AppointmentsModule,
     ReviewsModule,
     AgendaModule,

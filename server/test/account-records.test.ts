@@ -37,22 +37,31 @@ async function runScheduledJobs(server: TestServer) {
 }
 
 describe('the records of the account features', () => {
-  it('are exported', async () => {
+  it.each([
+    ['sessions', 1],
+    ['verifications', 2],
+    ['attempts', 3],
+    ['clinicCodes', 1],
+  ])('are exported under %s', async (key, recordCount) => {
     const { user } = await createUserWithRecords();
 
-    const { body } = await user.http.get('/me/export');
+    const { body } = await user.http.get('/me/export').expect(200);
+
+    expect(body[key]).toHaveLength(recordCount);
+  });
+
+  it('are exported with the guardian', async () => {
+    const { user } = await createUserWithRecords();
+
+    const { body } = await user.http.get('/me/export').expect(200);
 
     expect(body.guardian).toMatchObject({ name: GUARDIAN.name, phone: GUARDIAN.phone });
-    expect(body.sessions).toHaveLength(1);
-    expect(body.verifications).toHaveLength(2);
-    expect(body.attempts).toHaveLength(3);
-    expect(body.clinicCodes).toHaveLength(1);
   });
 
   it('are exported without a hash', async () => {
     const { user } = await createUserWithRecords();
 
-    const response = await user.http.get('/me/export');
+    const response = await user.http.get('/me/export').expect(200);
 
     expect(response.text).not.toMatch(/[\da-f]{64}|argon2/);
   });
@@ -68,7 +77,7 @@ describe('the records of the account features', () => {
   it("keep only the count of the guardian's messages after deletion", async () => {
     const { server, user } = await createUserWithRecords();
 
-    await user.http.delete('/me');
+    await user.http.delete('/me').expect(204);
 
     expect(getNonEmptyTables(server)).toEqual(['attempts']);
     expect(countRows(server, 'attempts')).toBe(1);

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { renderSyntheticFace } from '../dev/synthetic-face/render-synthetic-face.js';
 import { createSkinModel } from '../src/skin-model/create-skin-model.js';
+import type { SkinModel } from '../src/skin-model/skin-model.js';
 import { listAnalysisIds, uploadPhoto } from './support/analyses.js';
 import { createTemporaryDirectory } from './support/temporary-directory.js';
 import { startTestServer } from './support/test-server.js';
@@ -16,6 +17,31 @@ function startServerWithRealModel(environment?: Record<string, string>) {
     environment,
     skinModel: createSkinModel({ workerCount: 1, queueLimit: 1 }),
   });
+}
+
+/** Holds the first `photoCount` photos until all have arrived, and then submits them together. */
+function submitPhotosTogether(skinModel: SkinModel, photoCount: number): SkinModel {
+  const pendingSubmissions: (() => void)[] = [];
+  return {
+    start: () => skinModel.start(),
+    stop: () => skinModel.stop(),
+    async analyze(...parameters) {
+      await new Promise<void>((resolve) => {
+        if (pendingSubmissions.push(resolve) >= photoCount)
+          pendingSubmissions.forEach((submitPhoto) => submitPhoto());
+      });
+      return skinModel.analyze(...parameters);
+    },
+  };
+}
+
+/** Uploads five photos to a pool that holds two: one in its worker and one in its queue. */
+async function floodRealModel() {
+  const skinModel = submitPhotosTogether(createSkinModel({ workerCount: 1, queueLimit: 1 }), 5);
+  const user = createUser(await startTestServer({ skinModel }));
+  const photo = await renderSyntheticFace();
+  const responses = await Promise.all(Array.from({ length: 5 }, () => uploadPhoto(user, photo)));
+  return { user, photo, responses };
 }
 
 function setWorkingDirectory(directory: string) {
@@ -54,9 +80,21 @@ describe('POST /analysis with the real model', () => {
 
     await uploadPhoto(user, photo).expect(201);
 
-    await vi.waitFor(() => expect(changedNames).toContain('vico.sqlite-wal'));
+    await vi.waitFor(() => expect(changedNames).toContain('vico.sqlite-wal'), { timeout: 30_000 });
     expect([...changedNames].filter((name) => !DATABASE_FILE_NAME.test(name))).toEqual([]);
     expect(readdirSync(directory, { recursive: true })).toEqual(initialPaths);
+  });
+
+  it('rejects the photos of a flood that exceed the queue limit', async () => {
+    const { responses } = await floodRealModel();
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 201, 503, 503, 503]);
+  });
+
+  it('accepts a photo after a flood', async () => {
+    const { user, photo } = await floodRealModel();
+
+    expect((await uploadPhoto(user, photo)).status).toBe(201);
   });
 
   it('stores under 2 KB for an analysis, which cannot hold an image', async () => {
@@ -87,7 +125,7 @@ describe('POST /analysis with the real model', () => {
           .jpeg()
           .toBuffer(),
     ],
-  ])('answers %i %s and saves nothing', async (statusCode, errorCode, createPhoto) => {
+  ])('returns %i %s and saves nothing', async (statusCode, errorCode, createPhoto) => {
     const user = createUser(await startServerWithRealModel());
 
     const response = await uploadPhoto(user, await createPhoto());

@@ -56,7 +56,7 @@ function fillUploadBudget(server: TestServer) {
 }
 
 describe('POST /analysis with an invalid upload', () => {
-  it('answers photo_missing to a JSON body', async () => {
+  it('returns photo_missing for a JSON body', async () => {
     const user = createUser(await startTestServer());
 
     const response = await user.http.post('/analysis').send({ photo: 'text' });
@@ -64,7 +64,7 @@ describe('POST /analysis with an invalid upload', () => {
     expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'photo_missing' });
   });
 
-  it('answers photo_empty to a file of 0 bytes', async () => {
+  it('returns photo_empty for a file of 0 bytes', async () => {
     const user = createUser(await startTestServer());
 
     const response = await uploadPhoto(user, Buffer.alloc(0));
@@ -95,7 +95,7 @@ describe('POST /analysis with an invalid upload', () => {
     });
   });
 
-  it('refuses a declared length above the limit before the body arrives', async () => {
+  it('rejects a declared length above the limit before the body arrives', async () => {
     const server = await startTestServer();
 
     const { response } = await startStalledUpload(server, createUser(server), 2 * MAX_PHOTO_BYTES);
@@ -103,7 +103,7 @@ describe('POST /analysis with an invalid upload', () => {
     expect(await json(await response)).toMatchObject({ errorCode: 'photo_too_large' });
   });
 
-  it('refuses a second file', async () => {
+  it('rejects a second file', async () => {
     const user = createUser(await startTestServer());
 
     const response = await uploadPhoto(user).attach('photo', Buffer.from('other'), 'other.jpg');
@@ -114,7 +114,7 @@ describe('POST /analysis with an invalid upload', () => {
     });
   });
 
-  it('refuses a multipart body that ends early', async () => {
+  it('rejects a multipart body that ends early', async () => {
     const user = createUser(await startTestServer());
 
     const response = await user.http
@@ -127,7 +127,7 @@ describe('POST /analysis with an invalid upload', () => {
 });
 
 describe('POST /analysis under load', () => {
-  it('answers 503 with Retry-After when the model queue is full', async () => {
+  it('returns 503 with Retry-After when the model queue is full', async () => {
     const skinModel = createSkinModel(async () => ({ status: 'queue_full' }));
     const user = createUser(await startTestServer({ skinModel }));
 
@@ -137,7 +137,7 @@ describe('POST /analysis under load', () => {
     expect(response.headers['retry-after']).toBe('5');
   });
 
-  it('answers 503 while open uploads fill the memory budget', async () => {
+  it('returns 503 while open uploads fill the memory budget', async () => {
     const server = await startTestServer();
     await fillUploadBudget(server);
 
@@ -146,7 +146,7 @@ describe('POST /analysis under load', () => {
     expect(response.body).toMatchObject({ statusCode: 503, errorCode: 'analysis_busy' });
   });
 
-  it('returns the budget of uploads that disconnect', async () => {
+  it('releases the budget of uploads that disconnect', async () => {
     const server = await startTestServer();
     const uploads = await fillUploadBudget(server);
 
@@ -157,7 +157,7 @@ describe('POST /analysis under load', () => {
       .toBe(201);
   });
 
-  it('returns the budget of uploads that complete', async () => {
+  it('releases the budget of uploads that complete', async () => {
     const user = createUser(await startTestServer());
     const photo = Buffer.alloc(UPLOAD_BUDGET_BYTES / 8);
     const statuses = new Set<number>();
@@ -173,7 +173,7 @@ describe('POST /analysis under load', () => {
 });
 
 describe('POST /analysis that is interrupted while the model runs', () => {
-  it('answers 504 and saves nothing after the 20 s timeout', async () => {
+  it('returns 504 and saves nothing after the 20 s timeout', async () => {
     const timeout = new AbortController();
     const createTimeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
     onTestFinished(() => createTimeout.mockRestore());

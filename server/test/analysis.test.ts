@@ -47,7 +47,7 @@ describe('POST /analysis', () => {
     });
   });
 
-  it.each(RETAKE_REASONS)('answers 422 %s and saves nothing', async (reason) => {
+  it.each(RETAKE_REASONS)('returns 422 %s and saves nothing', async (reason) => {
     const user = createUser(await startTestServer());
 
     const response = await requestFakeAnalysis(user, reason);
@@ -56,7 +56,7 @@ describe('POST /analysis', () => {
     expect(await listAnalysisIds(user)).toEqual([]);
   });
 
-  it('refuses a user without the analysis consent', async () => {
+  it('rejects a user without the analysis consent', async () => {
     const user = createUser(await startTestServer(), { analysisConsentAt: null });
 
     const response = await requestFakeAnalysis(user);
@@ -64,7 +64,7 @@ describe('POST /analysis', () => {
     expect(response.body).toMatchObject({ statusCode: 403, errorCode: 'consent_required' });
   });
 
-  it('refuses a minor whose guardian has not confirmed', async () => {
+  it('rejects a minor whose guardian has not confirmed', async () => {
     const user = createUser(await startTestServer(), { age: 14 });
 
     const response = await requestFakeAnalysis(user);
@@ -110,7 +110,7 @@ describe('GET /analysis/:id', () => {
     expect(response.body.concerns[0].advice).toMatch(expectedAdvice);
   });
 
-  it('drops retinol from earlier advice once the user is pregnant', async () => {
+  it('removes retinol from earlier advice once the user is pregnant', async () => {
     const server = await startTestServer();
     const user = createUser(server);
     const { id } = createAnalysis(server, user, { severities: { wrinkles: 50 } });
@@ -120,7 +120,7 @@ describe('GET /analysis/:id', () => {
       .send({ ...profile, isPregnantOrBreastfeeding: true })
       .expect(200);
 
-    const response = await user.http.get(`/analysis/${id}`);
+    const response = await user.http.get(`/analysis/${id}`).expect(200);
 
     expect(response.body.concerns[0].advice).not.toMatch(/retinol/i);
   });
@@ -136,7 +136,7 @@ describe('GET /analysis/:id', () => {
     expect(response.text).not.toMatch(/retinol/i);
   });
 
-  it('gives a minor no wrinkles concern or severity', async () => {
+  it('returns no wrinkles concern or severity for a minor', async () => {
     const server = await startTestServer();
     const user = createUser(server, { age: 17, hasConfirmedGuardian: true });
     const { id } = createAnalysis(server, user, { severities: { wrinkles: 80 } });
@@ -146,7 +146,7 @@ describe('GET /analysis/:id', () => {
     expect(response.body).toMatchObject({ concerns: [], severities: { wrinkles: null } });
   });
 
-  it('hides the analysis of another user', async () => {
+  it('returns 404 for the analysis of another user', async () => {
     const server = await startTestServer();
     const { id } = createAnalysis(server, createUser(server));
 
@@ -235,7 +235,7 @@ describe('analyses in data rights', () => {
     const analysis = createAnalysis(server, user);
     createAnalysis(server, createUser(server));
 
-    const response = await user.http.get('/me/export');
+    const response = await user.http.get('/me/export').expect(200);
 
     expect(response.body.analyses).toEqual([analysis]);
   });

@@ -33,7 +33,7 @@ describe('backup', () => {
     expect(statSync(backupPath).mode & 0o777).toBe(0o600);
   });
 
-  it('refuses an empty database', async () => {
+  it('rejects an empty database', async () => {
     const server = await startTestServer();
 
     expect(() => createBackup(server.database, createTemporaryDirectory())).toThrow(

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { retireListing } from '../src/booking/agenda/retirement.js';
+import { retireProfessional } from '../src/booking/agenda/retirement.js';
 import { appointments } from '../src/booking/appointments/appointments.tables.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { reviews } from '../src/booking/reviews/reviews.tables.js';
@@ -7,11 +7,12 @@ import { slots } from '../src/booking/slots/slots.tables.js';
 import {
   bookSlot,
   createAppointment,
-  createListing,
   createReview,
+  insertProfessional,
   listItems,
   startBookingScenario,
 } from './support/booking.js';
+import { sendQueuedMessages } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
 describe('GET /me/export', () => {
@@ -28,14 +29,14 @@ describe('GET /me/export', () => {
     });
   });
 
-  it("holds the professional's listing and agenda, without the patients' details", async () => {
+  it("holds the professional's record and agenda, without the patients' details", async () => {
     const { professional, slot, patient } = await startBookingScenario();
     await bookSlot(patient, slot, { patientName: 'Beatriz', note: 'Retorno' });
 
-    const { body, text } = await professional.http.get('/me/export');
+    const { body, text } = await professional.http.get('/me/export').expect(200);
 
     expect(body).toMatchObject({
-      listing: professional.listing,
+      listing: professional.row,
       listingSlots: [slot],
       listingAppointments: [{ slotId: slot.id, status: 'pending' }],
     });
@@ -44,27 +45,35 @@ describe('GET /me/export', () => {
 });
 
 describe('DELETE /me by a patient', () => {
-  it('erases the appointments and frees their future slots', async () => {
+  it('erases the appointments', async () => {
     const { server, slot, patient } = await startBookingScenario();
     await bookSlot(patient, slot);
 
     await patient.http.delete('/me').expect(204);
 
     expect(server.database.orm.select().from(appointments).all()).toEqual([]);
+  });
+
+  it('frees the future slots', async () => {
+    const { server, slot, patient } = await startBookingScenario();
+    await bookSlot(patient, slot);
+
+    await patient.http.delete('/me').expect(204);
+
     await bookSlot(createUser(server), slot).expect(201);
   });
 
-  it('tells the professional of each cancelled visit', async () => {
+  it('notifies the professional of each cancelled appointment', async () => {
     const { server, professional, patient } = await startBookingScenario();
     createAppointment(server, professional, patient, 'confirmed');
     createAppointment(server, professional, patient, 'completed');
 
-    await patient.http.delete('/me');
+    await patient.http.delete('/me').expect(204);
 
-    expect(server.smsSender.messages).toMatchObject([{ to: professional.phone }]);
+    expect(await sendQueuedMessages(server)).toMatchObject([{ to: professional.phone }]);
   });
 
-  it('keeps a published review with no link to the visit, and deletes the others', async () => {
+  it('keeps a published review with no link to the appointment, and deletes the others', async () => {
     const { server, professional, patient } = await startBookingScenario();
     await createReview(server, professional, patient, {
       stars: 4,
@@ -74,7 +83,7 @@ describe('DELETE /me by a patient', () => {
     await createReview(server, professional, patient, { doctorVerified: false });
     await createReview(server, professional, patient);
 
-    await patient.http.delete('/me');
+    await patient.http.delete('/me').expect(204);
 
     expect(server.database.orm.select().from(reviews).all()).toMatchObject([
       {
@@ -88,10 +97,10 @@ describe('DELETE /me by a patient', () => {
 });
 
 describe('DELETE /me by a professional', () => {
-  it('erases the listing and its slots, also when it is retired', async () => {
+  it('erases the professional and the slots, also after retirement', async () => {
     const { server, professional, patient } = await startBookingScenario();
     createAppointment(server, professional, patient, 'completed');
-    retireListing(server.database, professional.phone);
+    retireProfessional(server.database, professional.phone);
 
     await professional.http.delete('/me').expect(204);
 
@@ -99,25 +108,34 @@ describe('DELETE /me by a professional', () => {
     expect(server.database.orm.select().from(slots).all()).toEqual([]);
   });
 
-  it('cancels upcoming appointments, and leaves patients their history', async () => {
+  it("keeps the patients' appointments, with the upcoming ones cancelled", async () => {
     const { server, professional, patient } = await startBookingScenario();
     createAppointment(server, professional, patient, 'confirmed');
     createAppointment(server, professional, patient, 'completed');
 
-    await professional.http.delete('/me');
+    await professional.http.delete('/me').expect(204);
 
-    const history = { professional: null, professionalName: professional.listing.name };
+    const history = { professional: null, professionalName: professional.row.name };
     expect(await listItems(patient, '/appointments')).toMatchObject([
       { status: 'cancelled', ...history },
       { status: 'completed', ...history },
     ]);
-    expect(server.smsSender.messages).toMatchObject([{ to: patient.phone }]);
   });
 
-  it('leaves a listing whose phone the account never verified', async () => {
+  it('notifies the patient of each cancelled appointment', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    createAppointment(server, professional, patient, 'confirmed');
+    createAppointment(server, professional, patient, 'completed');
+
+    await professional.http.delete('/me').expect(204);
+
+    expect(await sendQueuedMessages(server)).toMatchObject([{ to: patient.phone }]);
+  });
+
+  it('keeps a professional whose phone the account never verified', async () => {
     const { server } = await startBookingScenario();
     const user = createUser(server, { phoneVerifiedAt: null });
-    const { id } = createListing(server, { phone: user.phone });
+    const { id } = insertProfessional(server, { phone: user.phone });
 
     await user.http.delete('/me').expect(204);
 

@@ -27,7 +27,7 @@ async function startServerWithCli() {
   return { server, runCommand, searchProducts };
 }
 
-it("shows the manual's example files on a server that is already running", async () => {
+it("imports the manual's example files for a server that is already running", async () => {
   const { runCommand, searchProducts } = await startServerWithCli();
   expect(await searchProducts()).toEqual([]);
 

@@ -1,10 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { deleteOffer, deleteStore } from '../src/catalog/catalog.queries.js';
 import { offers, products, stores } from '../src/catalog/catalog.tables.js';
 import { offersImport } from '../src/catalog/import/offers.import.js';
 import { productsImport } from '../src/catalog/import/products.import.js';
 import { storesImport } from '../src/catalog/import/stores.import.js';
-import { setProductsRetired } from '../src/catalog/retirement.js';
+import { retireOffer, retireStore, setProductsRetired } from '../src/catalog/retirement.js';
 import { runCsvImport } from '../src/csv/run-csv-import.js';
 import { Database } from '../src/database/database.js';
 import { getCsvProblems } from './support/csv.js';
@@ -147,7 +146,7 @@ describe('import-products', () => {
     [{ min_tone: '5', max_tone: '2' }, 'min_tone', 'exceeds max_tone'],
     [{ sku: '7,89123E+12' }, 'sku', 'scientific notation'],
     [{ image_url: 'http://example.com/a.jpg' }, 'image_url', 'https://'],
-  ])('refuses %j', (cells, column, cause) => {
+  ])('rejects %j', (cells, column, cause) => {
     const catalog = createCatalog();
 
     expect(getCsvProblems(() => catalog.importProducts(cells))).toEqual([
@@ -164,7 +163,7 @@ describe('import-products', () => {
     expect(catalog.listProducts()).toEqual([]);
   });
 
-  it('refuses two rows that give one sku different values', () => {
+  it('rejects two rows that give one sku different values', () => {
     const catalog = createCatalog();
 
     const problems = getCsvProblems(() =>
@@ -203,7 +202,7 @@ describe('import-stores', () => {
   );
 
   it.each(['loja', 'loja.example.com/ofertas', 'http://loja.example.com', '192.0.2.1'])(
-    'refuses the host %s',
+    'rejects the host %s',
     (host) => {
       const catalog = createCatalog();
 
@@ -213,7 +212,7 @@ describe('import-stores', () => {
     },
   );
 
-  it('refuses a new host while the store has offers on the old one', () => {
+  it('rejects a new host while the store has offers on the old one', () => {
     const catalog = createCatalogWithOffer();
 
     const problems = getCsvProblems(() => catalog.importStores({ host: 'nova.example.com' }));
@@ -249,7 +248,7 @@ describe('import-offers', () => {
     [{ url: 'https://loja.example.com@example.org/a' }, 'url', 'user name'],
     [{ url: 'https://loja.example.com/a?utm_source=x' }, 'url', 'tracking'],
     [{ store: 'Outra' }, 'store', 'import-stores'],
-  ])('refuses %j', (cells, column, cause) => {
+  ])('rejects %j', (cells, column, cause) => {
     const catalog = createCatalogWithOffer();
 
     expect(getCsvProblems(() => catalog.importOffers(cells))).toEqual([
@@ -298,7 +297,7 @@ describe('retirement', () => {
     catalog.importStores({ store: 'Outra' });
     catalog.importOffers({ store: 'Outra', price: '70,00' });
 
-    deleteOffer(catalog.database, 'A-1', 'farmacia modelo');
+    retireOffer(catalog.database, 'A-1', 'farmacia modelo');
 
     expect(catalog.listOffers()).toMatchObject([{ priceCents: 7000 }]);
   });
@@ -306,7 +305,7 @@ describe('retirement', () => {
   it('removes a store with its offers', () => {
     const catalog = createCatalogWithOffer();
 
-    expect(deleteStore(catalog.database, 'Farmácia Modelo')).toBe(1);
+    expect(retireStore(catalog.database, 'Farmácia Modelo')).toBe(1);
     expect([...catalog.listStores(), ...catalog.listOffers()]).toEqual([]);
   });
 });

@@ -25,11 +25,11 @@ describe('POST /auth/clinic-code/check', () => {
     expect(response.body).toEqual({ phoneSuffix: '5678' });
   });
 
-  it('does not use up the code', async () => {
+  it('leaves the code unused', async () => {
     const server = await startTestServer();
     const code = issueCode(server);
 
-    await checkCode(server, code);
+    await checkCode(server, code).expect(200);
 
     expect((await signUpWithCode(server, code)).status).toBe(200);
   });
@@ -37,7 +37,7 @@ describe('POST /auth/clinic-code/check', () => {
   it.each([
     [29, 200],
     [30, 400],
-  ])('answers after %i days with %i', async (dayCount, status) => {
+  ])('after %i days returns %i', async (dayCount, status) => {
     const server = await startTestServer();
     const code = issueCode(server);
     setCurrentTime(addDays(new Date(), dayCount));
@@ -65,7 +65,7 @@ describe('POST /auth/clinic-code', () => {
     expect((await logIn(server)).status).toBe(200);
   });
 
-  it('imports a concern that the clinic left out as null, and a 0 as 0', async () => {
+  it('imports a concern that the clinic omitted as null, and a 0 as 0', async () => {
     const server = await startTestServer();
     const concerns = [{ key: 'acne', severity: 0 }];
     const analysis = { skinType: 'oily', tone: 3, texture: 60, oiliness: 70, concerns };
@@ -94,7 +94,7 @@ describe('POST /auth/clinic-code', () => {
     expect(countRows(server, 'analyses')).toBe(1);
   });
 
-  it('never opens an existing account', async () => {
+  it('never signs in to an existing account', async () => {
     const server = await startTestServer();
     createUser(server, { phone: PHONE });
 
@@ -106,7 +106,7 @@ describe('POST /auth/clinic-code', () => {
     });
   });
 
-  it("closes the phone's pending sign-up", async () => {
+  it("deletes the phone's pending sign-up", async () => {
     const server = await startTestServer();
     const verification = await startSignUp(server);
     await signUpWithCode(server, issueCode(server));
@@ -136,7 +136,7 @@ describe('POST /me/clinic-code', () => {
     expect(response.body).toMatchObject({ userId: user.id, source: 'clinic' });
   });
 
-  it("refuses another phone's code and leaves it unused", async () => {
+  it("rejects another phone's code and leaves it unused", async () => {
     const server = await startTestServer();
     const code = issueCode(server);
 
@@ -146,7 +146,7 @@ describe('POST /me/clinic-code', () => {
     expect((await checkCode(server, code)).status).toBe(200);
   });
 
-  it('refuses a used code', async () => {
+  it('rejects a used code', async () => {
     const server = await startTestServer();
     const user = createUser(server, { phone: PHONE });
     const code = issueCode(server);
@@ -159,7 +159,7 @@ describe('POST /me/clinic-code', () => {
 });
 
 describe('the limit on wrong clinic codes', () => {
-  it('refuses a valid code after 5 wrong ones, and names the wait', async () => {
+  it('rejects a valid code after 5 wrong ones', async () => {
     const server = await startTestServer();
     setCurrentTime('2027-01-10T12:00:00Z');
     await repeatRequest(5, () => checkCode(server, WRONG_CODE).expect(400));
@@ -168,6 +168,16 @@ describe('the limit on wrong clinic codes', () => {
     const response = await checkCode(server, issueCode(server));
 
     expect(response.body).toMatchObject({ statusCode: 429, errorCode: 'too_many_attempts' });
+  });
+
+  it('returns the remaining time in Retry-After', async () => {
+    const server = await startTestServer();
+    setCurrentTime('2027-01-10T12:00:00Z');
+    await repeatRequest(5, () => checkCode(server, WRONG_CODE).expect(400));
+    setCurrentTime('2027-01-10T12:05:00Z');
+
+    const response = await checkCode(server, issueCode(server));
+
     expect(response.headers['retry-after']).toBe('600');
   });
 

@@ -14,7 +14,7 @@ describe('HTTP layer', () => {
     expect(response.body).toEqual({ status: 'ok' });
   });
 
-  it('answers an unknown route in the error format', async () => {
+  it('returns the error format for an unknown route', async () => {
     const server = await startTestServer();
 
     const response = await server.http.get('/unknown');
@@ -62,7 +62,7 @@ describe('HTTP layer', () => {
     expect(response.headers['cache-control']).toBe('no-store');
   });
 
-  it('answers 503 while another process holds the write lock', async () => {
+  it('returns 503 while another process holds the write lock', async () => {
     const databasePath = join(createTemporaryDirectory(), 'vico.sqlite');
     const server = await startTestServer({ environment: { DATABASE_PATH: databasePath } });
     const user = createUser(server, { analysisConsentAt: null, analysisConsentVersion: null });

@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { restoreListing, retireListing } from '../src/booking/agenda/retirement.js';
-import { AppointmentsService } from '../src/booking/appointments/appointments.service.js';
+import { restoreProfessional, retireProfessional } from '../src/booking/agenda/retirement.js';
 import { createProfessionalsImport } from '../src/booking/professionals/professionals.import.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { readCsvText } from '../src/csv/read-csv-text.js';
@@ -41,7 +40,7 @@ function importRow(cells: Record<string, string>, database = new Database(':memo
     csvImport,
     Papa.unparse([{ ...REQUIRED_CELLS, ...cells }]),
   );
-  return { database, summary, warnings, listing: database.orm.select().from(professionals).get() };
+  return { database, summary, warnings, row: database.orm.select().from(professionals).get() };
 }
 
 describe('import-professionals', () => {
@@ -69,7 +68,7 @@ describe('import-professionals', () => {
     [{ city: 'Rio Branco, AC', lat: '-9.96', lng: '-67.81' }, { timeZone: 'America/Rio_Branco' }],
     [{ time_zone: 'america/noronha' }, { timeZone: 'America/Noronha' }],
   ])('reads %o as %o', (cells, expected) => {
-    expect(importRow(cells).listing).toMatchObject(expected);
+    expect(importRow(cells).row).toMatchObject(expected);
   });
 
   it.each([
@@ -83,14 +82,17 @@ describe('import-professionals', () => {
     ['lng', '-349.011'],
     ['rqe', 'pendente'],
     ['time_zone', 'GMT-3'],
-  ])('refuses the %s "%s" and names its cell', (column, value) => {
+  ])('rejects the %s "%s" and names its cell', (column, value) => {
     expect(() => importRow({ [column]: value })).toThrow(`line 2, column ${column}: "${value}"`);
   });
 
-  it('gives no specialist label without an RQE, and says so', () => {
-    const { listing, warnings } = importRow({ specialty: 'dermatology' });
+  it('stores general_medicine for a specialist without an RQE', () => {
+    expect(importRow({ specialty: 'dermatology' }).row?.specialty).toBe('general_medicine');
+  });
 
-    expect(listing?.specialty).toBe('general_medicine');
+  it('warns about a specialist without an RQE', () => {
+    const { warnings } = importRow({ specialty: 'dermatology' });
+
     expect(warnings).toEqual([expect.stringContaining('has no rqe')]);
   });
 
@@ -100,14 +102,14 @@ describe('import-professionals', () => {
     expect(importRow({}, database).summary).toMatchObject({ unchanged: 1 });
   });
 
-  it('updates a listing and keeps its id and rating', async () => {
+  it('updates a professional and keeps its id and rating', async () => {
     const { server, professional, patient } = await startBookingScenario();
     await createReview(server, professional, patient, { stars: 4, doctorVerified: true });
 
-    const { listing } = importRow({ phone: professional.phone }, server.database);
+    const { row } = importRow({ phone: professional.phone }, server.database);
 
-    expect(listing).toMatchObject({
-      id: professional.listing.id,
+    expect(row).toMatchObject({
+      id: professional.row.id,
       addressArea: 'Graças',
       ratingAvg: 4,
     });
@@ -122,48 +124,76 @@ describe('import-professionals', () => {
     expect((await user.http.get('/me')).body.role).toBe('professional');
   });
 
-  it('does not bring back a retired listing', () => {
+  it('does not restore a retired professional', () => {
     const { database } = importRow({ rqe: '77' });
-    retireListing(database, REQUIRED_CELLS.phone);
+    retireProfessional(database, REQUIRED_CELLS.phone);
 
-    expect(importRow({}, database).listing?.retiredAt).not.toBeNull();
+    expect(importRow({}, database).row?.retiredAt).not.toBeNull();
   });
 });
 
 describe('retire-professional', () => {
-  it('closes the listing to patients and to its owner', async () => {
-    const { server, professional, slot, patient } = await startBookingScenario();
+  async function startRetiredScenario() {
+    const scenario = await startBookingScenario();
+    retireProfessional(scenario.server.database, scenario.professional.phone);
+    return scenario;
+  }
 
-    retireListing(server.database, professional.phone);
+  it('removes the professional from the search', async () => {
+    const { patient } = await startRetiredScenario();
 
     expect(await listItems(patient, '/professionals')).toEqual([]);
-    await patient.http.get(`/professionals/${professional.listing.id}`).expect(404);
-    await bookSlot(patient, slot).expect(409);
-    await professional.http.get('/me/listing').expect(403);
   });
 
-  it("cancels upcoming appointments, and the server's next maintenance tells the patients", async () => {
+  it("returns 404 for the professional's detail", async () => {
+    const { professional, patient } = await startRetiredScenario();
+
+    expect((await patient.http.get(`/professionals/${professional.row.id}`)).status).toBe(404);
+  });
+
+  it('rejects a booking of an earlier slot', async () => {
+    const { slot, patient } = await startRetiredScenario();
+
+    expect((await bookSlot(patient, slot)).body.errorCode).toBe('slot_unavailable');
+  });
+
+  it('rejects requests to the professional area', async () => {
+    const { professional } = await startRetiredScenario();
+
+    expect((await professional.http.get('/me/listing')).body.errorCode).toBe('listing_required');
+  });
+
+  it('cancels upcoming appointments', async () => {
     const { server, professional, patient } = await startBookingScenario();
     createAppointment(server, professional, patient, 'confirmed');
 
-    retireListing(server.database, professional.phone);
-    server.app.get(AppointmentsService).runMaintenance();
+    retireProfessional(server.database, professional.phone);
 
     expect(await listItems(patient, '/appointments')).toMatchObject([{ status: 'cancelled' }]);
-    expect(server.smsSender.messages).toMatchObject([{ to: patient.phone }]);
+  });
+
+  it('queues an SMS that the running server sends without any request', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    createAppointment(server, professional, patient, 'confirmed');
+
+    retireProfessional(server.database, professional.phone);
+
+    await expect
+      .poll(() => server.smsSender.messages, { timeout: 30_000 })
+      .toMatchObject([{ to: patient.phone }]);
   });
 
   it('is undone by restore-professional', async () => {
     const { server, professional, patient } = await startBookingScenario();
-    retireListing(server.database, professional.phone);
+    retireProfessional(server.database, professional.phone);
 
-    restoreListing(server.database, professional.phone);
+    restoreProfessional(server.database, professional.phone);
 
     expect(await listItems(patient, '/professionals')).toHaveLength(1);
   });
 
-  it('names a phone that has no listing', () => {
-    expect(() => retireListing(new Database(':memory:'), '+5581992000009')).toThrow(
+  it('names a phone that has no professional', () => {
+    expect(() => retireProfessional(new Database(':memory:'), '+5581992000009')).toThrow(
       '+5581992000009',
     );
   });

@@ -52,7 +52,7 @@ describe('issue-clinic-code', () => {
   it.each([
     ['is not valid JSON', '{"skinType":'],
     ['exceeds the limit of 102400 bytes', ' '.repeat(200_000)],
-  ])('says that the file %s', async (message, text) => {
+  ])('rejects a file that %s', async (message, text) => {
     const server = await startTestServer();
 
     await expect(runCommand(server, writeAnalysisFile(text))).rejects.toThrow(message);

@@ -31,7 +31,7 @@ describe('POST /auth/login', () => {
     expect(response.status).toBe(200);
   });
 
-  it('answers a wrong password and an unknown phone alike', async () => {
+  it('returns the same error for a wrong password and an unknown phone', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
 
@@ -51,7 +51,7 @@ describe('POST /auth/login', () => {
     expect(response.body.user.language).toBe('en');
   });
 
-  it('refuses the right password after 10 wrong ones', async () => {
+  it('rejects the right password after 10 wrong ones', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
     await repeatRequest(10, () => logInWithWrongPassword(server));
@@ -61,7 +61,7 @@ describe('POST /auth/login', () => {
     expect(response.body).toMatchObject({ statusCode: 429, errorCode: 'too_many_attempts' });
   });
 
-  it('lifts the limit after 15 minutes', async () => {
+  it('resets the limit after 15 minutes', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
     await repeatRequest(10, () => logInWithWrongPassword(server));
@@ -72,14 +72,17 @@ describe('POST /auth/login', () => {
     expect(response.status).toBe(200);
   });
 
-  it('answers at most 10 parallel guesses, for an unknown phone too', async () => {
+  it('checks at most 10 parallel passwords, for an unknown phone too', async () => {
     const server = await startTestServer();
 
     const responses = await Promise.all(
       Array.from({ length: 15 }, () => logInWithWrongPassword(server)),
     );
 
-    expect(responses.filter(({ status }) => status === 400)).toHaveLength(10);
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      ...Array(10).fill(400),
+      ...Array(5).fill(429),
+    ]);
   });
 
   it('limits the requests of one address', async () => {

@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { seedDatabase } from '../dev/seed/seed-database.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/test-logins.js';
-import { createMalformedRequests, operationsWithInput } from './support/openapi-requests.js';
+import {
+  createMalformedRequests,
+  findRecordIds,
+  operationsWithInput,
+} from './support/openapi-requests.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
 const encodeCursor = (sortKey: unknown) =>
@@ -22,34 +26,13 @@ const MALFORMED_VALUES = [
   '00:00',
 ];
 
-const TABLES_BY_PATH = [
-  [/^\/analysis/, 'analyses'],
-  [/^\/products/, 'products'],
-  [/^\/professionals/, 'professionals'],
-  [/^\/reviews/, 'reviews'],
-  [/^\/me\/listing\/slots/, 'slots'],
-] as const;
-
-/** Ids that exist, so that a request gets past its lookup and reaches the other fields. */
-function findRecordIds({ database }: TestServer, path: string) {
-  const findId = (table: string) =>
-    database.connection.prepare(`select id from ${table} order by rowid desc`).pluck().get();
-  const table = TABLES_BY_PATH.find(([pattern]) => pattern.test(path))?.[1] ?? 'appointments';
-  return {
-    id: findId(table),
-    slotId: findId('slots'),
-    productId: findId('products'),
-    appointmentId: findId('appointments'),
-  };
-}
-
 async function findServerErrors(server: TestServer, token: string) {
   const serverErrors = [];
   for (const operation of operationsWithInput) {
     const recordIds = findRecordIds(server, operation.path);
     for (const value of MALFORMED_VALUES) {
       for (const { field, url, body } of createMalformedRequests(operation, value, recordIds)) {
-        // Without this, the limits on wrong codes and passwords would answer most requests.
+        // Without this, the limits on wrong codes and passwords would reject most requests.
         server.database.connection.exec('delete from attempts');
         const response = await fetch(`${server.url}${url}`, {
           method: operation.method.toUpperCase(),

@@ -24,13 +24,21 @@ function confirmReset(server: TestServer, body: object) {
 }
 
 describe('password reset', () => {
-  it('replaces the password', async () => {
+  it('accepts the new password', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
 
     await confirmReset(server, await startReset(server)).expect(200);
 
     expect((await logIn(server, { password: NEW_PASSWORD })).status).toBe(200);
+  });
+
+  it('rejects the previous password', async () => {
+    const server = await startTestServer();
+    await createUserWithPassword(server);
+
+    await confirmReset(server, await startReset(server)).expect(200);
+
     expect((await logIn(server, { password: PASSWORD })).status).toBe(400);
   });
 
@@ -43,7 +51,7 @@ describe('password reset', () => {
     expect((await user.http.get('/me')).status).toBe(401);
   });
 
-  it('lifts the limit on wrong passwords', async () => {
+  it('resets the limit on wrong passwords', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
     await repeatRequest(10, () => logIn(server, { password: 'wrong-password' }));
@@ -53,7 +61,7 @@ describe('password reset', () => {
     expect((await logIn(server, { password: NEW_PASSWORD })).status).toBe(200);
   });
 
-  it('refuses a wrong code', async () => {
+  it('rejects a wrong code', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
     const reset = await startReset(server);
@@ -73,7 +81,7 @@ describe('password reset', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
   });
 
-  it('refuses a code that was sent for a sign-up', async () => {
+  it('rejects a code that was sent for a sign-up', async () => {
     const server = await startTestServer();
     const signUp = await startSignUp(server);
 
@@ -82,7 +90,7 @@ describe('password reset', () => {
     expect(response.body.errorCode).toBe('code_expired');
   });
 
-  it('answers an unknown phone as it answers a wrong code', async () => {
+  it('returns invalid_code for an unknown phone', async () => {
     const server = await startTestServer();
     const reset = await startReset(server);
 
@@ -102,7 +110,7 @@ describe('password reset of an unverified phone', () => {
     return { server, reset: await startReset(server) };
   }
 
-  it('asks for the birth date', async () => {
+  it('requires the birth date', async () => {
     const { server, reset } = await startUnverifiedReset();
 
     const response = await confirmReset(server, reset);
@@ -152,7 +160,7 @@ describe('PUT /me/password', () => {
     expect((await server.http.get('/me').auth(token, { type: 'bearer' })).status).toBe(401);
   });
 
-  it('answers a wrong current password with 400, which does not sign the app out', async () => {
+  it('returns 400 and not 401 for a wrong current password', async () => {
     const server = await startTestServer();
     const user = await createUserWithPassword(server);
 

@@ -37,7 +37,7 @@ describe('GET /products?query', () => {
     expect(await findNames(createUser(server), { query })).toEqual(['Sérum Ácido Hialurônico']);
   });
 
-  it('tells one vitamin from another', async () => {
+  it('distinguishes one vitamin from another', async () => {
     const server = await startTestServer();
     createProduct(server, { name: 'Gel Luminoso', ingredients: ['Ascorbic Acid'] });
     createProduct(server, { name: 'Creme Vitamina E' });
@@ -240,7 +240,7 @@ describe('GET /products/:id', () => {
     expect(body.offers).toMatchObject([{ isStale }]);
   });
 
-  it('derives key ingredients and concerns that the operator left out', async () => {
+  it('derives key ingredients and concerns that the operator omitted', async () => {
     const server = await startTestServer();
     const { id } = createProduct(server, { ingredients: ['Aqua', 'Glycerin', 'Kojic Acid'] });
 
@@ -252,7 +252,7 @@ describe('GET /products/:id', () => {
     });
   });
 
-  it('says why the product fits the user', async () => {
+  it("returns the product's fit for the user", async () => {
     const server = await startTestServer();
     const user = createUser(server, { profile: { budget: 'low', sensitivities: ['parabens'] } });
     createAnalysis(server, user, { skinType: 'oily', severities: { pores: 90 } });
@@ -294,7 +294,7 @@ describe('GET /products/:id', () => {
     expect(body.fit).toMatchObject({ skinType: null, conflicts: [] });
   });
 
-  it('still opens a retired product, without offers', async () => {
+  it('returns a retired product, without offers', async () => {
     const server = await startTestServer();
     const { id } = createProduct(server, { retiredAt: new Date().toISOString() });
 
@@ -303,7 +303,7 @@ describe('GET /products/:id', () => {
     expect(body).toMatchObject({ isRetired: true, offers: [], lowestPriceCents: null });
   });
 
-  it('answers 404 for an unknown id', async () => {
+  it('returns 404 for an unknown id', async () => {
     const server = await startTestServer();
 
     const response = await createUser(server).http.get(`/products/${randomUUID()}`);

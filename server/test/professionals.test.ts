@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { SeededRandom } from '../dev/seeded-random.js';
 import {
   bookSlot,
-  createListing,
+  insertProfessional,
   createProfessional,
   createSlot,
   listIdsOfAllPages,
@@ -28,40 +28,38 @@ function getChordLength(from: typeof RECIFE, to: typeof RECIFE) {
 
 describe('GET /professionals', () => {
   it.each([RECIFE, { lat: -15, lng: -60 }, { lat: 35.7, lng: 179.9 }])(
-    'pages through every listing in the order of a full sort by distance from %o',
+    'pages through every professional in the order of a full sort by distance from %o',
     async (origin) => {
       const server = await startTestServer();
       const random = new SeededRandom('listings');
-      const listings = Array.from({ length: 60 }, () => {
+      const rows = Array.from({ length: 60 }, () => {
         const spread = random.pickItem([0.01, 0.3, 20]);
         const getOffset = () => (random.getFloat() - 0.5) * spread;
-        return createListing(server, {
+        return insertProfessional(server, {
           lat: RECIFE.lat + getOffset(),
           lng: RECIFE.lng + getOffset(),
         });
       });
-      listings.sort((left, right) => getChordLength(origin, left) - getChordLength(origin, right));
+      rows.sort((left, right) => getChordLength(origin, left) - getChordLength(origin, right));
 
       const path = `/professionals?lat=${origin.lat}&lng=${origin.lng}&limit=7`;
 
-      expect(await listIdsOfAllPages(createUser(server), path)).toEqual(
-        listings.map(({ id }) => id),
-      );
+      expect(await listIdsOfAllPages(createUser(server), path)).toEqual(rows.map(({ id }) => id));
     },
   );
 
-  it('lists each of several listings at one address once across pages', async () => {
+  it('lists each of several professionals at one address once across pages', async () => {
     const server = await startTestServer();
-    const ids = Array.from({ length: 5 }, () => createListing(server, SAO_PAULO).id);
+    const ids = Array.from({ length: 5 }, () => insertProfessional(server, SAO_PAULO).id);
 
     expect(await listIdsOfAllPages(createUser(server), '/professionals?limit=2')).toEqual(
       ids.sort(),
     );
   });
 
-  it('returns the nearest listing with its distance when nobody is nearby', async () => {
+  it('returns the nearest professional with its distance when none is nearby', async () => {
     const server = await startTestServer();
-    createListing(server, SAO_PAULO);
+    insertProfessional(server, SAO_PAULO);
 
     const [item] = await listItems(createUser(server), '/professionals?city=Recife, PE');
 
@@ -70,8 +68,8 @@ describe('GET /professionals', () => {
 
   it("searches from the profile's city when the request names no location", async () => {
     const server = await startTestServer();
-    createListing(server, RECIFE);
-    const { id } = createListing(server, SAO_PAULO);
+    insertProfessional(server, RECIFE);
+    const { id } = insertProfessional(server, SAO_PAULO);
     const user = createUser(server, { profile: { city: 'São Paulo, SP' } });
 
     expect((await listItems(user, '/professionals'))[0].id).toBe(id);
@@ -83,7 +81,7 @@ describe('GET /professionals', () => {
     ['lat=-8', 400, 'invalid_request'],
     ['lat=&lng=', 400, 'invalid_request'],
     ['lat=91&lng=0', 400, 'invalid_request'],
-  ])('refuses the location "%s" without a profile city', async (query, statusCode, errorCode) => {
+  ])('rejects the location "%s" without a profile city', async (query, statusCode, errorCode) => {
     const user = createUser(await startTestServer(), { profile: { city: null } });
 
     expect((await user.http.get(`/professionals?${query}`)).body).toMatchObject({
@@ -94,8 +92,8 @@ describe('GET /professionals', () => {
 
   it('filters by specialty', async () => {
     const server = await startTestServer();
-    createListing(server, { specialty: 'dermatology' });
-    const { id } = createListing(server, { specialty: 'allergy' });
+    insertProfessional(server, { specialty: 'dermatology' });
+    const { id } = insertProfessional(server, { specialty: 'allergy' });
 
     expect(await listItems(createUser(server), '/professionals?specialty=allergy')).toMatchObject([
       { id },
@@ -104,19 +102,19 @@ describe('GET /professionals', () => {
 
   it('filters by the rating as it is shown, with one decimal', async () => {
     const server = await startTestServer();
-    createListing(server, { ratingAvg: null });
-    createListing(server, { ratingAvg: 4.44 });
-    const { id } = createListing(server, { ratingAvg: 4.46 });
+    insertProfessional(server, { ratingAvg: null });
+    insertProfessional(server, { ratingAvg: 4.44 });
+    const { id } = insertProfessional(server, { ratingAvg: 4.46 });
 
     expect(await listItems(createUser(server), '/professionals?minRating=4.5')).toMatchObject([
       { id },
     ]);
   });
 
-  it('offers the next three slots that are free and in the future', async () => {
+  it('returns the next three slots that are free and in the future', async () => {
     const { server, professional, slot, patient } = await startBookingScenario();
-    createSlot(server, professional.listing, '2020-01-01T12:00:00.000Z');
-    const laterSlots = Array.from({ length: 4 }, () => createSlot(server, professional.listing));
+    createSlot(server, professional.row, '2020-01-01T12:00:00.000Z');
+    const laterSlots = Array.from({ length: 4 }, () => createSlot(server, professional.row));
     await bookSlot(patient, slot);
 
     const [item] = await listItems(patient, '/professionals');
@@ -124,7 +122,7 @@ describe('GET /professionals', () => {
     expect(item.nextSlots).toMatchObject(laterSlots.slice(0, 3));
   });
 
-  it("does not reveal the listing's phone", async () => {
+  it("does not reveal the professional's phone", async () => {
     const { professional, patient } = await startBookingScenario();
 
     expect((await patient.http.get('/professionals').expect(200)).text).not.toContain(
@@ -139,14 +137,17 @@ describe('GET /professionals/:id', () => {
     ['Dr. Caio', 'general_medicine', 'masculine'],
     ['Drica Lima', 'dermatology', 'neutral'],
     ['Dra. Bia', 'aesthetics', null],
-  ] as const)('gives %s (%s) the physician title %s', async (name, specialty, physicianTitle) => {
-    const server = await startTestServer();
-    const { id } = createListing(server, { name, specialty });
+  ] as const)(
+    'returns for %s (%s) the physician title %s',
+    async (name, specialty, physicianTitle) => {
+      const server = await startTestServer();
+      const { id } = insertProfessional(server, { name, specialty });
 
-    expect((await createUser(server).http.get(`/professionals/${id}`)).body).toMatchObject({
-      physicianTitle,
-    });
-  });
+      expect((await createUser(server).http.get(`/professionals/${id}`)).body).toMatchObject({
+        physicianTitle,
+      });
+    },
+  );
 
   it('keeps a 19:30 slot in Rio Branco on its local date', async () => {
     setCurrentTime('2027-03-01T12:00:00Z');
@@ -156,7 +157,7 @@ describe('GET /professionals/:id', () => {
       .post('/me/listing/slots')
       .send({ date: '2027-03-10', time: '19:30', minutes: 30 });
     const patient = createUser(server);
-    const path = `/professionals/${professional.listing.id}`;
+    const path = `/professionals/${professional.row.id}`;
 
     expect((await patient.http.get(path)).body.availableDates).toEqual(['2027-03-10']);
     expect(await listItems(patient, `${path}/slots?date=2027-03-11`)).toEqual([]);
@@ -172,11 +173,11 @@ describe('GET /professionals/:id', () => {
 
   it('pages through the free slots in order', async () => {
     const { server, professional, slot, patient } = await startBookingScenario();
-    const laterIds = [1, 2].map(() => createSlot(server, professional.listing).id);
+    const laterIds = [1, 2].map(() => createSlot(server, professional.row).id);
 
     const ids = await listIdsOfAllPages(
       patient,
-      `/professionals/${professional.listing.id}/slots?limit=2`,
+      `/professionals/${professional.row.id}/slots?limit=2`,
     );
 
     expect(ids).toEqual([slot.id, ...laterIds]);

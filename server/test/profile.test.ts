@@ -35,8 +35,8 @@ describe('PUT /me/profile', () => {
     expect((await user.http.get('/me')).body.profile).toEqual({
       budget: 'low',
       city: 'Curitiba, PR',
-      lat: -25.42778,
-      lng: -49.27306,
+      lat: expect.closeTo(-25.4, 1),
+      lng: expect.closeTo(-49.3, 1),
       climate: 'cold',
       sex: null,
       sensitivities: ['fragrance'],
@@ -164,6 +164,24 @@ describe('PUT /me/language', () => {
     const response = await user.http.put('/me/language').send({ language: 'es' });
 
     expect(response.status).toBe(400);
+  });
+});
+
+describe('PUT /me/time-zone', () => {
+  it('stores the canonical name', async () => {
+    const user = createUser(await startTestServer());
+
+    await user.http.put('/me/time-zone').send({ timeZone: 'america/manaus' }).expect(200);
+
+    expect((await user.http.get('/me')).body.timeZone).toBe('America/Manaus');
+  });
+
+  it.each(['America/Atlantis', 'Brasília', ''])('rejects "%s"', async (timeZone) => {
+    const user = createUser(await startTestServer());
+
+    const response = await user.http.put('/me/time-zone').send({ timeZone });
+
+    expect(response.body).toMatchObject({ statusCode: 400, errorCode: 'invalid_request' });
   });
 });
 

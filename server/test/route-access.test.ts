@@ -22,6 +22,7 @@ const PENDING_GUARDIAN_ROUTES = [
   'POST /auth/logout',
   'POST /guardian/confirm',
   'PUT /guardian',
+  'PUT /me/time-zone',
 ];
 
 /** Reads Express's router, so that a route is covered whether or not OpenAPI documents it. */
@@ -44,8 +45,8 @@ async function findAdmittingRoutes(
   for (const { method, path } of listRoutes(server)) {
     const url = `${server.url}${path.replace(/:\w+/g, randomUUID())}`;
     const response = await fetch(url, { method, headers: getHeaders() });
-    const isRefused = (await response.text()).includes(`"errorCode":"${errorCode}"`);
-    if (!isRefused) admittingRoutes.push(`${method} ${path}`);
+    const isRejected = (await response.text()).includes(`"errorCode":"${errorCode}"`);
+    if (!isRejected) admittingRoutes.push(`${method} ${path}`);
   }
   return admittingRoutes.sort();
 }
@@ -59,7 +60,7 @@ describe('route access', () => {
     expect(routes).toEqual(PUBLIC_ROUTES);
   });
 
-  it('refuses an unknown token on every route outside the public list', async () => {
+  it('rejects an unknown token on every route outside the public list', async () => {
     const server = await startTestServer();
 
     const routes = await findAdmittingRoutes(server, 'invalid_session', () => ({
@@ -69,7 +70,7 @@ describe('route access', () => {
     expect(routes).toEqual(PUBLIC_ROUTES);
   });
 
-  it('admits a pending_guardian account only to its own short list', async () => {
+  it('admits a pending_guardian account only to the listed routes', async () => {
     const server = await startTestServer();
 
     // Each request has its own user, because two of the routes end the session.

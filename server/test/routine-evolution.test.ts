@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { offers, products as productsTable } from '../src/catalog/catalog.tables.js';
 import { createAnalysis } from './support/analyses.js';
-import { createProduct } from './support/products.js';
+import { createProduct, retireProduct } from './support/products.js';
 import {
   findStep,
   getCategories,
@@ -22,7 +22,7 @@ describe('a new analysis, after one with acne at 30', () => {
     [16, 1],
     [15, 2],
     [null, 1],
-  ])('with acne at %s gives version %i', async (acne, version) => {
+  ])('with acne at %s results in version %i', async (acne, version) => {
     const { server, user } = await startWithRoutine();
 
     const analysis = createAnalysis(server, user, { severities: { acne } });
@@ -34,7 +34,7 @@ describe('a new analysis, after one with acne at 30', () => {
     });
   });
 
-  it('counts when it comes from a clinic', async () => {
+  it('starts a version when it comes from a clinic', async () => {
     const { server, user } = await startWithRoutine();
 
     createAnalysis(server, user, { source: 'clinic', severities: { acne: 50 } });
@@ -66,7 +66,7 @@ describe('a new analysis, after one with acne at 30', () => {
 
   it.each([
     ['slow drift from the start of the version', [38, 46], 30],
-    ['a swing from the previous analysis', [22, 38], 22],
+    ['a change from the previous analysis', [22, 38], 22],
   ])('counts %s', async (_name, severities, from) => {
     const { server, user } = await startWithRoutine();
 
@@ -86,7 +86,7 @@ describe('a new analysis, after one with acne at 30', () => {
     expect((await getRoutine(user)).steps).toEqual(routine.steps);
   });
 
-  it('says which products entered and left, and why', async () => {
+  it('records each added and removed product with its reason', async () => {
     const { server, user } = await startWithRoutine();
     createProduct(server, { name: 'Hyaluronic serum', ingredients: ['Hyaluronic Acid'] });
 
@@ -108,7 +108,7 @@ describe('a new analysis, after one with acne at 30', () => {
     expect(findStep(await getRoutine(user), 'am', 'moisturizer')?.productId).toBe(chosen.id);
   });
 
-  it('replaces a manual swap that no longer fits, and says so once', async () => {
+  it('replaces a manual swap that no longer fits, in one step change', async () => {
     const { server, user } = await startWithRoutine();
     const chosen = createProduct(server, { category: 'cleanser', skinTypes: ['combination'] });
     await swapProduct(user, 'am', chosen).expect(200);
@@ -136,7 +136,7 @@ describe('a new analysis, after one with acne at 30', () => {
     ]);
   });
 
-  it('hides the banner once the update is seen', async () => {
+  it('clears hasUnseenUpdate once the update is seen', async () => {
     const { server, user } = await startWithRoutine();
     createAnalysis(server, user, { severities: { acne: 60 } });
 
@@ -159,7 +159,7 @@ it('adds a step for a concern that the first analysis could not measure', async 
 });
 
 describe('a profile change', () => {
-  it('removes a leave-on salicylic acid in pregnancy, and says why', async () => {
+  it('removes a leave-on salicylic acid in pregnancy', async () => {
     const { user } = await startWithRoutine();
 
     await user.http
@@ -169,6 +169,17 @@ describe('a profile change', () => {
 
     const routine = await getRoutine(user);
     expect(getCategories(routine, 'pm')).toEqual(['cleanser', 'toner', 'moisturizer']);
+  });
+
+  it('records the exclusion that removed a product', async () => {
+    const { user } = await startWithRoutine();
+
+    await user.http
+      .put('/me/profile')
+      .send({ ...PROFILE, isPregnantOrBreastfeeding: true })
+      .expect(200);
+
+    const routine = await getRoutine(user);
     expect(routine.updates[0]?.cause).toBe('profile');
     expect(routine.updates[0]?.stepChanges[1]).toMatchObject({
       previousProductName: 'Salicylic gel',
@@ -176,7 +187,7 @@ describe('a profile change', () => {
     });
   });
 
-  it('shows no banner when no product changes', async () => {
+  it('creates no update when no product changes', async () => {
     const { user } = await startWithRoutine();
 
     await user.http
@@ -192,12 +203,7 @@ describe('a catalogue change, which emits no event', () => {
   it('replaces a retired product on the next read, and only once', async () => {
     const { server, user, products } = await startWithRoutine();
     createProduct(server, { name: 'New sunscreen', category: 'sunscreen' });
-    const retiredAt = new Date().toISOString();
-    server.database.orm
-      .update(productsTable)
-      .set({ retiredAt })
-      .where(eq(productsTable.id, products.sunscreen.id))
-      .run();
+    retireProduct(server, products.sunscreen);
 
     await getRoutine(user);
 
@@ -240,7 +246,29 @@ describe('a catalogue change, which emits no event', () => {
     });
   });
 
-  it('fills an empty step when a product arrives', async () => {
+  it('marks the update of a replaced product as seen', async () => {
+    const { server, user, products } = await startWithRoutine();
+    retireProduct(server, products.sunscreen);
+
+    await user.http.post('/routine/updates/seen').expect(204);
+
+    expect((await getRoutine(user)).updates).toMatchObject([{ cause: 'catalog', isSeen: true }]);
+  });
+
+  it('stores the replacement with the next step log', async () => {
+    const { server, user, products } = await startWithRoutine();
+    createProduct(server, { name: 'New sunscreen', category: 'sunscreen' });
+    retireProduct(server, products.sunscreen);
+
+    await user.http.post('/steplogs').send({ items: [] }).expect(204);
+
+    const { body } = await user.http.get('/me/export').expect(200);
+    expect(body.routine.steps).toContainEqual(
+      expect.objectContaining({ productName: 'New sunscreen' }),
+    );
+  });
+
+  it('fills an empty step when a product is imported', async () => {
     const server = await startTestServer();
     const user = createUser(server);
     createAnalysis(server, user);
@@ -273,7 +301,7 @@ describe('deleting an analysis', () => {
     expect((await getRoutine(user)).updates).toMatchObject([{ skinChanges: [] }]);
   });
 
-  it('deletes the routine along with the last one', async () => {
+  it('deletes the routine with the last analysis', async () => {
     const { user, analysis } = await startWithRoutine();
 
     await user.http.delete(`/analysis/${analysis.id}`).expect(204);

@@ -31,7 +31,7 @@ describe('POST /routine/build', () => {
       expect(step.product?.lowestPriceCents).toBeLessThanOrEqual(8000);
   });
 
-  it('starts at version 1 with no update to show', async () => {
+  it('starts at version 1 with no update', async () => {
     const { routine, analysis } = await startWithRoutine();
 
     expect(routine).toMatchObject({
@@ -41,7 +41,7 @@ describe('POST /routine/build', () => {
     });
   });
 
-  it('gives the reason and the nights of an acid', async () => {
+  it('returns the concern and the active as the reason for an acid', async () => {
     const { routine } = await startWithRoutine();
 
     const step = findStep(routine, 'pm', 'treatment');
@@ -51,6 +51,13 @@ describe('POST /routine/build', () => {
       concern: 'acne',
       active: 'salicylic_acid',
     });
+  });
+
+  it('schedules an acid on three nights', async () => {
+    const { routine } = await startWithRoutine();
+
+    const step = findStep(routine, 'pm', 'treatment');
+
     expect(step).toMatchObject({ strongActive: 'exfoliating_acid', weekdays: [1, 3, 5] });
   });
 
@@ -73,7 +80,7 @@ describe('POST /routine/build', () => {
     expect(findStep(response.body, 'am', 'sunscreen')?.productId).toBe(forDrySkin.id);
   });
 
-  it('explains each empty step of an empty catalogue', async () => {
+  it('returns a reason for each empty step of an empty catalogue', async () => {
     const server = await startTestServer();
     const user = createUser(server);
     createAnalysis(server, user);
@@ -113,7 +120,7 @@ describe('GET /routine', () => {
     expect(response.body).toMatchObject({ statusCode: 404, errorCode: 'routine_not_found' });
   });
 
-  it('suggests a cheaper product that does the same job', async () => {
+  it('suggests a cheaper product that matches the same concerns', async () => {
     const { server, user } = await startWithRoutine();
     createProduct(server, { category: 'treatment', priceCents: 1000 });
     const cheaper = createProduct(server, { category: 'cleanser', priceCents: 3000 });
@@ -146,10 +153,19 @@ describe('swapping a product', () => {
     const routine = await getRoutine(user);
     expect(findStep(routine, 'am', 'cleanser')?.productId).toBe(cleanser.id);
     expect(findStep(routine, 'pm', 'cleanser')?.productId).toBe(cleanser.id);
+  });
+
+  it('creates no update', async () => {
+    const { server, user } = await startWithRoutine();
+    const cleanser = createProduct(server, { category: 'cleanser' });
+
+    await swapProduct(user, 'am', cleanser).expect(200);
+
+    const routine = await getRoutine(user);
     expect(routine.hasUnseenUpdate).toBe(false);
   });
 
-  it('leaves the night alone when the new product is for the morning only', async () => {
+  it('keeps the night product when the new product is for the morning only', async () => {
     const { server, user, products } = await startWithRoutine();
     const withSpf = createProduct(server, { category: 'moisturizer', spf: 30 });
 
@@ -166,7 +182,7 @@ describe('swapping a product', () => {
     ['a retirement date', { retiredAt: '2026-01-01T00:00:00.000Z' }],
     ['a retinoid for every day', { ingredients: ['Retinol'] }],
     ['another category', { category: 'serum' }],
-  ])('refuses a product with %s', async (_name, columns) => {
+  ])('rejects a product with %s', async (_name, columns) => {
     const { server, user, routine } = await startWithRoutine();
     const { id } = createProduct(server, { category: 'moisturizer', ...columns });
 
@@ -176,7 +192,7 @@ describe('swapping a product', () => {
     expect(await getRoutine(user)).toEqual(routine);
   });
 
-  it('refuses an ingredient that the user is sensitive to', async () => {
+  it('rejects an ingredient that the user is sensitive to', async () => {
     const { server, user } = await startWithRoutine();
     const profile = { budget: 'mid', city: 'Recife, PE', sensitivities: ['fragrance'] };
     await user.http.put('/me/profile').send(profile).expect(200);
@@ -187,7 +203,7 @@ describe('swapping a product', () => {
     expect(response.body.errorCode).toBe('product_not_eligible');
   });
 
-  it('refuses an unknown product', async () => {
+  it('rejects an unknown product', async () => {
     const { user } = await startWithRoutine();
 
     const response = await swapProduct(user, 'am', { id: randomUUID(), category: 'cleanser' });
@@ -195,7 +211,7 @@ describe('swapping a product', () => {
     expect(response.body.errorCode).toBe('product_not_eligible');
   });
 
-  it('refuses a step that the routine does not have', async () => {
+  it('rejects a step that the routine does not have', async () => {
     const { user, products } = await startWithRoutine();
 
     const response = await swapProduct(user, 'pm', products.sunscreen);
@@ -205,8 +221,8 @@ describe('swapping a product', () => {
 });
 
 describe('PUT /routine/:period/order', () => {
-  it('saves the order of one period', async () => {
-    const { user, routine } = await startWithRoutine();
+  it('saves the order of the period', async () => {
+    const { user } = await startWithRoutine();
     const categories = ['moisturizer', 'cleanser', 'sunscreen'];
 
     await user.http.put('/routine/am/order').send({ categories }).expect(200);
@@ -214,6 +230,15 @@ describe('PUT /routine/:period/order', () => {
     const reordered = await getRoutine(user);
     expect(getCategories(reordered, 'am')).toEqual(categories);
     expect(findStep(reordered, 'am', 'cleanser')?.order).toBe(2);
+  });
+
+  it("keeps the other period's order", async () => {
+    const { user, routine } = await startWithRoutine();
+    const categories = ['moisturizer', 'cleanser', 'sunscreen'];
+
+    await user.http.put('/routine/am/order').send({ categories }).expect(200);
+
+    const reordered = await getRoutine(user);
     expect(getCategories(reordered, 'pm')).toEqual(getCategories(routine, 'pm'));
   });
 
@@ -221,7 +246,7 @@ describe('PUT /routine/:period/order', () => {
     [['sunscreen', 'cleanser', 'moisturizer'], 'sunscreen_not_last'],
     [['cleanser', 'sunscreen'], 'routine_changed'],
     [['cleanser', 'cleanser', 'sunscreen'], 'routine_changed'],
-  ])('refuses %j with %s', async (categories, errorCode) => {
+  ])('rejects %j with %s', async (categories, errorCode) => {
     const { user } = await startWithRoutine();
 
     const response = await user.http.put('/routine/am/order').send({ categories });
@@ -231,7 +256,7 @@ describe('PUT /routine/:period/order', () => {
 });
 
 describe('data rights', () => {
-  const tick = {
+  const stepLog = {
     date: '2026-05-04',
     period: 'am',
     category: 'cleanser',
@@ -239,19 +264,26 @@ describe('data rights', () => {
     loggedAt: '2026-05-04T10:00:00Z',
   };
 
-  it('exports the routine and the step logs', async () => {
+  it('exports the routine', async () => {
     const { user } = await startWithRoutine();
-    await user.http.post('/steplogs').send({ items: [tick] });
 
-    const { body } = await user.http.get('/me/export');
+    const { body } = await user.http.get('/me/export').expect(200);
 
     expect(body.routine.steps[0]).toMatchObject({ productName: 'Cleanser' });
+  });
+
+  it('exports the step logs', async () => {
+    const { user } = await startWithRoutine();
+    await user.http.post('/steplogs').send({ items: [stepLog] });
+
+    const { body } = await user.http.get('/me/export').expect(200);
+
     expect(body.stepLogs).toMatchObject([{ date: '2026-05-04', done: true }]);
   });
 
-  it('deletes them with the account', async () => {
+  it('deletes every routine table row with the account', async () => {
     const { server, user } = await startWithRoutine();
-    await user.http.post('/steplogs').send({ items: [tick] });
+    await user.http.post('/steplogs').send({ items: [stepLog] });
 
     await user.http.delete('/me').expect(204);
 

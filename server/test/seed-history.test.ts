@@ -17,7 +17,7 @@ describe('seedHistory', () => {
     expect((await getSeededResource('/routine')).hasUnseenUpdate).toBe(true);
   });
 
-  it('ticks steps on most days of three months', async () => {
+  it('logs steps on most days of three months', async () => {
     const days: AdherenceDay[] = (await getSeededResource('/steplogs/adherence')).days;
 
     expect(days.filter((day) => day.doneStepCount > 0).length).toBeGreaterThan(80);

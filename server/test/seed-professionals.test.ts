@@ -14,13 +14,18 @@ async function startSeededServer() {
 }
 
 describe('seedProfessionals', () => {
-  it('gives the professional a started visit, a request and a review to answer', async () => {
+  it('gives the professional a started and a pending appointment', async () => {
     const { professional } = await startSeededServer();
 
     expect(await listItems(professional, '/me/listing/pending-visits')).toMatchObject([
       { status: 'confirmed', hasStarted: true },
       { status: 'pending' },
     ]);
+  });
+
+  it('gives the professional a pending review', async () => {
+    const { professional } = await startSeededServer();
+
     expect(await listItems(professional, '/me/listing/pending-reviews')).toHaveLength(1);
   });
 

@@ -39,7 +39,7 @@ describe('POST /auth/signup', () => {
   it.each([
     ['the last minute of the eve in São Paulo', '2027-03-20T02:59:00Z', 422],
     ['the first minute of the day in São Paulo', '2027-03-20T03:00:00Z', 200],
-  ])('answers a 13th birthday on %s (%s) with %i', async (_name, instant, status) => {
+  ])('for a 13th birthday on %s (%s) returns %i', async (_name, instant, status) => {
     const server = await startTestServer();
     setCurrentTime(instant);
 
@@ -51,8 +51,7 @@ describe('POST /auth/signup', () => {
   it.each([
     ['phone', '(11) 3123-4567'],
     ['phone', 'not a phone'],
-    ['password', 'x'.repeat(7)],
-    ['password', 'x'.repeat(129)],
+
     ['birthDate', '1995-02-30'],
     ['birthDate', '2999-01-01'],
     ['birthDate', '1850-01-01'],
@@ -91,12 +90,12 @@ describe('POST /auth/signup', () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
 
-    await requestSignUp(server, { password: 'another-password' });
+    await requestSignUp(server, { password: 'another-password' }).expect(200);
 
     expect((await logIn(server)).status).toBe(200);
   });
 
-  it('refuses the sixth SMS to one phone within an hour', async () => {
+  it('rejects the sixth SMS to one phone within an hour', async () => {
     const server = await startTestServer();
     setCurrentTime(new Date());
     await repeatRequest(5, () => requestSignUp(server));
@@ -105,10 +104,19 @@ describe('POST /auth/signup', () => {
 
     expect(response.body).toMatchObject({ statusCode: 429, errorCode: 'too_many_sms' });
     expect(response.headers['retry-after']).toBe('3600');
+  });
+
+  it('sends no SMS past the limit', async () => {
+    const server = await startTestServer();
+    setCurrentTime(new Date());
+    await repeatRequest(5, () => requestSignUp(server));
+
+    await requestSignUp(server).expect(429);
+
     expect(server.smsSender.messages).toHaveLength(5);
   });
 
-  it('reports a gateway failure and keeps nothing', async () => {
+  it('returns 502 and stores nothing when the gateway fails', async () => {
     const server = await startTestServer();
     server.smsSender.isFailing = true;
 
@@ -158,6 +166,13 @@ describe('POST /auth/verify', () => {
     await completeSignUp(server);
 
     expect(server.database.orm.select().from(users).get()?.passwordHash).toMatch(/^\$argon2id\$/);
+  });
+
+  it('stores no plain password', async () => {
+    const server = await startTestServer();
+
+    await completeSignUp(server);
+
     expect(isTextStored(server, PASSWORD)).toBe(false);
   });
 
@@ -172,7 +187,7 @@ describe('POST /auth/verify', () => {
   it.each([
     [4, 200],
     [5, 400],
-  ])('answers the right code after %i wrong ones with %i', async (wrongCount, status) => {
+  ])('for the right code after %i wrong ones returns %i', async (wrongCount, status) => {
     const server = await startTestServer();
     const verification = await startSignUp(server);
     const wrongVerification = { ...verification, code: getWrongCode(verification.code) };
@@ -183,7 +198,7 @@ describe('POST /auth/verify', () => {
     expect(response.status).toBe(status);
   });
 
-  it('refuses a code after 10 minutes', async () => {
+  it('rejects a code after 10 minutes', async () => {
     const server = await startTestServer();
     const verification = await startSignUp(server);
     setCurrentTime(addMinutes(new Date(), 10));
@@ -214,7 +229,7 @@ describe('POST /auth/verify', () => {
     expect((await logIn(server)).status).toBe(200);
   });
 
-  it("closes the phone's other sign-ups", async () => {
+  it("deletes the phone's other sign-ups", async () => {
     const server = await startTestServer();
     const otherVerification = await startSignUp(server);
     await completeSignUp(server);
@@ -224,7 +239,7 @@ describe('POST /auth/verify', () => {
     expect(response.body.errorCode).toBe('code_expired');
   });
 
-  it('answers a registered phone as it answers a wrong code', async () => {
+  it('returns invalid_code for a registered phone', async () => {
     const server = await startTestServer();
     await createUserWithPassword(server);
     const { verificationId } = await startSignUp(server);

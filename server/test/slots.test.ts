@@ -3,7 +3,7 @@ import {
   bookSlot,
   changeStatus,
   createAppointment,
-  createListing,
+  insertProfessional,
   createProfessional,
   listItems,
   startBookingScenario,
@@ -30,7 +30,7 @@ const addPattern = (professional: TestProfessional, fields = {}) =>
   professional.http.post('/me/listing/slot-patterns').send({ ...PATTERN, ...fields });
 
 async function listLocalStarts(professional: TestProfessional) {
-  const slots = await listItems(professional, `/professionals/${professional.listing.id}/slots`);
+  const slots = await listItems(professional, `/professionals/${professional.row.id}/slots`);
   return slots.map((slot: Record<string, string>) => `${slot.localDate} ${slot.localTime}`);
 }
 
@@ -46,7 +46,7 @@ describe('POST /me/listing/slots', () => {
     ['10:00', 30, 201],
     ['07:00', 240, 409],
   ])(
-    'answers %s for %i minutes beside a 09:00-10:00 slot with %i',
+    'for %s and %i minutes beside a 09:00-10:00 slot returns %i',
     async (time, minutes, status) => {
       const professional = await startProfessional();
       await addSlot(professional, { time: '09:00', minutes: 60 }).expect(201);
@@ -60,7 +60,7 @@ describe('POST /me/listing/slots', () => {
     [{ date: '2027-09-01', time: '09:00' }, 'slot_too_far_ahead'],
     [{ date: '2027-02-30', time: '09:00' }, 'invalid_request'],
     [{ time: '24:00' }, 'invalid_request'],
-  ])('refuses %o with %s', async (fields, errorCode) => {
+  ])('rejects %o with %s', async (fields, errorCode) => {
     expect((await addSlot(await startProfessional(), fields)).body.errorCode).toBe(errorCode);
   });
 });
@@ -86,7 +86,7 @@ describe('POST /me/listing/slot-patterns', () => {
     expect((await addPattern(professional)).body).toEqual({ createdCount: 2, skippedCount: 2 });
   });
 
-  it('leaves out the times that have passed today', async () => {
+  it('skips the times that have passed today', async () => {
     const professional = await startProfessional();
 
     await addPattern(professional, { startDate: '2027-03-01', weekdays: [1], weekCount: 1 });
@@ -115,9 +115,9 @@ describe('DELETE /me/listing/slots/:id', () => {
     expect(await listLocalStarts(professional)).toEqual([]);
   });
 
-  it('refuses a slot that a request holds', async () => {
+  it('rejects a slot that a pending appointment holds', async () => {
     const { professional, slot, patient } = await startBookingScenario();
-    await bookSlot(patient, slot);
+    await bookSlot(patient, slot).expect(201);
 
     expect((await professional.http.delete(`/me/listing/slots/${slot.id}`)).body.errorCode).toBe(
       'slot_taken',
@@ -144,17 +144,17 @@ describe('DELETE /me/listing/slots/:id', () => {
 
 describe('the professional area', () => {
   it.each(['', '/agenda?date=2027-03-10', '/pending-visits', '/pending-reviews'])(
-    'refuses GET /me/listing%s to an account that has not verified the phone of the listing',
+    "rejects GET /me/listing%s for an account that has not verified the professional's phone",
     async (path) => {
       const server = await startTestServer();
       const user = createUser(server, { phoneVerifiedAt: null });
-      createListing(server, { phone: user.phone });
+      insertProfessional(server, { phone: user.phone });
 
       expect((await user.http.get(`/me/listing${path}`)).body.errorCode).toBe('listing_required');
     },
   );
 
-  it('refuses to add a slot for an account without a listing', async () => {
+  it('rejects to add a slot for an account that is no professional', async () => {
     const user = createUser(await startTestServer());
 
     const response = await user.http
@@ -164,7 +164,7 @@ describe('the professional area', () => {
     expect(response.status).toBe(403);
   });
 
-  it("shows a day's free slots and visits, with the patient's name, phone and note", async () => {
+  it("returns a day's free slots and appointments, with the patient's name, phone and note", async () => {
     const { professional, patient } = await startBookingScenario();
     await addSlot(professional, { date: '2027-03-01', time: '15:00' });
     const { body: slot } = await addSlot(professional, { date: '2027-03-01', time: '14:00' });
@@ -181,7 +181,7 @@ describe('the professional area', () => {
     ]);
   });
 
-  it('lists only its own requests and started visits as awaiting action', async () => {
+  it('lists only its own pending and started appointments as awaiting action', async () => {
     const { server, professional, patient } = await startBookingScenario();
     const started = createAppointment(server, professional, patient, 'confirmed', {
       hasStarted: true,

@@ -3,7 +3,7 @@ import { startWithRoutine } from './support/routines.js';
 import { setCurrentTime, startTestServer } from './support/test-server.js';
 import { createUser, type TestUser } from './support/users.js';
 
-const TICK = {
+const STEP_LOG = {
   date: '2026-05-04',
   period: 'pm',
   category: 'cleanser',
@@ -14,7 +14,7 @@ const TICK = {
 function postStepLogs(user: TestUser, ...overrides: object[]) {
   return user.http
     .post('/steplogs')
-    .send({ items: overrides.map((item) => ({ ...TICK, ...item })) });
+    .send({ items: overrides.map((item) => ({ ...STEP_LOG, ...item })) });
 }
 
 async function listStepLogs(user: TestUser, query = {}) {
@@ -22,7 +22,7 @@ async function listStepLogs(user: TestUser, query = {}) {
 }
 
 describe('POST /steplogs', () => {
-  it('keeps the date of a tick at 22:30 in São Paulo, which is the next day in UTC', async () => {
+  it('keeps the date of a step log at 22:30 in São Paulo, which is the next day in UTC', async () => {
     const user = createUser(await startTestServer());
 
     await postStepLogs(user, { date: '2026-05-04', loggedAt: '2026-05-04T22:30:00-03:00' }).expect(
@@ -34,7 +34,7 @@ describe('POST /steplogs', () => {
     ]);
   });
 
-  it('stores a replayed tick once', async () => {
+  it('stores a replayed step log once', async () => {
     const user = createUser(await startTestServer());
 
     await postStepLogs(user, {}).expect(204);
@@ -46,13 +46,13 @@ describe('POST /steplogs', () => {
   it('keeps the latest loggedAt, whichever arrives last', async () => {
     const user = createUser(await startTestServer());
 
-    await postStepLogs(user, { done: false, loggedAt: '2026-05-04T20:00:01-03:00' });
-    await postStepLogs(user, { done: true, loggedAt: '2026-05-04T23:00:00Z' });
+    await postStepLogs(user, { done: false, loggedAt: '2026-05-04T20:00:01-03:00' }).expect(204);
+    await postStepLogs(user, { done: true, loggedAt: '2026-05-04T23:00:00Z' }).expect(204);
 
     expect((await listStepLogs(user)).items).toMatchObject([{ done: false }]);
   });
 
-  it('leaves a tick on its category after a reorder', async () => {
+  it('keeps a step log on its category after a reorder', async () => {
     const { user } = await startWithRoutine();
     await postStepLogs(user, { category: 'cleanser' });
 
@@ -69,7 +69,7 @@ describe('POST /steplogs', () => {
     [{ loggedAt: '0000-01-01T00:00:00+05:00' }, 'invalid_request'],
     [{ date: '2999-01-01' }, 'step_log_in_future'],
     [{ loggedAt: '2999-01-01T00:00:00Z' }, 'step_log_in_future'],
-  ])('refuses a batch that holds %j, and saves none of it', async (invalidItem, errorCode) => {
+  ])('rejects a batch that holds %j, and saves none of it', async (invalidItem, errorCode) => {
     const user = createUser(await startTestServer());
 
     const response = await postStepLogs(user, { period: 'am' }, invalidItem);
@@ -92,16 +92,16 @@ describe('GET /steplogs', () => {
     expect(secondPage).toMatchObject({ items: [{ date: '2026-05-04' }], nextCursor: null });
   });
 
-  it("does not list another user's ticks", async () => {
+  it("does not list another user's step logs", async () => {
     const server = await startTestServer();
-    await postStepLogs(createUser(server), {});
+    await postStepLogs(createUser(server), {}).expect(204);
 
     expect((await listStepLogs(createUser(server))).items).toEqual([]);
   });
 });
 
 describe('GET /steplogs/adherence', () => {
-  it('counts the ticks against the steps due, without the rest night or an untick', async () => {
+  it('counts the step logs against the steps due, without the rest night or an undone step', async () => {
     setCurrentTime('2026-05-04T15:00:00Z');
     const { user } = await startWithRoutine();
     setCurrentTime('2026-05-06T15:00:00Z');
@@ -115,7 +115,7 @@ describe('GET /steplogs/adherence', () => {
     ]);
   });
 
-  it('counts the night ticks of a routine built after midnight for the evening before', async () => {
+  it('counts the night step logs of a routine built after midnight for the evening before', async () => {
     setCurrentTime('2026-05-06T00:30:00-03:00');
     const { user } = await startWithRoutine();
     await postStepLogs(user, { date: '2026-05-05', period: 'pm' });

@@ -1,12 +1,11 @@
+import { DiscoveryService } from '@nestjs/core';
 import type { Database as Connection } from 'better-sqlite3';
-import { getTableName } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import type { UserDataSource } from '../src/accounts/users/user-data-source.js';
-import { UserDataRegistry } from '../src/accounts/users/user-data.registry.js';
+import { ProvidesUserData, type UserDataSource } from '../src/accounts/users/user-data-source.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
-/** A new table goes either on this list or into the `tables` of a `UserDataSource`. */
+/** A new table goes either on this list or into the `tableNames` of a `@ProvidesUserData` provider. */
 const NON_PERSONAL_TABLES = [
   '__drizzle_migrations',
   'catalog_revisions',
@@ -53,15 +52,19 @@ function listPersonalTables(connection: Connection): string[] {
   return [...new Set([...listTablesUnderUsers(connection), ...tablesWithPhone])];
 }
 
-function getSources(server: TestServer): UserDataSource[] {
-  return server.app.get(UserDataRegistry).sources;
+function listSources({ app }: TestServer) {
+  const discovery = app.get(DiscoveryService);
+  return discovery.getProviders({ metadataKey: ProvidesUserData.KEY }).map((provider) => ({
+    instance: provider.instance as UserDataSource,
+    ...discovery.getMetadataByDecorator(ProvidesUserData, provider),
+  }));
 }
 
-function listTablesOfSources(sources: UserDataSource[]): string[] {
-  return sources.flatMap((source) => source.tables.map((table) => getTableName(table)));
+function listTablesOfSources(sources: ReturnType<typeof listSources>): string[] {
+  return sources.flatMap((source) => source.tableNames);
 }
 
-function subtract(names: string[], excludedNames: string[]): string[] {
+function excludeNames(names: string[], excludedNames: string[]): string[] {
   return names.filter((name) => !excludedNames.includes(name));
 }
 
@@ -87,23 +90,27 @@ describe('tables with personal data', () => {
 
     const personalTables = listPersonalTables(server.database.connection);
 
-    expect(subtract(personalTables, listTablesOfSources(getSources(server)))).toEqual([]);
+    expect(excludeNames(personalTables, listTablesOfSources(listSources(server)))).toEqual([]);
   });
 
   it('are each deleted by the cascade from users or by deleteRecords', async () => {
     const server = await startTestServer();
-    const sources = getSources(server).filter((source) => source.deleteRecords === undefined);
+    const sources = listSources(server).filter(
+      (source) => source.instance.deleteRecords === undefined,
+    );
 
     const cascadedTables = listTablesUnderUsers(server.database.connection, 'CASCADE');
 
-    expect(subtract(listTablesOfSources(sources), cascadedTables)).toEqual([]);
+    expect(excludeNames(listTablesOfSources(sources), cascadedTables)).toEqual([]);
   });
 
   it('are exported under keys that no two sources share', async () => {
     const server = await startTestServer();
     const user = createUser(server);
 
-    const keys = getSources(server).flatMap((source) => Object.keys(source.exportRecords(user)));
+    const keys = listSources(server).flatMap((source) =>
+      Object.keys(source.instance.exportRecords(user)),
+    );
 
     expect(keys).toEqual([...new Set(keys)]);
   });
@@ -111,9 +118,9 @@ describe('tables with personal data', () => {
   it('are all tables except those listed as non-personal', async () => {
     const server = await startTestServer();
 
-    const otherTables = subtract(
+    const otherTables = excludeNames(
       listTables(server.database.connection),
-      listTablesOfSources(getSources(server)),
+      listTablesOfSources(listSources(server)),
     );
 
     expect(otherTables.toSorted()).toEqual(NON_PERSONAL_TABLES.toSorted());

@@ -11,7 +11,7 @@ import { addDaysToDate } from '../../src/common/dates/calendar-date.js';
 import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import { SeededRandom } from '../seeded-random.js';
 
-export type SampleListing = NewProfessional & { id: string };
+export type SampleProfessional = NewProfessional & { id: string };
 
 /** Ten cities in three time zones. */
 const AREAS_BY_CITY = {
@@ -47,8 +47,8 @@ function createName(random: SeededRandom, specialty: Specialty): string {
   return isPhysician(specialty) ? `${honorific} ${name}` : name;
 }
 
-/** Fictitious listings, spread evenly over the ten cities. */
-export function createSampleListings(count: number): SampleListing[] {
+/** Fictitious professionals, spread evenly over the ten cities. */
+export function createSampleProfessionals(count: number): SampleProfessional[] {
   const random = new SeededRandom('professionals');
   const cities = Object.entries(AREAS_BY_CITY).map(([name, areas]) => ({
     ...getCity(name),
@@ -78,16 +78,16 @@ export function createSampleListings(count: number): SampleListing[] {
 }
 
 /** 30-minute slots on `dayCount` of the next 21 days, starting tomorrow at the earliest. */
-export function createSampleSlots(listing: SampleListing, dayCount: number): SlotRow[] {
-  const random = new SeededRandom(listing.phone);
-  const today = toLocalTime(new Date(), listing.timeZone).localDate;
+export function createSampleSlots(professional: SampleProfessional, dayCount: number): SlotRow[] {
+  const random = new SeededRandom(professional.phone);
+  const today = toLocalTime(new Date(), professional.timeZone).localDate;
   const dates = Array.from({ length: 21 }, (_, index) => addDaysToDate(today, index + 1));
   const workingDates = dates.filter((date) => new Date(date).getUTCDay() !== SUNDAY);
   return random.pickItems(workingDates, dayCount).flatMap((date) => {
-    const midnightMs = Date.parse(toInstant(date, 0, listing.timeZone));
+    const midnightMs = Date.parse(toInstant(date, 0, professional.timeZone));
     return random.pickItems(START_MINUTES, random.getInteger(3, 7)).map((minuteOfDay) => ({
       id: randomUUID(),
-      professionalId: listing.id,
+      professionalId: professional.id,
       startsAt: new Date(midnightMs + minuteOfDay * 60_000).toISOString(),
       minutes: 30,
     }));

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import type { reviews } from '../../src/booking/reviews/reviews.tables.js';
 import { SeededRandom } from '../seeded-random.js';
-import type { SampleListing } from './sample-professionals.js';
+import type { SampleProfessional } from './sample-professionals.js';
 
 const TEXTS_BY_STARS: Record<number, string[]> = {
   5: [
@@ -29,13 +29,13 @@ const STAR_PROFILES = [
 ];
 
 /** Published reviews that no account wrote, as after their authors deleted their accounts. */
-export function createSampleReviews(listing: SampleListing, count: number) {
-  const random = new SeededRandom(`reviews ${listing.phone}`);
+export function createSampleReviews(professional: SampleProfessional, count: number) {
+  const random = new SeededRandom(`reviews ${professional.phone}`);
   const starProfile = random.pickItem(STAR_PROFILES);
   return Array.from({ length: count }, (): typeof reviews.$inferInsert => {
     const stars = random.pickItem(starProfile);
     return {
-      professionalId: listing.id,
+      professionalId: professional.id,
       stars,
       text: random.pickItem(TEXTS_BY_STARS[stars] ?? []),
       status: 'published',

@@ -5,24 +5,24 @@ import { reviews } from '../../src/booking/reviews/reviews.tables.js';
 import { Database } from '../../src/database/database.js';
 import { SeededRandom } from '../seeded-random.js';
 import { TEST_LOGINS, type TestUserIds } from '../test-logins.js';
-import { insertListings } from './insert-listings.js';
+import { insertProfessionals } from './insert-professionals.js';
 import {
-  createSampleListings,
+  createSampleProfessionals,
   createSampleSlots,
-  type SampleListing,
+  type SampleProfessional,
 } from './sample-professionals.js';
 import { createSampleReviews } from './sample-reviews.js';
 import { seedAppointments } from './seed-appointments.js';
 
-const LISTING_COUNT = 150;
-const OWNED_LISTING_REVIEW_COUNT = 38;
+const PROFESSIONAL_COUNT = 150;
+const OWN_PROFESSIONAL_REVIEW_COUNT = 38;
 const REVIEW_COUNTS = [0, 2, 5, 8, 12, 17, 24];
 const SLOT_DAY_COUNTS = [0, 4, 6, 6, 8, 8, 10, 10];
 
 export async function seedProfessionals(app: INestApplication, userIds: TestUserIds) {
   const database = app.get(Database);
   const random = new SeededRandom('seed-professionals');
-  const ownedListing: SampleListing = {
+  const ownProfessional: SampleProfessional = {
     id: randomUUID(),
     phone: TEST_LOGINS.professional.phone,
     name: 'Dra. Helena Exemplo',
@@ -35,25 +35,32 @@ export async function seedProfessionals(app: INestApplication, userIds: TestUser
     lng: -34.8865,
     timeZone: 'America/Recife',
   };
-  const otherListings = createSampleListings(LISTING_COUNT);
+  const otherProfessionals = createSampleProfessionals(PROFESSIONAL_COUNT);
   const slotRows = [
-    ...createSampleSlots(ownedListing, 15),
-    ...otherListings.flatMap((listing) =>
-      createSampleSlots(listing, random.pickItem(SLOT_DAY_COUNTS)),
+    ...createSampleSlots(ownProfessional, 15),
+    ...otherProfessionals.flatMap((professional) =>
+      createSampleSlots(professional, random.pickItem(SLOT_DAY_COUNTS)),
     ),
   ];
 
-  function insertReviews(listing: SampleListing, count: number) {
+  function insertReviews(professional: SampleProfessional, count: number) {
     if (count === 0) return;
-    database.orm.insert(reviews).values(createSampleReviews(listing, count)).run();
-    updateRating(database, listing.id);
+    database.orm.insert(reviews).values(createSampleReviews(professional, count)).run();
+    updateRating(database, professional.id);
   }
 
   database.runTransaction(() => {
-    insertListings(database, [ownedListing, ...otherListings], slotRows);
-    insertReviews(ownedListing, OWNED_LISTING_REVIEW_COUNT);
-    otherListings.forEach((listing) => insertReviews(listing, random.pickItem(REVIEW_COUNTS)));
-    const neighbors = otherListings.filter(({ city }) => city === ownedListing.city);
-    seedAppointments(database, userIds.adultWithHistory, ownedListing, random.pickItem(neighbors));
+    insertProfessionals(database, [ownProfessional, ...otherProfessionals], slotRows);
+    insertReviews(ownProfessional, OWN_PROFESSIONAL_REVIEW_COUNT);
+    otherProfessionals.forEach((professional) =>
+      insertReviews(professional, random.pickItem(REVIEW_COUNTS)),
+    );
+    const neighbors = otherProfessionals.filter(({ city }) => city === ownProfessional.city);
+    seedAppointments(
+      database,
+      userIds.adultWithHistory,
+      ownProfessional,
+      random.pickItem(neighbors),
+    );
   });
 }

@@ -38,7 +38,7 @@ describe.each(LANGUAGES)('getAdvice in %s', (language) => {
     expect(getAdvice('wrinkles', 'mild', { language, isStrongAllowed: true })).toMatch(/Retinol/);
   });
 
-  it.each(CONCERN_KEYS)('points to a dermatologist for a high level of %s', (key) => {
+  it.each(CONCERN_KEYS)('recommends a dermatologist for a high level of %s', (key) => {
     expect(getAdvice(key, 'high', { language, isStrongAllowed: false })).toMatch(/dermatologist/);
   });
 });

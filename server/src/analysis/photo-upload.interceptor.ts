@@ -58,7 +58,7 @@ export class PhotoUploadInterceptor implements NestInterceptor {
     if (this.reservedBytes + bodyBytes > UPLOAD_BUDGET_BYTES) throw createBusyException();
 
     this.reservedBytes += bodyBytes;
-    // Unlike a 'close' listener, `finished` also calls back if the client has already gone.
+    // Unlike a 'close' listener, `finished` also calls back if the client has already disconnected.
     finished(response, () => (this.reservedBytes -= bodyBytes));
   }
 }

@@ -73,7 +73,7 @@ export function createProductMapper() {
     const keyIngredients =
       row.keyIngredients.length > 0 ? row.keyIngredients : deriveKeyIngredients(row);
     const keyMatches = keyIngredients.map(matchKey);
-    // With no list, only its name shows that "Sérum Retinol" belongs to the night.
+    // With no list, only its name shows that "Sérum Retinol" is a night product.
     if (row.ingredients.length === 0) keyMatches.push(matchKey(row.name));
     const matches = [...keyMatches, ...row.ingredients.map(matchListed)];
     const keyActives = getUniqueItems(keyMatches.flatMap((match) => match.actives));

@@ -52,8 +52,8 @@ export const offers = sqliteTable(
 );
 
 /**
- * At most one row. Triggers increment `revision` on every write to `products` or `offers`, which
- * tells a running server that another process changed the catalogue.
+ * At most one row. Triggers increment `revision` on every write to `products` or `offers`, so that
+ * a running server detects a change by another process.
  */
 export const catalogRevisions = sqliteTable('catalog_revisions', {
   id: integer().primaryKey(),

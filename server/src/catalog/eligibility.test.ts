@@ -41,7 +41,7 @@ describe('getMismatchReasons', () => {
       'no_ingredient_list',
     ],
     ['an unknown list for a minor', { ingredients: [] }, { age: 17 }, 'no_ingredient_list'],
-  ])('refuses %s', (_title, columns, criteria, reason) => {
+  ])('rejects %s', (_title, columns, criteria, reason) => {
     expect(getReasons(columns, criteria)).toEqual([reason]);
   });
 

@@ -16,7 +16,7 @@ function findGroupIngredients(product: CatalogProduct, group: IngredientGroup): 
   );
 }
 
-/** Explains eligibility: what counts against `product` for this user, and what speaks for it. */
+/** Explains eligibility: the reasons for and against `product` for this user. */
 export function getProductFit(product: CatalogProduct, context: SkinContext): ProductFit {
   const mismatchReasons = getMismatchReasons(product, context);
   const conflicts = getExclusions(context)

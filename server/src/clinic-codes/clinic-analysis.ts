@@ -24,7 +24,7 @@ export const clinicAnalysisSchema = z.strictObject({
 
 export type ClinicAnalysis = z.infer<typeof clinicAnalysisSchema>;
 
-/** A concern that the clinic left out is `null`, which means not measured. */
+/** A concern that the clinic omitted is `null`, which means not measured. */
 export function toAnalysisColumns(analysis: ClinicAnalysis): Omit<NewAnalysis, 'userId'> {
   const findConcern = (key: ConcernKey): StoredConcern | null => {
     const concern = analysis.concerns.find((candidate) => candidate.key === key);

@@ -25,7 +25,7 @@ export const createMultilineTextCell = (maxLength: number) =>
 export const createTextCell = (maxLength: number) =>
   createMultilineTextCell(maxLength).transform((text) => text.replace(/\s+/g, ' '));
 
-/** Either the value of a cell, or the reason why it is refused. */
+/** Either the value of a cell, or the reason why it is rejected. */
 export type CellResult<Value> = { value: Value } | { error: string };
 
 /** Turns a parser into a zod transform, as in `z.string().transform(applyParser(parsePrice))`. */

@@ -6,7 +6,7 @@ export interface CsvProblem {
   message: string;
 }
 
-/** Thrown by a row writer to refuse the value in `column`. */
+/** Thrown by a row writer to reject the value in `column`. */
 export class CellError extends Error {
   constructor(
     readonly column: string,

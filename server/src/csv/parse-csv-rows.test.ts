@@ -9,7 +9,7 @@ const rowSchema = z.object({
   spf: createIntegerCell(2, 100).nullish(),
 });
 
-const parse = (text: string) => parseCsvRows(text, rowSchema);
+const parseText = (text: string) => parseCsvRows(text, rowSchema);
 
 describe('parseCsvRows', () => {
   it.each([
@@ -26,19 +26,19 @@ describe('parseCsvRows', () => {
     ['trailing delimiters', 'sku;product_name;;\nA;Gel 0,3%;;'],
     ['padding and invisible characters', 'sku;product_name\n A\u200b; Gel\u00a0 0,3% '],
   ])('reads a file with %s like a clean one', (_title, text) => {
-    expect(parse(text)).toMatchObject({
+    expect(parseText(text)).toMatchObject({
       problems: [],
       rows: [{ row: { sku: 'A', product_name: 'Gel 0,3%' } }],
     });
   });
 
-  it('tells an empty cell from an absent column', () => {
-    expect(parse('sku,product_name,spf\nA,Gel,').rows[0]?.row.spf).toBeNull();
-    expect(parse('sku,product_name\nA,Gel').rows[0]?.row.spf).toBeUndefined();
+  it('distinguishes an empty cell from an absent column', () => {
+    expect(parseText('sku,product_name,spf\nA,Gel,').rows[0]?.row.spf).toBeNull();
+    expect(parseText('sku,product_name\nA,Gel').rows[0]?.row.spf).toBeUndefined();
   });
 
   it('counts lines across titles, blank rows and line breaks in cells', () => {
-    const { problems } = parse('Título\n\nsku,product_name,spf\nA,"Gel\nLeve",30\n\nB,,muito');
+    const { problems } = parseText('Título\n\nsku,product_name,spf\nA,"Gel\nLeve",30\n\nB,,muito');
 
     expect(problems).toEqual([
       { line: 7, column: 'product_name', message: 'A value is required.' },
@@ -53,13 +53,13 @@ describe('parseCsvRows', () => {
     ['a control character', 'A,Gel\u001b', 'product_name', 'control'],
     ['a value past its limit', 'ABCDEFGHIJK,Gel', 'sku', 'at most 10'],
   ])('reports %s', (_title, row, column, cause) => {
-    expect(parse(`sku,product_name\n${row}`).problems).toEqual([
+    expect(parseText(`sku,product_name\n${row}`).problems).toEqual([
       { line: 2, column, message: expect.stringContaining(cause) },
     ]);
   });
 
   it('names the columns that it ignores', () => {
-    expect(parse('sku,product_name,fps\nA,Gel,30').ignoredColumns).toEqual(['fps']);
+    expect(parseText('sku,product_name,fps\nA,Gel,30').ignoredColumns).toEqual(['fps']);
   });
 
   it.each([
@@ -72,7 +72,7 @@ describe('parseCsvRows', () => {
       'sku,product_name\nA,Gel\nB,"Creme\nC,Gel',
       'line 3, column product_name: A quoted value',
     ],
-  ])('refuses %s', (_title, text, message) => {
-    expect(() => parse(text)).toThrow(message);
+  ])('rejects %s', (_title, text, message) => {
+    expect(() => parseText(text)).toThrow(message);
   });
 });

@@ -27,7 +27,7 @@ it('decodes a Windows-1252 file of one short row', () => {
   expect(readCsvText(writeFile(Buffer.from(text, 'latin1')))).toBe(text);
 });
 
-it('refuses a file past the size limit', () => {
+it('rejects a file past the size limit', () => {
   const path = writeFile(Buffer.from(TEXT));
   truncateSync(path, MAX_CSV_FILE_MB * 1024 * 1024 + 1);
 

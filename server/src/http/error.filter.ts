@@ -51,7 +51,7 @@ function toErrorResponse(exception: unknown): ErrorResponse {
   }
 }
 
-/** Gives every error the format `{ statusCode, errorCode, message }`. */
+/** Returns every error in the format `{ statusCode, errorCode, message }`. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {

@@ -6,7 +6,7 @@ const MONDAY = '2027-01-04';
 const schedule = { ...STEP, weekdays: [1, 2, 3, 4, 5, 6, 7], startDate: MONDAY, endDate: null };
 
 describe('countAdherence', () => {
-  it('counts each later day as due, and as done when it was ticked', () => {
+  it('counts each later day as due, and as done when it has a step log', () => {
     const days = countAdherence([schedule], [{ ...STEP, date: '2027-01-06' }], '2027-01-06');
 
     expect(days).toEqual([

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { productCategorySchema } from '../catalog/product.schema.js';
 import { concernKeySchema, scoreSchema, skinTypeSchema } from '../common/skin.schemas.js';
 import { periodSchema } from './period.schema.js';
-import { MISFIT_REASONS } from './rules/step-fit.js';
+import { STEP_REJECTION_REASONS } from './rules/step-fit.js';
 
 const skinChangeSchema = z
   .discriminatedUnion('kind', [
@@ -24,7 +24,7 @@ const stepChangeSchema = z
     productName: z.string().nullable(),
     wasManual: z.boolean(),
     reason: z.enum([
-      ...MISFIT_REASONS,
+      ...STEP_REJECTION_REASONS,
       'better_match',
       'lower_priority',
       'other_period',

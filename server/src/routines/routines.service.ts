@@ -14,7 +14,7 @@ import { findRoutineRow, replaceUpdates } from './routines.queries.js';
 import type { Alternatives, Routine } from './routines.schema.js';
 import { applySwap, getStepContext, rankAlternatives } from './rules/alternatives.js';
 import { getPeriodSteps, isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
-import { findMisfitReason } from './rules/step-fit.js';
+import { findRejectionReason } from './rules/step-fit.js';
 import { orderSteps } from './rules/step-order.js';
 
 const MAX_ALTERNATIVE_COUNT = 24;
@@ -71,8 +71,8 @@ export class RoutinesService {
     const step = getStep(routine, key);
     const product = this.catalog.findProduct(productId);
     if (!product) throw createNotEligibleException('unavailable');
-    const misfitReason = findMisfitReason(product, getStepContext(routine, step));
-    if (misfitReason) throw createNotEligibleException(misfitReason);
+    const rejectionReason = findRejectionReason(product, getStepContext(routine, step));
+    if (rejectionReason) throw createNotEligibleException(rejectionReason);
 
     return this.describeRoutine(this.store.saveSteps(routine, applySwap(routine, step, product)));
   }

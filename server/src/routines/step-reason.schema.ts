@@ -3,7 +3,7 @@ import { sensitivitySchema } from '../accounts/users/account.schema.js';
 import { activeSchema } from '../catalog/product.schema.js';
 import { concernKeySchema, skinTypeSchema, toneSchema } from '../common/skin.schemas.js';
 
-/** Why a step has its product, or has none. The app puts each code in words. */
+/** Why a step has its product, or has none. The app has a text for each code. */
 export const stepReasonSchema = z
   .discriminatedUnion('code', [
     z.object({

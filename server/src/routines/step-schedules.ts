@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { UserRow } from '../accounts/users/users.tables.js';
 import { addDaysToDate, getIsoWeekday } from '../common/dates/calendar-date.js';
 import { toLocalTime, toMinuteOfDay } from '../common/dates/local-time.js';
-import { isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
+import { getPeriodSteps, isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
 import type { StepScheduleRow } from './step-schedules.tables.js';
 
 const NIGHT_END_HOUR = 4;
@@ -39,7 +39,12 @@ export function reviseSchedules(
   user: Pick<UserRow, 'id' | 'timeZone'>,
 ): ScheduleRevision {
   const now = new Date();
-  const getDate = ({ period }: StepKey) => getStepDate(period, now, user.timeZone);
+  // A move to an earlier time zone must not end a schedule before it started.
+  const getDate = ({ period }: StepKey) =>
+    getPeriodSteps(storedSchedules, period).reduce(
+      (date, { startDate }) => (startDate > date ? startDate : date),
+      getStepDate(period, now, user.timeZone),
+    );
   const openSchedules = steps.map(
     (step) =>
       storedSchedules.find((schedule) => isSameSchedule(step, schedule)) ?? {

@@ -37,7 +37,7 @@ export function uploadPhoto(user: TestUser, photo: Buffer = Buffer.from('photo')
   return user.http.post('/analysis').attach('photo', photo, 'photo.jpg');
 }
 
-/** Posts a photo that the fake skin model answers with `resultName`. */
+/** Posts a photo for which the fake skin model returns `resultName`. */
 export function requestFakeAnalysis(user: TestUser, resultName = 'combination') {
   return uploadPhoto(user).set('x-fake-skin-result', resultName);
 }

@@ -11,14 +11,14 @@ import { createUser, type TestUser } from './users.js';
 
 export const RECIFE = { lat: -8.05389, lng: -34.88111 };
 
-let listingCount = 0;
+let professionalCount = 0;
 
-export function createListing(server: TestServer, columns: Partial<NewProfessional> = {}) {
-  listingCount += 1;
+export function insertProfessional(server: TestServer, columns: Partial<NewProfessional> = {}) {
+  professionalCount += 1;
   return server.database.orm
     .insert(professionals)
     .values({
-      phone: `+55819${91_000_000 + listingCount}`,
+      phone: `+55819${91_000_000 + professionalCount}`,
       name: 'Dra. Helena Exemplo',
       specialty: 'dermatology',
       registration: 'CRM-PE 1',
@@ -35,21 +35,21 @@ export function createListing(server: TestServer, columns: Partial<NewProfession
 
 export type TestProfessional = ReturnType<typeof createProfessional>;
 
-/** A signed-in user and the listing that the user owns. */
+/** A signed-in user, and in `row` the professional with that phone. */
 export function createProfessional(server: TestServer, columns: Partial<NewProfessional> = {}) {
   const user = createUser(server);
-  return { ...user, listing: createListing(server, { phone: user.phone, ...columns }) };
+  return { ...user, row: insertProfessional(server, { phone: user.phone, ...columns }) };
 }
 
 let slotCount = 0;
 
 /** Inserts a 30-minute slot, by default in the future and after every earlier one. */
-export function createSlot(server: TestServer, listing: { id: string }, startsAt?: string) {
+export function createSlot(server: TestServer, professional: { id: string }, startsAt?: string) {
   slotCount += 1;
   return server.database.orm
     .insert(slots)
     .values({
-      professionalId: listing.id,
+      professionalId: professional.id,
       startsAt: startsAt ?? addDays(new Date(), slotCount).toISOString(),
       minutes: 30,
     })
@@ -61,7 +61,7 @@ export function createSlot(server: TestServer, listing: { id: string }, startsAt
 export async function startBookingScenario() {
   const server = await startTestServer();
   const professional = createProfessional(server);
-  const slot = createSlot(server, professional.listing);
+  const slot = createSlot(server, professional.row);
   return { server, professional, slot, patient: createUser(server) };
 }
 
@@ -78,13 +78,13 @@ export function changeStatus(user: TestUser, appointment: { id: string }, status
 /** Inserts an appointment in any status, on a new slot in the past or the future. */
 export function createAppointment(
   server: TestServer,
-  { listing }: TestProfessional,
+  { row }: TestProfessional,
   patient: TestUser,
   status: AppointmentStatus,
   { hasStarted = status === 'completed' } = {},
 ) {
   const pastStart = addDays(new Date(), -1 - slotCount).toISOString();
-  const { id: slotId, ...slot } = createSlot(server, listing, hasStarted ? pastStart : undefined);
+  const { id: slotId, ...slot } = createSlot(server, row, hasStarted ? pastStart : undefined);
   return server.database.orm
     .insert(appointments)
     .values({
@@ -93,14 +93,14 @@ export function createAppointment(
       status,
       patientId: patient.id,
       patientName: 'Ana',
-      professionalName: listing.name,
-      timeZone: listing.timeZone,
+      professionalName: row.name,
+      timeZone: row.timeZone,
     })
     .returning()
     .get();
 }
 
-/** Has `patient` review a new completed visit, and `professional` decide when asked to. */
+/** Creates a review of a new completed appointment, and decides it if `doctorVerified` is set. */
 export async function createReview(
   server: TestServer,
   professional: TestProfessional,

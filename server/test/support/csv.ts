@@ -1,6 +1,6 @@
 import { CsvFileError, type CsvProblem } from '../../src/csv/csv-errors.js';
 
-/** The problems with which `runImport` refuses its file. */
+/** The problems with which `runImport` rejects its file. */
 export function getCsvProblems(runImport: () => unknown): CsvProblem[] {
   try {
     runImport();

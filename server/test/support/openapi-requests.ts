@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import type { TestServer } from './test-server.js';
 
 const document = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
@@ -12,6 +13,7 @@ const VALUES_BY_FIELD = {
   time: '10:00',
   startTime: '10:00',
   endTime: '12:00',
+  timeZone: 'America/Manaus',
 };
 
 function resolveSchema(schema) {
@@ -70,28 +72,44 @@ function createUrl(pathTemplate, parameters, values) {
   return `${path}?${query.join('&')}`;
 }
 
+const operations = Object.entries(document.paths).flatMap(([path, operationsByMethod]) =>
+  Object.entries(operationsByMethod).map(([method, { parameters, requestBody }]) => ({
+    method,
+    path,
+    parameters,
+    bodySchema: requestBody?.content['application/json']?.schema,
+  })),
+);
+
 /** Every operation of the OpenAPI file that takes a parameter or a JSON body. */
-export const operationsWithInput = Object.entries(document.paths)
-  .flatMap(([path, operations]) =>
-    Object.entries(operations).map(([method, { parameters, requestBody }]) => ({
-      method,
-      path,
-      parameters,
-      bodySchema: requestBody?.content['application/json']?.schema,
-    })),
-  )
-  .filter(({ parameters, bodySchema }) => parameters.length > 0 || bodySchema);
+export const operationsWithInput = operations.filter(
+  ({ parameters, bodySchema }) => parameters.length > 0 || bodySchema,
+);
+
+function createParameterValues(parameters, knownValues) {
+  return Object.fromEntries(
+    parameters
+      .filter(({ name, required }) => required || ['lat', 'lng'].includes(name))
+      .map(({ name, schema }) => [name, createValidValue(schema, name, knownValues)]),
+  );
+}
+
+/** A valid URL for every GET operation of the OpenAPI file. */
+export function listReadUrls(server: TestServer) {
+  return operations
+    .filter(({ method }) => method === 'get')
+    .map(({ path, parameters }) => {
+      const knownValues = { ...VALUES_BY_FIELD, ...findRecordIds(server, path) };
+      return createUrl(path, parameters, createParameterValues(parameters, knownValues));
+    });
+}
 
 /** Yields one request per field of `operation`: valid, except that the field is `replacement`. */
 export function* createMalformedRequests(operation, replacement, recordIds) {
   const { path, parameters, bodySchema } = operation;
   const knownValues = { ...VALUES_BY_FIELD, ...recordIds };
   const body = bodySchema && createValidValue(bodySchema, 'body', knownValues);
-  const values = Object.fromEntries(
-    parameters
-      .filter(({ name, required }) => required || ['lat', 'lng'].includes(name))
-      .map(({ name, schema }) => [name, createValidValue(schema, name, knownValues)]),
-  );
+  const values = createParameterValues(parameters, knownValues);
 
   for (const { name } of parameters) {
     yield {
@@ -104,4 +122,25 @@ export function* createMalformedRequests(operation, replacement, recordIds) {
   for (const [field, malformedBody] of replaceEachField(body, replacement, 'body')) {
     yield { field, url: createUrl(path, parameters, values), body: malformedBody };
   }
+}
+
+const TABLES_BY_PATH = [
+  [/^\/analysis/, 'analyses'],
+  [/^\/products/, 'products'],
+  [/^\/professionals/, 'professionals'],
+  [/^\/reviews/, 'reviews'],
+  [/^\/me\/listing\/slots/, 'slots'],
+] as const;
+
+/** Ids that exist, so that a request gets past its lookup and reaches the other fields. */
+export function findRecordIds({ database }: TestServer, path: string) {
+  const findId = (table: string) =>
+    database.connection.prepare(`select id from ${table} order by rowid desc`).pluck().get();
+  const table = TABLES_BY_PATH.find(([pattern]) => pattern.test(path))?.[1] ?? 'appointments';
+  return {
+    id: findId(table),
+    slotId: findId('slots'),
+    productId: findId('products'),
+    appointmentId: findId('appointments'),
+  };
 }

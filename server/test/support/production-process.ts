@@ -12,7 +12,7 @@ export function spawnProductionEntry(environment: Record<string, string>) {
   const child = spawn(
     process.execPath,
     ['--import', '@swc-node/register/esm-register', 'src/main.ts'],
-    { env: { PORT: '0', LOG_LEVEL: 'silent', ANALYSES_PER_HOUR: '10000', ...environment } },
+    { env: { PORT: '0', ...environment } },
   );
   const exit = once(child, 'exit');
   onTestFinished(async () => {
@@ -25,9 +25,13 @@ export function spawnProductionEntry(environment: Record<string, string>) {
 /** Runs the production entry in its own process, and resolves once it listens. */
 export async function startProductionProcess(databasePath: string) {
   const server = spawnProductionEntry({ ...GATEWAY_SETTINGS, DATABASE_PATH: databasePath });
-  for await (const line of createInterface(server.child.stdout)) {
-    const port = line.match(/listening on .*:(\d+)$/)?.[1];
-    if (port) return { ...server, http: supertest(`http://127.0.0.1:${port}`) };
-  }
-  throw new Error(`The server exited before listening: ${await server.errorOutput}`);
+  const logLines = createInterface(server.child.stdout)[Symbol.asyncIterator]();
+  const readLogEntry = async () => {
+    const { value, done } = await logLines.next();
+    if (done) throw new Error(`The server exited: ${await server.errorOutput}`);
+    return JSON.parse(value);
+  };
+  let port: string | undefined;
+  while (!port) port = (await readLogEntry()).msg.match(/listening on .*:(\d+)$/)?.[1];
+  return { ...server, readLogEntry, http: supertest(`http://127.0.0.1:${port}`) };
 }

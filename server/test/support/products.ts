@@ -5,6 +5,7 @@ import {
   createProductMapper,
   type PricedProductRow,
 } from '../../src/catalog/catalog-product.js';
+import { updateProduct } from '../../src/catalog/catalog.queries.js';
 import { offers, type ProductRow, products, stores } from '../../src/catalog/catalog.tables.js';
 import { SKIN_TYPES } from '../../src/common/skin-options.js';
 import type { TestServer } from './test-server.js';
@@ -80,4 +81,8 @@ export function createProduct(
   server.database.orm.insert(products).values(row).run();
   if (priceCents !== null) createOffer(server, row.id, { priceCents });
   return row;
+}
+
+export function retireProduct({ database }: Pick<TestServer, 'database'>, { id }: { id: string }) {
+  updateProduct(database, id, { retiredAt: new Date().toISOString() });
 }

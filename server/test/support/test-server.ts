@@ -6,6 +6,7 @@ import { loadConfig } from '../../src/config/config.js';
 import { createApp } from '../../src/create-app.js';
 import { Database } from '../../src/database/database.js';
 import type { SkinModel } from '../../src/skin-model/skin-model.js';
+import { SmsOutboxService } from '../../src/sms/sms-outbox.service.js';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -36,4 +37,10 @@ export async function startTestServer(
 export function setCurrentTime(instant: string | Date) {
   vi.setSystemTime(instant);
   onTestFinished(() => void vi.useRealTimers());
+}
+
+/** Sends the outbox without waiting for its interval, and returns every message sent so far. */
+export async function sendQueuedMessages(server: TestServer) {
+  await server.app.get(SmsOutboxService).sendQueuedMessages();
+  return server.smsSender.messages;
 }

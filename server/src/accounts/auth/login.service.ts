@@ -33,7 +33,7 @@ export class LoginService {
       findUserByPhone(this.database, phone)?.passwordHash ?? (await this.unknownAccountHash);
     const isMatch = await verifyPassword(passwordHash, password);
 
-    // During the await, other requests may have used up the attempts or changed the password.
+    // During the await, other requests may have reached the limit or changed the password.
     this.attempts.assertBelowLimit('wrong_password', phone);
     const user = findUserByPhone(this.database, phone);
     if (isMatch && user?.passwordHash === passwordHash) return user;

@@ -15,7 +15,7 @@ export const birthDateSchema = z.iso.date({ abort: true }).refine((birthDate) =>
   return age >= 0 && age <= MAXIMUM_AGE;
 }, `expected a date within the last ${MAXIMUM_AGE} years`);
 
-/** What a person accepts before an account is created. */
+/** The terms that a user accepts before an account is created. */
 export const acceptanceFields = {
   consentAccepted: z.literal(true),
   disclaimerAccepted: z.literal(true),

@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
+import { SmsModule } from '../../sms/sms.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AttemptsService } from './attempts.service.js';
 import { VerificationsService } from './verifications.service.js';
 import { VerificationsUserData } from './verifications.user-data.js';
 
 @Module({
-  imports: [UsersModule],
+  imports: [SmsModule, UsersModule],
   providers: [AttemptsService, VerificationsService, VerificationsUserData],
   exports: [AttemptsService, VerificationsService],
 })

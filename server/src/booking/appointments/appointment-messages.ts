@@ -7,7 +7,7 @@ export type AppointmentEvent =
 
 type Template = (when: string, professionalName: string) => string;
 
-// A lock screen shows these, so they hold no note, specialty or analysis, and no patient's text.
+// A lock screen displays these, so they hold no note, specialty or analysis, and no patient's text.
 const TEMPLATES: Record<Language, Record<AppointmentEvent, Template>> = {
   'pt-BR': {
     requested: (when) => `novo pedido de horário para ${when}. Responda na área profissional.`,

@@ -23,7 +23,7 @@ export const appointments = sqliteTable(
     /** The analysis that the professional may read; `null` once that access has ended. */
     sharedAnalysisId: text().references(() => analyses.id, { onDelete: 'set null' }),
     createdAt: createTimestampColumn(),
-    // Copied at booking, so that the patient's history outlives the slot and the professional.
+    // Copied at booking, so that the patient's history remains after the slot or the professional is deleted.
     professionalName: text().notNull(),
     startsAt: text().notNull(),
     minutes: integer().notNull(),

@@ -30,7 +30,7 @@ export const MAX_DAILY_APPOINTMENT_COUNT = 20;
 export class BookingService {
   constructor(private readonly database: Database) {}
 
-  /** A patient who already holds the slot gets that appointment, so a retry books nothing new. */
+  /** A patient who already holds the slot gets that appointment, so a retry creates no second one. */
   bookAppointment(user: UserRow, request: NewAppointment): Appointment {
     return toAppointment(
       this.database.runTransaction(() => this.findOrInsertAppointment(user, request)),

@@ -26,7 +26,7 @@ interface Transition {
   hasStarted: boolean;
 }
 
-/** Returns why the transition is refused, or `undefined` when it is allowed. */
+/** Returns why the transition is rejected, or `undefined` when it is allowed. */
 export function findTransitionError(transition: Transition): TransitionError | undefined {
   const { from, to, party, hasStarted } = transition;
   if (party === 'patient' && to !== 'cancelled') return 'professional_only';

@@ -11,7 +11,7 @@ import {
 } from '../../csv/cell-schemas.js';
 import { isPhysician, type Specialty } from './specialties.js';
 
-/** About 165 km. It admits the largest municipalities, and refuses a lost sign or swapped columns. */
+/** About 165 km. It admits the largest municipalities, and rejects a missing sign or swapped columns. */
 const MAX_OFFSET_FROM_CITY_DEGREES = 1.5;
 
 const SPECIALTY_ALIASES: Record<Specialty, string[]> = {

@@ -16,7 +16,7 @@ export const reviewStateSchema = z
   .meta({ id: 'ReviewState' });
 export type ReviewState = z.infer<typeof reviewStateSchema>;
 
-/** Submitting a review attests the appointment, so `patientVerified` is always true. */
+/** Submitting a review confirms the appointment, so `patientVerified` is always true. */
 export function toReviewState({ id, status }: Pick<ReviewRow, 'id' | 'status'>): ReviewState {
   return { id, status, patientVerified: true, doctorVerified: status === 'published' };
 }
@@ -31,7 +31,7 @@ export const reviewSchema = z
   .meta({ id: 'Review' });
 export type Review = z.infer<typeof reviewSchema>;
 
-/** Gives only the month, because a date could identify the patient. */
+/** Returns only the month, because a date could identify the patient. */
 export function toReview(row: ReviewRow): Review {
   const { stars, text, createdAt } = row;
   return { ...toReviewState(row), stars, text, month: createdAt.slice(0, 7) };

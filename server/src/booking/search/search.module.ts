@@ -2,13 +2,14 @@ import { Module } from '@nestjs/common';
 import { UsersModule } from '../../accounts/users/users.module.js';
 import { CitiesModule } from '../../cities/cities.module.js';
 import { AppointmentsModule } from '../appointments/appointments.module.js';
+import { ProfessionalsModule } from '../professionals/professionals.module.js';
 import { ReviewsModule } from '../reviews/reviews.module.js';
 import { FreeSlotsController } from './free-slots.controller.js';
 import { ProfessionalsController } from './professionals.controller.js';
 import { ProfessionalsService } from './professionals.service.js';
 
 @Module({
-  imports: [AppointmentsModule, CitiesModule, ReviewsModule, UsersModule],
+  imports: [AppointmentsModule, CitiesModule, ProfessionalsModule, ReviewsModule, UsersModule],
   controllers: [ProfessionalsController, FreeSlotsController],
   providers: [ProfessionalsService],
 })

@@ -22,6 +22,6 @@ it.each([
   ['ontem', 'existing date'],
   ['46418', 'existing date'],
   ['01/03/2027', 'in the future'],
-])('refuses %s and names the cause', (text, cause) => {
+])('rejects %s and names the cause', (text, cause) => {
   expect(parseCheckDate(text)).toEqual({ error: expect.stringContaining(cause) });
 });

@@ -24,7 +24,7 @@ it.each([
   ['R$', 'no other text'],
   ['0,00', 'above zero'],
   ['7891234567890', 'at most'],
-])('refuses %s and names the cause', (text, cause) => {
+])('rejects %s and names the cause', (text, cause) => {
   expect(parsePriceCents(text)).toEqual({ error: expect.stringContaining(cause) });
 });
 

@@ -14,7 +14,7 @@ function mergeCell<Value>(
   return (cell === undefined ? stored : cell) ?? defaultValue;
 }
 
-/** Sunscreens carry their factor in the name, as in "Fluido FPS 60". */
+/** A sunscreen often has its SPF in the name, as in "Fluido FPS 60". */
 function findSpfInName(name: string): number | null {
   const digits = /\b(?:FPS|SPF) ?(\d{1,3})\b/i.exec(name)?.[1];
   return digits ? Number(digits) : null;

@@ -27,7 +27,7 @@ export const CATEGORY_SEARCH_TEXT: Record<ProductCategory, string> = {
   sunscreen: 'protetor proteção filtro solar fps spf sunscreen',
 };
 
-/** Lets "niacinamida" find a product whose label says only "Niacinamide", and the reverse. */
+/** Lets "niacinamida" find a product whose label lists only "Niacinamide", and the reverse. */
 export const ACTIVE_SEARCH_TEXT: Record<Active, string> = {
   retinol: 'retinol retinoide',
   salicylic_acid: 'ácido salicílico salicylic acid',

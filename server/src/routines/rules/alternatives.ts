@@ -8,7 +8,7 @@ import {
   type RoutineCriteria,
 } from './routine-plan.js';
 import { scoreProduct } from './score-product.js';
-import { fitsSlot, type StepContext } from './step-fit.js';
+import { fitsStep, type StepContext } from './step-fit.js';
 
 const MIN_SAVING_CENTS = 1000;
 
@@ -21,7 +21,7 @@ export interface RoutineState {
 }
 
 export function getStepContext({ criteria, steps }: RoutineState, step: PlannedStep): StepContext {
-  return { slot: step, criteria, otherSteps: getOtherSteps(steps, step) };
+  return { template: step, criteria, otherSteps: getOtherSteps(steps, step) };
 }
 
 function getSharingSteps({ steps }: RoutineState, step: PlannedStep): PlannedStep[] {
@@ -33,7 +33,7 @@ function getSharingSteps({ steps }: RoutineState, step: PlannedStep): PlannedSte
 /** `step`, and the other period's step if it has the same product and `product` fits there too. */
 export function getSwappedSteps(state: RoutineState, step: PlannedStep, product: CatalogProduct) {
   return getSharingSteps(state, step).filter((other) =>
-    fitsSlot(product, getStepContext(state, other)),
+    fitsStep(product, getStepContext(state, other)),
   );
 }
 
@@ -52,7 +52,7 @@ export function rankAlternatives(
 ): CatalogProduct[] {
   const context = getStepContext(state, step);
   return products
-    .filter((product) => product.id !== step.product?.id && fitsSlot(product, context))
+    .filter((product) => product.id !== step.product?.id && fitsStep(product, context))
     .filter(createEligibilityFilter(state.criteria))
     .map((product) => ({
       product,

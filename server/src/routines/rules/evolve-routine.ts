@@ -8,7 +8,7 @@ import { getStepContext, type RoutineState } from './alternatives.js';
 import { planSteps } from './plan-steps.js';
 import type { PlannedStep, RoutineCriteria } from './routine-plan.js';
 import { findSkinChanges } from './skin-changes.js';
-import { findMisfitReason } from './step-fit.js';
+import { findRejectionReason } from './step-fit.js';
 
 export interface EvolutionInput {
   cause: RoutineUpdate['cause'];
@@ -41,13 +41,13 @@ function getCriteria({ context, latestAnalysis }: EvolutionInput, baseline: Anal
   } satisfies RoutineCriteria;
 }
 
-function isIntact(state: RoutineState): boolean {
+function hasValidProductInEveryStep(state: RoutineState): boolean {
   return state.steps.every(
-    (step) => step.product && !findMisfitReason(step.product, getStepContext(state, step)),
+    (step) => step.product && !findRejectionReason(step.product, getStepContext(state, step)),
   );
 }
 
-/** Decides what a routine becomes. Without `previousSteps`, that is the first routine. */
+/** Computes the next state of a routine, or the first one when `previousSteps` is empty. */
 export function evolveRoutine(input: EvolutionInput): Evolution {
   const { cause, latestAnalysis, previousAnalysis, previousSteps, products } = input;
   const references = [previousAnalysis, input.baselineAnalysis].filter((row) => row !== undefined);
@@ -68,7 +68,7 @@ export function evolveRoutine(input: EvolutionInput): Evolution {
   let steps = previousSteps;
   if (isNewVersion || cause === 'profile') {
     steps = planSteps({ criteria, products, previousSteps, keep: 'manual' });
-  } else if (mayNeedSteps || !isIntact({ criteria, steps })) {
+  } else if (mayNeedSteps || !hasValidProductInEveryStep({ criteria, steps })) {
     steps = planSteps({ criteria, products, previousSteps, keep: 'all' });
   }
   return { criteria, steps, baselineAnalysis, skinChanges };

@@ -9,7 +9,7 @@ import { CONCERN_KEYS, SKIN_TYPES } from '../../common/skin-options.js';
 import { applySwap, getStepContext, rankAlternatives, type RoutineState } from './alternatives.js';
 import { planSteps } from './plan-steps.js';
 import { getPeriodSteps, PERIODS, type PlannedStep, type RoutineCriteria } from './routine-plan.js';
-import { findMisfitReason } from './step-fit.js';
+import { findRejectionReason } from './step-fit.js';
 
 const SEED = 20_270_110;
 const sampleProducts = buildSampleProducts(1200);
@@ -154,10 +154,11 @@ describe.each([
     );
   });
 
-  it('is left alone by the recheck that every read makes', () => {
+  it('is unchanged by the recheck of a read', () => {
     expectAll(routines, (routine) =>
       routine.steps.every(
-        (step) => !step.product || !findMisfitReason(step.product, getStepContext(routine, step)),
+        (step) =>
+          !step.product || !findRejectionReason(step.product, getStepContext(routine, step)),
       ),
     );
   });

@@ -23,7 +23,7 @@ function planNames(products: CatalogProduct[], criteria: Partial<RoutineCriteria
   );
 }
 
-describe('the profile decides between two products', () => {
+describe('the choice between two products by profile', () => {
   const cases: [string, Partial<RoutineCriteria>, Partial<RoutineCriteria>, Columns, Columns][] = [
     ['climate', { climate: 'humid' }, { climate: 'dry' }, { texture: 'gel' }, { texture: 'cream' }],
     ['tone', { tone: 2 }, { tone: 5 }, {}, { isTinted: true }],
@@ -77,7 +77,7 @@ describe('planSteps', () => {
     ]);
   });
 
-  it('refuses a sunscreen below SPF 30', () => {
+  it('rejects a sunscreen below SPF 30', () => {
     expect(planNames([buildProduct({ category: 'sunscreen', spf: 29 })])).toEqual([]);
   });
 
@@ -164,7 +164,7 @@ describe('getNoProductReason', () => {
 
   it.each(cases)('reports %s', (code, columns) => {
     const reason = getNoProductReason([buildProduct({ category: 'sunscreen', ...columns })], {
-      slot: { period: 'am', category: 'sunscreen', role: 'basic' },
+      template: { period: 'am', category: 'sunscreen', role: 'basic' },
       criteria: buildCriteria({ budget: 'low', sensitivities: ['fragrance'] }),
       otherSteps: [],
     });

@@ -12,10 +12,10 @@ import {
   type Period,
   type PlannedStep,
   type RoutineCriteria,
-  type StepSlot,
+  type StepTemplate,
 } from './routine-plan.js';
 import { scoreProduct } from './score-product.js';
-import { findMisfitReason, fitsSlot } from './step-fit.js';
+import { findRejectionReason, fitsStep } from './step-fit.js';
 import { orderSteps } from './step-order.js';
 
 const MAX_TARGETED_STEP_COUNT: Record<Budget, number> = { low: 2, mid: 3, high: 4 };
@@ -26,14 +26,14 @@ const CURRENT_PRODUCT_POINTS = 7;
 const CURRENT_STEP_POINTS = 1;
 
 /** The night comes first because it admits fewer products, and the morning then reuses them. */
-const BASIC_SLOTS: StepSlot[] = [
+const BASIC_TEMPLATES: StepTemplate[] = [
   { period: 'pm', category: 'cleanser', role: 'basic' },
   { period: 'am', category: 'cleanser', role: 'basic' },
   { period: 'pm', category: 'moisturizer', role: 'basic' },
   { period: 'am', category: 'moisturizer', role: 'basic' },
   { period: 'am', category: 'sunscreen', role: 'basic' },
 ];
-const FILLER_SLOTS: [StepSlot, StepSlot] = [
+const FILLER_TEMPLATES: [StepTemplate, StepTemplate] = [
   { period: 'pm', category: 'toner', role: 'filler' },
   { period: 'pm', category: 'serum', role: 'filler' },
 ];
@@ -42,7 +42,7 @@ interface PlanInput {
   criteria: RoutineCriteria;
   products: readonly CatalogProduct[];
   previousSteps?: readonly PlannedStep[];
-  /** Which previous products stay for as long as they fit. The others compete for their step. */
+  /** Which previous products stay for as long as they fit. The others are scored with the candidates. */
   keep?: 'manual' | 'all';
 }
 
@@ -51,15 +51,20 @@ interface Plan extends Required<Omit<PlanInput, 'keep'>> {
   steps: PlannedStep[];
 }
 
-type Candidate = StepSlot & { product: CatalogProduct };
+type Candidate = StepTemplate & { product: CatalogProduct };
 
-function findCandidates({ products, criteria, steps }: Plan, slots: StepSlot[]): Candidate[] {
-  const openSlots = slots.filter((slot) => !steps.some((step) => isSameStep(step, slot)));
-  return openSlots.flatMap((slot) => {
-    const context = { slot, criteria, otherSteps: steps };
+function findCandidates(
+  { products, criteria, steps }: Plan,
+  templates: StepTemplate[],
+): Candidate[] {
+  const openTemplates = templates.filter(
+    (template) => !steps.some((step) => isSameStep(step, template)),
+  );
+  return openTemplates.flatMap((template) => {
+    const context = { template, criteria, otherSteps: steps };
     return products
-      .filter((product) => fitsSlot(product, context))
-      .map((product) => ({ ...slot, product }));
+      .filter((product) => fitsStep(product, context))
+      .map((product) => ({ ...template, product }));
   });
 }
 
@@ -82,7 +87,7 @@ function addBestCandidate(plan: Plan, candidates: Candidate[]): boolean {
   let best: { candidate: Candidate; score: number } | undefined;
   for (const candidate of candidates) {
     const score =
-      scoreProduct(candidate.product, { slot: candidate, criteria, otherSteps: steps }) +
+      scoreProduct(candidate.product, { template: candidate, criteria, otherSteps: steps }) +
       getContinuityPoints(previousSteps, candidate);
     if (!best || score > best.score) best = { candidate, score };
   }
@@ -92,8 +97,8 @@ function addBestCandidate(plan: Plan, candidates: Candidate[]): boolean {
 
 function keepFittingSteps({ criteria, steps }: Plan, previousSteps: readonly PlannedStep[]): void {
   for (const step of previousSteps) {
-    const context = { slot: step, criteria, otherSteps: steps };
-    if (step.product && !findMisfitReason(step.product, context)) steps.push(step);
+    const context = { template: step, criteria, otherSteps: steps };
+    if (step.product && !findRejectionReason(step.product, context)) steps.push(step);
   }
 }
 
@@ -123,8 +128,12 @@ function getOpenPeriods(plan: Plan): Period[] {
 }
 
 function addTargetedStep(plan: Plan, concern: ConcernKey, periods: Period[]): void {
-  const slots = periods.flatMap((period) =>
-    getCategories(concern).map((category): StepSlot => ({ period, category, role: 'targeted' })),
+  const templates = periods.flatMap((period) =>
+    getCategories(concern).map((category): StepTemplate => ({
+      period,
+      category,
+      role: 'targeted',
+    })),
   );
   // A second product with the same active would be a second purchase for the same effect.
   const isRedundant = (product: CatalogProduct) =>
@@ -134,7 +143,7 @@ function addTargetedStep(plan: Plan, concern: ConcernKey, periods: Period[]): vo
         other?.concerns.includes(concern) &&
         hasSameMainActive(other, product),
     );
-  const candidates = findCandidates(plan, slots).filter(
+  const candidates = findCandidates(plan, templates).filter(
     ({ product }) => product.concerns.includes(concern) && !isRedundant(product),
   );
   const hasActive = ({ product }: Candidate) => findConcernActive(product, concern) !== undefined;
@@ -155,7 +164,7 @@ function addAdultSteps(plan: Plan): void {
     }
   }
 
-  // The most severe concern of the whole face is cared for in both periods, unless it is mild.
+  // The most severe concern of the whole face is targeted in both periods, unless it is mild.
   const topConcern = concerns.find(({ key }) => key !== 'dark_circles');
   if (topConcern && hasRoom() && getSeverityLevel(topConcern.severity) !== 'mild') {
     const coveredPeriods = getCoveringSteps(plan, topConcern.key).map((step) => step.period);
@@ -169,16 +178,16 @@ function addMinorStep(plan: Plan): void {
   if (hasAcne && getTargetedSteps(plan).length === 0) addTargetedStep(plan, 'acne', ['pm']);
 }
 
-/** Fills a step that every routine has. With no eligible product, `slots[0]` stays empty. */
-function addRequiredStep(plan: Plan, slots: [StepSlot, ...StepSlot[]]): void {
+/** Fills a step that every routine has. With no eligible product, `templates[0]` stays empty. */
+function addRequiredStep(plan: Plan, templates: [StepTemplate, ...StepTemplate[]]): void {
   const matchesConcern = ({ product }: Candidate) =>
     getMatchedConcerns(product, plan.criteria).length > 0;
   const isAlreadyUsed = ({ product }: Candidate) =>
     plan.steps.some((step) => step.product?.id === product.id);
 
-  const candidates = narrowCandidates(findCandidates(plan, slots), matchesConcern);
+  const candidates = narrowCandidates(findCandidates(plan, templates), matchesConcern);
   if (!addBestCandidate(plan, narrowCandidates(candidates, isAlreadyUsed))) {
-    plan.steps.push({ ...slots[0], product: null, isManual: false });
+    plan.steps.push({ ...templates[0], product: null, isManual: false });
   }
 }
 
@@ -195,10 +204,10 @@ export function planSteps(input: PlanInput): PlannedStep[] {
   else addAdultSteps(plan);
 
   if (!hasThirdNightStep(plan)) keepFittingSteps(plan, keptSteps.filter(isFiller));
-  if (!hasThirdNightStep(plan)) addRequiredStep(plan, FILLER_SLOTS);
+  if (!hasThirdNightStep(plan)) addRequiredStep(plan, FILLER_TEMPLATES);
 
-  for (const slot of BASIC_SLOTS) {
-    if (!plan.steps.some((step) => isSameStep(step, slot))) addRequiredStep(plan, [slot]);
+  for (const template of BASIC_TEMPLATES) {
+    if (!plan.steps.some((step) => isSameStep(step, template))) addRequiredStep(plan, [template]);
   }
   return orderSteps(plan.steps, previousSteps);
 }

@@ -22,16 +22,16 @@ export interface StepKey {
 }
 
 /**
- * A `basic` step is in every routine, a `targeted` step cares for a top concern, and a `filler`
+ * A `basic` step is in every routine, a `targeted` step addresses a top concern, and a `filler`
  * step is the gentle third step of a night that has no targeted step.
  */
 export const STEP_ROLES = ['basic', 'targeted', 'filler'] as const;
 
-export interface StepSlot extends StepKey {
+export interface StepTemplate extends StepKey {
   role: (typeof STEP_ROLES)[number];
 }
 
-export interface PlannedStep extends StepSlot {
+export interface PlannedStep extends StepTemplate {
   /** `null` when no product is eligible for a required step. */
   product: CatalogProduct | null;
   /** The user chose the product. */

@@ -49,8 +49,11 @@ const TEXTURE_POINTS: Record<Climate, Partial<Record<ProductTexture, number>>> =
 const CENTS_PER_POINT: Record<Budget, number> = { low: 1000, mid: 4000, high: 20_000 };
 
 /** Texture matters in the basic steps, which cover the whole face every day. */
-export function getTexturePoints(product: CatalogProduct, { slot, criteria }: StepContext): number {
-  if (slot.role !== 'basic' || !product.texture) return 0;
+export function getTexturePoints(
+  product: CatalogProduct,
+  { template, criteria }: StepContext,
+): number {
+  if (template.role !== 'basic' || !product.texture) return 0;
   return TEXTURE_POINTS[criteria.climate][product.texture] ?? 0;
 }
 
@@ -61,7 +64,7 @@ export function findTintCause({ concerns, tone }: RoutineCriteria) {
 }
 
 function getConcernPoints(product: CatalogProduct, context: StepContext): number {
-  const { slot, criteria, otherSteps } = context;
+  const { template, criteria, otherSteps } = context;
   let weightedSeverity = 0;
   for (const { key, severity } of getMatchedConcerns(product, criteria)) {
     const isCovered = otherSteps.some(
@@ -71,7 +74,7 @@ function getConcernPoints(product: CatalogProduct, context: StepContext): number
     const claimWeight = findConcernActive(product, key) ? 1 : CLAIM_WITHOUT_ACTIVE_WEIGHT;
     weightedSeverity += severity * claimWeight * (isCovered ? COVERED_CONCERN_WEIGHT : 1);
   }
-  return (CONCERN_POINTS[slot.role] * weightedSeverity) / (criteria.concerns[0]?.severity ?? 1);
+  return (CONCERN_POINTS[template.role] * weightedSeverity) / (criteria.concerns[0]?.severity ?? 1);
 }
 
 function getSunscreenPoints(product: CatalogProduct, { criteria }: StepContext): number {
@@ -82,7 +85,7 @@ function getSunscreenPoints(product: CatalogProduct, { criteria }: StepContext):
   );
 }
 
-/** A strong active is worth its rest nights only for a concern above mild, on tolerant skin. */
+/** A strong active needs rest nights, so it scores only above a mild concern, on tolerant skin. */
 function getStrongActivePoints(product: CatalogProduct, { criteria }: StepContext): number {
   if (!hasStrongActive(product)) return 0;
   const isMild = getMatchedConcerns(product, criteria).every(
@@ -91,9 +94,9 @@ function getStrongActivePoints(product: CatalogProduct, { criteria }: StepContex
   return isMild || needsMildActives(criteria) ? POINTS.harshActive : POINTS.warrantedActive;
 }
 
-/** Whether a basic step adds actives that a minor does not need, or one acid too many. */
-function isHarshBasic(product: CatalogProduct, { slot, criteria, otherSteps }: StepContext) {
-  if (slot.role !== 'basic') return false;
+/** Whether a basic step adds actives that a minor does not need, or a second acid. */
+function isHarshBasic(product: CatalogProduct, { template, criteria, otherSteps }: StepContext) {
+  if (template.role !== 'basic') return false;
   const hasAdultActive =
     findConcernActive(product, 'acne') ?? findConcernActive(product, 'wrinkles');
   if (criteria.age < ADULT_AGE && hasAdultActive) return true;
@@ -113,15 +116,15 @@ function getRepetitionPoints(product: CatalogProduct, { otherSteps }: StepContex
   return (repeatsBrand ? POINTS.repeatedBrand : 0) + (repeatsActive ? POINTS.repeatedActive : 0);
 }
 
-function getSoothingPoints({ keyActives }: CatalogProduct, { slot }: StepContext): number {
+function getSoothingPoints({ keyActives }: CatalogProduct, { template }: StepContext): number {
   const isSoothing = keyActives.some((active) => SOOTHING_ACTIVES.includes(active));
-  return slot.role === 'filler' && isSoothing ? POINTS.soothingFiller : 0;
+  return template.role === 'filler' && isSoothing ? POINTS.soothingFiller : 0;
 }
 
 /** A product that another step already uses costs nothing more. */
-function getPricePoints(product: CatalogProduct, { slot, criteria, otherSteps }: StepContext) {
+function getPricePoints(product: CatalogProduct, { template, criteria, otherSteps }: StepContext) {
   const isReused =
-    slot.role === 'targeted' && otherSteps.some((step) => step.product?.id === product.id);
+    template.role === 'targeted' && otherSteps.some((step) => step.product?.id === product.id);
   return isReused ? 0 : -(product.lowestPriceCents ?? 0) / CENTS_PER_POINT[criteria.budget];
 }
 

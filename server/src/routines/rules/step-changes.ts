@@ -2,7 +2,7 @@ import type { StepChange } from '../routine-update.schema.js';
 import { getStepContext, type RoutineState } from './alternatives.js';
 import { getMatchedConcerns } from './product-traits.js';
 import { isSameStep, type PlannedStep } from './routine-plan.js';
-import { findMisfitReason } from './step-fit.js';
+import { findRejectionReason } from './step-fit.js';
 import { orderSteps } from './step-order.js';
 
 function explainChange(
@@ -11,11 +11,11 @@ function explainChange(
   next: PlannedStep | undefined,
 ): Pick<StepChange, 'reason' | 'concern'> {
   if (previous?.product) {
-    const misfitReason = findMisfitReason(previous.product, getStepContext(state, previous));
+    const rejectionReason = findRejectionReason(previous.product, getStepContext(state, previous));
     const isMoved = state.steps.some((step) => step.product?.id === previous.product?.id);
     const replacementReason = next ? 'better_match' : 'lower_priority';
     return {
-      reason: misfitReason ?? (isMoved ? 'other_period' : replacementReason),
+      reason: rejectionReason ?? (isMoved ? 'other_period' : replacementReason),
       concern: null,
     };
   }
@@ -28,7 +28,7 @@ function explainChange(
     : { reason: 'completes_routine', concern: null };
 }
 
-/** The products that entered and left. The same change in both periods is listed once. */
+/** The added and removed products. The same change in both periods is listed once. */
 export function getStepChanges(
   previousSteps: readonly PlannedStep[],
   state: RoutineState,

@@ -8,11 +8,11 @@ import {
   isGentleProduct,
   isMorningProduct,
 } from './product-traits.js';
-import type { PlannedStep, RoutineCriteria, StepSlot } from './routine-plan.js';
+import type { PlannedStep, RoutineCriteria, StepTemplate } from './routine-plan.js';
 
 const MIN_SPF = 30;
 
-export const MISFIT_REASONS = [
+export const STEP_REJECTION_REASONS = [
   'unavailable',
   'skin_type',
   'tone',
@@ -21,9 +21,9 @@ export const MISFIT_REASONS = [
   'conflict',
   'not_needed',
 ] as const;
-export type MisfitReason = (typeof MISFIT_REASONS)[number];
+export type StepRejectionReason = (typeof STEP_REJECTION_REASONS)[number];
 
-const MISFIT_BY_MISMATCH: Record<MismatchReason, MisfitReason> = {
+const REJECTION_BY_MISMATCH: Record<MismatchReason, StepRejectionReason> = {
   retired: 'unavailable',
   no_offer: 'unavailable',
   skin_type: 'skin_type',
@@ -33,49 +33,52 @@ const MISFIT_BY_MISMATCH: Record<MismatchReason, MisfitReason> = {
   excluded_ingredient: 'exclusion',
 };
 
-/** A step's position, the user it is for and the rest of the routine. */
+/** A step's template, the user it is for and the rest of the routine. */
 export interface StepContext {
-  slot: StepSlot;
+  template: StepTemplate;
   criteria: RoutineCriteria;
   otherSteps: readonly PlannedStep[];
 }
 
 /** The rules on category, SPF, time of day and conflicting actives. */
-export function isSafeInSlot(product: CatalogProduct, { slot, otherSteps }: StepContext): boolean {
-  if (product.category !== slot.category) return false;
-  if (slot.category === 'sunscreen' && (product.spf ?? 0) < MIN_SPF) return false;
-  if (slot.period === 'pm' && isMorningProduct(product)) return false;
-  if (slot.role === 'filler') return isGentleProduct(product);
+export function isSafeInStep(
+  product: CatalogProduct,
+  { template, otherSteps }: StepContext,
+): boolean {
+  if (product.category !== template.category) return false;
+  if (template.category === 'sunscreen' && (product.spf ?? 0) < MIN_SPF) return false;
+  if (template.period === 'pm' && isMorningProduct(product)) return false;
+  if (template.role === 'filler') return isGentleProduct(product);
 
   const strongActiveCount = getStrongActives(product).length;
   if (strongActiveCount === 0) return true;
   // A basic step is used every day, so it cannot have rest nights.
-  const isNightTargetedStep = slot.period === 'pm' && slot.role === 'targeted';
+  const isNightTargetedStep = template.period === 'pm' && template.role === 'targeted';
   const isOnlyStrongActive =
     strongActiveCount === 1 && !otherSteps.some((step) => hasStrongActive(step.product));
   return isNightTargetedStep && isOnlyStrongActive;
 }
 
 /** A targeted step must match a top concern; for a minor, that concern must be acne. */
-function servesRole(product: CatalogProduct, { slot, criteria }: StepContext): boolean {
-  if (slot.role !== 'targeted') return true;
+function servesRole(product: CatalogProduct, { template, criteria }: StepContext): boolean {
+  if (template.role !== 'targeted') return true;
   return getMatchedConcerns(product, criteria).some(
     ({ key }) => criteria.age >= ADULT_AGE || key === 'acne',
   );
 }
 
 /** For a product that is already known to be eligible for the user. */
-export function fitsSlot(product: CatalogProduct, context: StepContext): boolean {
-  return isSafeInSlot(product, context) && servesRole(product, context);
+export function fitsStep(product: CatalogProduct, context: StepContext): boolean {
+  return isSafeInStep(product, context) && servesRole(product, context);
 }
 
 /** The first reason why `product` cannot be used in the step, or `undefined` when it can. */
-export function findMisfitReason(
+export function findRejectionReason(
   product: CatalogProduct,
   context: StepContext,
-): MisfitReason | undefined {
+): StepRejectionReason | undefined {
   const [mismatchReason] = getMismatchReasons(product, context.criteria);
-  if (mismatchReason) return MISFIT_BY_MISMATCH[mismatchReason];
-  if (!isSafeInSlot(product, context)) return 'conflict';
+  if (mismatchReason) return REJECTION_BY_MISMATCH[mismatchReason];
+  if (!isSafeInStep(product, context)) return 'conflict';
   return servesRole(product, context) ? undefined : 'not_needed';
 }

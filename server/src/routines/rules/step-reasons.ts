@@ -9,7 +9,7 @@ import {
 import type { StepReason } from '../step-reason.schema.js';
 import { findConcernActive, getMatchedConcerns, hasAgeActive } from './product-traits.js';
 import { findTintCause, getTexturePoints } from './score-product.js';
-import { isSafeInSlot, type StepContext } from './step-fit.js';
+import { isSafeInStep, type StepContext } from './step-fit.js';
 
 const TONE_COUNT = 6;
 
@@ -52,7 +52,7 @@ function getProfileReasons(product: CatalogProduct, { criteria }: StepContext): 
 
 /** Why `product` suits the step, the most specific reason first. */
 export function getProductReasons(product: CatalogProduct, context: StepContext): StepReason[] {
-  const reasons: StepReason[] = context.slot.role === 'filler' ? [{ code: 'gentle' }] : [];
+  const reasons: StepReason[] = context.template.role === 'filler' ? [{ code: 'gentle' }] : [];
   reasons.push(
     ...getSunscreenReasons(product, context),
     ...getClimateReasons(product, context),
@@ -65,13 +65,13 @@ export function getProductReasons(product: CatalogProduct, context: StepContext)
   return reasons;
 }
 
-/** Names the rule that leaves a step empty, by lifting the rules one after another. */
+/** Names the rule that leaves a step empty, by disabling the rules one after another. */
 export function getNoProductReason(
   products: readonly CatalogProduct[],
   context: StepContext,
 ): StepReason {
   const slotProducts = products.filter(
-    (product) => product.lowestPriceCents !== null && isSafeInSlot(product, context),
+    (product) => product.lowestPriceCents !== null && isSafeInStep(product, context),
   );
   const withoutBudget: EligibilityCriteria = { ...context.criteria, budget: 'high' };
   const suitsSkin = (product: CatalogProduct) =>

@@ -2,15 +2,19 @@ import { professionals } from '../../src/booking/professionals/professionals.tab
 import { insertSlot } from '../../src/booking/slots/slots.queries.js';
 import type { SlotRow } from '../../src/booking/slots/slots.tables.js';
 import type { Database } from '../../src/database/database.js';
-import type { SampleListing } from './sample-professionals.js';
+import type { SampleProfessional } from './sample-professionals.js';
 
 const ROWS_PER_INSERT = 1000;
 
-export function insertListings(database: Database, listings: SampleListing[], slotRows: SlotRow[]) {
-  for (let index = 0; index < listings.length; index += ROWS_PER_INSERT) {
+export function insertProfessionals(
+  database: Database,
+  rows: SampleProfessional[],
+  slotRows: SlotRow[],
+) {
+  for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) {
     database.orm
       .insert(professionals)
-      .values(listings.slice(index, index + ROWS_PER_INSERT))
+      .values(rows.slice(index, index + ROWS_PER_INSERT))
       .run();
   }
   for (const slot of slotRows) insertSlot(database, slot);
