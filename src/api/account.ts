@@ -29,7 +29,7 @@ export function useAccount() {
   return useQuery({ ...accountQuery, enabled: isSignedIn });
 }
 
-/** Caches the account that `mutationFn` returns, and invalidates the queries under `dependentKeys`. */
+/** Caches the account that `mutationFn` returns, and invalidates `dependentKeys`. */
 export function useAccountMutation<Input = void>(
   mutationFn: (input: Input) => Promise<Account>,
   dependentKeys: QueryKey[] = [],

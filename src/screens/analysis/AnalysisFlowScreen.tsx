@@ -21,7 +21,7 @@ import { UploadErrorStep } from './flow/UploadErrorStep';
 import { usePhotoUpload } from './flow/usePhotoUpload';
 import { pickGalleryImage } from './photo/pickGalleryImage';
 
-/** The steps share one route, because the photo is held in memory and cannot be a route parameter. */
+/** The steps share one route, because the photo is in memory and cannot be a route parameter. */
 export function AnalysisFlowScreen({ navigation }: RootScreenProps<'AnalysisFlow'>) {
   const { t } = useTranslation();
   const { haptics, photoFiles } = useAdapters();

@@ -9,7 +9,7 @@ import { BookingScreen } from './form/BookingScreen';
 import { AddSlotsScreen } from './professional-area/AddSlotsScreen';
 import { ProfessionalAreaScreen } from './professional-area/ProfessionalAreaScreen';
 
-/** The params hold records from the previous screen, so that a screen renders before its request. */
+/** The params hold the previous screen's records, so that a screen renders before its request. */
 export type BookingRoutes = {
   ProfessionalDetail: { professional: Professional; distanceKm?: number };
   Booking: { professional: Professional; slot: Slot };

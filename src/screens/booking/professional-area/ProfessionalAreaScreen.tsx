@@ -48,9 +48,7 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
           <IconButton
             icon={EyeIcon}
             accessibilityLabel={t('booking.appointments.viewProfile')}
-            onPress={() =>
-              navigation.navigate('ProfessionalDetail', { professional: professional })
-            }
+            onPress={() => navigation.navigate('ProfessionalDetail', { professional })}
           />
         )}
       </BackHeader>

@@ -13,7 +13,7 @@ import { getInitialRegion, isNearby } from './nearby';
 import { NobodyNearbyNotice } from './NobodyNearbyNotice';
 import { ProfessionalCard } from './ProfessionalCard';
 
-/** The usual height of the card. A constant keeps the map's padding unchanged when another pin is selected. */
+/** The usual height of the card. A constant keeps the map's padding the same for every pin. */
 const CARD_HEIGHT = 176;
 
 /** The pins of `professionals`, and the card of the selected one, at first the nearest. */
