@@ -7,7 +7,7 @@ import { newPasswordSchema } from '../src/accounts/users/field.schemas.js';
 import { normalizePhone } from '../src/accounts/users/phone.js';
 import { newAppointmentSchema } from '../src/booking/appointments/appointments.schema.js';
 import { newReviewSchema } from '../src/booking/reviews/reviews.schema.js';
-import { productQuerySchema } from '../src/catalog/product.schema.js';
+import { cityQuerySchema } from '../src/cities/cities.schema.js';
 import { getStepDate, isScheduledOn } from '../src/routines/step-schedules.js';
 import { setCurrentTime } from './support/test-server.js';
 
@@ -62,7 +62,8 @@ describe('text limits', () => {
     patientName: newAppointmentSchema.shape.patientName,
     appointmentNote: newAppointmentSchema.shape.note,
     reviewText: newReviewSchema.shape.text,
-    searchQuery: productQuerySchema.shape.query,
+    // The app has one search field, and the city search has the lowest limit.
+    searchQuery: cityQuerySchema.shape.query,
   };
 
   it.each(Object.entries(readRuleTable('text-limits')))(
