@@ -28,6 +28,9 @@ test('routine steps and sheets', async ({ page, t }) => {
     }),
   );
   await callApi('POST /steplogs', { user, body: { items } });
+  // The API cannot backdate a routine, so the test serves the past week's due steps.
+  const days = [1, 2, 3, 4, 5, 6].map((dayCount) => ({ date: getPastDate(dayCount), steps }));
+  await page.route(`${API_URL}/steplogs/due-steps?*`, (route) => route.fulfill({ json: { days } }));
   await openRoutineTab(page, t, user);
   const closeSheet = async () => {
     await getButton(page, t('common.close')).click();
