@@ -1,5 +1,5 @@
 import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
-import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE, DiscoveryModule } from '@nestjs/core';
 import { EventEmitterModule } from '@nestjs/event-emitter';
 import { ScheduleModule } from '@nestjs/schedule';
 import type { Logger } from 'pino';
@@ -21,16 +21,19 @@ import { ClinicCodesModule } from './clinic-codes/clinic-codes.module.js';
 import type { Config } from './config/config.js';
 import { ConfigModule } from './config/config.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { JobRunner } from './database/job-runner.js';
 import { HealthController } from './health/health.controller.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createLoggerModule } from './http/logging.js';
 import { rateLimitModule } from './http/rate-limit.js';
 import { ValidationPipe } from './http/validation.pipe.js';
+import { WriteLockInterceptor } from './http/write-lock.interceptor.js';
 import { RoutinesModule } from './routines/routines.module.js';
 import { SmsModule } from './sms/sms.module.js';
 
 @Module({
   imports: [
+    DiscoveryModule,
     EventEmitterModule.forRoot(),
     ScheduleModule.forRoot(),
     rateLimitModule,
@@ -57,6 +60,8 @@ import { SmsModule } from './sms/sms.module.js';
     { provide: APP_FILTER, useClass: ErrorFilter },
     { provide: APP_PIPE, useClass: ValidationPipe },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
+    { provide: APP_INTERCEPTOR, useClass: WriteLockInterceptor },
+    JobRunner,
   ],
 })
 export class AppModule {

@@ -5,6 +5,7 @@ import { Logger } from 'nestjs-pino';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import type { Config } from './config/config.js';
+import { Database } from './database/database.js';
 import { JSON_BODY_LIMIT_BYTES, REQUEST_TIMEOUT_MS } from './http/limits.js';
 import { createLogger, createRequestLogger } from './http/logging.js';
 
@@ -25,6 +26,7 @@ export async function createApp(
     { bodyParser: false, abortOnError: false, logger: false },
   );
   app.useLogger(app.get(Logger));
+  app.get(Database).disableBlockingWait();
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.set('etag', false);
   app.use(createRequestLogger(logger), disableCaching);

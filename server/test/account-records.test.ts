@@ -1,6 +1,6 @@
-import { SchedulerRegistry } from '@nestjs/schedule';
 import { addDays } from 'date-fns/addDays';
 import { describe, expect, it } from 'vitest';
+import { JobRunner } from '../src/database/job-runner.js';
 import {
   countRows,
   createUserWithPassword,
@@ -31,9 +31,7 @@ function getNonEmptyTables(server: TestServer) {
 }
 
 async function runScheduledJobs(server: TestServer) {
-  for (const job of server.app.get(SchedulerRegistry).getCronJobs().values()) {
-    await job.fireOnTick();
-  }
+  for (const job of server.app.get(JobRunner).listJobs()) await job.invoke();
 }
 
 describe('the records of the account features', () => {

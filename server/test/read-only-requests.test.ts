@@ -20,7 +20,6 @@ it.each(['adultWithHistory', 'professional'] as const)(
     // Every routine and every pending appointment is now out of date, and no job updates them.
     const scheduler = server.app.get(SchedulerRegistry);
     for (const name of scheduler.getIntervals()) scheduler.deleteInterval(name);
-    for (const job of scheduler.getCronJobs().values()) await job.stop();
     server.database.connection.exec(
       'update products set retired_at = 1 where id in (select product_id from routine_steps)',
     );

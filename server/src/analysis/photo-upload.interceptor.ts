@@ -40,6 +40,8 @@ export class PhotoUploadInterceptor implements NestInterceptor {
 
   async intercept(context: ExecutionContext, next: CallHandler) {
     const http = context.switchToHttp();
+    // A request that waited for the write lock has already been parsed.
+    if (http.getRequest<Request>().file) return next.handle();
     this.reserveMemory(http.getRequest<Request>(), http.getResponse<Response>());
     try {
       return await this.parser.intercept(context, next);

@@ -1,5 +1,4 @@
 import { BadRequestException, ConflictException, Injectable } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
 import { LoginService } from '../accounts/auth/login.service.js';
 import { hashPassword } from '../accounts/auth/password.js';
 import { SignUpService } from '../accounts/auth/sign-up.service.js';
@@ -10,6 +9,7 @@ import type { Analysis } from '../analysis/analysis.schema.js';
 import { AnalysisService } from '../analysis/analysis.service.js';
 import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
+import { Job } from '../database/job.decorator.js';
 import { type ClinicAnalysis, toAnalysisColumns } from './clinic-analysis.js';
 import {
   deleteExpiredClinicCodes,
@@ -70,7 +70,7 @@ export class ClinicCodesService {
     return this.database.runTransaction(() => this.importAnalysis(clinicCode, user.id, language));
   }
 
-  @Cron(CronExpression.EVERY_HOUR)
+  @Job({ intervalMs: 60 * 60_000 })
   purgeExpiredCodes(): void {
     deleteExpiredClinicCodes(this.database);
   }

@@ -5,9 +5,9 @@ import {
   HttpException,
   HttpStatus,
 } from '@nestjs/common';
-import Sqlite from 'better-sqlite3';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
+import { isBusyError } from '../database/write-queue.js';
 import { JSON_BODY_LIMIT_BYTES } from './limits.js';
 import { RetryLaterException } from './retry-later.exception.js';
 
@@ -19,7 +19,7 @@ type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** An operator's import can hold the write lock for longer than a request waits. */
 function mapDatabaseBusy(error: unknown): unknown {
-  if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) return error;
+  if (!isBusyError(error)) return error;
   return new RetryLaterException({
     status: HttpStatus.SERVICE_UNAVAILABLE,
     errorCode: 'database_busy',

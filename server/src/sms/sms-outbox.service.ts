@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { Interval } from '@nestjs/schedule';
 import { Database } from '../database/database.js';
+import { Job } from '../database/job.decorator.js';
 import { dequeueMessages } from './sms-outbox.queries.js';
 import { type SmsMessage, SmsSender } from './sms-sender.js';
 
@@ -17,7 +17,7 @@ export class SmsOutboxService {
   ) {}
 
   /** Each message gets one attempt. */
-  @Interval(DELIVERY_INTERVAL_MS)
+  @Job({ intervalMs: DELIVERY_INTERVAL_MS })
   async sendQueuedMessages(): Promise<void> {
     await Promise.all(dequeueMessages(this.database).map((message) => this.sendMessage(message)));
   }

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
 import { addDays } from 'date-fns/addDays';
 import { hashText } from '../../common/text/hash-text.js';
 import { Database } from '../../database/database.js';
+import { Job } from '../../database/job.decorator.js';
 import { getAccountStatus } from '../users/account-status.js';
 import { getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
@@ -41,7 +41,7 @@ export class SessionsService {
     deleteSession(this.database, sessionTokenHash);
   }
 
-  @Cron(CronExpression.EVERY_HOUR)
+  @Job({ intervalMs: 60 * 60_000 })
   purgeExpiredSessions(): void {
     deleteExpiredSessions(this.database);
   }

@@ -1,7 +1,7 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Database } from '../../database/database.js';
+import { Job } from '../../database/job.decorator.js';
 import { RetryLaterException } from '../../http/retry-later.exception.js';
 import {
   deleteExpiredAttempts,
@@ -60,7 +60,7 @@ export class AttemptsService {
     deleteSubjectAttempts(this.database, subject, kind);
   }
 
-  @Cron(CronExpression.EVERY_10_MINUTES)
+  @Job({ intervalMs: 10 * 60_000 })
   purgeExpiredAttempts(): void {
     deleteExpiredAttempts(this.database);
   }

@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { BadGatewayException, BadRequestException, Injectable, Logger } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
 import { addMinutes } from 'date-fns/addMinutes';
 import { hashText } from '../../common/text/hash-text.js';
 import { Database } from '../../database/database.js';
+import { Job } from '../../database/job.decorator.js';
 import { SmsSender } from '../../sms/sms-sender.js';
 import { deleteAttempts } from './attempts.queries.js';
 import { AttemptsService } from './attempts.service.js';
@@ -110,7 +110,7 @@ export class VerificationsService {
     return verification;
   }
 
-  @Cron(CronExpression.EVERY_10_MINUTES)
+  @Job({ intervalMs: 10 * 60_000 })
   purgeExpiredVerifications(): void {
     deleteExpiredVerifications(this.database);
   }

@@ -6,10 +6,10 @@ import {
   type OnModuleInit,
 } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
-import { Interval } from '@nestjs/schedule';
 import { ANALYSIS_CONSENT_REVOKED } from '../../accounts/users/users.events.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
+import { Job } from '../../database/job.decorator.js';
 import { findOwnProfessional } from '../professionals/professional-access.js';
 import { changeStatus } from './appointment-changes.js';
 import {
@@ -37,7 +37,7 @@ export class AppointmentsService implements OnModuleInit {
   }
 
   /** Stores the status that reads already derive, and notifies each patient. */
-  @Interval(EXPIRY_INTERVAL_MS)
+  @Job({ intervalMs: EXPIRY_INTERVAL_MS })
   declineExpiredAppointments(): void {
     // Most runs find none, and then take no write lock.
     if (listExpiredAppointments(this.database).length === 0) return;
