@@ -15,6 +15,8 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     consentAt: '2027-01-01T12:00:00.000Z',
     disclaimerAt: '2027-01-01T12:00:00.000Z',
     analysisConsentAt: '2027-01-01T12:00:00.000Z',
+    skin: { skinType: 'combination', skinTypeSource: 'photo', tone: 4, toneSource: 'photo' },
+    areSkinQuestionsDue: false,
     guardian: null,
     profile: {
       budget: 'mid',
@@ -27,6 +29,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
       isPregnantOrBreastfeeding: false,
       toneOverride: null,
       skinTypeOverride: null,
+      skinAnswers: null,
     },
     ...overrides,
   };

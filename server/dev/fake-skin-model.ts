@@ -60,6 +60,17 @@ const READINGS: Partial<Record<string, Reading>> = {
   },
 };
 
+let photoCount = 0;
+
+/** Two uncertain readings that are equal count as one photo, so each differs imperceptibly. */
+function makeDistinct(reading: Reading): Reading {
+  const { oiliness } = reading.scores;
+  if (!oiliness?.uncertainty) return reading;
+  photoCount += 1;
+  const uncertainty = oiliness.uncertainty + photoCount * 1e-9;
+  return { ...reading, scores: { ...reading.scores, oiliness: { ...oiliness, uncertainty } } };
+}
+
 const requestedResultName = new AsyncLocalStorage<string | undefined>();
 
 /** Express middleware that exposes `x-fake-skin-result` to {@link FakeSkinModel}. */
@@ -84,7 +95,7 @@ export class FakeSkinModel extends SkinModel {
     const reason = RETAKE_REASONS.find((retakeReason) => retakeReason === name);
     if (reason) return { status: 'retake', reason };
     const reading = name && READINGS[name];
-    if (reading) return { status: 'measured', reading };
+    if (reading) return { status: 'measured', reading: makeDistinct(reading) };
     if (name !== 'timeout') throw new Error(`Unknown x-fake-skin-result value: ${name}`);
     if (!signal.aborted) await once(signal, 'abort');
     throw signal.reason;

@@ -2,7 +2,6 @@ import { EventEmitter2 } from '@nestjs/event-emitter';
 import { describe, expect, it, vi } from 'vitest';
 import { ANALYSIS_CREATED, ANALYSIS_DELETED } from '../src/analysis/analysis.events.js';
 import { analyses } from '../src/analysis/analysis.tables.js';
-import { getMeasurementNoise } from '../src/skin-model/measurement-noise.js';
 import { RETAKE_REASONS } from '../src/skin-model/skin-model.js';
 import { createAnalysis, listAnalysisIds, requestFakeAnalysis } from './support/analyses.js';
 import { startTestServer } from './support/test-server.js';
@@ -27,7 +26,6 @@ describe('POST /analysis', () => {
         { key: 'pores', severity: 31, level: 'mild' },
         { key: 'dark_circles', confidence: 'high', zones: [{ zone: 'under_eye', intensity: 27 }] },
       ],
-      measurementNoise: getMeasurementNoise(),
     });
   });
 

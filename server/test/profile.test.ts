@@ -43,6 +43,7 @@ describe('PUT /me/profile', () => {
       isPregnantOrBreastfeeding: false,
       toneOverride: null,
       skinTypeOverride: null,
+      skinAnswers: null,
     });
   });
 

@@ -42,10 +42,10 @@ describe('a new analysis, after one with acne at 30', () => {
     expect((await getRoutine(user)).version).toBe(2);
   });
 
-  it('starts a version for a new skin type', async () => {
+  it('starts a version for a new skin type from a clinic', async () => {
     const { server, user } = await startWithRoutine();
 
-    createAnalysis(server, user, { skinType: 'oily', severities: { acne: 30 } });
+    createAnalysis(server, user, { source: 'clinic', skinType: 'oily', severities: { acne: 30 } });
 
     expect((await getRoutine(user)).updates).toMatchObject([
       { version: 2, skinChanges: [{ kind: 'skin_type', from: 'combination', to: 'oily' }] },

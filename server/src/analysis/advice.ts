@@ -8,22 +8,18 @@ import type { SeverityLevel } from './concerns.js';
 /** The user whom the advice addresses. */
 export interface AdviceRecipient {
   age: number;
-  profile: Pick<
-    ProfileRow,
-    'isPregnantOrBreastfeeding' | 'sensitivities' | 'skinTypeOverride'
-  > | null;
+  profile: Pick<ProfileRow, 'isPregnantOrBreastfeeding' | 'sensitivities'> | null;
+  /** The current skin type, which may differ from that of an earlier analysis. */
+  skinType: SkinType | null;
 }
 
 /** Whether advice may name a retinoid or an exfoliating acid. */
-export function allowsStrongIngredients(
-  { age, profile }: AdviceRecipient,
-  measuredSkinType: SkinType,
-): boolean {
+export function allowsStrongIngredients({ age, profile, skinType }: AdviceRecipient): boolean {
   return (
     profile !== null &&
     age >= ADULT_AGE &&
     !profile.isPregnantOrBreastfeeding &&
-    (profile.skinTypeOverride ?? measuredSkinType) !== 'sensitive' &&
+    skinType !== 'sensitive' &&
     !profile.sensitivities.includes('retinoids') &&
     !profile.sensitivities.includes('exfoliating_acids')
   );

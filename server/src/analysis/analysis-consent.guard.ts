@@ -4,12 +4,13 @@ import {
   ForbiddenException,
   Injectable,
 } from '@nestjs/common';
+import { hasAnalysisConsent } from '../accounts/users/analysis-consent.js';
 import type { AuthenticatedRequest } from '../accounts/users/authenticated-user.js';
 import type { UserRow } from '../accounts/users/users.tables.js';
 
 export function requireAnalysisConsent(user: UserRow | undefined): void {
-  if (user?.analysisConsentAt) return;
-  throw new ForbiddenException('The account has no analysis consent.', {
+  if (user && hasAnalysisConsent(user)) return;
+  throw new ForbiddenException('The account has no consent to the current analysis text.', {
     errorCode: 'consent_required',
   });
 }

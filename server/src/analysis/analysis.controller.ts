@@ -1,4 +1,5 @@
 import {
+  Body,
   Controller,
   Delete,
   Get,
@@ -8,9 +9,8 @@ import {
   Query,
   UploadedFile,
   UseGuards,
-  UseInterceptors,
 } from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { ApiBody, ApiConsumes, type SchemaObject } from '@nestjs/swagger';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
 import { CurrentUser } from '../common/decorators/access.decorators.js';
@@ -22,10 +22,16 @@ import { LimitAnalyses } from '../http/rate-limit.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
 import { RETAKE_REASONS } from '../skin-model/skin-model.js';
 import { AnalysisConsentGuard } from './analysis-consent.guard.js';
-import { type Analysis, analysisPageSchema, analysisSchema } from './analysis.schema.js';
+import {
+  type Analysis,
+  analysisPageSchema,
+  analysisSchema,
+  type PhotoFields,
+  photoFieldsSchema,
+} from './analysis.schema.js';
 import { AnalysisService } from './analysis.service.js';
 import { PhotoAnalysisService } from './photo-analysis.service.js';
-import { PhotoUploadInterceptor } from './photo-upload.interceptor.js';
+import { PhotoUploadGuard } from './photo-upload.guard.js';
 
 @Controller('analysis')
 export class AnalysisController {
@@ -35,21 +41,26 @@ export class AnalysisController {
   ) {}
 
   @Post()
+  @UseGuards(PhotoUploadGuard)
   @LimitAnalyses()
   @UseGuards(AnalysisConsentGuard)
-  @UseInterceptors(PhotoUploadInterceptor)
   @ApiConsumes('multipart/form-data')
   @ApiBody({
     schema: {
       type: 'object',
       required: ['photo'],
-      properties: { photo: { type: 'string', format: 'binary', description: 'One JPEG file.' } },
+      properties: {
+        photo: { type: 'string', format: 'binary', description: 'One JPEG file.' },
+        ...(z.toJSONSchema(photoFieldsSchema).properties as SchemaObject['properties']),
+      },
     },
   })
   @Responds(analysisSchema, HttpStatus.CREATED)
   @FailsWith({
     400: ['photo_missing', 'photo_empty'],
     403: ['guardian_required', 'consent_required'],
+    404: ['not_found'],
+    409: ['refinement_closed'],
     413: ['photo_too_large'],
     415: ['photo_not_jpeg'],
     422: [...RETAKE_REASONS, 'photo_corrupt', 'photo_too_many_pixels'],
@@ -60,10 +71,12 @@ export class AnalysisController {
   createAnalysis(
     @CurrentUser() user: AuthenticatedUser,
     @UploadedFile() photo: { buffer: Buffer } | undefined,
+    @Body({ schema: photoFieldsSchema.default({}) }) fields: PhotoFields,
     @RequestLanguage() language: Language,
     @DisconnectSignal() disconnectSignal: AbortSignal,
   ): Promise<Analysis> {
-    return this.photoAnalyses.analyzePhoto(user.id, photo?.buffer, { language, disconnectSignal });
+    const upload = { ...fields, photo: photo?.buffer };
+    return this.photoAnalyses.analyzePhoto(user.id, upload, { language, disconnectSignal });
   }
 
   @Get()

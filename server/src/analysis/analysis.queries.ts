@@ -1,7 +1,13 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
-import { analyses, type AnalysisRow, type NewAnalysis } from './analysis.tables.js';
+import type { Reading } from '../skin-model/skin-model.js';
+import {
+  analyses,
+  analysisReadings,
+  type AnalysisRow,
+  type NewAnalysis,
+} from './analysis.tables.js';
 
 /** Orders analyses that share a `createdAt` by insertion. */
 const rowId = sql<number>`${analyses}.rowid`;
@@ -20,6 +26,42 @@ const getLatestAnalysisQuery = definePreparedQuery((orm) =>
 
 export function findLatestAnalysis(database: Database, userId: string): AnalysisRow | undefined {
   return getLatestAnalysisQuery(database).get({ userId });
+}
+
+const getLatestTraitQuery = definePreparedQuery((orm) =>
+  orm
+    .select({
+      createdAt: analyses.createdAt,
+      source: analyses.source,
+      skinType: analyses.skinType,
+      skinTypeSource: analyses.skinTypeSource,
+      tone: analyses.tone,
+      toneSource: analyses.toneSource,
+      reading: analysisReadings.reading,
+    })
+    .from(analyses)
+    .leftJoin(
+      analysisReadings,
+      and(eq(analysisReadings.analysisId, analyses.id), eq(analysisReadings.photoIndex, 0)),
+    )
+    .where(
+      and(
+        eq(analyses.userId, sql.placeholder('userId')),
+        eq(analyses.source, sql.placeholder('source')),
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .prepare(),
+);
+
+/** The skin type and tone of the latest analysis of `source`, with its first reading. */
+export function findLatestTraitRow(
+  database: Database,
+  userId: string,
+  source: AnalysisRow['source'],
+) {
+  return getLatestTraitQuery(database).get({ userId, source });
 }
 
 const getAnalysisQuery = definePreparedQuery((orm) =>
@@ -75,6 +117,40 @@ export function listUserAnalyses({ orm }: Database, userId: string): AnalysisRow
 
 export function insertAnalysis({ orm }: Database, columns: NewAnalysis): AnalysisRow {
   return orm.insert(analyses).values(columns).returning().get();
+}
+
+export function updateAnalysis(
+  { orm }: Database,
+  id: string,
+  columns: Partial<NewAnalysis>,
+): AnalysisRow {
+  return orm.update(analyses).set(columns).where(eq(analyses.id, id)).returning().get();
+}
+
+/** The readings of each of `rows` by its id, in the order of capture. */
+export function getReadingsById({ orm }: Database, rows: { id: string }[]): Map<string, Reading[]> {
+  const readingsById = new Map(rows.map(({ id }) => [id, [] as Reading[]]));
+  const readingRows = orm
+    .select()
+    .from(analysisReadings)
+    .where(inArray(analysisReadings.analysisId, [...readingsById.keys()]))
+    .orderBy(asc(analysisReadings.photoIndex))
+    .all();
+  for (const { analysisId, reading } of readingRows) readingsById.get(analysisId)?.push(reading);
+  return readingsById;
+}
+
+export function listUserReadings({ orm }: Database, userId: string) {
+  return orm
+    .select(getTableColumns(analysisReadings))
+    .from(analysisReadings)
+    .innerJoin(analyses, eq(analyses.id, analysisReadings.analysisId))
+    .where(eq(analyses.userId, userId))
+    .all();
+}
+
+export function insertReading({ orm }: Database, row: typeof analysisReadings.$inferInsert): void {
+  orm.insert(analysisReadings).values(row).run();
 }
 
 /** Without `analysisId`, deletes all of the user's analyses. Returns the number of deleted rows. */

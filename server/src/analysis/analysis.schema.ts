@@ -1,28 +1,16 @@
 import { z } from 'zod';
-import type { Language } from '../common/language.js';
 import { CONCERN_KEYS, CONFIDENCE_LEVELS, SCORE_KEYS, ZONES } from '../common/skin-options.js';
 import {
   concernKeySchema,
   scoreSchema,
   skinTypeSchema,
   toneSchema,
+  traitSourceSchema,
 } from '../common/skin.schemas.js';
 import { createPageSchema } from '../http/pagination.js';
-import { getMeasurementNoise } from '../skin-model/measurement-noise.js';
-import {
-  type AdviceRecipient,
-  allowsStrongIngredients,
-  findStrongAdviceKey,
-  getAdvice,
-} from './advice.js';
-import { ANALYSIS_SOURCES, type AnalysisRow } from './analysis.tables.js';
-import {
-  getSeverities,
-  getSeverityLevel,
-  getTopConcerns,
-  MAX_CONCERN_COUNT,
-  SEVERITY_LEVELS,
-} from './concerns.js';
+import { HIDDEN_REASONS } from '../skin-model/skin-model.js';
+import { ANALYSIS_SOURCES } from './analysis.tables.js';
+import { MAX_CONCERN_COUNT, SEVERITY_LEVELS } from './concerns.js';
 
 /** Unlike `z.record`, an object keeps its keys in the app's generated types. */
 function createKeyedSchema<Key extends string, Value extends z.ZodType>(
@@ -47,6 +35,8 @@ const concernSchema = z
   })
   .meta({ id: 'Concern' });
 
+const rangeSchema = z.object({ low: scoreSchema, high: scoreSchema }).meta({ id: 'ScoreRange' });
+
 export const analysisSchema = z
   .object({
     id: z.uuid(),
@@ -55,50 +45,53 @@ export const analysisSchema = z
     source: z.enum(ANALYSIS_SOURCES),
     modelVersion: z.string().nullable(),
     skinType: skinTypeSchema,
+    skinTypeSource: traitSourceSchema,
     tone: toneSchema,
+    toneSource: traitSourceSchema,
     texture: scoreSchema.describe('100 is the smoothest skin.'),
     oiliness: scoreSchema,
     concerns: z.array(concernSchema).max(MAX_CONCERN_COUNT).describe('By descending severity.'),
+    otherConcerns: z
+      .array(z.object({ key: concernKeySchema, zones: concernSchema.shape.zones }))
+      .describe('The zones of each measured concern that concerns omits.'),
     severities: createKeyedSchema(CONCERN_KEYS, scoreSchema.nullable()).describe(
       'null for a concern that was not measured.',
     ),
+    ranges: createKeyedSchema(SCORE_KEYS, rangeSchema.nullable()).describe(
+      'The 90% interval of each score; null for a clinic analysis or a null severity.',
+    ),
     coveredZones: z.array(zoneSchema),
+    hiddenScores: z
+      .array(z.object({ key: z.enum(SCORE_KEYS), reason: z.enum(HIDDEN_REASONS) }))
+      .describe('What no photo showed. A hidden texture or oiliness repeats an earlier estimate.'),
+    unconfirmedConcerns: z
+      .array(concernKeySchema)
+      .describe('These keep their earlier severity until another photo confirms a large change.'),
+    photoCount: z.int(),
+    refinableUntil: z.iso.datetime().nullable().describe('null if it accepts no further photo.'),
+    mayBeMirrored: z.boolean().describe('Left and right are unknown, so both cheeks are equal.'),
     measurementNoise: createKeyedSchema(SCORE_KEYS, z.number()).describe(
       'The change of each score, in points, that 95% of retakes of unchanged skin stay within.',
     ),
   })
-  .meta({ id: 'Analysis' });
+  .meta({
+    id: 'Analysis',
+    description: 'skinType and tone are as of createdAt; see Account.skin.',
+  });
 
 export type Analysis = z.infer<typeof analysisSchema>;
 
 export const analysisPageSchema = createPageSchema(analysisSchema).meta({ id: 'AnalysisPage' });
 
-export function toAnalysis(
-  row: AnalysisRow,
-  recipient: AdviceRecipient,
-  language: Language,
-): Analysis {
-  const topConcerns = getTopConcerns(row);
-  const strongAdviceKey = allowsStrongIngredients(recipient, row.skinType)
-    ? findStrongAdviceKey(topConcerns.map(({ key }) => key))
-    : undefined;
-  const concerns = topConcerns.map(({ key, severity, confidence, zones }) => {
-    const level = getSeverityLevel(severity);
-    return {
-      key,
-      severity,
-      level,
-      advice: getAdvice(key, level, { language, isStrongAllowed: key === strongAdviceKey }),
-      confidence,
-      zones: ZONES.flatMap((zone) =>
-        zones[zone] === undefined ? [] : [{ zone, intensity: zones[zone] }],
-      ),
-    };
-  });
-  return {
-    ...row,
-    concerns,
-    severities: getSeverities(row),
-    measurementNoise: getMeasurementNoise(),
-  };
-}
+export const photoFieldsSchema = z.object({
+  refinesAnalysisId: z
+    .uuid()
+    .optional()
+    .describe('Adds the photo to this analysis, until its refinableUntil, and returns it.'),
+  photoSource: z
+    .enum(['camera', 'gallery'])
+    .optional()
+    .describe('Defaults to camera, whose photo must not be mirrored.'),
+});
+
+export type PhotoFields = z.infer<typeof photoFieldsSchema>;

@@ -6,15 +6,18 @@ import { getAgeAndProfile } from '../accounts/users/users.queries.js';
 import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../http/pagination.js';
+import type { AdviceRecipient } from './advice.js';
 import { ANALYSIS_CREATED, ANALYSIS_DELETED } from './analysis.events.js';
+import { toAnalysis } from './analysis.mapper.js';
 import {
   deleteAnalyses,
   findAnalysis,
   insertAnalysis,
   listAnalysisPage,
 } from './analysis.queries.js';
-import { type Analysis, toAnalysis } from './analysis.schema.js';
+import type { Analysis } from './analysis.schema.js';
 import type { AnalysisRow, NewAnalysis } from './analysis.tables.js';
+import { getSkinTraits } from './skin-traits.js';
 
 const sortKeySchema = z.tuple([z.string(), z.int()]);
 
@@ -43,21 +46,25 @@ export class AnalysisService {
 
   /** The response for `row`, with advice for its owner's current age and profile. */
   describeAnalysis(row: AnalysisRow, language: Language): Analysis {
-    return toAnalysis(row, getAgeAndProfile(this.database, row.userId), language);
+    return toAnalysis(row, this.getRecipient(row.userId), language);
   }
 
   listAnalyses(userId: string, { cursor, limit }: PageQuery, language: Language): Page<Analysis> {
     const after = decodeCursor(cursor, sortKeySchema);
     const rows = listAnalysisPage(this.database, userId, { rowCount: limit + 1, after });
     const { items, nextCursor } = createPage(rows, limit, (row) => [row.createdAt, row.rowId]);
-    const recipient = getAgeAndProfile(this.database, userId);
+    const recipient = this.getRecipient(userId);
     return { items: items.map((row) => toAnalysis(row, recipient, language)), nextCursor };
   }
 
   getAnalysis(userId: string, analysisId: string, language: Language): Analysis {
+    return this.describeAnalysis(this.getOwnRow(userId, analysisId), language);
+  }
+
+  getOwnRow(userId: string, analysisId: string): AnalysisRow {
     const row = findAnalysis(this.database, analysisId);
     if (row?.userId !== userId) throw createNotFoundException();
-    return this.describeAnalysis(row, language);
+    return row;
   }
 
   deleteAnalysis(userId: string, analysisId: string): void {
@@ -66,6 +73,11 @@ export class AnalysisService {
 
   deleteAllAnalyses(userId: string): void {
     this.deleteRows(userId);
+  }
+
+  private getRecipient(userId: string): AdviceRecipient {
+    const { age, profile } = getAgeAndProfile(this.database, userId);
+    return { age, profile, skinType: getSkinTraits(this.database, userId, profile).skinType };
   }
 
   /** Returns the number of deleted rows. */

@@ -4,10 +4,11 @@ import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
 import { type Reading, SkinModel } from '../skin-model/skin-model.js';
 import { requireAnalysisConsent } from './analysis-consent.guard.js';
-import type { Analysis } from './analysis.schema.js';
+import type { Analysis, PhotoFields } from './analysis.schema.js';
 import { AnalysisService } from './analysis.service.js';
-import { estimateSkin } from './estimate/estimate-skin.js';
 import { toHttpException } from './photo-errors.js';
+import { ReadingService } from './reading.service.js';
+import { requireRefinable } from './refinement.js';
 
 const ANALYSIS_TIMEOUT_MS = 20_000;
 
@@ -18,11 +19,12 @@ export class PhotoAnalysisService {
     private readonly database: Database,
     private readonly skinModel: SkinModel,
     private readonly analyses: AnalysisService,
+    private readonly readings: ReadingService,
   ) {}
 
   async analyzePhoto(
     userId: string,
-    photo: Uint8Array | undefined,
+    { photo, refinesAnalysisId, photoSource }: PhotoFields & { photo: Uint8Array | undefined },
     { language, disconnectSignal }: { language: Language; disconnectSignal: AbortSignal },
   ): Promise<Analysis> {
     if (!photo) {
@@ -34,13 +36,16 @@ export class PhotoAnalysisService {
       throw new BadRequestException('photo: the file is empty.', { errorCode: 'photo_empty' });
     }
 
+    if (refinesAnalysisId) requireRefinable(this.analyses.getOwnRow(userId, refinesAnalysisId));
+
     const reading = await this.measureSkin(photo, disconnectSignal);
+    const measuredPhoto = { reading, mayBeMirrored: photoSource === 'gallery' };
     const row = this.database.runTransaction(() => {
       // The consent may have been revoked, or the account deleted, while the model ran.
       requireAnalysisConsent(findUser(this.database, userId));
-      const createdAt = new Date().toISOString();
-      const estimate = estimateSkin({ createdAt, readings: [reading], history: [], answers: null });
-      return this.analyses.saveAnalysis({ ...estimate, createdAt, userId, source: 'app' });
+      return refinesAnalysisId
+        ? this.readings.refineAnalysis(userId, refinesAnalysisId, measuredPhoto)
+        : this.readings.startAnalysis(userId, measuredPhoto);
     });
     return this.analyses.describeAnalysis(row, language);
   }

@@ -34,6 +34,8 @@ export function toAnalysisColumns(analysis: ClinicAnalysis): Omit<NewAnalysis, '
   return {
     ...analysis,
     source: 'clinic',
+    skinTypeSource: 'clinic',
+    toneSource: 'clinic',
     concerns: concerns as NewAnalysis['concerns'],
     coveredZones: [],
   };

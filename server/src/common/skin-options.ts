@@ -1,6 +1,10 @@
 export const SKIN_TYPES = ['dry', 'oily', 'combination', 'normal', 'sensitive'] as const;
 export type SkinType = (typeof SKIN_TYPES)[number];
 
+/** Where a skin type or a tone comes from. */
+export const TRAIT_SOURCES = ['answers', 'clinic', 'photo'] as const;
+export type TraitSource = (typeof TRAIT_SOURCES)[number];
+
 export const CONCERN_KEYS = [
   'acne',
   'spots',

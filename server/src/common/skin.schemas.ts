@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { CONCERN_KEYS, SKIN_TYPES } from './skin-options.js';
+import { CONCERN_KEYS, SKIN_TYPES, TRAIT_SOURCES } from './skin-options.js';
 
 export const skinTypeSchema = z.enum(SKIN_TYPES).meta({ id: 'SkinType' });
+
+export const traitSourceSchema = z.enum(TRAIT_SOURCES).meta({ id: 'TraitSource' });
 
 export const concernKeySchema = z.enum(CONCERN_KEYS).meta({ id: 'ConcernKey' });
 

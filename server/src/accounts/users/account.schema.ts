@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-options.js';
-import { skinTypeSchema } from '../../common/skin.schemas.js';
+import { skinTypeSchema, toneSchema, traitSourceSchema } from '../../common/skin.schemas.js';
 import { ACCOUNT_STATUSES } from './account-status.js';
 import { GUARDIAN_MODES } from './guardians.tables.js';
 import { ROLES } from './role-resolver.js';
+import { skinAnswersSchema } from './skin-answers.js';
 
 export const sensitivitySchema = z.enum(SENSITIVITIES).meta({ id: 'Sensitivity' });
 
@@ -20,8 +21,18 @@ const profileSchema = z
     isPregnantOrBreastfeeding: z.boolean(),
     toneOverride: z.int().nullable(),
     skinTypeOverride: skinTypeSchema.nullable(),
+    skinAnswers: skinAnswersSchema.nullable(),
   })
   .meta({ id: 'Profile' });
+
+const skinTraitsSchema = z
+  .object({
+    skinType: skinTypeSchema.nullable(),
+    skinTypeSource: traitSourceSchema.nullable(),
+    tone: toneSchema.nullable(),
+    toneSource: traitSourceSchema.nullable(),
+  })
+  .meta({ id: 'SkinTraits', description: 'The current values; null without any source.' });
 
 const guardianSchema = z
   .object({
@@ -44,7 +55,12 @@ export const accountSchema = z
     timeZone: z.string().describe("The IANA name of the device's time zone."),
     consentAt: z.iso.datetime(),
     disclaimerAt: z.iso.datetime(),
-    analysisConsentAt: z.iso.datetime().nullable(),
+    analysisConsentAt: z.iso
+      .datetime()
+      .nullable()
+      .describe('null without a consent to the current text.'),
+    skin: skinTraitsSchema,
+    areSkinQuestionsDue: z.boolean().describe('True at first, and then every eight weeks.'),
     profile: profileSchema.nullable(),
     guardian: guardianSchema.nullable(),
   })

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Put } from '@nestjs/common';
 import { AllowPendingGuardian, CurrentUser } from '../../common/decorators/access.decorators.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
 import { type Account, accountSchema } from './account.schema.js';
@@ -6,6 +6,8 @@ import type { AuthenticatedUser } from './authenticated-user.js';
 import {
   type LanguageInput,
   languageInputSchema,
+  type ProfileChanges,
+  profileChangesSchema,
   type ProfileInput,
   profileInputSchema,
   type TimeZoneInput,
@@ -32,6 +34,16 @@ export class UsersController {
     @Body({ schema: profileInputSchema }) input: ProfileInput,
   ): Account {
     return this.users.saveProfile(user, input);
+  }
+
+  @Patch('profile')
+  @Responds(accountSchema)
+  @FailsWith({ 404: ['not_found'], 422: ['unknown_city'] })
+  updateProfile(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: profileChangesSchema }) changes: ProfileChanges,
+  ): Account {
+    return this.users.updateProfile(user, changes);
   }
 
   @Put('language')

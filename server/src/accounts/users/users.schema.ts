@@ -4,12 +4,15 @@ import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-options.js';
 import { skinTypeSchema, toneSchema } from '../../common/skin.schemas.js';
 import { sensitivitySchema } from './account.schema.js';
+import { skinAnswersSchema } from './skin-answers.js';
+
+const sensitivitiesSchema = z.array(sensitivitySchema).max(SENSITIVITIES.length);
 
 export const profileInputSchema = z
   .object({
     budget: z.enum(BUDGETS),
     city: cityNameSchema.nullable().meta({ description: '"Name, UF", or null for no city.' }),
-    sensitivities: z.array(sensitivitySchema).max(SENSITIVITIES.length),
+    sensitivities: sensitivitiesSchema,
     climate: z
       .enum(CLIMATES)
       .optional()
@@ -22,6 +25,31 @@ export const profileInputSchema = z
   .meta({ id: 'ProfileInput' });
 
 export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const profileChangesSchema = z
+  .strictObject({
+    budget: z.enum(BUDGETS),
+    city: cityNameSchema
+      .nullable()
+      .describe('A new city sets its climate. null resets a climate that came from the city.'),
+    climate: z.enum(CLIMATES),
+    sex: z.enum(SEXES).nullable(),
+    sensitivities: sensitivitiesSchema.describe('Replaces the whole list.'),
+    addedSensitivities: sensitivitiesSchema,
+    removedSensitivities: sensitivitiesSchema,
+    isPregnantOrBreastfeeding: z.boolean(),
+    toneOverride: toneSchema.nullable(),
+    skinTypeOverride: skinTypeSchema.nullable(),
+    skinAnswers: z
+      .strictObject(skinAnswersSchema.shape)
+      .partial()
+      .describe('An omitted question keeps its answer, and null erases it.'),
+    hasSeenSkinQuestions: z.literal(true).describe('Clears areSkinQuestionsDue for eight weeks.'),
+  })
+  .partial()
+  .meta({ id: 'ProfileChanges' });
+
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export const languageInputSchema = z.object({ language: z.enum(LANGUAGES) });
 

@@ -1,21 +1,22 @@
-import { BadRequestException, Injectable } from '@nestjs/common';
+import { BadRequestException, Injectable, NotFoundException } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
-import { getCity } from '../../cities/cities.js';
 import type { Language } from '../../common/language.js';
-import { SENSITIVITIES } from '../../common/profile-options.js';
 import { Database } from '../../database/database.js';
 import { getAccountStatus } from './account-status.js';
 import type { Account } from './account.schema.js';
 import { ADULT_AGE, getAge } from './age.js';
+import { ANALYSIS_CONSENT_VERSION, hasAnalysisConsent } from './analysis-consent.js';
 import type { AuthenticatedUser } from './authenticated-user.js';
+import { applyProfileChanges, createEmptyProfile, toProfileChanges } from './profile-changes.js';
 import { RoleResolver } from './role-resolver.js';
+import { areSkinQuestionsDue } from './skin-answers.js';
+import { SkinTraitsResolver } from './skin-traits-resolver.js';
 import { ANALYSIS_CONSENT_REVOKED, PROFILE_UPDATED } from './users.events.js';
 import { getAccountRows, updateUser, upsertProfile } from './users.queries.js';
-import type { ProfileInput } from './users.schema.js';
-import type { UserRow } from './users.tables.js';
+import type { ProfileChanges, ProfileInput } from './users.schema.js';
+import type { ProfileRow, UserRow } from './users.tables.js';
 
-/** Increment it whenever the meaning of the analysis consent text in the app changes. */
-const ANALYSIS_CONSENT_VERSION = '1';
+const SKIN_QUESTION_FIELDS = ['skinAnswers', 'hasSeenSkinQuestions'];
 
 @Injectable()
 export class UsersService {
@@ -23,36 +24,51 @@ export class UsersService {
     private readonly database: Database,
     private readonly events: EventEmitter2,
     private readonly roles: RoleResolver,
+    private readonly skinTraits: SkinTraitsResolver,
   ) {}
 
   getAccount(userId: string): Account {
     const { user, profile, guardian } = getAccountRows(this.database, userId);
     const age = getAge(user.birthDate);
-    const status = getAccountStatus(age, guardian);
-    return { ...user, age, role: this.roles.getRole(user), status, profile, guardian };
+    return {
+      ...user,
+      age,
+      role: this.roles.getRole(user),
+      status: getAccountStatus(age, guardian),
+      analysisConsentAt: hasAnalysisConsent(user) ? user.analysisConsentAt : null,
+      skin: this.skinTraits.getSkinTraits(userId, profile),
+      areSkinQuestionsDue: areSkinQuestionsDue(profile?.skinQuestionsSeenAt ?? null),
+      profile,
+      guardian,
+    };
   }
 
-  /** Replaces the whole profile: an omitted optional field returns to its default. */
+  /** An omitted optional field of `ProfileInput` returns to its default. Skin answers stay. */
   saveProfile(user: AuthenticatedUser, input: ProfileInput): Account {
-    if (input.isPregnantOrBreastfeeding && user.age < ADULT_AGE) {
-      throw new BadRequestException(
-        `isPregnantOrBreastfeeding: expected false under the age of ${ADULT_AGE}.`,
-      );
-    }
-    const city = input.city === null ? null : getCity(input.city);
-    const columns = {
-      ...input,
-      city: city?.name ?? null,
-      lat: city?.lat ?? null,
-      lng: city?.lng ?? null,
-      climate: input.climate ?? city?.climate ?? 'temperate',
-      sensitivities: SENSITIVITIES.filter((key) => input.sensitivities.includes(key)),
-    };
-    this.database.runTransaction(() => {
-      upsertProfile(this.database, { userId: user.id, ...columns });
+    return this.database.runTransaction(() => {
+      const { profile } = getAccountRows(this.database, user.id);
+      const base = profile ?? createEmptyProfile(user.id);
+      this.storeProfile(user, base, toProfileChanges(base, input));
       this.events.emit(PROFILE_UPDATED, user.id);
+      return this.getAccount(user.id);
     });
-    return this.getAccount(user.id);
+  }
+
+  updateProfile(user: AuthenticatedUser, changes: ProfileChanges): Account {
+    return this.database.runTransaction(() => {
+      const { profile } = getAccountRows(this.database, user.id);
+      if (!profile) throw new NotFoundException('The user has no profile. Use PUT /me/profile.');
+      const previous = this.skinTraits.getSkinTraits(user.id, profile);
+      this.storeProfile(user, profile, changes);
+      const account = this.getAccount(user.id);
+      // Skipping the questions, or repeating the same answers, must not replan the routine.
+      const affectsRoutine =
+        account.skin.skinType !== previous.skinType ||
+        account.skin.tone !== previous.tone ||
+        Object.keys(changes).some((field) => !SKIN_QUESTION_FIELDS.includes(field));
+      if (affectsRoutine) this.events.emit(PROFILE_UPDATED, user.id);
+      return account;
+    });
   }
 
   saveLanguage(userId: string, language: Language): Account {
@@ -67,10 +83,7 @@ export class UsersService {
 
   /** A repeated request keeps the time at which the user first agreed to the current text. */
   grantAnalysisConsent(user: UserRow): Account {
-    if (
-      user.analysisConsentAt === null ||
-      user.analysisConsentVersion !== ANALYSIS_CONSENT_VERSION
-    ) {
+    if (!hasAnalysisConsent(user)) {
       updateUser(this.database, user.id, {
         analysisConsentAt: new Date().toISOString(),
         analysisConsentVersion: ANALYSIS_CONSENT_VERSION,
@@ -85,5 +98,14 @@ export class UsersService {
       this.events.emit(ANALYSIS_CONSENT_REVOKED, userId);
     });
     return this.getAccount(userId);
+  }
+
+  private storeProfile(user: AuthenticatedUser, profile: ProfileRow, changes: ProfileChanges) {
+    if (changes.isPregnantOrBreastfeeding && user.age < ADULT_AGE) {
+      throw new BadRequestException(
+        `isPregnantOrBreastfeeding: expected false under the age of ${ADULT_AGE}.`,
+      );
+    }
+    upsertProfile(this.database, applyProfileChanges(profile, changes, new Date().toISOString()));
   }
 }

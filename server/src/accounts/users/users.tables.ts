@@ -3,6 +3,7 @@ import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, type Sensitivity, SEXES } from '../../common/profile-options.js';
 import { SKIN_TYPES } from '../../common/skin-options.js';
 import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
+import type { SkinQuestionAnswers } from './skin-answers.js';
 
 export const users = sqliteTable('users', {
   id: createIdColumn(),
@@ -39,9 +40,15 @@ export const profiles = sqliteTable('profiles', {
   sex: text({ enum: SEXES }),
   sensitivities: text({ mode: 'json' }).$type<Sensitivity[]>().notNull(),
   isPregnantOrBreastfeeding: integer({ mode: 'boolean' }).notNull().default(false),
-  /** The user's corrections of the estimates from the photo. */
+  /** A tone or skin type stated directly. It counts as an answer, in place of `skinAnswers`. */
   toneOverride: integer(),
   skinTypeOverride: text({ enum: SKIN_TYPES }),
+  skinAnswers: text({ mode: 'json' }).$type<SkinQuestionAnswers>(),
+  /** An answer counts until a clinic analysis that is newer than it. */
+  toneAnsweredAt: text(),
+  skinTypeAnsweredAt: text(),
+  /** When the user last answered or skipped the whole set of questions. */
+  skinQuestionsSeenAt: text(),
 });
 
 export type UserRow = typeof users.$inferSelect;

@@ -1,8 +1,5 @@
-import type { SkinType } from '../../common/skin-options.js';
+import type { SkinType, TraitSource } from '../../common/skin-options.js';
 import type { BaseSkinType } from './score-priors.js';
-
-export const TRAIT_SOURCES = ['answers', 'clinic', 'photo'] as const;
-export type TraitSource = (typeof TRAIT_SOURCES)[number];
 
 /** A skipped question is `null`. */
 export interface SkinAnswers {
@@ -26,7 +23,7 @@ export interface AnalysisTraits extends SkinTraits {
 }
 
 /** `analyses` are ordered from the newest. */
-function resolveTrait<Key extends 'skinType' | 'tone'>(
+export function resolveTrait<Key extends 'skinType' | 'tone'>(
   key: Key,
   answers: SkinAnswers | null,
   analyses: AnalysisTraits[],

@@ -1,8 +1,10 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
+import { getAgeAndProfile } from '../../accounts/users/users.queries.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { findAnalysis } from '../../analysis/analysis.queries.js';
 import { getSeverities } from '../../analysis/concerns.js';
+import { getSkinTraits } from '../../analysis/skin-traits.js';
 import { addDaysToDate } from '../../common/dates/calendar-date.js';
 import { toLocalTime } from '../../common/dates/local-time.js';
 import { Database } from '../../database/database.js';
@@ -88,7 +90,16 @@ export class AgendaService {
     const analysis =
       appointment?.professionalId === professional.id &&
       findAnalysis(this.database, appointment.sharedAnalysisId);
-    if (analysis) return { ...analysis, severities: getSeverities(analysis) };
+    if (analysis) {
+      const { profile } = getAgeAndProfile(this.database, analysis.userId);
+      const { skinType, tone } = getSkinTraits(this.database, analysis.userId, profile);
+      return {
+        ...analysis,
+        skinType: skinType ?? analysis.skinType,
+        tone: tone ?? analysis.tone,
+        severities: getSeverities(analysis),
+      };
+    }
     throw new NotFoundException(`The appointment ${appointmentId} shares no analysis.`, {
       errorCode: 'analysis_not_shared',
     });

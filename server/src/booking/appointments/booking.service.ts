@@ -7,6 +7,7 @@ import {
 import { addHours } from 'date-fns/addHours';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subHours } from 'date-fns/subHours';
+import { hasAnalysisConsent } from '../../accounts/users/analysis-consent.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { findLatestAnalysis } from '../../analysis/analysis.queries.js';
 import { Database } from '../../database/database.js';
@@ -55,7 +56,7 @@ export class BookingService {
     }
     this.assertWithinBookingLimits(user);
 
-    const isSharing = request.shareAnalysis && user.analysisConsentAt !== null;
+    const isSharing = request.shareAnalysis && hasAnalysisConsent(user);
     const row = insertAppointment(this.database, {
       slotId,
       patientId: user.id,

@@ -7,7 +7,7 @@ import type { RoutineUpdate, SkinChange } from '../routine-update.schema.js';
 import { getStepContext, type RoutineState } from './alternatives.js';
 import { planSteps } from './plan-steps.js';
 import type { PlannedStep, RoutineCriteria } from './routine-plan.js';
-import { findSkinChanges } from './skin-changes.js';
+import { findSkinChanges, shareScale } from './skin-changes.js';
 import { findRejectionReason } from './step-fit.js';
 
 export interface EvolutionInput {
@@ -51,19 +51,24 @@ function hasValidProductInEveryStep(state: RoutineState): boolean {
 export function evolveRoutine(input: EvolutionInput): Evolution {
   const { cause, latestAnalysis, previousAnalysis, previousSteps, products } = input;
   const references = [previousAnalysis, input.baselineAnalysis].filter((row) => row !== undefined);
+  // An app analysis copies the current type, and the routine has already followed that source.
+  const setsSkinType =
+    latestAnalysis.source === 'clinic' && input.context.skinTypeSource === 'clinic';
   const skinChanges = findSkinChanges(latestAnalysis, references).filter(
-    (change) => change.kind !== 'skin_type' || !input.context.hasSkinTypeOverride,
+    (change) => change.kind !== 'skin_type' || setsSkinType,
   );
   const isNewVersion = skinChanges.length > 0;
-  const baselineAnalysis = isNewVersion
-    ? latestAnalysis
-    : (input.baselineAnalysis ?? latestAnalysis);
+  const keptBaseline =
+    input.baselineAnalysis && !isNewVersion && shareScale(input.baselineAnalysis, latestAnalysis)
+      ? input.baselineAnalysis
+      : undefined;
+  const baselineAnalysis = keptBaseline ?? latestAnalysis;
   const criteria = getCriteria(input, baselineAnalysis);
 
   const hasFirstMeasuredConcern = criteria.concerns.some(({ key }) =>
     references.every((reference) => reference.concerns[key] === null),
   );
-  const mayNeedSteps = !input.baselineAnalysis || hasFirstMeasuredConcern;
+  const mayNeedSteps = !keptBaseline || hasFirstMeasuredConcern;
 
   let steps = previousSteps;
   if (isNewVersion || cause === 'profile') {

@@ -4,21 +4,29 @@ import type { SkinChange } from '../routine-update.schema.js';
 
 const MIN_SEVERITY_CHANGE = 15;
 
-type SkinReading = Pick<AnalysisRow, 'skinType' | 'concerns'>;
+type SkinReading = Pick<AnalysisRow, 'skinType' | 'concerns' | 'modelVersion'>;
+
+/** Each model version has its own scale. A clinic's analysis has no model version. */
+export function shareScale(left: SkinReading, right: SkinReading): boolean {
+  return !left.modelVersion || !right.modelVersion || left.modelVersion === right.modelVersion;
+}
 
 /**
  * The changes that start a new routine version. Each is reported against the first of
- * `references` that shows it. A severity that was not measured is never compared.
+ * `references` that shows it. A severity that was not measured, or that another model version
+ * measured, is never compared.
  */
 export function findSkinChanges(latest: SkinReading, references: SkinReading[]): SkinChange[] {
   const changes: SkinChange[] = [];
-  const otherType = references.find(({ skinType }) => skinType !== latest.skinType)?.skinType;
-  if (otherType) changes.push({ kind: 'skin_type', from: otherType, to: latest.skinType });
+  const previousType = references[0]?.skinType ?? latest.skinType;
+  if (previousType !== latest.skinType)
+    changes.push({ kind: 'skin_type', from: previousType, to: latest.skinType });
 
   for (const concern of CONCERN_KEYS) {
     const to = latest.concerns[concern]?.severity;
     if (to === undefined) continue;
     const from = references
+      .filter((reference) => shareScale(reference, latest))
       .flatMap((reference) => reference.concerns[concern]?.severity ?? [])
       .find((severity) => Math.abs(to - severity) >= MIN_SEVERITY_CHANGE);
     if (from !== undefined) changes.push({ kind: 'severity', concern, from, to });
