@@ -6,6 +6,8 @@ import type { Logger } from 'pino';
 import { AuthModule } from './accounts/auth/auth.module.js';
 import { DataRightsModule } from './accounts/data-rights/data-rights.module.js';
 import { GuardiansModule } from './accounts/guardians/guardians.module.js';
+import { IdempotencyInterceptor } from './accounts/idempotency/idempotency.interceptor.js';
+import { IdempotencyModule } from './accounts/idempotency/idempotency.module.js';
 import { UsersModule } from './accounts/users/users.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
@@ -43,6 +45,7 @@ import { SmsModule } from './sms/sms.module.js';
     UsersModule,
     GuardiansModule,
     AuthModule,
+    IdempotencyModule,
     DataRightsModule,
     AnalysisModule,
     ClinicCodesModule,
@@ -59,6 +62,7 @@ import { SmsModule } from './sms/sms.module.js';
   providers: [
     { provide: APP_FILTER, useClass: ErrorFilter },
     { provide: APP_PIPE, useClass: ValidationPipe },
+    { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_INTERCEPTOR, useClass: WriteLockInterceptor },
     JobRunner,

@@ -12,6 +12,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/reset/confirm',
   'POST /auth/signup',
   'POST /auth/verify',
+  'POST /writes/resolve',
 ];
 
 const PENDING_GUARDIAN_ROUTES = [

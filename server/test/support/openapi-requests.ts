@@ -76,7 +76,7 @@ const operations = Object.entries(document.paths).flatMap(([path, operationsByMe
   Object.entries(operationsByMethod).map(([method, { parameters, requestBody }]) => ({
     method,
     path,
-    parameters,
+    parameters: parameters.filter((parameter) => ['path', 'query'].includes(parameter.in)),
     bodySchema: requestBody?.content['application/json']?.schema,
   })),
 );
@@ -101,6 +101,21 @@ export function listReadUrls(server: TestServer) {
     .map(({ path, parameters }) => {
       const knownValues = { ...VALUES_BY_FIELD, ...findRecordIds(server, path) };
       return createUrl(path, parameters, createParameterValues(parameters, knownValues));
+    });
+}
+
+/** A request that passes validation for every operation of the OpenAPI file that is not a GET. */
+export function listWriteRequests(server: TestServer) {
+  return operations
+    .filter(({ method }) => method !== 'get')
+    .map(({ method, path, parameters, bodySchema }) => {
+      const knownValues = { ...VALUES_BY_FIELD, ...findRecordIds(server, path) };
+      return {
+        method,
+        path,
+        url: createUrl(path, parameters, createParameterValues(parameters, knownValues)),
+        body: bodySchema && createValidValue(bodySchema, 'body', knownValues),
+      };
     });
 }
 

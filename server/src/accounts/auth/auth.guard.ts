@@ -3,11 +3,11 @@ import {
   type ExecutionContext,
   ForbiddenException,
   Injectable,
-  UnauthorizedException,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { RouteAccess } from '../../common/decorators/access.decorators.js';
 import type { AuthenticatedRequest } from '../users/authenticated-user.js';
+import { readBearerToken } from './bearer-token.js';
 import { SessionsService } from './sessions.service.js';
 
 /** The global guard. It denies by default. */
@@ -23,13 +23,7 @@ export class AuthGuard implements CanActivate {
     if (access === 'public') return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const user = token === undefined ? undefined : this.sessions.findUserByToken(token);
-    if (!user) {
-      throw new UnauthorizedException('The bearer token is missing, unknown or expired.', {
-        errorCode: 'invalid_session',
-      });
-    }
+    const user = this.sessions.authenticate(readBearerToken(request));
     if (user.status === 'pending_guardian' && access !== 'pending_guardian') {
       throw new ForbiddenException('The account status is pending_guardian.', {
         errorCode: 'guardian_required',

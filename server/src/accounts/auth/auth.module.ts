@@ -23,6 +23,6 @@ import { SignUpService } from './sign-up.service.js';
     SignUpService,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],
-  exports: [LoginService, SignUpService],
+  exports: [LoginService, SessionsService, SignUpService],
 })
 export class AuthModule {}

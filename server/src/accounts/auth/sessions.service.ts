@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { Injectable, UnauthorizedException } from '@nestjs/common';
 import { addDays } from 'date-fns/addDays';
 import { hashText } from '../../common/text/hash-text.js';
 import { Database } from '../../database/database.js';
@@ -37,8 +37,17 @@ export class SessionsService {
     return { ...row.user, age, status, sessionTokenHash: tokenHash };
   }
 
+  /** Throws a 401 error unless `token` belongs to a session. */
+  authenticate(token: string | undefined): AuthenticatedUser {
+    const user = token === undefined ? undefined : this.findUserByToken(token);
+    if (user) return user;
+    throw new UnauthorizedException('The bearer token is missing, unknown or expired.', {
+      errorCode: 'invalid_session',
+    });
+  }
+
   deleteCurrentSession({ sessionTokenHash }: AuthenticatedUser): void {
-    deleteSession(this.database, sessionTokenHash);
+    this.database.runTransaction(() => deleteSession(this.database, sessionTokenHash));
   }
 
   @Job({ intervalMs: 60 * 60_000 })
