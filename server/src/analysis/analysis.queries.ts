@@ -1,4 +1,5 @@
 import { and, asc, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { ConcernKey } from '../common/skin-options.js';
 import type { Database } from '../database/database.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import type { Reading } from '../skin-model/skin-model.js';
@@ -75,6 +76,36 @@ const getAnalysisQuery = definePreparedQuery((orm) =>
 /** `id` is `null` where a foreign key's analysis was deleted. */
 export function findAnalysis(database: Database, id: string | null): AnalysisRow | undefined {
   return id === null ? undefined : getAnalysisQuery(database).get({ id });
+}
+
+const getNearestConcernQuery = definePreparedQuery((orm) => {
+  const createdAt = sql.placeholder('createdAt');
+  return orm
+    .select({ concerns: analyses.concerns })
+    .from(analyses)
+    .where(
+      and(
+        eq(analyses.userId, sql.placeholder('userId')),
+        eq(analyses.modelVersion, sql.placeholder('modelVersion')),
+        sql`${analyses.concerns} ->> ${sql.placeholder('key')} is not null`,
+      ),
+    )
+    .orderBy(
+      sql`${analyses.createdAt} > ${createdAt}`,
+      sql`abs(julianday(${analyses.createdAt}) - julianday(${createdAt}))`,
+    )
+    .limit(1)
+    .prepare();
+});
+
+/** The concern `key` in the nearest analysis of the same model that measured it, earlier first. */
+export function findNearestConcern(
+  database: Database,
+  { userId, modelVersion, createdAt }: AnalysisRow,
+  key: ConcernKey,
+) {
+  const row = getNearestConcernQuery(database).get({ userId, modelVersion, createdAt, key });
+  return row?.concerns[key];
 }
 
 const getAnalysisPageQuery = definePreparedQuery((orm) =>
