@@ -4,7 +4,8 @@ import { json } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createFakeReading } from '../dev/fake-skin-model.js';
 import { analyses } from '../src/analysis/analysis.tables.js';
-import { MAX_PHOTO_BYTES, UPLOAD_BUDGET_BYTES } from '../src/analysis/photo-upload.interceptor.js';
+import { MAX_PHOTO_BYTES } from '../src/analysis/photo-upload.guard.js';
+import { UPLOAD_BUDGET_BYTES } from '../src/analysis/upload-storage.js';
 import type { SkinModel } from '../src/skin-model/skin-model.js';
 import { requestFakeAnalysis, uploadPhoto } from './support/analyses.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
@@ -46,12 +47,21 @@ async function startStalledUpload(server: TestServer, user: TestUser, bodyBytes:
   return { request, response };
 }
 
-function fillUploadBudget(server: TestServer) {
-  const uploadCount = 8;
+const PART_HEADER =
+  '--boundary\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
+const LAST_BOUNDARY = '\r\n--boundary--';
+
+/** Eight uploads that together exceed the budget, and stall before their last boundary. */
+function exceedUploadBudget(server: TestServer) {
+  const photo = Buffer.alloc(UPLOAD_BUDGET_BYTES / 7);
+  const bodyBytes = PART_HEADER.length + photo.length + LAST_BOUNDARY.length;
   return Promise.all(
-    Array.from({ length: uploadCount }, () =>
-      startStalledUpload(server, createUser(server), UPLOAD_BUDGET_BYTES / uploadCount),
-    ),
+    Array.from({ length: 8 }, async () => {
+      const upload = await startStalledUpload(server, createUser(server), bodyBytes);
+      upload.request.write(PART_HEADER);
+      await new Promise((resolve) => upload.request.write(photo, resolve));
+      return upload;
+    }),
   );
 }
 
@@ -137,24 +147,47 @@ describe('POST /analysis under load', () => {
     expect(response.headers['retry-after']).toBe('5');
   });
 
-  it('returns 503 while open uploads fill the memory budget', async () => {
+  it('accepts a photo while other uploads have sent only their headers', async () => {
     const server = await startTestServer();
-    await fillUploadBudget(server);
+    for (let index = 0; index < 20; index++) {
+      await startStalledUpload(server, createUser(server), MAX_PHOTO_BYTES);
+    }
 
     const response = await requestFakeAnalysis(createUser(server));
 
-    expect(response.body).toMatchObject({ statusCode: 503, errorCode: 'analysis_busy' });
+    expect(response.status).toBe(201);
+  });
+
+  it('accepts a photo while large uploads stall before their end', async () => {
+    const server = await startTestServer();
+    await exceedUploadBudget(server);
+
+    const response = await requestFakeAnalysis(createUser(server));
+
+    expect(response.status).toBe(201);
+  });
+
+  it('returns 503 to an upload that exceeds the memory budget', async () => {
+    const skinModel = createInterruptedModel((signal) => once(signal, 'abort'));
+    const uploads = await exceedUploadBudget(await startTestServer({ skinModel }));
+
+    for (const { request } of uploads) request.end(LAST_BOUNDARY);
+
+    const firstResponse = await Promise.race(uploads.map(({ response }) => response));
+    expect(await json(firstResponse)).toMatchObject({ errorCode: 'analysis_busy' });
   });
 
   it('releases the budget of uploads that disconnect', async () => {
     const server = await startTestServer();
-    const uploads = await fillUploadBudget(server);
+    const sendLargestPhoto = () =>
+      uploadPhoto(createUser(server), Buffer.alloc(MAX_PHOTO_BYTES)).set(
+        'x-fake-skin-result',
+        'combination',
+      );
 
-    for (const { request } of uploads) request.destroy();
+    for (const { request } of await exceedUploadBudget(server)) request.destroy();
 
-    await expect
-      .poll(async () => (await requestFakeAnalysis(createUser(server))).status, { timeout: 30_000 })
-      .toBe(201);
+    await expect.poll(async () => (await sendLargestPhoto()).status, { timeout: 30_000 }).toBe(201);
   });
 
   it('releases the budget of uploads that complete', async () => {
