@@ -20,5 +20,6 @@ import { StepLogsService } from './step-logs.service.js';
     RoutinesUserData,
     StepLogsService,
   ],
+  exports: [RoutinesService],
 })
 export class RoutinesModule {}
