@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { describe, expect, it } from 'vitest';
+import { Database } from '../src/database/database.js';
+import { signUpWithCode } from './support/clinic-codes.js';
+import { startServerOnFile } from './support/database-file.js';
+import { createTemporaryDirectory } from './support/temporary-directory.js';
+import { sendQueuedMessages, setCurrentTime } from './support/test-server.js';
+
+// Neither file may change: a failure here means that an upgrade would lose data.
+const dump = readFileSync('test/released-databases/b02e952.sql', 'utf8');
+// The time and the credentials of the dump, then the stored values in the release's own responses.
+const [release, ...responses] = readFileSync('test/released-databases/b02e952.jsonl', 'utf8')
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line));
+
+async function startUpgradedServer() {
+  const path = join(createTemporaryDirectory(), 'vico.sqlite');
+  new Sqlite(path).exec(dump).close();
+  setCurrentTime(release.time);
+  return startServerOnFile(path);
+}
+
+/** The export's lists have no defined order. */
+function sortListsById(body: object) {
+  return JSON.parse(JSON.stringify(body), (_key, value) =>
+    Array.isArray(value) && value[0]?.id ? value.sort((a, b) => a.id.localeCompare(b.id)) : value,
+  );
+}
+
+function listSchemaObjects({ connection }: Database) {
+  return connection.prepare('select type, name, sql from sqlite_schema order by name').all();
+}
+
+describe('a database that b02e952 wrote', () => {
+  it.each(responses)(
+    'returns what the release returned for $path of $account',
+    async ({ account, path, body }) => {
+      const server = await startUpgradedServer();
+
+      const response = await server.http
+        .get(path)
+        .auth(release.tokens[account], { type: 'bearer' });
+
+      expect(sortListsById(response.body)).toMatchObject(sortListsById(body));
+    },
+  );
+
+  it('keeps every row', async () => {
+    const { database } = await startUpgradedServer();
+    const releasedConnection = new Sqlite(':memory:').exec(dump);
+    const tableNames = releasedConnection
+      .prepare("select name from sqlite_schema where type = 'table'")
+      .pluck()
+      .all();
+
+    for (const name of tableNames) {
+      const countRows = (connection) =>
+        connection.prepare(`select count(*) from ${name}`).pluck().get();
+      expect(countRows(releasedConnection), name).toBeGreaterThan(0);
+      expect(countRows(database.connection), name).toBeGreaterThanOrEqual(
+        countRows(releasedConnection),
+      );
+    }
+  });
+
+  it('gets the schema of a new database', async () => {
+    const { database } = await startUpgradedServer();
+
+    expect(listSchemaObjects(database)).toEqual(listSchemaObjects(new Database(':memory:')));
+  });
+
+  it('violates no foreign key', async () => {
+    const { database } = await startUpgradedServer();
+
+    expect(database.connection.pragma('foreign_key_check')).toEqual([]);
+  });
+
+  it('accepts a stored password', async () => {
+    const server = await startUpgradedServer();
+
+    const credentials = { phone: '+5581990000101', password: release.password };
+    const response = await server.http.post('/auth/login').send(credentials);
+
+    expect(response.status).toBe(200);
+  });
+
+  it('completes a sign-up that awaits its SMS code', async () => {
+    const server = await startUpgradedServer();
+
+    const response = await server.http.post('/auth/verify').send(release.pendingSignUp);
+
+    expect(response.body.user).toMatchObject({ phone: '+5531990000108', birthDate: '2000-05-05' });
+  });
+
+  it('accepts an unused clinic code', async () => {
+    const server = await startUpgradedServer();
+
+    const response = await signUpWithCode(server, release.clinicCode);
+
+    expect(response.body.user).toMatchObject({ phone: '+5521990000107' });
+  });
+
+  it('sends a queued SMS', async () => {
+    const server = await startUpgradedServer();
+
+    expect(await sendQueuedMessages(server)).toContainEqual({
+      to: '+5581990000101',
+      text: expect.stringContaining('sua consulta foi cancelada'),
+    });
+  });
+});
