@@ -5,7 +5,6 @@ import {
 } from '../dev/sample-catalog/generate-sample-catalog.js';
 import { createEligibilityFilter } from '../src/catalog/eligibility.js';
 import { ACTIVES_BY_CONCERN } from '../src/catalog/ingredients/actives.js';
-import { matchIngredient } from '../src/catalog/ingredients/match-ingredient.js';
 import { PRODUCT_CATEGORIES } from '../src/catalog/product-options.js';
 import { SENSITIVITIES } from '../src/common/profile-options.js';
 import { SKIN_TYPES } from '../src/common/skin-options.js';
@@ -33,8 +32,7 @@ describe('the sample catalogue', () => {
   });
 
   it('lists an active for each concern that a product claims', () => {
-    const unsupported = products.filter(({ concerns, ingredients }) => {
-      const actives = ingredients.flatMap((name) => matchIngredient(name).actives);
+    const unsupported = products.filter(({ concerns, actives }) => {
       return !concerns.every((concern) =>
         ACTIVES_BY_CONCERN[concern].some((active) => actives.includes(active)),
       );

@@ -10,7 +10,12 @@ const NON_PERSONAL_TABLES = [
   '__drizzle_migrations',
   'catalog_revisions',
   'offers',
+  'price_changes',
+  'product_documents',
+  'product_filters',
+  'product_search',
   'products',
+  'search_words',
   'stores',
 ];
 

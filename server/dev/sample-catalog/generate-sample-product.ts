@@ -102,6 +102,7 @@ export function generateSampleProduct(index: number): SampleProduct {
       minTone,
       maxTone,
       ingredients,
+      isIngredientListComplete: null,
       keyIngredients: Object.keys(formula.keyIngredients),
       texture: formula.texture,
       spf: formula.spf ?? null,

@@ -2,13 +2,16 @@ import { Module } from '@nestjs/common';
 import { UsersModule } from '../accounts/users/users.module.js';
 import { AnalysisModule } from '../analysis/analysis.module.js';
 import { CatalogService } from './catalog.service.js';
+import { FavoritesController } from './favorites/favorites.controller.js';
+import { FavoritesService } from './favorites/favorites.service.js';
+import { FavoritesUserData } from './favorites/favorites.user-data.js';
 import { ProductsController } from './products.controller.js';
 import { ProductsService } from './products.service.js';
 
 @Module({
   imports: [AnalysisModule, UsersModule],
-  controllers: [ProductsController],
-  providers: [CatalogService, ProductsService],
+  controllers: [FavoritesController, ProductsController],
+  providers: [CatalogService, FavoritesService, FavoritesUserData, ProductsService],
   exports: [CatalogService],
 })
 export class CatalogModule {}

@@ -1,11 +1,11 @@
-import { and, asc, count, eq, getTableColumns, isNull, min, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 import { normalizeText } from '../common/text/normalize-text.js';
 import type { Database } from '../database/database.js';
 import { prepareUpsert } from '../database/prepare-upsert.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
-import type { PricedProductRow } from './catalog-product.js';
 import {
   catalogRevisions,
+  type OfferKey,
   type OfferRow,
   offers,
   type ProductRow,
@@ -14,32 +14,22 @@ import {
   stores,
 } from './catalog.tables.js';
 
-/** Ordered by id. A retired product counts as having no offers. */
-function listPricedProducts({ orm }: Database, condition: SQL): PricedProductRow[] {
-  return orm
-    .select({
-      ...getTableColumns(products),
-      lowestPriceCents: min(offers.priceCents),
-      offerCount: count(offers.storeId),
-    })
+export function listProductRows({ orm }: Database): ProductRow[] {
+  return orm.select().from(products).all();
+}
+
+const getProductByIdQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
     .from(products)
-    .leftJoin(offers, and(eq(offers.productId, products.id), isNull(products.retiredAt)))
-    .where(condition)
-    .groupBy(products.id)
-    .orderBy(products.id)
-    .all();
-}
+    .where(eq(products.id, sql.placeholder('productId')))
+    .prepare(),
+);
 
-/** The products that are not retired, ordered by id. */
-export function listActiveProducts(database: Database): PricedProductRow[] {
-  return listPricedProducts(database, isNull(products.retiredAt));
-}
-
-export function findPricedProduct(
-  database: Database,
-  productId: string,
-): PricedProductRow | undefined {
-  return listPricedProducts(database, eq(products.id, productId))[0];
+export function getProductRow(database: Database, productId: string): ProductRow {
+  const row = getProductByIdQuery(database).get({ productId });
+  if (!row) throw new Error(`No product has the id ${productId}.`);
+  return row;
 }
 
 const getProductBySkuQuery = definePreparedQuery((orm) =>
@@ -58,14 +48,6 @@ export function prepareProductUpsert(database: Database) {
   return prepareUpsert(database, products, [products.id]);
 }
 
-export function updateProduct(
-  { orm }: Database,
-  productId: string,
-  columns: Partial<ProductRow>,
-): void {
-  orm.update(products).set(columns).where(eq(products.id, productId)).run();
-}
-
 const getProductOffersQuery = definePreparedQuery((orm) =>
   orm
     .select({
@@ -77,47 +59,42 @@ const getProductOffersQuery = definePreparedQuery((orm) =>
     })
     .from(offers)
     .innerJoin(stores, eq(stores.id, offers.storeId))
-    .where(eq(offers.productId, sql.placeholder('productId')))
+    .innerJoin(products, eq(products.id, offers.productId))
+    .where(and(eq(offers.productId, sql.placeholder('productId')), isNull(products.retiredAt)))
     .orderBy(asc(offers.priceCents), asc(stores.name))
     .prepare(),
 );
 
-/** Cheapest first. */
+/** Cheapest first. A retired product has none. */
 export function listOffers(database: Database, productId: string) {
   return getProductOffersQuery(database).all({ productId });
 }
 
-type OfferKey = Pick<OfferRow, 'productId' | 'storeId'>;
+const isOffer = and(
+  eq(offers.productId, sql.placeholder('productId')),
+  eq(offers.storeId, sql.placeholder('storeId')),
+);
 
 const getOfferQuery = definePreparedQuery((orm) =>
-  orm
-    .select()
-    .from(offers)
-    .where(
-      and(
-        eq(offers.productId, sql.placeholder('productId')),
-        eq(offers.storeId, sql.placeholder('storeId')),
-      ),
-    )
-    .prepare(),
+  orm.select().from(offers).where(isOffer).prepare(),
 );
 
 export function findOffer(database: Database, key: OfferKey): OfferRow | undefined {
   return getOfferQuery(database).get(key);
 }
 
-export function hasStoreOffers({ orm }: Database, storeId: string): boolean {
-  return orm.select().from(offers).where(eq(offers.storeId, storeId)).get() !== undefined;
+export function listStoreOffers({ orm }: Database, storeId: string): OfferRow[] {
+  return orm.select().from(offers).where(eq(offers.storeId, storeId)).all();
 }
 
 export function prepareOfferUpsert(database: Database) {
   return prepareUpsert(database, offers, [offers.productId, offers.storeId]);
 }
 
-/** Returns whether the offer existed. */
-export function deleteOffer({ orm }: Database, { productId, storeId }: OfferKey): boolean {
-  const matchesKey = and(eq(offers.productId, productId), eq(offers.storeId, storeId));
-  return orm.delete(offers).where(matchesKey).run().changes > 0;
+const getOfferDeletion = definePreparedQuery((orm) => orm.delete(offers).where(isOffer).prepare());
+
+export function deleteOffer(database: Database, key: OfferKey): void {
+  getOfferDeletion(database).run(key);
 }
 
 const getRevisionQuery = definePreparedQuery((orm) =>
@@ -138,9 +115,6 @@ export function prepareStoreUpsert(database: Database) {
   return prepareUpsert(database, stores, [stores.id]);
 }
 
-/** Returns the number of offers deleted with the store. */
-export function deleteStore({ orm }: Database, storeId: string): number {
-  const { changes } = orm.delete(offers).where(eq(offers.storeId, storeId)).run();
+export function deleteStore({ orm }: Database, storeId: string): void {
   orm.delete(stores).where(eq(stores.id, storeId)).run();
-  return changes;
 }

@@ -1,38 +1,101 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
+import { isPast } from 'date-fns/isPast';
+import { getServerDate } from '../common/dates/server-date.js';
+import type { ConcernKey } from '../common/skin-options.js';
 import { Database } from '../database/database.js';
-import { type CatalogProduct, createProductMapper } from './catalog-product.js';
-import { findPricedProduct, getCatalogRevision, listActiveProducts } from './catalog.queries.js';
+import type { CatalogProduct } from './catalog-product.js';
+import { reindexProducts } from './catalog-writes.js';
+import { listOffers } from './catalog.queries.js';
+import type { EligibilityCriteria } from './eligibility.js';
+import { getStaleAt } from './prices/offer-staleness.js';
+import { listPriceChanges } from './prices/price-changes.queries.js';
+import { getPriceDrop } from './prices/price-history.js';
+import type { Offer, PriceDrop } from './prices/price.schema.js';
+import { toEligibilityFilter } from './product-index/product-filter.js';
+import { findCatalogProduct } from './product-index/product-index.queries.js';
+import {
+  countProducts,
+  type ProductSelection,
+  selectProducts,
+} from './product-index/product-selection.queries.js';
+import type { ProductCategory } from './product-options.js';
+import { interpretQuery } from './search/interpret-query.js';
 
-interface CatalogSnapshot {
-  revision: number;
-  /** The products that are not retired, ordered by id. */
-  products: readonly CatalogProduct[];
-  productsById: ReadonlyMap<string, CatalogProduct>;
+export interface EligibleProductFilter {
+  category: ProductCategory;
+  /** Any of these. */
+  concerns?: readonly ConcernKey[];
+  maxPriceCents?: number;
+  /** Search text, as in `GET /products`. */
+  query?: string;
 }
 
-/** Holds the catalogue in memory, and reloads it when its revision in the database changes. */
+/** The catalogue as other features read it. Every call reads the database, so none is outdated. */
 @Injectable()
-export class CatalogService {
-  private snapshot: CatalogSnapshot | undefined;
-
+export class CatalogService implements OnModuleInit {
   constructor(private readonly database: Database) {}
 
-  getSnapshot(): CatalogSnapshot {
-    // Read before the products: a write between the two reads then causes one more reload.
-    const revision = getCatalogRevision(this.database);
-    if (this.snapshot?.revision !== revision) {
-      const activeProducts = listActiveProducts(this.database).map(createProductMapper());
-      const productsById = new Map(activeProducts.map((product) => [product.id, product]));
-      this.snapshot = { revision, products: activeProducts, productsById };
-    }
-    return this.snapshot;
+  /** A release can change how ingredients are read, so no request may precede this. */
+  async onModuleInit(): Promise<void> {
+    await this.database.runWhenWritable(() => reindexProducts(this.database));
+  }
+
+  getSnapshot(): { products: CatalogProduct[] } {
+    const rows = selectProducts(this.database, { filters: [] }, { sort: 'relevance' });
+    return { products: rows.map(({ product }) => product) };
   }
 
   /** Also finds a retired product. */
   findProduct(productId: string): CatalogProduct | undefined {
-    const activeProduct = this.getSnapshot().productsById.get(productId);
-    if (activeProduct) return activeProduct;
-    const row = findPricedProduct(this.database, productId);
-    return row && createProductMapper()(row);
+    return findCatalogProduct(this.database, productId);
+  }
+
+  getProduct(productId: string): CatalogProduct {
+    const product = this.findProduct(productId);
+    if (!product) throw new NotFoundException(`No product has the id ${productId}.`);
+    return product;
+  }
+
+  /** In a stable order, with the closest matches of `filter.query` first. */
+  listEligibleProducts(
+    criteria: EligibilityCriteria,
+    filter: EligibleProductFilter,
+  ): CatalogProduct[] {
+    const selection = this.createSelection(criteria, filter);
+    const rows = selectProducts(this.database, selection, { sort: 'relevance' });
+    return rows.map(({ product }) => product);
+  }
+
+  hasEligibleProduct(criteria: EligibilityCriteria, filter: EligibleProductFilter): boolean {
+    return countProducts(this.database, this.createSelection(criteria, filter)) > 0;
+  }
+
+  /** Cheapest first. No response gets a store link from anywhere else. */
+  listOffers(productId: string): Offer[] {
+    return listOffers(this.database, productId).map((offer) => {
+      const staleAt = getStaleAt(offer.checkedAt);
+      return { ...offer, currency: 'BRL', staleAt, isStale: isPast(staleAt) };
+    });
+  }
+
+  findPriceDrop(productId: string): PriceDrop | null {
+    if (!this.findProduct(productId)?.offerCount) return null;
+    const today = getServerDate();
+    return getPriceDrop(listPriceChanges(this.database, productId, today), today);
+  }
+
+  private createSelection(
+    criteria: EligibilityCriteria,
+    { category, query, ...filter }: EligibleProductFilter,
+  ): ProductSelection {
+    const search = query ? interpretQuery(this.database, query) : undefined;
+    return {
+      match: search?.match,
+      filters: [
+        { categories: [category], ...filter },
+        toEligibilityFilter(criteria),
+        ...(search?.filters ?? []),
+      ],
+    };
   }
 }

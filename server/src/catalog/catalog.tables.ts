@@ -13,8 +13,10 @@ export const products = sqliteTable('products', {
   concerns: text({ mode: 'json' }).$type<ConcernKey[]>().notNull(),
   minTone: integer().notNull(),
   maxTone: integer().notNull(),
-  /** As on the label. Empty when the full list is unknown. */
+  /** The imported cell, split into names. `isFullList` decides whether it is the label's list. */
   ingredients: text({ mode: 'json' }).$type<string[]>().notNull(),
+  /** The operator's word on `ingredients`, if given. */
+  isIngredientListComplete: integer({ mode: 'boolean' }),
   keyIngredients: text({ mode: 'json' }).$type<string[]>().notNull(),
   texture: text({ enum: PRODUCT_TEXTURES }),
   spf: integer(),
@@ -52,8 +54,8 @@ export const offers = sqliteTable(
 );
 
 /**
- * At most one row. Triggers increment `revision` on every write to `products` or `offers`, so that
- * a running server detects a change by another process.
+ * At most one row. Triggers increment `revision` on every write to the tables above, so that a
+ * result computed from them can be recognised as outdated.
  */
 export const catalogRevisions = sqliteTable('catalog_revisions', {
   id: integer().primaryKey(),
@@ -63,3 +65,4 @@ export const catalogRevisions = sqliteTable('catalog_revisions', {
 export type ProductRow = typeof products.$inferSelect;
 export type StoreRow = typeof stores.$inferSelect;
 export type OfferRow = typeof offers.$inferSelect;
+export type OfferKey = Pick<OfferRow, 'productId' | 'storeId'>;

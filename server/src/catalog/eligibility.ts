@@ -34,13 +34,16 @@ export interface EligibilityCriteria {
   age: number;
 }
 
-interface Exclusion {
-  cause: (typeof EXCLUSION_CAUSES)[number];
+export interface ExcludedGroup {
   group: IngredientGroup;
   isLeaveOnOnly?: boolean;
 }
 
-const PREGNANCY_EXCLUSIONS: Exclusion[] = [
+interface Exclusion extends ExcludedGroup {
+  cause: (typeof EXCLUSION_CAUSES)[number];
+}
+
+export const PREGNANCY_EXCLUSIONS: Exclusion[] = [
   { cause: 'pregnancy', group: 'retinoids' },
   { cause: 'pregnancy', group: 'arbutin' },
   { cause: 'pregnancy', group: 'salicylic_acid', isLeaveOnOnly: true },
@@ -66,7 +69,10 @@ export function getExclusions(criteria: EligibilityCriteria): Exclusion[] {
   ];
 }
 
-export function violatesExclusion(product: CatalogProduct, exclusion: Exclusion): boolean {
+export function violatesExclusion(
+  product: Pick<CatalogProduct, 'isLeaveOn' | 'ingredientGroups'>,
+  exclusion: Exclusion,
+): boolean {
   if (exclusion.isLeaveOnOnly && !product.isLeaveOn) return false;
   return product.ingredientGroups.includes(exclusion.group);
 }
@@ -83,7 +89,7 @@ function createMismatchTests(criteria: EligibilityCriteria): Record<MismatchReas
     tone: (product) => tone !== null && (tone < product.minTone || tone > product.maxTone),
     no_offer: (product) => product.lowestPriceCents === null,
     budget: (product) => (product.lowestPriceCents ?? 0) > budgetLimitCents,
-    no_ingredient_list: (product) => exclusions.length > 0 && product.ingredients.length === 0,
+    no_ingredient_list: (product) => exclusions.length > 0 && !product.hasFullIngredientList,
     excluded_ingredient: (product) =>
       exclusions.some((exclusion) => violatesExclusion(product, exclusion)),
   };

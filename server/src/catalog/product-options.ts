@@ -10,6 +10,9 @@ export const PRODUCT_CATEGORIES = [
 ] as const;
 export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
 
+/** The categories that exist to address a concern. */
+export const CARE_CATEGORIES: readonly ProductCategory[] = ['serum', 'treatment', 'eye'];
+
 export const PRODUCT_TEXTURES = [
   'gel',
   'gel_cream',

@@ -1,13 +1,15 @@
 import { normalizeText } from '../common/text/normalize-text.js';
 import type { Database } from '../database/database.js';
+import { deleteOffers, saveProducts } from './catalog-writes.js';
 import {
-  deleteOffer,
   deleteStore,
+  findOffer,
   findProductBySku,
   getStoresByName,
-  updateProduct,
+  listStoreOffers,
 } from './catalog.queries.js';
 import type { ProductRow, StoreRow } from './catalog.tables.js';
+import { createIndexEntry } from './product-index/index-entry.js';
 
 function getProduct(database: Database, sku: string): ProductRow {
   const product = findProductBySku(database, sku.trim().toUpperCase());
@@ -28,23 +30,30 @@ export function setProductsRetired(
   isRetired: boolean,
 ): ProductRow[] {
   const retiredAt = isRetired ? new Date().toISOString() : null;
-  return database.runTransaction(() =>
-    skus.map((sku) => {
-      const product = getProduct(database, sku);
-      updateProduct(database, product.id, { retiredAt });
-      return product;
-    }),
-  );
+  return database.runTransaction(() => {
+    const rows = skus.map((sku) => ({ ...getProduct(database, sku), retiredAt }));
+    saveProducts(database, rows.map(createIndexEntry));
+    return rows;
+  });
 }
 
 export function retireOffer(database: Database, sku: string, storeName: string): void {
-  const product = getProduct(database, sku);
-  const store = getStore(database, storeName);
-  if (deleteOffer(database, { productId: product.id, storeId: store.id })) return;
-  throw new Error(`${store.name} has no offer for the sku ${product.sku}.`);
+  database.runTransaction(() => {
+    const product = getProduct(database, sku);
+    const store = getStore(database, storeName);
+    const offer = findOffer(database, { productId: product.id, storeId: store.id });
+    if (!offer) throw new Error(`${store.name} has no offer for the sku ${product.sku}.`);
+    deleteOffers(database, [offer]);
+  });
 }
 
 /** Returns the number of offers deleted with the store. */
 export function retireStore(database: Database, storeName: string): number {
-  return database.runTransaction(() => deleteStore(database, getStore(database, storeName).id));
+  return database.runTransaction(() => {
+    const store = getStore(database, storeName);
+    const storeOffers = listStoreOffers(database, store.id);
+    deleteOffers(database, storeOffers);
+    deleteStore(database, store.id);
+    return storeOffers.length;
+  });
 }

@@ -1,18 +1,18 @@
 import { getAgeAndProfile } from '../accounts/users/users.queries.js';
 import { findLatestAnalysis } from '../analysis/analysis.queries.js';
 import type { AnalysisRow } from '../analysis/analysis.tables.js';
-import { getTopConcerns } from '../analysis/concerns.js';
+import { type ConcernChoices, rankConcerns } from '../analysis/rank-concerns.js';
 import { getSkinTraits } from '../analysis/skin-traits.js';
 import type { Climate } from '../common/profile-options.js';
 import type { ConcernKey, TraitSource } from '../common/skin-options.js';
 import type { Database } from '../database/database.js';
 import type { EligibilityCriteria } from './eligibility.js';
 
-export interface SkinContext extends EligibilityCriteria {
+export interface SkinContext extends EligibilityCriteria, ConcernChoices {
   /** The latest analysis. */
   analysis: AnalysisRow | null;
   skinTypeSource: TraitSource | null;
-  /** Most intense first. */
+  /** The goals, then the concerns of the analysis that the user did not reject. */
   topConcerns: ConcernKey[];
   climate: Climate | null;
 }
@@ -25,7 +25,9 @@ export function getSkinContext(database: Database, userId: string): SkinContext 
     analysis,
     age,
     ...getSkinTraits(database, userId, profile),
-    topConcerns: analysis ? getTopConcerns(analysis).map((concern) => concern.key) : [],
+    topConcerns: rankConcerns(analysis, profile).map((concern) => concern.key),
+    goals: profile?.goals ?? [],
+    concernAnswers: profile?.concernAnswers ?? {},
     budget: profile?.budget ?? 'high',
     climate: profile?.climate ?? null,
     sensitivities: profile?.sensitivities ?? [],

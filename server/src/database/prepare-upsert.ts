@@ -1,7 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database.js';
+
+/** Drizzle encodes a placeholder's `null` like any value, which stores a boolean as 0. */
+function createPlaceholder(name: string, column: SQLiteColumn): SQL {
+  const mapToDriverValue = (value: unknown) =>
+    value === null ? null : column.mapToDriverValue(value);
+  return sql`${sql.param(sql.placeholder(name), { mapToDriverValue })}`;
+}
+
+/** A placeholder for each column of `table`, named after it. */
+export function createPlaceholders<Table extends SQLiteTable>(table: Table) {
+  const entries = Object.entries(getTableColumns(table)).map(([name, column]) => [
+    name,
+    createPlaceholder(name, column),
+  ]);
+  return Object.fromEntries(entries) as Record<keyof Table['$inferSelect'], SQL>;
+}
 
 /**
  * Returns a function that writes a whole row unless it equals `storedRow`. Building a query for
@@ -12,16 +28,14 @@ export function prepareUpsert<Table extends SQLiteTable>(
   table: Table,
   keyColumns: SQLiteColumn[],
 ) {
-  const placeholders = Object.fromEntries(
-    Object.keys(getTableColumns(table)).map((name) => [name, sql.placeholder(name)]),
-  );
+  const placeholders = createPlaceholders(table);
   const statement = orm
     .insert(table)
     .values(placeholders as SQLiteInsertValue<Table>)
     .onConflictDoUpdate({ target: keyColumns, set: placeholders as Partial<Table['$inferInsert']> })
     .prepare();
 
-  return (row: Table['$inferSelect'], storedRow: Table['$inferSelect'] | undefined) => {
+  return (row: Table['$inferSelect'], storedRow?: Table['$inferSelect']) => {
     if (isDeepStrictEqual(row, storedRow)) return 'unchanged';
     statement.run(row);
     return storedRow ? 'updated' : 'created';

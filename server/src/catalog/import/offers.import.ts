@@ -9,6 +9,7 @@ import {
   getStoresByName,
   prepareOfferUpsert,
 } from '../catalog.queries.js';
+import { createOfferChange, saveOffers } from '../catalog-writes.js';
 import { httpsUrlCell, skuCell, storeNameCell } from './catalog-cells.js';
 import { parseCheckDate } from './parse-check-date.js';
 import { parsePriceCents } from './parse-price.js';
@@ -58,7 +59,9 @@ export const offersImport: CsvImport<OfferImportRow> = {
         url: row.url,
         checkedAt: row.checked_at ?? importedAt,
       };
-      return upsertOffer(offer, findOffer(database, key));
+      const stored = findOffer(database, key);
+      saveOffers(database, [createOfferChange(offer, stored)]);
+      return upsertOffer(offer, stored);
     };
   },
 };

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
 import { findProductBySku, prepareProductUpsert } from '../catalog.queries.js';
+import { saveProducts } from '../catalog-writes.js';
+import { createIndexEntry } from '../product-index/index-entry.js';
 import type { ProductRow } from '../catalog.tables.js';
 import { type ProductImportRow, productRowSchema } from './product-row.schema.js';
 
@@ -29,6 +31,7 @@ function mergeProduct(row: ProductImportRow, stored: ProductRow | undefined): Pr
     category: row.category,
     skinTypes: row.skin_types,
     ingredients: row.ingredients ?? [],
+    isIngredientListComplete: null,
     concerns: mergeCell(row.concerns, stored?.concerns, []),
     minTone: mergeCell(row.min_tone, stored?.minTone, 1),
     maxTone: mergeCell(row.max_tone, stored?.maxTone, 6),
@@ -59,7 +62,9 @@ export const productsImport: CsvImport<ProductImportRow> = {
           `min_tone ${product.minTone} exceeds max_tone ${product.maxTone}.`,
         );
       }
-      return upsertProduct(product, stored);
+      const outcome = upsertProduct(product, stored);
+      saveProducts(database, [createIndexEntry(product)]);
+      return outcome;
     };
   },
 };

@@ -4,7 +4,7 @@ import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser, type CellResult } from '../../csv/cell-schemas.js';
 import { CellError } from '../../csv/csv-errors.js';
 import type { CsvImport } from '../../csv/run-csv-import.js';
-import { getStoresByName, hasStoreOffers, prepareStoreUpsert } from '../catalog.queries.js';
+import { getStoresByName, listStoreOffers, prepareStoreUpsert } from '../catalog.queries.js';
 import { storeNameCell } from './catalog-cells.js';
 import { getStoreHost } from './store-host.js';
 
@@ -34,7 +34,7 @@ export const storesImport: CsvImport<StoreImportRow> = {
 
     return ({ store: name, host }) => {
       const stored = storesByName.get(normalizeText(name));
-      if (stored && stored.host !== host && hasStoreOffers(database, stored.id)) {
+      if (stored && stored.host !== host && listStoreOffers(database, stored.id).length > 0) {
         throw new CellError(
           'host',
           `${stored.name} has offers on ${stored.host}. Run retire-store before changing its host.`,

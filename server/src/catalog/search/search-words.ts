@@ -1,76 +1,46 @@
 import { normalizeText } from '../../common/text/normalize-text.js';
-import type { Active } from '../ingredients/actives.js';
-import type { ProductCategory } from '../product-options.js';
 
-const STOP_WORDS = new Set([
-  'a',
-  'o',
-  'e',
-  'de',
-  'da',
-  'do',
-  'em',
-  'com',
-  'para',
-  'and',
-  'for',
-  'with',
-]);
+/** Portuguese and English plurals. Products and queries pass through the same rules. */
+const PLURAL_RULES: [RegExp, string][] = [
+  [/(?<=..)oes$/, 'ao'],
+  [/(?<=..)ais$/, 'al'],
+  [/eis$/, 'el'],
+  [/(?<=..[ao]r|..z)es$/, ''],
+  [/(?<=..)uns$/, 'um'],
+  [/(?<=..[^siu\d])s$/, ''],
+];
 
-export const CATEGORY_SEARCH_TEXT: Record<ProductCategory, string> = {
-  cleanser: 'limpeza limpador sabonete cleanser',
-  toner: 'tônico toner',
-  serum: 'sérum',
-  treatment: 'cuidado específico targeted care',
-  eye: 'área olhos eye',
-  moisturizer: 'hidratante hidratação moisturizer moisturiser',
-  sunscreen: 'protetor proteção filtro solar fps spf sunscreen',
-};
-
-/** Lets "niacinamida" find a product whose label lists only "Niacinamide", and the reverse. */
-export const ACTIVE_SEARCH_TEXT: Record<Active, string> = {
-  retinol: 'retinol retinoide',
-  salicylic_acid: 'ácido salicílico salicylic acid',
-  glycolic_acid: 'ácido glicólico glycolic acid',
-  mandelic_acid: 'ácido mandélico mandelic acid',
-  azelaic_acid: 'ácido azelaico azelaic acid',
-  vitamin_c: 'vitamina c ácido ascórbico',
-  niacinamide: 'niacinamida niacinamide',
-  tranexamic_acid: 'ácido tranexâmico tranexamic acid',
-  kojic_acid: 'ácido kójico kojic acid',
-  arbutin: 'arbutina',
-  peptides: 'peptídeos peptides',
-  bakuchiol: 'bakuchiol',
-  caffeine: 'cafeína caffeine',
-  centella: 'centella asiática cica',
-  ceramides: 'ceramidas ceramides',
-  hyaluronic_acid: 'ácido hialurônico hyaluronic acid',
-  panthenol: 'pantenol panthenol',
-  zinc_pca: 'zinco pca',
-  squalane: 'esqualano squalane',
-  shea_butter: 'manteiga karité shea butter',
-  aloe: 'aloe vera babosa',
-  allantoin: 'alantoína allantoin',
-  zinc_oxide: 'óxido zinco zinc oxide',
-  iron_oxides: 'óxidos ferro iron oxides',
-  vitamin_e: 'vitamina e',
-  lactic_acid: 'ácido lático lactic acid',
-  glycerin: 'glicerina glycerin',
-};
-
-/** Punctuation only separates words, so no character of a query is an operator. */
-export function splitSearchWords(text: string): string[] {
-  const joinedText = normalizeText(text)
-    .replace(/['’]/g, '')
-    // As a prefix, the "c" of "vitamina C" would match any word that starts with it.
-    .replace(/\bvit(?:amina?)?\.? ([a-ek]\d{0,2})\b/g, 'vitamina$1')
-    .replace(/\b(fps|spf)(?=\d)/g, '$1 ');
-  return joinedText.match(/[\p{L}\d]+/gu) ?? [];
+/** Punctuation only separates words, so no character of a query is an operator. "FPS50" is two. */
+export function splitWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFKC')
+      .replace(/['’]/g, '')
+      .match(/\p{L}+|\d+/gu) ?? []
+  );
 }
 
-/** The distinct words that a product must match. Stop words count only when nothing else is typed. */
-export function getQueryWords(query: string): string[] {
-  const words = [...new Set(splitSearchWords(query))];
-  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
-  return significantWords.length > 0 ? significantWords : words;
+/** The form in which a word is indexed and searched: lower case, unaccented and singular. */
+export function toStem(word: string): string {
+  const normalizedWord = normalizeText(word).replace(/[^\p{L}\d]/gu, '');
+  const rule = PLURAL_RULES.find(([pattern]) => pattern.test(normalizedWord));
+  return rule ? normalizedWord.replace(...rule) : normalizedWord;
+}
+
+export const splitStems = (text: string) => splitWords(text).map(toStem);
+
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** The stems of `word` with two letters swapped, or with one letter added, removed or replaced. */
+export function listSingleEdits(word: string): string[] {
+  const text = normalizeText(word);
+  const edits = Array.from({ length: text.length + 1 }, (_, index) => {
+    const [head, tail] = [text.slice(0, index), text.slice(index)];
+    return [
+      head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
+      head + tail.slice(1),
+      ...ALPHABET.flatMap((letter) => [head + letter + tail, head + letter + tail.slice(1)]),
+    ];
+  });
+  return [...new Set(edits.flat().map(toStem))];
 }

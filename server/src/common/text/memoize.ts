@@ -1,9 +1,12 @@
-/** Caches `compute` by its text argument, for as long as the returned function is referenced. */
+const MAX_ENTRY_COUNT = 20_000;
+
+/** Caches `compute` by its text argument. The cache is emptied when full, so any text may be passed. */
 export function memoize<Result extends object>(compute: (text: string) => Result) {
   const results = new Map<string, Result>();
   return (text: string): Result => {
     const cachedResult = results.get(text);
     if (cachedResult) return cachedResult;
+    if (results.size >= MAX_ENTRY_COUNT) results.clear();
     const result = compute(text);
     results.set(text, result);
     return result;

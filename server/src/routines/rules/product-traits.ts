@@ -59,7 +59,7 @@ export function isGentleProduct(product: CatalogProduct): boolean {
     product.category === 'serum' && findConcernActive(product, 'dehydration') !== undefined;
   return (
     (product.category === 'toner' || isHydratingSerum) &&
-    product.ingredients.length > 0 &&
+    product.hasFullIngredientList &&
     !product.ingredientGroups.includes('drying_alcohol') &&
     !hasStrongActive(product) &&
     findConcernActive(product, 'acne') === undefined
