@@ -1,6 +1,6 @@
 import { professionals } from '../../src/booking/professionals/professionals.tables.js';
 import { insertSlot } from '../../src/booking/slots/slots.queries.js';
-import type { SlotRow } from '../../src/booking/slots/slots.tables.js';
+import type { NewSlotRow } from '../../src/booking/slots/slots.tables.js';
 import type { Database } from '../../src/database/database.js';
 import type { SampleProfessional } from './sample-professionals.js';
 
@@ -9,7 +9,7 @@ const ROWS_PER_INSERT = 1000;
 export function insertProfessionals(
   database: Database,
   rows: SampleProfessional[],
-  slotRows: SlotRow[],
+  slotRows: NewSlotRow[],
 ) {
   for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) {
     database.orm

@@ -5,11 +5,12 @@ import {
   requiresRqe,
   type Specialty,
 } from '../../src/booking/professionals/specialties.js';
-import type { SlotRow } from '../../src/booking/slots/slots.tables.js';
+import type { NewSlotRow } from '../../src/booking/slots/slots.tables.js';
 import { getCity } from '../../src/cities/cities.js';
 import { addDaysToDate } from '../../src/common/dates/calendar-date.js';
 import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import { SeededRandom } from '../seeded-random.js';
+import { createSamplePractice } from './sample-practices.js';
 
 export type SampleProfessional = NewProfessional & { id: string };
 
@@ -50,6 +51,7 @@ function createName(random: SeededRandom, specialty: Specialty): string {
 /** Fictitious professionals, spread evenly over the ten cities. */
 export function createSampleProfessionals(count: number): SampleProfessional[] {
   const random = new SeededRandom('professionals');
+  const practiceRandom = new SeededRandom('practices');
   const cities = Object.entries(AREAS_BY_CITY).map(([name, areas]) => ({
     ...getCity(name),
     areas,
@@ -72,13 +74,17 @@ export function createSampleProfessionals(count: number): SampleProfessional[] {
         // West of the centre only, which keeps the coastal cities' pins on land.
         lng: city.lng - random.getFloat() * SPREAD_DEGREES,
         timeZone: city.timeZone,
+        ...createSamplePractice(practiceRandom, specialty, city.name),
       };
     }),
   );
 }
 
 /** 30-minute slots on `dayCount` of the next 21 days, starting tomorrow at the earliest. */
-export function createSampleSlots(professional: SampleProfessional, dayCount: number): SlotRow[] {
+export function createSampleSlots(
+  professional: SampleProfessional,
+  dayCount: number,
+): NewSlotRow[] {
   const random = new SeededRandom(professional.phone);
   const today = toLocalTime(new Date(), professional.timeZone).localDate;
   const dates = Array.from({ length: 21 }, (_, index) => addDaysToDate(today, index + 1));

@@ -8,7 +8,10 @@ import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
 import type { Database } from '../../src/database/database.js';
 import type { SampleProfessional } from './sample-professionals.js';
 
-type Details = Pick<typeof appointments.$inferInsert, 'status' | 'note' | 'sharedAnalysisId'>;
+type Details = Pick<
+  typeof appointments.$inferInsert,
+  'status' | 'note' | 'sharedAnalysisId' | 'sharesContext' | 'remindAt'
+>;
 
 /** 13:00, when the sample slots leave every agenda empty. */
 const APPOINTMENT_MINUTE_OF_DAY = 13 * 60;
@@ -37,13 +40,14 @@ export function seedAppointments(
       .get();
   }
 
-  insertAppointment(otherProfessional, getStart(3), { status: 'confirmed' });
+  insertAppointment(otherProfessional, getStart(3), { status: 'confirmed', remindAt: getStart(2) });
   insertAppointment(otherProfessional, getStart(-20), { status: 'completed' });
   insertAppointment(otherProfessional, getStart(-45), { status: 'cancelled' });
   insertAppointment(ownProfessional, getStart(6), {
     status: 'pending',
     note: 'Quero rever minha rotina da noite antes de viajar.',
     sharedAnalysisId: findLatestAnalysis(database, patientId)?.id,
+    sharesContext: true,
   });
 
   const startedAt = subMinutes(new Date().setMinutes(0, 0, 0), 60).toISOString();

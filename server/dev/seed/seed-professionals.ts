@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { INestApplication } from '@nestjs/common';
+import { joinHealthPlanKeys } from '../../src/booking/professionals/health-plans.js';
 import { updateRating } from '../../src/booking/reviews/reviews.queries.js';
 import { reviews } from '../../src/booking/reviews/reviews.tables.js';
 import { Database } from '../../src/database/database.js';
@@ -13,9 +14,11 @@ import {
 } from './sample-professionals.js';
 import { createSampleReviews } from './sample-reviews.js';
 import { seedAppointments } from './seed-appointments.js';
+import { seedWorkingWeeks } from './seed-working-weeks.js';
 
 const PROFESSIONAL_COUNT = 150;
 const OWN_PROFESSIONAL_REVIEW_COUNT = 38;
+const OWN_HEALTH_PLANS = ['Unimed', 'Bradesco Saúde', 'SulAmérica', 'Cassi'];
 const REVIEW_COUNTS = [0, 2, 5, 8, 12, 17, 24];
 const SLOT_DAY_COUNTS = [0, 4, 6, 6, 8, 8, 10, 10];
 
@@ -34,14 +37,31 @@ export async function seedProfessionals(app: INestApplication, userIds: TestUser
     lat: -8.0575,
     lng: -34.8865,
     timeZone: 'America/Recife',
+    streetAddress: 'Rua das Acácias, 210, sala 604',
+    practicePhone: '+558120001234',
+    feeCents: 32_000,
+    healthPlans: OWN_HEALTH_PLANS,
+    healthPlanKeys: joinHealthPlanKeys(OWN_HEALTH_PLANS),
+    biography:
+      'Atendo em Recife há 18 anos, com foco em peles que convivem com sol e umidade o ano todo. Prefiro rotinas de poucos passos e explico o porquê de cada um.',
+    focusAreas: ['Acne', 'Manchas', 'Pele negra', 'Adolescentes'],
   };
   const otherProfessionals = createSampleProfessionals(PROFESSIONAL_COUNT);
-  const slotRows = [
-    ...createSampleSlots(ownProfessional, 15),
-    ...otherProfessionals.flatMap((professional) =>
-      createSampleSlots(professional, random.pickItem(SLOT_DAY_COUNTS)),
-    ),
-  ];
+  const neighbors = otherProfessionals.filter(
+    ({ city, specialty, streetAddress }) =>
+      city === ownProfessional.city && specialty === 'dermatology' && streetAddress,
+  );
+  const [colleague, otherProfessional] = neighbors as [SampleProfessional, SampleProfessional];
+  const { lat, lng, addressArea } = ownProfessional;
+  Object.assign(colleague, {
+    lat,
+    lng,
+    addressArea,
+    streetAddress: 'Rua das Acácias, 210, sala 302',
+  });
+  const slotRows = otherProfessionals.flatMap((professional) =>
+    createSampleSlots(professional, random.pickItem(SLOT_DAY_COUNTS)),
+  );
 
   function insertReviews(professional: SampleProfessional, count: number) {
     if (count === 0) return;
@@ -55,12 +75,7 @@ export async function seedProfessionals(app: INestApplication, userIds: TestUser
     otherProfessionals.forEach((professional) =>
       insertReviews(professional, random.pickItem(REVIEW_COUNTS)),
     );
-    const neighbors = otherProfessionals.filter(({ city }) => city === ownProfessional.city);
-    seedAppointments(
-      database,
-      userIds.adultWithHistory,
-      ownProfessional,
-      random.pickItem(neighbors),
-    );
+    seedAppointments(database, userIds.adultWithHistory, ownProfessional, otherProfessional);
+    seedWorkingWeeks(database, ownProfessional, userIds.newAdult);
   });
 }

@@ -1,67 +1,119 @@
-import { and, eq, gt, gte, isNotNull, lt, lte, or, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNotNull, isNull, not, or, sql } from 'drizzle-orm';
 import { users } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
-import { holdsSlot, isOpen } from '../appointments/appointments.queries.js';
+import { awaitsAction, holdsSlot } from '../appointments/appointments.queries.js';
 import type { AppointmentCursor } from '../appointments/appointments.schema.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import type { InstantRange } from '../slots/slot-time.js';
+import { startsWithin } from '../slots/slots.queries.js';
 import { slots } from '../slots/slots.tables.js';
 
-/** A slot that passed without an appointment is not on the agenda. */
-function isOnAgenda(professionalId: string, now: string) {
+/** A slot without an appointment leaves the agenda when it starts, and while it is blocked. */
+function isOnAgenda(professionalId: string, range: InstantRange, now: string) {
   return and(
     eq(slots.professionalId, professionalId),
-    or(isNotNull(appointments.id), gt(slots.startsAt, now)),
+    startsWithin(range),
+    or(isNotNull(appointments.id), and(gt(slots.startsAt, now), not(slots.isBlocked))),
   );
 }
 
-/** The start of each agenda entry after the instant `after`, earliest first. */
-export function listAgendaStarts({ orm }: Database, professionalId: string, after: string) {
+/** Earliest first. */
+export function listAgendaStarts({ orm }: Database, professionalId: string, range: InstantRange) {
   const now = new Date().toISOString();
   return orm
     .select({ startsAt: slots.startsAt })
     .from(slots)
     .leftJoin(appointments, holdsSlot(now))
-    .where(and(gt(slots.startsAt, after), isOnAgenda(professionalId, now)))
+    .where(isOnAgenda(professionalId, range, now))
     .orderBy(slots.startsAt)
     .all();
 }
 
 /** Earliest first. */
-export function listAgendaEntries(
-  { orm }: Database,
-  professionalId: string,
-  { start, end }: InstantRange,
-) {
+export function listAgendaEntries({ orm }: Database, professionalId: string, range: InstantRange) {
   const now = new Date().toISOString();
   return orm
     .select({ slot: slots, appointment: appointments, patientPhone: users.phone })
     .from(slots)
     .leftJoin(appointments, holdsSlot(now))
     .leftJoin(users, eq(users.id, appointments.patientId))
-    .where(
-      and(gte(slots.startsAt, start), lt(slots.startsAt, end), isOnAgenda(professionalId, now)),
-    )
+    .where(isOnAgenda(professionalId, range, now))
     .orderBy(slots.startsAt)
     .all();
 }
 
-/** Pending appointments, and confirmed ones that have started, earliest first. */
-export function listAppointmentsAwaitingAction(
+/** The slots that a new one must not overlap: those that are held or have not started. */
+export function listOccupiedTimeSpans(
   { orm }: Database,
+  professionalId: string,
+  range: InstantRange,
+) {
+  const now = new Date().toISOString();
+  return orm
+    .select({ startsAt: slots.startsAt, minutes: slots.minutes })
+    .from(slots)
+    .leftJoin(appointments, holdsSlot(now))
+    .where(
+      and(
+        eq(slots.professionalId, professionalId),
+        startsWithin(range),
+        or(isNotNull(appointments.id), gt(slots.startsAt, now)),
+      ),
+    )
+    .all();
+}
+
+/** A subquery for the professional's slots in `selection` that no appointment holds. */
+export function selectUnheldSlotIds(
+  { orm }: Database,
+  professionalId: string,
+  selection: InstantRange | string[],
+) {
+  return orm
+    .select({ id: slots.id })
+    .from(slots)
+    .leftJoin(appointments, holdsSlot(new Date().toISOString()))
+    .where(
+      and(
+        eq(slots.professionalId, professionalId),
+        Array.isArray(selection) ? inArray(slots.id, selection) : startsWithin(selection),
+        isNull(appointments.id),
+      ),
+    );
+}
+
+export function countUnheldSlots(database: Database, professionalId: string, range: InstantRange) {
+  const unheldSlots = selectUnheldSlotIds(database, professionalId, range).as('unheld_slots');
+  return database.orm.select({ count: count() }).from(unheldSlots).get()?.count ?? 0;
+}
+
+function selectAppointmentsWithPhones({ orm }: Database) {
+  return orm
+    .select({ appointment: appointments, patientPhone: users.phone })
+    .from(appointments)
+    .innerJoin(users, eq(users.id, appointments.patientId));
+}
+
+/** A declined or cancelled appointment is not found, so its patient's details leave the agenda. */
+export function findAgendaAppointment(database: Database, professionalId: string, id: string) {
+  const now = new Date().toISOString();
+  return selectAppointmentsWithPhones(database)
+    .innerJoin(slots, holdsSlot(now))
+    .where(and(eq(appointments.id, id), eq(appointments.professionalId, professionalId)))
+    .get();
+}
+
+/** Earliest first. */
+export function listAppointmentsAwaitingAction(
+  database: Database,
   professionalId: string,
   { after, rowCount }: { after?: AppointmentCursor; rowCount: number },
 ) {
   const now = new Date().toISOString();
-  return orm
-    .select({ appointment: appointments, patientPhone: users.phone })
-    .from(appointments)
-    .innerJoin(users, eq(users.id, appointments.patientId))
+  return selectAppointmentsWithPhones(database)
     .where(
       and(
-        eq(appointments.professionalId, professionalId),
-        isOpen(now),
-        or(eq(appointments.status, 'pending'), lte(appointments.startsAt, now)),
+        awaitsAction(professionalId, now),
         after && sql`(${appointments.startsAt}, ${appointments.id}) > ${after}`,
       ),
     )

@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { analysisSchema } from '../../analysis/analysis.schema.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { appointmentSchema } from '../appointments/appointments.schema.js';
 import { professionalSchema } from '../professionals/professionals.schema.js';
-import { localDateSchema, slotSchema } from '../slots/slots.schema.js';
+import { dateRangeSchema, localDateSchema, slotSchema } from '../slots/slots.schema.js';
 
 export const ownProfessionalSchema = z
   .object({
     ...professionalSchema.shape,
+    biography: z.string().nullable(),
+    taskCount: z.int().describe('The appointments and reviews that await an action.'),
     today: z.iso.date().describe("In the professional's time zone."),
     lastSlotDate: z.iso.date().describe('The last date on which a slot can be added.'),
     agendaDates: z.array(z.iso.date()).describe('The local dates that have an agenda entry.'),
@@ -15,7 +16,7 @@ export const ownProfessionalSchema = z
   .meta({ id: 'OwnListing' });
 export type OwnProfessional = z.infer<typeof ownProfessionalSchema>;
 
-const agendaAppointmentSchema = z
+export const agendaAppointmentSchema = z
   .object({ ...appointmentSchema.shape, patientPhone: z.string() })
   .meta({ id: 'Visit' });
 /** An appointment as its professional sees it. */
@@ -26,23 +27,30 @@ export const agendaAppointmentPageSchema = createPageSchema(agendaAppointmentSch
 export const agendaSchema = z
   .object({
     entries: z.array(z.object({ slot: slotSchema, visit: agendaAppointmentSchema.nullable() })),
+    blockedDates: z.array(z.iso.date()),
   })
   .meta({ id: 'Agenda' });
 export type Agenda = z.infer<typeof agendaSchema>;
 
-export const agendaQuerySchema = z.object({ date: localDateSchema });
+export const agendaQuerySchema = z.object({
+  date: localDateSchema,
+  dayCount: z.coerce.number().int().min(1).max(7).default(1),
+});
 export type AgendaQuery = z.infer<typeof agendaQuerySchema>;
 
-/** Omits the advice, which depends on profile answers that the patient did not share. */
-export const sharedAnalysisSchema = z
-  .object(analysisSchema.shape)
-  .pick({
-    createdAt: true,
-    skinType: true,
-    tone: true,
-    texture: true,
-    oiliness: true,
-    severities: true,
+export const agendaSummarySchema = z
+  .object({
+    freeSlotCount: z.int().describe('Future slots without an appointment, blocked or not.'),
+    appointmentCount: z.int().describe('Pending or confirmed, and not started.'),
+    blockedDayCount: z.int(),
   })
-  .meta({ id: 'SharedAnalysis' });
-export type SharedAnalysis = z.infer<typeof sharedAnalysisSchema>;
+  .meta({ id: 'AgendaSummary' });
+export type AgendaSummary = z.infer<typeof agendaSummarySchema>;
+
+export const newBlockSchema = dateRangeSchema
+  .safeExtend({ cancelAppointments: z.boolean().default(false) })
+  .meta({ id: 'NewBlock' });
+export type NewBlock = z.infer<typeof newBlockSchema>;
+
+export const blockResultSchema = z.object({ cancelledCount: z.int(), keptCount: z.int() });
+export type BlockResult = z.infer<typeof blockResultSchema>;

@@ -11,6 +11,10 @@ import {
   type SlotPatternResult,
   slotPatternResultSchema,
   slotPatternSchema,
+  type SlotRemoval,
+  type SlotRemovalResult,
+  slotRemovalResultSchema,
+  slotRemovalSchema,
   slotSchema,
 } from '../slots/slots.schema.js';
 import { SlotsService } from './slots.service.js';
@@ -23,7 +27,7 @@ export class SlotsController {
   @Responds(slotSchema, HttpStatus.CREATED)
   @FailsWith({
     403: ['listing_required'],
-    409: ['slot_overlap'],
+    409: ['slot_overlap', 'day_blocked'],
     422: ['slot_in_past', 'slot_too_far_ahead'],
   })
   addSlot(
@@ -44,6 +48,29 @@ export class SlotsController {
     @Body({ schema: slotPatternSchema }) body: SlotPattern,
   ): SlotPatternResult {
     return this.slots.addSlotPattern(user, body);
+  }
+
+  @Post('me/listing/slot-patterns/preview')
+  @Responds(slotPatternResultSchema)
+  @FailsWith({
+    403: ['listing_required'],
+    422: ['empty_pattern', 'pattern_too_large', 'slot_too_far_ahead'],
+  })
+  previewSlotPattern(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: slotPatternSchema }) body: SlotPattern,
+  ): SlotPatternResult {
+    return this.slots.previewSlotPattern(user, body);
+  }
+
+  @Post('me/listing/slot-removals')
+  @Responds(slotRemovalResultSchema)
+  @FailsWith({ 403: ['listing_required'] })
+  removeFreeSlots(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: slotRemovalSchema }) body: SlotRemoval,
+  ): SlotRemovalResult {
+    return this.slots.removeFreeSlots(user, body);
   }
 
   @Delete('me/listing/slots/:id')

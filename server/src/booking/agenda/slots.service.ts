@@ -5,35 +5,27 @@ import {
   NotFoundException,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import { addDays } from 'date-fns/addDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { UserRow } from '../../accounts/users/users.tables.js';
-import { toInstant, toMinuteOfDay } from '../../common/dates/local-time.js';
+import { toMinuteOfDay } from '../../common/dates/local-time.js';
 import { Database } from '../../database/database.js';
 import { findSlotWithHolder } from '../appointments/appointments.queries.js';
 import { getOwnProfessional } from '../professionals/professional-access.js';
-import { expandSlotPattern } from '../slots/slot-pattern.js';
-import { getEndsAt, isInFuture, type TimeSpan } from '../slots/slot-time.js';
-import { deleteSlot, insertSlot, listSlotsBetween } from '../slots/slots.queries.js';
+import { toFutureRange } from '../slots/slot-time.js';
+import { deleteSlots, insertSlot } from '../slots/slots.queries.js';
 import {
   MAX_SLOT_MINUTES,
   type NewSlot,
   type Slot,
   type SlotPattern,
   type SlotPatternResult,
+  type SlotRemoval,
+  type SlotRemovalResult,
   toSlot,
 } from '../slots/slots.schema.js';
-import type { SlotRow } from '../slots/slots.tables.js';
-
-export const MAX_DAYS_AHEAD = 180;
-const MAX_PATTERN_SLOT_COUNT = 1500;
-
-function assertWithinHorizon({ startsAt }: TimeSpan): void {
-  if (startsAt <= addDays(new Date(), MAX_DAYS_AHEAD).toISOString()) return;
-  throw new UnprocessableEntityException(`A slot must start within ${MAX_DAYS_AHEAD} days.`, {
-    errorCode: 'slot_too_far_ahead',
-  });
-}
+import type { NewSlotRow } from '../slots/slots.tables.js';
+import { selectUnheldSlotIds } from './agenda.queries.js';
+import { type PlannedSlot, planPattern, planSlots, summarizePlan } from './slot-plan.js';
 
 @Injectable()
 export class SlotsService {
@@ -41,44 +33,35 @@ export class SlotsService {
 
   addSlot(user: UserRow, { date, time, minutes }: NewSlot): Slot {
     return this.database.runTransaction(() => {
-      const { id, timeZone } = getOwnProfessional(this.database, user);
-      const timeSpan = { startsAt: toInstant(date, toMinuteOfDay(time), timeZone), minutes };
-      if (!isInFuture(timeSpan)) {
-        throw new UnprocessableEntityException(`${date} ${time} has passed in ${timeZone}.`, {
+      const professional = getOwnProfessional(this.database, user);
+      const starts = [{ date, minuteOfDay: toMinuteOfDay(time) }];
+      const plan = planSlots(this.database, professional, starts, minutes);
+      const [row] = this.insertPlannedSlots(professional.id, plan);
+      if (row) return toSlot(row, professional.timeZone);
+
+      if (plan[0]?.conflict === 'past') {
+        throw new UnprocessableEntityException(`${date} ${time} has passed.`, {
           errorCode: 'slot_in_past',
         });
       }
-      assertWithinHorizon(timeSpan);
-      const row = this.insertUnlessOverlapping(id, timeSpan);
-      if (row) return toSlot(row, timeZone);
-      throw new ConflictException(`${date} ${time} overlaps an existing slot.`, {
-        errorCode: 'slot_overlap',
-      });
+      throw plan[0]?.conflict === 'blocked'
+        ? new ConflictException(`${date} is blocked.`, { errorCode: 'day_blocked' })
+        : new ConflictException(`${date} ${time} overlaps a slot.`, { errorCode: 'slot_overlap' });
     });
   }
 
-  /** Skips times that have passed and overlaps, so a repeated request adds nothing. */
+  previewSlotPattern(user: UserRow, pattern: SlotPattern): SlotPatternResult {
+    const professional = getOwnProfessional(this.database, user);
+    return summarizePlan(planPattern(this.database, professional, pattern));
+  }
+
+  /** Skips every slot that has a conflict, so a repeated request adds nothing. */
   addSlotPattern(user: UserRow, pattern: SlotPattern): SlotPatternResult {
     return this.database.runTransaction(() => {
-      const { id, timeZone } = getOwnProfessional(this.database, user);
-      const starts = expandSlotPattern(pattern);
-      if (starts.length === 0 || starts.length > MAX_PATTERN_SLOT_COUNT) {
-        throw new UnprocessableEntityException(
-          `The pattern yields ${starts.length} slots; expected 1 to ${MAX_PATTERN_SLOT_COUNT}.`,
-          { errorCode: starts.length === 0 ? 'empty_pattern' : 'pattern_too_large' },
-        );
-      }
-      const timeSpans = starts
-        .map(({ date, minuteOfDay }) => toInstant(date, minuteOfDay, timeZone))
-        .map((startsAt) => ({ startsAt, minutes: pattern.minutes }))
-        .filter(isInFuture);
-      timeSpans.forEach(assertWithinHorizon);
-
-      let createdCount = 0;
-      for (const timeSpan of timeSpans) {
-        if (this.insertUnlessOverlapping(id, timeSpan)) createdCount += 1;
-      }
-      return { createdCount, skippedCount: timeSpans.length - createdCount };
+      const professional = getOwnProfessional(this.database, user);
+      const plan = planPattern(this.database, professional, pattern);
+      this.insertPlannedSlots(professional.id, plan);
+      return summarizePlan(plan);
     });
   }
 
@@ -94,19 +77,33 @@ export class SlotsService {
           errorCode: 'slot_taken',
         });
       }
-      deleteSlot(this.database, slotId);
+      deleteSlots(this.database, [slotId]);
     });
   }
 
-  private insertUnlessOverlapping(professionalId: string, timeSpan: TimeSpan): SlotRow | undefined {
-    const neighbors = listSlotsBetween(this.database, {
-      professionalId,
-      after: subMinutes(timeSpan.startsAt, MAX_SLOT_MINUTES).toISOString(),
-      before: getEndsAt(timeSpan),
+  /** Keeps the slots that an appointment holds. */
+  removeFreeSlots(user: UserRow, removal: SlotRemoval): SlotRemovalResult {
+    return this.database.runTransaction(() => {
+      const { id, timeZone } = getOwnProfessional(this.database, user);
+      const selection = 'slotIds' in removal ? removal.slotIds : toFutureRange(removal, timeZone);
+      const slotIds = selectUnheldSlotIds(this.database, id, selection);
+      return { removedCount: deleteSlots(this.database, slotIds) };
     });
-    if (neighbors.some((neighbor) => getEndsAt(neighbor) > timeSpan.startsAt)) return undefined;
-    const row = { id: randomUUID(), professionalId, ...timeSpan };
-    insertSlot(this.database, row);
-    return row;
+  }
+
+  private insertPlannedSlots(professionalId: string, plan: PlannedSlot[]): NewSlotRow[] {
+    // A free slot that has started can no longer be booked, and a new slot may overlap it.
+    const now = new Date();
+    const started = {
+      start: subMinutes(now, MAX_SLOT_MINUTES).toISOString(),
+      end: now.toISOString(),
+    };
+    deleteSlots(this.database, selectUnheldSlotIds(this.database, professionalId, started));
+
+    const rows = plan
+      .filter(({ conflict }) => conflict === undefined)
+      .map(({ startsAt, minutes }) => ({ id: randomUUID(), professionalId, startsAt, minutes }));
+    for (const row of rows) insertSlot(this.database, row);
+    return rows;
   }
 }

@@ -1,11 +1,22 @@
 import { findUser, findUserByPhone } from '../../accounts/users/users.queries.js';
+import { toLocalTime } from '../../common/dates/local-time.js';
 import type { Language } from '../../common/language.js';
 import type { Database } from '../../database/database.js';
 import { queueSms } from '../../sms/sms-outbox.queries.js';
 import { findProfessional } from '../professionals/professionals.queries.js';
-import { type AppointmentEvent, formatAppointmentMessage } from './appointment-messages.js';
-import { listUpcomingAppointments, updateAppointment } from './appointments.queries.js';
+import type { InstantRange } from '../slots/slot-time.js';
+import {
+  type AppointmentEvent,
+  EVENT_RECIPIENTS,
+  formatAppointmentMessage,
+} from './appointment-messages.js';
+import {
+  listUpcomingAppointments,
+  updateAppointment,
+  updateTimeZones,
+} from './appointments.queries.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import { getReminderTime } from './reminder-time.js';
 import type { AppointmentStatus, Party } from './transitions.js';
 
 function findRecipient(
@@ -21,18 +32,12 @@ function findRecipient(
   return { phone, language: findUserByPhone(database, phone)?.language ?? 'pt-BR' };
 }
 
-/** Queues the SMS for the party that did not cause `event`. */
 export function queueAppointmentSms(
   database: Database,
   event: AppointmentEvent,
   appointment: AppointmentRow,
 ): void {
-  const isFromPatient = event === 'requested' || event === 'cancelledByPatient';
-  const recipient = findRecipient(
-    database,
-    isFromPatient ? 'professional' : 'patient',
-    appointment,
-  );
+  const recipient = findRecipient(database, EVENT_RECIPIENTS[event], appointment);
   if (!recipient) return;
   const text = formatAppointmentMessage(event, appointment, recipient.language);
   queueSms(database, { to: recipient.phone, text });
@@ -50,8 +55,12 @@ export function changeStatus(
   appointment: AppointmentRow,
   { status, party }: { status: AppointmentStatus; party: Party },
 ): AppointmentRow {
-  const endsAnalysisAccess = status === 'cancelled' || status === 'declined';
-  const columns = { status, ...(endsAnalysisAccess && { sharedAnalysisId: null }) };
+  const endsAnalysisAccess = ['cancelled', 'declined', 'no_show'].includes(status);
+  const columns = {
+    status,
+    remindAt: status === 'confirmed' ? getReminderTime(appointment) : null,
+    ...(endsAnalysisAccess && { sharedAnalysisId: null }),
+  };
   updateAppointment(database, appointment.id, columns);
   const event = getEvent(status, party);
   if (event) queueAppointmentSms(database, event, appointment);
@@ -63,10 +72,25 @@ export function cancelUpcomingAppointments(
   database: Database,
   party: Party,
   partyId: string,
+  range?: InstantRange,
 ): number {
   return database.runTransaction(() => {
-    const rows = listUpcomingAppointments(database, party, partyId);
+    const rows = listUpcomingAppointments(database, party, partyId, range);
     for (const row of rows) changeStatus(database, row, { status: 'cancelled', party });
     return rows.length;
   });
+}
+
+/** Keeps every instant, and notifies each patient whose upcoming appointment gets another local time. */
+export function changeAppointmentTimeZones(
+  database: Database,
+  professionalId: string,
+  timeZone: string,
+): void {
+  for (const row of listUpcomingAppointments(database, 'professional', professionalId)) {
+    const [before, after] = [row.timeZone, timeZone].map((zone) => toLocalTime(row.startsAt, zone));
+    if (before?.localTime === after?.localTime) continue;
+    queueAppointmentSms(database, 'timeZoneChanged', { ...row, timeZone });
+  }
+  updateTimeZones(database, professionalId, timeZone);
 }

@@ -1,41 +1,86 @@
 import { toLocalTime } from '../../common/dates/local-time.js';
 import type { Language } from '../../common/language.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import type { Party } from './transitions.js';
 
-export type AppointmentEvent =
-  'requested' | 'confirmed' | 'declined' | 'cancelledByPatient' | 'cancelledByProfessional';
+export const EVENT_RECIPIENTS = {
+  requested: 'professional',
+  rescheduled: 'professional',
+  cancelledByPatient: 'professional',
+  confirmed: 'patient',
+  declined: 'patient',
+  cancelledByProfessional: 'patient',
+  reminder: 'patient',
+  timeZoneChanged: 'patient',
+} satisfies Record<string, Party>;
+export type AppointmentEvent = keyof typeof EVENT_RECIPIENTS;
 
-type Template = (when: string, professionalName: string) => string;
+type Template = (texts: { when: string; previousWhen: string; name: string }) => string;
 
 // A lock screen displays these, so they hold no note, specialty or analysis, and no patient's text.
 const TEMPLATES: Record<Language, Record<AppointmentEvent, Template>> = {
   'pt-BR': {
-    requested: (when) => `novo pedido de horário para ${when}. Responda na área profissional.`,
-    confirmed: (when, name) => `seu horário de ${when} com ${name} está confirmado.`,
-    declined: (when, name) => `seu pedido de ${when} com ${name} não foi aceito.`,
-    cancelledByPatient: (when) => `o horário de ${when} foi cancelado e está livre de novo.`,
-    cancelledByProfessional: (when, name) => `seu horário de ${when} com ${name} foi cancelado.`,
+    requested: ({ when }) => `novo pedido para ${when}. Responda no app.`,
+    rescheduled: ({ when, previousWhen }) =>
+      `um paciente pediu para trocar ${previousWhen} por ${when}. Responda no app.`,
+    cancelledByPatient: ({ when }) => `o paciente cancelou a consulta de ${when}.`,
+    confirmed: ({ when, name }) => `consulta confirmada com ${name} em ${when}. Detalhes no app.`,
+    declined: ({ when, name }) => `seu pedido de ${when} com ${name} foi recusado.`,
+    cancelledByProfessional: ({ when, name }) =>
+      `sua consulta de ${when} com ${name} foi cancelada.`,
+    reminder: ({ when, name }) =>
+      `lembrete da sua consulta com ${name} em ${when}. Detalhes no app.`,
+    timeZoneChanged: ({ when, name }) =>
+      `o fuso da agenda de ${name} mudou. Sua consulta fica em ${when}.`,
   },
   en: {
-    requested: (when) => `new request for ${when}. Reply in the professional area.`,
-    confirmed: (when, name) => `your booking for ${when} with ${name} is confirmed.`,
-    declined: (when, name) => `your request for ${when} with ${name} was declined.`,
-    cancelledByPatient: (when) => `the booking for ${when} was cancelled, and the slot is free.`,
-    cancelledByProfessional: (when, name) => `your booking for ${when} with ${name} was cancelled.`,
+    requested: ({ when }) => `new request for ${when}. Reply in the app.`,
+    rescheduled: ({ when, previousWhen }) =>
+      `a patient asked to move from ${previousWhen} to ${when}. Reply in the app.`,
+    cancelledByPatient: ({ when }) => `the patient cancelled the booking for ${when}.`,
+    confirmed: ({ when, name }) => `your booking for ${when} with ${name} is confirmed.`,
+    declined: ({ when, name }) => `your request for ${when} with ${name} was declined.`,
+    cancelledByProfessional: ({ when, name }) =>
+      `your booking for ${when} with ${name} was cancelled.`,
+    reminder: ({ when, name }) => `reminder of your booking for ${when} with ${name}.`,
+    timeZoneChanged: ({ when, name }) =>
+      `the time zone of ${name} changed. Your booking is on ${when}.`,
   },
 };
+
+const BRASILIA_UTC_OFFSET_MINUTES = -180;
+const TIME_WORDS = {
+  'pt-BR': { at: 'às', brasilia: 'horário de Brasília', local: 'horário local' },
+  en: { at: 'at', brasilia: 'Brasília time', local: 'local time' },
+};
+
+function formatStart(startsAt: string, timeZone: string, language: Language): string {
+  const { localDate, localTime } = toLocalTime(startsAt, timeZone);
+  const day = new Date(localDate).toLocaleDateString(language, {
+    timeZone: 'UTC',
+    day: 'numeric',
+    month: 'long',
+  });
+  return `${day} ${TIME_WORDS[language].at} ${localTime}`;
+}
+
+function formatTimeZone(startsAt: string, timeZone: string, language: Language): string {
+  const { utcOffsetMinutes } = toLocalTime(startsAt, timeZone);
+  if (utcOffsetMinutes === BRASILIA_UTC_OFFSET_MINUTES) return TIME_WORDS[language].brasilia;
+  const sign = utcOffsetMinutes < 0 ? '' : '+';
+  return `${TIME_WORDS[language].local}, GMT${sign}${utcOffsetMinutes / 60}`;
+}
 
 export function formatAppointmentMessage(
   event: AppointmentEvent,
   appointment: AppointmentRow,
   language: Language,
 ): string {
-  const { localDate, localTime } = toLocalTime(appointment.startsAt, appointment.timeZone);
-  const day = new Date(localDate).toLocaleDateString(language, {
-    timeZone: 'UTC',
-    day: 'numeric',
-    month: 'long',
-  });
-  const when = `${day} ${language === 'en' ? 'at' : 'às'} ${localTime}`;
-  return `Viço: ${TEMPLATES[language][event](when, appointment.professionalName)}`;
+  const { startsAt, previousStartsAt, timeZone, professionalName } = appointment;
+  const start = formatStart(startsAt, timeZone, language);
+  return `Viço: ${TEMPLATES[language][event]({
+    when: `${start} (${formatTimeZone(startsAt, timeZone, language)})`,
+    previousWhen: formatStart(previousStartsAt ?? startsAt, timeZone, language),
+    name: professionalName,
+  })}`;
 }

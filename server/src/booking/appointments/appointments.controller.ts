@@ -1,4 +1,4 @@
-import { Body, Controller, HttpStatus, Param, Patch, Post } from '@nestjs/common';
+import { Body, Controller, HttpStatus, Param, Patch, Post, Put } from '@nestjs/common';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
 import { CurrentUser } from '../../common/decorators/access.decorators.js';
@@ -6,8 +6,12 @@ import { FailsWith, Responds } from '../../http/responses.decorators.js';
 import {
   type Appointment,
   appointmentSchema,
+  type DetailChanges,
+  detailChangesSchema,
   type NewAppointment,
   newAppointmentSchema,
+  type SlotChange,
+  slotChangeSchema,
   type StatusChange,
   statusChangeSchema,
 } from './appointments.schema.js';
@@ -24,7 +28,7 @@ export class AppointmentsController {
   @Post()
   @Responds(appointmentSchema, HttpStatus.CREATED)
   @FailsWith({
-    409: ['slot_unavailable'],
+    409: ['slot_unavailable', 'appointment_overlap'],
     422: ['own_slot', 'too_many_pending_requests'],
     429: ['too_many_requests'],
   })
@@ -40,7 +44,7 @@ export class AppointmentsController {
   @FailsWith({
     403: ['professional_only'],
     404: ['not_found'],
-    409: ['invalid_transition', 'visit_not_started'],
+    409: ['invalid_transition', 'visit_not_started', 'visit_started'],
   })
   changeAppointmentStatus(
     @CurrentUser() user: AuthenticatedUser,
@@ -48,5 +52,31 @@ export class AppointmentsController {
     @Body({ schema: statusChangeSchema }) body: StatusChange,
   ): Appointment {
     return this.appointments.changeAppointmentStatus(user, id, body);
+  }
+
+  @Put(':id/slot')
+  @Responds(appointmentSchema)
+  @FailsWith({
+    404: ['not_found'],
+    409: ['slot_unavailable', 'appointment_overlap', 'invalid_transition', 'visit_started'],
+    422: ['too_many_pending_requests', 'too_many_reschedules'],
+  })
+  rescheduleAppointment(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: z.uuid() }) id: string,
+    @Body({ schema: slotChangeSchema }) body: SlotChange,
+  ): Appointment {
+    return this.booking.rescheduleAppointment(user, id, body);
+  }
+
+  @Patch(':id/details')
+  @Responds(appointmentSchema)
+  @FailsWith({ 404: ['not_found'], 409: ['invalid_transition'] })
+  changeAppointmentDetails(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: z.uuid() }) id: string,
+    @Body({ schema: detailChangesSchema }) body: DetailChanges,
+  ): Appointment {
+    return this.booking.changeAppointmentDetails(user, id, body);
   }
 }

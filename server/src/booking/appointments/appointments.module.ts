@@ -7,10 +7,11 @@ import { AppointmentsController } from './appointments.controller.js';
 import { AppointmentsService } from './appointments.service.js';
 import { AppointmentsUserData } from './appointments.user-data.js';
 import { BookingService } from './booking.service.js';
+import { RemindersService } from './reminders.service.js';
 
 @Module({
   imports: [AnalysisModule, ProfessionalsModule, SmsModule, UsersModule],
   controllers: [AppointmentsController],
-  providers: [AppointmentsService, AppointmentsUserData, BookingService],
+  providers: [AppointmentsService, AppointmentsUserData, BookingService, RemindersService],
 })
 export class AppointmentsModule {}

@@ -1,6 +1,18 @@
-import { and, eq, getTableColumns, gt, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  gt,
+  lte,
+  or,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { professionals } from '../professionals/professionals.tables.js';
+import { ALL_TIME, isInFuture } from '../slots/slot-time.js';
 import { slots } from '../slots/slots.tables.js';
 import {
   type AppointmentRow,
@@ -65,29 +77,39 @@ export function listPartyAppointments(
     .all();
 }
 
-/** The patient's appointments that are pending or were created after `createdAfter`, oldest first. */
-export function listRecentAppointments(
+/** Oldest first. */
+export function listAppointmentsCreatedAfter(
   database: Database,
   patientId: string,
   createdAfter: string,
 ): AppointmentRow[] {
-  const isRecent = or(eq(appointments.status, 'pending'), gt(appointments.createdAt, createdAfter));
   return selectCurrentAppointments(database)
-    .where(and(matchParty('patient', patientId), isRecent))
+    .where(and(matchParty('patient', patientId), gt(appointments.createdAt, createdAfter)))
     .orderBy(appointments.createdAt)
     .all();
 }
 
-/** The party's open appointments that have not started. */
-export function listUpcomingAppointments(
+/** The party's open appointments, also those that have started. */
+export function listOpenAppointments(
   database: Database,
   party: Party,
   partyId: string,
 ): AppointmentRow[] {
-  const now = new Date().toISOString();
   return selectCurrentAppointments(database)
-    .where(and(matchParty(party, partyId), isOpen(now), gt(appointments.startsAt, now)))
+    .where(and(matchParty(party, partyId), isOpen(new Date().toISOString())))
     .all();
+}
+
+/** The party's open appointments that start in the future and within `range`. */
+export function listUpcomingAppointments(
+  database: Database,
+  party: Party,
+  partyId: string,
+  { start, end } = ALL_TIME,
+): AppointmentRow[] {
+  return listOpenAppointments(database, party, partyId).filter(
+    (row) => isInFuture(row) && row.startsAt >= start && row.startsAt < end,
+  );
 }
 
 /** The expired appointments whose stored status is still `pending`. */
@@ -95,12 +117,26 @@ export function listExpiredAppointments(database: Database): AppointmentRow[] {
   return selectCurrentAppointments(database).where(isExpired(new Date().toISOString())).all();
 }
 
-/** A subquery. */
-export function selectPatientAppointmentIds({ orm }: Database, patientId: string) {
-  return orm
-    .select({ id: appointments.id })
-    .from(appointments)
-    .where(matchParty('patient', patientId));
+/** Pending appointments, and confirmed ones that have started. */
+export function awaitsAction(professionalId: string, now: string): SQL | undefined {
+  return and(
+    eq(appointments.professionalId, professionalId),
+    isOpen(now),
+    or(eq(appointments.status, 'pending'), lte(appointments.startsAt, now)),
+  );
+}
+
+export function countAppointmentsAwaitingAction({ orm }: Database, professionalId: string): number {
+  const isAwaiting = awaitsAction(professionalId, new Date().toISOString());
+  return orm.select({ count: count() }).from(appointments).where(isAwaiting).get()?.count ?? 0;
+}
+
+export function listDueReminders(database: Database, rowCount: number): AppointmentRow[] {
+  return selectCurrentAppointments(database)
+    .where(lte(appointments.remindAt, new Date().toISOString()))
+    .orderBy(appointments.remindAt)
+    .limit(rowCount)
+    .all();
 }
 
 /** A slot with its professional, and with the appointment that holds it or `null`. */
@@ -124,6 +160,14 @@ export function updateAppointment(
   columns: Partial<AppointmentRow>,
 ): void {
   orm.update(appointments).set(columns).where(eq(appointments.id, id)).run();
+}
+
+export function updateTimeZones({ orm }: Database, professionalId: string, timeZone: string): void {
+  orm
+    .update(appointments)
+    .set({ timeZone })
+    .where(matchParty('professional', professionalId))
+    .run();
 }
 
 export function clearSharedAnalyses({ orm }: Database, patientId: string): void {

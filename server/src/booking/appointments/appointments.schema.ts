@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { toLocalTime } from '../../common/dates/local-time.js';
 import { localTimeSpanSchema } from '../slots/slot-time.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import { getSharing } from './sharing.js';
 import { APPOINTMENT_STATUSES } from './transitions.js';
 
 const MAX_PATIENT_NAME_LENGTH = 100;
@@ -19,18 +20,25 @@ export const appointmentSchema = localTimeSpanSchema
     patientName: z.string(),
     note: z.string().nullable(),
     shareAnalysis: z.boolean().describe('Whether the professional can read an analysis now.'),
+    shareContext: z.boolean().describe('Whether that analysis comes with its context now.'),
     hasStarted: z.boolean(),
+    previousStart: localTimeSpanSchema
+      .pick({ localDate: true, localTime: true })
+      .nullable()
+      .describe('Before the latest reschedule.'),
+    remindAt: z.iso.datetime().nullable().describe('When the patient will get a reminder SMS.'),
     professionalName: z.string(),
   })
   .meta({ id: 'Appointment' });
 export type Appointment = z.infer<typeof appointmentSchema>;
 
 export function toAppointment(row: AppointmentRow): Appointment {
-  const { sharedAnalysisId, ...fields } = row;
+  const { sharedAnalysisId: _sharedAnalysisId, previousStartsAt, ...fields } = row;
   return {
     ...fields,
     ...toLocalTime(row.startsAt, row.timeZone),
-    shareAnalysis: sharedAnalysisId !== null,
+    ...getSharing(row),
+    previousStart: previousStartsAt === null ? null : toLocalTime(previousStartsAt, row.timeZone),
     hasStarted: row.startsAt <= new Date().toISOString(),
   };
 }
@@ -39,15 +47,44 @@ export function toAppointment(row: AppointmentRow): Appointment {
 export const appointmentCursorSchema = z.tuple([z.string(), z.string()]);
 export type AppointmentCursor = z.infer<typeof appointmentCursorSchema>;
 
+const patientNameSchema = z.string().trim().min(1).max(MAX_PATIENT_NAME_LENGTH);
+const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH).nullish();
+const shareContextSchema = z
+  .boolean()
+  .describe('With shareAnalysis, also shares the age, trend, routine and sensitivities.');
+
 export const newAppointmentSchema = z
   .object({
     slotId: z.uuid(),
-    patientName: z.string().trim().min(1).max(MAX_PATIENT_NAME_LENGTH),
-    note: z.string().trim().max(MAX_NOTE_LENGTH).nullish(),
+    patientName: patientNameSchema,
+    note: noteSchema,
     shareAnalysis: z.boolean().default(false),
+    shareContext: shareContextSchema.default(false),
   })
   .meta({ id: 'NewAppointment' });
 export type NewAppointment = z.infer<typeof newAppointmentSchema>;
 
-export const statusChangeSchema = z.object({ status: statusSchema }).meta({ id: 'StatusChange' });
+export const detailChangesSchema = z
+  .object({
+    patientName: patientNameSchema,
+    note: noteSchema,
+    shareAnalysis: z.boolean(),
+    shareContext: shareContextSchema,
+  })
+  .partial()
+  .meta({ id: 'AppointmentChanges' });
+export type DetailChanges = z.infer<typeof detailChangesSchema>;
+
+export const slotChangeSchema = z.object({ slotId: z.uuid() });
+export type SlotChange = z.infer<typeof slotChangeSchema>;
+
+export const statusChangeSchema = z
+  .object({
+    status: statusSchema,
+    startsAt: z.iso
+      .datetime()
+      .optional()
+      .describe('The start that the caller saw. A rescheduled appointment rejects the change.'),
+  })
+  .meta({ id: 'StatusChange' });
 export type StatusChange = z.infer<typeof statusChangeSchema>;

@@ -48,9 +48,18 @@ export class AppointmentsService implements OnModuleInit {
     });
   }
 
-  changeAppointmentStatus(user: UserRow, id: string, { status }: StatusChange): Appointment {
+  changeAppointmentStatus(
+    user: UserRow,
+    id: string,
+    { status, startsAt }: StatusChange,
+  ): Appointment {
     return this.database.runTransaction(() => {
       const { row, party } = this.getAppointmentOfParty(user, id);
+      if (startsAt !== undefined && Date.parse(startsAt) !== Date.parse(row.startsAt)) {
+        throw new ConflictException(`The appointment was moved to ${row.startsAt}.`, {
+          errorCode: 'invalid_transition',
+        });
+      }
       const { hasStarted } = toAppointment(row);
       const errorCode = findTransitionError({ from: row.status, to: status, party, hasStarted });
       if (errorCode) {

@@ -8,7 +8,7 @@ import { slots } from '../slots/slots.tables.js';
 import { APPOINTMENT_STATUSES } from './transitions.js';
 
 /** True for the one appointment that may occupy a slot. */
-export const OCCUPIES_SLOT = sql`"appointments"."status" in ('pending', 'confirmed', 'completed')`;
+export const OCCUPIES_SLOT = sql`"appointments"."status" not in ('declined', 'cancelled')`;
 
 export const appointments = sqliteTable(
   'appointments',
@@ -22,6 +22,13 @@ export const appointments = sqliteTable(
     note: text(),
     /** The analysis that the professional may read; `null` once that access has ended. */
     sharedAnalysisId: text().references(() => analyses.id, { onDelete: 'set null' }),
+    /** Whether the patient also shares age, trend, routine and sensitivities with that analysis. */
+    sharesContext: integer({ mode: 'boolean' }).notNull().default(false),
+    /** When the reminder SMS is due; `null` unless the appointment is confirmed and it is unsent. */
+    remindAt: text(),
+    /** The start before the latest reschedule. */
+    previousStartsAt: text(),
+    rescheduleCount: integer().notNull().default(0),
     createdAt: createTimestampColumn(),
     // Copied at booking, so that the patient's history remains after the slot or the professional is deleted.
     professionalName: text().notNull(),
@@ -40,6 +47,9 @@ export const appointments = sqliteTable(
     ),
     index('appointments_status_starts_at').on(table.status, table.startsAt),
     index('appointments_shared_analysis_id').on(table.sharedAnalysisId),
+    index('appointments_remind_at')
+      .on(table.remindAt)
+      .where(sql`remind_at is not null`),
   ],
 );
 

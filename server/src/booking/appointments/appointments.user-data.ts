@@ -5,13 +5,14 @@ import { Database } from '../../database/database.js';
 import { findProfessionalOfUser } from '../professionals/professional-access.js';
 import { deleteProfessional } from '../professionals/professionals.queries.js';
 import type { ProfessionalRow } from '../professionals/professionals.tables.js';
-import { listProfessionalSlots } from '../slots/slots.queries.js';
+import { ALL_DATES } from '../slots/slot-time.js';
+import { listBlockedDates, listProfessionalSlots } from '../slots/slots.queries.js';
 import { cancelUpcomingAppointments } from './appointment-changes.js';
 import { listPartyAppointments } from './appointments.queries.js';
 
 /** Covers the user both as a patient and as a professional. */
 @Injectable()
-@ProvidesUserData({ tableNames: ['appointments', 'professionals', 'slots'] })
+@ProvidesUserData({ tableNames: ['appointments', 'professionals', 'slots', 'blocked_days'] })
 export class AppointmentsUserData implements UserDataSource {
   constructor(private readonly database: Database) {}
 
@@ -37,6 +38,7 @@ export class AppointmentsUserData implements UserDataSource {
     return {
       listing: professional,
       listingSlots: listProfessionalSlots(this.database, professional.id),
+      listingBlockedDates: listBlockedDates(this.database, professional.id, ALL_DATES),
       listingAppointments: rows.map(({ id, slotId, status, startsAt, minutes }) => ({
         id,
         slotId,

@@ -1,98 +1,145 @@
 import {
   ConflictException,
-  HttpStatus,
   Injectable,
+  NotFoundException,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import { addHours } from 'date-fns/addHours';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { subHours } from 'date-fns/subHours';
-import { hasAnalysisConsent } from '../../accounts/users/analysis-consent.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
-import { findLatestAnalysis } from '../../analysis/analysis.queries.js';
 import { Database } from '../../database/database.js';
-import { RetryLaterException } from '../../http/retry-later.exception.js';
 import { isInFuture } from '../slots/slot-time.js';
 import { queueAppointmentSms } from './appointment-changes.js';
 import {
+  findAppointment,
   findSlotWithHolder,
   insertAppointment,
-  listRecentAppointments,
+  updateAppointment,
 } from './appointments.queries.js';
-import { type Appointment, type NewAppointment, toAppointment } from './appointments.schema.js';
+import {
+  type Appointment,
+  type DetailChanges,
+  type NewAppointment,
+  type SlotChange,
+  toAppointment,
+} from './appointments.schema.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import {
+  assertCanRequestSlot,
+  assertWithinDailyLimit,
+  assertWithinRescheduleLimit,
+} from './booking-limits.js';
+import { getSharing, getSharingColumns } from './sharing.js';
+import { isFinalStatus } from './transitions.js';
 
-export const MAX_PENDING_APPOINTMENT_COUNT = 5;
+type SlotWithHolder = NonNullable<ReturnType<typeof findSlotWithHolder>>;
 
-/** Each booking sends an SMS, so cancelled ones count too. */
-export const MAX_DAILY_APPOINTMENT_COUNT = 20;
+function assertBookable(target: SlotWithHolder | undefined): asserts target is SlotWithHolder {
+  const isOffered =
+    target?.professional.retiredAt === null && !target.slot.isBlocked && isInFuture(target.slot);
+  if (isOffered && !target.holder) return;
+  throw new ConflictException('The slot is taken, has started, is blocked or was removed.', {
+    errorCode: 'slot_unavailable',
+  });
+}
 
+function assertNotFinal({ status }: AppointmentRow): void {
+  if (!isFinalStatus(status)) return;
+  throw new ConflictException(`A ${status} appointment cannot be changed.`, {
+    errorCode: 'invalid_transition',
+  });
+}
+
+/** What a patient does: booking, rescheduling, and changing what the professional sees. */
 @Injectable()
 export class BookingService {
   constructor(private readonly database: Database) {}
 
-  /** A patient who already holds the slot gets that appointment, so a retry creates no second one. */
+  /** For a patient who already holds the slot, updates and returns that appointment. */
   bookAppointment(user: UserRow, request: NewAppointment): Appointment {
-    return toAppointment(
-      this.database.runTransaction(() => this.findOrInsertAppointment(user, request)),
-    );
-  }
+    return this.database.runTransaction(() => {
+      const target = findSlotWithHolder(this.database, request.slotId);
+      if (target?.holder?.patientId === user.id && isInFuture(target.slot)) {
+        return this.changeAppointmentDetails(user, target.holder.id, request);
+      }
+      assertBookable(target);
+      const { slot, professional } = target;
+      if (professional.phone === user.phone) {
+        throw new UnprocessableEntityException(`The slot ${slot.id} is in the user's own agenda.`, {
+          errorCode: 'own_slot',
+        });
+      }
+      assertCanRequestSlot(this.database, user.id, slot);
+      assertWithinDailyLimit(this.database, user.id);
 
-  private findOrInsertAppointment(user: UserRow, request: NewAppointment): AppointmentRow {
-    const { slotId } = request;
-    const target = findSlotWithHolder(this.database, slotId);
-    const isOffered = target?.professional.retiredAt === null && isInFuture(target.slot);
-    if (isOffered && target.holder?.patientId === user.id) return target.holder;
-    if (!isOffered || target.holder) {
-      throw new ConflictException(`The slot ${slotId} is taken, has started or was removed.`, {
-        errorCode: 'slot_unavailable',
+      const row = insertAppointment(this.database, {
+        slotId: slot.id,
+        patientId: user.id,
+        professionalId: professional.id,
+        status: 'pending',
+        patientName: request.patientName,
+        note: request.note || null,
+        ...getSharingColumns(this.database, user, request),
+        professionalName: professional.name,
+        startsAt: slot.startsAt,
+        minutes: slot.minutes,
+        timeZone: professional.timeZone,
       });
-    }
-    const { slot, professional } = target;
-    if (professional.phone === user.phone) {
-      throw new UnprocessableEntityException(`The slot ${slotId} is in the user's own agenda.`, {
-        errorCode: 'own_slot',
-      });
-    }
-    this.assertWithinBookingLimits(user);
-
-    const isSharing = request.shareAnalysis && hasAnalysisConsent(user);
-    const row = insertAppointment(this.database, {
-      slotId,
-      patientId: user.id,
-      professionalId: professional.id,
-      status: 'pending',
-      patientName: request.patientName,
-      note: request.note || null,
-      sharedAnalysisId: isSharing ? findLatestAnalysis(this.database, user.id)?.id : null,
-      professionalName: professional.name,
-      startsAt: slot.startsAt,
-      minutes: slot.minutes,
-      timeZone: professional.timeZone,
+      queueAppointmentSms(this.database, 'requested', row);
+      return toAppointment(row);
     });
-    queueAppointmentSms(this.database, 'requested', row);
-    return row;
   }
 
-  private assertWithinBookingLimits(user: UserRow): void {
-    const dayAgo = subHours(new Date(), 24).toISOString();
-    const rows = listRecentAppointments(this.database, user.id, dayAgo);
+  /** Moves the appointment to another slot of its professional, who must confirm it again. */
+  rescheduleAppointment(user: UserRow, id: string, { slotId }: SlotChange): Appointment {
+    return this.database.runTransaction(() => {
+      const row = this.getOwnAppointment(user, id);
+      assertNotFinal(row);
+      if (row.slotId === slotId) return toAppointment(row);
+      if (!isInFuture(row)) {
+        throw new ConflictException(`The appointment started at ${row.startsAt}.`, {
+          errorCode: 'visit_started',
+        });
+      }
+      const found = findSlotWithHolder(this.database, slotId);
+      const target = found?.professional.id === row.professionalId ? found : undefined;
+      assertBookable(target);
+      assertCanRequestSlot(this.database, user.id, target.slot, id);
+      assertWithinRescheduleLimit(row);
 
-    if (rows.filter(({ status }) => status === 'pending').length >= MAX_PENDING_APPOINTMENT_COUNT) {
-      throw new UnprocessableEntityException(
-        `The limit of ${MAX_PENDING_APPOINTMENT_COUNT} pending appointments was reached.`,
-        { errorCode: 'too_many_pending_requests' },
-      );
-    }
-    const lastDayRows = rows.filter(({ createdAt }) => createdAt > dayAgo);
-    const oldestCounted = lastDayRows.at(-MAX_DAILY_APPOINTMENT_COUNT);
-    if (oldestCounted) {
-      throw new RetryLaterException({
-        status: HttpStatus.TOO_MANY_REQUESTS,
-        errorCode: 'too_many_requests',
-        message: `The limit of ${MAX_DAILY_APPOINTMENT_COUNT} bookings in 24 h was reached.`,
-        retryAfterSeconds: differenceInSeconds(addHours(oldestCounted.createdAt, 24), new Date()),
-      });
-    }
+      const columns = {
+        slotId,
+        startsAt: target.slot.startsAt,
+        minutes: target.slot.minutes,
+        status: 'pending' as const,
+        remindAt: null,
+        previousStartsAt: row.startsAt,
+        rescheduleCount: row.rescheduleCount + 1,
+      };
+      updateAppointment(this.database, id, columns);
+      queueAppointmentSms(this.database, 'rescheduled', { ...row, ...columns });
+      return toAppointment({ ...row, ...columns });
+    });
+  }
+
+  /** Sharing can be withdrawn in any status. Every other change needs an open appointment. */
+  changeAppointmentDetails(user: UserRow, id: string, changes: DetailChanges): Appointment {
+    return this.database.runTransaction(() => {
+      const row = this.getOwnAppointment(user, id);
+      if (Object.values(changes).some((value) => value !== false)) assertNotFinal(row);
+
+      const sharing = { ...getSharing(row), ...changes };
+      const columns = {
+        patientName: changes.patientName ?? row.patientName,
+        note: changes.note === undefined ? row.note : changes.note || null,
+        ...getSharingColumns(this.database, user, sharing, row.sharedAnalysisId),
+      };
+      updateAppointment(this.database, id, columns);
+      return toAppointment({ ...row, ...columns });
+    });
+  }
+
+  private getOwnAppointment(user: UserRow, id: string): AppointmentRow {
+    const row = findAppointment(this.database, id);
+    if (row?.patientId === user.id) return row;
+    throw new NotFoundException(`The patient has no appointment with the id ${id}.`);
   }
 }

@@ -3,44 +3,42 @@ import { APPOINTMENT_STATUSES, findTransitionError } from './transitions.js';
 
 const OK = undefined;
 const INVALID = 'invalid_transition';
-const FORBIDDEN = 'professional_only';
+const DENIED = 'professional_only';
 const EARLY = 'visit_not_started';
+const LATE = 'visit_started';
 
 function listErrors(transition) {
   return APPOINTMENT_STATUSES.map((to) => findTransitionError({ ...transition, to }));
 }
 
-// Each row lists the result for the new statuses pending, confirmed, declined, cancelled, completed.
+// Each row lists the results for pending, confirmed, declined, cancelled, completed and no_show.
 describe('findTransitionError', () => {
   it.each([
-    ['pending', [INVALID, OK, OK, OK, INVALID]],
-    ['confirmed', [INVALID, INVALID, INVALID, OK, EARLY]],
-    ['declined', [INVALID, INVALID, INVALID, INVALID, INVALID]],
-    ['cancelled', [INVALID, INVALID, INVALID, INVALID, INVALID]],
-  ])('checks the professional on a %s appointment before its start', (from, expectedErrors) => {
-    expect(listErrors({ from, party: 'professional', hasStarted: false })).toEqual(expectedErrors);
-  });
-
-  it.each([
-    ['confirmed', [INVALID, INVALID, INVALID, OK, OK]],
-    ['declined', [INVALID, INVALID, INVALID, INVALID, INVALID]],
-    ['cancelled', [INVALID, INVALID, INVALID, INVALID, INVALID]],
-    ['completed', [INVALID, INVALID, INVALID, INVALID, INVALID]],
-  ])('checks the professional on a %s appointment after its start', (from, expectedErrors) => {
-    expect(listErrors({ from, party: 'professional', hasStarted: true })).toEqual(expectedErrors);
-  });
-
-  it.each([
-    ['pending', false, [FORBIDDEN, FORBIDDEN, FORBIDDEN, OK, FORBIDDEN]],
-    ['confirmed', false, [FORBIDDEN, FORBIDDEN, FORBIDDEN, OK, FORBIDDEN]],
-    ['confirmed', true, [FORBIDDEN, FORBIDDEN, FORBIDDEN, OK, FORBIDDEN]],
-    ['declined', false, [FORBIDDEN, FORBIDDEN, FORBIDDEN, INVALID, FORBIDDEN]],
-    ['cancelled', false, [FORBIDDEN, FORBIDDEN, FORBIDDEN, INVALID, FORBIDDEN]],
-    ['completed', true, [FORBIDDEN, FORBIDDEN, FORBIDDEN, INVALID, FORBIDDEN]],
+    ['pending', false, [INVALID, OK, OK, OK, INVALID, INVALID]],
+    ['confirmed', false, [INVALID, INVALID, INVALID, OK, EARLY, EARLY]],
+    ['confirmed', true, [INVALID, INVALID, INVALID, LATE, OK, OK]],
   ])(
-    'checks the patient on a %s appointment with hasStarted %s',
-    (from, hasStarted, expectedErrors) => {
-      expect(listErrors({ from, party: 'patient', hasStarted })).toEqual(expectedErrors);
+    'checks the professional on a %s appointment with hasStarted %s',
+    (from, hasStarted, expected) => {
+      expect(listErrors({ from, party: 'professional', hasStarted })).toEqual(expected);
+    },
+  );
+
+  it.each([
+    ['pending', false, [DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
+    ['confirmed', false, [DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
+    ['confirmed', true, [DENIED, DENIED, DENIED, LATE, DENIED, DENIED]],
+  ])('checks the patient on a %s appointment with hasStarted %s', (from, hasStarted, expected) => {
+    expect(listErrors({ from, party: 'patient', hasStarted })).toEqual(expected);
+  });
+
+  it.each(['declined', 'cancelled', 'completed', 'no_show'])(
+    'rejects every change from %s',
+    (from) => {
+      for (const party of ['patient', 'professional']) {
+        expect(listErrors({ from, party, hasStarted: false })).not.toContain(OK);
+        expect(listErrors({ from, party, hasStarted: true })).not.toContain(OK);
+      }
     },
   );
 });

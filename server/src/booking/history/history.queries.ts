@@ -16,15 +16,7 @@ interface HistoryPageQuery {
   rowCount: number;
 }
 
-/** Upcoming appointments come earliest first, any others latest first. */
-export function listHistoryPage(
-  { orm }: Database,
-  patientId: string,
-  { period, after, rowCount }: HistoryPageQuery,
-) {
-  const now = new Date().toISOString();
-  const isUpcoming = sql`(${isOpen(now)} and ${endsAt} > ${now})`;
-  const [order, comparison] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`];
+function selectHistory({ orm }: Database, now: string) {
   return orm
     .select({ appointment: getCurrentColumns(now), professional: professionals, review: reviews })
     .from(appointments)
@@ -32,7 +24,25 @@ export function listHistoryPage(
       professionals,
       and(eq(professionals.id, appointments.professionalId), isProfessionalActive),
     )
-    .leftJoin(reviews, eq(reviews.appointmentId, appointments.id))
+    .leftJoin(reviews, eq(reviews.appointmentId, appointments.id));
+}
+
+export function findHistoryEntry(database: Database, patientId: string, id: string) {
+  return selectHistory(database, new Date().toISOString())
+    .where(and(eq(appointments.id, id), eq(appointments.patientId, patientId)))
+    .get();
+}
+
+/** Upcoming appointments come earliest first, any others latest first. */
+export function listHistoryPage(
+  database: Database,
+  patientId: string,
+  { period, after, rowCount }: HistoryPageQuery,
+) {
+  const now = new Date().toISOString();
+  const isUpcoming = sql`(${isOpen(now)} and ${endsAt} > ${now})`;
+  const [order, comparison] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`];
+  return selectHistory(database, now)
     .where(
       and(
         eq(appointments.patientId, patientId),

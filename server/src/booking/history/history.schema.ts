@@ -7,7 +7,7 @@ import type { ProfessionalRow } from '../professionals/professionals.tables.js';
 import { reviewSchema, toReview } from '../reviews/reviews.schema.js';
 import type { ReviewRow } from '../reviews/reviews.tables.js';
 
-const patientAppointmentSchema = z
+export const patientAppointmentSchema = z
   .object({
     ...appointmentSchema.shape,
     professional: professionalSchema
@@ -26,7 +26,7 @@ export function toPatientAppointment(row: {
   return {
     ...toAppointment(row.appointment),
     professional: row.professional && toProfessional(row.professional),
-    review: row.review && toReview(row.review),
+    review: row.review && toReview(row.review, row.appointment.timeZone),
   };
 }
 
@@ -36,3 +36,8 @@ export const appointmentQuerySchema = pageQuerySchema.extend({
   period: z.enum(['upcoming', 'past']).optional(),
 });
 export type AppointmentQuery = z.infer<typeof appointmentQuerySchema>;
+
+export const calendarFileSchema = z
+  .object({ fileName: z.string(), content: z.string().describe('iCalendar (RFC 5545).') })
+  .meta({ id: 'CalendarFile' });
+export type CalendarFile = z.infer<typeof calendarFileSchema>;

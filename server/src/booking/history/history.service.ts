@@ -1,11 +1,15 @@
-import { Injectable } from '@nestjs/common';
+import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
 import type { UserRow } from '../../accounts/users/users.tables.js';
+import { toLocalTime } from '../../common/dates/local-time.js';
+import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { appointmentCursorSchema } from '../appointments/appointments.schema.js';
-import { listHistoryPage } from './history.queries.js';
+import { createCalendarEvent } from './calendar-event.js';
+import { findHistoryEntry, listHistoryPage } from './history.queries.js';
 import {
   type AppointmentQuery,
+  type CalendarFile,
   type PatientAppointment,
   toPatientAppointment,
 } from './history.schema.js';
@@ -22,5 +26,31 @@ export class HistoryService {
     const after = decodeCursor(cursor, appointmentCursorSchema);
     const rows = listHistoryPage(this.database, user.id, { period, after, rowCount: limit + 1 });
     return createPage(rows.map(toPatientAppointment), limit, ({ startsAt, id }) => [startsAt, id]);
+  }
+
+  getAppointment(user: UserRow, id: string): PatientAppointment {
+    return toPatientAppointment(this.getHistoryEntry(user, id));
+  }
+
+  getCalendarFile(user: UserRow, id: string, language: Language): CalendarFile {
+    const { appointment, professional } = this.getHistoryEntry(user, id);
+    if (appointment.status !== 'confirmed' || !professional) {
+      throw new ConflictException(
+        `The appointment is ${appointment.status}, or has no professional.`,
+        {
+          errorCode: 'visit_not_confirmed',
+        },
+      );
+    }
+    return {
+      fileName: `vico-${toLocalTime(appointment.startsAt, appointment.timeZone).localDate}.ics`,
+      content: createCalendarEvent(appointment, professional, language),
+    };
+  }
+
+  private getHistoryEntry(user: UserRow, id: string) {
+    const entry = findHistoryEntry(this.database, user.id, id);
+    if (entry) return entry;
+    throw new NotFoundException(`The patient has no appointment with the id ${id}.`);
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CsvImport } from '../../csv/run-csv-import.js';
+import { EMPTY_PRACTICE_COLUMNS } from './practice-details.js';
 import { type ProfessionalImportRow, professionalRowSchema } from './professional-row.schema.js';
 import { findProfessionalByPhone, prepareProfessionalUpsert } from './professionals.queries.js';
 import type { ProfessionalRow } from './professionals.tables.js';
@@ -11,6 +12,7 @@ function mergeProfessional(row: ProfessionalImportRow, stored: ProfessionalRow |
   const rqe = row.rqe === undefined ? (stored?.rqe ?? null) : row.rqe;
   const keepsTimeZone = row.time_zone === undefined && stored?.city === city.name;
   return {
+    ...(stored ?? EMPTY_PRACTICE_COLUMNS),
     id: stored?.id ?? randomUUID(),
     phone,
     name,

@@ -1,8 +1,9 @@
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, count, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { prepareUpsert } from '../../database/prepare-upsert.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { type BoundingBox, type Coordinates, EARTH_RADIUS_KM } from './bounding-box.js';
+import { joinHealthPlanKeys } from './health-plans.js';
 import { type ProfessionalRow, professionals } from './professionals.tables.js';
 import type { Specialty } from './specialties.js';
 
@@ -38,11 +39,15 @@ export function findProfessionalByPhone(
 }
 
 export interface NearestSearch {
+  /** The point that orders the results. */
+  center: Coordinates;
+  /** The point from which `distanceKm` is measured. */
   origin: Coordinates;
   specialty?: Specialty;
   minRating?: number;
-  /** The distance and id of the last result of the previous page. */
-  after?: [distanceKm: number, id: string];
+  healthPlan?: string;
+  /** The distance from `center` and the id of the last result of the previous page. */
+  after?: [radiusKm: number, id: string];
   rowCount: number;
 }
 
@@ -54,28 +59,50 @@ function getDistanceKmSql({ lat, lng }: Coordinates) {
     pow(sin(radians(${professionals.lng} - ${lng}) / 2), 2))))`;
 }
 
+const isActiveInBox = and(
+  isProfessionalActive,
+  between(professionals.lat, sql.placeholder('south'), sql.placeholder('north')),
+  between(professionals.lng, sql.placeholder('west'), sql.placeholder('east')),
+);
+
 /** Returns a function that lists the nearest active professionals within a bounding box. */
 export function prepareNearestQuery({ orm }: Database, search: NearestSearch) {
-  const { origin, specialty, minRating, after, rowCount } = search;
-  const distanceKm = getDistanceKmSql(origin).as('distance_km');
+  const { center, origin, specialty, minRating, healthPlan, after, rowCount } = search;
+  const radiusKm = getDistanceKmSql(center).as('radius_km');
   const query = orm
-    .select({ id: professionals.id, distanceKm })
+    .select({ id: professionals.id, radiusKm, distanceKm: getDistanceKmSql(origin) })
     .from(professionals)
     .where(
       and(
-        isProfessionalActive,
-        between(professionals.lat, sql.placeholder('south'), sql.placeholder('north')),
-        between(professionals.lng, sql.placeholder('west'), sql.placeholder('east')),
+        isActiveInBox,
         specialty && eq(professionals.specialty, specialty),
         // The app shows one decimal, so a 4.46 shown as 4.5 passes a filter of 4.5.
         minRating ? sql`round(${professionals.ratingAvg}, 1) >= ${minRating}` : undefined,
-        after && sql`(${distanceKm}, ${professionals.id}) > ${after}`,
+        healthPlan
+          ? sql`instr(${professionals.healthPlanKeys}, ${joinHealthPlanKeys([healthPlan])}) > 0`
+          : undefined,
+        after && sql`(${radiusKm}, ${professionals.id}) > ${after}`,
       ),
     )
-    .orderBy(sql`${distanceKm}`, professionals.id)
+    .orderBy(sql`${radiusKm}`, professionals.id)
     .limit(rowCount)
     .prepare();
   return (box: BoundingBox) => query.all(box);
+}
+
+const getHealthPlanCountsQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ name: sql<string>`plan.value`, professionalCount: count() })
+    .from(professionals)
+    .crossJoin(sql`json_each(${professionals.healthPlans}) as plan`)
+    .where(isActiveInBox)
+    .groupBy(sql`plan.value`)
+    .prepare(),
+);
+
+/** The number of active professionals in `box` that accept each spelling of a health plan. */
+export function countHealthPlans(database: Database, box: BoundingBox) {
+  return getHealthPlanCountsQuery(database).all(box);
 }
 
 export function prepareProfessionalUpsert(database: Database) {

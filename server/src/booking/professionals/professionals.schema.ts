@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { normalizeHealthPlans } from './health-plans.js';
+import { PRACTICE_LIMITS } from './practice-details.js';
 import type { ProfessionalRow } from './professionals.tables.js';
 import { getPhysicianTitle, PHYSICIAN_TITLES, SPECIALTIES } from './specialties.js';
 
@@ -19,11 +21,45 @@ export const professionalSchema = z
     timeZone: z.string(),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),
+    streetAddress: z.string().nullable(),
+    practicePhone: z.string().nullable().describe('E.164.'),
+    feeCents: z.int().nullable().describe('Of an appointment without a health plan.'),
+    healthPlans: z.array(z.string()),
+    focusAreas: z.array(z.string()),
   })
   .meta({ id: 'Professional' });
 type Professional = z.infer<typeof professionalSchema>;
 
 export function toProfessional(row: ProfessionalRow): Professional {
-  const { phone: _phone, retiredAt: _retiredAt, ...publicFields } = row;
-  return { ...publicFields, physicianTitle: getPhysicianTitle(row.name, row.specialty) };
+  const { phone: _phone, retiredAt: _retiredAt, replacedDetails: _replaced, ...fields } = row;
+  return { ...fields, physicianTitle: getPhysicianTitle(row.name, row.specialty) };
 }
+
+const createLineSchema = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .overwrite((text) => text.replace(/\s+/g, ' '));
+
+const labelSchema = createLineSchema(PRACTICE_LIMITS.labelLength).min(1);
+
+export const practiceChangesSchema = z
+  .object({
+    streetAddress: createLineSchema(PRACTICE_LIMITS.streetAddressLength).nullable(),
+    practicePhone: createLineSchema(40).nullable(),
+    feeCents: z.int().min(1).max(PRACTICE_LIMITS.feeCents).nullable(),
+    healthPlans: z
+      .array(labelSchema)
+      .max(PRACTICE_LIMITS.healthPlanCount)
+      .overwrite(normalizeHealthPlans),
+    biography: z.string().trim().max(PRACTICE_LIMITS.biographyLength).nullable(),
+    focusAreas: z
+      .array(labelSchema)
+      .max(PRACTICE_LIMITS.focusAreaCount)
+      .overwrite((labels) => [...new Set(labels)]),
+  })
+  .partial()
+  .describe('An absent field keeps its value. null or empty text clears it.')
+  .meta({ id: 'PracticeChanges' });
+export type PracticeChanges = z.infer<typeof practiceChangesSchema>;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createIdColumn } from '../../database/columns.js';
+import type { PracticeDetails } from './practice-details.js';
 import { SPECIALTIES } from './specialties.js';
 
 export const professionals = sqliteTable(
@@ -24,11 +25,21 @@ export const professionals = sqliteTable(
     ratingAvg: real(),
     ratingCount: integer().notNull().default(0),
     retiredAt: text(),
+    streetAddress: text(),
+    practicePhone: text(),
+    feeCents: integer(),
+    healthPlans: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** `joinHealthPlanKeys(healthPlans)`, which the search filters by. */
+    healthPlanKeys: text().notNull().default(''),
+    biography: text(),
+    focusAreas: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** The operator's value of each field that the professional has edited since. */
+    replacedDetails: text({ mode: 'json' }).$type<Partial<PracticeDetails>>().notNull().default({}),
   },
   (table) => [
     // Covers every column that the search reads.
     index('professionals_search')
-      .on(table.lat, table.lng, table.specialty, table.ratingAvg, table.id)
+      .on(table.lat, table.lng, table.specialty, table.ratingAvg, table.id, table.healthPlanKeys)
       .where(sql`retired_at is null`),
   ],
 );

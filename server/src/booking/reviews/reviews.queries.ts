@@ -1,7 +1,6 @@
-import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { selectPatientAppointmentIds } from '../appointments/appointments.queries.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import { updateProfessional } from '../professionals/professionals.queries.js';
 import { type ReviewRow, reviews } from './reviews.tables.js';
@@ -27,10 +26,6 @@ function matchPage(
     eq(reviews.status, status),
     afterId === undefined ? undefined : followsCursor,
   );
-}
-
-function isWrittenBy(database: Database, patientId: string) {
-  return inArray(reviews.appointmentId, selectPatientAppointmentIds(database, patientId));
 }
 
 export function findReview({ orm }: Database, id: string): ReviewRow | undefined {
@@ -68,6 +63,11 @@ export function listPendingReviewPage(
     .all();
 }
 
+export function countPendingReviews({ orm }: Database, professionalId: string): number {
+  const isPending = matchPage(professionalId, 'pending', undefined);
+  return orm.select({ count: count() }).from(reviews).where(isPending).get()?.count ?? 0;
+}
+
 export function listPublishedReviews({ orm }: Database, professionalId: string): ReviewRow[] {
   return orm
     .select()
@@ -76,8 +76,13 @@ export function listPublishedReviews({ orm }: Database, professionalId: string):
     .all();
 }
 
-export function listPatientReviews(database: Database, patientId: string): ReviewRow[] {
-  return database.orm.select().from(reviews).where(isWrittenBy(database, patientId)).all();
+export function listPatientReviews({ orm }: Database, patientId: string) {
+  return orm
+    .select({ review: reviews, timeZone: appointments.timeZone })
+    .from(reviews)
+    .innerJoin(appointments, eq(appointments.id, reviews.appointmentId))
+    .where(eq(appointments.patientId, patientId))
+    .all();
 }
 
 const getStarCountsQuery = definePreparedQuery((orm) =>
@@ -121,11 +126,10 @@ export function updateRating(database: Database, professionalId: string): void {
 }
 
 /** Also erases the exact time, because it could be matched with an appointment. */
-export function unlinkPublishedReviews(database: Database, patientId: string): void {
-  const monthStart = sql`substr(${reviews.createdAt}, 1, 7) || '-01T00:00:00.000Z'`;
-  database.orm
+export function anonymizeReview({ orm }: Database, id: string, month: string): void {
+  orm
     .update(reviews)
-    .set({ appointmentId: null, createdAt: monthStart })
-    .where(and(isWrittenBy(database, patientId), isPublished))
+    .set({ appointmentId: null, createdAt: `${month}-01T00:00:00.000Z` })
+    .where(eq(reviews.id, id))
     .run();
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toLocalTime } from '../../common/dates/local-time.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { localTimeSpanSchema } from '../slots/slot-time.js';
 import { REVIEW_STATUSES, type ReviewRow } from './reviews.tables.js';
@@ -31,10 +32,18 @@ export const reviewSchema = z
   .meta({ id: 'Review' });
 export type Review = z.infer<typeof reviewSchema>;
 
-/** Returns only the month, because a date could identify the patient. */
-export function toReview(row: ReviewRow): Review {
-  const { stars, text, createdAt } = row;
-  return { ...toReviewState(row), stars, text, month: createdAt.slice(0, 7) };
+/** The `createdAt` of an anonymised review already holds only its local month. */
+export function getReviewMonth({ appointmentId, createdAt }: ReviewRow, timeZone: string): string {
+  return (appointmentId === null ? createdAt : toLocalTime(createdAt, timeZone).localDate).slice(
+    0,
+    7,
+  );
+}
+
+/** Returns only the month in the professional's `timeZone`, because a date could identify the patient. */
+export function toReview(row: ReviewRow, timeZone: string): Review {
+  const { stars, text } = row;
+  return { ...toReviewState(row), stars, text, month: getReviewMonth(row, timeZone) };
 }
 
 export const reviewPageSchema = createPageSchema(reviewSchema);

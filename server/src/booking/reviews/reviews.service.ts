@@ -35,9 +35,10 @@ export class ReviewsService {
   constructor(private readonly database: Database) {}
 
   listPublishedReviews(professionalId: string, query: PageQuery): Page<Review> {
-    getActiveProfessional(this.database, professionalId);
+    const { timeZone } = getActiveProfessional(this.database, professionalId);
     const rows = listPublishedReviewPage(this.database, professionalId, toReviewPageQuery(query));
-    return createPage(rows.map(toReview), query.limit, ({ id }) => [id]);
+    const items = rows.map((row) => toReview(row, timeZone));
+    return createPage(items, query.limit, ({ id }) => [id]);
   }
 
   listPendingReviews(user: UserRow, query: PageQuery): Page<PendingReview> {
@@ -72,7 +73,7 @@ export class ReviewsService {
         text,
         status: 'pending',
       });
-      if (row) return toReview(row);
+      if (row) return toReview(row, appointment.timeZone);
       throw new ConflictException(`The appointment ${appointmentId} already has a review.`, {
         errorCode: 'already_reviewed',
       });

@@ -3,12 +3,8 @@ import { ProvidesUserData, type UserDataSource } from '../../accounts/users/user
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
 import { findProfessionalOfUser } from '../professionals/professional-access.js';
-import {
-  listPatientReviews,
-  listPublishedReviews,
-  unlinkPublishedReviews,
-} from './reviews.queries.js';
-import { toReview } from './reviews.schema.js';
+import { anonymizeReview, listPatientReviews, listPublishedReviews } from './reviews.queries.js';
+import { getReviewMonth, toReview } from './reviews.schema.js';
 
 @Injectable()
 @ProvidesUserData({ tableNames: ['reviews'] })
@@ -18,17 +14,23 @@ export class ReviewsUserData implements UserDataSource {
   exportRecords(user: UserRow) {
     const professional = findProfessionalOfUser(this.database, user);
     return {
-      reviews: listPatientReviews(this.database, user.id).map((row) => ({
-        ...row,
-        ...toReview(row),
+      reviews: listPatientReviews(this.database, user.id).map(({ review, timeZone }) => ({
+        ...review,
+        ...toReview(review, timeZone),
       })),
       listingReviews:
-        professional && listPublishedReviews(this.database, professional.id).map(toReview),
+        professional &&
+        listPublishedReviews(this.database, professional.id).map((review) =>
+          toReview(review, professional.timeZone),
+        ),
     };
   }
 
   /** The cascade from `appointments` deletes the reviews that are not published. */
   deleteRecords(user: UserRow): void {
-    unlinkPublishedReviews(this.database, user.id);
+    for (const { review, timeZone } of listPatientReviews(this.database, user.id)) {
+      if (review.status !== 'published') continue;
+      anonymizeReview(this.database, review.id, getReviewMonth(review, timeZone));
+    }
   }
 }

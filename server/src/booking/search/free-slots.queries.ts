@@ -1,9 +1,9 @@
-import { and, eq, getTableColumns, gt, gte, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, isNull, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { holdsSlot } from '../appointments/appointments.queries.js';
 import { appointments } from '../appointments/appointments.tables.js';
-import type { InstantRange } from '../slots/slot-time.js';
+import { ALL_TIME, type InstantRange } from '../slots/slot-time.js';
 import { type SlotRow, slots } from '../slots/slots.tables.js';
 
 /** SQLite reads a negative limit as none. */
@@ -20,6 +20,7 @@ const getFreeSlotsQuery = definePreparedQuery((orm) =>
         gt(slots.startsAt, sql`max(${sql.placeholder('now')}, ${sql.placeholder('after')})`),
         gte(slots.startsAt, sql.placeholder('start')),
         lt(slots.startsAt, sql.placeholder('end')),
+        not(slots.isBlocked),
         isNull(appointments.id),
       ),
     )
@@ -28,8 +29,6 @@ const getFreeSlotsQuery = definePreparedQuery((orm) =>
     .prepare(),
 );
 
-const ALL_TIME: InstantRange = { start: '0000', end: '9999' };
-
 interface FreeSlotFilter {
   range?: InstantRange;
   /** The start of the last slot of the previous page. */
@@ -37,7 +36,7 @@ interface FreeSlotFilter {
   rowCount?: number;
 }
 
-/** The future slots that no appointment holds, earliest first. */
+/** The future slots that are neither held nor blocked, earliest first. */
 export function listFreeSlots(
   database: Database,
   professionalId: string,

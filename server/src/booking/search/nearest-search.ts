@@ -1,5 +1,9 @@
 import type { Database } from '../../database/database.js';
-import { getBoundingBox, WORLD_BOUNDING_BOX } from '../professionals/bounding-box.js';
+import {
+  getBoundingBox,
+  intersectBoxes,
+  WORLD_BOUNDING_BOX,
+} from '../professionals/bounding-box.js';
 import { type NearestSearch, prepareNearestQuery } from '../professionals/professionals.queries.js';
 
 /** How far each attempt searches beyond the last result of the previous page. */
@@ -9,19 +13,23 @@ const SEARCH_MARGINS_KM = [0.5, 1.25, 3, 8, 20, 50, 125, 300, 750];
 const MAX_BOUNDED_RADIUS_KM = 2000;
 
 /**
- * Returns the `rowCount` nearest active professionals, nearest first. The radius grows until it
- * holds enough of them, and each attempt computes distances only inside its bounding box.
+ * Returns the `rowCount` active professionals in `area` that are nearest to the center. The radius
+ * grows until it holds enough of them, and each attempt computes distances only inside its box.
  */
-export function findNearestProfessionals(database: Database, search: NearestSearch) {
+export function findNearestProfessionals(
+  database: Database,
+  search: NearestSearch,
+  area = WORLD_BOUNDING_BOX,
+) {
   const listNearest = prepareNearestQuery(database, search);
-  const [afterDistanceKm = 0] = search.after ?? [];
+  const [afterRadiusKm = 0] = search.after ?? [];
   for (const marginKm of SEARCH_MARGINS_KM) {
-    const radiusKm = afterDistanceKm + marginKm;
+    const radiusKm = afterRadiusKm + marginKm;
     if (radiusKm > MAX_BOUNDED_RADIUS_KM) break;
-    const rows = listNearest(getBoundingBox(search.origin, radiusKm));
+    const rows = listNearest(intersectBoxes(area, getBoundingBox(search.center, radiusKm)));
     // A row beyond the radius may be farther than one outside the box.
-    const farthestKm = rows[search.rowCount - 1]?.distanceKm ?? Infinity;
+    const farthestKm = rows[search.rowCount - 1]?.radiusKm ?? Infinity;
     if (farthestKm <= radiusKm) return rows;
   }
-  return listNearest(WORLD_BOUNDING_BOX);
+  return listNearest(area);
 }

@@ -1,11 +1,17 @@
 import { z } from 'zod';
 import { cityNameSchema } from '../../cities/cities.schema.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { PRACTICE_LIMITS } from '../professionals/practice-details.js';
 import { professionalSchema, specialtySchema } from '../professionals/professionals.schema.js';
 import { slotSchema } from '../slots/slots.schema.js';
 
 const nearbyProfessionalSchema = z
-  .object({ ...professionalSchema.shape, distanceKm: z.number(), nextSlots: z.array(slotSchema) })
+  .object({
+    ...professionalSchema.shape,
+    isOwnListing: z.boolean(),
+    distanceKm: z.number(),
+    nextSlots: z.array(slotSchema),
+  })
   .meta({ id: 'NearbyProfessional' });
 export type NearbyProfessional = z.infer<typeof nearbyProfessionalSchema>;
 
@@ -14,6 +20,7 @@ export const nearbyProfessionalPageSchema = createPageSchema(nearbyProfessionalS
 export const professionalDetailSchema = z
   .object({
     ...professionalSchema.shape,
+    biography: z.string().nullable(),
     isOwnListing: z.boolean(),
     ratingDistribution: z.array(z.object({ stars: z.int(), count: z.int() })),
     availableDates: z.array(z.iso.date()).describe('The local dates that have a free slot.'),
@@ -28,15 +35,39 @@ const createCoordinateSchema = (limit: number) =>
     z.coerce.number().min(-limit).max(limit).optional(),
   );
 
-export const searchQuerySchema = pageQuerySchema
-  .extend({
-    lat: createCoordinateSchema(90).optional(),
-    lng: createCoordinateSchema(180).optional(),
-    city: cityNameSchema.optional(),
+const latitudeSchema = createCoordinateSchema(90).optional();
+const longitudeSchema = createCoordinateSchema(180).optional();
+
+const hasAllOrNone = (...values: unknown[]) =>
+  new Set(values.map((value) => value === undefined)).size === 1;
+
+export const originQuerySchema = z
+  .object({ lat: latitudeSchema, lng: longitudeSchema, city: cityNameSchema.optional() })
+  .refine(({ lat, lng }) => hasAllOrNone(lat, lng), 'expected both lat and lng, or neither');
+export type OriginQuery = z.infer<typeof originQuerySchema>;
+
+export const searchQuerySchema = originQuerySchema
+  .safeExtend({
+    ...pageQuerySchema.shape,
     specialty: specialtySchema.optional(),
     minRating: z.coerce.number().min(0).max(5).optional(),
+    healthPlan: z.string().trim().max(PRACTICE_LIMITS.labelLength).optional(),
+    south: latitudeSchema.describe(
+      'With north, west and east: an area that holds every result. Its centre orders them.',
+    ),
+    north: latitudeSchema,
+    west: longitudeSchema,
+    east: longitudeSchema,
   })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    message: 'expected both lat and lng, or neither',
-  });
+  .refine(
+    ({ south, north, west, east }) => hasAllOrNone(south, north, west, east),
+    'expected all of south, north, west and east, or none',
+  );
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
+
+const healthPlanSchema = z
+  .object({ name: z.string(), professionalCount: z.int().describe('Within about 50 km.') })
+  .meta({ id: 'HealthPlan' });
+
+export const healthPlanListSchema = z.object({ items: z.array(healthPlanSchema) });
+export type HealthPlanList = z.infer<typeof healthPlanListSchema>;

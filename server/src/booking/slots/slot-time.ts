@@ -21,6 +21,11 @@ export function getEndsAt({ startsAt, minutes }: TimeSpan): string {
   return addMinutes(startsAt, minutes).toISOString();
 }
 
+export function isOverlapping(left: TimeSpan, right: TimeSpan): boolean {
+  const offsetMinutes = (Date.parse(right.startsAt) - Date.parse(left.startsAt)) / 60_000;
+  return offsetMinutes < left.minutes && -offsetMinutes < right.minutes;
+}
+
 export function getDistinctLocalDates(
   timeSpans: { startsAt: string }[],
   timeZone: string,
@@ -38,9 +43,23 @@ export interface InstantRange {
   end: string;
 }
 
-export function getDateRange(localDate: string, timeZone: string): InstantRange {
-  return {
-    start: toInstant(localDate, 0, timeZone),
-    end: toInstant(addDaysToDate(localDate, 1), 0, timeZone),
-  };
+export const ALL_TIME: InstantRange = { start: '0000', end: '9999' };
+
+/** Local dates, both inclusive. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export const ALL_DATES: DateRange = { from: '0000', to: '9999' };
+
+export function toInstantRange({ from, to }: DateRange, timeZone: string): InstantRange {
+  return { start: toInstant(from, 0, timeZone), end: toInstant(addDaysToDate(to, 1), 0, timeZone) };
+}
+
+/** The part of `dates` that has not passed. */
+export function toFutureRange(dates: DateRange, timeZone: string): InstantRange {
+  const { start, end } = toInstantRange(dates, timeZone);
+  const now = new Date().toISOString();
+  return { start: start > now ? start : now, end };
 }

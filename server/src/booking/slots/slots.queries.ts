@@ -1,32 +1,11 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, inArray, lt, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { type SlotRow, slots } from './slots.tables.js';
+import type { DateRange, InstantRange } from './slot-time.js';
+import { blockedDays, type NewSlotRow, type SlotRow, slots } from './slots.tables.js';
 
 export function listProfessionalSlots({ orm }: Database, professionalId: string): SlotRow[] {
   return orm.select().from(slots).where(eq(slots.professionalId, professionalId)).all();
-}
-
-const getSlotsBetweenQuery = definePreparedQuery((orm) =>
-  orm
-    .select()
-    .from(slots)
-    .where(
-      and(
-        eq(slots.professionalId, sql.placeholder('professionalId')),
-        gt(slots.startsAt, sql.placeholder('after')),
-        lt(slots.startsAt, sql.placeholder('before')),
-      ),
-    )
-    .prepare(),
-);
-
-/** The slots that start strictly between the instants `after` and `before`. */
-export function listSlotsBetween(
-  database: Database,
-  range: { professionalId: string; after: string; before: string },
-): SlotRow[] {
-  return getSlotsBetweenQuery(database).all(range);
 }
 
 const getSlotInsert = definePreparedQuery((orm) =>
@@ -41,12 +20,13 @@ const getSlotInsert = definePreparedQuery((orm) =>
     .prepare(),
 );
 
-export function insertSlot(database: Database, row: SlotRow): void {
+export function insertSlot(database: Database, row: NewSlotRow): void {
   getSlotInsert(database).run(row);
 }
 
-export function deleteSlot({ orm }: Database, slotId: string): void {
-  orm.delete(slots).where(eq(slots.id, slotId)).run();
+/** `slotIds` is a list or a subquery. Returns the number of deleted rows. */
+export function deleteSlots({ orm }: Database, slotIds: string[] | SQLWrapper): number {
+  return orm.delete(slots).where(inArray(slots.id, slotIds)).run().changes;
 }
 
 export function deleteFutureSlots({ orm }: Database, professionalId: string): void {
@@ -55,4 +35,51 @@ export function deleteFutureSlots({ orm }: Database, professionalId: string): vo
     .delete(slots)
     .where(and(eq(slots.professionalId, professionalId), gt(slots.startsAt, now)))
     .run();
+}
+
+export function startsWithin({ start, end }: InstantRange) {
+  return and(gte(slots.startsAt, start), lt(slots.startsAt, end));
+}
+
+export function updateSlotBlocking(
+  { orm }: Database,
+  professionalId: string,
+  { range, isBlocked }: { range: InstantRange; isBlocked: boolean },
+): void {
+  orm
+    .update(slots)
+    .set({ isBlocked })
+    .where(and(eq(slots.professionalId, professionalId), startsWithin(range)))
+    .run();
+}
+
+function matchBlockedDays(professionalId: string, { from, to }: DateRange) {
+  return and(eq(blockedDays.professionalId, professionalId), between(blockedDays.date, from, to));
+}
+
+/** Earliest first. */
+export function listBlockedDates(
+  { orm }: Database,
+  professionalId: string,
+  range: DateRange,
+): string[] {
+  return orm
+    .select({ date: blockedDays.date })
+    .from(blockedDays)
+    .where(matchBlockedDays(professionalId, range))
+    .orderBy(blockedDays.date)
+    .all()
+    .map(({ date }) => date);
+}
+
+export function insertBlockedDays({ orm }: Database, professionalId: string, dates: string[]) {
+  orm
+    .insert(blockedDays)
+    .values(dates.map((date) => ({ professionalId, date })))
+    .onConflictDoNothing()
+    .run();
+}
+
+export function deleteBlockedDays({ orm }: Database, professionalId: string, range: DateRange) {
+  orm.delete(blockedDays).where(matchBlockedDays(professionalId, range)).run();
 }
