@@ -10,13 +10,24 @@ interface ConcernAdvice extends Record<SeverityLevel, string> {
   strongIngredients?: string;
 }
 
+/** The actives that `gentleIngredients` and `strongIngredients` name, in both languages. */
+export const ADVICE_ACTIVES = {
+  acne: { gentle: ['azelaic_acid'], strong: ['salicylic_acid'] },
+  spots: { gentle: ['vitamin_c'] },
+  redness: { gentle: ['panthenol', 'centella'] },
+  wrinkles: { gentle: ['peptides', 'vitamin_c'], strong: ['retinol'] },
+  pores: { gentle: ['niacinamide'], strong: ['niacinamide', 'salicylic_acid'] },
+  dehydration: { gentle: ['glycerin', 'ceramides', 'hyaluronic_acid'] },
+  dark_circles: { gentle: ['caffeine'] },
+} as const;
+
 export const ADVICE_TEXTS: Record<Language, Record<ConcernKey, ConcernAdvice>> = {
   'pt-BR': {
     acne: {
       mild: 'Lave o rosto duas vezes ao dia, sem esfregar.',
       moderate: 'Limpe com suavidade, prefira produtos sem óleo e não esprema.',
       high: 'Vale conversar com um dermatologista. Até lá, limpe com suavidade e não esprema.',
-      gentleIngredients: 'A niacinamida ajuda sem irritar.',
+      gentleIngredients: 'O ácido azelaico ajuda e costuma ser bem tolerado.',
       strongIngredients: 'Ácido salicílico, duas ou três noites por semana, pode ajudar.',
     },
     spots: {
@@ -29,13 +40,13 @@ export const ADVICE_TEXTS: Record<Language, Record<ConcernKey, ConcernAdvice>> =
       mild: 'Lave com água morna ou fria e seque sem esfregar.',
       moderate: 'Evite água quente, esfoliação e produtos com fragrância.',
       high: 'Vale conversar com um dermatologista. Até lá, use poucos produtos e evite sol e calor.',
-      gentleIngredients: 'Pantenol e centella ajudam a acalmar a pele.',
+      gentleIngredients: 'Pantenol ou centella ajudam a acalmar a pele.',
     },
     wrinkles: {
       mild: 'Protetor solar todo dia é o cuidado que mais conta.',
       moderate: 'Hidrate de manhã e à noite e não pule o protetor solar.',
       high: 'Hidrate bem e use protetor solar. Se incomodarem, um dermatologista pode orientar.',
-      gentleIngredients: 'Peptídeos e vitamina C ajudam a suavizar a aparência.',
+      gentleIngredients: 'Peptídeos ou vitamina C ajudam a suavizar a aparência.',
       strongIngredients: 'Retinol pode ajudar: comece com duas noites por semana.',
     },
     pores: {
@@ -63,7 +74,7 @@ export const ADVICE_TEXTS: Record<Language, Record<ConcernKey, ConcernAdvice>> =
       mild: 'Wash your face twice a day, without scrubbing.',
       moderate: 'Cleanse gently, choose oil-free products and don’t squeeze.',
       high: 'It is worth seeing a dermatologist. Until then, cleanse gently and don’t squeeze.',
-      gentleIngredients: 'Niacinamide helps without irritating.',
+      gentleIngredients: 'Azelaic acid helps, and is usually well tolerated.',
       strongIngredients: 'Salicylic acid, two or three nights a week, may help.',
     },
     spots: {
@@ -76,13 +87,13 @@ export const ADVICE_TEXTS: Record<Language, Record<ConcernKey, ConcernAdvice>> =
       mild: 'Wash with lukewarm or cool water and pat dry.',
       moderate: 'Avoid hot water, scrubs and scented products.',
       high: 'It is worth seeing a dermatologist. Until then, use few products and avoid sun and heat.',
-      gentleIngredients: 'Panthenol and centella help calm the skin.',
+      gentleIngredients: 'Panthenol or centella helps calm the skin.',
     },
     wrinkles: {
       mild: 'Daily sunscreen is the step that counts most.',
       moderate: 'Moisturise morning and night, and don’t skip sunscreen.',
       high: 'Moisturise well and wear sunscreen. If they bother you, a dermatologist can advise.',
-      gentleIngredients: 'Peptides and vitamin C help soften their look.',
+      gentleIngredients: 'Peptides or vitamin C help soften their look.',
       strongIngredients: 'Retinol may help: start with two nights a week.',
     },
     pores: {

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
+import { matchIngredient } from '../catalog/ingredients/match-ingredient.js';
 import { LANGUAGES } from '../common/language.js';
 import { CONCERN_KEYS } from '../common/skin-options.js';
-import { allowsStrongIngredients, getAdvice } from './advice.js';
+import {
+  allowsStrongIngredients,
+  findStrongAdviceKey,
+  getAdvice,
+  getAdvisedActives,
+} from './advice.js';
 import { SEVERITY_LEVELS } from './concerns.js';
 
 const DIAGNOSIS_TERMS =
@@ -35,6 +41,16 @@ describe.each(LANGUAGES)('getAdvice in %s', (language) => {
     expect(getAdvice('wrinkles', 'mild', { language, isStrongAllowed: true })).toMatch(/Retinol/);
   });
 
+  it.each(CONCERN_KEYS)('names exactly the advised actives of %s', (key) => {
+    for (const isStrongAllowed of [false, true]) {
+      const { actives } = matchIngredient(getAdvice(key, 'mild', { language, isStrongAllowed }));
+
+      expect(new Set(actives)).toEqual(
+        new Set(getAdvisedActives(key, isStrongAllowed ? key : undefined)),
+      );
+    }
+  });
+
   it.each(CONCERN_KEYS)('recommends a dermatologist for a high level of %s', (key) => {
     expect(getAdvice(key, 'high', { language, isStrongAllowed: false })).toMatch(/dermatologist/);
   });
@@ -54,5 +70,21 @@ describe('allowsStrongIngredients', () => {
     ['a user without a profile', { age: 30, profile: null }],
   ])('is false for %s', (_name, recipient) => {
     expect(allowsStrongIngredients(recipient)).toBe(false);
+  });
+});
+
+describe('findStrongAdviceKey', () => {
+  it.each([
+    [
+      'the first concern that has a strong active',
+      { spots: 70, wrinkles: 60, acne: 50 },
+      'wrinkles',
+    ],
+    ['no mild concern', { acne: 39 }, undefined],
+    ['no concern beside redness', { acne: 60, redness: 20 }, undefined],
+  ])('returns %s', (_name, severities, expected) => {
+    const concerns = Object.entries(severities).map(([key, severity]) => ({ key, severity }));
+
+    expect(findStrongAdviceKey(concerns, createRecipient())).toBe(expected);
   });
 });

@@ -2,8 +2,9 @@ import { ADULT_AGE } from '../accounts/users/age.js';
 import type { ProfileRow } from '../accounts/users/users.tables.js';
 import type { Language } from '../common/language.js';
 import type { ConcernKey, SkinType } from '../common/skin-options.js';
-import { ADVICE_TEXTS } from './advice-texts.js';
-import type { SeverityLevel } from './concerns.js';
+import { ADVICE_ACTIVES, ADVICE_TEXTS } from './advice-texts.js';
+import { getSeverityLevel, type SeverityLevel } from './concerns.js';
+import type { RankedConcern } from './rank-concerns.js';
 
 /** The user whom the advice addresses. */
 export interface AdviceRecipient {
@@ -25,9 +26,25 @@ export function allowsStrongIngredients({ age, profile, skinType }: AdviceRecipi
   );
 }
 
-/** Only one concern may name a strong ingredient, because two of them together irritate. */
-export function findStrongAdviceKey(rankedKeys: ConcernKey[]): ConcernKey | undefined {
-  return rankedKeys.find((key) => ADVICE_TEXTS.en[key].strongIngredients !== undefined);
+/**
+ * The one concern of `rankedConcerns` whose advice names a strong ingredient, because two of them
+ * together irritate. A mild concern does not warrant one, and redness rules them out.
+ */
+export function findStrongAdviceKey(
+  rankedConcerns: readonly RankedConcern[],
+  recipient: AdviceRecipient,
+): ConcernKey | undefined {
+  const hasRedness = rankedConcerns.some(({ key }) => key === 'redness');
+  if (hasRedness || !allowsStrongIngredients(recipient)) return undefined;
+  return rankedConcerns.find(
+    ({ key, severity }) => 'strong' in ADVICE_ACTIVES[key] && getSeverityLevel(severity) !== 'mild',
+  )?.key;
+}
+
+/** The actives that `getAdvice` names as alternatives. The routine prefers them. */
+export function getAdvisedActives(key: ConcernKey, strongAdviceKey: ConcernKey | undefined) {
+  const actives = ADVICE_ACTIVES[key];
+  return key === strongAdviceKey && 'strong' in actives ? actives.strong : actives.gentle;
 }
 
 export function getAdvice(

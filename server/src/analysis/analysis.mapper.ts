@@ -1,15 +1,11 @@
 import type { Language } from '../common/language.js';
 import { CONCERN_KEYS, SCORE_KEYS, ZONES } from '../common/skin-options.js';
-import {
-  type AdviceRecipient,
-  allowsStrongIngredients,
-  findStrongAdviceKey,
-  getAdvice,
-} from './advice.js';
+import { type AdviceRecipient, findStrongAdviceKey, getAdvice } from './advice.js';
 import type { Analysis } from './analysis.schema.js';
 import type { AnalysisRow, StoredConcern } from './analysis.tables.js';
 import { getSeverities, getSeverityLevel, getTopConcerns } from './concerns.js';
 import { getMeasurementNoise, getRanges } from './measurement-noise.js';
+import { type ConcernChoices, rankConcerns } from './rank-concerns.js';
 import { getRefinementDeadline } from './refinement.js';
 
 function mergeCheeks(zones: StoredConcern['zones']): StoredConcern['zones'] {
@@ -29,13 +25,11 @@ function listZones({ zones }: StoredConcern, mayBeMirrored: boolean) {
 
 export function toAnalysis(
   row: AnalysisRow,
-  recipient: AdviceRecipient,
+  recipient: AdviceRecipient & { profile: ConcernChoices | null },
   language: Language,
 ): Analysis {
   const topConcerns = getTopConcerns(row);
-  const strongAdviceKey = allowsStrongIngredients(recipient)
-    ? findStrongAdviceKey(topConcerns.map(({ key }) => key))
-    : undefined;
+  const strongAdviceKey = findStrongAdviceKey(rankConcerns(row, recipient.profile), recipient);
   const concerns = topConcerns.map((concern) => {
     const { key, severity, confidence } = concern;
     const level = getSeverityLevel(severity);

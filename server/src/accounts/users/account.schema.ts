@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-options.js';
-import { skinTypeSchema, toneSchema, traitSourceSchema } from '../../common/skin.schemas.js';
+import {
+  concernKeySchema,
+  skinTypeSchema,
+  toneSchema,
+  traitSourceSchema,
+} from '../../common/skin.schemas.js';
 import { ACCOUNT_STATUSES } from './account-status.js';
 import { GUARDIAN_MODES } from './guardians.tables.js';
 import { ROLES } from './role-resolver.js';
@@ -22,6 +27,10 @@ const profileSchema = z
     toneOverride: z.int().nullable(),
     skinTypeOverride: skinTypeSchema.nullable(),
     skinAnswers: skinAnswersSchema.nullable(),
+    goals: z.array(concernKeySchema),
+    concernAnswers: z
+      .partialRecord(concernKeySchema, z.boolean())
+      .describe('Whether the user recognises a concern of the result. false rejects it.'),
   })
   .meta({ id: 'Profile' });
 

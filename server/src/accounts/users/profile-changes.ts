@@ -39,6 +39,19 @@ function changeSkinAnswers(
   };
 }
 
+/** A concern is never both a goal and rejected. A goal in the same request wins. */
+function changeConcerns(
+  profile: ProfileRow,
+  changes: Pick<ProfileChanges, 'goals' | 'concernAnswers'>,
+) {
+  const concernAnswers = { ...profile.concernAnswers, ...changes.concernAnswers };
+  for (const goal of changes.goals ?? []) {
+    if (concernAnswers[goal] === false) delete concernAnswers[goal];
+  }
+  const goals = (changes.goals ?? profile.goals).filter((goal) => concernAnswers[goal] !== false);
+  return { goals, concernAnswers };
+}
+
 /** Returns `profile` with the fields that `changes` names. */
 export function applyProfileChanges(
   profile: ProfileRow,
@@ -62,6 +75,7 @@ export function applyProfileChanges(
     ...(changes.toneOverride && { toneAnsweredAt: now }),
     ...(changes.skinTypeOverride && { skinTypeAnsweredAt: now }),
     ...columns,
+    ...changeConcerns(profile, changes),
     sensitivities: SENSITIVITIES.filter(
       (key) =>
         addedSensitivities.includes(key) ||
@@ -87,6 +101,8 @@ export function createEmptyProfile(userId: string): ProfileRow {
     toneAnsweredAt: null,
     skinTypeAnsweredAt: null,
     skinQuestionsSeenAt: null,
+    goals: [],
+    concernAnswers: {},
   };
 }
 

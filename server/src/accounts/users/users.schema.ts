@@ -2,11 +2,18 @@ import { z } from 'zod';
 import { cityNameSchema } from '../../cities/cities.schema.js';
 import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, SENSITIVITIES, SEXES } from '../../common/profile-options.js';
-import { skinTypeSchema, toneSchema } from '../../common/skin.schemas.js';
+import { concernKeySchema, skinTypeSchema, toneSchema } from '../../common/skin.schemas.js';
 import { sensitivitySchema } from './account.schema.js';
 import { skinAnswersSchema } from './skin-answers.js';
 
+const MAX_GOAL_COUNT = 2;
+
 const sensitivitiesSchema = z.array(sensitivitySchema).max(SENSITIVITIES.length);
+
+const goalsSchema = z
+  .array(concernKeySchema)
+  .max(MAX_GOAL_COUNT)
+  .refine((goals) => new Set(goals).size === goals.length, 'expected distinct concerns');
 
 export const profileInputSchema = z
   .object({
@@ -21,6 +28,7 @@ export const profileInputSchema = z
     isPregnantOrBreastfeeding: z.boolean().default(false),
     toneOverride: toneSchema.nullable().default(null),
     skinTypeOverride: skinTypeSchema.nullable().default(null),
+    goals: goalsSchema.optional().describe('When omitted, the stored goals stay.'),
   })
   .meta({ id: 'ProfileInput' });
 
@@ -44,6 +52,12 @@ export const profileChangesSchema = z
       .strictObject(skinAnswersSchema.shape)
       .partial()
       .describe('An omitted question keeps its answer, and null erases it.'),
+    goals: goalsSchema.describe(
+      'Replaces the whole list, and withdraws the rejection of each goal.',
+    ),
+    concernAnswers: z
+      .partialRecord(concernKeySchema, z.boolean())
+      .describe('An omitted concern keeps its answer. A rejected concern stops being a goal.'),
     hasSeenSkinQuestions: z.literal(true).describe('Clears areSkinQuestionsDue for eight weeks.'),
   })
   .partial()

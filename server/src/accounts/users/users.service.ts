@@ -106,6 +106,9 @@ export class UsersService {
         `isPregnantOrBreastfeeding: expected false under the age of ${ADULT_AGE}.`,
       );
     }
+    if (changes.goals?.includes('wrinkles') && user.age < ADULT_AGE) {
+      throw new BadRequestException(`goals: expected no wrinkles under the age of ${ADULT_AGE}.`);
+    }
     upsertProfile(this.database, applyProfileChanges(profile, changes, new Date().toISOString()));
   }
 }

@@ -1,7 +1,7 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, type Sensitivity, SEXES } from '../../common/profile-options.js';
-import { SKIN_TYPES } from '../../common/skin-options.js';
+import { type ConcernKey, SKIN_TYPES } from '../../common/skin-options.js';
 import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
 import type { SkinQuestionAnswers } from './skin-answers.js';
 
@@ -49,6 +49,13 @@ export const profiles = sqliteTable('profiles', {
   skinTypeAnsweredAt: text(),
   /** When the user last answered or skipped the whole set of questions. */
   skinQuestionsSeenAt: text(),
+  /** Up to two concerns that the user chose, in the order of choice. */
+  goals: text({ mode: 'json' }).$type<ConcernKey[]>().notNull().default([]),
+  /** Whether the user recognises a concern of the result. `false` rejects it. */
+  concernAnswers: text({ mode: 'json' })
+    .$type<Partial<Record<ConcernKey, boolean>>>()
+    .notNull()
+    .default({}),
 });
 
 export type UserRow = typeof users.$inferSelect;
