@@ -84,6 +84,12 @@ const entryZones = [
   },
 ];
 
+const bareMutationImport = {
+  name: '@tanstack/react-query',
+  importNames: ['useMutation'],
+  message: 'Use useWrite for an API write, and useAction for any other action.',
+};
+
 const barrelImports = ['phosphor-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
   name,
   allowTypeImports: true,
@@ -105,12 +111,16 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**'],
     ignores: ['**/*.test.*'],
     rules: {
-      'no-restricted-imports': ['error', { paths: barrelImports }],
+      'no-restricted-imports': ['error', { paths: [...barrelImports, bareMutationImport] }],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...directoryZones, ...entryZones] },
       ],
     },
+  },
+  {
+    files: ['src/hooks/useAction.ts'],
+    rules: { 'no-restricted-imports': ['error', { paths: barrelImports }] },
   },
   { files: ['eslint.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixture callback is named `use`, which is not a React hook.

@@ -31,6 +31,9 @@ export function waitUntilAborted({ signal }: FakeRequest): Promise<never> {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 }
 
+/** By default a write that got no response never reached the server. */
+const DEFAULT_ROUTES: FakeRoutes = { 'POST /writes/resolve': { outcome: 'not_applied' } };
+
 /**
  * Replaces `fetch`. A key of `routes` is a method and path, such as `'GET /me'`. A value is the JSON
  * body, a `Response`, or a function that returns either. A request to any other route fails the
@@ -50,7 +53,7 @@ export function fakeApi(routes: FakeRoutes) {
     };
     requests.push(request);
 
-    const handler = routes[request.route];
+    const handler = { ...DEFAULT_ROUTES, ...routes }[request.route];
     if (handler === undefined) {
       // The app would catch an exception. test/setup.ts fails the test on console.error.
       console.error(`fakeApi received the undeclared route "${request.route}".`);

@@ -4,7 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setApiUrl } from '@/api/client';
+import { unwatchAllWrites } from '@/api/unconfirmedWrites';
 import { setLanguage } from '@/locales/i18n';
+import { useConnectionStore } from '@/store/connection';
 import { useSessionStore } from '@/store/session';
 import { hideToast } from '@/store/toast';
 import { fakeApi } from './fakeApi';
@@ -15,6 +17,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -46,6 +49,8 @@ beforeEach(async () => {
   fakeApi({});
   setApiUrl('http://localhost');
   useSessionStore.setState({ session: null, endReason: null });
+  unwatchAllWrites();
+  useConnectionStore.setState(useConnectionStore.getInitialState());
   onlineManager.setOnline(true);
   hideToast();
   await setLanguage('pt-BR');

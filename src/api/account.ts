@@ -1,14 +1,9 @@
-import {
-  type QueryKey,
-  queryOptions,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type QueryKey, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '@/store/session';
 import { appointmentKeys } from './appointments';
 import { requestApi } from './client';
 import type { Schemas } from './types';
+import { useWrite, type WriteOptions } from './useWrite';
 
 export type Account = Schemas['Account'];
 export type Profile = Schemas['Profile'];
@@ -29,14 +24,15 @@ export function useAccount() {
   return useQuery({ ...accountQuery, enabled: isSignedIn });
 }
 
-/** Caches the account that `mutationFn` returns, and invalidates `dependentKeys`. */
-export function useAccountMutation<Input = void>(
-  mutationFn: (input: Input) => Promise<Account>,
+/** A write that sets part of the account. Caches its response, and invalidates `dependentKeys`. */
+export function useAccountWrite<Variables = void>(
+  options: WriteOptions<Account, Variables>,
   dependentKeys: QueryKey[] = [],
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
+  return useWrite({
+    isIdempotent: true,
+    ...options,
     async onSuccess(account) {
       // A request that started before the change would overwrite it.
       await queryClient.cancelQueries(accountQuery);
@@ -47,18 +43,18 @@ export function useAccountMutation<Input = void>(
 }
 
 export function useSaveTimeZone() {
-  return useAccountMutation((timeZone: string) =>
-    requestApi((api) => api.PUT('/me/time-zone', { body: { timeZone } })),
-  );
+  return useAccountWrite({
+    request: (api, timeZone: string) => api.PUT('/me/time-zone', { body: { timeZone } }),
+    isTransient: true,
+  });
 }
 
 export function useGrantAnalysisConsent() {
-  return useAccountMutation(() => requestApi((api) => api.PUT('/me/analysis-consent')));
+  return useAccountWrite({ request: (api) => api.PUT('/me/analysis-consent') });
 }
 
 export function useRevokeAnalysisConsent() {
-  return useAccountMutation(
-    () => requestApi((api) => api.DELETE('/me/analysis-consent')),
-    [appointmentKeys.all],
-  );
+  return useAccountWrite({ request: (api) => api.DELETE('/me/analysis-consent') }, [
+    appointmentKeys.all,
+  ]);
 }

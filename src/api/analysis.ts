@@ -1,18 +1,13 @@
-import {
-  type QueryClient,
-  queryOptions,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { accountQuery } from './account';
 import { appointmentKeys } from './appointments';
-import { MAX_PAGE_SIZE, requestApi } from './client';
-import { ConnectionError, hasErrorCode } from './errors';
+import { type ApiClient, MAX_PAGE_SIZE, requestApi } from './client';
+import { hasErrorCode } from './errors';
 import { encodeJpegForm, MULTIPART_CONTENT_TYPE } from './multipart';
 import { productKeys } from './products';
 import { routineKeys } from './routine';
 import type { Schemas } from './types';
+import { useWrite } from './useWrite';
 
 export type Analysis = Schemas['Analysis'];
 export type Concern = Schemas['Concern'];
@@ -37,17 +32,13 @@ async function fetchHistory(signal: AbortSignal): Promise<Analysis[]> {
   return analyses;
 }
 
-export function uploadPhoto(jpeg: Uint8Array, signal: AbortSignal): Promise<Analysis> {
-  return requestApi(
-    (api) =>
-      api.POST('/analysis', {
-        // The generated type of a binary field is `string`; the serializer supplies the bytes.
-        body: { photo: '' },
-        bodySerializer: () => encodeJpegForm('photo', jpeg),
-        headers: { 'Content-Type': MULTIPART_CONTENT_TYPE },
-      }),
-    { signal, timeoutMs: ANALYSIS_TIMEOUT_MS },
-  );
+function uploadPhoto(api: ApiClient, jpeg: Uint8Array) {
+  return api.POST('/analysis', {
+    // The generated type of a binary field is `string`; the serializer supplies the bytes.
+    body: { photo: '' },
+    bodySerializer: () => encodeJpegForm('photo', jpeg),
+    headers: { 'Content-Type': MULTIPART_CONTENT_TYPE },
+  });
 }
 
 const historyQuery = queryOptions({
@@ -89,15 +80,13 @@ export function useAnalysis(id: string) {
 interface CreateAnalysisInput {
   /** A function, so that the mutation's state never holds the photo's bytes. */
   getJpeg: () => Promise<Uint8Array>;
-  signal: AbortSignal;
 }
 
 export function useCreateAnalysis() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: async ({ getJpeg, signal }: CreateAnalysisInput) =>
-      uploadPhoto(await getJpeg(), signal),
-    gcTime: 0,
+  return useWrite({
+    request: async (api, { getJpeg }: CreateAnalysisInput) => uploadPhoto(api, await getJpeg()),
+    timeoutMs: ANALYSIS_TIMEOUT_MS,
     onSuccess: (analysis) => {
       queryClient.setQueryData(createDetailQuery(analysis.id).queryKey, analysis);
       queryClient.setQueryData(
@@ -106,27 +95,19 @@ export function useCreateAnalysis() {
       );
       refreshDependentQueries(queryClient);
     },
-    onError: (error, { signal }) => {
-      // The server may have saved the analysis just before the connection ended.
-      if (error instanceof ConnectionError || signal.aborted) refreshDependentQueries(queryClient);
+    onError: (error) => {
       if (hasErrorCode(error, 'consent_required')) void queryClient.invalidateQueries(accountQuery);
     },
   });
 }
 
-/** A 404 counts as success: another device, or a request whose response was lost, deleted it. */
-async function deleteAnalysis(id: string): Promise<void> {
-  try {
-    await requestApi((api) => api.DELETE('/analysis/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) throw error;
-  }
-}
-
 export function useDeleteAnalysis() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: deleteAnalysis,
+  return useWrite({
+    request: (api, id: string) => api.DELETE('/analysis/{id}', { params: { path: { id } } }),
+    isIdempotent: true,
+    // Another device has deleted it.
+    successErrorCode: 'not_found',
     onSuccess: (_response, id) => {
       queryClient.setQueryData(historyQuery.queryKey, (analyses) =>
         analyses?.filter((analysis) => analysis.id !== id),
@@ -138,8 +119,9 @@ export function useDeleteAnalysis() {
 
 export function useDeleteAllAnalyses() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => requestApi((api) => api.DELETE('/analysis')),
+  return useWrite({
+    request: (api) => api.DELETE('/analysis'),
+    isIdempotent: true,
     onSuccess: () => {
       queryClient.setQueryData(historyQuery.queryKey, []);
       refreshDependentQueries(queryClient);

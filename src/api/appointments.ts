@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { requestApi } from './client';
 import { ConnectionError } from './errors';
 import { usePagedQuery } from './pagedQuery';
 import { professionalKeys } from './professionals';
 import type { Schemas } from './types';
+import { useWrite, type WriteOptions } from './useWrite';
 
 export type Appointment = Schemas['Appointment'];
 export type PatientAppointment = Schemas['PatientAppointment'];
@@ -17,16 +18,14 @@ export const appointmentKeys = {
 } as const;
 
 /**
- * A mutation of slots, appointments or reviews. An `ApiError` invalidates them too, because it
+ * A write of slots, appointments or reviews. An `ApiError` invalidates them too, because it
  * usually means that the other party acted first. It stays pending until appointments are refetched.
  */
-export function useBookingMutation<Variables, Data>(
-  mutationFn: (variables: Variables) => Promise<Data>,
-) {
+export function useBookingWrite<Data, Variables>(options: WriteOptions<Data, Variables>) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSettled: async (_data, error) => {
+  return useWrite({
+    ...options,
+    onSettled: async (error) => {
       if (error instanceof ConnectionError) return;
       void queryClient.invalidateQueries({ queryKey: professionalKeys.all });
       await queryClient.invalidateQueries({ queryKey: appointmentKeys.all });
@@ -60,21 +59,20 @@ export function usePreviousPatientName(): string | undefined {
 }
 
 export function useBookAppointment() {
-  return useBookingMutation((body: Schemas['NewAppointment']) =>
-    requestApi((api) => api.POST('/appointments', { body })),
-  );
+  return useBookingWrite({
+    request: (api, body: Schemas['NewAppointment']) => api.POST('/appointments', { body }),
+  });
 }
 
 export function useChangeAppointmentStatus(id: string) {
-  return useBookingMutation((status: AppointmentStatus) =>
-    requestApi((api) =>
+  return useBookingWrite({
+    request: (api, status: AppointmentStatus) =>
       api.PATCH('/appointments/{id}', { params: { path: { id } }, body: { status } }),
-    ),
-  );
+  });
 }
 
 export function useCreateReview() {
-  return useBookingMutation((body: Schemas['NewReview']) =>
-    requestApi((api) => api.POST('/reviews', { body })),
-  );
+  return useBookingWrite({
+    request: (api, body: Schemas['NewReview']) => api.POST('/reviews', { body }),
+  });
 }

@@ -1,27 +1,26 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { requestApi } from './client';
+import { useQueryClient } from '@tanstack/react-query';
 import type { Schemas } from './types';
+import { useWrite } from './useWrite';
 
 export function useCheckClinicCode() {
-  return useMutation({
-    mutationFn: (body: Schemas['ClinicCodeRequest']) =>
-      requestApi((api) => api.POST('/auth/clinic-code/check', { body })),
+  return useWrite({
+    request: (api, body: Schemas['ClinicCodeRequest']) =>
+      api.POST('/auth/clinic-code/check', { body }),
+    isTransient: true,
   });
 }
 
 /** Creates the account. The caller signs in, after it has shown the analysis. */
 export function useClinicSignUp() {
-  return useMutation({
-    mutationFn: (body: Schemas['ClinicSignUpRequest']) =>
-      requestApi((api) => api.POST('/auth/clinic-code', { body })),
+  return useWrite({
+    request: (api, body: Schemas['ClinicSignUpRequest']) => api.POST('/auth/clinic-code', { body }),
   });
 }
 
 export function useRedeemClinicCode() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: Schemas['ClinicCodeRequest']) =>
-      requestApi((api) => api.POST('/me/clinic-code', { body })),
+  return useWrite({
+    request: (api, body: Schemas['ClinicCodeRequest']) => api.POST('/me/clinic-code', { body }),
     // Nearly every resource depends on the latest analysis.
     onSuccess: () => void queryClient.invalidateQueries(),
   });

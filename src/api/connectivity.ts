@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { checkConnection } from './client';
+import { useConnectionStore } from '@/store/connection';
+import { checkConnection, setOffline } from './client';
 
 const PROBE_INTERVAL_MS = 5000;
 
@@ -10,9 +11,10 @@ export function watchConnectivity(): void {
   // NetInfo's own reachability check would call a third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  onlineManager.setEventListener((setOnline) =>
+  onlineManager.setEventListener(() =>
     NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) setOnline(false);
+      useConnectionStore.setState({ hasNetwork: isConnected !== false });
+      if (isConnected === false) setOffline('no_network');
       else if (!onlineManager.isOnline()) void checkConnection();
     }),
   );

@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { accountKeys } from './account';
 import { requestApi } from './client';
 import type { Schemas } from './types';
+import { useWrite, type WriteOptions } from './useWrite';
 
 /** @public */
 export const guardianKeys = {
@@ -16,23 +17,24 @@ export function useGuardianCodeStatus() {
 }
 
 /** Also refreshes after a failure, which can close the open code or still save the guardian. */
-function useGuardianMutation<Input>(mutationFn: (input: Input) => Promise<unknown>) {
+function useGuardianWrite<Variables>(options: WriteOptions<Schemas['Account'], Variables>) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
+  return useWrite({
+    ...options,
     onSettled: () => queryClient.invalidateQueries({ queryKey: accountKeys.all }),
   });
 }
 
 /** Under supervision it also sends the guardian a new code. */
 export function useSetGuardian() {
-  return useGuardianMutation((body: Schemas['GuardianRequest']) =>
-    requestApi((api) => api.PUT('/guardian', { body })),
-  );
+  return useGuardianWrite({
+    request: (api, body: Schemas['GuardianRequest']) => api.PUT('/guardian', { body }),
+    isIdempotent: true,
+  });
 }
 
 export function useConfirmGuardian() {
-  return useGuardianMutation((code: string) =>
-    requestApi((api) => api.POST('/guardian/confirm', { body: { code } })),
-  );
+  return useGuardianWrite({
+    request: (api, code: string) => api.POST('/guardian/confirm', { body: { code } }),
+  });
 }

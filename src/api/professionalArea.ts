@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { appointmentKeys, useBookingMutation } from './appointments';
-import { requestApi } from './client';
+import { appointmentKeys, useBookingWrite } from './appointments';
+import { type ApiClient, type ApiResult, requestApi } from './client';
 import { usePagedQuery } from './pagedQuery';
 import type { Schemas } from './types';
 
@@ -73,31 +73,34 @@ export function useSharedAnalysis(id: string) {
   });
 }
 
-async function addSlots(body: Schemas['NewSlot'] | Schemas['SlotPattern']) {
-  if ('weekdays' in body)
-    return requestApi((api) => api.POST('/me/listing/slot-patterns', { body }));
-  await requestApi((api) => api.POST('/me/listing/slots', { body }));
-  return { createdCount: 1, skippedCount: 0 };
+function addSlots(
+  api: ApiClient,
+  body: Schemas['NewSlot'] | Schemas['SlotPattern'],
+): Promise<ApiResult<Schemas['Slot'] | Schemas['SlotPatternResult']>> {
+  return 'weekdays' in body
+    ? api.POST('/me/listing/slot-patterns', { body })
+    : api.POST('/me/listing/slots', { body });
 }
 
 /** Adds one slot or a weekly pattern. */
 export function useAddSlots() {
-  return useBookingMutation(addSlots);
+  return useBookingWrite({ request: addSlots });
 }
 
 export function useRemoveSlot() {
-  return useBookingMutation((id: string) =>
-    requestApi((api) => api.DELETE('/me/listing/slots/{id}', { params: { path: { id } } })),
-  );
+  return useBookingWrite({
+    request: (api, id: string) =>
+      api.DELETE('/me/listing/slots/{id}', { params: { path: { id } } }),
+    isIdempotent: true,
+  });
 }
 
 export function useDecideReview(id: string) {
-  return useBookingMutation((isVerified: boolean) =>
-    requestApi((api) =>
+  return useBookingWrite({
+    request: (api, isVerified: boolean) =>
       api.PATCH('/reviews/{id}', {
         params: { path: { id } },
         body: { doctorVerified: isVerified },
       }),
-    ),
-  );
+  });
 }

@@ -1,7 +1,9 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { requestApi } from './client';
 import { hasErrorCode } from './errors';
 import type { Schemas } from './types';
+import { usePendingVariables, useWrite } from './useWrite';
 
 export type Routine = Schemas['Routine'];
 export type RoutineStep = Schemas['RoutineStep'];
@@ -17,6 +19,8 @@ export const routineKeys = {
   alternatives: ({ period, category }: StepKey) => ['routine', 'alternatives', period, category],
 } as const;
 
+const REORDER_MUTATION_KEY = ['routine', 'reorder'];
+
 const routineQuery = queryOptions({
   queryKey: routineKeys.current,
   async queryFn({ signal }): Promise<Routine | null> {
@@ -30,9 +34,17 @@ const routineQuery = queryOptions({
   meta: { persist: 'essential' },
 });
 
-/** `data` is `null` until the user builds a routine. */
+/**
+ * `data` is `null` until the user builds a routine. It shows pending reorders, which never enter
+ * the cache, so a failure or a restart leaves the saved order.
+ */
 export function useRoutine() {
-  return useQuery(routineQuery);
+  const pendingOrders = usePendingVariables<StepOrder>(REORDER_MUTATION_KEY);
+  const select = useCallback(
+    (routine: Routine | null) => routine && pendingOrders.reduce(applyStepOrder, routine),
+    [pendingOrders],
+  );
+  return useQuery({ ...routineQuery, select });
 }
 
 /** Returns a function that caches a mutation's response, which an earlier read must not replace. */
@@ -46,8 +58,9 @@ function useCacheRoutine() {
 }
 
 export function useBuildRoutine() {
-  return useMutation({
-    mutationFn: () => requestApi((api) => api.POST('/routine/build')),
+  return useWrite({
+    request: (api) => api.POST('/routine/build'),
+    isIdempotent: true,
     onSuccess: useCacheRoutine(),
   });
 }
@@ -67,14 +80,13 @@ export function useAlternatives({ period, category }: StepKey) {
 
 export function useSwapProduct() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ period, category, productId }: StepKey & { productId: string }) =>
-      requestApi((api) =>
-        api.PUT('/routine/{period}/steps/{category}', {
-          params: { path: { period, category } },
-          body: { productId },
-        }),
-      ),
+  return useWrite({
+    request: (api, { period, category, productId }: StepKey & { productId: string }) =>
+      api.PUT('/routine/{period}/steps/{category}', {
+        params: { path: { period, category } },
+        body: { productId },
+      }),
+    isIdempotent: true,
     onSuccess: useCacheRoutine(),
     onError: () => void queryClient.invalidateQueries({ queryKey: routineKeys.all }),
   });
@@ -92,43 +104,33 @@ function applyStepOrder(routine: Routine, { period, categories }: StepOrder): Ro
   return { ...routine, steps };
 }
 
-/** Shows the new order optimistically, and restores the previous one if the request fails. */
 export function useReorderSteps() {
   const queryClient = useQueryClient();
-  return useMutation({
-    // Requests in one scope run in sequence, so the last move is the one that the server keeps.
-    scope: { id: 'routine-order' },
-    mutationFn: ({ period, categories }: StepOrder) =>
-      requestApi((api) =>
-        api.PUT('/routine/{period}/order', { params: { path: { period } }, body: { categories } }),
-      ),
-    onMutate(stepOrder) {
-      void queryClient.cancelQueries(routineQuery);
-      const previousRoutine = queryClient.getQueryData(routineQuery.queryKey);
-      queryClient.setQueryData(
-        routineQuery.queryKey,
-        (routine) => routine && applyStepOrder(routine, stepOrder),
-      );
-      return previousRoutine;
-    },
-    onError(_error, _stepOrder, previousRoutine) {
-      queryClient.setQueryData(routineQuery.queryKey, previousRoutine);
-      void queryClient.invalidateQueries(routineQuery);
-    },
+  return useWrite({
+    mutationKey: REORDER_MUTATION_KEY,
+    request: (api, { period, categories }: StepOrder) =>
+      api.PUT('/routine/{period}/order', { params: { path: { period } }, body: { categories } }),
+    isIdempotent: true,
+    onSuccess: useCacheRoutine(),
+    onError: () => void queryClient.invalidateQueries(routineQuery),
   });
 }
 
+/** Returns a function that marks the updates as seen in the cache at once, then on the server. */
 export function useMarkUpdatesSeen() {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => requestApi((api) => api.POST('/routine/updates/seen')),
-    async onMutate() {
-      await queryClient.cancelQueries(routineQuery);
-      queryClient.setQueryData(routineQuery.queryKey, (routine) => {
-        if (!routine) return routine;
-        const updates = routine.updates.map((update) => ({ ...update, isSeen: true }));
-        return { ...routine, updates, hasUnseenUpdate: false };
-      });
-    },
+  const { mutate } = useWrite({
+    request: (api) => api.POST('/routine/updates/seen'),
+    isIdempotent: true,
+    isTransient: true,
   });
+  return useCallback(async () => {
+    await queryClient.cancelQueries(routineQuery);
+    queryClient.setQueryData(routineQuery.queryKey, (routine) => {
+      if (!routine) return routine;
+      const updates = routine.updates.map((update) => ({ ...update, isSeen: true }));
+      return { ...routine, updates, hasUnseenUpdate: false };
+    });
+    mutate();
+  }, [mutate, queryClient]);
 }

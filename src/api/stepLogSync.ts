@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useSessionStore } from '@/store/session';
 import { dequeueStepLogs, getQueuedStepLogs } from '@/store/stepLogQueue';
 import { showToast } from '@/store/toast';
-import { requestApi } from './client';
+import { requestWithoutKey } from './client';
 import { ApiError } from './errors';
 import { routineKeys } from './routine';
 import { mergeStepLogs, recentStepLogsQuery, type StepLog, stepLogKeys } from './stepLogs';
@@ -18,7 +18,8 @@ const syncingUserIds = new Set<string>();
 /** Returns false if the server rejects `items`, and throws if a retry may succeed. */
 async function postStepLogs(items: StepLog[]): Promise<boolean> {
   try {
-    await requestApi((api) => api.POST('/steplogs', { body: { items } }));
+    // The server keeps the latest `loggedAt` of each step, so a repeat changes nothing.
+    await requestWithoutKey((api) => api.POST('/steplogs', { body: { items } }));
     return true;
   } catch (error) {
     if (error instanceof ApiError && REJECTION_STATUS_CODES.includes(error.statusCode))

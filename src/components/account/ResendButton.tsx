@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
 import { showToast } from '@/store/toast';
 import { sizes } from '@/theme';
 
@@ -31,12 +31,10 @@ function useCountdown(durationSeconds: number) {
 export function ResendButton({ onResend }: { onResend: () => Promise<unknown> }) {
   const { t } = useTranslation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
-  const resendCode = useMutation({
-    mutationFn: onResend,
-    onSuccess() {
-      restartCountdown();
-      showToast(t('auth.smsCode.resent'));
-    },
+  const resendCode = useAction(async () => {
+    await onResend();
+    restartCountdown();
+    showToast(t('auth.smsCode.resent'));
   });
 
   if (remainingSeconds > 0) {
@@ -55,7 +53,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<unknown> })
         isCompact
         label={t('auth.smsCode.resend')}
         isLoading={resendCode.isPending}
-        onPress={() => resendCode.mutate()}
+        onPress={resendCode.runAction}
       />
       <ErrorNotice error={resendCode.error} />
     </Column>

@@ -24,6 +24,7 @@ async function renderSync(
   const requests = fakeApi({
     'GET /me': createAccount({ timeZone: 'America/Sao_Paulo' }),
     'PUT /me/time-zone': response,
+    'POST /writes/resolve': failToConnect,
   });
   renderScreen(TimeZoneSync);
   await advanceOneMinute();

@@ -1,13 +1,13 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { ApiError } from '@/api/errors';
+import type { Write } from '@/api/useWrite';
 import { createFieldSchemas } from './fieldSchemas';
 
 /** A form whose one field is an SMS code. A code that the server rejects is cleared. */
-export function useSmsCodeForm(confirmation: UseMutationResult<unknown, Error, string>) {
+export function useSmsCodeForm<Data>(confirmation: Write<Data, string>) {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { code: '' },

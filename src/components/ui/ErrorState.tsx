@@ -2,6 +2,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
 import { ConnectionError } from '@/api/errors';
+import { useConnectionText } from '@/hooks/useConnectionText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -16,12 +17,13 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = error instanceof ConnectionError;
+  const connectionText = useConnectionText(isOffline ? error.reason : undefined);
   return (
     <EmptyState
       icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
       tone="warning"
       isCompact={isCompact}
-      title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
+      title={isOffline ? connectionText.title : t('common.errorTitle')}
       message={getErrorMessage(error)}
     >
       <Button label={t('common.retry')} onPress={onRetry} />

@@ -1,5 +1,7 @@
 import type { analysis as source } from '../pt-BR/analysis';
 import type { Translation } from '../translation';
+import { analysisResult } from './analysisResult';
+import { skinQuestions } from './skinQuestions';
 
 export const analysis: Translation<typeof source> = {
   title: 'Skin analysis',
@@ -8,9 +10,9 @@ export const analysis: Translation<typeof source> = {
   photoDiscarded: 'The photo is analysed, then discarded',
   photoFailed: 'We couldn’t open that photo. Try another.',
   intro: {
-    title: 'Just *one* photo',
+    title: 'Your skin, up *close*',
     description:
-      'We use the front camera to estimate your skin type, tone, texture and what needs attention.',
+      'With four questions and a selfie, we find your skin type and what needs attention.',
     photoTitle: 'The photo is never kept',
     photoBody: 'It goes to our server, is analysed and is discarded at once.',
     resultTitle: 'Only the result is saved',
@@ -23,8 +25,21 @@ export const analysis: Translation<typeof source> = {
     consentMissing: 'Tick the box to continue.',
   },
   camera: {
-    instruction: 'Fit your face in the oval',
-    detail: 'No glasses or make-up, if you can',
+    captions: {
+      framing: {
+        title: 'Fit your face in the oval',
+        description: 'No glasses or make-up, if you can',
+      },
+      refining: { title: 'Turn to another light', description: 'Another window, lamp or room' },
+      dark: { title: 'Find more light', description: 'A window or the screen light helps' },
+      bright: { title: 'Step out of direct light', description: 'Strong light washes out detail' },
+      backlit: { title: 'Turn around', description: 'The light should fall on your face' },
+      side: { title: 'Turn to face the light', description: 'One side of your face is in shadow' },
+      overhead: {
+        title: 'Step out from under the lamp',
+        description: 'Its shadows look like dark circles',
+      },
+    },
     shutter: 'Take photo',
     captureFailed: 'We couldn’t take the photo. Try again.',
     fillLightOn: 'Turn on the screen light',
@@ -35,6 +50,9 @@ export const analysis: Translation<typeof source> = {
       dark: 'Low light',
       good: 'Good light',
       bright: 'Too much light',
+      backlit: 'Light behind you',
+      side: 'Light from one side',
+      overhead: 'Light from above',
     },
   },
   noCamera: {
@@ -55,11 +73,10 @@ export const analysis: Translation<typeof source> = {
   },
   analyzing: {
     title: 'Reading your *skin*',
-    description: 'Tone, texture, shine and each area of your face. It takes a few seconds.',
+    description: 'Texture, shine and each area of your face. It takes a few seconds.',
   },
   failure: {
-    offlineMessage:
-      'The analysis needs a connection. You can carry on from here once you are back online.',
+    offlineMessage: 'The analysis needs a connection. You can carry on from here once it is back.',
     timeoutTitle: 'That took too *long*',
     errorTitle: 'We couldn’t *analyse* it',
   },
@@ -93,65 +110,84 @@ export const analysis: Translation<typeof source> = {
     uncoverFace: 'Move hair, hands, mask and glasses away',
   },
   level: { mild: 'Mild', moderate: 'Moderate', high: 'Marked' },
-  confidence: {
-    low: 'Rough estimate',
-    medium: 'Estimate with medium confidence',
-    high: 'Estimate with high confidence',
-  },
   zone: {
     forehead: 'forehead',
     nose: 'nose',
     left_cheek: 'left cheek',
     right_cheek: 'right cheek',
+    one_cheek: 'one cheek',
     cheeks: 'cheeks',
     chin: 'chin',
+    under_eye: 'eye area',
+  },
+  inZone: {
+    forehead: 'on the forehead',
+    nose: 'on the nose',
+    left_cheek: 'on the left cheek',
+    right_cheek: 'on the right cheek',
+    one_cheek: 'on one cheek',
+    cheeks: 'on the cheeks',
+    chin: 'on the chin',
     under_eye: 'under the eyes',
   },
-
-  result: {
-    overline: { app: 'Analysis of {{date}}', clinic: 'At a clinic · {{date}}' },
-    summary: {
-      dry: 'Little shine; it needs moisture.',
-      oily: 'Shine across the face.',
-      combination: 'A shinier T-zone.',
-      normal: 'Balanced shine.',
-      sensitive: 'It needs gentle care.',
+  traits: {
+    tone: 'Tone {{tone}}',
+    source: { answers: 'Your answers', clinic: 'From a clinic', photo: 'Photo’s guess' },
+    unanswered: 'Tap to answer',
+    change: '{{value}}. {{source}}. Change',
+  },
+  questions: skinQuestions,
+  result: analysisResult,
+  refinement: {
+    photoNumber: 'Photo {{number}} of 3',
+    photoCount: '{{count}} of 3 photos',
+    offerTitle: 'Every light shows something else',
+    offerBody: 'Another photo, in another light, joins this analysis and narrows its ranges.',
+    offerHiddenBody:
+      'This light hid {{scores}}. Another photo, in another light, completes the analysis and narrows its ranges.',
+    offerAction: 'Improve accuracy',
+    confirmTitle: 'A real change, or the light?',
+    confirmBody:
+      'This photo showed a large difference in {{concerns}}. Your score and routine change only if another photo, in another light, confirms it.',
+    confirmAction: 'Confirm with another photo',
+    outcome: {
+      narrowed: {
+        title: 'Now more *accurate*',
+        message: 'We combined the photos, and the ranges narrowed.',
+      },
+      added: {
+        title: 'Photo *added*',
+        message: 'The ranges changed little. Light from a window usually helps most.',
+      },
+      confirmed: {
+        title: 'The change is *confirmed*',
+        message: 'Both lights showed the same in {{concerns}}. We updated the analysis.',
+      },
+      dismissed: {
+        title: 'It was only the *light*',
+        message: 'This photo did not repeat the difference in {{concerns}}.',
+      },
+      repeated: {
+        title: 'We already *have* that photo',
+        message: 'Nothing changed. Use a new photo, in another light.',
+      },
     },
-    score: '{{label}}: {{value}} out of 100',
-    zoneMap: 'Face map, as in a mirror',
-    concernZoneMap: 'Face map, as in a mirror. {{concern}}: {{zones}}',
-    mirrorNote: 'As in a mirror. Stronger colour marks where it shows most.',
-    concernsTitle: 'What needs attention',
-    concernsHint: 'Intensity from 0 to 100. Tap to see where.',
-    clinicHint: 'Intensity from 0 to 100, as reported by the clinic, with no map of areas.',
-    clearTitle: 'Nothing needs attention *now*',
-    clearMessage:
-      'Everything measured came out low. Gentle cleansing, moisturiser and sunscreen keep it that way.',
-    highSeverity: 'One of these is marked. It is worth talking to a dermatologist.',
-    olderAnalysis: 'This is an earlier analysis. Your routine uses the latest one.',
-    corrected: 'You corrected this to {{corrections}}. Your routine uses your correction.',
-    tonePhrase: 'tone {{tone}}',
-    coveredTitle: 'Covered areas',
-    coveredMessage: 'Left out of the analysis: {{zones}}.',
-    unmeasuredTitle: 'Not measured in this analysis',
-    changingMark: 'A mole or mark that changes, itches or bleeds needs a dermatologist.',
-    correctSkinType: 'Correct skin type',
-    correctTone: 'Correct tone',
-    disclaimer: 'Educational content. It doesn’t replace a dermatologist.',
-    seeProfessional: 'See a professional',
-    buildRoutine: 'Build routine',
+    previousRange: 'was {{low}} to {{high}}',
+    revealed: 'was hidden before',
+    addAnother: 'One more, in another light',
+    openResult: 'See result',
   },
   method: {
     title: 'How we estimate this',
     measureTitle: 'We measure the photo, by area',
     measureBody:
       'We find your forehead, nose, cheeks, chin and under-eye area, and measure colour, shine and relief in each. A covered area is left out.',
-    scaleTitle: 'Scores from 0 to 100',
+    scaleTitle: 'Every score has a range',
     scaleBody:
-      'For texture, 100 is the smoothest skin. For the other scores, 0 is no sign at all. Tone follows the Fitzpatrick scale, from I to VI.',
-    noiseTitle: 'Light changes the result',
-    noiseBody:
-      'Light, camera and make-up move the scores. To compare, take each photo in the same place, at the same time of day.',
+      'Light and camera move the scores, which run from 0 to 100. The range shows that margin. Each new photo, added to the earlier ones, narrows it.',
+    traitsTitle: 'Type and tone come from you',
+    traitsBody:
+      'A photo often gets both wrong, so your answers or a clinic’s analysis decide. Without them, the first photo’s guess stays. Tone follows the Fitzpatrick scale, from I to VI.',
     limitsTitle: 'It is an estimate',
     limitsBody:
       'Dermatologists have not validated the method, and it doesn’t assess moles or skin health. See a physician for any skin condition.',
@@ -170,6 +206,7 @@ export const analysis: Translation<typeof source> = {
     backlit: 'With the light behind you, your face is in shadow and loses its detail.',
     filtered:
       'A beauty filter or dim light erases pores and texture. Some phones turn the filter on by default.',
+    refinement_closed: 'This analysis is complete. To use another photo, start a new analysis.',
     consent_required: 'Allow skin analysis to continue.',
     analysis_busy: 'Many people are analysing right now. Try again in {{wait}}.',
     analysis_timeout: 'No answer came in 20 seconds. You can send the same photo again.',

@@ -1,3 +1,6 @@
+import { analysisResult } from './analysisResult';
+import { skinQuestions } from './skinQuestions';
+
 export const analysis = {
   title: 'Análise de pele',
   pickFromGallery: 'Escolher da galeria',
@@ -5,9 +8,9 @@ export const analysis = {
   photoDiscarded: 'A foto é analisada e descartada na hora',
   photoFailed: 'Não deu para abrir essa foto. Tente outra.',
   intro: {
-    title: 'Uma foto, e *só*',
+    title: 'Sua pele, de *perto*',
     description:
-      'Usamos a câmera frontal para estimar tipo de pele, tom, textura e o que merece atenção.',
+      'Com quatro perguntas e uma selfie, vemos seu tipo de pele e o que merece atenção.',
     photoTitle: 'A foto nunca fica guardada',
     photoBody: 'Ela vai ao nosso servidor, é analisada e descartada na hora.',
     resultTitle: 'Só o resultado fica salvo',
@@ -20,8 +23,24 @@ export const analysis = {
     consentMissing: 'Marque a autorização para continuar.',
   },
   camera: {
-    instruction: 'Encaixe o rosto no contorno',
-    detail: 'Sem óculos e sem maquiagem, se puder',
+    captions: {
+      framing: {
+        title: 'Encaixe o rosto no contorno',
+        description: 'Sem óculos e sem maquiagem, se puder',
+      },
+      refining: {
+        title: 'Vire-se para outra luz',
+        description: 'Outra janela, outra lâmpada ou outro cômodo',
+      },
+      dark: { title: 'Procure mais luz', description: 'Uma janela ou a luz da tela ajudam' },
+      bright: { title: 'Saia da luz direta', description: 'Luz forte apaga os detalhes da pele' },
+      backlit: { title: 'Dê meia-volta', description: 'A luz precisa bater no seu rosto' },
+      side: { title: 'Vire de frente para a luz', description: 'Um lado do rosto está na sombra' },
+      overhead: {
+        title: 'Saia de baixo da lâmpada',
+        description: 'A sombra nos olhos parece olheira',
+      },
+    },
     shutter: 'Tirar foto',
     captureFailed: 'Não deu para tirar a foto. Tente de novo.',
     fillLightOn: 'Acender a luz da tela',
@@ -32,6 +51,9 @@ export const analysis = {
       dark: 'Pouca luz',
       good: 'Luz boa',
       bright: 'Luz forte demais',
+      backlit: 'Luz atrás de você',
+      side: 'Luz de um lado só',
+      overhead: 'Luz vindo de cima',
     },
   },
   noCamera: {
@@ -52,11 +74,10 @@ export const analysis = {
   },
   analyzing: {
     title: 'Lendo a sua *pele*',
-    description: 'Tom, textura, brilho e cada região do rosto. Leva poucos segundos.',
+    description: 'Textura, brilho e cada região do rosto. Leva poucos segundos.',
   },
   failure: {
-    offlineMessage:
-      'A análise precisa de conexão. Assim que a internet voltar, você continua daqui.',
+    offlineMessage: 'A análise precisa de conexão. Assim que ela voltar, você continua daqui.',
     timeoutTitle: 'Demorou mais que o *normal*',
     errorTitle: 'Não deu para *analisar*',
   },
@@ -90,65 +111,84 @@ export const analysis = {
     uncoverFace: 'Afaste cabelo, mãos, máscara e óculos',
   },
   level: { mild: 'Leve', moderate: 'Moderado', high: 'Intenso' },
-  confidence: {
-    low: 'Estimativa aproximada',
-    medium: 'Estimativa com confiança média',
-    high: 'Estimativa com confiança alta',
-  },
   zone: {
     forehead: 'testa',
     nose: 'nariz',
     left_cheek: 'bochecha esquerda',
     right_cheek: 'bochecha direita',
+    one_cheek: 'uma bochecha',
     cheeks: 'bochechas',
     chin: 'queixo',
+    under_eye: 'área dos olhos',
+  },
+  inZone: {
+    forehead: 'na testa',
+    nose: 'no nariz',
+    left_cheek: 'na bochecha esquerda',
+    right_cheek: 'na bochecha direita',
+    one_cheek: 'em uma bochecha',
+    cheeks: 'nas bochechas',
+    chin: 'no queixo',
     under_eye: 'abaixo dos olhos',
   },
-
-  result: {
-    overline: { app: 'Análise de {{date}}', clinic: 'Na clínica · {{date}}' },
-    summary: {
-      dry: 'Pouco brilho, pede hidratação.',
-      oily: 'Brilho no rosto todo.',
-      combination: 'Mais brilho na zona T.',
-      normal: 'Brilho em equilíbrio.',
-      sensitive: 'Pede cuidados suaves.',
+  traits: {
+    tone: 'Tom {{tone}}',
+    source: { answers: 'Suas respostas', clinic: 'Pela clínica', photo: 'Palpite da foto' },
+    unanswered: 'Toque para responder',
+    change: '{{value}}. {{source}}. Alterar',
+  },
+  questions: skinQuestions,
+  result: analysisResult,
+  refinement: {
+    photoNumber: 'Foto {{number}} de 3',
+    photoCount: '{{count}} de 3 fotos',
+    offerTitle: 'Cada luz mostra uma coisa',
+    offerBody: 'Outra foto, em outra luz, entra nesta mesma análise e estreita as faixas.',
+    offerHiddenBody:
+      'Esta luz escondeu {{scores}}. Outra foto, em outra luz, completa a análise e estreita as faixas.',
+    offerAction: 'Melhorar a precisão',
+    confirmTitle: 'Mudou mesmo, ou foi a luz?',
+    confirmBody:
+      'Esta foto mostrou uma diferença grande em {{concerns}}. Sua nota e sua rotina só mudam se outra foto, em outra luz, confirmar.',
+    confirmAction: 'Confirmar com outra foto',
+    outcome: {
+      narrowed: {
+        title: 'Ficou mais *preciso*',
+        message: 'Somamos as fotos, e as faixas ficaram mais estreitas.',
+      },
+      added: {
+        title: 'Foto *somada*',
+        message: 'As faixas mudaram pouco. A luz de uma janela costuma ajudar mais.',
+      },
+      confirmed: {
+        title: 'A mudança se *confirmou*',
+        message: 'As duas luzes mostraram o mesmo em {{concerns}}. Atualizamos a análise.',
+      },
+      dismissed: {
+        title: 'Era só a *luz*',
+        message: 'Esta foto não repetiu a diferença em {{concerns}}.',
+      },
+      repeated: {
+        title: 'Essa foto já *estava* aqui',
+        message: 'Nada mudou. Use uma foto nova, em outra luz.',
+      },
     },
-    score: '{{label}}: {{value}} de 100',
-    zoneMap: 'Mapa do rosto, como no espelho',
-    concernZoneMap: 'Mapa do rosto, como no espelho. {{concern}}: {{zones}}',
-    mirrorNote: 'Como no espelho. A cor mais forte mostra onde aparece mais.',
-    concernsTitle: 'O que merece atenção',
-    concernsHint: 'Intensidade de 0 a 100. Toque para ver onde.',
-    clinicHint: 'Intensidade de 0 a 100, informada pela clínica, sem mapa das regiões.',
-    clearTitle: 'Nada pede atenção *agora*',
-    clearMessage:
-      'Tudo o que foi medido ficou baixo. Limpeza suave, hidratante e protetor solar mantêm a pele assim.',
-    highSeverity: 'Um dos pontos ficou intenso. Vale conversar com um dermatologista.',
-    olderAnalysis: 'Esta é uma análise anterior. A rotina usa a mais recente.',
-    corrected: 'Você corrigiu para {{corrections}}. Sua rotina usa a sua correção.',
-    tonePhrase: 'tom {{tone}}',
-    coveredTitle: 'Regiões cobertas',
-    coveredMessage: 'Ficaram fora da análise: {{zones}}.',
-    unmeasuredTitle: 'Sem medida nesta análise',
-    changingMark: 'Uma pinta ou marca que muda, coça ou sangra precisa de um dermatologista.',
-    correctSkinType: 'Corrigir tipo de pele',
-    correctTone: 'Corrigir tom',
-    disclaimer: 'Conteúdo educativo. Não substitui um dermatologista.',
-    seeProfessional: 'Ver profissional',
-    buildRoutine: 'Montar rotina',
+    previousRange: 'antes, de {{low}} a {{high}}',
+    revealed: 'não aparecia antes',
+    addAnother: 'Mais uma, em outra luz',
+    openResult: 'Ver resultado',
   },
   method: {
     title: 'Como estimamos',
     measureTitle: 'Medimos a foto, por região',
     measureBody:
       'Localizamos testa, nariz, bochechas, queixo e a área dos olhos, e medimos cor, brilho e relevo em cada uma. Uma região coberta fica de fora.',
-    scaleTitle: 'Notas de 0 a 100',
+    scaleTitle: 'Cada nota tem uma faixa',
     scaleBody:
-      'Em textura, 100 é a pele mais lisa. Nas outras notas, 0 é nenhum sinal. O tom segue a escala de Fitzpatrick, de I a VI.',
-    noiseTitle: 'A luz muda o resultado',
-    noiseBody:
-      'Luz, câmera e maquiagem mexem nas notas. Para comparar, repita a foto no mesmo lugar e horário.',
+      'A luz e a câmera mexem nas notas, que vão de 0 a 100. A faixa mostra essa margem. Cada foto nova, somada às anteriores, estreita a faixa.',
+    traitsTitle: 'Tipo e tom vêm de você',
+    traitsBody:
+      'Uma foto erra muito nos dois, então valem as suas respostas ou a análise de uma clínica. Sem elas, fica o palpite da primeira foto. O tom segue a escala de Fitzpatrick, de I a VI.',
     limitsTitle: 'É uma estimativa',
     limitsBody:
       'O método não foi validado por dermatologistas e não avalia pintas nem a saúde da pele. Para qualquer condição de pele, procure um médico.',
@@ -167,6 +207,8 @@ export const analysis = {
     backlit: 'Na contraluz, o rosto fica na sombra e perde os detalhes.',
     filtered:
       'Filtro de beleza ou pouca luz apagam os poros e a textura. Alguns celulares já vêm com o filtro ligado.',
+    refinement_closed:
+      'Esta análise já foi concluída. Para usar outra foto, faça uma nova análise.',
     consent_required: 'Autorize a análise de pele para continuar.',
     analysis_busy: 'Muita gente está analisando agora. Tente de novo em {{wait}}.',
     analysis_timeout:

@@ -237,10 +237,11 @@ describe('upload', () => {
   it('aborts the request when the user cancels', async () => {
     const { requests } = await sendPhoto(waitUntilAborted);
     await waitFor(() => expect(requests.at(-1)?.route).toBe('POST /analysis'));
+    const upload = requests.at(-1);
 
     await findAndPressButton('Cancelar');
 
-    await waitFor(() => expect(requests.at(-1)?.signal.aborted).toBe(true));
+    await waitFor(() => expect(upload?.signal.aborted).toBe(true));
   });
 
   it('shows the photo again when the user cancels', async () => {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
@@ -10,19 +9,18 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { BackHeader, PageTitle } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { toIsoDate } from '@/domain/dates';
+import { useAction } from '@/hooks/useAction';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 
 export function DataRightsScreen({ navigation }: RootScreenProps<'DataRights'>) {
   const { t } = useTranslation(undefined, { keyPrefix: 'profile.dataRights' });
   const { fileSharing } = useAdapters();
-  const exportData = useMutation({
-    async mutationFn() {
-      const content = JSON.stringify(await fetchDataExport(), null, 2);
-      await fileSharing
-        .shareJsonFile(`vico-${toIsoDate(new Date())}.json`, content)
-        .catch(() => showToast(t('shareFailed')));
-    },
+  const exportData = useAction(async () => {
+    const content = JSON.stringify(await fetchDataExport(), null, 2);
+    await fileSharing
+      .shareJsonFile(`vico-${toIsoDate(new Date())}.json`, content)
+      .catch(() => showToast(t('shareFailed')));
   });
 
   return (
@@ -30,7 +28,11 @@ export function DataRightsScreen({ navigation }: RootScreenProps<'DataRights'>) 
       <PageTitle title={t('title')} description={t('description')} />
       <ActionCard icon={ExportIcon} title={t('exportTitle')} body={t('exportBody')}>
         <ErrorNotice error={exportData.error} />
-        <Button label={t('export')} isLoading={exportData.isPending} onPress={exportData.mutate} />
+        <Button
+          label={t('export')}
+          isLoading={exportData.isPending}
+          onPress={exportData.runAction}
+        />
       </ActionCard>
       <ActionCard icon={TrashIcon} tone="danger" title={t('deleteTitle')} body={t('deleteBody')}>
         <Button

@@ -28,7 +28,7 @@ export function LanguageSwitch() {
       <SegmentedControl
         options={LANGUAGES.map((value) => ({ value, label: t(`profile.language.names.${value}`) }))}
         value={getLanguage()}
-        onChange={(language) => changeLanguage.mutate(language, { onError })}
+        onChange={(language) => changeLanguage(language).catch(onError)}
       />
     </Column>
   );

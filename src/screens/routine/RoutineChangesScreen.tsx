@@ -13,10 +13,10 @@ import { RoutineUpdateSection } from './RoutineUpdateSection';
 export function RoutineChangesScreen({ navigation }: RootScreenProps<'RoutineChanges'>) {
   const { t } = useTranslation();
   const query = useRoutine();
-  const { mutate: markUpdatesSeen } = useMarkUpdatesSeen();
+  const markUpdatesSeen = useMarkUpdatesSeen();
   const hasUnseenUpdate = query.data?.hasUnseenUpdate;
   useEffect(() => {
-    if (hasUnseenUpdate) markUpdatesSeen();
+    if (hasUnseenUpdate) void markUpdatesSeen();
   }, [hasUnseenUpdate, markUpdatesSeen]);
 
   return (

@@ -8,6 +8,7 @@ import {
   failToConnect,
   fakeApi,
   type FakeRoutes,
+  waitUntilAborted,
 } from '@test/fakeApi';
 import { createProductSummary } from '@test/products';
 import { renderScreen } from '@test/renderScreen';
@@ -182,7 +183,7 @@ describe('moving a step', () => {
   const moveDown = { nativeEvent: { actionName: 'moveDown' } };
 
   it("saves the order chosen with a screen reader's action", async () => {
-    const { requests } = renderRoutine({ 'PUT /routine/am/order': createRoutine() });
+    const { requests } = renderRoutine({ 'PUT /routine/am/order': waitUntilAborted });
 
     fireEvent(await findStepCard('Limpeza'), 'accessibilityAction', moveDown);
 

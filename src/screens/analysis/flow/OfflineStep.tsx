@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { useConnectionText } from '@/hooks/useConnectionText';
 import { MessageLayout } from './MessageLayout';
 
 export function OfflineStep() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { title } = useConnectionText();
   return (
     <MessageLayout
       icon={CloudSlashIcon}
-      title={t('common.offlineTitle')}
+      title={title}
       message={t('analysis.failure.offlineMessage')}
       footer={<Button label={t('common.back')} onPress={() => navigation.goBack()} />}
     />

@@ -2,8 +2,9 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
-import { ConnectionError, hasErrorCode } from '@/api/errors';
+import { ConnectionError, hasErrorCode, UnconfirmedWriteError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
+import { useConnectionText } from '@/hooks/useConnectionText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { MessageLayout } from './MessageLayout';
 
@@ -16,16 +17,18 @@ interface UploadErrorStepProps {
 export function UploadErrorStep({ error, onRetry, onRetake }: UploadErrorStepProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const connectionFailure = error instanceof ConnectionError ? error.reason : undefined;
+  const connectionText = useConnectionText(connectionFailure);
 
   const describeError = () => {
-    const connectionFailure = error instanceof ConnectionError ? error.reason : undefined;
-    if (connectionFailure === 'timeout' || hasErrorCode(error, 'analysis_timeout')) {
+    const isTimeout = connectionFailure === 'timeout' && !(error instanceof UnconfirmedWriteError);
+    if (isTimeout || hasErrorCode(error, 'analysis_timeout')) {
       const message = t('analysis.errors.analysis_timeout');
       return { icon: HourglassMediumIcon, title: t('analysis.failure.timeoutTitle'), message };
     }
     const message = getErrorMessage(error);
     return connectionFailure
-      ? { icon: CloudSlashIcon, title: t('common.offlineTitle'), message }
+      ? { icon: CloudSlashIcon, title: connectionText.title, message }
       : { icon: WarningCircleIcon, title: t('analysis.failure.errorTitle'), message };
   };
 

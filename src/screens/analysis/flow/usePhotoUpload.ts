@@ -1,5 +1,5 @@
 import type { ImageRef } from 'expo-image-manipulator';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useAdapters } from '@/adapters/adapters';
 import { type Analysis, useCreateAnalysis } from '@/api/analysis';
 import { hasErrorCode } from '@/api/errors';
@@ -16,27 +16,26 @@ export function usePhotoUpload(onSuccess: (analysis: Analysis) => void) {
   const { photoFiles } = useAdapters();
   const mutation = useCreateAnalysis();
   const [photo, setPhoto] = useState<Photo>();
-  const controllerRef = useRef<AbortController>(undefined);
+  const { cancel: cancelUpload } = mutation;
 
   useEffect(() => () => photo?.image.release(), [photo]);
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const cancelUpload = () => {
-    controllerRef.current?.abort();
-    mutation.reset();
-  };
+  useEffect(() => cancelUpload, [cancelUpload]);
 
   const replacePhoto = (nextPhoto: Photo | undefined) => {
-    cancelUpload();
+    mutation.reset();
     setPhoto(nextPhoto);
   };
 
+  // One function per photo, so that `useWrite` recognises a second attempt with the same photo.
+  const getJpeg = useMemo(
+    () => photo && (() => encodeJpeg(photo.image, photoFiles)),
+    [photo, photoFiles],
+  );
+
   const sendPhoto = () => {
-    if (!photo) return;
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
+    if (!getJpeg) return;
     mutation.mutate(
-      { getJpeg: () => encodeJpeg(photo.image, photoFiles), signal: controllerRef.current.signal },
+      { getJpeg },
       {
         onSuccess,
         onError: (error) => {

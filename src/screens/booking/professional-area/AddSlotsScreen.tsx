@@ -29,7 +29,9 @@ export function AddSlotsScreen({ navigation, route }: RootScreenProps<'AddSlots'
 
   const submitSlots = (values: SlotsFormValues) =>
     addSlots.mutate(toRequest(values), {
-      onSuccess: ({ createdCount, skippedCount }) => {
+      onSuccess: (result) => {
+        const { createdCount, skippedCount } =
+          'createdCount' in result ? result : { createdCount: 1, skippedCount: 0 };
         const added = t('booking.professionalArea.slots.added', { count: createdCount });
         const skipped = t('booking.professionalArea.slots.skipped', { count: skippedCount });
         showToast(skippedCount > 0 ? `${added} ${skipped}` : added);
