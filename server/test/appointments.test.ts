@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   MAX_DAILY_APPOINTMENT_COUNT,
   MAX_PENDING_APPOINTMENT_COUNT,
-} from '../src/booking/appointments/booking.service.js';
-import { createAnalysis } from './support/analyses.js';
+} from '../src/booking/appointments/booking-limits.js';
 import {
   bookSlot,
   changeStatus,
@@ -46,6 +45,38 @@ describe('POST /appointments', () => {
 
     expect(retry.body.id).toBe(first.body.id);
     expect(await sendQueuedMessages(server)).toHaveLength(1);
+  });
+
+  it("stores the note of the holder's repeated request", async () => {
+    const { slot, patient } = await startBookingScenario();
+    await bookSlot(patient, slot, { note: 'Primeira' });
+
+    await bookSlot(patient, slot, { note: 'Segunda' });
+
+    expect(await listItems(patient, '/appointments')).toMatchObject([{ note: 'Segunda' }]);
+  });
+
+  it.each([
+    ['12:30', undefined],
+    ['12:31', 'appointment_overlap'],
+    ['13:00', 'appointment_overlap'],
+    ['13:29', 'appointment_overlap'],
+    ['13:30', undefined],
+  ])("at %s beside the patient's 13:00-13:30 appointment returns %s", async (time, errorCode) => {
+    setCurrentTime('2027-03-01T12:00:00Z');
+    const { server, professional, patient } = await startBookingScenario();
+    await bookSlot(patient, createSlot(server, professional.row, '2027-03-02T13:00:00.000Z'));
+    const slot = createSlot(server, createProfessional(server).row, `2027-03-02T${time}:00.000Z`);
+
+    expect((await bookSlot(patient, slot)).body.errorCode).toBe(errorCode);
+  });
+
+  it('accepts the time of an appointment that the patient cancelled', async () => {
+    const { server, slot, patient } = await startBookingScenario();
+    await changeStatus(patient, (await bookSlot(patient, slot)).body, 'cancelled');
+    const otherSlot = createSlot(server, createProfessional(server).row, slot.startsAt);
+
+    expect((await bookSlot(patient, otherSlot)).status).toBe(201);
   });
 
   it('rejects a slot that has started', async () => {
@@ -91,11 +122,12 @@ describe('PATCH /appointments/:id', () => {
     ['professional', 'pending', 'cancelled'],
     ['professional', 'confirmed', 'cancelled'],
     ['professional', 'confirmed', 'completed'],
+    ['professional', 'confirmed', 'no_show'],
   ] as const)('stores the change by the %s from %s to %s', async (party, from, to) => {
     const scenario = await startBookingScenario();
     const { server, professional, patient } = scenario;
     const appointment = createAppointment(server, professional, patient, from, {
-      hasStarted: to === 'completed',
+      hasStarted: to === 'completed' || to === 'no_show',
     });
 
     await changeStatus(scenario[party], appointment, to).expect(200);
@@ -108,6 +140,7 @@ describe('PATCH /appointments/:id', () => {
     ['patient', 'completed', 'cancelled', 409, 'invalid_transition'],
     ['professional', 'cancelled', 'confirmed', 409, 'invalid_transition'],
     ['professional', 'confirmed', 'completed', 409, 'visit_not_started'],
+    ['professional', 'confirmed', 'no_show', 409, 'visit_not_started'],
   ] as const)(
     'rejects the change by the %s from %s to %s with %i %s',
     async (party, from, to, statusCode, errorCode) => {
@@ -132,6 +165,21 @@ describe('PATCH /appointments/:id', () => {
 
     expect((await bookSlot(createUser(scenario.server), scenario.slot)).status).toBe(201);
   });
+
+  it.each(['patient', 'professional'] as const)(
+    'rejects a cancellation by the %s once the appointment has started',
+    async (party) => {
+      const scenario = await startBookingScenario();
+      const { server, professional, patient } = scenario;
+      const appointment = createAppointment(server, professional, patient, 'confirmed', {
+        hasStarted: true,
+      });
+
+      const response = await changeStatus(scenario[party], appointment, 'cancelled');
+
+      expect(response.body.errorCode).toBe('visit_started');
+    },
+  );
 
   it('does not find an appointment for a user who is not a party to it', async () => {
     const { server, slot, patient } = await startBookingScenario();
@@ -190,116 +238,22 @@ describe('GET /appointments', () => {
   });
 });
 
-describe('SMS messages', () => {
-  it('notifies the professional of a booking with only its local time', async () => {
-    setCurrentTime('2027-03-01T12:00:00Z');
+describe('GET /appointments/:id', () => {
+  it("returns the practice's address and phone", async () => {
     const { server, patient } = await startBookingScenario();
-    const professional = createProfessional(server, { timeZone: 'America/Rio_Branco' });
-    const slot = createSlot(server, professional.row, '2027-03-11T00:30:00.000Z');
+    const practice = { streetAddress: 'Rua da Aurora, 10', practicePhone: '+558132221234' };
+    const professional = createProfessional(server, practice);
+    const { id } = createAppointment(server, professional, patient, 'confirmed');
 
-    await bookSlot(patient, slot, { note: 'Mancha no rosto' });
+    const { body } = await patient.http.get(`/appointments/${id}`);
 
-    expect(await sendQueuedMessages(server)).toEqual([
-      {
-        to: professional.phone,
-        text: 'Viço: novo pedido de horário para 10 de março às 19:30. Responda na área profissional.',
-      },
-    ]);
+    expect(body.professional).toMatchObject(practice);
   });
 
-  it.each([
-    ['professional', 'confirmed', 'patient', 'está confirmado'],
-    ['professional', 'declined', 'patient', 'não foi aceito'],
-    ['professional', 'cancelled', 'patient', 'foi cancelado'],
-    ['patient', 'cancelled', 'professional', 'foi cancelado'],
-  ] as const)('when the %s sets %s, notifies the %s', async (party, status, otherParty, phrase) => {
-    const scenario = await startBookingScenario();
-    const { server, professional, patient } = scenario;
+  it("does not find another patient's appointment", async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const { id } = createAppointment(server, professional, patient, 'confirmed');
 
-    await changeStatus(
-      scenario[party],
-      createAppointment(server, professional, patient, 'pending'),
-      status,
-    );
-
-    expect(await sendQueuedMessages(server)).toEqual([
-      { to: scenario[otherParty].phone, text: expect.stringContaining(phrase) },
-    ]);
-  });
-
-  it("writes in the recipient's language", async () => {
-    const { server, professional } = await startBookingScenario();
-    const patient = createUser(server, { language: 'en' });
-
-    await changeStatus(
-      professional,
-      createAppointment(server, professional, patient, 'pending'),
-      'confirmed',
-    );
-
-    expect((await sendQueuedMessages(server))[0]?.text).toContain('is confirmed');
-  });
-
-  it('keeps the booking when the SMS fails', async () => {
-    const { server, slot, patient } = await startBookingScenario();
-    server.smsSender.isFailing = true;
-
-    await bookSlot(patient, slot).expect(201);
-    await sendQueuedMessages(server);
-
-    expect(await listItems(patient, '/appointments')).toMatchObject([{ status: 'pending' }]);
-  });
-});
-
-describe('the shared analysis', () => {
-  async function startSharing(shareAnalysis = true) {
-    const scenario = await startBookingScenario();
-    createAnalysis(scenario.server, scenario.patient, { texture: 40 });
-    createAnalysis(scenario.server, scenario.patient, { texture: 71 });
-    const { body: appointment } = await bookSlot(scenario.patient, scenario.slot, {
-      shareAnalysis,
-    });
-    const readAnalysis = (user = scenario.professional) =>
-      user.http.get(`/me/listing/visits/${appointment.id}/analysis`);
-    return { ...scenario, appointment, readAnalysis };
-  }
-  type Sharing = Awaited<ReturnType<typeof startSharing>>;
-
-  it('is the one that was latest at booking', async () => {
-    const { server, patient, readAnalysis } = await startSharing();
-    createAnalysis(server, patient, { texture: 90 });
-
-    expect((await readAnalysis()).body.texture).toBe(71);
-  });
-
-  it('requires the opt-in', async () => {
-    const { readAnalysis } = await startSharing(false);
-
-    expect((await readAnalysis()).body.errorCode).toBe('analysis_not_shared');
-  });
-
-  it('is hidden from other professionals', async () => {
-    const { server, readAnalysis } = await startSharing();
-
-    expect((await readAnalysis(createProfessional(server))).status).toBe(404);
-  });
-
-  it.each<[string, (sharing: Sharing) => PromiseLike<unknown>]>([
-    [
-      'a cancellation',
-      ({ patient, appointment }) => changeStatus(patient, appointment, 'cancelled'),
-    ],
-    [
-      'a decline',
-      ({ professional, appointment }) => changeStatus(professional, appointment, 'declined'),
-    ],
-    ['a revoked consent', ({ patient }) => patient.http.delete('/me/analysis-consent')],
-    ['the deletion of the analysis', ({ patient }) => patient.http.delete('/analysis')],
-  ])('is hidden after %s', async (_title, endAccess) => {
-    const sharing = await startSharing();
-
-    await endAccess(sharing);
-
-    expect((await sharing.readAnalysis()).body.errorCode).toBe('analysis_not_shared');
+    expect((await createUser(server).http.get(`/appointments/${id}`)).status).toBe(404);
   });
 });

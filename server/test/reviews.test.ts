@@ -178,3 +178,29 @@ describe('GET /professionals/:id/reviews', () => {
     ]);
   });
 });
+
+describe("a review's month", () => {
+  async function startWithLateReview() {
+    // 31 March, 22:00 in Recife.
+    setCurrentTime('2027-04-01T01:00:00Z');
+    const { server, professional, patient } = await startBookingScenario();
+    await createReview(server, professional, patient, { doctorVerified: true });
+    const listReviews = () =>
+      listItems(professional, `/professionals/${professional.row.id}/reviews`);
+    return { patient, listReviews };
+  }
+
+  it("is in the professional's time zone", async () => {
+    const { listReviews } = await startWithLateReview();
+
+    expect(await listReviews()).toMatchObject([{ month: '2027-03' }]);
+  });
+
+  it('stays the same when the patient deletes the account', async () => {
+    const { patient, listReviews } = await startWithLateReview();
+
+    await patient.http.delete('/me').expect(204);
+
+    expect(await listReviews()).toMatchObject([{ month: '2027-03' }]);
+  });
+});

@@ -71,6 +71,10 @@ export function bookSlot(patient: TestUser, slot: { id: string }, fields = {}) {
     .send({ slotId: slot.id, patientName: 'Ana', ...fields });
 }
 
+export function reschedule(patient: TestUser, appointment: { id: string }, slot: { id: string }) {
+  return patient.http.put(`/appointments/${appointment.id}/slot`).send({ slotId: slot.id });
+}
+
 export function changeStatus(user: TestUser, appointment: { id: string }, status: string) {
   return user.http.patch(`/appointments/${appointment.id}`).send({ status });
 }

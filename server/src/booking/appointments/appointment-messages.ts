@@ -25,7 +25,7 @@ const TEMPLATES: Record<Language, Record<AppointmentEvent, Template>> = {
       `um paciente pediu para trocar ${previousWhen} por ${when}. Responda no app.`,
     cancelledByPatient: ({ when }) => `o paciente cancelou a consulta de ${when}.`,
     confirmed: ({ when, name }) => `consulta confirmada com ${name} em ${when}. Detalhes no app.`,
-    declined: ({ when, name }) => `seu pedido de ${when} com ${name} foi recusado.`,
+    declined: ({ when, name }) => `seu pedido de ${when} com ${name} não foi aceito.`,
     cancelledByProfessional: ({ when, name }) =>
       `sua consulta de ${when} com ${name} foi cancelada.`,
     reminder: ({ when, name }) =>
