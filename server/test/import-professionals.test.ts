@@ -2,10 +2,9 @@ import { fileURLToPath } from 'node:url';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { restoreProfessional, retireProfessional } from '../src/booking/agenda/retirement.js';
-import { createProfessionalsImport } from '../src/booking/professionals/professionals.import.js';
+import { professionalsImporter } from '../src/booking/professionals/professionals.import.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { readCsvText } from '../src/csv/read-csv-text.js';
-import { runCsvImport } from '../src/csv/run-csv-import.js';
 import { Database } from '../src/database/database.js';
 import {
   bookSlot,
@@ -14,6 +13,7 @@ import {
   listItems,
   startBookingScenario,
 } from './support/booking.js';
+import { importCsv } from './support/csv.js';
 import { startTestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
@@ -33,23 +33,27 @@ const REQUIRED_CELLS = {
 };
 
 function importRow(cells: Record<string, string>, database = new Database(':memory:')) {
-  const warnings: string[] = [];
-  const csvImport = createProfessionalsImport((message) => warnings.push(message));
-  const summary = runCsvImport(
-    database,
-    csvImport,
-    Papa.unparse([{ ...REQUIRED_CELLS, ...cells }]),
-  );
-  return { database, summary, warnings, row: database.orm.select().from(professionals).get() };
+  const text = Papa.unparse([{ ...REQUIRED_CELLS, ...cells }]);
+  const summary = importCsv(database, professionalsImporter, text);
+  return { database, summary, row: database.orm.select().from(professionals).get() };
 }
 
 describe('import-professionals', () => {
   it('imports the example file', () => {
-    const csvImport = createProfessionalsImport(expect.unreachable);
+    const text = readCsvText(EXAMPLE_PATH);
 
-    expect(
-      runCsvImport(new Database(':memory:'), csvImport, readCsvText(EXAMPLE_PATH)).created,
-    ).toBe(3);
+    const summary = importCsv(new Database(':memory:'), professionalsImporter, text);
+
+    expect(summary).toMatchObject({ created: 3, notices: [] });
+  });
+
+  it('reads Portuguese headers', () => {
+    const header = 'Telefone;Nome;Especialidade;CRM;Cidade;Bairro;Latitude;Longitude';
+    const text = `${header}\n${Object.values(REQUIRED_CELLS).join(';')}`;
+
+    const summary = importCsv(new Database(':memory:'), professionalsImporter, text);
+
+    expect(summary).toMatchObject({ created: 1, ignoredColumns: [] });
   });
 
   it.each([
@@ -91,9 +95,9 @@ describe('import-professionals', () => {
   });
 
   it('warns about a specialist without an RQE', () => {
-    const { warnings } = importRow({ specialty: 'dermatology' });
+    const { summary } = importRow({ specialty: 'dermatology' });
 
-    expect(warnings).toEqual([expect.stringContaining('has no rqe')]);
+    expect(summary.notices).toMatchObject([{ line: 2, code: 'specialty_without_rqe' }]);
   });
 
   it('keeps the stored values of optional columns that a later file lacks', () => {

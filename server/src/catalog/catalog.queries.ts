@@ -18,6 +18,10 @@ export function listProductRows({ orm }: Database): ProductRow[] {
   return orm.select().from(products).all();
 }
 
+export function listProductKeys({ orm }: Database): Pick<ProductRow, 'id' | 'sku'>[] {
+  return orm.select({ id: products.id, sku: products.sku }).from(products).all();
+}
+
 const getProductByIdQuery = definePreparedQuery((orm) =>
   orm
     .select()

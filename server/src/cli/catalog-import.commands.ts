@@ -1,8 +1,9 @@
 import { Command } from 'nest-commander';
-import { type OfferImportRow, offersImport } from '../catalog/import/offers.import.js';
+import type { OfferRow, ProductRow, StoreRow } from '../catalog/catalog.tables.js';
+import { type OfferImportRow, offersImporter } from '../catalog/import/offers.import.js';
 import type { ProductImportRow } from '../catalog/import/product-row.schema.js';
-import { productsImport } from '../catalog/import/products.import.js';
-import { type StoreImportRow, storesImport } from '../catalog/import/stores.import.js';
+import { productsImporter } from '../catalog/import/products.import.js';
+import { type StoreImportRow, storesImporter } from '../catalog/import/stores.import.js';
 import { ImportCommand } from './import.command.js';
 
 @Command({
@@ -10,8 +11,8 @@ import { ImportCommand } from './import.command.js';
   arguments: '<file>',
   description: 'Create or update official stores from a CSV file',
 })
-export class ImportStoresCommand extends ImportCommand<StoreImportRow> {
-  protected readonly csvImport = storesImport;
+export class ImportStoresCommand extends ImportCommand<StoreImportRow, StoreRow> {
+  protected readonly importer = storesImporter;
 }
 
 @Command({
@@ -19,8 +20,8 @@ export class ImportStoresCommand extends ImportCommand<StoreImportRow> {
   arguments: '<file>',
   description: 'Create or update products from a CSV file',
 })
-export class ImportProductsCommand extends ImportCommand<ProductImportRow> {
-  protected readonly csvImport = productsImport;
+export class ImportProductsCommand extends ImportCommand<ProductImportRow, ProductRow> {
+  protected readonly importer = productsImporter;
 }
 
 @Command({
@@ -28,6 +29,6 @@ export class ImportProductsCommand extends ImportCommand<ProductImportRow> {
   arguments: '<file>',
   description: 'Create or update store offers from a CSV file',
 })
-export class ImportOffersCommand extends ImportCommand<OfferImportRow> {
-  protected readonly csvImport = offersImport;
+export class ImportOffersCommand extends ImportCommand<OfferImportRow, OfferRow> {
+  protected readonly importer = offersImporter;
 }

@@ -1,13 +1,48 @@
 import { Inject } from '@nestjs/common';
 import { CommandRunner, Option } from 'nest-commander';
+import { applyImport, type ImportSummary, summarizePlan } from '../csv/apply-import.js';
+import { formatProblem, ImportError } from '../csv/import-problems.js';
+import type { Importer } from '../csv/importer.js';
+import { parseCsvTable } from '../csv/parse-csv-table.js';
+import { type ImportDecisions, listUnknownValues, planImport } from '../csv/plan-import.js';
 import { readCsvText } from '../csv/read-csv-text.js';
-import { type CsvImport, runCsvImport } from '../csv/run-csv-import.js';
+import type { ValueMapping } from '../csv/value-mappings.js';
 import { Database } from '../database/database.js';
 import { resolveArgumentPath } from './resolve-argument-path.js';
 
-/** The base of every `import-* <file>` command. A subclass adds `@Command` and `csvImport`. */
-export abstract class ImportCommand<Row> extends CommandRunner {
-  protected abstract readonly csvImport: CsvImport<Row>;
+const MAX_LISTED_LINE_COUNT = 20;
+
+interface ImportOptions {
+  dryRun?: boolean;
+  confirm?: ImportDecisions['confirmedLines'];
+  map?: ValueMapping[];
+}
+
+/** How to get past the problems that the operator can decide on without editing the file. */
+function listRemedies({ errors, confirmations }: ImportError): string[] {
+  const remedies = listUnknownValues(errors).map(
+    ({ column, value }) =>
+      `To use or skip a value, add --map "${column}:${value}=<option>" or --map "${column}:${value}=skip".`,
+  );
+  const lines = [...new Set(confirmations.map(({ line }) => line))];
+  const confirmation = lines.length > MAX_LISTED_LINE_COUNT ? 'all' : lines.join(',');
+  if (lines.length > 0) remedies.push(`If the rows are right, add --confirm ${confirmation}.`);
+  return remedies;
+}
+
+function printSummary(summary: ImportSummary, isDryRun: boolean): void {
+  const { created, updated, unchanged, skipped, notices, ignoredColumns } = summary;
+  for (const notice of notices) console.log(formatProblem(notice));
+  if (ignoredColumns.length > 0)
+    console.log(`Ignored unknown columns: ${ignoredColumns.join(', ')}.`);
+  const skippedText = skipped > 0 ? `, ${skipped} skipped` : '';
+  const counts = `${created} created, ${updated} updated, ${unchanged} unchanged${skippedText}.`;
+  console.log(isDryRun ? `Dry run, nothing was saved: ${counts}` : `Imported: ${counts}`);
+}
+
+/** The base of every `import-* <file>` command. A subclass adds `@Command` and `importer`. */
+export abstract class ImportCommand<Row, Entity> extends CommandRunner {
+  protected abstract readonly importer: Importer<Row, Entity>;
 
   @Inject(Database) private readonly database!: Database;
 
@@ -16,14 +51,34 @@ export abstract class ImportCommand<Row> extends CommandRunner {
     return true;
   }
 
-  async run([path]: [string], { dryRun: isDryRun = false }): Promise<void> {
-    const text = readCsvText(resolveArgumentPath(path));
-    const summary = runCsvImport(this.database, this.csvImport, text, { isDryRun });
+  @Option({ flags: '--confirm <lines>', description: 'Accept doubtful rows: "4,9" or "all"' })
+  parseConfirmedLines(text: string): ImportOptions['confirm'] {
+    if (text === 'all') return text;
+    if (/^\d+(?:,\d+)*$/.test(text)) return text.split(',').map(Number);
+    throw new Error(`--confirm: expected "all" or line numbers such as 4,9, received "${text}".`);
+  }
 
-    if (summary.ignoredColumns.length > 0) {
-      console.log(`Ignored unknown columns: ${summary.ignoredColumns.join(', ')}.`);
+  @Option({
+    flags: '--map <column:value=option>',
+    description: 'Read an unknown value as an option, or "skip" it. Repeatable.',
+  })
+  parseValueMapping(text: string, previousMappings: ValueMapping[] = []): ValueMapping[] {
+    const [, column, value, option] = /^(\w+):(.+)=([^=]+)$/.exec(text) ?? [];
+    if (!column || !value || !option) {
+      throw new Error(`--map: expected column:value=option, received "${text}".`);
     }
-    const counts = `${summary.created} created, ${summary.updated} updated, ${summary.unchanged} unchanged.`;
-    console.log(isDryRun ? `Dry run, nothing was saved: ${counts}` : `Imported: ${counts}`);
+    return [...previousMappings, { column, value, option: option === 'skip' ? null : option }];
+  }
+
+  async run([path]: [string], { dryRun = false, confirm, map }: ImportOptions): Promise<void> {
+    const table = parseCsvTable(readCsvText(resolveArgumentPath(path)), this.importer);
+    const decisions = { confirmedLines: confirm, valueMappings: map };
+    const plan = planImport(this.database, this.importer, table, decisions);
+    try {
+      printSummary(dryRun ? summarizePlan(plan) : applyImport(this.database, plan), dryRun);
+    } catch (error) {
+      if (!(error instanceof ImportError)) throw error;
+      throw new Error([error.message, ...listRemedies(error)].join('\n'), { cause: error });
+    }
   }
 }

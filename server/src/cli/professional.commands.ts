@@ -2,7 +2,8 @@ import { Command, CommandRunner } from 'nest-commander';
 import { normalizePhone } from '../accounts/users/phone.js';
 import { restoreProfessional, retireProfessional } from '../booking/agenda/retirement.js';
 import type { ProfessionalImportRow } from '../booking/professionals/professional-row.schema.js';
-import { createProfessionalsImport } from '../booking/professionals/professionals.import.js';
+import { professionalsImporter } from '../booking/professionals/professionals.import.js';
+import type { ProfessionalRow } from '../booking/professionals/professionals.tables.js';
 import { Database } from '../database/database.js';
 import { ImportCommand } from './import.command.js';
 
@@ -17,8 +18,11 @@ function parsePhoneArgument(text: string): string {
   arguments: '<file>',
   description: 'Create or update professionals from a CSV file',
 })
-export class ImportProfessionalsCommand extends ImportCommand<ProfessionalImportRow> {
-  protected readonly csvImport = createProfessionalsImport(console.warn);
+export class ImportProfessionalsCommand extends ImportCommand<
+  ProfessionalImportRow,
+  ProfessionalRow
+> {
+  protected readonly importer = professionalsImporter;
 }
 
 @Command({

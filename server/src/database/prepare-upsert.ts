@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database.js';
@@ -20,8 +19,8 @@ export function createPlaceholders<Table extends SQLiteTable>(table: Table) {
 }
 
 /**
- * Returns a function that writes a whole row unless it equals `storedRow`. Building a query for
- * each row would make a large import hold the write lock several times longer.
+ * Returns a function that writes a whole row. Building a query for each row
+ * would make a large import hold the write lock several times longer.
  */
 export function prepareUpsert<Table extends SQLiteTable>(
   { orm }: Database,
@@ -35,9 +34,5 @@ export function prepareUpsert<Table extends SQLiteTable>(
     .onConflictDoUpdate({ target: keyColumns, set: placeholders as Partial<Table['$inferInsert']> })
     .prepare();
 
-  return (row: Table['$inferSelect'], storedRow?: Table['$inferSelect']) => {
-    if (isDeepStrictEqual(row, storedRow)) return 'unchanged';
-    statement.run(row);
-    return storedRow ? 'updated' : 'created';
-  };
+  return (row: Table['$inferSelect']): void => void statement.run(row);
 }

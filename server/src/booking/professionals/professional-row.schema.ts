@@ -4,10 +4,13 @@ import { findCity } from '../../cities/cities.js';
 import type { City } from '../../cities/cities.schema.js';
 import { UFS } from '../../cities/states.js';
 import {
+  addProblem,
   applyParser,
   type CellResult,
   createChoiceCell,
   createTextCell,
+  defineChoices,
+  rejectCell,
 } from '../../csv/cell-schemas.js';
 import { isPhysician, type Specialty } from './specialties.js';
 
@@ -24,30 +27,38 @@ const SPECIALTY_ALIASES: Record<Specialty, string[]> = {
 
 function parsePhone(text: string): CellResult<string> {
   const value = normalizePhone(text);
-  return value ? { value } : { error: 'Expected a mobile number, such as (81) 99123-4567.' };
+  return value
+    ? { value }
+    : rejectCell('invalid_phone', 'Expected a mobile number, such as (81) 99123-4567.');
 }
 
 function parseCity(text: string): CellResult<City> {
   const value = findCity(text);
-  return value ? { value } : { error: 'Expected a Brazilian city and state, such as Recife, PE.' };
+  return value
+    ? { value }
+    : rejectCell('unknown_city', 'Expected a Brazilian city and state, such as Recife, PE.');
 }
 
 function parseDegrees(text: string): CellResult<number> {
   const number = text.replace('−', '-').replace(',', '.');
   if (/^[+-]?\d{1,2}(\.\d+)?(e[+-]?\d+)?$/i.test(number)) return { value: Number(number) };
-  return { error: 'Expected decimal degrees, such as -8.0539.' };
+  return rejectCell('invalid_degrees', 'Expected decimal degrees, such as -8.0539.');
 }
 
 function parseRqe(text: string): CellResult<string> {
   const value = /^(?:RQE\W*)?(\d{1,7}|\d{1,3}\.\d{3})(?:[.,]00?)?$/i.exec(text)?.[1];
-  return value ? { value: value.replace('.', '') } : { error: 'Expected a number, such as 12345.' };
+  return value
+    ? { value: value.replace('.', '') }
+    : rejectCell('invalid_rqe', 'Expected a number, such as 12345.');
 }
 
 function parseTimeZone(text: string): CellResult<string> {
   const value = Intl.supportedValuesOf('timeZone').find(
     (name) => name.toLowerCase() === text.toLowerCase(),
   );
-  return value ? { value } : { error: 'Expected an IANA time zone, such as America/Recife.' };
+  return value
+    ? { value }
+    : rejectCell('unknown_time_zone', 'Expected an IANA time zone, such as America/Recife.');
 }
 
 /** Reads "CRM/PE 12.345", "12345-PE" and the like as "CRM-PE 12345". */
@@ -64,7 +75,7 @@ export const professionalRowSchema = z
   .object({
     phone: z.string().max(40).transform(applyParser(parsePhone)),
     name: createTextCell(100),
-    specialty: createChoiceCell(SPECIALTY_ALIASES),
+    specialty: createChoiceCell(defineChoices('specialty', SPECIALTY_ALIASES)),
     registration: createTextCell(40),
     city: createTextCell(100).transform(applyParser(parseCity)),
     address_area: createTextCell(100),
@@ -77,11 +88,12 @@ export const professionalRowSchema = z
     for (const column of ['lat', 'lng'] as const) {
       if (Math.abs(row[column] - row.city[column]) <= MAX_OFFSET_FROM_CITY_DEGREES) continue;
       const message = `Expected a value near ${row.city[column]}, the ${column} of ${row.city.name}.`;
-      context.addIssue({ code: 'custom', path: [column], message });
+      const parameters = { city: row.city.name, degrees: row.city[column] };
+      addProblem(context, { code: 'far_from_city', column, message, parameters });
     }
     if (isPhysician(row.specialty) && !formatCrm(row.registration)) {
       const message = 'Expected the CRM number with its state, such as CRM-PE 12345.';
-      context.addIssue({ code: 'custom', path: ['registration'], message });
+      addProblem(context, { code: 'invalid_registration', column: 'registration', message });
     }
   })
   .overwrite((row) => ({
@@ -90,3 +102,16 @@ export const professionalRowSchema = z
   }));
 
 export type ProfessionalImportRow = z.infer<typeof professionalRowSchema>;
+
+export const PROFESSIONAL_COLUMN_ALIASES: Record<keyof ProfessionalImportRow, string[]> = {
+  phone: ['celular', 'telefone', 'WhatsApp', 'fone'],
+  name: ['nome', 'nome completo', 'profissional'],
+  specialty: ['especialidade'],
+  registration: ['registro', 'registro profissional', 'CRM', 'conselho'],
+  city: ['cidade', 'cidade/UF', 'município'],
+  address_area: ['bairro', 'região'],
+  lat: ['latitude'],
+  lng: ['longitude', 'lon', 'long'],
+  rqe: ['registro de especialista'],
+  time_zone: ['fuso horário', 'fuso'],
+};

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { CsvImport } from '../../csv/run-csv-import.js';
+import type { CellProblem } from '../../csv/import-problems.js';
+import type { Importer } from '../../csv/importer.js';
 import { EMPTY_PRACTICE_COLUMNS } from './practice-details.js';
-import { type ProfessionalImportRow, professionalRowSchema } from './professional-row.schema.js';
+import {
+  PROFESSIONAL_COLUMN_ALIASES,
+  type ProfessionalImportRow,
+  professionalRowSchema,
+} from './professional-row.schema.js';
 import { findProfessionalByPhone, prepareProfessionalUpsert } from './professionals.queries.js';
 import type { ProfessionalRow } from './professionals.tables.js';
 import { requiresRqe } from './specialties.js';
@@ -30,31 +35,39 @@ function mergeProfessional(row: ProfessionalImportRow, stored: ProfessionalRow |
   } satisfies ProfessionalRow;
 }
 
-/** `warn` receives a sentence about each row that will not be shown as the file describes it. */
-export function createProfessionalsImport(
-  warn: (message: string) => void,
-): CsvImport<ProfessionalImportRow> {
-  return {
-    rowSchema: professionalRowSchema,
-    keyColumn: 'phone',
-    getRowKey: (row) => row.phone,
-
-    createRowWriter(database) {
-      const upsertProfessional = prepareProfessionalUpsert(database);
-
-      return (row) => {
-        const stored = findProfessionalByPhone(database, row.phone);
-        const professional = mergeProfessional(row, stored);
-        if (professional.specialty !== row.specialty) {
-          warn(
-            `${row.name} has no rqe, so the specialty is general_medicine, not ${row.specialty}.`,
-          );
-        }
-        if (professional.retiredAt !== null) {
-          warn(`${row.name} stays retired until you run restore-professional ${row.phone}.`);
-        }
-        return upsertProfessional(professional, stored);
-      };
-    },
-  };
+function listNotices(row: ProfessionalImportRow, professional: ProfessionalRow): CellProblem[] {
+  const { name, phone } = row;
+  const notices: CellProblem[] = [];
+  if (professional.specialty !== row.specialty) {
+    const message = `${name} has no rqe, so the specialty is general_medicine.`;
+    notices.push({
+      code: 'specialty_without_rqe',
+      column: 'specialty',
+      message,
+      parameters: { name },
+    });
+  }
+  if (professional.retiredAt !== null) {
+    const message = `${name} stays retired until you run restore-professional ${phone}.`;
+    notices.push({ code: 'stays_retired', column: 'phone', message, parameters: { name } });
+  }
+  return notices;
 }
+
+export const professionalsImporter: Importer<ProfessionalImportRow, ProfessionalRow> = {
+  rowSchema: professionalRowSchema,
+  columnAliases: PROFESSIONAL_COLUMN_ALIASES,
+  keyColumn: 'phone',
+  getRowKey: (row) => row.phone,
+
+  createRowPlanner: (database) => (row) => {
+    const stored = findProfessionalByPhone(database, row.phone);
+    const record = mergeProfessional(row, stored);
+    return { record, stored, notices: listNotices(row, record) };
+  },
+
+  prepareSave(database, changes) {
+    const upsertProfessional = prepareProfessionalUpsert(database);
+    return () => changes.forEach(({ record }) => upsertProfessional(record));
+  },
+};

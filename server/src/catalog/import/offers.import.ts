@@ -1,67 +1,113 @@
 import { z } from 'zod';
 import { normalizeText } from '../../common/text/normalize-text.js';
-import { applyParser } from '../../csv/cell-schemas.js';
-import { CellError } from '../../csv/csv-errors.js';
-import type { CsvImport } from '../../csv/run-csv-import.js';
+import { applyParser, type CellResult, rejectCell } from '../../csv/cell-schemas.js';
+import { CellError } from '../../csv/import-problems.js';
+import type { Importer } from '../../csv/importer.js';
+import { createOfferChange, saveOffers } from '../catalog-writes.js';
 import {
   findOffer,
-  findProductBySku,
+  getCatalogRevision,
   getStoresByName,
-  prepareOfferUpsert,
+  listProductKeys,
 } from '../catalog.queries.js';
-import { createOfferChange, saveOffers } from '../catalog-writes.js';
-import { httpsUrlCell, skuCell, storeNameCell } from './catalog-cells.js';
+import type { OfferRow, StoreRow } from '../catalog.tables.js';
+import {
+  httpsUrlCell,
+  SKU_ALIASES,
+  skuCell,
+  STORE_ALIASES,
+  storeNameCell,
+  stripLeadingZeros,
+} from './catalog-cells.js';
 import { parseCheckDate } from './parse-check-date.js';
 import { parsePriceCents } from './parse-price.js';
+import { listPriceDoubts } from './price-doubts.js';
 import { getStoreHost } from './store-host.js';
 
 const TRACKING_PARAMETER = /[?&](?:utm_\w+|gclid|fbclid|srsltid)=/i;
 
+function parseUntrackedUrl(url: string): CellResult<string> {
+  if (!TRACKING_PARAMETER.test(url)) return { value: url };
+  const message = 'Remove the tracking parameters (utm_*, gclid, fbclid, srsltid).';
+  return rejectCell('tracking_parameter', message);
+}
+
 const offerRowSchema = z.object({
   sku: skuCell,
   store: storeNameCell,
-  price: z.string().transform(applyParser(parsePriceCents)),
-  url: httpsUrlCell.refine(
-    (url) => !TRACKING_PARAMETER.test(url),
-    'Remove the tracking parameters (utm_*, gclid, fbclid, srsltid).',
-  ),
-  checked_at: z.string().transform(applyParser(parseCheckDate)).nullish(),
+  price: z.string().max(40).transform(applyParser(parsePriceCents)),
+  url: httpsUrlCell.transform(applyParser(parseUntrackedUrl)),
+  checked_at: z.string().max(40).transform(applyParser(parseCheckDate)).nullish(),
 });
 
 export type OfferImportRow = z.infer<typeof offerRowSchema>;
 
-export const offersImport: CsvImport<OfferImportRow> = {
+function createUnknownSkuError(similarSku: string | undefined): CellError {
+  const advice = similarSku
+    ? `${similarSku} differs only by leading zeros, so format the column as text.`
+    : 'Run import-products first.';
+  return new CellError({
+    code: 'unknown_sku',
+    column: 'sku',
+    message: `No product has this sku. ${advice}`,
+    parameters: similarSku ? { similarSku } : {},
+  });
+}
+
+function checkStore(store: StoreRow | undefined, url: string): asserts store is StoreRow {
+  if (!store) {
+    const message = 'No store has this name. Run import-stores first.';
+    throw new CellError({ code: 'unknown_store', column: 'store', message });
+  }
+  if (getStoreHost(new URL(url)) === store.host) return;
+  throw new CellError({
+    code: 'wrong_host',
+    column: 'url',
+    message: `${store.name} is on ${store.host}.`,
+    parameters: { store: store.name, host: store.host },
+  });
+}
+
+export const offersImporter: Importer<OfferImportRow, OfferRow> = {
   rowSchema: offerRowSchema,
+  columnAliases: {
+    sku: SKU_ALIASES,
+    store: STORE_ALIASES,
+    price: ['preço', 'preço atual', 'preço de venda', 'valor'],
+    url: ['link', 'link do produto', 'link da oferta', 'endereço', 'página'],
+    checked_at: ['verificado em', 'conferido em', 'atualizado em', 'data da consulta', 'data'],
+  },
   keyColumn: 'sku',
   getRowKey: (row) => JSON.stringify([row.sku, normalizeText(row.store)]),
+  getRevision: getCatalogRevision,
 
-  createRowWriter(database) {
+  createRowPlanner(database) {
     const importedAt = new Date().toISOString();
     const storesByName = getStoresByName(database);
-    const upsertOffer = prepareOfferUpsert(database);
+    const productKeys = listProductKeys(database);
+    const productIdsBySku = new Map(productKeys.map(({ sku, id }) => [sku, id]));
+    const skusByDigits = new Map(productKeys.map(({ sku }) => [stripLeadingZeros(sku), sku]));
 
     return (row) => {
-      const product = findProductBySku(database, row.sku);
-      if (!product)
-        throw new CellError('sku', `No product has the sku ${row.sku}. Run import-products first.`);
+      const productId = productIdsBySku.get(row.sku);
+      if (!productId) throw createUnknownSkuError(skusByDigits.get(stripLeadingZeros(row.sku)));
       const store = storesByName.get(normalizeText(row.store));
-      if (!store)
-        throw new CellError('store', `No store is named ${row.store}. Run import-stores first.`);
-      const host = getStoreHost(new URL(row.url));
-      if (host !== store.host) {
-        throw new CellError('url', `The host is ${host}, but ${store.name} is on ${store.host}.`);
-      }
+      checkStore(store, row.url);
 
-      const key = { productId: product.id, storeId: store.id };
-      const offer = {
-        ...key,
+      const record = {
+        productId,
+        storeId: store.id,
         priceCents: row.price,
         url: row.url,
         checkedAt: row.checked_at ?? importedAt,
       };
-      const stored = findOffer(database, key);
-      saveOffers(database, [createOfferChange(offer, stored)]);
-      return upsertOffer(offer, stored);
+      const stored = findOffer(database, record);
+      return { record, stored, confirmations: listPriceDoubts(database, record, stored) };
     };
+  },
+
+  prepareSave(database, changes) {
+    const offerChanges = changes.map(({ record, stored }) => createOfferChange(record, stored));
+    return () => saveOffers(database, offerChanges);
   },
 };

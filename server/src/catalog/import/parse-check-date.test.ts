@@ -23,5 +23,7 @@ it.each([
   ['46418', 'existing date'],
   ['01/03/2027', 'in the future'],
 ])('rejects %s and names the cause', (text, cause) => {
-  expect(parseCheckDate(text)).toEqual({ error: expect.stringContaining(cause) });
+  expect(parseCheckDate(text)).toMatchObject({
+    error: { message: expect.stringContaining(cause) },
+  });
 });

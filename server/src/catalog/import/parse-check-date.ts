@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, isExists, isValid, parseISO } from 'date-fns';
-import type { CellResult } from '../../csv/cell-schemas.js';
+import { type CellResult, rejectCell } from '../../csv/cell-schemas.js';
 
 const OPERATOR_TIME_ZONE = 'America/Sao_Paulo';
 
@@ -26,10 +26,11 @@ function parseLocalDate(text: string): Date | undefined {
 export function parseCheckDate(text: string): CellResult<string> {
   const date = ISO_WITH_OFFSET.test(text) ? parseISO(text) : parseLocalDate(text);
   if (!date || !isValid(date)) {
-    return { error: 'Expected an existing date as DD/MM/YYYY or YYYY-MM-DD.' };
+    return rejectCell('invalid_date', 'Expected an existing date as DD/MM/YYYY or YYYY-MM-DD.');
   }
   // One day of tolerance, for an operator in a later time zone.
-  if (date > addDays(new Date(), 1))
-    return { error: 'The date is in the future. The day comes before the month.' };
+  if (date > addDays(new Date(), 1)) {
+    return rejectCell('future_date', 'The date is in the future. The day comes before the month.');
+  }
   return { value: date.toISOString() };
 }

@@ -25,7 +25,9 @@ it.each([
   ['0,00', 'above zero'],
   ['7891234567890', 'at most'],
 ])('rejects %s and names the cause', (text, cause) => {
-  expect(parsePriceCents(text)).toEqual({ error: expect.stringContaining(cause) });
+  expect(parsePriceCents(text)).toMatchObject({
+    error: { message: expect.stringContaining(cause) },
+  });
 });
 
 it('reads any price in the Brazilian currency format', () => {

@@ -1,130 +1,99 @@
 import { z } from 'zod';
-import { type ConcernKey, SKIN_TYPES, type SkinType } from '../../common/skin-options.js';
 import { normalizeText } from '../../common/text/normalize-text.js';
 import {
   applyParser,
   booleanCell,
   type CellResult,
   createChoiceCell,
-  createChoiceParser,
+  createChoiceListCell,
   createIntegerCell,
   createMultilineTextCell,
   createTextCell,
+  rejectCell,
 } from '../../csv/cell-schemas.js';
 import { isMedicine } from '../ingredients/medicines.js';
 import { splitIngredients } from '../ingredients/split-ingredients.js';
-import type { ProductCategory, ProductTexture } from '../product-options.js';
-import { httpsUrlCell, skuCell } from './catalog-cells.js';
+import { httpsUrlCell, SKU_ALIASES, skuCell } from './catalog-cells.js';
+import {
+  CATEGORY_CHOICES,
+  CONCERN_CHOICES,
+  SKIN_CHOICES,
+  TEXTURE_CHOICES,
+} from './label-wording.js';
 
-const CATEGORY_ALIASES: Record<ProductCategory, string[]> = {
-  cleanser: [
-    'limpeza',
-    'limpeza facial',
-    'limpador',
-    'sabonete',
-    'sabonete facial',
-    'gel de limpeza',
-  ],
-  toner: ['tônico', 'tônico facial'],
-  serum: ['sérum facial'],
-  treatment: ['tratamento', 'cuidado específico'],
-  eye: ['olhos', 'área dos olhos', 'contorno dos olhos', 'creme para olhos'],
-  moisturizer: ['moisturiser', 'hidratante', 'hidratante facial', 'hidratação'],
-  sunscreen: ['protetor solar', 'protetor', 'proteção solar', 'filtro solar'],
-};
-
-const SKIN_TYPE_ALIASES: Record<SkinType | 'all', string[]> = {
-  dry: ['seca', 'secas'],
-  oily: ['oleosa', 'oleosas'],
-  combination: ['mista', 'mistas'],
-  normal: ['normais'],
-  sensitive: ['sensível', 'sensíveis'],
-  all: ['todas', 'todos', 'todos os tipos', 'todos os tipos de pele', 'todas as peles'],
-};
-
-const CONCERN_ALIASES: Record<ConcernKey, string[]> = {
-  acne: ['cravos', 'espinhas'],
-  spots: ['manchas', 'manchas aparentes'],
-  redness: ['vermelhidão'],
-  wrinkles: ['rugas', 'linhas de expressão'],
-  pores: ['poros', 'poros aparentes'],
-  dehydration: ['desidratação', 'ressecamento', 'aspecto ressecado'],
-  dark_circles: ['olheiras'],
-};
-
-const TEXTURE_ALIASES: Record<ProductTexture, string[]> = {
-  gel: [],
-  gel_cream: ['gel creme'],
-  cream: ['creme'],
-  lotion: ['loção', 'leite'],
-  fluid: ['fluido', 'sérum'],
-  liquid: ['líquido', 'água'],
-  foam: ['espuma', 'mousse'],
-  oil: ['óleo'],
-  balm: ['bálsamo', 'pomada'],
-  stick: ['bastão', 'barra'],
-};
+const ROMAN_TONES = ['I', 'II', 'III', 'IV', 'V', 'VI'];
 
 /** What people type in a cell for which they have no value. */
 const NO_VALUE =
-  /^(?:n[/.]?[ad]\.?|null|none|unknown|desconhecidos?|indisponivel|nao (?:informad|disponive|const).*|(?:ver|vide|veja|consulte|consultar) .*|sem informac.*)$/;
+  /^(?:-+|n[/.]?[ad]\.?|null|none|unknown|desconhecidos?|indisponivel|nao (?:informad|disponive|const|se aplica).*|(?:ver|vide|veja|consulte|consultar) .*|sem informac.*)$/;
 
-/** Options separated by "|", or as in a sentence: "pele mista, oleosa e normal". */
-function createChoiceListCell<Option extends string>(aliases: Record<Option, string[]>) {
-  const parseChoice = createChoiceParser(aliases);
-  return createMultilineTextCell(500).transform(
-    applyParser((text: string): CellResult<Option[]> => {
-      const options = new Set<Option>();
-      for (const name of text.split(/[|,;/\n]| e /i).filter((part) => part.trim() !== '')) {
-        const result = parseChoice(name.trim().replace(/^peles? /i, ''));
-        if ('error' in result) return { error: `Unknown value "${name.trim()}". ${result.error}` };
-        options.add(result.value);
-      }
-      return options.size > 0 ? { value: [...options] } : { error: 'Expected at least one value.' };
-    }),
+const createOptionalCell = <Cell extends z.ZodType>(cell: Cell) =>
+  z.preprocess(
+    (text) => (typeof text === 'string' && NO_VALUE.test(normalizeText(text)) ? null : text),
+    cell.nullish(),
   );
+
+function rejectMedicine<Value>(names: string[], value: Value): CellResult<Value> {
+  const name = names.find(isMedicine);
+  if (!name) return { value };
+  const message = `${name} is a medicine. The catalogue holds only cosmetics.`;
+  return rejectCell('medicine', message, { name });
 }
 
-function parseIngredientList(text: string): CellResult<string[]> {
-  if (NO_VALUE.test(normalizeText(text))) return { value: [] };
-  if (/(?:\.\.\.|…|\betc\.?|\b(?:e|entre) outros\.?)$/i.test(text)) {
-    return { error: 'The list is incomplete. Give all of it, or leave the cell empty.' };
-  }
-  const names = splitIngredients(text);
-  const medicine = names.find(isMedicine);
-  if (medicine) return { error: `${medicine} is a medicine. The catalogue holds only cosmetics.` };
-  return { value: names };
-}
+const ingredientListCell = createMultilineTextCell(10_000)
+  .transform(splitIngredients)
+  .transform(applyParser((names: string[]) => rejectMedicine(names, names)));
 
-const ingredientListCell = createMultilineTextCell(10_000).transform(
-  applyParser(parseIngredientList),
+const toneCell = z
+  .string()
+  .transform((text) => `${ROMAN_TONES.indexOf(text.toUpperCase()) + 1 || text}`)
+  .pipe(createIntegerCell(1, 6));
+
+const spfCell = z
+  .string()
+  .transform((text) => text.replace(/^(?:FPS|SPF) ?|\+$/gi, ''))
+  .pipe(createIntegerCell(2, 100));
+
+const sizeCell = createTextCell(40).transform((text) =>
+  text.replace(/(?<=\d) ?(ml|g)\b/gi, (_, unit: string) => ` ${unit.toLowerCase()}`),
 );
 
 export const productRowSchema = z.object({
   sku: skuCell,
-  name: createTextCell(200).refine(
-    (name) => !isMedicine(name),
-    'This names a medicine. The catalogue holds only cosmetics.',
-  ),
+  name: createTextCell(200).transform(applyParser((name: string) => rejectMedicine([name], name))),
   brand: createTextCell(80),
-  category: createChoiceCell(CATEGORY_ALIASES),
-  skin_types: createChoiceListCell(SKIN_TYPE_ALIASES).transform((choices) =>
-    SKIN_TYPES.filter((skinType) => choices.includes(skinType) || choices.includes('all')),
-  ),
+  category: createChoiceCell(CATEGORY_CHOICES),
+  skin_types: createChoiceListCell(SKIN_CHOICES),
   ingredients: ingredientListCell.nullable(),
-  concerns: createChoiceListCell(CONCERN_ALIASES).nullish(),
-  min_tone: createIntegerCell(1, 6).nullish(),
-  max_tone: createIntegerCell(1, 6).nullish(),
-  key_ingredients: ingredientListCell.nullish(),
-  texture: createChoiceCell(TEXTURE_ALIASES).nullish(),
-  spf: z
-    .string()
-    .transform((text) => text.replace(/^(?:FPS|SPF) ?|\+$/gi, ''))
-    .pipe(createIntegerCell(2, 100))
-    .nullish(),
-  is_tinted: booleanCell.nullish(),
-  size: createTextCell(40).nullish(),
-  image_url: httpsUrlCell.nullish(),
+  ingredients_complete: createOptionalCell(booleanCell),
+  concerns: createOptionalCell(createChoiceListCell(CONCERN_CHOICES)),
+  min_tone: createOptionalCell(toneCell),
+  max_tone: createOptionalCell(toneCell),
+  key_ingredients: createOptionalCell(ingredientListCell),
+  texture: createOptionalCell(createChoiceCell(TEXTURE_CHOICES)),
+  spf: createOptionalCell(spfCell),
+  is_tinted: createOptionalCell(booleanCell),
+  size: createOptionalCell(sizeCell),
+  image_url: createOptionalCell(httpsUrlCell),
 });
 
 export type ProductImportRow = z.infer<typeof productRowSchema>;
+
+export const PRODUCT_COLUMN_ALIASES: Record<keyof ProductImportRow, string[]> = {
+  sku: SKU_ALIASES,
+  name: ['nome', 'nome do produto', 'produto', 'título', 'product name', 'descrição'],
+  brand: ['marca', 'fabricante'],
+  category: ['categoria', 'tipo de produto'],
+  skin_types: ['tipos de pele', 'tipo de pele', 'pele', 'skin type'],
+  ingredients: ['ingredientes', 'lista de ingredientes', 'composição', 'INCI', 'fórmula'],
+  ingredients_complete: ['lista completa', 'ingredientes completos'],
+  concerns: ['necessidades', 'necessidade', 'preocupações', 'indicações', 'indicação'],
+  min_tone: ['tom mínimo', 'fototipo mínimo'],
+  max_tone: ['tom máximo', 'fototipo máximo'],
+  key_ingredients: ['ativos', 'principais ativos', 'ingredientes principais', 'ingredientes-chave'],
+  texture: ['textura'],
+  spf: ['FPS', 'fator de proteção', 'fator de proteção solar'],
+  is_tinted: ['com cor', 'tem cor'],
+  size: ['tamanho', 'conteúdo', 'volume', 'quantidade', 'peso líquido'],
+  image_url: ['imagem', 'link da imagem', 'URL da imagem', 'foto'],
+};

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { normalizeText } from '../../common/text/normalize-text.js';
-import { applyParser, type CellResult } from '../../csv/cell-schemas.js';
-import { CellError } from '../../csv/csv-errors.js';
-import type { CsvImport } from '../../csv/run-csv-import.js';
+import { applyParser, type CellResult, rejectCell } from '../../csv/cell-schemas.js';
+import { CellError } from '../../csv/import-problems.js';
+import type { Importer } from '../../csv/importer.js';
 import { getStoresByName, listStoreOffers, prepareStoreUpsert } from '../catalog.queries.js';
-import { storeNameCell } from './catalog-cells.js';
+import type { StoreRow } from '../catalog.tables.js';
+import { STORE_ALIASES, storeNameCell } from './catalog-cells.js';
 import { getStoreHost } from './store-host.js';
 
 /** Also accepts the address of the store's home page. */
@@ -13,7 +14,7 @@ function parseHost(text: string): CellResult<string> {
   const host = /^(?:https:\/\/)?((?:[\p{L}\d-]+\.)+\p{L}{2,})\/?$/iu.exec(text)?.[1];
   const url = `https://${host}`;
   if (host && URL.canParse(url)) return { value: getStoreHost(new URL(url)) };
-  return { error: 'Expected a host name such as loja.example.com, with no path.' };
+  return rejectCell('invalid_host', 'Expected a host name such as loja.example.com, with no path.');
 }
 
 const storeRowSchema = z.object({
@@ -23,24 +24,34 @@ const storeRowSchema = z.object({
 
 export type StoreImportRow = z.infer<typeof storeRowSchema>;
 
-export const storesImport: CsvImport<StoreImportRow> = {
+export const storesImporter: Importer<StoreImportRow, StoreRow> = {
   rowSchema: storeRowSchema,
+  columnAliases: {
+    store: [...STORE_ALIASES, 'nome'],
+    host: ['site', 'site oficial', 'domínio', 'endereço', 'link', 'url'],
+  },
   keyColumn: 'store',
   getRowKey: (row) => normalizeText(row.store),
 
-  createRowWriter(database) {
-    const upsertStore = prepareStoreUpsert(database);
+  createRowPlanner(database) {
     const storesByName = getStoresByName(database);
 
     return ({ store: name, host }) => {
       const stored = storesByName.get(normalizeText(name));
       if (stored && stored.host !== host && listStoreOffers(database, stored.id).length > 0) {
-        throw new CellError(
-          'host',
-          `${stored.name} has offers on ${stored.host}. Run retire-store before changing its host.`,
-        );
+        throw new CellError({
+          code: 'host_in_use',
+          column: 'host',
+          message: `${stored.name} has offers on ${stored.host}. Run retire-store before changing its host.`,
+          parameters: { store: stored.name, host: stored.host },
+        });
       }
-      return upsertStore({ id: stored?.id ?? randomUUID(), name, host }, stored);
+      return { record: { id: stored?.id ?? randomUUID(), name, host }, stored };
     };
+  },
+
+  prepareSave(database, changes) {
+    const upsertStore = prepareStoreUpsert(database);
+    return () => changes.forEach(({ record }) => upsertStore(record));
   },
 };

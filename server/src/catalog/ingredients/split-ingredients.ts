@@ -8,7 +8,7 @@ const WEAK_SEPARATOR = /\n|\.(?= )|(?<= )[-–](?= )/;
 
 const BRACKETED_TEXT = /\([^()]{0,80}\)|\[[^[\]]{0,80}\]/g;
 
-/** Splits at separators outside brackets, so "Iron Oxides (CI 77491, CI 77492)" stays whole. */
+/** Keeps "Iron Oxides (CI 77491, CI 77492)" whole. Every separator is one character long. */
 function splitOutsideBrackets(text: string, separator: RegExp): string[] {
   const maskedText = text.replace(BRACKETED_TEXT, (bracketed) => '_'.repeat(bracketed.length));
   let start = 0;
@@ -19,7 +19,7 @@ function splitOutsideBrackets(text: string, separator: RegExp): string[] {
   });
 }
 
-/** Splits a list as labels print it. Every separator is one character long. */
+/** Splits a list as labels print it. An ellipsis stays, because it shows an omission. */
 export function splitIngredients(text: string): string[] {
   const list = text.trim().replace(LIST_LABEL, '');
   const parts = splitOutsideBrackets(list, SEPARATOR);
@@ -28,7 +28,7 @@ export function splitIngredients(text: string): string[] {
       part
         .replace(/\s+/g, ' ')
         .trim()
-        .replace(/(?<!denat)\.$/i, ''),
+        .replace(/(?<!denat|\.)\.$/i, ''),
     )
-    .filter((name) => /[\p{L}\d]/u.test(name));
+    .filter((name) => /[\p{L}\d…]|\.{3}/u.test(name));
 }
