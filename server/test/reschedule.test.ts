@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { MAX_RESCHEDULE_COUNT } from '../src/booking/appointments/booking-limits.js';
+import {
+  MAX_DAILY_APPOINTMENT_COUNT,
+  MAX_RESCHEDULE_COUNT,
+} from '../src/booking/appointments/booking-limits.js';
 import {
   bookSlot,
   createAppointment,
@@ -110,6 +113,18 @@ describe('PUT /appointments/:id/slot', () => {
     expect((await reschedule(patient, appointment, slot)).body.errorCode).toBe(
       'too_many_reschedules',
     );
+  });
+
+  it('counts towards the daily limit of requests', async () => {
+    const { server, professional, patient, appointment, slot } = await startConfirmed();
+    for (let count = 2; count < MAX_DAILY_APPOINTMENT_COUNT; count++) {
+      createAppointment(server, professional, patient, 'cancelled');
+    }
+    await reschedule(patient, appointment, slot).expect(200);
+
+    expect(
+      (await reschedule(patient, appointment, createSlot(server, professional.row))).status,
+    ).toBe(429);
   });
 
   it('makes a confirmation of the previous start fail', async () => {

@@ -1,5 +1,7 @@
 import { toLocalTime } from '../../common/dates/local-time.js';
-import type { Language } from '../../common/language.js';
+import { type Language, LANGUAGES } from '../../common/language.js';
+import { mapKeys } from '../../common/map-keys.js';
+import { composeSms, type SmsText } from '../../sms/compose-sms.js';
 import type { AppointmentRow } from './appointments.tables.js';
 import type { Party } from './transitions.js';
 
@@ -54,14 +56,15 @@ const TIME_WORDS = {
   en: { at: 'at', brasilia: 'Brasília time', local: 'local time' },
 };
 
+const DAY_FORMATS = mapKeys(
+  LANGUAGES,
+  (language) =>
+    new Intl.DateTimeFormat(language, { timeZone: 'UTC', day: 'numeric', month: 'long' }),
+);
+
 function formatStart(startsAt: string, timeZone: string, language: Language): string {
   const { localDate, localTime } = toLocalTime(startsAt, timeZone);
-  const day = new Date(localDate).toLocaleDateString(language, {
-    timeZone: 'UTC',
-    day: 'numeric',
-    month: 'long',
-  });
-  return `${day} ${TIME_WORDS[language].at} ${localTime}`;
+  return `${DAY_FORMATS[language].format(new Date(localDate))} ${TIME_WORDS[language].at} ${localTime}`;
 }
 
 function formatTimeZone(startsAt: string, timeZone: string, language: Language): string {
@@ -75,12 +78,11 @@ export function formatAppointmentMessage(
   event: AppointmentEvent,
   appointment: AppointmentRow,
   language: Language,
-): string {
+): SmsText {
   const { startsAt, previousStartsAt, timeZone, professionalName } = appointment;
   const start = formatStart(startsAt, timeZone, language);
-  return `Viço: ${TEMPLATES[language][event]({
-    when: `${start} (${formatTimeZone(startsAt, timeZone, language)})`,
-    previousWhen: formatStart(previousStartsAt ?? startsAt, timeZone, language),
-    name: professionalName,
-  })}`;
+  const when = `${start} (${formatTimeZone(startsAt, timeZone, language)})`;
+  const previousWhen = formatStart(previousStartsAt ?? startsAt, timeZone, language);
+  const render = TEMPLATES[language][event];
+  return composeSms((name) => `Viço: ${render({ when, previousWhen, name })}`, professionalName);
 }

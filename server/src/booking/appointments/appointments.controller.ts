@@ -60,6 +60,7 @@ export class AppointmentsController {
     404: ['not_found'],
     409: ['slot_unavailable', 'appointment_overlap', 'invalid_transition', 'visit_started'],
     422: ['too_many_pending_requests', 'too_many_reschedules'],
+    429: ['too_many_requests'],
   })
   rescheduleAppointment(
     @CurrentUser() user: AuthenticatedUser,

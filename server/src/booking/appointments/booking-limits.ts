@@ -10,7 +10,7 @@ import type { AppointmentRow } from './appointments.tables.js';
 
 export const MAX_PENDING_APPOINTMENT_COUNT = 5;
 
-/** Each booking sends an SMS, so cancelled ones count too. */
+/** Each sends an SMS, so cancelled appointments and their reschedules count too. */
 export const MAX_DAILY_APPOINTMENT_COUNT = 20;
 
 /** Of one appointment. Each sends an SMS. */
@@ -46,7 +46,8 @@ export function assertWithinDailyLimit(database: Database, patientId: string): v
     patientId,
     subHours(new Date(), 24).toISOString(),
   );
-  const oldestCounted = rows.at(-MAX_DAILY_APPOINTMENT_COUNT);
+  const requests = rows.flatMap((row) => Array<AppointmentRow>(1 + row.rescheduleCount).fill(row));
+  const oldestCounted = requests.at(-MAX_DAILY_APPOINTMENT_COUNT);
   if (!oldestCounted) return;
   throw new RetryLaterException({
     status: HttpStatus.TOO_MANY_REQUESTS,

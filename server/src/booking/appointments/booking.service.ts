@@ -104,6 +104,7 @@ export class BookingService {
       assertBookable(target);
       assertCanRequestSlot(this.database, user.id, target.slot, id);
       assertWithinRescheduleLimit(row);
+      assertWithinDailyLimit(this.database, user.id);
 
       const columns = {
         slotId,

@@ -1,5 +1,6 @@
-import { and, asc, desc, eq, not, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { getCurrentColumns, isOpen } from '../appointments/appointments.queries.js';
 import type { AppointmentCursor } from '../appointments/appointments.schema.js';
 import { appointments } from '../appointments/appointments.tables.js';
@@ -8,15 +9,11 @@ import { professionals } from '../professionals/professionals.tables.js';
 import { reviews } from '../reviews/reviews.tables.js';
 import type { AppointmentQuery } from './history.schema.js';
 
+const now = sql.placeholder('now');
 const endsAt = sql`strftime('%Y-%m-%dT%H:%M:%fZ', ${appointments.startsAt}, ${appointments.minutes} || ' minutes')`;
+const isUpcoming = sql`(${isOpen(now)} and ${endsAt} > ${now})`;
 
-interface HistoryPageQuery {
-  period: AppointmentQuery['period'];
-  after?: AppointmentCursor;
-  rowCount: number;
-}
-
-function selectHistory({ orm }: Database, now: string) {
+function selectHistory(orm: Database['orm'], ...conditions: (SQL | undefined)[]) {
   return orm
     .select({ appointment: getCurrentColumns(now), professional: professionals, review: reviews })
     .from(appointments)
@@ -24,13 +21,40 @@ function selectHistory({ orm }: Database, now: string) {
       professionals,
       and(eq(professionals.id, appointments.professionalId), isProfessionalActive),
     )
-    .leftJoin(reviews, eq(reviews.appointmentId, appointments.id));
+    .leftJoin(reviews, eq(reviews.appointmentId, appointments.id))
+    .where(and(eq(appointments.patientId, sql.placeholder('patientId')), ...conditions));
 }
 
+const getEntryQuery = definePreparedQuery((orm) =>
+  selectHistory(orm, eq(appointments.id, sql.placeholder('id'))).prepare(),
+);
+
 export function findHistoryEntry(database: Database, patientId: string, id: string) {
-  return selectHistory(database, new Date().toISOString())
-    .where(and(eq(appointments.id, id), eq(appointments.patientId, patientId)))
-    .get();
+  return getEntryQuery(database).get({ patientId, id, now: new Date().toISOString() });
+}
+
+function definePageQuery(order: typeof asc, condition?: SQL) {
+  const after = sql`(${sql.placeholder('afterStartsAt')}, ${sql.placeholder('afterId')})`;
+  const comparison = order === asc ? sql`>` : sql`<`;
+  const followsCursor = sql`(${appointments.startsAt}, ${appointments.id}) ${comparison} ${after}`;
+  return definePreparedQuery((orm) =>
+    selectHistory(orm, condition, followsCursor)
+      .orderBy(order(appointments.startsAt), order(appointments.id))
+      .limit(sql.placeholder('rowCount'))
+      .prepare(),
+  );
+}
+
+const PAGE_QUERIES = {
+  upcoming: definePageQuery(asc, isUpcoming),
+  past: definePageQuery(desc, not(isUpcoming)),
+  all: definePageQuery(desc),
+};
+
+interface HistoryPageQuery {
+  period: AppointmentQuery['period'];
+  after?: AppointmentCursor;
+  rowCount: number;
 }
 
 /** Upcoming appointments come earliest first, any others latest first. */
@@ -39,18 +63,10 @@ export function listHistoryPage(
   patientId: string,
   { period, after, rowCount }: HistoryPageQuery,
 ) {
-  const now = new Date().toISOString();
-  const isUpcoming = sql`(${isOpen(now)} and ${endsAt} > ${now})`;
-  const [order, comparison] = period === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`];
-  return selectHistory(database, now)
-    .where(
-      and(
-        eq(appointments.patientId, patientId),
-        period && (period === 'upcoming' ? isUpcoming : not(isUpcoming)),
-        after && sql`(${appointments.startsAt}, ${appointments.id}) ${comparison} ${after}`,
-      ),
-    )
-    .orderBy(order(appointments.startsAt), order(appointments.id))
-    .limit(rowCount)
-    .all();
+  const [afterStartsAt, afterId] = after ?? [period === 'upcoming' ? '0000' : '9999', ''];
+  const parameters = { patientId, afterStartsAt, afterId, rowCount };
+  return PAGE_QUERIES[period ?? 'all'](database).all({
+    ...parameters,
+    now: new Date().toISOString(),
+  });
 }

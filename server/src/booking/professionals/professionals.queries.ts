@@ -51,8 +51,9 @@ export interface NearestSearch {
   rowCount: number;
 }
 
-/** The haversine formula. */
-function getDistanceKmSql({ lat, lng }: Coordinates) {
+/** The haversine formula, from the point in the placeholders `<point>Lat` and `<point>Lng`. */
+function getDistanceKmSql(point: 'center' | 'origin') {
+  const [lat, lng] = [sql.placeholder(`${point}Lat`), sql.placeholder(`${point}Lng`)];
   return sql<number>`${2 * EARTH_RADIUS_KM} * asin(min(1, sqrt(
     pow(sin(radians(${professionals.lat} - ${lat}) / 2), 2) +
     cos(radians(${lat})) * cos(radians(${professionals.lat})) *
@@ -65,29 +66,45 @@ const isActiveInBox = and(
   between(professionals.lng, sql.placeholder('west'), sql.placeholder('east')),
 );
 
-/** Returns a function that lists the nearest active professionals within a bounding box. */
-export function prepareNearestQuery({ orm }: Database, search: NearestSearch) {
-  const { center, origin, specialty, minRating, healthPlan, after, rowCount } = search;
-  const radiusKm = getDistanceKmSql(center).as('radius_km');
-  const query = orm
-    .select({ id: professionals.id, radiusKm, distanceKm: getDistanceKmSql(origin) })
+const getNearestQuery = definePreparedQuery((orm) => {
+  const radiusKm = getDistanceKmSql('center').as('radius_km');
+  const after = sql`(${sql.placeholder('afterRadiusKm')}, ${sql.placeholder('afterId')})`;
+  return orm
+    .select({ id: professionals.id, radiusKm, distanceKm: getDistanceKmSql('origin') })
     .from(professionals)
     .where(
       and(
         isActiveInBox,
-        specialty && eq(professionals.specialty, specialty),
+        sql`${professionals.specialty} = coalesce(${sql.placeholder('specialty')}, ${professionals.specialty})`,
         // The app shows one decimal, so a 4.46 shown as 4.5 passes a filter of 4.5.
-        minRating ? sql`round(${professionals.ratingAvg}, 1) >= ${minRating}` : undefined,
-        healthPlan
-          ? sql`instr(${professionals.healthPlanKeys}, ${joinHealthPlanKeys([healthPlan])}) > 0`
-          : undefined,
-        after && sql`(${radiusKm}, ${professionals.id}) > ${after}`,
+        sql`round(coalesce(${professionals.ratingAvg}, 0), 1) >= ${sql.placeholder('minRating')}`,
+        sql`instr(${professionals.healthPlanKeys}, ${sql.placeholder('healthPlanKey')}) > 0`,
+        sql`(${radiusKm}, ${professionals.id}) > ${after}`,
       ),
     )
     .orderBy(sql`${radiusKm}`, professionals.id)
-    .limit(rowCount)
+    .limit(sql.placeholder('rowCount'))
     .prepare();
-  return (box: BoundingBox) => query.all(box);
+});
+
+/** The active professionals in `box` that match `search`, nearest to its center first. */
+export function listNearestInBox(database: Database, search: NearestSearch, box: BoundingBox) {
+  const { center, origin, specialty = null, minRating = 0, healthPlan, rowCount } = search;
+  const [afterRadiusKm, afterId] = search.after ?? [-1, ''];
+  return getNearestQuery(database).all({
+    ...box,
+    centerLat: center.lat,
+    centerLng: center.lng,
+    originLat: origin.lat,
+    originLng: origin.lng,
+    specialty,
+    minRating,
+    // Every text contains the empty one.
+    healthPlanKey: joinHealthPlanKeys(healthPlan ? [healthPlan] : []),
+    afterRadiusKm,
+    afterId,
+    rowCount,
+  });
 }
 
 const getHealthPlanCountsQuery = definePreparedQuery((orm) =>

@@ -4,7 +4,7 @@ import {
   intersectBoxes,
   WORLD_BOUNDING_BOX,
 } from '../professionals/bounding-box.js';
-import { type NearestSearch, prepareNearestQuery } from '../professionals/professionals.queries.js';
+import { type NearestSearch, listNearestInBox } from '../professionals/professionals.queries.js';
 
 /** How far each attempt searches beyond the last result of the previous page. */
 const SEARCH_MARGINS_KM = [0.5, 1.25, 3, 8, 20, 50, 125, 300, 750];
@@ -21,15 +21,15 @@ export function findNearestProfessionals(
   search: NearestSearch,
   area = WORLD_BOUNDING_BOX,
 ) {
-  const listNearest = prepareNearestQuery(database, search);
   const [afterRadiusKm = 0] = search.after ?? [];
   for (const marginKm of SEARCH_MARGINS_KM) {
     const radiusKm = afterRadiusKm + marginKm;
     if (radiusKm > MAX_BOUNDED_RADIUS_KM) break;
-    const rows = listNearest(intersectBoxes(area, getBoundingBox(search.center, radiusKm)));
+    const box = intersectBoxes(area, getBoundingBox(search.center, radiusKm));
+    const rows = listNearestInBox(database, search, box);
     // A row beyond the radius may be farther than one outside the box.
     const farthestKm = rows[search.rowCount - 1]?.radiusKm ?? Infinity;
     if (farthestKm <= radiusKm) return rows;
   }
-  return listNearest(area);
+  return listNearestInBox(database, search, area);
 }
