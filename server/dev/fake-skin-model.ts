@@ -9,6 +9,7 @@ import {
   type ScoreReading,
   SkinModel,
   type SkinModelResult,
+  type SkinModelStatus,
 } from '../src/skin-model/skin-model.js';
 
 /** With the default `uncertainty` of 0, the estimate passes every score through unchanged. */
@@ -99,6 +100,12 @@ export class FakeSkinModel extends SkinModel {
     if (name !== 'timeout') throw new Error(`Unknown x-fake-skin-result value: ${name}`);
     if (!signal.aborted) await once(signal, 'abort');
     throw signal.reason;
+  }
+
+  getStatus(): SkinModelStatus {
+    return (
+      this.realModel?.getStatus() ?? { pendingCount: 0, isResponsive: true, replacedWorkerCount: 0 }
+    );
   }
 
   async stop(): Promise<void> {

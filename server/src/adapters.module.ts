@@ -4,7 +4,10 @@ import {
   type OnApplicationShutdown,
   type OnModuleInit,
 } from '@nestjs/common';
+import { MeasuredSkinModel } from './metrics/measured-skin-model.js';
+import { Metrics } from './metrics/metrics.js';
 import { SkinModel } from './skin-model/skin-model.js';
+import { MeasuredSmsSender } from './sms/measured-sms-sender.js';
 import { SmsSender } from './sms/sms-sender.js';
 
 /** The implementations that an entry point chooses. */
@@ -22,8 +25,16 @@ export class AdaptersModule implements OnModuleInit, OnApplicationShutdown {
       module: AdaptersModule,
       global: true,
       providers: [
-        { provide: SmsSender, useValue: smsSender },
-        { provide: SkinModel, useValue: skinModel },
+        {
+          provide: SmsSender,
+          inject: [Metrics],
+          useFactory: (metrics: Metrics) => new MeasuredSmsSender(smsSender, metrics),
+        },
+        {
+          provide: SkinModel,
+          inject: [Metrics],
+          useFactory: (metrics: Metrics) => new MeasuredSkinModel(skinModel, metrics),
+        },
       ],
       exports: [SmsSender, SkinModel],
     };

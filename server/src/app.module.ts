@@ -25,11 +25,13 @@ import { ConfigModule } from './config/config.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { JobRunner } from './database/job-runner.js';
 import { HealthController } from './health/health.controller.js';
+import { HealthService } from './health/health.service.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createLoggerModule } from './http/logging.js';
 import { rateLimitModule } from './http/rate-limit.js';
 import { ValidationPipe } from './http/validation.pipe.js';
 import { WriteLockInterceptor } from './http/write-lock.interceptor.js';
+import { MetricsModule } from './metrics/metrics.module.js';
 import { RoutinesModule } from './routines/routines.module.js';
 import { SmsModule } from './sms/sms.module.js';
 
@@ -39,6 +41,7 @@ import { SmsModule } from './sms/sms.module.js';
     EventEmitterModule.forRoot(),
     ScheduleModule.forRoot(),
     rateLimitModule,
+    MetricsModule,
     DatabaseModule,
     SmsModule,
     CitiesModule,
@@ -65,6 +68,7 @@ import { SmsModule } from './sms/sms.module.js';
     { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_INTERCEPTOR, useClass: WriteLockInterceptor },
+    HealthService,
     JobRunner,
   ],
 })

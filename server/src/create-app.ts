@@ -1,13 +1,17 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import { Logger } from 'nestjs-pino';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import type { Config } from './config/config.js';
 import { Database } from './database/database.js';
-import { JSON_BODY_LIMIT_BYTES, REQUEST_TIMEOUT_MS } from './http/limits.js';
-import { createLogger, createRequestLogger } from './http/logging.js';
+import { HttpAdapter } from './http/http-adapter.js';
+import { JSON_BODY_LIMIT_BYTES } from './http/limits.js';
+import { createLogger } from './http/logging.js';
+import { createRequestMonitor } from './http/request-monitor.js';
+import { Metrics } from './metrics/metrics.js';
 
 /** Keeps personal data out of proxies and the phone's HTTP cache. */
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
@@ -23,16 +27,15 @@ export async function createApp(
   const logger = createLogger(config.LOG_LEVEL);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(config, adapters, logger),
+    new HttpAdapter(),
     { bodyParser: false, abortOnError: false, logger: false },
   );
   app.useLogger(app.get(Logger));
   app.get(Database).disableBlockingWait();
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.set('etag', false);
-  app.use(createRequestLogger(logger), disableCaching);
+  app.use(createRequestMonitor(logger, app.get(Metrics)), disableCaching, compression());
   app.useSecurityHeaders();
   app.useBodyParser('json', { limit: JSON_BODY_LIMIT_BYTES });
-  app.getHttpServer().headersTimeout = REQUEST_TIMEOUT_MS;
-  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   return app;
 }

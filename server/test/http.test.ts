@@ -51,6 +51,15 @@ describe('HTTP layer', () => {
     });
   });
 
+  it('compresses a large response for a client that accepts it', async () => {
+    const user = createUser(await startTestServer());
+
+    const response = await user.http.get('/cities?query=sao').set('Accept-Encoding', 'gzip');
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+    expect(response.body.items.length).toBeGreaterThan(0);
+  });
+
   it('forbids caching of responses', async () => {
     const server = await startTestServer();
 

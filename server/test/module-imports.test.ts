@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, it } from 'vitest';
 
-/** Every module receives `config` and `database`. The commands load no HTTP module. */
-const EXEMPT_DIRECTORIES = ['src', 'src/cli', 'src/config', 'src/database'];
+/** Every module receives `config`, `database` and `metrics`. The commands load no HTTP module. */
+const EXEMPT_DIRECTORIES = ['src', 'src/cli', 'src/config', 'src/database', 'src/metrics'];
 
 const sourcePaths = readdirSync('src', { recursive: true })
   .map((path) => join('src', path))

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 const positiveInteger = z.coerce.number().int().positive();
+const port = z.coerce.number().int().min(0).max(65_535);
 
 const configSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().min(1).default('127.0.0.1'),
   DATABASE_PATH: z.string().min(1).default('data/vico.sqlite'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   /** Comma-separated addresses or subnets whose `X-Forwarded-For` header is trusted. */

@@ -6,7 +6,8 @@ import type { OnApplicationShutdown } from '@nestjs/common';
 import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
-import { isBusyError, WriteQueue } from './write-queue.js';
+import { isBusyError, isStorageError } from './sqlite-errors.js';
+import { WriteQueue } from './write-queue.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -19,6 +20,8 @@ type Synchronous<T> = T extends PromiseLike<unknown> ? never : T;
 export class Database implements OnApplicationShutdown {
   readonly connection: Sqlite.Database;
   readonly orm: BetterSQLite3Database;
+  /** When a write last failed on a full or faulty disk, in epoch milliseconds. */
+  lastStorageErrorTime = 0;
   private readonly writeQueue: WriteQueue;
   private readonly currentOperation = new AsyncLocalStorage<{ commitCount: number }>();
   private readonly beforeCommitListeners: (() => void)[] = [];
@@ -82,6 +85,7 @@ export class Database implements OnApplicationShutdown {
       try {
         return await this.currentOperation.run(state, operation);
       } catch (error) {
+        if (isStorageError(error)) this.lastStorageErrorTime = Date.now();
         const isRepeatable = isBusyError(error) && state.commitCount === initialCommitCount;
         if (!isRepeatable || Date.now() >= deadline) throw error;
       }

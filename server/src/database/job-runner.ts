@@ -2,6 +2,7 @@ import { Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common'
 import { DiscoveryService } from '@nestjs/core';
 import { SchedulerRegistry } from '@nestjs/schedule';
 import { listDecoratedMethods } from '../common/decorators/list-decorated-methods.js';
+import { Metrics } from '../metrics/metrics.js';
 import { Database } from './database.js';
 import { Job } from './job.decorator.js';
 
@@ -14,6 +15,7 @@ export class JobRunner implements OnApplicationBootstrap {
   constructor(
     private readonly database: Database,
     private readonly discovery: DiscoveryService,
+    private readonly metrics: Metrics,
     private readonly scheduler: SchedulerRegistry,
   ) {}
 
@@ -34,6 +36,7 @@ export class JobRunner implements OnApplicationBootstrap {
     try {
       await this.database.runWhenWritable(invoke);
     } catch (error) {
+      this.metrics.jobFailures.inc({ name });
       this.logger.error({ err: error, job: name }, 'job failed');
     } finally {
       this.runningJobNames.delete(name);

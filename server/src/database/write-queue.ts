@@ -1,12 +1,8 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
+import { isBusyError } from './sqlite-errors.js';
 
 const POLL_INTERVAL_MS = 10;
-
-/** Whether another connection holds a lock that the failed statement needed. */
-export function isBusyError(error: unknown): boolean {
-  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-}
 
 /** The operations that wait for another connection's write lock, in the order of their arrival. */
 export class WriteQueue {

@@ -4,10 +4,11 @@ import {
   type ExceptionFilter,
   HttpException,
   HttpStatus,
+  Logger,
 } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { Response } from 'express';
 import { z } from 'zod';
-import { isBusyError } from '../database/write-queue.js';
+import { isBusyError } from '../database/sqlite-errors.js';
 import { JSON_BODY_LIMIT_BYTES } from './limits.js';
 import { RetryLaterException } from './retry-later.exception.js';
 
@@ -54,13 +55,15 @@ function toErrorResponse(exception: unknown): ErrorResponse {
 /** Returns every error in the format `{ statusCode, errorCode, message }`. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ErrorFilter.name);
+
   catch(error: unknown, host: ArgumentsHost): void {
     const exception = mapDatabaseBusy(error);
-    const request = host.switchToHttp().getRequest<Request>();
     const response = host.switchToHttp().getResponse<Response>();
     const body = toErrorResponse(exception);
 
-    if (body.errorCode === 'internal_error') request.log.error({ err: exception });
+    response.locals.errorCode = body.errorCode;
+    if (body.errorCode === 'internal_error') this.logger.error({ err: error }, 'unexpected error');
     if (exception instanceof RetryLaterException) {
       response.setHeader('Retry-After', exception.retryAfterSeconds);
     }

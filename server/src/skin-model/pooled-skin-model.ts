@@ -1,5 +1,8 @@
 import { Piscina } from 'piscina';
-import { SkinModel, type SkinModelResult } from './skin-model.js';
+import { SkinModel, type SkinModelResult, type SkinModelStatus } from './skin-model.js';
+
+/** An analysis takes about 0.1 s, and one of the largest photos about 2 s. */
+const WORKER_TIMEOUT_MS = 10_000;
 
 export interface PoolSize {
   workerCount: number;
@@ -13,18 +16,27 @@ export interface WorkerTask {
   abortFlag: Uint8Array;
 }
 
+interface PendingTask {
+  /** Aborting it makes Piscina terminate the task's worker and start another. */
+  termination: AbortController;
+  timeout?: NodeJS.Timeout;
+}
+
 function createTask(photo: Uint8Array): WorkerTask {
   return { photo, abortFlag: new Uint8Array(new SharedArrayBuffer(1)) };
 }
 
-/** Runs the model in worker threads. Piscina replaces a worker that crashes. */
+/** Runs the model in worker threads, and replaces a worker that crashes or hangs. */
 export class PooledSkinModel extends SkinModel {
   private pool?: Piscina<WorkerTask, SkinModelResult | null>;
-  private pendingCount = 0;
+  private readonly pendingTasks = new Set<PendingTask>();
+  private isResponsive = true;
+  private replacedWorkerCount = 0;
 
   constructor(
     private readonly size: PoolSize,
     private readonly worker: { filename: string; execArgv: string[] },
+    private readonly workerTimeoutMs = WORKER_TIMEOUT_MS,
   ) {
     super();
   }
@@ -46,17 +58,14 @@ export class PooledSkinModel extends SkinModel {
     );
   }
 
-  // Piscina's own `signal` option is not used: it terminates the worker, whose restart takes far
-  // longer than an analysis, and tasks that carry it do not count towards `maxQueue`.
+  // `signal` is not passed to Piscina, which would terminate the worker. A restart takes far longer
+  // than an analysis.
   async analyze(photo: Uint8Array, signal: AbortSignal): Promise<SkinModelResult> {
-    const { pool } = this;
-    if (!pool) throw new Error('The skin model is not running; call start() before analyze().');
     signal.throwIfAborted();
-    if (this.pendingCount >= this.size.workerCount + this.size.queueLimit) {
+    if (this.pendingTasks.size >= this.size.workerCount + this.size.queueLimit) {
       return { status: 'queue_full' };
     }
 
-    this.pendingCount++;
     const task = createTask(photo);
     return new Promise((resolve, reject) => {
       const abortTask = () => {
@@ -64,14 +73,47 @@ export class PooledSkinModel extends SkinModel {
         reject(signal.reason);
       };
       signal.addEventListener('abort', abortTask);
-      pool
-        .run(task)
-        .finally(() => {
-          this.pendingCount--;
-          signal.removeEventListener('abort', abortTask);
-        })
+      this.runTask(task)
+        .finally(() => signal.removeEventListener('abort', abortTask))
         .then((result) => result && resolve(result), reject);
     });
+  }
+
+  getStatus(): SkinModelStatus {
+    const { isResponsive, replacedWorkerCount } = this;
+    return { pendingCount: this.pendingTasks.size, isResponsive, replacedWorkerCount };
+  }
+
+  private async runTask(task: WorkerTask): Promise<SkinModelResult | null> {
+    const { pool } = this;
+    if (!pool) throw new Error('The skin model is not running; call start() before analyze().');
+    const pendingTask: PendingTask = { termination: new AbortController() };
+    this.pendingTasks.add(pendingTask);
+    this.startTimeouts();
+    try {
+      const result = await pool.run(task, { signal: pendingTask.termination.signal });
+      this.isResponsive = true;
+      return result;
+    } finally {
+      clearTimeout(pendingTask.timeout);
+      this.pendingTasks.delete(pendingTask);
+      this.startTimeouts();
+    }
+  }
+
+  /** Tasks start in order, so the oldest ones are running and the time in the queue does not count. */
+  private startTimeouts(): void {
+    for (const task of [...this.pendingTasks].slice(0, this.size.workerCount)) {
+      task.timeout ??= setTimeout(() => this.replaceWorker(task), this.workerTimeoutMs);
+    }
+  }
+
+  private replaceWorker({ termination }: PendingTask): void {
+    this.isResponsive = false;
+    this.replacedWorkerCount += 1;
+    termination.abort(new Error(`A skin model worker hung for ${this.workerTimeoutMs} ms.`));
+    // The empty task restores `isResponsive` without waiting for a user's photo.
+    this.runTask(createTask(new Uint8Array())).catch(() => undefined);
   }
 
   async stop(): Promise<void> {

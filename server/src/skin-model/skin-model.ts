@@ -64,12 +64,22 @@ export type SkinModelResult =
   | { status: 'undecodable'; reason: DecodeFailure }
   | { status: 'queue_full' };
 
+export interface SkinModelStatus {
+  /** Photos that are being analysed or wait for a worker. */
+  pendingCount: number;
+  /** False from the replacement of a hung worker until a worker completes a task. */
+  isResponsive: boolean;
+  replacedWorkerCount: number;
+}
+
 export abstract class SkinModel {
   /** Resolves once the model can analyse a photo without a start-up delay. */
   abstract start(): Promise<void>;
 
   /** Rejects when `signal` aborts. Neither `photo` nor anything derived from it is retained. */
   abstract analyze(photo: Uint8Array, signal: AbortSignal): Promise<SkinModelResult>;
+
+  abstract getStatus(): SkinModelStatus;
 
   abstract stop(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3';
 import { onTestFinished } from 'vitest';
 import { Database } from '../../src/database/database.js';
 import { createTemporaryDirectory } from './temporary-directory.js';
-import { startTestServer } from './test-server.js';
+import { startTestServer, type TestServer } from './test-server.js';
 
 /** Creates a migrated database in a temporary directory, and returns its path. */
 export function createDatabaseFile() {
@@ -22,4 +22,9 @@ export function openOtherConnection(databasePath: string) {
   const connection = new Sqlite(databasePath);
   onTestFinished(() => void connection.close());
   return connection;
+}
+
+/** Makes every write that would grow the database fail as on a full disk. */
+export function limitDiskSpace({ database }: TestServer) {
+  database.connection.pragma('max_page_count = 1');
 }
