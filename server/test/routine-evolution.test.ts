@@ -1,8 +1,11 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { offers, products as productsTable } from '../src/catalog/catalog.tables.js';
 import { createAnalysis } from './support/analyses.js';
-import { createProduct, retireProduct } from './support/products.js';
+import {
+  changeProduct,
+  createProduct,
+  retireProduct,
+  setProductPrice,
+} from './support/products.js';
 import {
   findStep,
   getCategories,
@@ -219,11 +222,7 @@ describe('a catalogue change, which emits no event', () => {
   it('empties a step whose only product went over the budget', async () => {
     const { server, user, products } = await startWithRoutine();
 
-    server.database.orm
-      .update(offers)
-      .set({ priceCents: 20_001 })
-      .where(eq(offers.productId, products.sunscreen.id))
-      .run();
+    setProductPrice(server, products.sunscreen.id, 20_001);
 
     expect(findStep(await getRoutine(user), 'am', 'sunscreen')).toMatchObject({
       product: null,
@@ -234,11 +233,10 @@ describe('a catalogue change, which emits no event', () => {
   it('gives rest nights to a product whose new formula has a retinoid', async () => {
     const { server, user, products } = await startWithRoutine();
 
-    server.database.orm
-      .update(productsTable)
-      .set({ ingredients: ['Azelaic Acid', 'Retinol'] })
-      .where(eq(productsTable.id, products.treatment.id))
-      .run();
+    changeProduct(server, products.treatment.id, {
+      name: 'Gel',
+      ingredients: ['Azelaic Acid', 'Retinol'],
+    });
 
     expect(findStep(await getRoutine(user), 'pm', 'treatment')).toMatchObject({
       strongActive: 'retinoid',

@@ -1,15 +1,20 @@
 import { ADULT_AGE } from '../accounts/users/age.js';
-import type { ProfileRow } from '../accounts/users/users.tables.js';
 import type { Language } from '../common/language.js';
+import type { Sensitivity } from '../common/profile-options.js';
 import type { ConcernKey, SkinType } from '../common/skin-options.js';
 import { ADVICE_ACTIVES, ADVICE_TEXTS } from './advice-texts.js';
 import { getSeverityLevel, type SeverityLevel } from './concerns.js';
-import type { RankedConcern } from './rank-concerns.js';
+import type { ConcernChoices, RankedConcern } from './rank-concerns.js';
 
 /** The user whom the advice addresses. */
 export interface AdviceRecipient {
   age: number;
-  profile: Pick<ProfileRow, 'isPregnantOrBreastfeeding' | 'sensitivities'> | null;
+  profile:
+    | (ConcernChoices & {
+        isPregnantOrBreastfeeding: boolean;
+        sensitivities: readonly Sensitivity[];
+      })
+    | null;
   /** The current skin type, which may differ from that of an earlier analysis. */
   skinType: SkinType | null;
 }

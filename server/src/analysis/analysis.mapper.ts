@@ -5,7 +5,7 @@ import type { Analysis } from './analysis.schema.js';
 import type { AnalysisRow, StoredConcern } from './analysis.tables.js';
 import { getSeverities, getSeverityLevel, getTopConcerns } from './concerns.js';
 import { getMeasurementNoise, getRanges } from './measurement-noise.js';
-import { type ConcernChoices, rankConcerns } from './rank-concerns.js';
+import { rankConcerns } from './rank-concerns.js';
 import { getRefinementDeadline } from './refinement.js';
 
 function mergeCheeks(zones: StoredConcern['zones']): StoredConcern['zones'] {
@@ -25,7 +25,7 @@ function listZones({ zones }: StoredConcern, mayBeMirrored: boolean) {
 
 export function toAnalysis(
   row: AnalysisRow,
-  recipient: AdviceRecipient & { profile: ConcernChoices | null },
+  recipient: AdviceRecipient,
   language: Language,
 ): Analysis {
   const topConcerns = getTopConcerns(row);

@@ -1,4 +1,5 @@
-import { getAgeAndProfile } from '../accounts/users/users.queries.js';
+import { getAge } from '../accounts/users/age.js';
+import { getAccountRows } from '../accounts/users/users.queries.js';
 import { findLatestAnalysis } from '../analysis/analysis.queries.js';
 import type { AnalysisRow } from '../analysis/analysis.tables.js';
 import { type ConcernChoices, rankConcerns } from '../analysis/rank-concerns.js';
@@ -15,15 +16,17 @@ export interface SkinContext extends EligibilityCriteria, ConcernChoices {
   /** The goals, then the concerns of the analysis that the user did not reject. */
   topConcerns: ConcernKey[];
   climate: Climate | null;
+  timeZone: string;
 }
 
 /** Without a profile, the budget is unlimited. */
 export function getSkinContext(database: Database, userId: string): SkinContext {
-  const { age, profile } = getAgeAndProfile(database, userId);
+  const { user, profile } = getAccountRows(database, userId);
   const analysis = findLatestAnalysis(database, userId) ?? null;
   return {
     analysis,
-    age,
+    age: getAge(user.birthDate),
+    timeZone: user.timeZone,
     ...getSkinTraits(database, userId, profile),
     topConcerns: rankConcerns(analysis, profile).map((concern) => concern.key),
     goals: profile?.goals ?? [],

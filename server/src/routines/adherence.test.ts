@@ -7,7 +7,10 @@ const schedule = { ...STEP, weekdays: [1, 2, 3, 4, 5, 6, 7], startDate: MONDAY, 
 
 describe('countAdherence', () => {
   it('counts each later day as due, and as done when it has a step log', () => {
-    const days = countAdherence([schedule], [{ ...STEP, date: '2027-01-06' }], '2027-01-06');
+    const days = countAdherence([schedule], [{ ...STEP, date: '2027-01-06' }], {
+      from: MONDAY,
+      to: '2027-01-06',
+    });
 
     expect(days).toEqual([
       { date: '2027-01-05', dueStepCount: 1, doneStepCount: 0 },
@@ -16,19 +19,28 @@ describe('countAdherence', () => {
   });
 
   it('counts the first day when the step was done on it', () => {
-    const days = countAdherence([schedule], [{ ...STEP, date: MONDAY }], MONDAY);
+    const days = countAdherence([schedule], [{ ...STEP, date: MONDAY }], {
+      from: MONDAY,
+      to: MONDAY,
+    });
 
     expect(days).toEqual([{ date: MONDAY, dueStepCount: 1, doneStepCount: 1 }]);
   });
 
   it('does not count rest nights', () => {
-    const days = countAdherence([{ ...schedule, weekdays: [1, 4] }], [], '2027-01-11');
+    const days = countAdherence([{ ...schedule, weekdays: [1, 4] }], [], {
+      from: MONDAY,
+      to: '2027-01-11',
+    });
 
     expect(days.map(({ date }) => date)).toEqual(['2027-01-07', '2027-01-11']);
   });
 
   it('stops counting a step on the day that it left the routine', () => {
-    const days = countAdherence([{ ...schedule, endDate: '2027-01-06' }], [], '2027-01-11');
+    const days = countAdherence([{ ...schedule, endDate: '2027-01-06' }], [], {
+      from: MONDAY,
+      to: '2027-01-11',
+    });
 
     expect(days.map(({ date }) => date)).toEqual(['2027-01-05']);
   });

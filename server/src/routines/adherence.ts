@@ -1,7 +1,6 @@
-import { listDates } from '../common/dates/calendar-date.js';
-import type { StepKey } from './rules/routine-plan.js';
+import { getIsoWeekday, listDates } from '../common/dates/calendar-date.js';
+import { isSameStep, type StepKey } from './rules/routine-plan.js';
 import type { AdherenceDay } from './step-logs.schema.js';
-import { isScheduledOn } from './step-schedules.js';
 import type { StepScheduleRow } from './step-schedules.tables.js';
 
 type Schedule = Omit<StepScheduleRow, 'id' | 'userId'>;
@@ -18,25 +17,33 @@ const getStepLogKey = (date: string, { period, category }: StepKey) =>
 export function listDueSteps(schedules: Schedule[], doneSteps: DoneStep[], dates: string[]) {
   const doneKeys = new Set(doneSteps.map((step) => getStepLogKey(step.date, step)));
   return dates.map((date) => {
-    const steps = schedules.flatMap((schedule) => {
-      const { period, category, startDate, endDate } = schedule;
-      if (date < startDate || (endDate !== null && date >= endDate)) return [];
+    const weekday = getIsoWeekday(date);
+    const steps: (StepKey & { isDone: boolean })[] = [];
+    for (const schedule of schedules) {
+      const { period, category, weekdays, startDate, endDate } = schedule;
+      if (date < startDate || (endDate !== null && date >= endDate)) continue;
       const isDone = doneKeys.has(getStepLogKey(date, schedule));
-      const isDue = isScheduledOn(schedule, date) && (date > startDate || isDone);
-      return isDue ? [{ period, category, isDone }] : [];
-    });
+      const isDue = weekdays.includes(weekday) && (date > startDate || isDone);
+      // After a move to an earlier time zone, two schedules of one step can share a date.
+      if (isDue && !steps.some((step) => isSameStep(step, schedule)))
+        steps.push({ period, category, isDone });
+    }
     return { date, steps };
   });
 }
 
-/** Counts the steps due and done on each date up to `lastDate`, omitting dates with none due. */
+/** Counts the steps due and done on each date of an inclusive range, omitting dates with none due. */
 export function countAdherence(
   schedules: Schedule[],
   doneSteps: DoneStep[],
-  lastDate: string,
+  { from, to }: { from: string; to: string },
 ): AdherenceDay[] {
-  const [firstDate = lastDate] = schedules.map((schedule) => schedule.startDate).sort();
-  return listDueSteps(schedules, doneSteps, listDates(firstDate, lastDate))
+  const [firstStartDate = to] = schedules.map((schedule) => schedule.startDate).sort();
+  return listDueSteps(
+    schedules,
+    doneSteps,
+    listDates(firstStartDate > from ? firstStartDate : from, to),
+  )
     .filter(({ steps }) => steps.length > 0)
     .map(({ date, steps }) => ({
       date,

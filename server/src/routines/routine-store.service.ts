@@ -1,36 +1,81 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { getUser } from '../accounts/users/users.queries.js';
 import { findAnalysis } from '../analysis/analysis.queries.js';
+import type { AnalysisRow } from '../analysis/analysis.tables.js';
+import { fillHiddenConcerns } from '../analysis/hidden-concerns.js';
+import { getCatalogRevision } from '../catalog/catalog.queries.js';
 import { CatalogService } from '../catalog/catalog.service.js';
-import { getSkinContext } from '../catalog/skin-context.js';
+import { getSkinContext, type SkinContext } from '../catalog/skin-context.js';
 import { Database } from '../database/database.js';
+import { listOwnedProductRows } from './owned-products/owned-products.queries.js';
+import { ProductSource } from './product-source.js';
 import type { RoutineUpdate } from './routine-update.schema.js';
-import {
-  deleteRoutineRow,
-  findRoutineRow,
-  listStepRows,
-  replaceStepRows,
-  upsertRoutineRow,
-} from './routines.queries.js';
-import type { RoutineRow, StoredUpdate } from './routines.tables.js';
-import type { RoutineState } from './rules/alternatives.js';
+import { addUpdate } from './routine-updates.js';
+import { deleteRoutineRow, replaceStepRows, upsertRoutineRow } from './routines.queries.js';
+import type { RoutineRow } from './routines.tables.js';
+import { findCheaperSwap } from './rules/cheaper-swap.js';
 import { evolveRoutine } from './rules/evolve-routine.js';
+import { getPlanDates } from './rules/plan-dates.js';
 import { getWeekdays } from './rules/product-traits.js';
-import type { PlannedStep } from './rules/routine-plan.js';
+import type { Pace, Period, PlannedStep, RoutineState } from './rules/routine-plan.js';
 import { getStepChanges } from './rules/step-changes.js';
-import { reviseSchedules, type ScheduleRevision } from './step-schedules.js';
+import {
+  getStepDate,
+  getStepDates,
+  reviseSchedules,
+  type ScheduleRevision,
+} from './step-schedules.js';
 import { listOpenSchedules, upsertSchedule } from './step-schedules.queries.js';
+import {
+  hasSameSteps,
+  loadStoredRoutine,
+  type StoredRoutine,
+  toStateColumns,
+} from './stored-routine.js';
 
-const MAX_UPDATE_COUNT = 5;
+/** What prompted a recheck. */
+type Cause = RoutineUpdate['cause'] | 'owned_products';
 
 /** A routine that was just checked against the latest analysis, the profile and the catalogue. */
-export interface CurrentRoutine extends RoutineState, ScheduleRevision {
+export interface CurrentRoutine extends RoutineState {
   row: RoutineRow;
-  basedOnAnalysisId: string;
+  context: SkinContext;
+  latestAnalysis: AnalysisRow;
+  products: ProductSource;
+  stepDates: Record<Period, string>;
+  plan: ReturnType<typeof getPlanDates>;
   /** Whether `row` or `steps` differ from what is stored. */
   isChanged: boolean;
+}
+
+/** The routine as it was before an analysis that has since been deleted or refined. */
+export interface RewoundRoutine extends StoredRoutine {
+  /** The steps that the user knows from the banner, if they differ from `steps`. */
+  announcedSteps?: readonly PlannedStep[];
+}
+
+interface RecheckOptions {
+  /** For a first routine. */
+  pace?: Pace;
+  rewind?: (stored: StoredRoutine, products: ProductSource) => RewoundRoutine;
+}
+
+function createFirstRow(userId: string, pace: Pace, today: string): RoutineRow {
+  return {
+    id: randomUUID(),
+    userId,
+    basedOnAnalysisId: null,
+    baselineAnalysisId: null,
+    version: 1,
+    updatedAt: new Date().toISOString(),
+    updates: [],
+    pace,
+    planStartDate: today,
+    inactiveSteps: [],
+    pastProducts: [],
+    cheaperSwap: null,
+  };
 }
 
 /**
@@ -45,122 +90,168 @@ export class RoutineStore {
   ) {}
 
   /**
-   * Computes the user's first or evolved routine, and writes nothing. `cause` labels the update
-   * if products change. Returns `undefined` for a user without an analysis.
+   * Rechecks the stored routine, or plans the first one if `options.pace` is set, and writes
+   * nothing. Returns `undefined` without an analysis or a routine.
    */
-  computeRoutine(userId: string, cause: RoutineUpdate['cause']): CurrentRoutine | undefined {
+  computeRoutine(
+    userId: string,
+    cause: Cause,
+    options: RecheckOptions = {},
+  ): CurrentRoutine | undefined {
+    const products = new ProductSource(this.catalog, listOwnedProductRows(this.database, userId));
+    const stored = loadStoredRoutine(this.database, userId, products);
+    const pace = stored?.row.pace ?? options.pace;
+    if (!pace) return undefined;
     const context = getSkinContext(this.database, userId);
-    const latestAnalysis = context.analysis;
-    if (!latestAnalysis) return undefined;
+    if (!context.analysis) return undefined;
 
-    const storedRow = findRoutineRow(this.database, userId);
-    const previousSteps = this.loadSteps(userId);
-    const previousAnalysis = findAnalysis(this.database, storedRow?.basedOnAnalysisId ?? null);
-    const previousBaseline = findAnalysis(this.database, storedRow?.baselineAnalysisId ?? null);
-    const { skinChanges, baselineAnalysis, ...state } = evolveRoutine({
-      cause,
+    const stepDates = getStepDates(context.timeZone);
+    const previous: RewoundRoutine | undefined =
+      stored && (options.rewind?.(stored, products) ?? stored);
+    const row = previous?.row ?? createFirstRow(userId, pace, stepDates.pm);
+    const analyses = this.loadAnalyses(context.analysis, row);
+    const { state, baselineAnalysis, skinChanges } = evolveRoutine({
+      ...analyses,
       context,
-      latestAnalysis,
-      previousAnalysis,
-      baselineAnalysis: previousBaseline,
-      previousSteps,
-      products: this.catalog.getSnapshot().products,
+      pace,
+      today: stepDates.pm,
+      previous,
+      replan: cause === 'profile' ? 'products' : previous === stored ? 'nothing' : 'missing_steps',
+      usesMedicine: products.hasMedicine(),
+      listOwnedProducts: () => products.listOwnedProducts(),
+      listProducts: products.listProducts,
     });
 
-    const basedOnAnalysisId = latestAnalysis.id;
-    // A new formula, profile or age can alter a step's weekdays without replacing its product.
-    const routine = { ...state, ...this.computeSchedules(userId, state), basedOnAnalysisId };
+    const { latestAnalysis } = analyses;
+    const getDate = ({ createdAt }: AnalysisRow) =>
+      getStepDate('pm', new Date(createdAt), context.timeZone);
+    const planStartDate = row.planStartDate ?? getDate(analyses.baselineAnalysis ?? latestAnalysis);
+    const plan = getPlanDates(planStartDate, getDate(latestAnalysis));
+    const routine = { ...state, context, latestAnalysis, products, stepDates, plan };
     const isUnchanged =
-      storedRow?.basedOnAnalysisId === basedOnAnalysisId &&
-      storedRow.baselineAnalysisId === baselineAnalysis.id &&
-      isDeepStrictEqual(state.steps, previousSteps);
-    if (isUnchanged) return { ...routine, row: storedRow, isChanged: false };
+      previous === stored &&
+      row.basedOnAnalysisId === latestAnalysis.id &&
+      row.baselineAnalysisId === baselineAnalysis.id &&
+      hasSameSteps(state.steps, stored?.steps ?? []);
+    if (isUnchanged) {
+      // The profile and the owned products can rule out the stored suggestion.
+      const cheaperSwap = cause === 'catalog' ? row.cheaperSwap : null;
+      return { ...routine, row: { ...row, cheaperSwap }, isChanged: false };
+    }
 
     const updatedAt = new Date().toISOString();
-    const version = (storedRow?.version ?? 1) + (skinChanges.length > 0 ? 1 : 0);
-    const update: StoredUpdate = {
+    const version = row.version + (skinChanges.length > 0 ? 1 : 0);
+    const knownSteps = (skinChanges.length === 0 && previous?.announcedSteps) || previous?.steps;
+    const updates = addUpdate(row, {
       createdAt: updatedAt,
       version,
-      cause,
-      isSeen: false,
+      cause: cause === 'owned_products' ? 'profile' : cause,
       skinChanges,
-      stepChanges: storedRow ? getStepChanges(previousSteps, state) : [],
-      analysisIds: [latestAnalysis, previousAnalysis, previousBaseline].flatMap(
-        (row) => row?.id ?? [],
-      ),
-    };
-    const newUpdates = skinChanges.length + update.stepChanges.length > 0 ? [update] : [];
-    const row = {
-      id: storedRow?.id ?? randomUUID(),
-      userId,
-      basedOnAnalysisId,
+      stepChanges: knownSteps ? getStepChanges(knownSteps, state) : [],
+      analysisIds: Object.values(analyses).flatMap((analysis) => analysis?.id ?? []),
+    });
+    const changedRow = {
+      ...row,
+      basedOnAnalysisId: latestAnalysis.id,
       baselineAnalysisId: baselineAnalysis.id,
       version,
       updatedAt,
-      updates: [...newUpdates, ...(storedRow?.updates ?? [])].slice(0, MAX_UPDATE_COUNT),
+      updates,
+      planStartDate: plan.startDate,
+      cheaperSwap: null,
     };
-    return { ...routine, row, isChanged: true };
+    return { ...routine, row: changedRow, isChanged: true };
   }
 
-  /** Like `computeRoutine`, and stores whatever changed. */
-  refreshRoutine(userId: string, cause: RoutineUpdate['cause']): CurrentRoutine | undefined {
-    const routine = this.computeRoutine(userId, cause);
+  /** Rechecks the user's routine, if there is one, and stores whatever changed. */
+  refreshExistingRoutine(userId: string, cause: Cause, rewind?: RecheckOptions['rewind']) {
+    const routine = this.computeRoutine(userId, cause, { rewind });
     return routine && this.saveRoutine(routine);
   }
 
-  /** Like `refreshRoutine`, but creates no first routine. */
-  refreshExistingRoutine(
-    userId: string,
-    cause: RoutineUpdate['cause'],
-  ): CurrentRoutine | undefined {
-    return findRoutineRow(this.database, userId) && this.refreshRoutine(userId, cause);
+  /** Stores the user's own change, which creates no update. */
+  saveEdit(routine: CurrentRoutine, state: RoutineState): CurrentRoutine {
+    const row = {
+      ...routine.row,
+      updatedAt: new Date().toISOString(),
+      planStartDate: routine.plan.startDate,
+      cheaperSwap: null,
+    };
+    const { criteria, steps, inactiveSteps, pastProducts } = state;
+    return this.saveRoutine({
+      ...routine,
+      criteria,
+      steps,
+      inactiveSteps,
+      pastProducts,
+      row,
+      isChanged: true,
+    });
   }
 
-  /** Stores the user's own change to the products or to their order. */
-  saveSteps(routine: CurrentRoutine, steps: readonly PlannedStep[]): CurrentRoutine {
-    const state = { criteria: routine.criteria, steps };
-    const row = { ...routine.row, updatedAt: new Date().toISOString() };
-    const schedules = this.computeSchedules(row.userId, state);
-    return this.saveRoutine({ ...routine, ...state, ...schedules, row, isChanged: true });
+  saveRoutine(routine: CurrentRoutine): CurrentRoutine {
+    const cheaperSwap = this.getCheaperSwap(routine);
+    const row = { ...routine.row, ...toStateColumns(routine), cheaperSwap };
+    this.database.runTransaction(() => {
+      if (routine.isChanged || cheaperSwap !== routine.row.cheaperSwap)
+        upsertRoutineRow(this.database, row);
+      if (routine.isChanged) replaceStepRows(this.database, row.id, routine.steps);
+      this.saveSchedules(this.computeSchedules(routine));
+    });
+    return { ...routine, row, isChanged: false };
   }
 
   /** Step logs and past schedules stay. */
   deleteRoutine(userId: string): void {
     this.database.runTransaction(() => {
       deleteRoutineRow(this.database, userId);
-      const user = getUser(this.database, userId);
-      this.saveSchedules(reviseSchedules(listOpenSchedules(this.database, userId), [], user));
+      const stepDates = getStepDates(getUser(this.database, userId).timeZone);
+      this.saveSchedules(
+        reviseSchedules(listOpenSchedules(this.database, userId), [], userId, stepDates),
+      );
     });
   }
 
-  private loadSteps(userId: string): PlannedStep[] {
-    return listStepRows(this.database, userId).map(
-      ({ period, category, role, productId, isManual }) => {
-        const product = (productId && this.catalog.findProduct(productId)) || null;
-        return { period, category, role, product, isManual };
-      },
-    );
-  }
-
-  private computeSchedules(userId: string, { criteria, steps }: RoutineState): ScheduleRevision {
-    const scheduledSteps = steps.map(({ period, category, product }) => ({
+  /** A new formula, profile or age can alter a step's weekdays without replacing its product. */
+  computeSchedules({ row, criteria, steps, stepDates }: CurrentRoutine): ScheduleRevision {
+    const scheduledSteps = steps.map(({ period, category, product, startDate }) => ({
       period,
       category,
       weekdays: getWeekdays(product, criteria),
+      startDate,
     }));
-    const user = getUser(this.database, userId);
-    return reviseSchedules(listOpenSchedules(this.database, userId), scheduledSteps, user);
+    return reviseSchedules(
+      listOpenSchedules(this.database, row.userId),
+      scheduledSteps,
+      row.userId,
+      stepDates,
+    );
   }
 
-  private saveRoutine(routine: CurrentRoutine): CurrentRoutine {
-    this.database.runTransaction(() => {
-      if (routine.isChanged) {
-        upsertRoutineRow(this.database, routine.row);
-        replaceStepRows(this.database, routine.row.id, routine.steps);
-      }
-      this.saveSchedules(routine);
-    });
-    return { ...routine, isChanged: false, changedSchedules: [] };
+  /** The stored suggestion while the catalogue is unchanged, or else a new one. */
+  getCheaperSwap(routine: CurrentRoutine): NonNullable<RoutineRow['cheaperSwap']> {
+    const catalogRevision = getCatalogRevision(this.database);
+    if (routine.row.cheaperSwap?.catalogRevision === catalogRevision)
+      return routine.row.cheaperSwap;
+    return {
+      catalogRevision,
+      swap: findCheaperSwap(routine, routine.products.listProducts) ?? null,
+    };
+  }
+
+  /** In the order that `StoredUpdate.analysisIds` documents. */
+  private loadAnalyses(latestRow: AnalysisRow, row: RoutineRow) {
+    const latestAnalysis = fillHiddenConcerns(this.database, latestRow);
+    const loadAnalysis = (id: string | null) => {
+      if (id === latestAnalysis.id) return latestAnalysis;
+      const analysis = findAnalysis(this.database, id);
+      return analysis && fillHiddenConcerns(this.database, analysis);
+    };
+    return {
+      latestAnalysis,
+      previousAnalysis: loadAnalysis(row.basedOnAnalysisId),
+      baselineAnalysis: loadAnalysis(row.baselineAnalysisId),
+    };
   }
 
   private saveSchedules({ changedSchedules }: ScheduleRevision): void {

@@ -23,6 +23,7 @@ const stepChangeSchema = z
     previousProductName: z.string().nullable(),
     productName: z.string().nullable(),
     wasManual: z.boolean(),
+    isStepRemoved: z.boolean().describe('False when the step stays, with or without a product.'),
     reason: z.enum([
       ...STEP_REJECTION_REASONS,
       'better_match',
@@ -38,6 +39,7 @@ const stepChangeSchema = z
 
 export const routineUpdateSchema = z
   .object({
+    id: z.string(),
     createdAt: z.iso.datetime(),
     version: z.int(),
     cause: z.enum(['analysis', 'analysis_deleted', 'profile', 'catalog']),

@@ -1,7 +1,7 @@
-import { asc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { asc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
-import { type RoutineRow, routines, routineSteps, type StoredUpdate } from './routines.tables.js';
+import { type RoutineRow, routines, routineSteps } from './routines.tables.js';
 import { getPeriodSteps, PERIODS, type PlannedStep } from './rules/routine-plan.js';
 
 const getRoutineQuery = definePreparedQuery((orm) =>
@@ -20,27 +20,22 @@ export function upsertRoutineRow({ orm }: Database, row: RoutineRow): void {
   orm.insert(routines).values(row).onConflictDoUpdate({ target: routines.id, set: row }).run();
 }
 
-export function replaceUpdates({ orm }: Database, userId: string, updates: StoredUpdate[]): void {
-  orm.update(routines).set({ updates }).where(eq(routines.userId, userId)).run();
-}
-
 export function deleteRoutineRow({ orm }: Database, userId: string): void {
   orm.delete(routines).where(eq(routines.userId, userId)).run();
 }
 
 const getStepsQuery = definePreparedQuery((orm) =>
   orm
-    .select(getTableColumns(routineSteps))
+    .select()
     .from(routineSteps)
-    .innerJoin(routines, eq(routines.id, routineSteps.routineId))
-    .where(eq(routines.userId, sql.placeholder('userId')))
+    .where(eq(routineSteps.routineId, sql.placeholder('routineId')))
     .orderBy(asc(routineSteps.period), asc(routineSteps.order))
     .prepare(),
 );
 
 /** The morning and then the night, each in the user's order. */
-export function listStepRows(database: Database, userId: string) {
-  return getStepsQuery(database).all({ userId });
+export function listStepRows(database: Database, routineId: string) {
+  return getStepsQuery(database).all({ routineId });
 }
 
 export function replaceStepRows(
@@ -49,15 +44,19 @@ export function replaceStepRows(
   steps: readonly PlannedStep[],
 ): void {
   const rows = PERIODS.flatMap((period) =>
-    getPeriodSteps(steps, period).map(({ category, role, product, isManual }, index) => ({
-      routineId,
-      period,
-      category,
-      order: index + 1,
-      role,
-      productId: product?.id ?? null,
-      isManual,
-    })),
+    getPeriodSteps(steps, period).map(
+      ({ category, role, product, isManual, startDate }, index) => ({
+        routineId,
+        period,
+        category,
+        order: index + 1,
+        role,
+        productId: product && !product.isCustom ? product.id : null,
+        customProductId: product?.isCustom ? product.id : null,
+        isManual,
+        startDate,
+      }),
+    ),
   );
   orm.delete(routineSteps).where(eq(routineSteps.routineId, routineId)).run();
   orm.insert(routineSteps).values(rows).run();

@@ -1,24 +1,74 @@
 import { z } from 'zod';
 import { PRODUCT_CATEGORIES } from '../catalog/product-options.js';
-import { productCategorySchema, productSummarySchema } from '../catalog/product.schema.js';
+import {
+  activeSchema,
+  productCategorySchema,
+  productSummarySchema,
+} from '../catalog/product.schema.js';
+import { concernKeySchema } from '../common/skin.schemas.js';
+import { exclusionSchema } from './owned-products/owned-products.schema.js';
 import { periodSchema } from './period.schema.js';
 import { routineUpdateSchema } from './routine-update.schema.js';
 import { STRONG_ACTIVES } from './rules/product-traits.js';
+import { PACES } from './rules/routine-plan.js';
 import { stepReasonSchema } from './step-reason.schema.js';
+
+const paceSchema = z.enum(PACES).meta({ id: 'Pace' });
+
+export const weekdaysSchema = z.array(z.int()).describe('When the step is due; 1 is Monday.');
+
+/** A catalogue product has `product`, an owned one has `ownedProduct`, and one may have both. */
+const stepProductShape = {
+  category: productCategorySchema,
+  product: productSummarySchema.nullable(),
+  ownedProduct: z
+    .object({
+      id: z.uuid(),
+      name: z.string(),
+      hasFullIngredientList: z.boolean(),
+      conflicts: z.array(exclusionSchema),
+    })
+    .nullable(),
+};
 
 const routineStepSchema = z
   .object({
+    ...stepProductShape,
     period: periodSchema,
-    order: z.int().meta({ description: 'The position within the period, from 1.' }),
-    category: productCategorySchema,
+    order: z.int().describe('The position within the period, from 1; if upcoming, on startDate.'),
     productId: z.uuid().nullable(),
-    product: productSummarySchema.nullable(),
     reasons: z.array(stepReasonSchema),
+    active: activeSchema.nullable().describe('What a targeted step is in the routine for.'),
     strongActive: z.enum(STRONG_ACTIVES).nullable(),
-    weekdays: z.array(z.int()).meta({ description: 'When the step is due; 1 is Monday.' }),
+    weekdays: weekdaysSchema,
     scheduledSince: z.iso.date(),
+    startDate: z.iso.date().nullable().describe('When the product starts; null if unknown.'),
+    isRemovable: z.boolean(),
   })
   .meta({ id: 'RoutineStep' });
+
+const removedStepSchema = z
+  .object({ ...stepProductShape, period: periodSchema })
+  .meta({ id: 'RemovedStep' });
+
+const pausedProductSchema = z
+  .object({
+    ...stepProductShape,
+    id: z.uuid(),
+    periods: z.array(periodSchema),
+    pausedOn: z.iso.date(),
+    isReplaced: z.boolean(),
+  })
+  .meta({ id: 'PausedProduct' });
+
+const productStartSchema = z
+  .object({
+    date: z.iso.date(),
+    name: z.string(),
+    category: productCategorySchema,
+    concerns: z.array(concernKeySchema),
+  })
+  .meta({ id: 'ProductStart' });
 
 export const routineSchema = z
   .object({
@@ -27,9 +77,24 @@ export const routineSchema = z
     version: z.int(),
     updatedAt: z.iso.datetime(),
     hasUnseenUpdate: z.boolean(),
+    pace: paceSchema,
+    plan: z
+      .object({ startDate: z.iso.date(), nextAnalysisDate: z.iso.date() })
+      .describe('Eight weeks, with an analysis due after the fourth and the eighth.'),
     steps: z.array(routineStepSchema),
-    productCount: z.int(),
-    totalCents: z.int().meta({ description: 'A product used in both periods counts once.' }),
+    upcomingSteps: z
+      .array(routineStepSchema)
+      .describe('The steps that start later, earliest first.'),
+    removedSteps: z.array(removedStepSchema),
+    pausedProducts: z.array(pausedProductSchema),
+    productStarts: z.array(productStartSchema).describe('Current and past products, oldest first.'),
+    productCount: z.int().describe('The products of steps that the user does not own.'),
+    totalCents: z.int().describe('Their lowest prices. A product of both periods counts once.'),
+    monthlyCostCents: z.int().describe('An estimate for the same products.'),
+    priceStaleAt: z.iso
+      .datetime()
+      .nullable()
+      .describe('When the first of their prices is 7 days old.'),
     cheaperAlternative: z
       .object({
         period: periodSchema,
@@ -38,28 +103,42 @@ export const routineSchema = z
         savingCents: z.int(),
       })
       .nullable(),
-    updates: z.array(routineUpdateSchema).meta({ description: 'The latest ones, newest first.' }),
+    updates: z.array(routineUpdateSchema).describe('The latest ones, newest first.'),
   })
   .meta({ id: 'Routine' });
 
-const alternativeSchema = z
+export const buildRequestSchema = z
+  .object({ pace: paceSchema.optional().describe('For a first routine. Defaults to complete.') })
+  .optional();
+
+export const seenRequestSchema = z
   .object({
-    product: productSummarySchema,
-    priceDifferenceCents: z.int(),
-    reasons: z.array(stepReasonSchema),
-    periods: z.array(periodSchema).meta({ description: 'The periods that the swap changes.' }),
+    ids: z.array(z.string().max(40)).max(100).optional().describe('Defaults to all updates.'),
   })
-  .meta({ id: 'ProductAlternative' });
+  .optional();
 
-export const alternativesSchema = z.object({ items: z.array(alternativeSchema) });
+export const paceRequestSchema = z.object({ pace: paceSchema });
 
-export const swapRequestSchema = z.object({ productId: z.uuid() });
+export const productRequestSchema = z.object({
+  productId: z.uuid().describe('A catalogue product or an owned one.'),
+});
+
+export const placementRequestSchema = productRequestSchema.extend({
+  periods: z
+    .array(periodSchema)
+    .min(1)
+    .max(2)
+    .refine(([first, second]) => first !== second, 'expected distinct periods'),
+});
 
 export const orderRequestSchema = z.object({
   categories: z.array(productCategorySchema).max(PRODUCT_CATEGORIES.length),
 });
 
 export type Routine = z.infer<typeof routineSchema>;
-export type Alternatives = z.infer<typeof alternativesSchema>;
-export type SwapRequest = z.infer<typeof swapRequestSchema>;
+export type BuildRequest = z.infer<typeof buildRequestSchema>;
+export type SeenRequest = z.infer<typeof seenRequestSchema>;
+export type PaceRequest = z.infer<typeof paceRequestSchema>;
+export type ProductRequest = z.infer<typeof productRequestSchema>;
+export type PlacementRequest = z.infer<typeof placementRequestSchema>;
 export type OrderRequest = z.infer<typeof orderRequestSchema>;

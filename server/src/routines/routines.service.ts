@@ -1,53 +1,19 @@
-import {
-  ConflictException,
-  Injectable,
-  NotFoundException,
-  UnprocessableEntityException,
-} from '@nestjs/common';
-import { findLatestAnalysis } from '../analysis/analysis.queries.js';
-import { CatalogService } from '../catalog/catalog.service.js';
-import type { ProductCategory } from '../catalog/product-options.js';
-import { Database } from '../database/database.js';
+import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
+import type { CatalogProduct } from '../catalog/catalog-product.js';
 import { type CurrentRoutine, RoutineStore } from './routine-store.service.js';
-import { toAlternative, toRoutine } from './routine.mapper.js';
-import { findRoutineRow, replaceUpdates } from './routines.queries.js';
-import type { Alternatives, Routine } from './routines.schema.js';
-import { applySwap, getStepContext, rankAlternatives } from './rules/alternatives.js';
-import { getPeriodSteps, isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
-import { findRejectionReason } from './rules/step-fit.js';
-import { orderSteps } from './rules/step-order.js';
-
-const MAX_ALTERNATIVE_COUNT = 24;
-
-function getStep({ steps }: CurrentRoutine, key: StepKey) {
-  const step = steps.find((candidate) => isSameStep(candidate, key));
-  if (step) return step;
-  throw new NotFoundException(`The routine has no ${key.period} ${key.category} step.`, {
-    errorCode: 'step_not_found',
-  });
-}
-
-function createNotEligibleException(reason: string) {
-  return new UnprocessableEntityException(`productId does not fit this step: ${reason}.`, {
-    errorCode: 'product_not_eligible',
-  });
-}
+import { getUpdateId } from './routine-updates.js';
+import { toRoutine } from './routine.mapper.js';
+import type { Routine } from './routines.schema.js';
+import { getDistinctProductSteps, type Pace } from './rules/routine-plan.js';
 
 @Injectable()
 export class RoutinesService {
-  constructor(
-    private readonly database: Database,
-    private readonly catalog: CatalogService,
-    private readonly store: RoutineStore,
-  ) {}
+  constructor(private readonly store: RoutineStore) {}
 
   /** Creates the routine, or brings an existing one up to date and keeps the user's choices. */
-  buildRoutine(userId: string): Routine {
-    const row = findRoutineRow(this.database, userId);
-    const latestAnalysisId = findLatestAnalysis(this.database, userId)?.id;
-    const cause = row?.basedOnAnalysisId === latestAnalysisId ? 'catalog' : 'analysis';
-    const routine = this.store.refreshRoutine(userId, cause);
-    if (routine) return this.describeRoutine(routine);
+  buildRoutine(userId: string, pace: Pace = 'complete'): Routine {
+    const routine = this.store.computeRoutine(userId, 'catalog', { pace });
+    if (routine) return this.describeRoutine(this.store.saveRoutine(routine));
     throw new ConflictException('A routine requires at least one analysis.', {
       errorCode: 'analysis_required',
     });
@@ -57,69 +23,34 @@ export class RoutinesService {
     return this.describeRoutine(this.loadRoutine(userId));
   }
 
-  listAlternatives(userId: string, key: StepKey): Alternatives {
-    const routine = this.loadRoutine(userId);
-    const step = getStep(routine, key);
-    const items = rankAlternatives(routine, step, this.catalog.getSnapshot().products)
-      .slice(0, MAX_ALTERNATIVE_COUNT)
-      .map((product) => toAlternative(routine, step, product));
-    return { items };
+  /** The catalogue products of the user's current and upcoming steps; empty without a routine. */
+  listRoutineProducts(userId: string): CatalogProduct[] {
+    const steps = this.store.computeRoutine(userId, 'catalog')?.steps ?? [];
+    return getDistinctProductSteps(steps).flatMap(({ product }) =>
+      product.isCustom ? [] : product,
+    );
   }
 
-  swapProduct(userId: string, key: StepKey, productId: string): Routine {
-    const routine = this.loadRoutine(userId);
-    const step = getStep(routine, key);
-    const product = this.catalog.findProduct(productId);
-    if (!product) throw createNotEligibleException('unavailable');
-    const rejectionReason = findRejectionReason(product, getStepContext(routine, step));
-    if (rejectionReason) throw createNotEligibleException(rejectionReason);
-
-    return this.describeRoutine(this.store.saveSteps(routine, applySwap(routine, step, product)));
+  /** Without `updateIds`, marks every update. */
+  markUpdatesSeen(userId: string, updateIds?: string[]): void {
+    const routine = this.store.computeRoutine(userId, 'catalog');
+    if (!routine) return;
+    const updates = routine.row.updates.map((update) => ({
+      ...update,
+      isSeen: update.isSeen || (updateIds?.includes(getUpdateId(update)) ?? true),
+    }));
+    this.store.saveRoutine({ ...routine, row: { ...routine.row, updates }, isChanged: true });
   }
 
-  reorderSteps(userId: string, period: Period, categories: ProductCategory[]): Routine {
-    const routine = this.loadRoutine(userId);
-    const periodSteps = getPeriodSteps(routine.steps, period);
-    const isPermutation =
-      categories.length === periodSteps.length &&
-      periodSteps.every((step) => categories.includes(step.category));
-    if (!isPermutation) {
-      throw new ConflictException(`categories must list each ${period} step exactly once.`, {
-        errorCode: 'routine_changed',
-      });
-    }
-    if (period === 'am' && categories.at(-1) !== 'sunscreen') {
-      throw new UnprocessableEntityException('categories must end with sunscreen.', {
-        errorCode: 'sunscreen_not_last',
-      });
-    }
-
-    const order = [
-      ...categories.map((category) => ({ period, category })),
-      ...routine.steps.filter((step) => step.period !== period),
-    ];
-    return this.describeRoutine(this.store.saveSteps(routine, orderSteps(routine.steps, order)));
-  }
-
-  markUpdatesSeen(userId: string): void {
-    this.database.runTransaction(() => {
-      const updates = this.store.refreshExistingRoutine(userId, 'catalog')?.row.updates ?? [];
-      replaceUpdates(
-        this.database,
-        userId,
-        updates.map((update) => ({ ...update, isSeen: true })),
-      );
-    });
-  }
-
-  private loadRoutine(userId: string): CurrentRoutine {
-    const routine =
-      findRoutineRow(this.database, userId) && this.store.computeRoutine(userId, 'catalog');
+  /** Throws `routine_not_found` for a user without one. */
+  loadRoutine(userId: string): CurrentRoutine {
+    const routine = this.store.computeRoutine(userId, 'catalog');
     if (routine) return routine;
     throw new NotFoundException('The user has no routine.', { errorCode: 'routine_not_found' });
   }
 
-  private describeRoutine(routine: CurrentRoutine): Routine {
-    return toRoutine(routine, this.catalog.getSnapshot().products);
+  describeRoutine(routine: CurrentRoutine): Routine {
+    const { openSchedules } = this.store.computeSchedules(routine);
+    return toRoutine(routine, openSchedules, this.store.getCheaperSwap(routine).swap);
   }
 }

@@ -5,6 +5,8 @@ import type { Page } from '../http/pagination.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
 import {
   type Adherence,
+  type AdherenceQuery,
+  adherenceQuerySchema,
   adherenceSchema,
   type DueSteps,
   type DueStepsQuery,
@@ -44,8 +46,11 @@ export class StepLogsController {
 
   @Get('adherence')
   @Responds(adherenceSchema)
-  getAdherence(@CurrentUser() user: AuthenticatedUser): Adherence {
-    return this.stepLogs.getAdherence(user);
+  getAdherence(
+    @CurrentUser() user: AuthenticatedUser,
+    @Query({ schema: adherenceQuerySchema }) query: AdherenceQuery,
+  ): Adherence {
+    return this.stepLogs.getAdherence(user, query);
   }
 
   @Get('due-steps')

@@ -7,6 +7,7 @@ import { periodSchema } from './period.schema.js';
 
 const MAX_BATCH_SIZE = 500;
 const MAX_DUE_STEPS_DAY_COUNT = 31;
+export const MAX_ADHERENCE_DAY_COUNT = 366;
 
 const stepOrderSchema = z.int().min(1).max(PRODUCT_CATEGORIES.length);
 
@@ -40,6 +41,14 @@ export const stepLogQuerySchema = pageQuerySchema.extend({
 
 export const stepLogPageSchema = createPageSchema(stepLogSchema);
 
+export const adherenceQuerySchema = z.object({
+  from: z.iso
+    .date()
+    .optional()
+    .describe(`At most the ${MAX_ADHERENCE_DAY_COUNT} days up to "to" are returned.`),
+  to: z.iso.date().optional().describe('Inclusive. Defaults to today.'),
+});
+
 const adherenceDaySchema = z.object({
   date: z.iso.date(),
   dueStepCount: z.int(),
@@ -69,6 +78,7 @@ export type NewStepLog = z.infer<typeof newStepLogSchema>;
 export type StepLogBatch = z.infer<typeof stepLogBatchSchema>;
 export type StepLogQuery = z.infer<typeof stepLogQuerySchema>;
 export type AdherenceDay = z.infer<typeof adherenceDaySchema>;
+export type AdherenceQuery = z.infer<typeof adherenceQuerySchema>;
 export type Adherence = z.infer<typeof adherenceSchema>;
 export type DueStepsQuery = z.infer<typeof dueStepsQuerySchema>;
 export type DueSteps = z.infer<typeof dueStepsSchema>;

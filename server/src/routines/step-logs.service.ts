@@ -9,16 +9,18 @@ import { Database } from '../database/database.js';
 import { createPage, decodeCursor, type Page } from '../http/pagination.js';
 import { countAdherence, listDueSteps } from './adherence.js';
 import { RoutineStore } from './routine-store.service.js';
-import { listStepRows } from './routines.queries.js';
+import { getStepOrder } from './routine.mapper.js';
 import { isSameStep } from './rules/routine-plan.js';
 import { listDoneSteps, listStepLogPage, upsertStepLog } from './step-logs.queries.js';
-import type {
-  Adherence,
-  DueSteps,
-  DueStepsQuery,
-  NewStepLog,
-  StepLog,
-  StepLogQuery,
+import {
+  type Adherence,
+  type AdherenceQuery,
+  type DueSteps,
+  type DueStepsQuery,
+  MAX_ADHERENCE_DAY_COUNT,
+  type NewStepLog,
+  type StepLog,
+  type StepLogQuery,
 } from './step-logs.schema.js';
 import { listSchedules } from './step-schedules.queries.js';
 
@@ -50,13 +52,16 @@ export class StepLogsService {
     assertNotInFuture(items);
     this.database.runTransaction(() => {
       // The user followed the rechecked routine, so its schedules are the ones to count against.
-      this.store.refreshExistingRoutine(userId, 'catalog');
-      const steps = listStepRows(this.database, userId);
+      const routine = this.store.refreshExistingRoutine(userId, 'catalog');
+      const findStepOrder = (item: NewStepLog) => {
+        const step = routine?.steps.find((candidate) => isSameStep(candidate, item));
+        return routine && step ? getStepOrder(routine, step) : null;
+      };
       for (const item of items) {
         upsertStepLog(this.database, {
           ...item,
           userId,
-          stepOrder: item.stepOrder ?? steps.find((step) => isSameStep(step, item))?.order ?? null,
+          stepOrder: item.stepOrder ?? findStepOrder(item),
           // In UTC with milliseconds, instants compare correctly as text.
           loggedAt: new Date(item.loggedAt).toISOString(),
         });
@@ -71,10 +76,13 @@ export class StepLogsService {
     return createPage(rows, limit, (row) => [row.date, row.period, row.category]);
   }
 
-  getAdherence({ id, timeZone }: UserRow): Adherence {
+  getAdherence({ id, timeZone }: UserRow, query: AdherenceQuery): Adherence {
     const today = toLocalTime(new Date(), timeZone).localDate;
-    const doneSteps = listDoneSteps(this.database, id, { to: today });
-    return { days: countAdherence(listSchedules(this.database, id), doneSteps, today) };
+    const to = query.to && query.to < today ? query.to : today;
+    const minDate = addDaysToDate(to, 1 - MAX_ADHERENCE_DAY_COUNT);
+    const range = { from: query.from && query.from > minDate ? query.from : minDate, to };
+    const doneSteps = listDoneSteps(this.database, id, range);
+    return { days: countAdherence(listSchedules(this.database, id), doneSteps, range) };
   }
 
   getDueSteps(userId: string, range: DueStepsQuery): DueSteps {

@@ -26,6 +26,7 @@ export const stepReasonSchema = z
         'minor',
         'shared',
         'manual',
+        'paused',
         'none_in_catalog',
         'none_for_skin',
         'none_without_exclusions',

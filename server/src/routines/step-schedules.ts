@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import type { UserRow } from '../accounts/users/users.tables.js';
 import { addDaysToDate, getIsoWeekday } from '../common/dates/calendar-date.js';
 import { toLocalTime, toMinuteOfDay } from '../common/dates/local-time.js';
-import { getPeriodSteps, isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
+import { isSameStep, type Period, type StepKey } from './rules/routine-plan.js';
 import type { StepScheduleRow } from './step-schedules.tables.js';
 
 const NIGHT_END_HOUR = 4;
 
-type ScheduledStep = StepKey & { weekdays: number[] };
+type ScheduledStep = StepKey & { weekdays: number[]; startDate: string };
 
 /** The date of `period`'s occurrence at `now`: until 04:00, the night is the previous day's. */
 export function getStepDate(period: Period, now: Date, timeZone: string): string {
@@ -17,12 +15,13 @@ export function getStepDate(period: Period, now: Date, timeZone: string): string
   return isAfterMidnight ? addDaysToDate(localDate, -1) : localDate;
 }
 
-export function isScheduledOn({ weekdays }: { weekdays: number[] }, date: string): boolean {
-  return weekdays.includes(getIsoWeekday(date));
+export function getStepDates(timeZone: string): Record<Period, string> {
+  const now = new Date();
+  return { am: getStepDate('am', now, timeZone), pm: getStepDate('pm', now, timeZone) };
 }
 
-function isSameSchedule(left: ScheduledStep, right: ScheduledStep): boolean {
-  return isSameStep(left, right) && isDeepStrictEqual(left.weekdays, right.weekdays);
+export function isScheduledOn({ weekdays }: { weekdays: number[] }, date: string): boolean {
+  return weekdays.includes(getIsoWeekday(date));
 }
 
 export interface ScheduleRevision {
@@ -36,28 +35,30 @@ export interface ScheduleRevision {
 export function reviseSchedules(
   storedSchedules: StepScheduleRow[],
   steps: ScheduledStep[],
-  user: Pick<UserRow, 'id' | 'timeZone'>,
+  userId: string,
+  stepDates: Record<Period, string>,
 ): ScheduleRevision {
-  const now = new Date();
-  // A move to an earlier time zone must not end a schedule before it started.
-  const getDate = ({ period }: StepKey) =>
-    getPeriodSteps(storedSchedules, period).reduce(
-      (date, { startDate }) => (startDate > date ? startDate : date),
-      getStepDate(period, now, user.timeZone),
-    );
+  const getFirstDate = ({ period, startDate }: ScheduledStep) =>
+    startDate > stepDates[period] ? startDate : stepDates[period];
+  const isSameSchedule = (left: ScheduledStep, right: ScheduledStep) =>
+    isSameStep(left, right) &&
+    `${left.weekdays}` === `${right.weekdays}` &&
+    getFirstDate(left) === getFirstDate(right);
+
   const openSchedules = steps.map(
     (step) =>
       storedSchedules.find((schedule) => isSameSchedule(step, schedule)) ?? {
         ...step,
         id: randomUUID(),
-        userId: user.id,
-        startDate: getDate(step),
+        userId,
+        startDate: getFirstDate(step),
         endDate: null,
       },
   );
   const startedSchedules = openSchedules.filter((schedule) => !storedSchedules.includes(schedule));
+  // A schedule that has not started ends on its start date, so it covers no day.
   const endedSchedules = storedSchedules
     .filter((schedule) => !openSchedules.includes(schedule))
-    .map((schedule) => ({ ...schedule, endDate: getDate(schedule) }));
+    .map((schedule) => ({ ...schedule, endDate: getFirstDate(schedule) }));
   return { openSchedules, changedSchedules: [...endedSchedules, ...startedSchedules] };
 }

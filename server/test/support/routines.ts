@@ -1,13 +1,19 @@
-import type { ProductCategory } from '../../src/catalog/product-options.js';
+import { createEligibilityFilter } from '../../src/catalog/eligibility.js';
+import { PRODUCT_CATEGORIES, type ProductCategory } from '../../src/catalog/product-options.js';
 import type { Routine } from '../../src/routines/routines.schema.js';
-import type { Period, RoutineCriteria } from '../../src/routines/rules/routine-plan.js';
+import type {
+  ListProducts,
+  Period,
+  RoutineCriteria,
+  RoutineProduct,
+} from '../../src/routines/rules/routine-plan.js';
 import { createAnalysis } from './analyses.js';
 import { createProduct } from './products.js';
 import { startTestServer } from './test-server.js';
 import { createUser, type TestUser } from './users.js';
 
-/** By default an adult with clear, normal skin and no restriction. */
-export function buildCriteria(overrides: Partial<RoutineCriteria> = {}): RoutineCriteria {
+/** By default an adult with clear, normal skin and no restriction, on Monday 11 January 2027. */
+export function buildCriteria({ concerns = [], ...overrides } = {}): RoutineCriteria {
   return {
     skinType: 'normal',
     tone: 2,
@@ -16,9 +22,28 @@ export function buildCriteria(overrides: Partial<RoutineCriteria> = {}): Routine
     climate: 'temperate',
     sensitivities: [],
     isPregnantOrBreastfeeding: false,
-    concerns: [],
+    pace: 'complete',
+    usesMedicine: false,
+    today: '2027-01-11',
+    concerns: concerns.map((concern) => ({ isGoal: false, advisedActives: [], ...concern })),
     ...overrides,
   };
+}
+
+/** An in-memory catalogue for pure rules. It has no search. */
+export function createProductLister(products: readonly RoutineProduct[]): ListProducts {
+  const productsByCategory = new Map(
+    PRODUCT_CATEGORIES.map((category) => [
+      category,
+      products.filter((product) => product.category === category),
+    ]),
+  );
+  return (criteria, { category, concerns, maxPriceCents = Infinity }) =>
+    productsByCategory
+      .get(category)
+      .filter((product) => concerns?.some((key) => product.concerns.includes(key)) ?? true)
+      .filter((product) => product.lowestPriceCents <= maxPriceCents)
+      .filter(createEligibilityFilter(criteria));
 }
 
 export async function getRoutine(user: TestUser): Promise<Routine> {
@@ -47,7 +72,7 @@ export function swapProduct(
  * Starts a server with one R$ 50 product for each basic step, a toner and an acne product, and a
  * user with combination skin and acne at 30 whose routine is built.
  */
-export async function startWithRoutine() {
+export async function startWithRoutine(options: { pace?: string } = {}) {
   const server = await startTestServer();
   const products = {
     cleanser: createProduct(server, { name: 'Cleanser', category: 'cleanser' }),
@@ -62,6 +87,6 @@ export async function startWithRoutine() {
   };
   const user = createUser(server);
   const analysis = createAnalysis(server, user, { severities: { acne: 30 } });
-  const routine: Routine = (await user.http.post('/routine/build').expect(200)).body;
+  const routine: Routine = (await user.http.post('/routine/build').send(options).expect(200)).body;
   return { server, user, products, analysis, routine };
 }

@@ -1,98 +1,89 @@
-import type { CatalogProduct } from '../../catalog/catalog-product.js';
-import { createEligibilityFilter } from '../../catalog/eligibility.js';
+import { completeRoutine } from './complete-routine.js';
+import { estimateMonthlyCost, getPurchasePrice } from './monthly-cost.js';
 import { getMatchedConcerns } from './product-traits.js';
 import {
-  getOtherSteps,
+  getPausedSteps,
+  getProductSteps,
+  hasStarted,
   isSameStep,
+  type ListProducts,
   type PlannedStep,
-  type RoutineCriteria,
+  type RoutineProduct,
+  type RoutineState,
 } from './routine-plan.js';
 import { scoreProduct } from './score-product.js';
-import { fitsStep, type StepContext } from './step-fit.js';
+import { fitsStep, getStepContext } from './step-fit.js';
 
-const MIN_SAVING_CENTS = 1000;
+export const ALTERNATIVE_SORTS = ['relevance', 'price_asc', 'monthly_cost_asc'] as const;
+type AlternativeSort = (typeof ALTERNATIVE_SORTS)[number];
 
-/** How many points a cheaper product may score below the current one and still be suggested. */
-const MAX_SUGGESTION_SCORE_LOSS = 6;
+/** Alternatives are listed by ascending key. The product's id makes each key unique. */
+export type AlternativeSortKey = [group: number, value: number, productId: string];
 
-export interface RoutineState {
-  criteria: RoutineCriteria;
-  steps: readonly PlannedStep[];
+export function compareSortKeys(left: AlternativeSortKey, right: AlternativeSortKey): number {
+  return left[0] - right[0] || left[1] - right[1] || left[2].localeCompare(right[2]);
 }
 
-export function getStepContext({ criteria, steps }: RoutineState, step: PlannedStep): StepContext {
-  return { template: step, criteria, otherSteps: getOtherSteps(steps, step) };
-}
-
-function getSharingSteps({ steps }: RoutineState, step: PlannedStep): PlannedStep[] {
+/** `step`, and the step of the other period that has the same product or is equally empty. */
+export function getSharingSteps({ steps }: RoutineState, step: PlannedStep): PlannedStep[] {
   return steps.filter(
-    (other) => isSameStep(other, step) || (other.product && other.product.id === step.product?.id),
+    (other) =>
+      isSameStep(other, step) ||
+      (other.category === step.category && other.product?.id === step.product?.id),
   );
 }
 
-/** `step`, and the other period's step if it has the same product and `product` fits there too. */
-export function getSwappedSteps(state: RoutineState, step: PlannedStep, product: CatalogProduct) {
+/** The sharing steps in which `product` fits. */
+export function getSwappedSteps(state: RoutineState, step: PlannedStep, product: RoutineProduct) {
   return getSharingSteps(state, step).filter((other) =>
     fitsStep(product, getStepContext(state, other)),
   );
 }
 
-export function applySwap(state: RoutineState, step: PlannedStep, product: CatalogProduct) {
+/** The new product starts today, unless the step is still waiting for its turn. */
+export function applySwap(
+  state: RoutineState,
+  step: PlannedStep,
+  product: RoutineProduct,
+  listProducts: ListProducts,
+): RoutineState {
   const swappedSteps = getSwappedSteps(state, step, product);
-  return state.steps.map((other) =>
-    swappedSteps.includes(other) ? { ...other, product, isManual: true } : other,
+  const startDate = hasStarted(step, state.criteria) ? state.criteria.today : step.startDate;
+  const steps = state.steps.map((other) =>
+    swappedSteps.includes(other) ? { ...other, product, isManual: true, startDate } : other,
   );
+  return completeRoutine(state, steps, listProducts);
 }
 
-/** The products that can replace the one in `step`: those that match a concern first, best first. */
+function createSortKeyGetter(state: RoutineState, step: PlannedStep, sort: AlternativeSort) {
+  const { criteria } = state;
+  const context = getStepContext(state, step);
+  return (product: RoutineProduct): AlternativeSortKey => {
+    if (sort === 'price_asc') return [0, getPurchasePrice(product), product.id];
+    if (sort === 'monthly_cost_asc') {
+      const stepCount = getSwappedSteps(state, step, product).length;
+      return [0, estimateMonthlyCost(product, criteria, stepCount), product.id];
+    }
+    const matchesConcern = getMatchedConcerns(product, criteria).length > 0;
+    return [matchesConcern ? 0 : 1, -scoreProduct(product, context), product.id];
+  };
+}
+
+/** Every product that can replace the one in `step`. By relevance, those for a concern come first. */
 export function rankAlternatives(
   state: RoutineState,
   step: PlannedStep,
-  products: readonly CatalogProduct[],
-): CatalogProduct[] {
+  listProducts: ListProducts,
+  { sort = 'relevance', query }: { sort?: AlternativeSort; query?: string } = {},
+) {
   const context = getStepContext(state, step);
-  return products
-    .filter((product) => product.id !== step.product?.id && fitsStep(product, context))
-    .filter(createEligibilityFilter(state.criteria))
-    .map((product) => ({
-      product,
-      matchRank: getMatchedConcerns(product, state.criteria).length > 0 ? 0 : 1,
-      score: scoreProduct(product, context),
-    }))
-    .sort((left, right) => left.matchRank - right.matchRank || right.score - left.score)
-    .map(({ product }) => product);
-}
-
-/** What the user would pay for `product` beyond the step's current product; negative if less. */
-export function getPriceDifferenceCents(step: PlannedStep, product: CatalogProduct): number {
-  return (product.lowestPriceCents ?? 0) - (step.product?.lowestPriceCents ?? 0);
-}
-
-/** The swap that saves most while matching the same concerns nearly as well. */
-export function findCheaperAlternative(state: RoutineState, products: readonly CatalogProduct[]) {
-  const isEligible = createEligibilityFilter(state.criteria);
-  let best: { step: PlannedStep; product: CatalogProduct; savingCents: number } | undefined;
-
-  for (const step of state.steps) {
-    if (!step.product || step.isManual) continue;
-    const context = getStepContext(state, step);
-    const concerns = getMatchedConcerns(step.product, state.criteria);
-    const minScore = scoreProduct(step.product, context) - MAX_SUGGESTION_SCORE_LOSS;
-    const sharingStepCount = getSharingSteps(state, step).length;
-
-    for (const product of products) {
-      const savingCents = -getPriceDifferenceCents(step, product);
-      const isBetterSuggestion =
-        product.category === step.category &&
-        product.isTinted === step.product.isTinted &&
-        savingCents >= MIN_SAVING_CENTS &&
-        savingCents > (best?.savingCents ?? 0) &&
-        concerns.every(({ key }) => product.concerns.includes(key)) &&
-        isEligible(product) &&
-        getSwappedSteps(state, step, product).length === sharingStepCount &&
-        scoreProduct(product, context) >= minScore;
-      if (isBetterSuggestion) best = { step, product, savingCents };
-    }
-  }
-  return best;
+  const excludedSteps = [step, ...getPausedSteps(state)];
+  const getSortKey = createSortKeyGetter(state, step, sort);
+  return listProducts(state.criteria, { category: step.category, query })
+    .filter(
+      (product) =>
+        fitsStep(product, context) && getProductSteps(excludedSteps, product.id).length === 0,
+    )
+    .map((product) => ({ product, sortKey: getSortKey(product) }))
+    .sort((left, right) => compareSortKeys(left.sortKey, right.sortKey));
 }

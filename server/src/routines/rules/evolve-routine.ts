@@ -1,55 +1,74 @@
 import type { AnalysisRow } from '../../analysis/analysis.tables.js';
-import { getTopConcerns } from '../../analysis/concerns.js';
-import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import type { SkinContext } from '../../catalog/skin-context.js';
-import { CONCERN_KEYS } from '../../common/skin-options.js';
-import type { RoutineUpdate, SkinChange } from '../routine-update.schema.js';
-import { getStepContext, type RoutineState } from './alternatives.js';
-import { planSteps } from './plan-steps.js';
-import type { PlannedStep, RoutineCriteria } from './routine-plan.js';
+import { CONCERN_KEYS, type ConcernKey } from '../../common/skin-options.js';
+import type { SkinChange } from '../routine-update.schema.js';
+import { isValidRoutine, planFirstRoutine, repairRoutine, replanProducts } from './plan-routine.js';
+import { getRoutineConcerns } from './routine-concerns.js';
+import type {
+  ListProducts,
+  Pace,
+  RoutineCriteria,
+  RoutineProduct,
+  RoutineState,
+} from './routine-plan.js';
 import { findSkinChanges, shareScale } from './skin-changes.js';
-import { findRejectionReason } from './step-fit.js';
 
 export interface EvolutionInput {
-  cause: RoutineUpdate['cause'];
   context: SkinContext;
+  pace: Pace;
+  today: string;
+  usesMedicine: boolean;
+  listOwnedProducts: () => RoutineProduct[];
   latestAnalysis: AnalysisRow;
   /** The analysis that the routine was last checked against, unless it was deleted. */
   previousAnalysis: AnalysisRow | undefined;
   /** The analysis that started the current version, unless it was deleted. */
   baselineAnalysis: AnalysisRow | undefined;
-  previousSteps: readonly PlannedStep[];
-  products: readonly CatalogProduct[];
+  /** `undefined` for the first routine. */
+  previous: Omit<RoutineState, 'criteria'> | undefined;
+  /** What must be planned again even if the skin has not changed. */
+  replan: 'products' | 'missing_steps' | 'nothing';
+  listProducts: ListProducts;
 }
 
-interface Evolution extends RoutineState {
+interface Evolution {
+  state: RoutineState;
   baselineAnalysis: AnalysisRow;
   /** Any change starts a new version. */
   skinChanges: SkinChange[];
 }
 
 /** The concerns are the baseline's, so a move below the threshold cannot replace a product. */
-function getCriteria({ context, latestAnalysis }: EvolutionInput, baseline: AnalysisRow) {
+function getCriteria(input: EvolutionInput, baseline: AnalysisRow): RoutineCriteria {
+  const { context, latestAnalysis, previous } = input;
   const concerns = { ...baseline.concerns };
   for (const key of CONCERN_KEYS) concerns[key] ??= latestAnalysis.concerns[key];
+  // A move to an earlier time zone must not make a basic step wait.
+  const today = (previous?.steps ?? []).reduce(
+    (date, { role, startDate }) => (role !== 'targeted' && startDate > date ? startDate : date),
+    input.today,
+  );
   return {
-    ...context,
     skinType: context.skinType ?? latestAnalysis.skinType,
     tone: context.tone ?? latestAnalysis.tone,
+    age: context.age,
+    budget: context.budget,
     climate: context.climate ?? 'temperate',
-    concerns: getTopConcerns({ concerns }),
-  } satisfies RoutineCriteria;
+    sensitivities: context.sensitivities,
+    isPregnantOrBreastfeeding: context.isPregnantOrBreastfeeding,
+    concerns: getRoutineConcerns({ concerns }, context),
+    pace: input.pace,
+    usesMedicine: input.usesMedicine,
+    today,
+  };
 }
 
-function hasValidProductInEveryStep(state: RoutineState): boolean {
-  return state.steps.every(
-    (step) => step.product && !findRejectionReason(step.product, getStepContext(state, step)),
-  );
-}
+const isMeasured = (analysis: AnalysisRow, key: ConcernKey) =>
+  analysis.concerns[key] !== null && !analysis.hiddenScores[key];
 
-/** Computes the next state of a routine, or the first one when `previousSteps` is empty. */
+/** Computes the next state of a routine. It is `previous` itself while nothing requires a change. */
 export function evolveRoutine(input: EvolutionInput): Evolution {
-  const { cause, latestAnalysis, previousAnalysis, previousSteps, products } = input;
+  const { latestAnalysis, previousAnalysis, previous, replan, listProducts } = input;
   const references = [previousAnalysis, input.baselineAnalysis].filter((row) => row !== undefined);
   // An app analysis copies the current type, and the routine has already followed that source.
   const setsSkinType =
@@ -64,17 +83,19 @@ export function evolveRoutine(input: EvolutionInput): Evolution {
       : undefined;
   const baselineAnalysis = keptBaseline ?? latestAnalysis;
   const criteria = getCriteria(input, baselineAnalysis);
+  const toEvolution = (state: RoutineState) => ({ state, baselineAnalysis, skinChanges });
+  if (!previous)
+    return toEvolution(planFirstRoutine(criteria, input.listOwnedProducts(), listProducts));
 
-  const hasFirstMeasuredConcern = criteria.concerns.some(({ key }) =>
-    references.every((reference) => reference.concerns[key] === null),
+  const state = { ...previous, criteria };
+  if (isNewVersion || replan === 'products')
+    return toEvolution(replanProducts(state, listProducts));
+
+  const hasFirstMeasuredConcern = criteria.concerns.some(
+    ({ key }) => isMeasured(latestAnalysis, key) && !references.some((row) => isMeasured(row, key)),
   );
-  const mayNeedSteps = !keptBaseline || hasFirstMeasuredConcern;
-
-  let steps = previousSteps;
-  if (isNewVersion || cause === 'profile') {
-    steps = planSteps({ criteria, products, previousSteps, keep: 'manual' });
-  } else if (mayNeedSteps || !hasValidProductInEveryStep({ criteria, steps })) {
-    steps = planSteps({ criteria, products, previousSteps, keep: 'all' });
-  }
-  return { criteria, steps, baselineAnalysis, skinChanges };
+  const mayNeedSteps = replan === 'missing_steps' || !keptBaseline || hasFirstMeasuredConcern;
+  return toEvolution(
+    mayNeedSteps || !isValidRoutine(state) ? repairRoutine(state, listProducts) : state,
+  );
 }

@@ -1,13 +1,14 @@
 import { ADULT_AGE } from '../../accounts/users/age.js';
-import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import { type Active, ACTIVES_BY_CONCERN } from '../../catalog/ingredients/actives.js';
 import type { ConcernKey } from '../../common/skin-options.js';
-import type { RoutineCriteria } from './routine-plan.js';
+import type { DraftStep, RoutineCriteria, RoutineProduct } from './routine-plan.js';
 
 export const STRONG_ACTIVES = ['retinoid', 'exfoliating_acid'] as const;
 type StrongActive = (typeof STRONG_ACTIVES)[number];
 
 const WRINKLE_ACTIVE_MIN_AGE = 30;
+
+const SOOTHING_ACTIVES: Active[] = ['panthenol', 'centella', 'hyaluronic_acid', 'ceramides'];
 
 /** ISO weekdays: 1 is Monday. */
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
@@ -15,7 +16,7 @@ const THREE_NIGHTS = [1, 3, 5];
 const TWO_NIGHTS = [1, 4];
 
 /** The leave-on actives that need rest nights, found anywhere in the ingredient list. */
-export function getStrongActives(product: CatalogProduct | null): StrongActive[] {
+export function getStrongActives(product: RoutineProduct | null): StrongActive[] {
   const strongActives: StrongActive[] = [];
   if (!product?.isLeaveOn) return strongActives;
   if (product.ingredientGroups.includes('retinoids')) strongActives.push('retinoid');
@@ -25,36 +26,59 @@ export function getStrongActives(product: CatalogProduct | null): StrongActive[]
   return strongActives;
 }
 
-export function hasStrongActive(product: CatalogProduct | null): boolean {
+export function hasStrongActive(product: RoutineProduct | null): boolean {
   return getStrongActives(product).length > 0;
 }
 
-export function isMorningProduct({ isLeaveOn, keyActives, spf }: CatalogProduct): boolean {
+export function isMorningProduct({ isLeaveOn, keyActives, spf }: RoutineProduct): boolean {
   return Boolean(spf) || (isLeaveOn && keyActives.includes('vitamin_c'));
 }
 
 export function findConcernActive(
-  product: CatalogProduct,
+  product: RoutineProduct,
   concern: ConcernKey,
 ): Active | undefined {
   return product.keyActives.find((active) => ACTIVES_BY_CONCERN[concern].includes(active));
 }
 
-export function hasSameMainActive(left: CatalogProduct, right: CatalogProduct): boolean {
+export function hasSameMainActive(left: RoutineProduct, right: RoutineProduct): boolean {
   return left.keyActives.length > 0 && left.keyActives[0] === right.keyActives[0];
 }
 
-export function getMatchedConcerns(product: CatalogProduct, { concerns }: RoutineCriteria) {
+export function getMatchedConcerns(product: RoutineProduct, { concerns }: RoutineCriteria) {
   return concerns.filter(({ key }) => product.concerns.includes(key));
 }
 
-export function hasAgeActive(product: CatalogProduct, { age }: RoutineCriteria): boolean {
+/** Only an eye product addresses dark circles, and it addresses nothing else. */
+export function addressesConcern(product: RoutineProduct | null, concern: ConcernKey): boolean {
+  if (!product?.concerns.includes(concern)) return false;
+  return (product.category === 'eye') === (concern === 'dark_circles');
+}
+
+export function hasAnyActive(product: RoutineProduct | null, actives: readonly Active[]): boolean {
+  return product?.keyActives.some((active) => actives.includes(active)) ?? false;
+}
+
+export function hasSoothingActive(product: RoutineProduct): boolean {
+  return hasAnyActive(product, SOOTHING_ACTIVES);
+}
+
+/** The active that a targeted step is in the routine for. */
+export function findStepActive({ role, product }: DraftStep, criteria: RoutineCriteria) {
+  if (role !== 'targeted' || !product) return undefined;
+  const concernActives = criteria.concerns.flatMap(
+    ({ key }) => findConcernActive(product, key) ?? [],
+  );
+  return concernActives[0] ?? product.keyActives[0];
+}
+
+export function hasAgeActive(product: RoutineProduct, { age }: RoutineCriteria): boolean {
   const isFavored = age >= WRINKLE_ACTIVE_MIN_AGE && product.isLeaveOn;
   return isFavored && findConcernActive(product, 'wrinkles') !== undefined;
 }
 
 /** A mild toner or a hydrating serum, whose full ingredient list is known. */
-export function isGentleProduct(product: CatalogProduct): boolean {
+export function isGentleProduct(product: RoutineProduct): boolean {
   const isHydratingSerum =
     product.category === 'serum' && findConcernActive(product, 'dehydration') !== undefined;
   return (
@@ -72,7 +96,7 @@ export function needsMildActives(criteria: RoutineCriteria): boolean {
 }
 
 /** The ISO weekdays on which a step with `product` is due. */
-export function getWeekdays(product: CatalogProduct | null, criteria: RoutineCriteria): number[] {
+export function getWeekdays(product: RoutineProduct | null, criteria: RoutineCriteria): number[] {
   const strongActives = getStrongActives(product);
   if (strongActives.length === 0) return EVERY_DAY;
   const needsMoreRest =

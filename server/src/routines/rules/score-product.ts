@@ -1,25 +1,24 @@
 import { ADULT_AGE } from '../../accounts/users/age.js';
 import { getSeverityLevel } from '../../analysis/concerns.js';
-import type { CatalogProduct } from '../../catalog/catalog-product.js';
-import type { Active } from '../../catalog/ingredients/actives.js';
 import type { ProductTexture } from '../../catalog/product-options.js';
 import type { Budget, Climate } from '../../common/profile-options.js';
+import { estimateMonthlyCost } from './monthly-cost.js';
 import {
   findConcernActive,
   getMatchedConcerns,
   hasAgeActive,
   hasSameMainActive,
+  hasSoothingActive,
   hasStrongActive,
   needsMildActives,
 } from './product-traits.js';
-import type { RoutineCriteria } from './routine-plan.js';
+import type { RoutineCriteria, RoutineProduct } from './routine-plan.js';
 import type { StepContext } from './step-fit.js';
 
 const TINTED_MIN_TONE = 4;
 const HIGH_SPF = 50;
-const SOOTHING_ACTIVES: Active[] = ['panthenol', 'centella', 'hyaluronic_acid', 'ceramides'];
 
-/** Points for matching the most severe concern with one of its actives, by the step's role. */
+/** Points for matching a goal or the most severe concern with one of its actives, by the step's role. */
 const CONCERN_POINTS = { targeted: 20, basic: 8, filler: 5 };
 const CLAIM_WITHOUT_ACTIVE_WEIGHT = 0.5;
 const COVERED_CONCERN_WEIGHT = 0.4;
@@ -45,12 +44,12 @@ const TEXTURE_POINTS: Record<Climate, Partial<Record<ProductTexture, number>>> =
   temperate: {},
 };
 
-/** The price that costs a product one point. */
-const CENTS_PER_POINT: Record<Budget, number> = { low: 1000, mid: 4000, high: 20_000 };
+/** The cost a month that takes one point from a product. */
+const MONTHLY_CENTS_PER_POINT: Record<Budget, number> = { low: 200, mid: 800, high: 4000 };
 
 /** Texture matters in the basic steps, which cover the whole face every day. */
 export function getTexturePoints(
-  product: CatalogProduct,
+  product: RoutineProduct,
   { template, criteria }: StepContext,
 ): number {
   if (template.role !== 'basic' || !product.texture) return 0;
@@ -63,21 +62,23 @@ export function findTintCause({ concerns, tone }: RoutineCriteria) {
   return tone >= TINTED_MIN_TONE ? 'tone' : undefined;
 }
 
-function getConcernPoints(product: CatalogProduct, context: StepContext): number {
+function getConcernPoints(product: RoutineProduct, context: StepContext): number {
   const { template, criteria, otherSteps } = context;
-  let weightedSeverity = 0;
-  for (const { key, severity } of getMatchedConcerns(product, criteria)) {
+  const maxSeverity = Math.max(...criteria.concerns.map(({ severity }) => severity));
+  let totalWeight = 0;
+  for (const { key, severity, isGoal } of getMatchedConcerns(product, criteria)) {
     const isCovered = otherSteps.some(
       ({ role, product: other }) =>
         role === 'targeted' && other?.id !== product.id && other?.concerns.includes(key),
     );
     const claimWeight = findConcernActive(product, key) ? 1 : CLAIM_WITHOUT_ACTIVE_WEIGHT;
-    weightedSeverity += severity * claimWeight * (isCovered ? COVERED_CONCERN_WEIGHT : 1);
+    const concernWeight = isGoal ? 1 : severity / maxSeverity;
+    totalWeight += concernWeight * claimWeight * (isCovered ? COVERED_CONCERN_WEIGHT : 1);
   }
-  return (CONCERN_POINTS[template.role] * weightedSeverity) / (criteria.concerns[0]?.severity ?? 1);
+  return CONCERN_POINTS[template.role] * totalWeight;
 }
 
-function getSunscreenPoints(product: CatalogProduct, { criteria }: StepContext): number {
+function getSunscreenPoints(product: RoutineProduct, { criteria }: StepContext): number {
   if (product.category !== 'sunscreen') return 0;
   const tintPoints = findTintCause(criteria) ? POINTS.preferredTint : POINTS.unneededTint;
   return (
@@ -86,7 +87,7 @@ function getSunscreenPoints(product: CatalogProduct, { criteria }: StepContext):
 }
 
 /** A strong active needs rest nights, so it scores only above a mild concern, on tolerant skin. */
-function getStrongActivePoints(product: CatalogProduct, { criteria }: StepContext): number {
+function getStrongActivePoints(product: RoutineProduct, { criteria }: StepContext): number {
   if (!hasStrongActive(product)) return 0;
   const isMild = getMatchedConcerns(product, criteria).every(
     ({ severity }) => getSeverityLevel(severity) === 'mild',
@@ -95,7 +96,7 @@ function getStrongActivePoints(product: CatalogProduct, { criteria }: StepContex
 }
 
 /** Whether a basic step adds actives that a minor does not need, or a second acid. */
-function isHarshBasic(product: CatalogProduct, { template, criteria, otherSteps }: StepContext) {
+function isHarshBasic(product: RoutineProduct, { template, criteria, otherSteps }: StepContext) {
   if (template.role !== 'basic') return false;
   const hasAdultActive =
     findConcernActive(product, 'acne') ?? findConcernActive(product, 'wrinkles');
@@ -105,7 +106,7 @@ function isHarshBasic(product: CatalogProduct, { template, criteria, otherSteps 
   return isAcidCleanser && (hasOtherStrongActive || needsMildActives(criteria));
 }
 
-function getRepetitionPoints(product: CatalogProduct, { otherSteps }: StepContext): number {
+function getRepetitionPoints(product: RoutineProduct, { otherSteps }: StepContext): number {
   const otherProducts = otherSteps.flatMap(({ product: other }) =>
     other && other.id !== product.id ? other : [],
   );
@@ -116,20 +117,20 @@ function getRepetitionPoints(product: CatalogProduct, { otherSteps }: StepContex
   return (repeatsBrand ? POINTS.repeatedBrand : 0) + (repeatsActive ? POINTS.repeatedActive : 0);
 }
 
-function getSoothingPoints({ keyActives }: CatalogProduct, { template }: StepContext): number {
-  const isSoothing = keyActives.some((active) => SOOTHING_ACTIVES.includes(active));
-  return template.role === 'filler' && isSoothing ? POINTS.soothingFiller : 0;
+function getSoothingPoints(product: RoutineProduct, { template }: StepContext): number {
+  return template.role === 'filler' && hasSoothingActive(product) ? POINTS.soothingFiller : 0;
 }
 
-/** A product that another step already uses costs nothing more. */
-function getPricePoints(product: CatalogProduct, { template, criteria, otherSteps }: StepContext) {
+/** A targeted product that another step already uses needs no further purchase. */
+function getCostPoints(product: RoutineProduct, { template, criteria, otherSteps }: StepContext) {
   const isReused =
     template.role === 'targeted' && otherSteps.some((step) => step.product?.id === product.id);
-  return isReused ? 0 : -(product.lowestPriceCents ?? 0) / CENTS_PER_POINT[criteria.budget];
+  if (isReused) return 0;
+  return -estimateMonthlyCost(product, criteria, 1) / MONTHLY_CENTS_PER_POINT[criteria.budget];
 }
 
 /** How well a product that fits the step suits it. Only differences between scores matter. */
-export function scoreProduct(product: CatalogProduct, context: StepContext): number {
+export function scoreProduct(product: RoutineProduct, context: StepContext): number {
   const { criteria } = context;
   const hasFragranceOrAlcohol = product.ingredientGroups.some(
     (group) => group === 'fragrance' || group === 'drying_alcohol',
@@ -141,7 +142,7 @@ export function scoreProduct(product: CatalogProduct, context: StepContext): num
     getRepetitionPoints(product, context) +
     getStrongActivePoints(product, context) +
     getSoothingPoints(product, context) +
-    getPricePoints(product, context) +
+    getCostPoints(product, context) +
     (hasAgeActive(product, criteria) ? POINTS.ageActive : 0) +
     (hasFragranceOrAlcohol ? POINTS.fragranceOrAlcohol : 0) +
     (isHarshBasic(product, context) ? POINTS.harshActive : 0)

@@ -1,9 +1,21 @@
 import type { StepChange } from '../routine-update.schema.js';
-import { getStepContext, type RoutineState } from './alternatives.js';
 import { getMatchedConcerns } from './product-traits.js';
-import { isSameStep, type PlannedStep } from './routine-plan.js';
-import { findRejectionReason } from './step-fit.js';
+import {
+  getOtherSteps,
+  isSameStep,
+  isUserChoice,
+  type PlannedStep,
+  type RoutineProduct,
+  type RoutineState,
+} from './routine-plan.js';
+import { findRejectionReason, getStepContext } from './step-fit.js';
 import { orderSteps } from './step-order.js';
+
+/** `previousStep` lets the change be undone. The first release stored neither new field. */
+export interface StoredStepChange extends Omit<StepChange, 'isStepRemoved'> {
+  isStepRemoved?: boolean;
+  previousStep?: Pick<PlannedStep, 'role' | 'isManual' | 'startDate'> & { productId: string };
+}
 
 function explainChange(
   state: RoutineState,
@@ -32,11 +44,11 @@ function explainChange(
 export function getStepChanges(
   previousSteps: readonly PlannedStep[],
   state: RoutineState,
-): StepChange[] {
+): StoredStepChange[] {
   const removedSteps = previousSteps.filter(
     (previous) => !state.steps.some((step) => isSameStep(step, previous)),
   );
-  const changesByProducts = new Map<string, StepChange>();
+  const changesByProducts = new Map<string, StoredStepChange>();
 
   for (const key of orderSteps([...state.steps, ...removedSteps], [])) {
     const previous = previousSteps.find((step) => isSameStep(step, key));
@@ -50,8 +62,38 @@ export function getStepChanges(
       previousProductName: previous?.product?.name ?? null,
       productName: next?.product?.name ?? null,
       wasManual: previous?.isManual ?? false,
+      isStepRemoved: !next,
+      previousStep: previous?.product
+        ? {
+            productId: previous.product.id,
+            role: previous.role,
+            isManual: previous.isManual,
+            startDate: previous.startDate,
+          }
+        : undefined,
       ...explainChange(state, previous, next),
     });
   }
   return [...changesByProducts.values()];
+}
+
+/** The steps before `changes`, except where the user has chosen or removed a product since. */
+export function undoStepChanges(
+  steps: readonly PlannedStep[],
+  changes: readonly StoredStepChange[],
+  findProduct: (productId: string) => RoutineProduct | undefined,
+): PlannedStep[] {
+  let restoredSteps = [...steps];
+  for (const { periods, category, productName, previousStep } of changes) {
+    const product = previousStep && findProduct(previousStep.productId);
+    for (const key of periods.map((period) => ({ period, category }))) {
+      const step = steps.find((other) => isSameStep(other, key));
+      if ((step && isUserChoice(step)) || (step?.product?.name ?? null) !== productName) continue;
+      restoredSteps = getOtherSteps(restoredSteps, key);
+      if (!product) continue;
+      const { role, isManual, startDate } = previousStep;
+      restoredSteps.push({ ...key, role, product, isManual, startDate });
+    }
+  }
+  return orderSteps(restoredSteps, steps);
 }

@@ -1,19 +1,27 @@
 import { ADULT_AGE } from '../../accounts/users/age.js';
-import type { CatalogProduct } from '../../catalog/catalog-product.js';
 import {
   BUDGET_LIMIT_CENTS,
-  createEligibilityFilter,
   type EligibilityCriteria,
   getMismatchReasons,
 } from '../../catalog/eligibility.js';
 import type { StepReason } from '../step-reason.schema.js';
 import { findConcernActive, getMatchedConcerns, hasAgeActive } from './product-traits.js';
+import type { ListProducts, RoutineProduct } from './routine-plan.js';
 import { findTintCause, getTexturePoints } from './score-product.js';
 import { isSafeInStep, type StepContext } from './step-fit.js';
 
 const TONE_COUNT = 6;
 
-function getConcernReasons(product: CatalogProduct, { criteria }: StepContext): StepReason[] {
+const NO_RESTRICTION: EligibilityCriteria = {
+  skinType: null,
+  tone: null,
+  budget: 'high',
+  sensitivities: [],
+  isPregnantOrBreastfeeding: false,
+  age: ADULT_AGE,
+};
+
+function getConcernReasons(product: RoutineProduct, { criteria }: StepContext): StepReason[] {
   return getMatchedConcerns(product, criteria).map(({ key }) => ({
     code: 'concern',
     concern: key,
@@ -21,7 +29,7 @@ function getConcernReasons(product: CatalogProduct, { criteria }: StepContext): 
   }));
 }
 
-function getSunscreenReasons(product: CatalogProduct, { criteria }: StepContext): StepReason[] {
+function getSunscreenReasons(product: RoutineProduct, { criteria }: StepContext): StepReason[] {
   if (product.category !== 'sunscreen' || product.spf === null) return [];
   const reasons: StepReason[] = [];
   const tintCause = product.isTinted && findTintCause(criteria);
@@ -30,13 +38,13 @@ function getSunscreenReasons(product: CatalogProduct, { criteria }: StepContext)
   return [...reasons, { code: 'spf', spf: product.spf }];
 }
 
-function getClimateReasons(product: CatalogProduct, context: StepContext): StepReason[] {
+function getClimateReasons(product: RoutineProduct, context: StepContext): StepReason[] {
   const { climate } = context.criteria;
   const isFavored = climate !== 'temperate' && getTexturePoints(product, context) > 0;
   return isFavored ? [{ code: 'climate', climate }] : [];
 }
 
-function getProfileReasons(product: CatalogProduct, { criteria }: StepContext): StepReason[] {
+function getProfileReasons(product: RoutineProduct, { criteria }: StepContext): StepReason[] {
   const { skinType, tone, sensitivities, age, budget } = criteria;
   const reasons: StepReason[] = [];
   if (hasAgeActive(product, criteria)) reasons.push({ code: 'age' });
@@ -51,13 +59,14 @@ function getProfileReasons(product: CatalogProduct, { criteria }: StepContext): 
 }
 
 /** Why `product` suits the step, the most specific reason first. */
-export function getProductReasons(product: CatalogProduct, context: StepContext): StepReason[] {
+export function getProductReasons(product: RoutineProduct, context: StepContext): StepReason[] {
   const reasons: StepReason[] = context.template.role === 'filler' ? [{ code: 'gentle' }] : [];
   reasons.push(
     ...getSunscreenReasons(product, context),
     ...getClimateReasons(product, context),
     ...getConcernReasons(product, context),
-    ...getProfileReasons(product, context),
+    // An owned product is exempt from the profile's rules, so they are no reason for it.
+    ...(product.isOwned ? [] : getProfileReasons(product, context)),
   );
   if (context.otherSteps.some((step) => step.product?.id === product.id)) {
     reasons.push({ code: 'shared' });
@@ -66,21 +75,21 @@ export function getProductReasons(product: CatalogProduct, context: StepContext)
 }
 
 /** Names the rule that leaves a step empty, by disabling the rules one after another. */
-export function getNoProductReason(
-  products: readonly CatalogProduct[],
-  context: StepContext,
-): StepReason {
-  const slotProducts = products.filter(
-    (product) => product.lowestPriceCents !== null && isSafeInStep(product, context),
-  );
-  const withoutBudget: EligibilityCriteria = { ...context.criteria, budget: 'high' };
-  const suitsSkin = (product: CatalogProduct) =>
-    !getMismatchReasons(product, context.criteria).some(
+export function getNoProductReason(context: StepContext, listProducts: ListProducts): StepReason {
+  const { criteria, template } = context;
+  const listSafeProducts = (relaxedCriteria: EligibilityCriteria) =>
+    listProducts(relaxedCriteria, { category: template.category }).filter((product) =>
+      isSafeInStep(product, context),
+    );
+  const suitsSkin = (product: RoutineProduct) =>
+    !getMismatchReasons(product, criteria).some(
       (reason) => reason === 'skin_type' || reason === 'tone',
     );
 
-  if (slotProducts.some(createEligibilityFilter(withoutBudget)))
+  if (listSafeProducts({ ...criteria, budget: 'high' }).length > 0) {
     return { code: 'none_within_budget' };
-  if (slotProducts.some(suitsSkin)) return { code: 'none_without_exclusions' };
-  return { code: slotProducts.length > 0 ? 'none_for_skin' : 'none_in_catalog' };
+  }
+  const safeProducts = listSafeProducts(NO_RESTRICTION);
+  if (safeProducts.some(suitsSkin)) return { code: 'none_without_exclusions' };
+  return { code: safeProducts.length > 0 ? 'none_for_skin' : 'none_in_catalog' };
 }

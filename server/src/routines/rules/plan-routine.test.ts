@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { buildProduct } from '../../../test/support/products.js';
-import { buildCriteria } from '../../../test/support/routines.js';
+import { buildCriteria, createProductLister } from '../../../test/support/routines.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
-import { planSteps } from './plan-steps.js';
+import { planFirstRoutine, replanProducts } from './plan-routine.js';
 import { getWeekdays } from './product-traits.js';
 import type { RoutineCriteria } from './routine-plan.js';
 import { getNoProductReason } from './step-reasons.js';
@@ -16,10 +16,13 @@ type Columns = NonNullable<Parameters<typeof buildProduct>[0]>;
 const buildActive = (active: string, columns: Columns = {}) =>
   buildProduct({ name: active, ingredients: ['Aqua', active], ...columns });
 
+const planRoutine = (products: CatalogProduct[], criteria = {}) =>
+  planFirstRoutine(buildCriteria(criteria), [], createProductLister(products));
+
 /** The steps that have a product, as "period name". */
 function planNames(products: CatalogProduct[], criteria: Partial<RoutineCriteria> = {}) {
-  return planSteps({ criteria: buildCriteria(criteria), products }).flatMap(
-    ({ period, product }) => (product ? `${period} ${product.name}` : []),
+  return planRoutine(products, criteria).steps.flatMap(({ period, product }) =>
+    product ? `${period} ${product.name}` : [],
   );
 }
 
@@ -63,9 +66,9 @@ describe('the choice between two products by profile', () => {
   });
 });
 
-describe('planSteps', () => {
+describe('planning', () => {
   it('keeps the required steps, without products, for an empty catalogue', () => {
-    const steps = planSteps({ criteria: buildCriteria({ concerns: [ACNE] }), products: [] });
+    const { steps } = planRoutine([], { concerns: [ACNE] });
 
     expect(steps.map(({ period, category, product }) => [period, category, product])).toEqual([
       ['am', 'cleanser', null],
@@ -131,14 +134,40 @@ describe('planSteps', () => {
   });
 
   it('keeps the current product when another is only slightly better', () => {
-    const criteria = buildCriteria({ budget: 'low' });
     const current = buildProduct({ category: 'sunscreen', lowestPriceCents: 5000 });
     const cheaper = buildProduct({ category: 'sunscreen', lowestPriceCents: 4000 });
-    const previousSteps = planSteps({ criteria, products: [current] });
+    const previous = planRoutine([current], { budget: 'low' });
 
-    const steps = planSteps({ criteria, products: [cheaper, current], previousSteps });
+    const { steps } = replanProducts(previous, createProductLister([cheaper, current]));
 
-    expect(steps).toEqual(previousSteps);
+    expect(steps).toEqual(previous.steps);
+  });
+
+  it('prefers the lower cost a month to the lower price', () => {
+    const products = [
+      buildActive('Niacinamide', { name: 'small', size: '15 ml', lowestPriceCents: 3000 }),
+      buildActive('Niacinamide', { name: 'large', size: '50 ml', lowestPriceCents: 4500 }),
+    ];
+
+    expect(
+      planNames(products, { budget: 'low', concerns: [{ key: 'pores', severity: 30 }] }),
+    ).toEqual(['pm large']);
+  });
+
+  it('prefers the advised active to another one for the same concern', () => {
+    const products = [
+      buildActive('Niacinamide', { lowestPriceCents: 1000 }),
+      buildActive('Ascorbic Acid'),
+    ];
+    const concerns = [{ key: 'spots', severity: 30, advisedActives: ['vitamin_c'] }];
+
+    expect(planNames(products, { concerns })).toContain('am Ascorbic Acid');
+  });
+
+  it('adds no retinoid or acid beside a medicine', () => {
+    const products = [buildActive('Retinol')];
+
+    expect(planNames(products, { concerns: [WRINKLES], usesMedicine: true })).toEqual([]);
   });
 });
 
@@ -163,11 +192,14 @@ describe('getNoProductReason', () => {
   ];
 
   it.each(cases)('reports %s', (code, columns) => {
-    const reason = getNoProductReason([buildProduct({ category: 'sunscreen', ...columns })], {
+    const context = {
       template: { period: 'am', category: 'sunscreen', role: 'basic' },
       criteria: buildCriteria({ budget: 'low', sensitivities: ['fragrance'] }),
       otherSteps: [],
-    });
+    };
+    const listProducts = createProductLister([buildProduct({ category: 'sunscreen', ...columns })]);
+
+    const reason = getNoProductReason(context, listProducts);
 
     expect(reason).toEqual({ code });
   });

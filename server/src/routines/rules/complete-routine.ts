@@ -1,0 +1,134 @@
+import {
+  addBestCandidate,
+  type Candidate,
+  type Draft,
+  findCandidates,
+  narrowItems,
+} from './candidates.js';
+import { updatePastProducts } from './past-products.js';
+import { getMatchedConcerns, hasStrongActive } from './product-traits.js';
+import {
+  type DraftStep,
+  getPeriodSteps,
+  getProductSteps,
+  hasStarted,
+  type InactiveStep,
+  isSameStep,
+  isUserChoice,
+  type ListProducts,
+  type RoutineCriteria,
+  type RoutineState,
+  type StepTemplate,
+} from './routine-plan.js';
+import { assignStartDates } from './start-dates.js';
+import { orderSteps } from './step-order.js';
+
+const MAX_INACTIVE_STEP_COUNT = 30;
+
+/** The night comes first because it admits fewer products, and the morning then reuses them. */
+export const BASIC_TEMPLATES: StepTemplate[] = [
+  { period: 'pm', category: 'cleanser', role: 'basic' },
+  { period: 'am', category: 'cleanser', role: 'basic' },
+  { period: 'pm', category: 'moisturizer', role: 'basic' },
+  { period: 'am', category: 'moisturizer', role: 'basic' },
+  { period: 'am', category: 'sunscreen', role: 'basic' },
+];
+const FILLER_TEMPLATES: StepTemplate[] = [
+  { period: 'pm', category: 'toner', role: 'filler' },
+  { period: 'pm', category: 'serum', role: 'filler' },
+];
+
+const getOptionalNightSteps = (steps: readonly DraftStep[]) =>
+  getPeriodSteps(steps, 'pm').filter((step) => step.role !== 'basic');
+
+export function hasThirdNightStep(steps: readonly DraftStep[], criteria: RoutineCriteria): boolean {
+  return getOptionalNightSteps(steps).some((step) => hasStarted(step, criteria));
+}
+
+/** Fills one of `templates`. With no eligible product, `emptyTemplate` stays without one. */
+function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate: StepTemplate) {
+  const matchesConcern = ({ product }: Candidate) =>
+    getMatchedConcerns(product, draft.criteria).length > 0;
+  const isAlreadyUsed = ({ product }: Candidate) =>
+    getProductSteps(draft.steps, product.id).length > 0;
+
+  const candidates = narrowItems(findCandidates(draft, templates), matchesConcern);
+  if (addBestCandidate(draft, narrowItems(candidates, isAlreadyUsed))) return;
+  const startDate = draft.previousSteps.find(
+    (step) => isSameStep(step, emptyTemplate) && !step.product,
+  )?.startDate;
+  draft.steps.push({
+    ...emptyTemplate,
+    product: null,
+    isManual: false,
+    startDate: startDate ?? null,
+  });
+}
+
+function addThirdNightStep(draft: Draft): void {
+  const openTemplate = FILLER_TEMPLATES.find(
+    (template) => !draft.steps.some((step) => isSameStep(step, template)),
+  );
+  if (openTemplate) return addRequiredStep(draft, FILLER_TEMPLATES, openTemplate);
+
+  // Waiting products hold both filler positions, and at most one of them is strong.
+  const firstStep = getOptionalNightSteps(draft.steps).find(
+    (step) => !hasStrongActive(step.product),
+  );
+  draft.steps = draft.steps.map((step) =>
+    step === firstStep ? { ...step, startDate: draft.criteria.today } : step,
+  );
+}
+
+/** A filler from before today may have been bought, so it stays. */
+function isUnusedFiller(step: DraftStep, { today }: RoutineCriteria): boolean {
+  const isUnused = !step.product || step.startDate === today;
+  return step.role === 'filler' && !isUserChoice(step) && isUnused;
+}
+
+function isBackInRoutine(inactiveStep: InactiveStep, steps: readonly DraftStep[]): boolean {
+  const productSteps = getProductSteps(steps, inactiveStep.product.id);
+  if (inactiveStep.cause === 'paused') return productSteps.length > 0;
+  return steps.some(
+    (step) => isSameStep(step, inactiveStep) && (step.isManual || productSteps.includes(step)),
+  );
+}
+
+/**
+ * Turns the steps that a rule or the user chose into the routine that follows `previous`: dated,
+ * in order, and with every step that the specification requires.
+ */
+export function completeRoutine(
+  previous: RoutineState,
+  chosenSteps: readonly DraftStep[],
+  listProducts: ListProducts,
+): RoutineState {
+  const { criteria } = previous;
+  const inactiveSteps = previous.inactiveSteps
+    .filter((step) => !isBackInRoutine(step, chosenSteps))
+    .slice(-MAX_INACTIVE_STEP_COUNT);
+  const draft: Draft = {
+    ...previous,
+    inactiveSteps,
+    steps: [...chosenSteps],
+    previousSteps: previous.steps,
+    listProducts,
+  };
+  for (const template of BASIC_TEMPLATES) {
+    if (!draft.steps.some((step) => isSameStep(step, template)))
+      addRequiredStep(draft, [template], template);
+  }
+
+  draft.steps = assignStartDates(draft);
+  const stepsWithoutFiller = draft.steps.filter((step) => !isUnusedFiller(step, criteria));
+  if (hasThirdNightStep(stepsWithoutFiller, criteria)) draft.steps = stepsWithoutFiller;
+  else if (!hasThirdNightStep(draft.steps, criteria)) addThirdNightStep(draft);
+
+  const steps = orderSteps(assignStartDates(draft), previous.steps);
+  return {
+    criteria,
+    steps,
+    inactiveSteps: inactiveSteps.filter((step) => !isBackInRoutine(step, steps)),
+    pastProducts: updatePastProducts(previous, steps),
+  };
+}
