@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { retireProfessional } from '../src/booking/agenda/retirement.js';
+import { retireProfessional } from '../src/booking/management/retirement.js';
 import { appointments } from '../src/booking/appointments/appointments.tables.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { reviews } from '../src/booking/reviews/reviews.tables.js';

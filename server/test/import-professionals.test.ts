@@ -1,20 +1,22 @@
 import { fileURLToPath } from 'node:url';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { restoreProfessional, retireProfessional } from '../src/booking/agenda/retirement.js';
-import { professionalsImporter } from '../src/booking/professionals/professionals.import.js';
+import { restoreProfessional, retireProfessional } from '../src/booking/management/retirement.js';
+import { professionalsImporter } from '../src/booking/management/professionals.import.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { readCsvText } from '../src/csv/read-csv-text.js';
 import { Database } from '../src/database/database.js';
 import {
   bookSlot,
   createAppointment,
+  createProfessional,
   createReview,
+  createSlot,
   listItems,
   startBookingScenario,
 } from './support/booking.js';
 import { importCsv } from './support/csv.js';
-import { startTestServer } from './support/test-server.js';
+import { sendQueuedMessages, setCurrentTime, startTestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
 const EXAMPLE_PATH = fileURLToPath(
@@ -71,6 +73,11 @@ describe('import-professionals', () => {
     [{ lng: '-3,49011E+01' }, { lng: -34.9011 }],
     [{ city: 'Rio Branco, AC', lat: '-9.96', lng: '-67.81' }, { timeZone: 'America/Rio_Branco' }],
     [{ time_zone: 'america/noronha' }, { timeZone: 'America/Noronha' }],
+    [{ 'Telefone do consultório': '(81) 3222-1234' }, { practicePhone: '+558132221234' }],
+    [{ 'Valor da consulta': 'R$ 1.200,00' }, { feeCents: 120_000 }],
+    [{ Convênios: 'Particular, AMIL e Sul América' }, { healthPlans: ['Amil', 'SulAmérica'] }],
+    [{ Convênios: 'Não aceita convênio' }, { healthPlans: [] }],
+    [{ 'Áreas de foco': 'Acne; Cabelos e unhas' }, { focusAreas: ['Acne', 'Cabelos e unhas'] }],
   ])('reads %o as %o', (cells, expected) => {
     expect(importRow(cells).row).toMatchObject(expected);
   });
@@ -200,5 +207,70 @@ describe('retire-professional', () => {
     expect(() => retireProfessional(new Database(':memory:'), '+5581992000009')).toThrow(
       '+5581992000009',
     );
+  });
+});
+
+describe('an import after the professional edited the biography', () => {
+  async function startEdited() {
+    const server = await startTestServer();
+    const user = createUser(server, { phone: REQUIRED_CELLS.phone });
+    importRow({ biography: 'Da planilha', fee: '200' }, server.database);
+    await user.http.patch('/me/listing').send({ biography: 'Minha', feeCents: 20_000 }).expect(200);
+    return server.database;
+  }
+
+  it.each([
+    ['lacks the column', {}, 'Minha'],
+    ['has an empty cell', { biography: '' }, 'Minha'],
+    ['repeats the earlier cell', { biography: 'Da planilha' }, 'Minha'],
+    ['has a new value', { biography: 'Corrigida' }, 'Corrigida'],
+  ])('that %s with %o stores %j', async (_title, cells, biography) => {
+    expect(importRow(cells, await startEdited()).row.biography).toBe(biography);
+  });
+
+  it('reports the cell that it did not apply', async () => {
+    const { summary } = importRow({ biography: 'Da planilha' }, await startEdited());
+
+    expect(summary.notices).toContainEqual(
+      expect.objectContaining({ code: 'own_edit_kept', column: 'biography' }),
+    );
+  });
+
+  it('clears a field that the professional saved unchanged', async () => {
+    expect(importRow({ fee: '' }, await startEdited()).row.feeCents).toBeNull();
+  });
+});
+
+describe('an import that changes the time zone', () => {
+  async function startWithAppointment(timeZone: string) {
+    setCurrentTime('2027-03-01T12:00:00Z');
+    const server = await startTestServer();
+    const [professional, patient] = [createProfessional(server), createUser(server)];
+    await bookSlot(patient, createSlot(server, professional.row, '2027-03-10T12:00:00.000Z'));
+    importRow({ phone: professional.phone, time_zone: timeZone }, server.database);
+    const messages = (await sendQueuedMessages(server)).filter(({ to }) => to === patient.phone);
+    return { professional, messages };
+  }
+
+  it('shows a slot and its appointment at the same time', async () => {
+    const { professional } = await startWithAppointment('America/Noronha');
+
+    const { body } = await professional.http.get('/me/listing/agenda?date=2027-03-10');
+
+    expect(body.entries).toMatchObject([
+      { slot: { localTime: '10:00' }, visit: { localTime: '10:00' } },
+    ]);
+  });
+
+  it('sends the patient the new local time', async () => {
+    const { messages } = await startWithAppointment('America/Noronha');
+
+    expect(messages).toMatchObject([
+      { text: expect.stringContaining('10:00 (horario local, GMT-2)') },
+    ]);
+  });
+
+  it('sends nothing when the local time stays the same', async () => {
+    expect((await startWithAppointment('America/Fortaleza')).messages).toEqual([]);
   });
 });

@@ -1,8 +1,8 @@
 import { Command, CommandRunner } from 'nest-commander';
 import { normalizePhone } from '../accounts/users/phone.js';
-import { restoreProfessional, retireProfessional } from '../booking/agenda/retirement.js';
-import type { ProfessionalImportRow } from '../booking/professionals/professional-row.schema.js';
-import { professionalsImporter } from '../booking/professionals/professionals.import.js';
+import { restoreProfessional, retireProfessional } from '../booking/management/retirement.js';
+import type { ProfessionalImportRow } from '../booking/management/professional-row.schema.js';
+import { professionalsImporter } from '../booking/management/professionals.import.js';
 import type { ProfessionalRow } from '../booking/professionals/professionals.tables.js';
 import { Database } from '../database/database.js';
 import { ImportCommand } from './import.command.js';

@@ -48,6 +48,11 @@ export type ProblemCode =
   | 'invalid_registration'
   | 'invalid_rqe'
   | 'unknown_time_zone'
+  | 'invalid_practice_phone'
+  | 'invalid_list'
+  | 'own_edit_kept'
+  | 'street_address_kept'
+  | 'time_zone_changed'
   | 'specialty_without_rqe';
 
 export interface ProblemDescription {

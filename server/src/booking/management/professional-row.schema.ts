@@ -12,7 +12,8 @@ import {
   defineChoices,
   rejectCell,
 } from '../../csv/cell-schemas.js';
-import { isPhysician, type Specialty } from './specialties.js';
+import { isPhysician, type Specialty } from '../professionals/specialties.js';
+import { practiceCellsSchema } from './practice-cells.js';
 
 /** About 165 km. It admits the largest municipalities, and rejects a missing sign or swapped columns. */
 const MAX_OFFSET_FROM_CITY_DEGREES = 1.5;
@@ -83,6 +84,7 @@ export const professionalRowSchema = z
     lng: degreesCell,
     rqe: z.string().max(20).transform(applyParser(parseRqe)).nullish(),
     time_zone: z.string().max(60).transform(applyParser(parseTimeZone)).nullish(),
+    ...practiceCellsSchema.shape,
   })
   .superRefine((row, context) => {
     for (const column of ['lat', 'lng'] as const) {
@@ -114,4 +116,10 @@ export const PROFESSIONAL_COLUMN_ALIASES: Record<keyof ProfessionalImportRow, st
   lng: ['longitude', 'lon', 'long'],
   rqe: ['registro de especialista'],
   time_zone: ['fuso horário', 'fuso'],
+  street_address: ['endereço', 'endereço do consultório', 'logradouro'],
+  practice_phone: ['telefone do consultório', 'telefone da clínica', 'telefone comercial'],
+  fee: ['valor da consulta', 'preço da consulta', 'consulta particular'],
+  health_plans: ['convênios', 'convênio', 'planos de saúde', 'planos'],
+  biography: ['biografia', 'sobre', 'apresentação'],
+  focus_areas: ['áreas de foco', 'áreas de atuação', 'foco'],
 };
