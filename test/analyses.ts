@@ -17,11 +17,16 @@ export function createConcern(overrides: Partial<Concern> = {}): Concern {
   };
 }
 
-type AnalysisOverrides = Partial<Omit<Analysis, 'severities'>> & {
+type AnalysisOverrides = Partial<Omit<Analysis, 'severities' | 'ranges'>> & {
   severities?: Partial<Analysis['severities']>;
+  ranges?: Partial<Analysis['ranges']>;
 };
 
-export function createAnalysis({ severities, ...overrides }: AnalysisOverrides = {}): Analysis {
+export function createAnalysis({
+  severities,
+  ranges,
+  ...overrides
+}: AnalysisOverrides = {}): Analysis {
   return {
     id: 'analysis-1',
     userId: TEST_SESSION.userId,
@@ -29,7 +34,9 @@ export function createAnalysis({ severities, ...overrides }: AnalysisOverrides =
     source: 'app',
     modelVersion: '1',
     skinType: 'combination',
+    skinTypeSource: 'photo',
     tone: 4,
+    toneSource: 'photo',
     texture: 72,
     oiliness: 58,
     concerns: [createConcern()],
@@ -43,7 +50,25 @@ export function createAnalysis({ severities, ...overrides }: AnalysisOverrides =
       dark_circles: 11,
       ...severities,
     },
+    otherConcerns: [],
+    ranges: {
+      acne: { low: 38, high: 54 },
+      spots: null,
+      redness: null,
+      wrinkles: null,
+      pores: null,
+      dehydration: null,
+      dark_circles: null,
+      texture: { low: 65, high: 79 },
+      oiliness: null,
+      ...ranges,
+    },
     coveredZones: [],
+    hiddenScores: [],
+    unconfirmedConcerns: [],
+    photoCount: 1,
+    refinableUntil: null,
+    mayBeMirrored: false,
     measurementNoise: {
       acne: 7,
       spots: 7,

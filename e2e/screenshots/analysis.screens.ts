@@ -65,14 +65,63 @@ test('camera flow and result', async ({ page, t }) => {
   await captureWithText(page, t('analysis.failure.errorTitle'), 'analysis-error');
   await restoreFromError();
 
-  await fakeNextResult(page, 'combination');
+  await fakeNextResult(page, 'overhead_light');
   await pressButton(page, t('common.retry'));
   await captureWithText(page, t('analysis.result.disclaimer'), 'analysis-result');
-  await page.getByRole('button', { name: t('analysis.level.moderate') }).click();
-  await captureWithText(page, t('analysis.result.mirrorNote'), 'analysis-result-concern');
-  await captureWithText(page, t('analysis.result.correctTone'), 'analysis-result-end');
+  await captureWithText(page, t('analysis.refinement.offerAction'), 'analysis-result-offer');
+  await captureWithText(page, t('analysis.result.scoresTitle'), 'analysis-result-hidden');
+  await captureWithText(page, t('analysis.method.title'), 'analysis-result-end');
   await pressButton(page, t('analysis.method.title'));
   await captureScreen(page, 'analysis-method');
+});
+
+test('skin questions', async ({ page, t }) => {
+  const user = await createUser({ hasSeenSkinQuestions: false });
+  await createAnalysis(user, 'uncertain');
+  await openApp(page, user);
+  await captureWithText(page, t('analysis.questions.prompt.title'), 'home-questions');
+  await page.getByRole('button', { name: t('analysis.questions.prompt.title') }).click();
+  const restoreApi = await failApi(page, 'error', '/me/profile');
+  for (const key of ['tone', 'afterWashing', 'midday', 'stinging']) {
+    await captureWithText(page, t(`analysis.questions.${key}.description`), `questions-${key}`);
+    await page.getByRole('radio').last().click();
+  }
+  await captureWithText(page, t('common.retry'), 'questions-error');
+  await restoreApi();
+
+  const profile = { toneOverride: 6, skinTypeOverride: 'oily' };
+  await openAnalysisFlow(page, t, await createUser({ profile, hasSeenSkinQuestions: false }));
+  await captureWithText(page, t('analysis.questions.review.keep'), 'questions-review');
+});
+
+test('refinement and confirmation', async ({ page, t }) => {
+  const user = await createUser({ profile: { toneOverride: 2 } });
+  const addPhoto = async (resultName: string) => {
+    await capturePhoto(page, t);
+    await fakeNextResult(page, resultName);
+    await pressButton(page, t('analysis.review.send'));
+  };
+  await createAnalysis(user, 'overhead_light');
+  await allowCamera(page);
+  await openApp(page, user);
+  await openLatestResult(page, t);
+  await pressButton(page, t('analysis.refinement.offerAction'));
+  await captureWithText(page, t('analysis.camera.lighting.good'), 'refinement-camera');
+  await addPhoto('uncertain');
+  await captureWithText(page, t('analysis.refinement.addAnother'), 'refinement-second');
+  await pressButton(page, t('analysis.refinement.addAnother'));
+  await addPhoto('uncertain');
+  await captureWithText(page, t('analysis.refinement.openResult'), 'refinement-third');
+
+  await createAnalysis(user, 'uncertain_acne_increased');
+  await page.addInitScript(() => localStorage.removeItem('query-cache'));
+  await openApp(page, user);
+  await captureWithText(page, t('home.latest.today'), 'home-unconfirmed');
+  await openLatestResult(page, t);
+  await captureWithText(page, t('analysis.refinement.confirmTitle'), 'analysis-result-unconfirmed');
+  await pressButton(page, t('analysis.refinement.confirmAction'));
+  await addPhoto('uncertain_acne_increased');
+  await captureWithText(page, t('analysis.refinement.openResult'), 'refinement-confirmed');
 });
 
 test('gallery, retake hints and no connection', async ({ page, t }) => {
@@ -108,8 +157,8 @@ test('camera that fails to start', async ({ page, t }) => {
 });
 
 test('result variants', async ({ page, t, locale }) => {
-  const user = await createUser({ profile: { toneOverride: 5, skinTypeOverride: 'dry' } });
-  const { id } = await createAnalysis(user);
+  const user = await createUser({ profile: { toneOverride: 6, skinTypeOverride: 'dry' } });
+  const { id } = await createAnalysis(user, 'uncertain');
   const analysis = await callApi(`GET /analysis/${id}`, {
     user,
     headers: { 'Accept-Language': String(locale) },
@@ -123,21 +172,22 @@ test('result variants', async ({ page, t, locale }) => {
   };
   // A cached history would hide the next variant.
   await page.addInitScript(() => localStorage.removeItem('query-cache'));
-  const correction = { skinType: 'dry', tone: 5 };
 
   await showVariant({
     concerns: [{ ...acne, severity: 78, level: 'high' }, pores],
+    ranges: { ...analysis.ranges, acne: { low: 69, high: 87 } },
     coveredZones: ['forehead'],
   });
-  await captureWithText(page, t('analysis.result.disclaimer'), 'analysis-result-high-corrected');
-  await captureWithText(page, t('analysis.result.coveredTitle'), 'analysis-result-covered');
+  await captureWithText(page, t('analysis.result.disclaimer'), 'analysis-result-high');
+  await captureWithText(page, t('analysis.result.hidden.coveredZones'), 'analysis-result-covered');
 
-  await showVariant({ ...correction, texture: 100, oiliness: 8, concerns: [] });
+  await showVariant({ concerns: [] });
   await captureWithText(page, t('analysis.result.clearTitle'), 'analysis-result-clear');
 
   await showVariant({
-    ...correction,
     source: 'clinic',
+    refinableUntil: null,
+    ranges: Object.fromEntries(Object.keys(analysis.ranges).map((key) => [key, null])),
     concerns: [{ ...acne, confidence: null, zones: [] }],
     severities: { ...analysis.severities, pores: null, redness: null, dark_circles: null },
   });

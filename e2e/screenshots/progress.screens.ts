@@ -10,15 +10,20 @@ import { findClinicAnalysis, selectCalendarDay } from '../support/progress';
 const THREE_DAYS_MS = 3 * 24 * 60 * 60 * 1000;
 
 /** The API cannot backdate an analysis, so a long history is served to the page directly. */
-function serveLongHistory(page: Page, template: { severities: object }, analysisCount: number) {
+function serveLongHistory(
+  page: Page,
+  template: { severities: object; ranges: object },
+  analysisCount: number,
+) {
+  const getAcne = (index: number) =>
+    Math.round(30 + index / 5 + 8 * Math.sin(index / 9) + 3 * Math.sin(index * 1.7));
   const items = Array.from({ length: analysisCount }, (_, index) => ({
     ...template,
     id: `analysis-${index}`,
     createdAt: new Date(Date.now() - index * THREE_DAYS_MS).toISOString(),
-    severities: {
-      ...template.severities,
-      acne: Math.round(30 + index / 5 + 8 * Math.sin(index / 9) + 3 * Math.sin(index * 1.7)),
-    },
+    modelVersion: index < analysisCount / 2 ? 'fake' : 'earlier',
+    severities: { ...template.severities, acne: getAcne(index) },
+    ranges: { ...template.ranges, acne: { low: getAcne(index) - 6, high: getAcne(index) + 6 } },
   }));
   return page.route(`${API_URL}/analysis?*`, (route) =>
     route.fulfill({ json: { items, nextCursor: null } }),
@@ -60,6 +65,9 @@ test('comparison', async ({ page, t }) => {
   await page.getByRole('button', { name: t('progress.compare.open') }).click();
   await captureScreen(page, 'compare');
 
+  await page.getByRole('tab', { name: t('progress.compare.side.before') }).click();
+  await captureScreen(page, 'compare-before');
+
   await page.getByText(/^\d+%$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'compare-adherence');
 
@@ -86,13 +94,15 @@ test('progress with 0, 1, 2 and 200 analyses', async ({ page, t }) => {
   };
 
   await captureProgress('progress-empty', t('progress.empty.title'));
-  const analysis = await createAnalysis(user);
+  const analysis = await createAnalysis(user, 'uncertain');
   await captureProgress('progress-1-analysis', t('progress.analysisCount', { count: 1 }));
-  await createAnalysis(user, 'acne_increased');
+  await createAnalysis(user, 'uncertain');
   await captureProgress(
     'progress-2-analyses',
     t('progress.analysisCount', { count: 2, month: '' }),
   );
+  await page.getByRole('button', { name: t('progress.compare.open') }).click();
+  await captureScreen(page, 'compare-within-noise');
   await serveLongHistory(page, analysis, 200);
   await captureProgress(
     'progress-200-analyses',

@@ -33,6 +33,19 @@ export async function capturePhoto(page: Page, t: TFunction, lighting: 'good' | 
   await pressButton(page, t('analysis.camera.shutter'));
 }
 
+/** Answers the open skin questions: tone V, and combination skin. */
+export async function answerSkinQuestions(page: Page, t: TFunction) {
+  const options = [
+    'tone.options.tone5',
+    'afterWashing.options.comfortable',
+    'midday.options.t_zone_shine',
+    'stinging.options.rarely',
+  ];
+  for (const option of options) {
+    await page.getByRole('radio', { name: t(`analysis.questions.${option}.title`) }).click();
+  }
+}
+
 export async function pickPhoto(page: Page, t: TFunction, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, t('analysis.pickFromGallery'));

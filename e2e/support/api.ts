@@ -44,6 +44,7 @@ export async function getSmsCode(phone: string): Promise<string> {
 export async function createUser({
   profile = {} as object | null,
   hasAnalysisConsent = true,
+  hasSeenSkinQuestions = true,
 } = {}): Promise<ApiUser> {
   const phone = createPhone();
   const { verificationId } = await callApi('POST /auth/signup', {
@@ -62,6 +63,8 @@ export async function createUser({
   if (profile) {
     const body = { budget: 'mid', city: 'Recife, PE', sensitivities: [], ...profile };
     await callApi('PUT /me/profile', { user, body });
+    if (hasSeenSkinQuestions)
+      await callApi('PATCH /me/profile', { user, body: { hasSeenSkinQuestions } });
   }
   if (hasAnalysisConsent) await callApi('PUT /me/analysis-consent', { user });
   return user;

@@ -53,11 +53,11 @@ afterEach(() => {
   Object.assign(globalThis, NODE_GLOBALS);
 });
 
-function renderUpload() {
+function renderUpload(fields = {}) {
   const client = createQueryClient();
   const wrapper = ({ children }) => createElement(QueryClientProvider, { client }, children);
   const { result } = renderHook(useCreateAnalysis, { wrapper });
-  return () => result.current.mutateAsync({ getJpeg: async () => JPEG_BYTES });
+  return () => result.current.mutateAsync({ getJpeg: async () => JPEG_BYTES, ...fields });
 }
 
 describe('useCreateAnalysis under expo/fetch', () => {
@@ -72,6 +72,14 @@ describe('useCreateAnalysis under expo/fetch', () => {
       `--${boundary}\r\nContent-Disposition: form-data; name="photo"; filename="photo.jpg"\r\nContent-Type: image/jpeg`,
       `${String.fromCharCode(...JPEG_BYTES)}\r\n--${boundary}--\r\n`,
     ]);
+  });
+
+  it('sends each defined field as a multipart part', async () => {
+    await act(renderUpload({ photoSource: 'gallery', refinesAnalysisId: undefined }));
+
+    const body = String.fromCharCode(...mockStartRequest.mock.calls[0]![2]);
+    expect(body).toContain('name="photoSource"\r\n\r\ngallery\r\n--');
+    expect(body).not.toContain('refinesAnalysisId');
   });
 
   it('resolves to the analysis', async () => {

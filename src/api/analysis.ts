@@ -1,5 +1,5 @@
 import { type QueryClient, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { accountQuery } from './account';
+import { accountKeys, accountQuery } from './account';
 import { appointmentKeys } from './appointments';
 import { type ApiClient, MAX_PAGE_SIZE, requestApi } from './client';
 import { hasErrorCode } from './errors';
@@ -32,11 +32,13 @@ async function fetchHistory(signal: AbortSignal): Promise<Analysis[]> {
   return analyses;
 }
 
-function uploadPhoto(api: ApiClient, jpeg: Uint8Array) {
+type PhotoFields = { photoSource?: 'camera' | 'gallery'; refinesAnalysisId?: string };
+
+function uploadPhoto(api: ApiClient, jpeg: Uint8Array, fields: PhotoFields) {
   return api.POST('/analysis', {
     // The generated type of a binary field is `string`; the serializer supplies the bytes.
     body: { photo: '' },
-    bodySerializer: () => encodeJpegForm('photo', jpeg),
+    bodySerializer: () => encodeJpegForm('photo', jpeg, fields),
     headers: { 'Content-Type': MULTIPART_CONTENT_TYPE },
   });
 }
@@ -54,10 +56,10 @@ const createDetailQuery = (id: string) =>
       requestApi((api) => api.GET('/analysis/{id}', { params: { path: { id } } }), { signal }),
   });
 
-/** The latest analysis determines the routine, the products that fit and what a booking shares. */
+/** Analyses determine the account's traits, the routine, the products that fit and what is shared. */
 function refreshDependentQueries(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: analysisKeys.history });
-  for (const queryKey of [routineKeys.all, productKeys.all, appointmentKeys.all]) {
+  for (const queryKey of [accountKeys.all, routineKeys.all, productKeys.all, appointmentKeys.all]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }
@@ -77,21 +79,27 @@ export function useAnalysis(id: string) {
   });
 }
 
-interface CreateAnalysisInput {
+interface CreateAnalysisInput extends PhotoFields {
   /** A function, so that the mutation's state never holds the photo's bytes. */
   getJpeg: () => Promise<Uint8Array>;
 }
 
+/** Creates an analysis, or refines one. */
 export function useCreateAnalysis() {
   const queryClient = useQueryClient();
   return useWrite({
-    request: async (api, { getJpeg }: CreateAnalysisInput) => uploadPhoto(api, await getJpeg()),
+    request: async (api, { getJpeg, ...fields }: CreateAnalysisInput) =>
+      uploadPhoto(api, await getJpeg(), fields),
     timeoutMs: ANALYSIS_TIMEOUT_MS,
     onSuccess: (analysis) => {
       queryClient.setQueryData(createDetailQuery(analysis.id).queryKey, analysis);
       queryClient.setQueryData(
         historyQuery.queryKey,
-        (analyses) => analyses && [analysis, ...analyses.filter(({ id }) => id !== analysis.id)],
+        (analyses) =>
+          analyses &&
+          [analysis, ...analyses.filter(({ id }) => id !== analysis.id)].sort(
+            (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
+          ),
       );
       refreshDependentQueries(queryClient);
     },

@@ -8,10 +8,20 @@ import { professionalKeys } from './professionals';
 import { routineKeys } from './routine';
 import type { Schemas } from './types';
 
-export function useSaveProfile() {
+const DEPENDENT_KEYS = [analysisKeys.all, routineKeys.all, productKeys.all, professionalKeys.all];
+
+export function useCreateProfile() {
   return useAccountWrite(
     { request: (api, body: Schemas['ProfileInput']) => api.PUT('/me/profile', { body }) },
-    [analysisKeys.all, routineKeys.all, productKeys.all, professionalKeys.all],
+    DEPENDENT_KEYS,
+  );
+}
+
+/** Changes only the fields that it receives. */
+export function useUpdateProfile() {
+  return useAccountWrite(
+    { request: (api, body: Schemas['ProfileChanges']) => api.PATCH('/me/profile', { body }) },
+    DEPENDENT_KEYS,
   );
 }
 

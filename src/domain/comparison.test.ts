@@ -56,6 +56,14 @@ describe('compareMetric', () => {
 
     expect(change).toBeUndefined();
   });
+
+  it.each([
+    ['another model version', 'acne', { modelVersion: '0' }],
+    ['a hidden texture', 'texture', { hiddenScores: [{ key: 'texture', reason: 'low_detail' }] }],
+    ['an oiliness from other sources', 'oiliness', { skinTypeSource: 'answers' }],
+  ])('does not compare with %s', (_name, key, overrides) => {
+    expect(compareMetric(createAnalysis(), createAnalysis(overrides), key)).toBeUndefined();
+  });
 });
 
 describe('compareAnalyses', () => {

@@ -42,9 +42,18 @@ export function getMetricKind(key: MetricKey): keyof typeof DIRECTION_TRENDS {
   return isConcernKey(key) ? 'concern' : key;
 }
 
-/** `null` when the metric was not measured, as wrinkles never are for a minor. */
+/** `null` when the metric was hidden or not measured, as wrinkles never are for a minor. */
 export function getMetricValue(analysis: Analysis, key: MetricKey): number | null {
-  return isConcernKey(key) ? analysis.severities[key] : analysis[key];
+  if (isConcernKey(key)) return analysis.severities[key];
+  return analysis.hiddenScores.some((score) => score.key === key) ? null : analysis[key];
+}
+
+/** The measured scores of `analysis`. */
+export function listScores(analysis: Analysis) {
+  return METRIC_KEYS.flatMap((metricKey) => {
+    const value = getMetricValue(analysis, metricKey);
+    return value === null ? [] : { metricKey, value, range: analysis.ranges[metricKey] };
+  });
 }
 
 export function getMeasuredMetricKeys(analyses: Analysis[]): MetricKey[] {
@@ -53,7 +62,10 @@ export function getMeasuredMetricKeys(analyses: Analysis[]): MetricKey[] {
   );
 }
 
-/** A change within the model's retake noise is `stable`. Undefined if either value is missing. */
+/**
+ * A change within the retake noise is `stable`. Undefined if either value is missing, or if the two
+ * come from different methods.
+ */
 export function compareMetric(
   earlier: Analysis,
   later: Analysis,
@@ -61,7 +73,9 @@ export function compareMetric(
 ): MetricChange | undefined {
   const before = getMetricValue(earlier, metricKey);
   const after = getMetricValue(later, metricKey);
-  if (before === null || after === null) return undefined;
+  if (before === null || after === null || getMethodDifference(earlier, later)) return undefined;
+  // Answers set most of the oiliness, so a value from before them is on another scale.
+  if (metricKey === 'oiliness' && earlier.skinTypeSource !== later.skinTypeSource) return undefined;
 
   const delta = after - before;
   const noise = Math.max(earlier.measurementNoise[metricKey], later.measurementNoise[metricKey]);

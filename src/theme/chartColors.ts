@@ -1,2 +1,2 @@
-/** Fills the area under a chart's line, from its highest point down to the axis. */
-export const chartAreaGradient = ['rgba(20, 124, 255, 0.24)', 'rgba(20, 124, 255, 0)'];
+/** Fills the range around a chart's line. */
+export const chartBandColor = 'rgba(20, 124, 255, 0.18)';

@@ -70,8 +70,23 @@ export const concernColors = {
   dark_circles: '#9AA3D9',
 } as const;
 
+/** Deeper shades of `concernColors`, which stay visible on a face in a light tone. */
+export const deepConcernColors = {
+  acne: '#E23A68',
+  redness: '#E03A28',
+  spots: '#8A4C9C',
+  pores: '#B06F00',
+  dehydration: '#9A6B35',
+  wrinkles: '#2F74E0',
+  dark_circles: '#5560B8',
+} as const;
+
 /** The cheeks of the drawn face. */
 export const blushColor = '#FFB59E';
 
 /** Swatches of the Fitzpatrick tones; index 0 is tone I. */
 export const skinToneColors = ['#F8E1D0', '#EFC9A8', '#DBA97F', '#B67F55', '#84532F', '#4E2F1C'];
+
+/** The lines and the shadows of a face in each of those tones. */
+export const skinLineColors = ['#9A6A55', '#8C5A3E', '#74462A', '#552F18', '#2E170A', '#B98E6E'];
+export const skinShadeColors = ['#E9C5AE', '#DDAD87', '#C48D62', '#9A653E', '#683D20', '#371F11'];

@@ -1,6 +1,12 @@
 import type { NewAnalysis, StoredConcern } from '../../src/analysis/analysis.tables.js';
-import { CONCERN_KEYS, type ConcernKey, type Zone } from '../../src/common/skin-options.js';
-import { MODEL_PARAMETERS } from '../../src/skin-model/scoring/parameters.js';
+import { mapKeys } from '../../src/common/map-keys.js';
+import {
+  CONCERN_KEYS,
+  type ConcernKey,
+  SCORE_KEYS,
+  type Zone,
+} from '../../src/common/skin-options.js';
+import { createFakeReading } from '../fake-skin-model.js';
 
 /** Each zone's intensity, relative to the concern's severity. */
 const ZONE_WEIGHTS: Record<ConcernKey, Partial<Record<Zone, number>>> = {
@@ -13,7 +19,9 @@ const ZONE_WEIGHTS: Record<ConcernKey, Partial<Record<Zone, number>>> = {
   dark_circles: { under_eye: 1 },
 };
 
-const MIN_OILY_SKIN_OILINESS = 56;
+/** Half the width of every range, and the retake noise that goes with it, in points. */
+const MARGIN = 6;
+const NOISE = 10;
 
 interface SampleReading {
   daysAgo: number;
@@ -50,19 +58,32 @@ function createConcern(key: ConcernKey, severity: number, isFromClinic: boolean)
 }
 
 export function toAnalysisColumns(reading: SampleReading): Omit<NewAnalysis, 'userId'> {
-  const isFromClinic = reading.source === 'clinic';
-  const concerns = CONCERN_KEYS.map((key, index) => {
-    const severity = reading.severities[index] ?? null;
-    return [key, severity === null ? null : createConcern(key, severity, isFromClinic)];
+  const { source = 'app', texture, oiliness } = reading;
+  const isFromClinic = source === 'clinic';
+  const concerns = mapKeys(CONCERN_KEYS, (key) => {
+    const severity = reading.severities[CONCERN_KEYS.indexOf(key)] ?? null;
+    return severity === null ? null : createConcern(key, severity, isFromClinic);
   });
+  const ranges = mapKeys(SCORE_KEYS, (key) => {
+    const score = key === 'texture' || key === 'oiliness' ? reading[key] : concerns[key]?.severity;
+    return score === undefined ? null : { low: score - MARGIN, high: score + MARGIN };
+  });
+  const traitSource = isFromClinic ? 'clinic' : 'answers';
   return {
-    source: reading.source ?? 'app',
-    modelVersion: isFromClinic ? null : MODEL_PARAMETERS.version,
-    skinType: reading.oiliness >= MIN_OILY_SKIN_OILINESS ? 'oily' : 'combination',
+    source,
+    skinType: 'oily',
+    skinTypeSource: traitSource,
     tone: 4,
-    texture: reading.texture,
-    oiliness: reading.oiliness,
-    concerns: Object.fromEntries(concerns),
+    toneSource: traitSource,
+    texture,
+    oiliness,
+    concerns,
     coveredZones: [],
+    // The scores are invented, so they must not be compared with the real model's.
+    ...(!isFromClinic && {
+      modelVersion: createFakeReading().modelVersion,
+      ranges,
+      measurementNoise: mapKeys(SCORE_KEYS, () => NOISE),
+    }),
   };
 }

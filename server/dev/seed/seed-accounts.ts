@@ -37,7 +37,16 @@ export async function seedAccounts(app: INestApplication): Promise<TestUserIds> 
     .insert(profiles)
     .values([
       { userId: userIds.newAdult, ...RECIFE, budget: 'mid', sensitivities: [] },
-      { userId: userIds.adultWithHistory, ...RECIFE, budget: 'low', sensitivities: ['fragrance'] },
+      {
+        userId: userIds.adultWithHistory,
+        ...RECIFE,
+        budget: 'low',
+        sensitivities: ['fragrance'],
+        skinAnswers: { tone: 4, afterWashing: 'oily', midday: 'full_shine', stinging: 'rarely' },
+        toneAnsweredAt: timestamp,
+        skinTypeAnsweredAt: timestamp,
+        skinQuestionsSeenAt: timestamp,
+      },
       { userId: userIds.professional, ...RECIFE, budget: 'high', sensitivities: [] },
     ])
     .run();

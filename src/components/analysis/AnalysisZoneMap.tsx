@@ -1,22 +1,22 @@
 import type { Analysis, Concern } from '@/api/analysis';
+import { getFocusConcerns } from '@/domain/concerns';
 import { FaceMap } from './FaceMap';
+import { useSkinTraits } from './useSkinTraits';
 import { getZoneHighlights } from './zoneHighlights';
 
 interface AnalysisZoneMapProps {
-  analysis: Pick<Analysis, 'concerns'>;
+  analysis: Analysis;
   width: number;
-  /** Highlights the zones of this concern only. */
-  selectedConcernKey?: Concern['key'];
+  /** The concerns to highlight, in place of the analysis's first two. */
+  concerns?: Concern[];
   isOnDark?: boolean;
-  hasContourLines?: boolean;
   /** Omit it where text beside the map already lists the concerns. */
   accessibilityLabel?: string;
 }
 
-/** The face with each concern's zones in its colour. A clinic's analysis has no zones. */
-export function AnalysisZoneMap({ analysis, selectedConcernKey, ...props }: AnalysisZoneMapProps) {
-  const concerns = analysis.concerns.filter(
-    ({ key }) => selectedConcernKey === undefined || key === selectedConcernKey,
-  );
-  return <FaceMap highlights={getZoneHighlights(concerns)} {...props} />;
+/** The face in the user's tone, with each concern's zones. A clinic's analysis has no zones. */
+export function AnalysisZoneMap({ analysis, concerns, ...props }: AnalysisZoneMapProps) {
+  const { tone } = useSkinTraits(analysis);
+  const highlights = getZoneHighlights(concerns ?? getFocusConcerns(analysis), tone);
+  return <FaceMap tone={tone} highlights={highlights} {...props} />;
 }

@@ -1,4 +1,5 @@
 import { LineFace, type LineFaceProps } from '@/components/ui/LineFace';
+import { skinLineColors, skinShadeColors, skinToneColors } from '@/theme';
 
 /** Drawn as in a mirror: the person's left cheek is on the left. */
 const ZONE_ELLIPSES = {
@@ -20,12 +21,23 @@ export interface ZoneHighlight {
   opacity: number;
 }
 
-interface FaceMapProps extends Omit<LineFaceProps, 'tints'> {
+interface FaceMapProps extends Omit<LineFaceProps, 'tints' | 'fill'> {
+  /** A Fitzpatrick class, whose colour fills the face. */
+  tone?: number;
   highlights: ZoneHighlight[];
 }
 
+function getFill(tone: number): LineFaceProps['fill'] {
+  const [color, shadeColor, lineColor] = [skinToneColors, skinShadeColors, skinLineColors].map(
+    (palette) => palette[tone - 1],
+  );
+  return color && shadeColor && lineColor ? { color, shadeColor, lineColor } : undefined;
+}
+
 /** The zone map that is shown instead of the photo. */
-export function FaceMap({ highlights, ...props }: FaceMapProps) {
+export function FaceMap({ tone, highlights, ...props }: FaceMapProps) {
   const tints = highlights.map(({ zone, ...tint }) => ({ ...tint, ellipses: ZONE_ELLIPSES[zone] }));
-  return <LineFace tints={tints} {...props} />;
+  return (
+    <LineFace tints={tints} fill={tone === undefined ? undefined : getFill(tone)} {...props} />
+  );
 }

@@ -109,7 +109,7 @@ export const analysis: Translation<typeof source> = {
     noFilter: 'Use no filter or portrait mode',
     uncoverFace: 'Move hair, hands, mask and glasses away',
   },
-  level: { mild: 'Mild', moderate: 'Moderate', high: 'Marked' },
+  level: { none: 'None', mild: 'Mild', moderate: 'Moderate', high: 'Marked' },
   zone: {
     forehead: 'forehead',
     nose: 'nose',
@@ -167,6 +167,11 @@ export const analysis: Translation<typeof source> = {
         title: 'It was only the *light*',
         message: 'This photo did not repeat the difference in {{concerns}}.',
       },
+      unconfirmed: {
+        title: 'Too soon to *tell*',
+        message:
+          'The difference in {{concerns}} is still to confirm. Until then, that score stays.',
+      },
       repeated: {
         title: 'We already *have* that photo',
         message: 'Nothing changed. Use a new photo, in another light.',
@@ -175,6 +180,7 @@ export const analysis: Translation<typeof source> = {
     previousRange: 'was {{low}} to {{high}}',
     revealed: 'was hidden before',
     addAnother: 'One more, in another light',
+    useInNewAnalysis: 'Use in a new analysis',
     openResult: 'See result',
   },
   method: {
@@ -206,7 +212,8 @@ export const analysis: Translation<typeof source> = {
     backlit: 'With the light behind you, your face is in shadow and loses its detail.',
     filtered:
       'A beauty filter or dim light erases pores and texture. Some phones turn the filter on by default.',
-    refinement_closed: 'This analysis is complete. To use another photo, start a new analysis.',
+    refinement_closed:
+      'An analysis takes up to 3 photos, within 15 minutes. This photo can start a new one.',
     consent_required: 'Allow skin analysis to continue.',
     analysis_busy: 'Many people are analysing right now. Try again in {{wait}}.',
     analysis_timeout: 'No answer came in 20 seconds. You can send the same photo again.',

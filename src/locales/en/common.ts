@@ -8,6 +8,7 @@ export const common: Translation<typeof source> = {
   cancel: 'Cancel',
   pair: '{{first}} and {{last}}',
   continue: 'Continue',
+  stepProgress: '{{number}} of {{total}}',
   save: 'Save',
   retry: 'Try again',
   loading: 'Loading',

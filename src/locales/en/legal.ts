@@ -14,15 +14,15 @@ export const legal: Translation<typeof source> = {
     sections: {
       photo: {
         title: 'Your photo',
-        body: 'Your photo goes to our server only for the analysis and is then discarded. It is never kept, there or in the app, and it is not used to train models or to recognise you. Only the result stays, as numbers.',
+        body: 'Your photo goes to our server only for the analysis and is then discarded. It is never kept, there or in the app, and it is not used to train models or to recognise you. Only each photo’s measurements and the result stay, as numbers, and whether it came from the camera or the gallery.',
       },
       data: {
         title: 'What we keep and why',
-        body: 'Your mobile number, birth date and a scrambled form of your password, to run your account and check your age. Your profile, analyses and routine, to choose products and show your progress. Appointments and reviews, so that you can book. Your device location is used only to search for professionals and is not kept.',
+        body: 'Your mobile number, birth date and a scrambled form of your password, to run your account and check your age. Your device’s language and time zone, to write your SMS messages and count your routine’s days. Your profile, your answers about skin tone and type, your analyses and your routine, to choose products and show your progress. Appointments and reviews, so that you can book. Your device location is used only to search for professionals and is not kept.',
       },
       consent: {
         title: 'Sensitive data',
-        body: "A skin analysis is sensitive data under Brazil's data protection law (LGPD). So we ask for a separate permission before your first photo, which you can withdraw in Profile. Telling us your sex, sensitivities or pregnancy is optional.",
+        body: "A skin analysis is sensitive data under Brazil's data protection law (LGPD). So we ask for a separate permission before your first photo, which you can withdraw in Profile. Telling us your sex, skin tone and type, sensitivities or pregnancy is optional.",
       },
       sharing: {
         title: 'Who else sees it',

@@ -7,7 +7,6 @@ export const profile: Translation<typeof source> = {
   saved: 'Profile updated.',
   notInformed: 'Not given',
   setup: {
-    progress: '{{number}} of {{total}}',
     skipCity: 'Continue without a city',
     finish: 'Finish',
   },
@@ -75,40 +74,8 @@ export const profile: Translation<typeof source> = {
       no: 'No',
       noHint: 'Or I prefer not to say',
     },
-    skinType: {
-      name: 'Skin type',
-      title: 'What is your *skin* type?',
-      description: 'A photo gives an estimate. If you correct it, your routine uses your choice.',
-      hints: {
-        dry: 'Feels tight and flakes easily',
-        oily: 'Shines all over the face',
-        combination: 'Shines on forehead, nose and chin',
-        normal: 'Neither shiny nor tight',
-        sensitive: 'Stings or reddens easily',
-      },
-    },
-    tone: {
-      name: 'Skin tone',
-      title: 'What is your skin *tone*?',
-      description:
-        'Light changes colour in a photo. If you correct it, your routine uses your choice.',
-      label: 'Tone {{numeral}}',
-      hints: {
-        tone1: 'Always burns, never tans',
-        tone2: 'Burns easily, tans a little',
-        tone3: 'Sometimes burns, tans slowly',
-        tone4: 'Burns a little, tans easily',
-        tone5: 'Rarely burns, tans deeply',
-        tone6: 'Almost never burns',
-      },
-    },
   },
-  estimate: {
-    use: 'Use the estimate',
-    latest: 'In your latest analysis: {{value}}',
-    pending: 'Comes from your analysis',
-    corrected: '{{value}}, corrected by you',
-  },
+  traits: { skinType: 'Skin type', tone: 'Skin tone' },
   account: {
     label: 'Your account',
     birthDate: 'Born {{date}}',

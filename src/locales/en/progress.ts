@@ -10,7 +10,7 @@ export const progress: Translation<typeof source> = {
     title: 'Your skin, *over time*',
     message: 'With each analysis, you see here how texture, oiliness and each concern change.',
   },
-  trend: { stable: 'Stable', improved: 'Improved', worsened: 'Worse', changed: 'Changed' },
+  trend: { stable: 'No clear change', improved: 'Improved', worsened: 'Worse', changed: 'Changed' },
   change: {
     improved_one: '{{count}} point better',
     improved_other: '{{count}} points better',
@@ -34,11 +34,14 @@ export const progress: Translation<typeof source> = {
       oiliness: 'Higher means more shine.',
       concern: 'Lower is better.',
     },
-    clinicLegend: 'Analysed at a clinic',
+    legend: {
+      band: 'Likely range',
+      clinic: 'At a clinic',
+      modelChange: 'New version of our reading: the two sides do not compare',
+    },
   },
   timeline: {
     title: 'History',
-    description: '{{skinType}} · Texture {{texture}}',
     clinic: 'Clinic',
     first: 'First',
     edit: 'Edit',
@@ -60,13 +63,15 @@ export const progress: Translation<typeof source> = {
     interval_one: 'Over {{count}} day',
     interval_other: 'Over {{count}} days',
     verdict: {
-      stable: 'Your skin is *stable*',
+      none: 'These don’t *compare*',
+      stable: 'No *clear* change',
       improved: 'Your skin *improved*',
       worsened: 'Your skin needs *care*',
       changed: 'Your skin *changed*',
     },
     side: { before: 'Before', after: 'After' },
-    map: 'Face map on {{date}}',
+    map: 'Face map: {{concern}}, {{side}}',
+    unmeasured: 'Not measured on this date',
     clinicMap: 'From a clinic, no zones',
     changeDate: '{{side}}: {{date}}. Change the date',
     pickerTitle: { before: 'The *earlier* date', after: 'The *later* date' },
@@ -74,17 +79,18 @@ export const progress: Translation<typeof source> = {
     chooseTime: 'Which analysis of {{date}}?',
     caveat: {
       source:
-        'One analysis is from a clinic and the other from the app. The methods differ, so part of the difference may not be your skin.',
+        'One analysis is from a clinic and the other from the app. Each measures in its own way.',
       modelVersion:
-        'These analyses used different versions of our reading. Part of the difference may not be your skin.',
+        'These analyses used different versions of our reading, each with its own scale.',
+      noise: 'The differences are within the normal variation between two photos.',
     },
     changesTitle: 'What changed',
     metricLabel: '{{metric}}: from {{before}} to {{after}}. {{description}}',
     footnote:
-      '“Stable” is a difference within the normal variation between two photos. For texture, higher is better; for concerns, lower is better.',
-    uncompared: 'Not compared, because one date has no measurement: {{metrics}}.',
+      'Only a difference beyond the normal variation between two photos counts as a change. For texture, higher is better; for concerns, lower is better.',
+    uncompared: 'Not compared, because the two dates have no equivalent measurement: {{metrics}}.',
     emptyTitle: 'One more *analysis*',
-    emptyMessage: 'With two analyses, you see them side by side.',
+    emptyMessage: 'With two analyses, you see before and after.',
   },
   adherence: {
     title: 'Routine in between',

@@ -110,7 +110,7 @@ export const analysis = {
     noFilter: 'Não use filtros nem modo retrato',
     uncoverFace: 'Afaste cabelo, mãos, máscara e óculos',
   },
-  level: { mild: 'Leve', moderate: 'Moderado', high: 'Intenso' },
+  level: { none: 'Nada', mild: 'Leve', moderate: 'Moderado', high: 'Intenso' },
   zone: {
     forehead: 'testa',
     nose: 'nariz',
@@ -168,6 +168,10 @@ export const analysis = {
         title: 'Era só a *luz*',
         message: 'Esta foto não repetiu a diferença em {{concerns}}.',
       },
+      unconfirmed: {
+        title: 'Ainda não dá para *dizer*',
+        message: 'Falta confirmar a diferença em {{concerns}}. Até lá, essa nota não muda.',
+      },
       repeated: {
         title: 'Essa foto já *estava* aqui',
         message: 'Nada mudou. Use uma foto nova, em outra luz.',
@@ -176,6 +180,7 @@ export const analysis = {
     previousRange: 'antes, de {{low}} a {{high}}',
     revealed: 'não aparecia antes',
     addAnother: 'Mais uma, em outra luz',
+    useInNewAnalysis: 'Usar em nova análise',
     openResult: 'Ver resultado',
   },
   method: {
@@ -208,7 +213,7 @@ export const analysis = {
     filtered:
       'Filtro de beleza ou pouca luz apagam os poros e a textura. Alguns celulares já vêm com o filtro ligado.',
     refinement_closed:
-      'Esta análise já foi concluída. Para usar outra foto, faça uma nova análise.',
+      'Uma análise aceita até 3 fotos, em 15 minutos. Esta foto pode abrir uma análise nova.',
     consent_required: 'Autorize a análise de pele para continuar.',
     analysis_busy: 'Muita gente está analisando agora. Tente de novo em {{wait}}.',
     analysis_timeout:

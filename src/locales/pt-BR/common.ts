@@ -5,6 +5,7 @@ export const common = {
   cancel: 'Cancelar',
   pair: '{{first}} e {{last}}',
   continue: 'Continuar',
+  stepProgress: '{{number}} de {{total}}',
   save: 'Salvar',
   retry: 'Tentar de novo',
   loading: 'Carregando',

@@ -11,15 +11,15 @@ export const legal = {
     sections: {
       photo: {
         title: 'Sua foto',
-        body: 'A foto vai ao nosso servidor só para a análise e é descartada em seguida. Ela nunca fica guardada, nem lá nem no app, e não serve para treinar modelos nem para reconhecer você. Fica apenas o resultado, em números.',
+        body: 'A foto vai ao nosso servidor só para a análise e é descartada em seguida. Ela nunca fica guardada, nem lá nem no app, e não serve para treinar modelos nem para reconhecer você. Ficam apenas as medidas de cada foto e o resultado, em números, e se ela veio da câmera ou da galeria.',
       },
       data: {
         title: 'O que guardamos e por quê',
-        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. Seu perfil, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
+        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
       },
       consent: {
         title: 'Dados sensíveis',
-        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Informar sexo, sensibilidades e gestação é opcional.',
+        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Informar sexo, tom e tipo de pele, sensibilidades e gestação é opcional.',
       },
       sharing: {
         title: 'Quem mais vê',

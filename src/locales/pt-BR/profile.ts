@@ -5,7 +5,6 @@ export const profile = {
   saved: 'Perfil atualizado.',
   notInformed: 'Não informado',
   setup: {
-    progress: '{{number}} de {{total}}',
     skipCity: 'Continuar sem cidade',
     finish: 'Concluir',
   },
@@ -73,39 +72,8 @@ export const profile = {
       no: 'Não',
       noHint: 'Ou prefiro não dizer',
     },
-    skinType: {
-      name: 'Tipo de pele',
-      title: 'Qual é o seu tipo de *pele*?',
-      description: 'A foto dá uma estimativa. Se você corrigir, sua rotina usa a sua escolha.',
-      hints: {
-        dry: 'Repuxa e descama com facilidade',
-        oily: 'Brilha no rosto todo',
-        combination: 'Brilha na testa, no nariz e no queixo',
-        normal: 'Nem brilha nem repuxa',
-        sensitive: 'Arde ou fica vermelha à toa',
-      },
-    },
-    tone: {
-      name: 'Tom de pele',
-      title: 'Qual é o seu *tom* de pele?',
-      description: 'A luz muda a cor na foto. Se você corrigir, sua rotina usa a sua escolha.',
-      label: 'Tom {{numeral}}',
-      hints: {
-        tone1: 'Sempre queima, nunca bronzeia',
-        tone2: 'Queima fácil, bronzeia pouco',
-        tone3: 'Às vezes queima e bronzeia',
-        tone4: 'Queima pouco, bronzeia fácil',
-        tone5: 'Raramente queima, bronzeia muito',
-        tone6: 'Quase nunca queima',
-      },
-    },
   },
-  estimate: {
-    use: 'Usar a estimativa',
-    latest: 'Na última análise: {{value}}',
-    pending: 'Vem da sua análise',
-    corrected: '{{value}}, corrigido por você',
-  },
+  traits: { skinType: 'Tipo de pele', tone: 'Tom de pele' },
   account: {
     label: 'Sua conta',
     birthDate: 'Nascimento: {{date}}',

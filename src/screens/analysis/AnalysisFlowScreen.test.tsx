@@ -43,14 +43,14 @@ jest.mock('@react-navigation/native', () => ({
 
 const NO_CONSENT = { 'GET /me': createAccount({ analysisConsentAt: null }) };
 
-function openFlow(routes: FakeRoutes = {}) {
+function openFlow(routes: FakeRoutes = {}, params?: object) {
   const requests = fakeApi({
     'GET /me': createAccount(),
     'POST /analysis': createAnalysis(),
     ...routes,
   });
   const adapters = { photoFiles: createFakePhotoFiles(fakeDevice.cacheFiles) };
-  return { requests, ...renderScreen(AnalysisFlowScreen, { adapters }) };
+  return { requests, ...renderScreen(AnalysisFlowScreen, { adapters, params }) };
 }
 
 async function takePhoto(routes?: FakeRoutes) {
@@ -97,7 +97,7 @@ describe('consent and permission', () => {
     fireEvent.press(await screen.findByRole('checkbox', { checked: false }));
     await findAndPressButton('Continuar');
 
-    expect(await screen.findByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Tirar foto' })).toBeOnTheScreen();
   });
 
   it('links to the settings when the camera is denied', async () => {
@@ -118,12 +118,12 @@ describe('consent and permission', () => {
     fakeDevice.permission = 'granted';
     await setAppState('active');
 
-    expect(await screen.findByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Tirar foto' })).toBeOnTheScreen();
   });
 
   it('shows the offline state without a connection', async () => {
     openFlow();
-    await screen.findByText('Encaixe o rosto no contorno');
+    await screen.findByRole('button', { name: 'Tirar foto' });
 
     act(() => onlineManager.setOnline(false));
 
@@ -159,7 +159,7 @@ describe('camera', () => {
     mockIsFocused = false;
     openFlow();
 
-    await screen.findByText('Encaixe o rosto no contorno');
+    await screen.findByRole('button', { name: 'Tirar foto' });
 
     expect(fakeDevice.openCamera).toBeUndefined();
   });
@@ -172,6 +172,88 @@ describe('camera', () => {
 
     expect(screen.getByText('A câmera não abriu')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Escolher da galeria' })).toBeOnTheScreen();
+  });
+});
+
+describe('skin questions', () => {
+  const QUESTIONS_DUE = { 'GET /me': createAccount({ areSkinQuestionsDue: true }) };
+
+  it('follow the consent', async () => {
+    openFlow({
+      'GET /me': createAccount({ analysisConsentAt: null, areSkinQuestionsDue: true }),
+      'PUT /me/analysis-consent': QUESTIONS_DUE['GET /me'],
+    });
+
+    fireEvent.press(await screen.findByRole('checkbox'));
+    await findAndPressButton('Continuar');
+
+    expect(await screen.findByText('Qual é o seu tom de pele?')).toBeOnTheScreen();
+  });
+
+  it('lead to the camera when skipped', async () => {
+    openFlow({ ...QUESTIONS_DUE, 'PATCH /me/profile': createAccount() });
+
+    await findAndPressButton('Pular as perguntas');
+
+    expect(await screen.findByRole('button', { name: 'Tirar foto' })).toBeOnTheScreen();
+  });
+
+  it('stay open when the connection drops', async () => {
+    openFlow(QUESTIONS_DUE);
+    await screen.findByText('Qual é o seu tom de pele?');
+
+    act(() => onlineManager.setOnline(false));
+
+    expect(screen.getByText('Qual é o seu tom de pele?')).toBeOnTheScreen();
+  });
+});
+
+describe('refinement', () => {
+  const refinableUntil = '2027-01-10T13:10:00.000Z';
+  const refined = createAnalysis({
+    photoCount: 2,
+    refinableUntil,
+    ranges: { acne: { low: 41, high: 51 } },
+  });
+
+  async function sendRefiningPhoto(response: FakeRoutes[string]) {
+    const flow = openFlow(
+      {
+        'GET /analysis/analysis-1': createAnalysis({ refinableUntil }),
+        'POST /analysis': response,
+      },
+      { refinesAnalysisId: 'analysis-1' },
+    );
+    await screen.findByText('Foto 2 de 3');
+    await findAndPressButton('Tirar foto');
+    await findAndPressButton('Analisar');
+    return flow;
+  }
+
+  it('shows the earlier range beside the new one', async () => {
+    await sendRefiningPhoto(refined);
+
+    expect(await screen.findByLabelText(/entre 41 e 51, antes, de 38 a 54/)).toBeOnTheScreen();
+  });
+
+  it('offers a third photo', async () => {
+    await sendRefiningPhoto(refined);
+
+    await findAndPressButton('Mais uma, em outra luz');
+
+    expect(await screen.findByText('Foto 3 de 3')).toBeOnTheScreen();
+  });
+
+  it('uses the photo in a new analysis after refinement_closed', async () => {
+    const handleRequest = jest
+      .fn()
+      .mockReturnValueOnce(createErrorResponse(409, 'refinement_closed'))
+      .mockReturnValueOnce(createAnalysis({ id: 'new-id' }));
+    const { navigations } = await sendRefiningPhoto(handleRequest);
+
+    await findAndPressButton('Usar em nova análise');
+
+    await waitFor(() => expect(navigations).toMatchObject([{ params: { analysisId: 'new-id' } }]));
   });
 });
 
@@ -328,6 +410,6 @@ describe('Android back button', () => {
 
     act(() => void addListener.mock.lastCall?.[1]({} as never));
 
-    expect(screen.getByText('Encaixe o rosto no contorno')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Tirar foto' })).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis, createConcern } from '@test/analyses';
@@ -14,9 +14,7 @@ import type { Analysis } from '@/api/analysis';
 import { colors } from '@/theme';
 import { AnalysisResultScreen } from './AnalysisResultScreen';
 
-jest.mock('@/components/analysis/result/useCountUp', () => ({
-  useCountUp: (target: number) => target,
-}));
+const IN_TEN_MINUTES = '2027-01-10T13:10:00.000Z';
 
 async function renderResult(analysis: Analysis, routes: FakeRoutes = {}) {
   fakeApi({
@@ -26,7 +24,7 @@ async function renderResult(analysis: Analysis, routes: FakeRoutes = {}) {
     ...routes,
   });
   const result = renderScreen(AnalysisResultScreen, { params: { analysisId: analysis.id } });
-  await screen.findByText('72');
+  await screen.findByText(/Não substitui/);
   await waitFor(() => expect(result.queryClient.isFetching()).toBe(0));
   return result;
 }
@@ -34,34 +32,89 @@ async function renderResult(analysis: Analysis, routes: FakeRoutes = {}) {
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 describe('AnalysisResultScreen', () => {
-  it('shows the skin type, tone and texture', async () => {
-    await renderResult(createAnalysis({ skinType: 'combination', tone: 4, texture: 72 }));
+  it('leads with the two most intense concerns', async () => {
+    const concerns = ['spots', 'pores', 'redness'].map((key) => createConcern({ key }));
 
-    expect(screen.getByRole('heading', { name: 'Pele mista' })).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tom IV')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Textura: 72 de 100')).toBeOnTheScreen();
+    await renderResult(createAnalysis({ concerns }));
+
+    expect(screen.getByRole('heading', { name: 'Seu foco são as manchas' })).toBeOnTheScreen();
+    expect(screen.getByText('Em seguida, poros aparentes.')).toBeOnTheScreen();
   });
 
-  it('shows the level, zones, advice and confidence of a concern as text', async () => {
+  it("shows the account's current type and tone with their sources", async () => {
+    const skin = { skinType: 'dry', skinTypeSource: 'answers', tone: 5, toneSource: 'clinic' };
+
+    await renderResult(createAnalysis({ skinType: 'oily' }), {
+      'GET /me': createAccount({ skin }),
+    });
+
+    expect(await screen.findByLabelText('Pele seca. Suas respostas. Alterar')).toBeOnTheScreen();
+    expect(getButton('Tom V. Pela clínica. Alterar')).toBeOnTheScreen();
+  });
+
+  it('shows the texture with its range', async () => {
+    await renderResult(createAnalysis({ texture: 72, ranges: { texture: { low: 65, high: 79 } } }));
+
+    expect(screen.getByLabelText('Textura: 72, entre 65 e 79')).toBeOnTheScreen();
+  });
+
+  it.each([
+    'Moderado · 46',
+    'entre 38 e 54',
+    'Mais nas bochechas e no queixo',
+    'Limpe com suavidade e não esprema.',
+  ])('shows "%s" for a concern', async (text) => {
+    await renderResult(createAnalysis());
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('names no side for a photo that may be mirrored', async () => {
+    await renderResult(createAnalysis({ mayBeMirrored: true, coveredZones: ['left_cheek'] }));
+
+    expect(screen.getByText('Uma bochecha')).toBeOnTheScreen();
+  });
+
+  it('shows what the light hid in place of its score', async () => {
     await renderResult(
-      createAnalysis({ concerns: [createConcern({ advice: 'Não esprema.', confidence: 'low' })] }),
+      createAnalysis({ hiddenScores: [{ key: 'texture', reason: 'side_light' }] }),
     );
 
-    expect(getButton(/Cravos e espinhas/)).toHaveTextContent(
-      /Moderado · 46.*Bochechas e queixo\. Não esprema\..*Estimativa aproximada/,
-    );
+    expect(screen.getByText(/A luz de lado/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Textura:/)).toBeNull();
   });
 
-  it('shows the zone map of the selected concern', async () => {
-    const spots = createConcern({ key: 'spots', zones: [{ zone: 'left_cheek', intensity: 40 }] });
-    await renderResult(createAnalysis({ concerns: [createConcern(), spots] }));
+  it('opens the camera to refine a recent analysis', async () => {
+    const { navigations } = await renderResult(createAnalysis({ refinableUntil: IN_TEN_MINUTES }));
 
-    fireEvent.press(getButton(/Manchas aparentes/));
+    fireEvent.press(getButton('Melhorar a precisão'));
 
-    expect(
-      screen.getByRole('img', { name: /Manchas aparentes: bochecha esquerda/ }),
-    ).toBeOnTheScreen();
+    expect(navigations).toEqual([
+      { name: 'AnalysisFlow', params: { refinesAnalysisId: 'analysis-1' } },
+    ]);
   });
+
+  it('offers no refinement after the deadline', async () => {
+    await renderResult(createAnalysis({ refinableUntil: '2027-01-10T12:15:00.000Z' }));
+
+    expect(screen.queryByText('Melhorar a precisão')).toBeNull();
+  });
+
+  it.each([
+    [IN_TEN_MINUTES, { refinesAnalysisId: 'analysis-1' }],
+    [null, undefined],
+  ])(
+    'with refinableUntil %s asks for a confirming photo with %j',
+    async (refinableUntil, params) => {
+      const { navigations } = await renderResult(
+        createAnalysis({ refinableUntil, unconfirmedConcerns: ['acne'] }),
+      );
+
+      fireEvent.press(getButton('Confirmar com outra foto'));
+
+      expect(navigations).toEqual([{ name: 'AnalysisFlow', params }]);
+    },
+  );
 
   it('shows the empty state when there is no concern', async () => {
     await renderResult(createAnalysis({ concerns: [] }));
@@ -88,7 +141,7 @@ describe('AnalysisResultScreen', () => {
   it('lists the covered zones', async () => {
     await renderResult(createAnalysis({ coveredZones: ['forehead', 'chin'] }));
 
-    expect(screen.getByText('Ficaram fora da análise: testa e queixo.')).toBeOnTheScreen();
+    expect(screen.getByText('Testa e queixo')).toBeOnTheScreen();
   });
 
   it('lists the concerns that a clinic did not measure', async () => {
@@ -96,19 +149,7 @@ describe('AnalysisResultScreen', () => {
       createAnalysis({ source: 'clinic', severities: { wrinkles: null, pores: null } }),
     );
 
-    expect(await screen.findByText('Linhas de expressão e poros aparentes.')).toBeOnTheScreen();
-  });
-
-  it('offers no zone map for the concern of a clinic', async () => {
-    await renderResult(
-      createAnalysis({
-        source: 'clinic',
-        concerns: [createConcern({ zones: [], confidence: null })],
-      }),
-    );
-
-    expect(screen.getByText('Cravos e espinhas')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Cravos e espinhas/ })).toBeNull();
+    expect(await screen.findByText('Linhas de expressão e poros aparentes')).toBeOnTheScreen();
   });
 
   it('omits wrinkles for a minor', async () => {
@@ -119,16 +160,13 @@ describe('AnalysisResultScreen', () => {
     expect(screen.queryByText(/linhas de expressão/i)).toBeNull();
   });
 
-  it('shows the tone and skin type overrides', async () => {
-    const profile = {
-      ...createAccount().profile!,
-      toneOverride: 5,
-      skinTypeOverride: 'dry' as const,
-    };
+  it('keeps the type and tone of an earlier analysis that differ from the current ones', async () => {
+    const analysis = createAnalysis({ createdAt: '2027-01-01T12:00:00.000Z', tone: 2 });
+    const history = createPage([createAnalysis({ id: 'analysis-2' }), analysis]);
 
-    await renderResult(createAnalysis(), { 'GET /me': createAccount({ profile }) });
+    await renderResult(analysis, { 'GET /analysis': history });
 
-    expect(await screen.findByText(/Você corrigiu para pele seca e tom V\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/ficou registrado: pele mista, tom II/)).toBeOnTheScreen();
   });
 
   it('shows a notice when a newer analysis exists', async () => {
@@ -177,7 +215,10 @@ describe('AnalysisResultScreen', () => {
   });
 
   it('offers a retry when the result cannot be loaded', async () => {
-    fakeApi({ 'GET /analysis/analysis-1': createErrorResponse(500, 'internal_error') });
+    fakeApi({
+      'GET /analysis': createPage([]),
+      'GET /analysis/analysis-1': createErrorResponse(500, 'internal_error'),
+    });
 
     renderScreen(AnalysisResultScreen, { params: { analysisId: 'analysis-1' } });
 

@@ -1,18 +1,21 @@
-import { useAnalysis } from '@/api/analysis';
-import { hasHighSeverity } from '@/components/analysis/result/ConcernList';
+import { useAnalysis, useAnalysisHistory } from '@/api/analysis';
+import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 import { ResultLayout } from '@/components/analysis/result/ResultLayout';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { hasHighSeverity } from '@/domain/concerns';
 import type { RootScreenProps } from '@/navigation/types';
+import { MethodLink } from './result/MethodLink';
+import { OlderAnalysisNotice } from './result/OlderAnalysisNotice';
+import { ConfirmationCard, RefinementCard } from './result/RefinementCard';
 import { ResultActions } from './result/ResultActions';
-import { ResultLinks } from './result/ResultLinks';
-import { CoverageNotices, RoutineBasisNotices } from './result/ResultNotices';
 
 export function AnalysisResultScreen({ route, navigation }: RootScreenProps<'AnalysisResult'>) {
   const { data: analysis, error, refetch } = useAnalysis(route.params.analysisId);
+  const history = useAnalysisHistory().data ?? [];
 
   if (!analysis) {
     return (
@@ -31,21 +34,23 @@ export function AnalysisResultScreen({ route, navigation }: RootScreenProps<'Ana
     );
   }
 
+  const isOlder = history[0] !== undefined && history[0].createdAt > analysis.createdAt;
+  const needsConfirmation = !isOlder && analysis.unconfirmedConcerns.length > 0;
+
   return (
     <ResultLayout
       analysis={analysis}
-      beforeConcerns={
+      dateText={formatAnalysisDate(analysis, history, 'shortDay')}
+      beforeFocus={
         <>
           <OfflineBanner />
-          <RoutineBasisNotices analysis={analysis} />
+          {isOlder && <OlderAnalysisNotice analysis={analysis} />}
+          {needsConfirmation && <ConfirmationCard analysis={analysis} />}
         </>
       }
-      afterConcerns={
-        <>
-          <CoverageNotices analysis={analysis} />
-          <ResultLinks source={analysis.source} />
-        </>
-      }
+      afterFocus={!isOlder && !needsConfirmation && <RefinementCard analysis={analysis} />}
+      afterScores={analysis.source === 'app' && <MethodLink />}
+      onChangeTrait={(traitKey) => navigation.navigate('SkinQuestions', { traitKey })}
       actions={
         <ResultActions
           isProfessionalPrimary={hasHighSeverity(analysis)}

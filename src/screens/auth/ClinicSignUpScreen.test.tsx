@@ -13,6 +13,7 @@ const CODE_LABEL = 'Código de 8 caracteres';
 
 async function signUp(analysis: Analysis | null) {
   fakeApi({
+    'GET /me': createAccount(),
     'POST /auth/clinic-code/check': { phoneSuffix: '5678' },
     'POST /auth/clinic-code': { token: TEST_SESSION.token, user: createAccount(), analysis },
   });

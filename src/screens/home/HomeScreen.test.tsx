@@ -52,7 +52,7 @@ describe('latest analysis', () => {
   it.each([
     [{ severities: { acne: 30 } }, 'Cravos e espinhas: melhorou 16 pontos'],
     [{ texture: 50, severities: { acne: 30 } }, 'Textura: piorou 22 pontos'],
-    [{ severities: { acne: 41 } }, 'Estável desde a análise anterior'],
+    [{ severities: { acne: 41 } }, 'Sem mudança clara desde a anterior'],
   ])('shows its largest change for %j', async (scores, expectedText) => {
     renderHome([createAnalysisOn(9, scores), createAnalysisOn(1)]);
 
@@ -65,13 +65,29 @@ describe('latest analysis', () => {
     expect(await screen.findByText('Em foco: cravos e espinhas')).toBeOnTheScreen();
   });
 
-  it("shows the user's correction of the skin type", async () => {
-    const account = createAccount();
-    const profile = { ...account.profile, skinTypeOverride: 'dry' };
+  it('shows the current skin type and tone with their sources', async () => {
+    const skin = { skinType: 'dry', skinTypeSource: 'answers', tone: 2, toneSource: 'photo' };
 
-    renderHome([createAnalysisOn(9, { skinType: 'oily' })], { 'GET /me': { ...account, profile } });
+    renderHome([createAnalysisOn(9, { skinType: 'oily' })], { 'GET /me': createAccount({ skin }) });
 
     expect(await screen.findByText('Pele seca')).toBeOnTheScreen();
+    expect(screen.getByText('Tipo: suas respostas. Tom II: palpite da foto.')).toBeOnTheScreen();
+  });
+
+  it('offers the skin questions while they are due and a trait is a guess', async () => {
+    const { navigations } = renderHome([createAnalysisOn(9)], {
+      'GET /me': createAccount({ areSkinQuestionsDue: true }),
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: /Confirme seu tipo/ }));
+
+    expect(navigations).toEqual([{ name: 'SkinQuestions' }]);
+  });
+
+  it('shows a change that awaits confirmation', async () => {
+    renderHome([createAnalysisOn(9, { unconfirmedConcerns: ['acne'] }), createAnalysisOn(1)]);
+
+    expect(await screen.findByText('A confirmar: cravos e espinhas')).toBeOnTheScreen();
   });
 
   it('stays visible when the routine fails to load', async () => {

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
@@ -6,6 +8,7 @@ import { useRoutine } from '@/api/routine';
 import { adherenceQuery } from '@/api/stepLogs';
 import { NextAppointmentCard } from '@/components/booking/NextAppointmentCard';
 import { RoutineUpdateBanner } from '@/components/routine/RoutineUpdateBanner';
+import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Headers';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -38,6 +41,7 @@ function getPartOfDay(now: Date) {
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useCurrentMinute();
   const queryClient = useQueryClient();
   const historyQuery = useAnalysisHistory();
@@ -64,7 +68,14 @@ export function HomeScreen() {
             <OfflineBanner />
             {history[0] ? (
               <>
-                <LatestAnalysisCard analysis={history[0]} history={history} now={now} />
+                <LatestAnalysisCard analysis={history[0]} history={history} now={now}>
+                  <Button
+                    variant="light"
+                    icon={ScanSmileyIcon}
+                    label={t('home.analyseAgain')}
+                    onPress={() => navigation.navigate('AnalysisFlow')}
+                  />
+                </LatestAnalysisCard>
                 {routineQuery.data && <RoutineUpdateBanner routine={routineQuery.data} />}
                 <InlineQueryView query={routineQuery} skeletonHeight={CHECKLIST_HEIGHT}>
                   {(routine) =>

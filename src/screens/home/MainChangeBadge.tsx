@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Analysis } from '@/api/analysis';
 import {
   describeChange,
+  formatMetricList,
   getChangeIcon,
   getMetricLabel,
 } from '@/components/analysis/metricPresentation';
@@ -21,6 +22,10 @@ export function MainChangeBadge({
   const { t } = useTranslation();
   const change = compareWithPrevious(analysis, history)?.[0];
 
+  if (analysis.unconfirmedConcerns.length > 0) {
+    const concerns = formatMetricList(t, analysis.unconfirmedConcerns);
+    return <Badge tone="onDarkWarning" label={t('home.latest.unconfirmed', { concerns })} />;
+  }
   if (!change) {
     const concern = analysis.concerns[0];
     const label = concern

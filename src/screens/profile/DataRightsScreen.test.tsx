@@ -10,17 +10,18 @@ function startExport(response: object = DATA_EXPORT) {
   fakeApi({ 'GET /me/export': response });
   const { adapters } = renderScreen(DataRightsScreen);
   fireEvent.press(screen.getByRole('button', { name: 'Exportar meus dados' }));
-  return adapters.fileSharing.shareJsonFile;
+  return adapters.fileSharing.shareFile;
 }
 
 describe('DataRightsScreen', () => {
   it('shares the export as a dated JSON file', async () => {
-    const shareJsonFile = startExport();
+    const shareFile = startExport();
 
     await waitFor(() =>
-      expect(shareJsonFile).toHaveBeenCalledWith(
+      expect(shareFile).toHaveBeenCalledWith(
         expect.stringMatching(/^vico-\d{4}-\d\d-\d\d\.json$/),
         JSON.stringify(DATA_EXPORT, null, 2),
+        'application/json',
       ),
     );
   });

@@ -19,7 +19,7 @@ export function DataRightsScreen({ navigation }: RootScreenProps<'DataRights'>) 
   const exportData = useAction(async () => {
     const content = JSON.stringify(await fetchDataExport(), null, 2);
     await fileSharing
-      .shareJsonFile(`vico-${toIsoDate(new Date())}.json`, content)
+      .shareFile(`vico-${toIsoDate(new Date())}.json`, content, 'application/json')
       .catch(() => showToast(t('shareFailed')));
   });
 

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { BackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
+import { getProfileChanges } from './getProfileChanges';
 import { Question, type QuestionKey } from './questions/Question';
 import type { ProfileAnswers } from './questions/types';
 
@@ -12,7 +15,7 @@ interface EditProfileFormProps {
   savedAnswers: ProfileAnswers;
   isSaving: boolean;
   error: unknown;
-  onSubmit: (answers: ProfileAnswers) => void;
+  onSubmit: (changes: Schemas['ProfileChanges']) => void;
 }
 
 export function EditProfileForm({
@@ -23,11 +26,8 @@ export function EditProfileForm({
   onSubmit,
 }: EditProfileFormProps) {
   const { t } = useTranslation();
-  // A save replaces the whole profile, so unedited fields take the values of a refetched account.
-  const { control, handleSubmit } = useForm({
-    values: savedAnswers,
-    resetOptions: { keepDirtyValues: true },
-  });
+  const [shownAnswers] = useState(savedAnswers);
+  const { control, handleSubmit } = useForm({ defaultValues: shownAnswers });
   const city = useWatch({ control, name: 'city' });
   const isRemovingCity = questionKey === 'city' && city === null;
 
@@ -44,7 +44,9 @@ export function EditProfileForm({
             variant={isRemovingCity ? 'secondary' : 'primary'}
             label={t(isRemovingCity ? 'profile.questions.city.saveWithoutCity' : 'common.save')}
             isLoading={isSaving}
-            onPress={handleSubmit((answers) => onSubmit(answers))}
+            onPress={handleSubmit((answers) =>
+              onSubmit(getProfileChanges(questionKey, shownAnswers, answers)),
+            )}
           />
         </>
       }

@@ -1,15 +1,14 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
-import { createPage, failToConnect, fakeApi } from '@test/fakeApi';
+import { failToConnect, fakeApi } from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
 import { EditProfileScreen } from './EditProfileScreen';
 
 async function saveChoice(questionKey: string, name: RegExp, response: object = createAccount()) {
   const requests = fakeApi({
     'GET /me': createAccount(),
-    'GET /analysis': createPage([]),
-    'PUT /me/profile': response,
+    'PATCH /me/profile': response,
   });
   const { navigations } = renderScreen(EditProfileScreen, { params: { questionKey } });
   fireEvent.press(await screen.findByRole('radio', { name }));
@@ -23,14 +22,12 @@ describe('EditProfileScreen', () => {
     ['climate', /Seco/, { climate: 'dry' }],
     ['sex', /Outro/, { sex: 'other' }],
     ['pregnancy', /^Sim/, { isPregnantOrBreastfeeding: true }],
-    ['skinType', /Sensível/, { skinTypeOverride: 'sensitive' }],
-    ['tone', /Tom VI/, { toneOverride: 6 }],
-  ])('changes only the %s answer', async (questionKey, name, change) => {
+  ])('sends only the %s answer', async (questionKey, name, change) => {
     const { requests, navigations } = await saveChoice(questionKey, name);
 
     await waitFor(() => expect(navigations).toEqual(['GO_BACK']));
-    const { body } = requests.find(({ route }) => route === 'PUT /me/profile') ?? {};
-    expect(body).toEqual({ ...createAccount().profile, ...change });
+    const { body } = requests.find(({ route }) => route === 'PATCH /me/profile') ?? {};
+    expect(body).toEqual(change);
   });
 
   it('keeps the choice when the save fails', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
-import { useSaveProfile } from '@/api/profile';
+import { useUpdateProfile } from '@/api/profile';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 import { EditProfileForm } from './EditProfileForm';
@@ -8,7 +8,7 @@ import { EditProfileForm } from './EditProfileForm';
 export function EditProfileScreen({ navigation, route }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const profile = useAccount().data?.profile;
-  const saveProfile = useSaveProfile();
+  const updateProfile = useUpdateProfile();
   if (!profile) return null;
 
   const handleSaved = () => {
@@ -20,9 +20,9 @@ export function EditProfileScreen({ navigation, route }: RootScreenProps<'EditPr
     <EditProfileForm
       questionKey={route.params.questionKey}
       savedAnswers={profile}
-      isSaving={saveProfile.isPending}
-      error={saveProfile.error}
-      onSubmit={(answers) => saveProfile.mutate(answers, { onSuccess: handleSaved })}
+      isSaving={updateProfile.isPending}
+      error={updateProfile.error}
+      onSubmit={(changes) => updateProfile.mutate(changes, { onSuccess: handleSaved })}
     />
   );
 }

@@ -9,11 +9,11 @@ import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useTranslation } from 'react-i18next';
-import type { Profile } from '@/api/account';
+import type { Account, Profile } from '@/api/account';
 import { ListRow } from '@/components/ui/List';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { formatTone } from '@/formatting/numbers';
 import type { QuestionKey } from './questions/Question';
-import { formatToneLabel, useSkinEstimates } from './useSkinEstimates';
 
 function AnswerRow({
   questionKey,
@@ -36,17 +36,36 @@ function AnswerRow({
   );
 }
 
-export function SkinAnswers({ profile, isAdult }: { profile: Profile; isAdult: boolean }) {
+function TraitRow({ traitKey, skin }: { traitKey: 'skinType' | 'tone'; skin: Account['skin'] }) {
   const { t } = useTranslation();
-  const estimates = useSkinEstimates();
-  const describeCorrection = (value: string) => t('profile.estimate.corrected', { value });
+  const navigation = useNavigation();
+  const source = skin[`${traitKey}Source`];
+  const value =
+    traitKey === 'tone'
+      ? skin.tone && t('analysis.traits.tone', { tone: formatTone(skin.tone) })
+      : skin.skinType && t(`terms.skinType.${skin.skinType}`);
+  return (
+    <ListRow
+      icon={traitKey === 'tone' ? PaletteIcon : DropIcon}
+      title={t(`profile.traits.${traitKey}`)}
+      description={
+        source
+          ? `${value} · ${t(`analysis.traits.source.${source}`)}`
+          : t('analysis.traits.unanswered')
+      }
+      onPress={() => navigation.navigate('SkinQuestions', { traitKey })}
+    />
+  );
+}
 
-  const skinType = profile.skinTypeOverride
-    ? describeCorrection(t(`terms.skinType.${profile.skinTypeOverride}`))
-    : estimates.skinType;
-  const tone = profile.toneOverride
-    ? describeCorrection(formatToneLabel(t, profile.toneOverride))
-    : estimates.tone;
+interface SkinAnswersProps {
+  profile: Profile;
+  skin: Account['skin'];
+  isAdult: boolean;
+}
+
+export function SkinAnswers({ profile, skin, isAdult }: SkinAnswersProps) {
+  const { t } = useTranslation();
   const sensitivities =
     profile.sensitivities.map((key) => t(`terms.sensitivity.${key}`)).join(', ') ||
     t('profile.questions.sensitivities.none');
@@ -56,8 +75,8 @@ export function SkinAnswers({ profile, isAdult }: { profile: Profile; isAdult: b
 
   return (
     <SettingsGroup title={t('profile.sections.skin')}>
-      <AnswerRow questionKey="skinType" icon={DropIcon} answer={skinType} />
-      <AnswerRow questionKey="tone" icon={PaletteIcon} answer={tone} />
+      <TraitRow traitKey="skinType" skin={skin} />
+      <TraitRow traitKey="tone" skin={skin} />
       <AnswerRow questionKey="sensitivities" icon={ProhibitIcon} answer={sensitivities} />
       {isAdult && <AnswerRow questionKey="pregnancy" icon={BabyIcon} answer={pregnancy} />}
     </SettingsGroup>

@@ -71,7 +71,11 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
           />
         </ListCard>
       )}
-      <SkinAnswers profile={account.profile} isAdult={account.age >= ADULT_AGE} />
+      <SkinAnswers
+        profile={account.profile}
+        skin={account.skin}
+        isAdult={account.age >= ADULT_AGE}
+      />
       <PersonalAnswers profile={account.profile} />
       <SettingsGroup title={t('profile.sections.care')}>
         {renderLink('MyAppointments')}

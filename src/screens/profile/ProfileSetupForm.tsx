@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { BackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
+import { StepProgress } from '@/components/ui/StepProgress';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { Question, type QuestionKey } from './questions/Question';
 import type { ProfileAnswers } from './questions/types';
-import { SetupProgress } from './SetupProgress';
 
 const COMMON_STEPS: QuestionKey[] = ['budget', 'city', 'sex', 'sensitivities'];
 
@@ -19,8 +19,6 @@ const DEFAULT_ANSWERS: Omit<ProfileAnswers, 'budget'> = {
   sex: null,
   sensitivities: [],
   isPregnantOrBreastfeeding: false,
-  toneOverride: null,
-  skinTypeOverride: null,
 };
 
 interface ProfileSetupFormProps {
@@ -56,6 +54,7 @@ export function ProfileSetupForm({
   const submitAnswers = handleSubmit((answers) =>
     onSubmit({
       ...answers,
+      climate: answers.city === null ? DEFAULT_ANSWERS.climate : answers.climate,
       isPregnantOrBreastfeeding: hasPregnancyStep && answers.isPregnantOrBreastfeeding,
     }),
   );
@@ -67,7 +66,7 @@ export function ProfileSetupForm({
       hasSuggestions={step === 'city'}
       header={
         <BackHeader onBack={openPreviousStep ?? onExit}>
-          <SetupProgress number={stepIndex + 1} total={steps.length} />
+          <StepProgress number={stepIndex + 1} total={steps.length} />
         </BackHeader>
       }
       footer={

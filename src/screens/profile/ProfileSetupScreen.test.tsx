@@ -84,6 +84,19 @@ describe('ProfileSetupScreen', () => {
     );
   });
 
+  it('drops the climate of a city that the user removes', async () => {
+    const getSavedProfile = renderSetup({ age: 17 });
+    await openCityStep();
+    await findAndPressButton('Curitiba, PR');
+    await findAndPressButton('Trocar');
+    await findAndPressButton('Continuar sem cidade');
+    await findAndPressButton('Continuar');
+
+    await findAndPressButton('Concluir');
+
+    await waitFor(() => expect(getSavedProfile()).toMatchObject({ climate: 'temperate' }));
+  });
+
   it('omits the pregnancy question for a minor', async () => {
     renderSetup({ age: 17 });
 

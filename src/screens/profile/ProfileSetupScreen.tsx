@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAccount } from '@/api/account';
-import { useSaveProfile } from '@/api/profile';
+import { useCreateProfile } from '@/api/profile';
 import { ADULT_AGE } from '@/domain/age';
 import { ProfileSetupForm } from './ProfileSetupForm';
 import { SignOutSheet } from './SignOutSheet';
@@ -8,7 +8,7 @@ import { SignOutSheet } from './SignOutSheet';
 /** The root navigator replaces this screen as soon as the account has a profile. */
 export function ProfileSetupScreen() {
   const { data: account } = useAccount();
-  const saveProfile = useSaveProfile();
+  const saveProfile = useCreateProfile();
   const [isSigningOut, setIsSigningOut] = useState(false);
   if (!account) return null;
 

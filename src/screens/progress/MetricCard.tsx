@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { Analysis } from '@/api/analysis';
 import {
   describeChange,
+  describeRange,
   getChangeIcon,
   getMetricLabel,
   TREND_TONES,
@@ -20,8 +21,9 @@ import {
   getMetricValue,
   type MetricKey,
 } from '@/domain/comparison';
-import { colors, spacing } from '@/theme';
-import { formatAnalysisDate } from './analysisDates';
+import { spacing } from '@/theme';
+import { formatAnalysisDate } from '@/components/analysis/analysisDates';
+import { ChartLegend } from './chart/ChartLegend';
 import { LineChart } from './chart/LineChart';
 import { getItemAt } from './getItemAt';
 
@@ -32,7 +34,10 @@ function getPoints(history: Analysis[], metricKey: MetricKey) {
       const value = getMetricValue(analysis, metricKey);
       const time = Date.parse(analysis.createdAt);
       const isFromClinic = analysis.source === 'clinic';
-      return value === null ? [] : { analysis, time, value, isFromClinic };
+      const { modelVersion, ranges } = analysis;
+      return value === null
+        ? []
+        : { analysis, time, value, range: ranges[metricKey], isFromClinic, modelVersion };
     })
     .reverse();
 }
@@ -45,19 +50,18 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
   const formatDay = (analysis: Analysis) => formatAnalysisDate(analysis, history, 'shortDay');
 
   const points = getPoints(history, metricKey);
-  const first = getItemAt(points, 0);
-  const last = getItemAt(points, -1);
-  const selected = points.find(({ analysis }) => analysis.id === selectedId) ?? last;
-  const baseline = points.find(({ analysis }) => !getMethodDifference(analysis, selected.analysis));
+  const selected =
+    points.find(({ analysis }) => analysis.id === selectedId) ?? getItemAt(points, -1);
+  const series = points.filter(({ analysis }) => !getMethodDifference(analysis, selected.analysis));
+  const first = getItemAt(series, 0);
+  const last = getItemAt(series, -1);
   const change =
-    baseline && baseline !== selected
-      ? compareMetric(baseline.analysis, selected.analysis, metricKey)
-      : undefined;
+    first === selected ? undefined : compareMetric(first.analysis, selected.analysis, metricKey);
 
   const metric = getMetricLabel(t, metricKey);
-  const values = points.map(({ value }) => value);
+  const values = series.map(({ value }) => value);
   const summary = t('progress.chart.summary', {
-    count: points.length,
+    count: series.length,
     metric,
     firstValue: first.value,
     firstDate: formatDay(first.analysis),
@@ -66,6 +70,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
     min: Math.min(...values),
     max: Math.max(...values),
   });
+  const rangeText = describeRange(t, selected.range);
   const caption = t(selected.isFromClinic ? 'progress.chart.clinicPoint' : 'progress.chart.point', {
     metric,
     date: formatDay(selected.analysis),
@@ -78,8 +83,13 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
           {caption}
         </Text>
         <Row gap="sm" style={styles.reading}>
-          <Text variant="display">{selected.value}</Text>
-          {baseline && change && (
+          <Column>
+            <Text variant="display">{selected.value}</Text>
+            <Text variant="caption" color="textSecondary">
+              {rangeText}
+            </Text>
+          </Column>
+          {change && (
             <Column isFlexible gap="xs" style={styles.change}>
               <Badge
                 label={describeChange(t, change)}
@@ -87,7 +97,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
                 icon={getChangeIcon(change)}
               />
               <Text variant="caption" color="textSecondary">
-                {t('progress.chart.since', { date: formatDay(baseline.analysis) })}
+                {t('progress.chart.since', { date: formatDay(first.analysis) })}
               </Text>
             </Column>
           )}
@@ -101,19 +111,12 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
           setSelectedId(points[index]?.analysis.id);
         }}
         accessibilityLabel={t('progress.chart.label', { metric })}
-        selectedPointText={`${caption}: ${selected.value}`}
+        selectedPointText={`${caption}: ${selected.value}${rangeText ? `, ${rangeText}` : ''}`}
       />
       <Text variant="caption" color="textSecondary">
         {summary} {t(`progress.chart.scale.${getMetricKind(metricKey)}`)}
       </Text>
-      {points.some(({ isFromClinic }) => isFromClinic) && (
-        <Row gap="sm">
-          <View style={styles.clinicMarker} />
-          <Text variant="caption" color="textSecondary">
-            {t('progress.chart.clinicLegend')}
-          </Text>
-        </Row>
-      )}
+      <ChartLegend points={points} />
     </Card>
   );
 }
@@ -122,5 +125,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   reading: { minHeight: 64 },
   change: { alignItems: 'flex-end' },
-  clinicMarker: { width: 9, height: 9, borderWidth: 2, borderColor: colors.accentGraphic },
 });

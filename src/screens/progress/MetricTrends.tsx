@@ -11,9 +11,12 @@ import { MetricCard } from './MetricCard';
 export function MetricTrends({ history }: { history: Analysis[] }) {
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<MetricKey>();
-  const mainKey: MetricKey = history[0]?.concerns[0]?.key ?? 'texture';
-  const metricKeys = [mainKey, ...getMeasuredMetricKeys(history).filter((key) => key !== mainKey)];
-  const metricKey = metricKeys.find((key) => key === selectedKey) ?? mainKey;
+  const mainKey = history[0]?.concerns[0]?.key;
+  const metricKeys = getMeasuredMetricKeys(history).sort(
+    (left, right) => Number(right === mainKey) - Number(left === mainKey),
+  );
+  const metricKey = metricKeys.find((key) => key === selectedKey) ?? metricKeys[0];
+  if (!metricKey) return null;
 
   return (
     <Column gap="md">

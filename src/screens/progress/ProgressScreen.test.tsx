@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
 import { createErrorResponse, createPage, failToConnect, fakeApi } from '@test/fakeApi';
 import { findAndPressButton } from '@test/forms';
@@ -12,7 +13,11 @@ import { ProgressScreen } from './ProgressScreen';
 jest.mock('@shopify/react-native-skia', () => ({}));
 
 function renderProgress(history: Analysis[], routes = {}) {
-  const requests = fakeApi({ 'GET /analysis': createPage(history), ...routes });
+  const requests = fakeApi({
+    'GET /me': createAccount(),
+    'GET /analysis': createPage(history),
+    ...routes,
+  });
   return { requests, ...renderScreen(ProgressScreen) };
 }
 
@@ -41,6 +46,16 @@ describe('chart', () => {
     expect(screen.getByText('Melhorou 20 pontos')).toBeOnTheScreen();
   });
 
+  it('summarizes only the analyses of one model version', async () => {
+    renderProgress([
+      createAnalysisOn(15, { severities: { acne: 38 } }),
+      createAnalysisOn(1, { modelVersion: '0', severities: { acne: 90 } }),
+    ]);
+
+    expect(await screen.findByText(/ponto de partida: 38 em 15 jan/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Melhorou/)).toBeNull();
+  });
+
   it('omits a severity that was not measured', async () => {
     renderProgress([
       createAnalysisOn(15, { severities: { acne: 38 } }),
@@ -64,7 +79,9 @@ describe('chart', () => {
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
-    expect(chart).toHaveAccessibilityValue({ text: 'Cravos e espinhas · 1 jan: 62' });
+    expect(chart).toHaveAccessibilityValue({
+      text: 'Cravos e espinhas · 1 jan: 62, entre 38 e 54',
+    });
   });
 });
 
@@ -91,6 +108,15 @@ describe('timeline', () => {
     renderProgress([createAnalysis({ id: 'evening', createdAt }), createAnalysisOn(15)]);
 
     expect(await screen.findByText('15 de janeiro, 22:30')).toBeOnTheScreen();
+  });
+
+  it('numbers two analyses of one minute', async () => {
+    const createdAt = new Date(2027, 0, 15, 9, 0, 40).toISOString();
+
+    renderProgress([createAnalysis({ id: 'second', createdAt }), createAnalysisOn(15)]);
+
+    expect(await screen.findByText('15 de janeiro, 09:00 (2)')).toBeOnTheScreen();
+    expect(screen.getByText('15 de janeiro, 09:00 (1)')).toBeOnTheScreen();
   });
 });
 
@@ -153,7 +179,7 @@ describe('without analyses', () => {
   it('loads the history again on retry', async () => {
     renderProgress([], { 'GET /analysis': createErrorResponse(500, 'internal_error') });
     await screen.findByRole('button', { name: 'Tentar de novo' });
-    fakeApi({ 'GET /analysis': createPage([createAnalysisOn(1)]) });
+    fakeApi({ 'GET /me': createAccount(), 'GET /analysis': createPage([createAnalysisOn(1)]) });
 
     await findAndPressButton('Tentar de novo');
 

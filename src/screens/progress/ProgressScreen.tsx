@@ -10,7 +10,7 @@ import { TabHeader } from '@/components/ui/Headers';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { formatAnalysisDate, formatAnalysisMonth } from './analysisDates';
+import { formatAnalysisDate, formatAnalysisMonth } from '@/components/analysis/analysisDates';
 import { DeleteAnalysisSheet, type DeletionTarget } from './DeleteAnalysisSheet';
 import { ProgressList } from './ProgressList';
 

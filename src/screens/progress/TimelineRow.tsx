@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/api/analysis';
 import { AnalysisZoneMap } from '@/components/analysis/AnalysisZoneMap';
-import { TREND_TONES } from '@/components/analysis/metricPresentation';
+import { formatMetricList, TREND_TONES } from '@/components/analysis/metricPresentation';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { compareWithPrevious, getOverallTrend } from '@/domain/comparison';
+import { getFocusConcerns } from '@/domain/concerns';
 import { capitalize } from '@/formatting/text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '@/theme';
-import { formatAnalysisDate } from './analysisDates';
+import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 
 interface TimelineEntry {
   analysis: Analysis;
@@ -31,8 +32,8 @@ function TimelineBadge({ analysis, history }: TimelineEntry) {
   if (analysis === history.at(-1)) return <Badge label={t('progress.timeline.first')} />;
 
   const changes = compareWithPrevious(analysis, history);
-  if (!changes) return null;
-  const trend = getOverallTrend(changes);
+  const trend = changes && getOverallTrend(changes);
+  if (!trend || trend === 'stable') return null;
   return <Badge label={t(`progress.trend.${trend}`)} tone={TREND_TONES[trend]} />;
 }
 
@@ -46,6 +47,7 @@ export function TimelineRow({
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
   const date = formatAnalysisDate(analysis, history, 'day');
+  const focusKeys = getFocusConcerns(analysis).map(({ key }) => key);
   const isFirst = analysis === history.at(0);
   const isLast = analysis === history.at(-1);
 
@@ -61,10 +63,7 @@ export function TimelineRow({
             <Column style={styles.texts}>
               <Text variant="cardTitle">{date}</Text>
               <Text variant="caption" color="textSecondary">
-                {t('progress.timeline.description', {
-                  skinType: capitalize(t(`terms.skinTypePhrase.${analysis.skinType}`)),
-                  texture: analysis.texture,
-                })}
+                {capitalize(formatMetricList(t, focusKeys)) || t('home.latest.noConcern')}
               </Text>
             </Column>
             {!onDelete && <TimelineBadge analysis={analysis} history={history} />}

@@ -1,90 +1,73 @@
-import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Concern } from '@/api/analysis';
+import { StyleSheet } from 'react-native';
+import type { Analysis, Concern } from '@/api/analysis';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { capitalize } from '@/formatting/text';
-import { colors, concernColors, radii, spacing } from '@/theme';
-import { FaceMap } from '../FaceMap';
-import { getAffectedZones, getZoneHighlights } from '../zoneHighlights';
-import { formatZones } from './formatZones';
+import { concernColors, spacing } from '@/theme';
+import { AnalysisZoneMap } from '../AnalysisZoneMap';
+import { describeRange } from '../metricPresentation';
+import { ScoreBar } from '../ScoreBar';
+import { describeZones } from './formatZones';
 
 interface ConcernCardProps {
+  analysis: Analysis;
   concern: Concern;
-  isSelected: boolean;
-  onPress: () => void;
+  /** Follows the advice. */
+  children?: ReactNode;
 }
 
-export function ConcernCard({ concern, isSelected, onPress }: ConcernCardProps) {
+export function ConcernCard({ analysis, concern, children }: ConcernCardProps) {
   const { t } = useTranslation();
   const { key, severity, level, advice, confidence } = concern;
-  const name = t(`terms.concern.${key}`);
-  const zones = formatZones(
-    t,
-    getAffectedZones(concern).map(({ zone }) => zone),
-  );
-  const hasZones = concern.zones.length > 0;
-  const CaretIcon = isSelected ? CaretUpIcon : CaretDownIcon;
+  const zones = describeZones(t, concern, analysis);
+  const rangeText = describeRange(t, analysis.ranges[key]);
 
   return (
-    <Card
-      onPress={hasZones ? onPress : undefined}
-      aria-expanded={hasZones ? isSelected : undefined}
-      style={[styles.card, isSelected && styles.selected]}
-    >
-      <Row gap="xs" isWrapping style={styles.spread}>
-        <Text variant="cardTitle">{name}</Text>
-        <Badge
-          tone={level === 'mild' ? 'neutral' : 'warning'}
-          label={`${t(`analysis.level.${level}`)} · ${severity}`}
-        />
+    <Card style={styles.card}>
+      <Row gap="md">
+        {zones && <AnalysisZoneMap analysis={analysis} concerns={[concern]} width={46} />}
+        <Column isFlexible>
+          <Text role="heading" variant="cardTitle">
+            {t(`terms.concern.${key}`)}
+          </Text>
+          {zones && (
+            <Text variant="small" color="textSecondary">
+              {zones}
+            </Text>
+          )}
+        </Column>
       </Row>
-      <View style={styles.track}>
-        <View
-          style={[styles.bar, { width: `${severity}%`, backgroundColor: concernColors[key] }]}
-        />
-      </View>
-      <Text variant="small" color="textSecondary">
-        {hasZones ? `${capitalize(zones)}. ${advice}` : advice}
-      </Text>
-      {isSelected && (
-        <Row gap="lg" style={styles.map}>
-          <FaceMap
-            width={96}
-            highlights={getZoneHighlights([concern])}
-            accessibilityLabel={t('analysis.result.concernZoneMap', { concern: name, zones })}
+      <Column gap="sm">
+        <Row gap="sm" isWrapping>
+          <Badge
+            tone={level === 'mild' ? 'neutral' : 'warning'}
+            label={`${t(`analysis.level.${level}`)} · ${severity}`}
           />
-          <Column isFlexible gap="xs">
-            <Text variant="smallStrong">{capitalize(zones)}</Text>
+          {analysis.unconfirmedConcerns.includes(key) && (
+            <Badge tone="accent" label={t('analysis.result.unconfirmed')} />
+          )}
+          {rangeText && (
             <Text variant="caption" color="textSecondary">
-              {t('analysis.result.mirrorNote')}
+              {rangeText}
             </Text>
-          </Column>
+          )}
         </Row>
+        <ScoreBar value={severity} range={analysis.ranges[key]} color={concernColors[key]} />
+      </Column>
+      <Text variant="small">{advice}</Text>
+      {confidence === 'low' && (
+        <Text variant="caption" color="textSecondary">
+          {t('analysis.result.roughEstimate')}
+        </Text>
       )}
-      {confidence && (
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="caption" color="textSecondary">
-              {t(`analysis.confidence.${confidence}`)}
-            </Text>
-          </Column>
-          {hasZones && <CaretIcon size={16} color={colors.outline} />}
-        </Row>
-      )}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  selected: { borderColor: colors.accent },
-  spread: { justifyContent: 'space-between' },
-  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.recessed },
-  bar: { flex: 1, borderRadius: radii.pill },
-  map: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.recessed },
+  card: { gap: spacing.md },
 });

@@ -1,64 +1,96 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Analysis, Concern } from '@/api/analysis';
+import type { Analysis } from '@/api/analysis';
 import { HeroBackground } from '@/components/ui/HeroBackground';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
-import { formatDate } from '@/formatting/dates';
+import { getFocusConcerns } from '@/domain/concerns';
 import { sizes, spacing } from '@/theme';
 import { AnalysisZoneMap } from '../AnalysisZoneMap';
-import { MetricTiles } from './MetricTiles';
+import { formatMetricList } from '../metricPresentation';
+import { describeZones } from './formatZones';
+import { type TraitKey, TraitTiles } from './TraitTiles';
 
-const MAP_WIDTH_RATIO = 0.37;
+const MAP_WIDTH_RATIO = 0.36;
 
-/** The width of the longest word of a title, "Combination", in multiples of the font size. */
-const LONGEST_WORD_EM = 4.9;
+/** The width of the longest line of a headline, in multiples of the font size. */
+const LONGEST_LINE_EM = 5.6;
+
+/** Larger text would push the headline, which names the concern, off a small screen. */
+const MAX_OVERLINE_FONT_SCALE = 1.3;
 
 const CORNER_RADIUS = 32;
 
-interface ResultHeroProps {
-  analysis: Analysis;
-  selectedConcernKey?: Concern['key'];
+function summarizeAnalysis(t: TFunction, analysis: Analysis) {
+  const [first, second] = getFocusConcerns(analysis);
+  if (first) {
+    return {
+      headline: t(`analysis.result.focus.${first.key}`),
+      detail: second
+        ? t('analysis.result.secondFocus', { concern: formatMetricList(t, [second.key]) })
+        : t('analysis.result.onlyFocus'),
+    };
+  }
+  if (analysis.unconfirmedConcerns.length > 0) {
+    const concerns = formatMetricList(t, analysis.unconfirmedConcerns);
+    return {
+      headline: t('analysis.result.unconfirmedTitle'),
+      detail: t('analysis.result.unconfirmedMessage', { concerns }),
+    };
+  }
+  return { headline: t('analysis.result.clearTitle'), detail: t('analysis.result.clearMessage') };
 }
 
-export function ResultHero({ analysis, selectedConcernKey }: ResultHeroProps) {
+interface ResultHeroProps {
+  analysis: Analysis;
+  dateText: string;
+  onChangeTrait?: (key: TraitKey) => void;
+}
+
+/** One sentence that names the focus, beside the face, above the skin type and the tone. */
+export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProps) {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const mapWidth = width * MAP_WIDTH_RATIO;
-  const fontSize = (width - 2 * sizes.gutter - mapWidth) / LONGEST_WORD_EM;
-  const date = formatDate(analysis.createdAt, 'shortDay');
+  const fontSize = (width - 2 * sizes.gutter - mapWidth) / LONGEST_LINE_EM;
+  const { headline, detail } = summarizeAnalysis(t, analysis);
+  const [concern] = getFocusConcerns(analysis);
+  const zones = concern && describeZones(t, concern, analysis);
 
   return (
     <Column gap="lg" style={[styles.hero, { paddingTop }]}>
       <HeroBackground />
-      <Row>
-        <Column isFlexible gap="xs" style={styles.summary}>
-          <Text variant="label" color="onDarkAccent">
-            {t(`analysis.result.overline.${analysis.source}`, { date })}
+      <Row gap="xs">
+        <Column isFlexible gap="xs" style={styles.texts}>
+          <Text
+            variant="label"
+            color="onDarkAccent"
+            maxFontSizeMultiplier={MAX_OVERLINE_FONT_SCALE}
+          >
+            {t(`analysis.result.overline.${analysis.source}`, { date: dateText })}
           </Text>
           <Heading
             color="onDark"
             maxFontSizeMultiplier={1}
-            style={{ fontSize, lineHeight: fontSize * 1.1 }}
+            style={{ fontSize, lineHeight: fontSize * 1.08 }}
           >
-            {t(`terms.skinTypeTitle.${analysis.skinType}`)}
+            {headline}
           </Heading>
           <Text variant="small" color="onDarkSecondary">
-            {t(`analysis.result.summary.${analysis.skinType}`)}
+            {detail}
           </Text>
         </Column>
         <AnalysisZoneMap
           analysis={analysis}
-          selectedConcernKey={selectedConcernKey}
           width={mapWidth}
           isOnDark
-          hasContourLines
-          accessibilityLabel={t('analysis.result.zoneMap')}
+          accessibilityLabel={zones && t('analysis.result.zoneMap', { zones })}
         />
       </Row>
-      <MetricTiles analysis={analysis} />
+      <TraitTiles analysis={analysis} onChange={onChangeTrait} />
     </Column>
   );
 }
@@ -71,5 +103,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   // Reserves space for the close button, which does not scroll.
-  summary: { alignSelf: 'flex-end', paddingTop: sizes.touchTarget + spacing.lg },
+  texts: { paddingTop: sizes.touchTarget + spacing.md },
 });

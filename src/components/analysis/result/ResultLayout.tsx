@@ -1,22 +1,36 @@
 import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { Analysis, Concern } from '@/api/analysis';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Heading, Text } from '@/components/ui/Text';
+import { getFocusConcerns, hasHighSeverity } from '@/domain/concerns';
+import { formatDate } from '@/formatting/dates';
 import { useBottomMargin } from '@/hooks/useBottomInset';
 import { colors, sizes, spacing } from '@/theme';
-import { ConcernList } from './ConcernList';
+import { ConcernCard } from './ConcernCard';
+import { HiddenScores } from './HiddenScores';
+import { OtherScores } from './OtherScores';
 import { ResultHero } from './ResultHero';
 import { ResultTopBar } from './ResultTopBar';
+import type { TraitKey } from './TraitTiles';
+
+/** The footer does not scroll, so larger text would leave no room for the result. */
+const MAX_DISCLAIMER_FONT_SCALE = 1.3;
 
 interface ResultLayoutProps {
   analysis: Analysis;
-  beforeConcerns?: ReactNode;
-  afterConcerns?: ReactNode;
+  /** Defaults to the day of the analysis. */
+  dateText?: string;
+  beforeFocus?: ReactNode;
+  afterFocus?: ReactNode;
+  afterScores?: ReactNode;
+  /** Renders the controls that follow a concern's advice. */
+  renderConcernControls?: (concern: Concern) => ReactNode;
+  onChangeTrait?: (key: TraitKey) => void;
   /** Stays below the scrolling content, under the disclaimer. */
   actions: ReactNode;
 }
@@ -24,37 +38,64 @@ interface ResultLayoutProps {
 /** A result with the disclaimer and the warning that every result shows. Needs no session. */
 export function ResultLayout({
   analysis,
-  beforeConcerns,
-  afterConcerns,
+  dateText = formatDate(analysis.createdAt, 'shortDay'),
+  beforeFocus,
+  afterFocus,
+  afterScores,
+  renderConcernControls,
+  onChangeTrait,
   actions,
 }: ResultLayoutProps) {
   const { t } = useTranslation();
-  const [selectedKey, setSelectedKey] = useState<Concern['key']>();
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const paddingBottom = useBottomMargin();
 
+  const focusConcerns = getFocusConcerns(analysis);
+  const otherConcerns = analysis.concerns.filter((concern) => !focusConcerns.includes(concern));
+  const renderConcern = (concern: Concern) => (
+    <ConcernCard key={concern.key} analysis={analysis} concern={concern}>
+      {renderConcernControls?.(concern)}
+    </ConcernCard>
+  );
+
   return (
     <Column isFlexible style={styles.screen}>
-      <ResultTopBar
-        title={t(`terms.skinTypeTitle.${analysis.skinType}`)}
-        scrollOffset={scrollOffset}
-      />
+      <ResultTopBar title={t('analysis.result.title')} scrollOffset={scrollOffset} />
       <Animated.ScrollView
         onScroll={trackScroll}
         bounces={false}
         showsVerticalScrollIndicator={false}
       >
-        <ResultHero analysis={analysis} selectedConcernKey={selectedKey} />
-        <Column gap="md" style={styles.content}>
-          {beforeConcerns}
-          <ConcernList analysis={analysis} selectedKey={selectedKey} onSelect={setSelectedKey} />
+        <ResultHero analysis={analysis} dateText={dateText} onChangeTrait={onChangeTrait} />
+        <Column gap="lg" style={styles.content}>
+          {beforeFocus}
+          {hasHighSeverity(analysis) && (
+            <Notice
+              tone="warning"
+              icon={StethoscopeIcon}
+              message={t('analysis.result.highSeverity')}
+            />
+          )}
+          {focusConcerns.map(renderConcern)}
+          {afterFocus}
+          {otherConcerns.length > 0 && (
+            <Heading variant="section">{t('analysis.result.otherConcernsTitle')}</Heading>
+          )}
+          {otherConcerns.map(renderConcern)}
+          <HiddenScores analysis={analysis} />
+          <OtherScores analysis={analysis} />
           <Notice icon={StethoscopeIcon} message={t('analysis.result.changingMark')} />
-          {afterConcerns}
+          {afterScores}
         </Column>
       </Animated.ScrollView>
       <Column gap="sm" style={[styles.footer, { paddingBottom }]}>
-        <Text variant="caption" color="textSecondary" isCentered>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SCALE}
+        >
           {t('analysis.result.disclaimer')}
         </Text>
         {actions}

@@ -1,12 +1,32 @@
 import type { TFunction } from 'i18next';
+import type { Analysis, Concern } from '@/api/analysis';
 import type { Schemas } from '@/api/types';
 import { formatList } from '@/formatting/lists';
+import { getAffectedZones } from '../zoneHighlights';
 
-export function formatZones(t: TFunction, zones: Schemas['Zone'][]): string {
+function getZoneKeys(zones: Schemas['Zone'][], { mayBeMirrored }: Analysis) {
   const hasBothCheeks = zones.includes('left_cheek') && zones.includes('right_cheek');
-  const keys = zones.map((zone) => (hasBothCheeks && zone.endsWith('_cheek') ? 'cheeks' : zone));
+  const keys = zones.map((zone) => {
+    if (zone !== 'left_cheek' && zone !== 'right_cheek') return zone;
+    if (hasBothCheeks) return 'cheeks';
+    return mayBeMirrored ? 'one_cheek' : zone;
+  });
+  return [...new Set(keys)];
+}
+
+export function formatCoveredZones(t: TFunction, analysis: Analysis): string {
+  const keys = getZoneKeys(analysis.coveredZones, analysis);
   return formatList(
     t,
-    [...new Set(keys)].map((key) => t(`analysis.zone.${key}`)),
+    keys.map((key) => t(`analysis.zone.${key}`)),
   );
+}
+
+/** Such as "Mostly on the cheeks and on the chin"; undefined for a concern without zones. */
+export function describeZones(t: TFunction, concern: Concern, analysis: Analysis) {
+  const zones = getAffectedZones(concern).map(({ zone }) => zone);
+  const phrases = getZoneKeys(zones, analysis).map((key) => t(`analysis.inZone.${key}`));
+  return zones.length > 0
+    ? t('analysis.result.zones', { zones: formatList(t, phrases) })
+    : undefined;
 }

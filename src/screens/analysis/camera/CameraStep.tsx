@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ImageRef } from 'expo-image-manipulator';
+import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import { LampPendantIcon } from 'phosphor-react-native/src/icons/LampPendant';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import { SunDimIcon } from 'phosphor-react-native/src/icons/SunDim';
+import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,29 +29,25 @@ import { Shutter } from './Shutter';
 import { useIsForeground } from './useIsForeground';
 import { useLighting } from './useLighting';
 
-const LIGHTING_STYLES = {
-  unknown: { icon: SunDimIcon, ringColor: colors.outline, tone: 'neutral', darkTone: 'onDark' },
-  good: {
-    icon: SunIcon,
-    ringColor: colors.onDarkSuccess,
-    tone: 'success',
-    darkTone: 'onDarkSuccess',
-  },
-  dark: {
-    icon: SunDimIcon,
-    ringColor: colors.onDarkWarning,
-    tone: 'warning',
-    darkTone: 'onDarkWarning',
-  },
-  bright: {
-    icon: SunIcon,
-    ringColor: colors.onDarkWarning,
-    tone: 'warning',
-    darkTone: 'onDarkWarning',
-  },
+const LIGHTING_ICONS = {
+  unknown: SunDimIcon,
+  good: SunIcon,
+  dark: SunDimIcon,
+  bright: SunIcon,
+  backlit: SunHorizonIcon,
+  side: CircleHalfIcon,
+  overhead: LampPendantIcon,
+};
+
+const VERDICT_STYLES = {
+  unknown: { ringColor: colors.outline, tone: 'neutral', darkTone: 'onDark' },
+  good: { ringColor: colors.onDarkSuccess, tone: 'success', darkTone: 'onDarkSuccess' },
+  poor: { ringColor: colors.onDarkWarning, tone: 'warning', darkTone: 'onDarkWarning' },
 } as const;
 
 interface CameraStepProps {
+  /** From 2 for a photo that refines an analysis. */
+  photoNumber: number;
   /** True while the gallery picker covers the screen. */
   isPaused: boolean;
   onCapture: (image: ImageRef) => void;
@@ -57,6 +56,7 @@ interface CameraStepProps {
 }
 
 export function CameraStep({
+  photoNumber,
   isPaused,
   onCapture,
   onPickFromGallery,
@@ -74,7 +74,8 @@ export function CameraStep({
   // Android never settles a capture whose camera was released, so the state is tied to `reader`.
   const isCapturing = reader !== undefined && capturingReader === reader;
   const lighting = useLighting(isCapturing ? undefined : reader?.readFrame);
-  const { icon, ringColor, tone, darkTone } = LIGHTING_STYLES[lighting];
+  const isLightPoor = lighting !== 'unknown' && lighting !== 'good';
+  const { ringColor, tone, darkTone } = VERDICT_STYLES[isLightPoor ? 'poor' : lighting];
   const buttonVariant = isFillLightOn ? 'card' : 'onDark';
 
   const capturePhoto = () => {
@@ -87,11 +88,15 @@ export function CameraStep({
   };
 
   const lightingLabel = t(`analysis.camera.lighting.${lighting}`);
-  useAnnouncement(lightingLabel);
+  const isRefining = photoNumber > 1;
+  const caption = isLightPoor ? lighting : isRefining ? 'refining' : 'framing';
+  const instruction = t(`analysis.camera.captions.${caption}.title`);
+  useAnnouncement(`${lightingLabel}. ${instruction}`);
 
   return (
     <CaptureLayout
       isLight={isFillLightOn}
+      title={isRefining ? t('analysis.refinement.photoNumber', { number: photoNumber }) : undefined}
       action={
         <IconButton
           icon={QuestionIcon}
@@ -107,12 +112,16 @@ export function CameraStep({
         )}
       </FaceOval>
       <Row style={styles.lighting}>
-        <Badge icon={icon} tone={isFillLightOn ? tone : darkTone} label={lightingLabel} />
+        <Badge
+          icon={LIGHTING_ICONS[lighting]}
+          tone={isFillLightOn ? tone : darkTone}
+          label={lightingLabel}
+        />
       </Row>
       <CaptureCaption
         isLight={isFillLightOn}
-        title={t('analysis.camera.instruction')}
-        description={t('analysis.camera.detail')}
+        title={instruction}
+        description={t(`analysis.camera.captions.${caption}.description`)}
       />
       <Row style={styles.controls}>
         <IconButton

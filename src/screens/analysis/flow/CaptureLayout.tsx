@@ -17,6 +17,7 @@ const MAX_FONT_SCALE = 1.3;
 interface CaptureLayoutProps {
   /** A white screen, which lights the face. */
   isLight?: boolean;
+  title?: string;
   /** An `IconButton` opposite the close button. */
   action?: ReactNode;
   background?: ReactNode;
@@ -24,7 +25,13 @@ interface CaptureLayoutProps {
 }
 
 /** The full-screen layout of the camera, review and analyzing steps. */
-export function CaptureLayout({ isLight, action, background, children }: CaptureLayoutProps) {
+export function CaptureLayout({
+  isLight,
+  title,
+  action,
+  background,
+  children,
+}: CaptureLayoutProps) {
   const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomMargin();
@@ -48,7 +55,7 @@ export function CaptureLayout({ isLight, action, background, children }: Capture
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
-          {t('analysis.title')}
+          {title ?? t('analysis.title')}
         </Text>
         <View style={styles.action}>{action}</View>
       </Row>

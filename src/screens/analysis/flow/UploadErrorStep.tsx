@@ -37,7 +37,14 @@ export function UploadErrorStep({ error, onRetry, onRetake }: UploadErrorStepPro
       {...describeError()}
       footer={
         <>
-          <Button label={t('common.retry')} onPress={onRetry} />
+          <Button
+            label={t(
+              hasErrorCode(error, 'refinement_closed')
+                ? 'analysis.refinement.useInNewAnalysis'
+                : 'common.retry',
+            )}
+            onPress={onRetry}
+          />
           <Button variant="link" label={t('analysis.takeAnother')} onPress={onRetake} />
         </>
       }

@@ -12,7 +12,10 @@ export interface Photo {
 }
 
 /** Holds one photo in memory, until it is replaced, rejected or the screen closes, and sends it. */
-export function usePhotoUpload(onSuccess: (analysis: Analysis) => void) {
+export function usePhotoUpload(
+  refinesAnalysisId: string | undefined,
+  onSuccess: (analysis: Analysis) => void,
+) {
   const { photoFiles } = useAdapters();
   const mutation = useCreateAnalysis();
   const [photo, setPhoto] = useState<Photo>();
@@ -34,8 +37,13 @@ export function usePhotoUpload(onSuccess: (analysis: Analysis) => void) {
 
   const sendPhoto = () => {
     if (!getJpeg) return;
+    const isRefinementClosed = hasErrorCode(mutation.error, 'refinement_closed');
     mutation.mutate(
-      { getJpeg },
+      {
+        getJpeg,
+        photoSource: photo?.source,
+        refinesAnalysisId: isRefinementClosed ? undefined : refinesAnalysisId,
+      },
       {
         onSuccess,
         onError: (error) => {

@@ -11,7 +11,7 @@ interface Size {
 }
 
 /** Decodes `source` upright and resizes it to each of `sizes` in turn, in memory. */
-export async function renderImage(
+async function renderImage(
   source: string | SharedRefType<'image'>,
   sizes: Size[] = [],
 ): Promise<ImageRef> {
@@ -25,28 +25,36 @@ export async function renderImage(
 }
 
 /**
- * The sizes that lead to a longest side of 1024 pixels. No step shrinks by more than half, because
+ * The sizes that lead to a longest side of `maxSide`. No step shrinks by more than half, because
  * Android's bilinear scaling would then skip pixels, and the aliasing would read as skin texture.
  */
-export function getResizeSteps({ width, height }: Size): Size[] {
+export function getResizeSteps({ width, height }: Size, maxSide = MAX_SIDE_PIXELS): Size[] {
   const longestSide = Math.max(width, height);
   const steps: Size[] = [];
-  for (let side = MAX_SIDE_PIXELS; side < longestSide; side *= 2) {
+  for (let side = maxSide; side < longestSide; side *= 2) {
     const scaleLength = (length: number) => Math.max(1, Math.round((length * side) / longestSide));
     steps.unshift({ width: scaleLength(width), height: scaleLength(height) });
   }
   return steps;
 }
 
-/** An upright copy of `source` in memory, with a longest side of at most 1024 pixels. */
-export async function loadResizedImage(source: string | SharedRefType<'image'>): Promise<ImageRef> {
+/** Resizes `source` to each of the sizes that `getSizes` returns for its upright size. */
+export async function renderInSteps(
+  source: string | SharedRefType<'image'>,
+  getSizes: (size: Size) => Size[],
+): Promise<ImageRef> {
   // The size that the camera or the picker reports may precede the EXIF rotation.
   const original = await renderImage(source);
   try {
-    return await renderImage(original, getResizeSteps(original));
+    return await renderImage(original, getSizes(original));
   } finally {
     original.release();
   }
+}
+
+/** An upright copy of `source` in memory, with a longest side of at most 1024 pixels. */
+export function loadResizedImage(source: string | SharedRefType<'image'>): Promise<ImageRef> {
+  return renderInSteps(source, (size) => getResizeSteps(size));
 }
 
 /** The encoder can only write to a cache file, which is deleted before this function returns. */

@@ -7,8 +7,6 @@ import { ClimateQuestion } from './ClimateQuestion';
 import { PregnancyQuestion } from './PregnancyQuestion';
 import { SensitivitiesQuestion } from './SensitivitiesQuestion';
 import { SexQuestion } from './SexQuestion';
-import { SkinTypeQuestion } from './SkinTypeQuestion';
-import { ToneQuestion } from './ToneQuestion';
 import type { QuestionProps } from './types';
 
 const QUESTIONS = {
@@ -18,8 +16,6 @@ const QUESTIONS = {
   sex: SexQuestion,
   sensitivities: SensitivitiesQuestion,
   pregnancy: PregnancyQuestion,
-  skinType: SkinTypeQuestion,
-  tone: ToneQuestion,
 };
 
 export type QuestionKey = keyof typeof QUESTIONS;

@@ -1,8 +1,10 @@
 import type { Control } from 'react-hook-form';
 import type { Profile } from '@/api/account';
 
-/** The part of the profile that the user enters; the server derives the coordinates. */
-export type ProfileAnswers = Omit<Profile, 'lat' | 'lng'>;
+export type ProfileAnswers = Pick<
+  Profile,
+  'budget' | 'city' | 'climate' | 'sex' | 'sensitivities' | 'isPregnantOrBreastfeeding'
+>;
 
 export interface QuestionProps {
   control: Control<ProfileAnswers>;

@@ -1,18 +1,12 @@
-import {
-  Canvas,
-  Circle,
-  DashPathEffect,
-  Line,
-  LinearGradient,
-  Path,
-  Rect,
-} from '@shopify/react-native-skia';
-import { chartAreaGradient, colors } from '@/theme';
+import { Canvas, Circle, DashPathEffect, Line, Path, Rect } from '@shopify/react-native-skia';
+import { chartBandColor, colors } from '@/theme';
 import { getItemAt } from '../getItemAt';
 import { CHART_HEIGHT, type ChartLayout, PLOT_INSET } from './chartLayout';
 
 /** With less width than this for each point, markers would hide the line. */
 const MIN_MARKER_SPACING = 12;
+
+const BAND_OVERHANG = 8;
 
 interface MarkerProps {
   marker: ChartLayout['markers'][number];
@@ -42,6 +36,34 @@ function Marker({ marker, isSelected }: Pick<MarkerProps, 'marker'> & { isSelect
   );
 }
 
+/** A line with its band. The band extends past both ends, so that a single point has one too. */
+function Segment({ markers, isDense }: { markers: ChartLayout['markers']; isDense: boolean }) {
+  const first = getItemAt(markers, 0);
+  const last = getItemAt(markers, -1);
+  const outline = [
+    { ...first, x: first.x - BAND_OVERHANG },
+    ...markers,
+    { ...last, x: last.x + BAND_OVERHANG },
+  ];
+  const bandPoints = [
+    ...outline.map(({ x, highY }) => `${x} ${highY}`),
+    ...outline.map(({ x, lowY }) => `${x} ${lowY}`).reverse(),
+  ];
+  return (
+    <>
+      <Path path={`M${bandPoints.join('L')}Z`} color={chartBandColor} />
+      <Path
+        path={`M${markers.map(({ x, y }) => `${x} ${y}`).join('L')}`}
+        color={colors.accentGraphic}
+        style="stroke"
+        strokeWidth={isDense ? 1.5 : 2.5}
+        strokeJoin="round"
+        strokeCap="round"
+      />
+    </>
+  );
+}
+
 interface ChartCanvasProps {
   layout: ChartLayout;
   width: number;
@@ -49,14 +71,17 @@ interface ChartCanvasProps {
 }
 
 export function ChartCanvas({
-  layout: { markers, ticks },
+  layout: { markers, segments, ticks },
   width,
   selectedIndex,
 }: ChartCanvasProps) {
   const baselineY = CHART_HEIGHT - PLOT_INSET;
-  const topY = Math.min(...markers.map(({ y }) => y));
-  const linePath = `M${markers.map(({ x, y }) => `${x} ${y}`).join('L')}`;
-  const areaPath = `${linePath}V${baselineY}H${getItemAt(markers, 0).x}Z`;
+  const modelChangeXs = segments
+    .slice(1)
+    .map(
+      (segment, index) =>
+        (getItemAt(segment, 0).x + getItemAt(getItemAt(segments, index), -1).x) / 2,
+    );
   const isDense = width / markers.length < MIN_MARKER_SPACING;
   const selectedMarker = getItemAt(markers, selectedIndex);
 
@@ -71,13 +96,15 @@ export function ChartCanvas({
           strokeWidth={1}
         />
       ))}
-      <Path path={areaPath}>
-        <LinearGradient
-          start={{ x: 0, y: topY }}
-          end={{ x: 0, y: baselineY }}
-          colors={chartAreaGradient}
+      {modelChangeXs.map((x, index) => (
+        <Line
+          key={index}
+          p1={{ x, y: PLOT_INSET }}
+          p2={{ x, y: baselineY }}
+          color={colors.outline}
+          strokeWidth={1.5}
         />
-      </Path>
+      ))}
       <Line
         p1={{ x: selectedMarker.x, y: selectedMarker.y }}
         p2={{ x: selectedMarker.x, y: baselineY }}
@@ -86,14 +113,9 @@ export function ChartCanvas({
       >
         <DashPathEffect intervals={[3, 4]} />
       </Line>
-      <Path
-        path={linePath}
-        color={colors.accentGraphic}
-        style="stroke"
-        strokeWidth={isDense ? 1.5 : 2.5}
-        strokeJoin="round"
-        strokeCap="round"
-      />
+      {segments.map((segment, index) => (
+        <Segment key={index} markers={segment} isDense={isDense} />
+      ))}
       {markers
         .filter(({ isFromClinic }) => isFromClinic || !isDense)
         .map((marker, index) => (

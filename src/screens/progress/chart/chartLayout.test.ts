@@ -19,6 +19,28 @@ describe('getChartLayout', () => {
     expect(markers.map(({ x }) => x)).toEqual([10, 40, 310]);
   });
 
+  it('starts a segment at a new model version, and leaves a clinic out of every segment', () => {
+    const points = [
+      { time: 1, value: 10, modelVersion: '2' },
+      { time: 2, value: 20, modelVersion: null, isFromClinic: true },
+      { time: 3, value: 30, modelVersion: '2' },
+      { time: 4, value: 40, modelVersion: '3' },
+    ];
+
+    const { segments } = getChartLayout(points, WIDTH);
+
+    expect(segments).toMatchObject([[{ value: 10 }, { value: 30 }], [{ value: 40 }]]);
+  });
+
+  it('extends the axis to the top of a range', () => {
+    const { markers, ticks } = getChartLayout(
+      [{ time: 1, value: 40, range: { low: 25, high: 75 } }],
+      WIDTH,
+    );
+
+    expect(ticks.at(-1)).toEqual({ value: 75, y: markers[0]?.highY });
+  });
+
   it('centres a single point', () => {
     const { markers } = getChartLayout(createPoints(['2027-01-01T08:00']), WIDTH);
 

@@ -18,7 +18,9 @@ export interface ChartPoint {
   /** Milliseconds since the epoch. Points are in ascending order of it. */
   time: number;
   value: number;
+  range?: { low: number; high: number } | null;
   isFromClinic?: boolean;
+  modelVersion?: string | null;
 }
 
 export interface Position {
@@ -26,14 +28,31 @@ export interface Position {
   y: number;
 }
 
+type ChartMarker = ChartPoint & Position & { lowY: number; highY: number };
+
 export interface ChartLayout {
-  markers: (ChartPoint & Position)[];
+  markers: ChartMarker[];
+  /** The runs of one model version, which alone share a line. No run has a clinic's marker. */
+  segments: ChartMarker[][];
   ticks: { value: number; y: number }[];
+}
+
+function splitByModelVersion(markers: ChartMarker[]): ChartMarker[][] {
+  const segments: ChartMarker[][] = [];
+  for (const marker of markers.filter(({ isFromClinic }) => !isFromClinic)) {
+    const segment = segments.at(-1);
+    if (segment && segment[0]?.modelVersion === marker.modelVersion) segment.push(marker);
+    else segments.push([marker]);
+  }
+  return segments;
 }
 
 /** The value axis starts at 0, so that the model's noise does not look like a large change. */
 export function getChartLayout(points: ChartPoint[], width: number): ChartLayout {
-  const maxValue = Math.max(MIN_AXIS_VALUE, ...points.map(({ value }) => value));
+  const maxValue = Math.max(
+    MIN_AXIS_VALUE,
+    ...points.map(({ value, range }) => range?.high ?? value),
+  );
   const stepCount = Math.ceil(maxValue / TICK_STEP);
   const getY = (value: number) =>
     PLOT_INSET + (1 - value / (stepCount * TICK_STEP)) * (CHART_HEIGHT - 2 * PLOT_INSET);
@@ -45,8 +64,17 @@ export function getChartLayout(points: ChartPoint[], width: number): ChartLayout
       ? width / 2
       : PLOT_INSET + ((time - startTime) / durationMs) * (width - 2 * PLOT_INSET);
 
+  const markers = points.map((point) => ({
+    ...point,
+    x: getX(point.time),
+    y: getY(point.value),
+    lowY: getY(point.range?.low ?? point.value),
+    highY: getY(point.range?.high ?? point.value),
+  }));
+
   return {
-    markers: points.map((point) => ({ ...point, x: getX(point.time), y: getY(point.value) })),
+    markers,
+    segments: splitByModelVersion(markers),
     ticks: Array.from({ length: stepCount + 1 }, (_, index) => ({
       value: index * TICK_STEP,
       y: getY(index * TICK_STEP),

@@ -7,21 +7,24 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { toIsoMonth } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
-import { getAnalysisDate } from '../analysisDates';
+import { formatAnalysisTime, getAnalysisDate } from '@/components/analysis/analysisDates';
 import { getItemAt } from '../getItemAt';
 
 interface AnalysisPickerProps {
-  /** Newest first, and including `selected`. */
-  analyses: Analysis[];
+  /** Newest first. */
+  history: Analysis[];
+  /** The other side of the comparison. */
+  excluded: Analysis;
   selected: Analysis;
   onSelect: (analysis: Analysis) => void;
 }
 
 /** A calendar of the days with analyses. A day with several also shows their times. */
-export function AnalysisPicker({ analyses, selected, onSelect }: AnalysisPickerProps) {
+export function AnalysisPicker({ history, excluded, selected, onSelect }: AnalysisPickerProps) {
   const { t } = useTranslation();
   const [date, setDate] = useState(getAnalysisDate(selected));
   const [month, setMonth] = useState(toIsoMonth(date));
+  const analyses = history.filter((analysis) => analysis !== excluded);
   const dates = analyses.map(getAnalysisDate);
   const getAnalysesOn = (day: string) => analyses.filter((_, index) => dates[index] === day);
   const dayAnalyses = getAnalysesOn(date).reverse();
@@ -54,7 +57,7 @@ export function AnalysisPicker({ analyses, selected, onSelect }: AnalysisPickerP
               <Chip
                 key={analysis.id}
                 role="radio"
-                label={formatDate(analysis.createdAt, 'time')}
+                label={formatAnalysisTime(analysis, history)}
                 isSelected={analysis === selected}
                 onPress={() => onSelect(analysis)}
               />

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
+import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { findAndPressControl } from '@test/forms';
@@ -10,6 +11,7 @@ import { CompareScreen } from './CompareScreen';
 
 function renderComparison(history: Analysis[], adherenceDays: object[] = []) {
   fakeApi({
+    'GET /me': createAccount(),
     'GET /analysis': createPage(history),
     'GET /steplogs/adherence': { days: adherenceDays },
   });
@@ -35,7 +37,7 @@ describe('CompareScreen', () => {
     [{ texture: 90 }, 'Textura: de 72 para 90. Melhorou 18 pontos'],
     [{ severities: { acne: 64 } }, 'Cravos e espinhas: de 46 para 64. Piorou 18 pontos'],
     [{ oiliness: 40 }, 'Oleosidade: de 58 para 40. Caiu 18 pontos'],
-    [{ texture: 77 }, 'Textura: de 72 para 77. Estável'],
+    [{ texture: 77 }, 'Textura: de 72 para 77. Sem mudança clara'],
   ])('describes a change to %j', async (scores, expectedLabel) => {
     renderComparison([createAnalysisOn(15, scores), createAnalysisOn(1)]);
 
@@ -45,16 +47,40 @@ describe('CompareScreen', () => {
   it('lists a concern that only one analysis measured', async () => {
     renderComparison([createAnalysisOn(15), createAnalysisOn(1, { severities: { pores: null } })]);
 
-    expect(await screen.findByText(/Sem comparação.*Poros aparentes/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Sem comparação.*poros aparentes/)).toBeOnTheScreen();
   });
 
   it.each([
     [{ source: 'clinic', modelVersion: null }, /Uma análise é da clínica/],
     [{ modelVersion: '0' }, /versões diferentes/],
-  ] as const)('warns when the earlier analysis has %j', async (method, expectedText) => {
-    renderComparison([createAnalysisOn(15), createAnalysisOn(1, method)]);
+  ] as const)('gives no verdict when the earlier analysis has %j', async (method, expectedText) => {
+    renderComparison([createAnalysisOn(15, { texture: 99 }), createAnalysisOn(1, method)]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/melhorou/i)).toBeNull();
+  });
+
+  it('starts with the first analysis of the latest model version', async () => {
+    const earlierVersion = createAnalysisOn(1, { modelVersion: '0' });
+
+    renderComparison([createAnalysisOn(15), createAnalysisOn(8), earlierVersion]);
+
+    expect(await screen.findByText('Em 7 dias')).toBeOnTheScreen();
+  });
+
+  it('gives no verdict for differences within the noise', async () => {
+    renderComparison([createAnalysisOn(15, { texture: 77 }), createAnalysisOn(1)]);
+
+    expect(await screen.findByRole('heading', { name: 'Nenhuma mudança clara' })).toBeOnTheScreen();
+  });
+
+  it('shows the map of the chosen concern on the chosen date', async () => {
+    renderComparison([createAnalysisOn(15), createAnalysisOn(1)]);
+
+    await findAndPressControl('radio', 'Olheiras');
+    await findAndPressControl('tab', 'Antes');
+
+    expect(screen.getByRole('img', { name: 'Mapa do rosto: Olheiras, antes' })).toBeOnTheScreen();
   });
 
   it('counts adherence only between the two dates', async () => {

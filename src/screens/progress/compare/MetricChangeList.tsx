@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   describeChange,
+  formatMetricList,
   getChangeIcon,
   getMetricLabel,
   TREND_TONES,
 } from '@/components/analysis/metricPresentation';
 import { Badge } from '@/components/ui/Badge';
+import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard } from '@/components/ui/List';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { isConcernKey, type MetricChange } from '@/domain/comparison';
-import { concernColors, radii, spacing } from '@/theme';
+import { compareAnalyses, getMeasuredMetricKeys, type MetricChange } from '@/domain/comparison';
+import { spacing } from '@/theme';
+import type { AnalysisPair } from './analysisPair';
 
 function MetricChangeRow({ change }: { change: MetricChange }) {
   const { t } = useTranslation();
@@ -28,15 +31,14 @@ function MetricChangeRow({ change }: { change: MetricChange }) {
       style={styles.row}
     >
       <Column isFlexible gap="xs" style={styles.texts}>
-        <Row gap="sm">
-          <Text variant="cardTitle" style={styles.title}>
-            {metric}
+        <Text variant="cardTitle">{metric}</Text>
+        {trend === 'stable' ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
           </Text>
-          {isConcernKey(metricKey) && (
-            <View style={[styles.swatch, { backgroundColor: concernColors[metricKey] }]} />
-          )}
-        </Row>
-        <Badge label={description} tone={TREND_TONES[trend]} icon={getChangeIcon(change)} />
+        ) : (
+          <Badge label={description} tone={TREND_TONES[trend]} icon={getChangeIcon(change)} />
+        )}
       </Column>
       <Row gap="xs">
         <Text variant="section" color="textSecondary">
@@ -45,26 +47,44 @@ function MetricChangeRow({ change }: { change: MetricChange }) {
         <Text variant="small" color="textSecondary">
           →
         </Text>
-        <Text variant="section">{after}</Text>
+        <Text variant="section" color={trend === 'stable' ? 'textSecondary' : 'text'}>
+          {after}
+        </Text>
       </Row>
     </Row>
   );
 }
 
-/** Each metric's two values and its change in words. The swatches match the zone maps. */
-export function MetricChangeList({ changes }: { changes: MetricChange[] }) {
+/** Each metric's two values and its change in words. Empty for a pair of two methods. */
+export function MetricChangeList({ pair: { before, after } }: { pair: AnalysisPair }) {
+  const { t } = useTranslation();
+  const changes = compareAnalyses(before, after);
+  if (changes.length === 0) return null;
+  const uncomparedKeys = getMeasuredMetricKeys([before, after]).filter(
+    (key) => !changes.some(({ metricKey }) => metricKey === key),
+  );
+
   return (
-    <ListCard>
-      {changes.map((change) => (
-        <MetricChangeRow key={change.metricKey} change={change} />
-      ))}
-    </ListCard>
+    <>
+      <SectionHeader title={t('progress.compare.changesTitle')} />
+      <ListCard>
+        {changes.map((change) => (
+          <MetricChangeRow key={change.metricKey} change={change} />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="textSecondary">
+        {t('progress.compare.footnote')}
+      </Text>
+      {uncomparedKeys.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('progress.compare.uncompared', { metrics: formatMetricList(t, uncomparedKeys) })}
+        </Text>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   texts: { alignItems: 'flex-start' },
-  title: { flexShrink: 1 },
-  swatch: { width: 10, height: 10, borderRadius: radii.pill },
 });

@@ -15,7 +15,16 @@ export function getAnalysisDate({ createdAt }: Analysis): string {
   return toIsoDate(new Date(createdAt));
 }
 
-/** Formats the day of `analysis`, with the time if another analysis of `history` shares the day. */
+/** The time of `analysis`, numbered if another analysis of `history` shares the minute. */
+export function formatAnalysisTime(analysis: Analysis, history: Analysis[]): string {
+  const getMinute = ({ createdAt }: Analysis) => createdAt.slice(0, 'YYYY-MM-DDTHH:mm'.length);
+  const sameMinute = history.filter((other) => getMinute(other) === getMinute(analysis)).reverse();
+  const time = formatDate(analysis.createdAt, 'time');
+  const number = sameMinute.findIndex(({ id }) => id === analysis.id) + 1;
+  return sameMinute.length > 1 ? `${time} (${number})` : time;
+}
+
+/** The day of `analysis`, with the time if another analysis of `history` shares the day. */
 export function formatAnalysisDate(
   analysis: Analysis,
   history: Analysis[],
@@ -23,14 +32,14 @@ export function formatAnalysisDate(
 ): string {
   const createdAt = new Date(analysis.createdAt);
   const date = getAnalysisDate(analysis);
-  const index = history.indexOf(analysis);
+  const index = history.findIndex(({ id }) => id === analysis.id);
   const isDayShared = [history[index - 1], history[index + 1]].some(
     (neighbor) => neighbor && getAnalysisDate(neighbor) === date,
   );
   const day = isYearRequired(createdAt)
     ? `${formatDate(createdAt, 'shortDay')} ${createdAt.getFullYear()}`
     : formatDate(createdAt, pattern);
-  return isDayShared ? `${day}, ${formatDate(createdAt, 'time')}` : day;
+  return isDayShared ? `${day}, ${formatAnalysisTime(analysis, history)}` : day;
 }
 
 /** The month of the analysis, or its year if it is a year old. */

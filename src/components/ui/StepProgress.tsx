@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { colors, radii } from '@/theme';
+import { Row } from './Stack';
+import { Text } from './Text';
 
-export function SetupProgress({ number, total }: { number: number; total: number }) {
+export function StepProgress({ number, total }: { number: number; total: number }) {
   const { t } = useTranslation();
-  const label = t('profile.setup.progress', { number, total });
+  const label = t('common.stepProgress', { number, total });
   return (
     <Row isFlexible gap="md" accessible role="progressbar" aria-label={label}>
       <View style={styles.track}>

@@ -1,0 +1,18 @@
+import type { Schemas } from '@/api/types';
+
+type Analysis = Schemas['Analysis'];
+
+const MAX_FOCUS_COUNT = 2;
+
+/** The concerns that a result leads with. */
+export function getFocusConcerns({ concerns }: Analysis): Analysis['concerns'] {
+  return concerns.slice(0, MAX_FOCUS_COUNT);
+}
+
+export function hasHighSeverity({ concerns }: Analysis): boolean {
+  return concerns.some(({ level }) => level === 'high');
+}
+
+export function isRefinable({ refinableUntil }: Analysis, now: Date): boolean {
+  return refinableUntil !== null && now.getTime() < Date.parse(refinableUntil);
+}

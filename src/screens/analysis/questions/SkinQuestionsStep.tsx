@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import type { Account } from '@/api/account';
+import { useUpdateProfile } from '@/api/profile';
+import type { TraitKey } from '@/components/analysis/result/TraitTiles';
+import type { SkinTraits } from '@/components/analysis/useSkinTraits';
+import { ALL_QUESTIONS, SKIN_TYPE_QUESTIONS, type SkinAnswers } from './skinQuestions';
+import { SkinQuestionsForm } from './SkinQuestionsForm';
+import { TraitReview } from './TraitReview';
+
+const TRAIT_QUESTIONS = { tone: ['tone' as const], skinType: SKIN_TYPE_QUESTIONS };
+
+/** Undefined while either trait is missing or is only a photo's guess. */
+function getKnownTraits({ skin }: Account): SkinTraits | undefined {
+  const { skinType, skinTypeSource, tone, toneSource } = skin;
+  if (!skinType || !skinTypeSource || !tone || !toneSource) return undefined;
+  const hasGuess = skinTypeSource === 'photo' || toneSource === 'photo';
+  return hasGuess ? undefined : { skinType, skinTypeSource, tone, toneSource };
+}
+
+interface SkinQuestionsStepProps {
+  account: Account;
+  /** Asks only about this trait, which does not count as the periodic offer. */
+  traitKey?: TraitKey;
+  onSaved?: (hasAnswers: boolean) => void;
+}
+
+/** Asks the skin questions and saves the answers. */
+export function SkinQuestionsStep({ account, traitKey, onSaved }: SkinQuestionsStepProps) {
+  const updateProfile = useUpdateProfile();
+  const [reviewedTraits, setReviewedTraits] = useState(() =>
+    traitKey ? undefined : getKnownTraits(account),
+  );
+  const request = { isSaving: updateProfile.isPending, error: updateProfile.error };
+
+  const saveAnswers = (skinAnswers: SkinAnswers) =>
+    updateProfile.mutate(
+      { skinAnswers, hasSeenSkinQuestions: traitKey ? undefined : true },
+      { onSuccess: () => onSaved?.(Object.values(skinAnswers).some(Boolean)) },
+    );
+
+  if (reviewedTraits) {
+    return (
+      <TraitReview
+        traits={reviewedTraits}
+        {...request}
+        onKeep={() => saveAnswers({})}
+        onAnswer={() => setReviewedTraits(undefined)}
+      />
+    );
+  }
+  const { skin, profile } = account;
+  return (
+    <SkinQuestionsForm
+      questionKeys={traitKey ? TRAIT_QUESTIONS[traitKey] : ALL_QUESTIONS}
+      savedAnswers={{
+        ...profile?.skinAnswers,
+        tone: skin.toneSource === 'photo' ? null : skin.tone,
+      }}
+      {...request}
+      onSubmit={saveAnswers}
+    />
+  );
+}
