@@ -20,7 +20,11 @@ describe('deviceFileSharing', () => {
       sharedContent = await new File(uri).text();
     });
 
-    await deviceFileSharing.shareJsonFile('export.json', '{"city":"São Paulo, SP"}');
+    await deviceFileSharing.shareFile(
+      'export.json',
+      '{"city":"São Paulo, SP"}',
+      'application/json',
+    );
 
     expect(sharedContent).toBe('{"city":"São Paulo, SP"}');
     expect(shareMock).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/export\.json$/), {
@@ -30,13 +34,13 @@ describe('deviceFileSharing', () => {
   });
 
   it('keeps the file after the sheet closes only on Android', async () => {
-    await deviceFileSharing.shareJsonFile('export.json', '{}');
+    await deviceFileSharing.shareFile('export.json', '{}', 'application/json');
 
     expect(getSharedFile().exists).toBe(Platform.OS === 'android');
   });
 
   it('has removed the file one minute after the sheet closes', async () => {
-    await deviceFileSharing.shareJsonFile('export.json', '{}');
+    await deviceFileSharing.shareFile('export.json', '{}', 'application/json');
 
     jest.advanceTimersByTime(60_000);
 
@@ -46,7 +50,9 @@ describe('deviceFileSharing', () => {
   it('removes the file when sharing fails', async () => {
     shareMock.mockRejectedValue(new Error('Failed to share the file.'));
 
-    await expect(deviceFileSharing.shareJsonFile('export.json', '{}')).rejects.toThrow();
+    await expect(
+      deviceFileSharing.shareFile('export.json', '{}', 'application/json'),
+    ).rejects.toThrow();
     jest.advanceTimersByTime(60_000);
 
     expect(getSharedFile().exists).toBe(false);
@@ -54,7 +60,7 @@ describe('deviceFileSharing', () => {
 
   it('removes the file of a share that never finished', () => {
     shareMock.mockReturnValue(new Promise(() => undefined));
-    void deviceFileSharing.shareJsonFile('export.json', '{}');
+    void deviceFileSharing.shareFile('export.json', '{}', 'application/json');
 
     deviceFileSharing.removeSharedFiles();
 

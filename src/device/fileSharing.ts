@@ -6,6 +6,11 @@ import type { FileSharing } from '@/adapters/fileSharing';
 /** Android hands the receiving app a URI, which it can still be reading when the sheet closes. */
 const ANDROID_REMOVAL_DELAY_MS = 60_000;
 
+const IOS_TYPE_IDENTIFIERS = {
+  'application/json': 'public.json',
+  'text/calendar': 'com.apple.ical.ics',
+};
+
 const getSharedDirectory = () => new Directory(Paths.cache, 'SharedFiles');
 
 let removalTimer: ReturnType<typeof setTimeout> | undefined;
@@ -17,7 +22,7 @@ function removeSharedFiles(): void {
 }
 
 export const deviceFileSharing: FileSharing = {
-  async shareJsonFile(fileName, content) {
+  async shareFile(fileName, content, mimeType) {
     removeSharedFiles();
     const directory = getSharedDirectory();
     directory.create();
@@ -25,7 +30,7 @@ export const deviceFileSharing: FileSharing = {
       const file = new File(directory, fileName);
       file.create();
       file.write(content);
-      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+      await shareAsync(file.uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
     } finally {
       if (Platform.OS === 'android') {
         removalTimer = setTimeout(removeSharedFiles, ANDROID_REMOVAL_DELAY_MS);

@@ -2,6 +2,6 @@ import { jest } from '@jest/globals';
 import type { FileSharing } from '@/adapters/fileSharing';
 
 export const createFakeFileSharing = () => ({
-  shareJsonFile: jest.fn<FileSharing['shareJsonFile']>(async () => undefined),
+  shareFile: jest.fn<FileSharing['shareFile']>(async () => undefined),
   removeSharedFiles: jest.fn(),
 });

@@ -1,16 +1,10 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { type Mask, useMaskedInputProps } from 'react-native-mask-input';
+import { applyMask, type MaskRules } from './applyMask';
 import type { FormTextFieldProps } from './FormTextField';
 import { TextField } from './TextField';
 
-interface MaskedFieldProps<Values extends FieldValues> extends FormTextFieldProps<Values> {
-  mask: Mask;
-  /** Runs before the mask, which drops unmatched characters and would corrupt pasted text. */
-  normalizeText: (text: string, previousText: string) => string;
-}
-
-/** A form field whose value is the masked text. */
+/** A form field whose value is its text. A mid-text edit can leave that unmasked, so validate it. */
 export function MaskedField<Values extends FieldValues>({
   control,
   name,
@@ -18,19 +12,18 @@ export function MaskedField<Values extends FieldValues>({
   normalizeText,
   returnKeyType,
   ...props
-}: MaskedFieldProps<Values>) {
+}: FormTextFieldProps<Values> & MaskRules) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const masked = useMaskedInputProps({ mask, value, onChangeText: (text) => onChange(text) });
   // An iOS number pad has no return key, so React Native would add a toolbar labelled in English.
   const isIosNumberPad = Platform.OS === 'ios' && props.keyboardType?.endsWith('-pad');
   return (
     <TextField
       ref={ref}
-      value={masked.value}
-      onChangeText={(text) => masked.onChangeText(normalizeText(text, masked.value))}
+      value={value}
+      onChangeText={(text) => onChange(applyMask(text, value, { mask, normalizeText }))}
       onBlur={onBlur}
       error={fieldState.error?.message}
       autoCorrect={false}

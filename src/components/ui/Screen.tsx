@@ -17,6 +17,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The colour that fades from the top. */
   tint?: string;
+  /** Runs on a pull, and when the user returns to the screen. Needs `isScrollable`. */
   onRefresh?: () => Promise<unknown>;
   /** False when a child scrolls by itself and pads with `useScreenContentStyle`. */
   isScrollable?: boolean;
@@ -44,7 +45,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const contentStyle = useScreenContentStyle();
-  const refreshProps = usePullToRefresh(onRefresh);
+  const refreshProps = usePullToRefresh(isScrollable ? onRefresh : undefined);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const suggestionsHeight = SUGGESTIONS_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];

@@ -1,18 +1,28 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOpenSheetsStore } from '@/store/openSheets';
 import { hideToast, useToastStore } from '@/store/toast';
 import { radii, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Renders the message of `showToast`, above the tab bar, a footer and the keyboard. */
+/**
+ * Renders the message of `showToast`, above the tab bar, a footer and the keyboard. It would cover
+ * a sheet's buttons, so opening a sheet dismisses it, and a later message waits for the sheet to close.
+ */
 export function Toast() {
   const message = useToastStore((state) => state.message);
+  const isSheetOpen = useOpenSheetsStore(({ openSheetCount }) => openSheetCount > 0);
   useAnnouncement(message);
-  if (message === null) return null;
+  useEffect(() => {
+    if (isSheetOpen) hideToast();
+  }, [isSheetOpen]);
+
+  if (message === null || isSheetOpen) return null;
   return (
     <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Snackbar

@@ -74,7 +74,7 @@ function NextPageStatus({ query }: Pick<ProductGridProps, 'query'>) {
 export function ProductGrid({ query, searchKey, header, emptyState }: ProductGridProps) {
   const listRef = useRef<FlashListRef<ProductSummary>>(null);
   const contentStyle = useScreenContentStyle();
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(query.refetch, { isFresh: !query.isStale });
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
