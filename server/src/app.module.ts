@@ -33,6 +33,7 @@ import { ValidationPipe } from './http/validation.pipe.js';
 import { WriteLockInterceptor } from './http/write-lock.interceptor.js';
 import { MetricsModule } from './metrics/metrics.module.js';
 import { RoutinesModule } from './routines/routines.module.js';
+import { ShopModule } from './shop/shop.module.js';
 import { SmsModule } from './sms/sms.module.js';
 
 @Module({
@@ -54,6 +55,7 @@ import { SmsModule } from './sms/sms.module.js';
     ClinicCodesModule,
     CatalogModule,
     RoutinesModule,
+    ShopModule,
     ProfessionalsModule,
     AppointmentsModule,
     ReviewsModule,

@@ -10,7 +10,7 @@ import { seedProfessionals } from './seed-professionals.js';
 export async function seedDatabase(app: INestApplication): Promise<void> {
   if (!app.get(Database).isEmpty()) return;
   const userIds = await seedAccounts(app);
-  await seedCatalog(app);
+  seedCatalog(app, userIds);
   await seedClinicCode(app);
   seedHistory(app, userIds);
   await seedProfessionals(app, userIds);

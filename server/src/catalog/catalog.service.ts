@@ -40,11 +40,6 @@ export class CatalogService implements OnModuleInit {
     await this.database.runWhenWritable(() => reindexProducts(this.database));
   }
 
-  getSnapshot(): { products: CatalogProduct[] } {
-    const rows = selectProducts(this.database, { filters: [] }, { sort: 'relevance' });
-    return { products: rows.map(({ product }) => product) };
-  }
-
   /** Also finds a retired product. */
   findProduct(productId: string): CatalogProduct | undefined {
     return findCatalogProduct(this.database, productId);

@@ -34,7 +34,7 @@ function parseAmount(text: string, conversion: Quantity): number {
 export function parseQuantity(text: string): Quantity | null {
   const normalizedText = normalizeText(text).replaceAll('×', 'x');
   // A kit, such as "50 ml + 15 g", has no single quantity.
-  if (/\+ ?\d/.test(normalizedText)) return null;
+  if (/[a-z] ?\+ ?\d/.test(normalizedText)) return null;
   for (const { pattern, conversion } of QUANTITY_PATTERNS) {
     const [match, ...otherMatches] = normalizedText.matchAll(pattern);
     if (!match) continue;

@@ -44,13 +44,14 @@ const BASE = createWordPattern(
 const TECHNICAL_ADDITIVE = createWordPattern(
   ...splitPatterns(String.raw`
     (?:ph|f)enox[iy]eth?anol \w+parabeno? benzoat[eo] benzoico? sorbat[eo] sorbico? dehydroacet\w+
-    \w*isoth?iazolinon[ae] c[h]?lor(?:ph|f)enesina? \w*glycerin(?<!\bglycerin) etilexilglicerina
+    \w*isoth?iazolinon[ae] ch?lor(?:ph|f)enesina? ethylhexylglycerin eth?ilh?exilglicerina
     \w*anediol \w*anodiol gl[iy]col levulin\w+ anisate hydroxyacetophenone biguanide hydantoin
-    edta phytate bht citric citrico citrat[eo] h[iy]drox[iy]d[eo] chloride cloreto trieth?anolamin[ae]
+    edta phytate bht citrat[eo] h[iy]drox[iy]d[eo] chloride cloreto trieth?anolamin[ae]
     tromethamine xanthan xantana carbomero? \w*cell?ulose \w*polymer \w*polimero \w*acr[iy]lat[eo]s?
     peg ppg pol[iy]s+orbat[eo] polyglyceryl poloxamer sorbitan[oa]? \w*stearate \w*estearato \w{3,}eth
-    cete?(?:ar)?yl cetoestearilico cetilico glucoside cocamidoprop[iy]l \w*triglycerides? \w*methicone
-    dimeticona \w*siloxan[eo] silica tocopheryl lecithin limonene linalool`),
+    cete?(?:ar)?yl cetoestearilico cetilico (?:decyl|lauryl|coco).glucoside
+    cocamidoprop[iy]l \w*triglycerides? cyclo\w+ isopropyl silicate tocopheryl lecithin limonene
+    linalool citronellol geraniol benzyl`),
 );
 
 const LATIN_ENDING = '(?:a|ae|us|um|is|es|i|ns|ex|ix|ys|os)';

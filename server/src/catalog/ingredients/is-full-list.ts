@@ -1,4 +1,5 @@
 import { memoize } from '../../common/text/memoize.js';
+import { normalizeText } from '../../common/text/normalize-text.js';
 import { isBase, isIngredientName, isLatinLipid, isTechnicalAdditive } from './ingredient-names.js';
 import { normalizeIngredient } from './ingredient-patterns.js';
 
@@ -12,6 +13,10 @@ const SHORT_LIST_BASE_POSITION_COUNT = 2;
 /** An admission that names were left out. */
 const OMISSION = /\.\.\.$|\betc\b|\b(?:e|entre) outros\b|\b(?:and|among) others\b|\bprincipais\b/;
 
+/** What follows this, as in "Livre de parabenos, EDTA e BHT", is what the product lacks. */
+const ABSENCE_LIST_START =
+  /\b(?:sem|livre de|isent[oa] de|nao contem|free (?:of|from)|not contain)\b/;
+
 export const getNameEvidence = memoize((name) => {
   const normalizedName = normalizeIngredient(name);
   const isRecognized = isIngredientName(normalizedName);
@@ -20,6 +25,7 @@ export const getNameEvidence = memoize((name) => {
     isBase: isRecognized && isBase(normalizedName),
     isTechnicalAdditive: isRecognized && isTechnicalAdditive(normalizedName),
     isLatinLipid: isLatinLipid(normalizedName),
+    startsAbsenceList: ABSENCE_LIST_START.test(normalizeText(name)),
     isOmission: OMISSION.test(normalizedName),
   };
 });
@@ -32,10 +38,12 @@ export const getNameEvidence = memoize((name) => {
  */
 export function isFullList(names: string[], isMarkedComplete: boolean | null): boolean {
   if (names.length === 0 || isMarkedComplete === false) return false;
-  const evidence = names.map(getNameEvidence);
+  const allEvidence = names.map(getNameEvidence);
+  if (allEvidence.some((name) => name.isOmission)) return false;
+  const absenceIndex = allEvidence.findIndex((name) => name.startsAbsenceList);
+  const evidence = absenceIndex === -1 ? allEvidence : allEvidence.slice(0, absenceIndex + 1);
   const recognizedCount = evidence.filter((name) => name.isRecognized).length;
   if (recognizedCount < names.length * MIN_RECOGNIZED_SHARE) return false;
-  if (evidence.some((name) => name.isOmission)) return false;
   if (isMarkedComplete) return true;
 
   const baseCandidates =

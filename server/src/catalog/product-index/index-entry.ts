@@ -36,8 +36,9 @@ function getSearchColumns(row: ProductRow, document: ProductDocument) {
   const ingredients = row.ingredients.filter(
     (name) => document.hasFullIngredientList || getNameEvidence(name).isRecognized,
   );
+  const spfText = row.spf && `FPS ${row.spf}, ${row.spf}`;
   return {
-    name: splitStems([row.name, row.brand, row.size, row.spf].join(' ')).join(' '),
+    name: splitStems([row.name, row.brand, row.size, spfText].join(', ')).join(' '),
     tags: getSearchTags(document).join(' '),
     ingredients: [...row.keyIngredients, ...ingredients].flatMap(getIngredientStems).join(' '),
   };

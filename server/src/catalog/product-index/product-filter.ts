@@ -29,6 +29,8 @@ export interface TextMatch {
   best?: string;
   good?: string;
   any?: string;
+  /** The text is part of a name, so of two equal matches the shorter name is the closer. */
+  isName?: boolean;
 }
 
 /** Passes exactly the products for which `getMismatchReasons` is empty. */

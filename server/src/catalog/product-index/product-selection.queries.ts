@@ -17,7 +17,7 @@ export interface ProductSelection {
   match?: TextMatch;
 }
 
-/** Relevance is the text match, then each of `preferences` in turn, then the shorter name. */
+/** Relevance is the text match, then each of `preferences` in turn. */
 export interface ProductOrder {
   sort: 'relevance' | 'price_asc' | 'price_desc';
   preferences?: ProductFilter[];
@@ -91,7 +91,7 @@ function getRank({ match }: ProductSelection, { sort, preferences = [] }: Produc
     (condition, index) =>
       sql`iif(${condition}, 0, ${RANK_STEP * 2 ** (conditions.length - 1 - index)})`,
   );
-  return sql.join([...penalties, match?.any ? nameLength : sql`0`], sql` + `);
+  return sql.join([...penalties, match?.isName ? nameLength : sql`0`], sql` + `);
 }
 
 export function countProducts({ orm }: Database, selection: ProductSelection): number {

@@ -13,6 +13,7 @@ import { splitWords } from './search-words.js';
 
 /** The words after these are not read. */
 const MAX_WORD_COUNT = 16;
+const MIN_LONE_WORD_LENGTH = 3;
 const PHRASE_LENGTHS = [4, 3, 2, 1];
 
 /** Matches no product, because no tag has this name. */
@@ -92,7 +93,10 @@ export function interpretQuery(database: Database, query: string): QueryInterpre
   const ignoredPhrases = findUnmatchedPhrases(database, phrases);
   const searchedPhrases = phrases.filter((phrase) => !ignoredPhrases.includes(phrase));
   const terms = searchedPhrases.flatMap(({ term }) => term ?? []);
-  if (terms.length === 0) {
+  // What is left of "la roche" is not worth searching for.
+  const isFragment = ({ stem }: SearchConcept) =>
+    ignoredPhrases.length > 0 && stem !== undefined && stem.length < MIN_LONE_WORD_LENGTH;
+  if (terms.every(isFragment)) {
     return { match: { any: NO_MATCH }, filters: [], searchedText: null, ignoredWords: [] };
   }
 
@@ -104,6 +108,7 @@ export function interpretQuery(database: Database, query: string): QueryInterpre
       best: combineExpressions(terms.map(({ best, good, any }) => best ?? good ?? any)),
       good: combineExpressions(terms.map(({ good, any }) => good ?? any)),
       any: combineExpressions(terms.map(({ any }) => any)),
+      isName: terms.some(({ stem }) => stem !== undefined),
     },
     filters: terms.flatMap(({ filter }) => filter ?? []),
     searchedText: isChanged ? joinWords(searchedWords) : null,

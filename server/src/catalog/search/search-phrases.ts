@@ -35,7 +35,7 @@ export const CONCERN_PHRASES: Record<ConcernKey, string> = {
   pores: 'poro, poro dilatado, poro aberto, pore',
   dehydration:
     'hidratação, ressecamento, ressecada, ressecado, desidratada, desidratação, hydrating, hydration, dryness, dehydrated',
-  dark_circles: 'olheira, antiolheira, dark circle',
+  dark_circles: 'olheira, antiolheira, bolsa, dark circle',
 };
 
 export const SKIN_TYPE_PHRASES: Record<SkinType, string> = {
@@ -117,7 +117,7 @@ export const AVOIDED_GROUP_PHRASES: Record<Sensitivity, string> = {
 export const NEGATION_WORDS = 'sem, without';
 
 /** Words that narrow nothing in a catalogue of facial care. */
-export const FILLER_WORDS = `a, o, as, os, e, ou, de, da, do, em, na, no, um, uma, com, para, pra, pro, por, que,
-  qual, meu, minha, anti, contra, pele, rosto, face, facial, área, região, contorno, tipo, produto,
+export const FILLER_WORDS = `a, o, as, os, e, ou, de, da, do, dos, das, em, na, no, nas, nos, um, uma, com, para, pra, pro, por, que,
+  qual, meu, minha, anti, contra, pele, rosto, face, facial, área, região, contorno, testa, nariz, queixo, bochecha, tipo, produto,
   melhor, bom, boa, tirar, remover, reduzir, diminuir, controle, quero, preciso, comprar, uso, muito, skincare,
-  the, and, or, for, with, to, my, of, skin, best, good, product, prone, under`;
+  the, and, or, for, with, to, my, of, skin, care, best, good, product, prone, under`;

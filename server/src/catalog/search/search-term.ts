@@ -13,6 +13,8 @@ export interface SearchTerm {
   good?: string;
   any?: string;
   filter?: ProductFilter;
+  /** Set for a word that has no meaning of its own. */
+  stem?: string;
 }
 
 const joinExpressions = (operator: string, expressions: string[]) =>
@@ -27,7 +29,7 @@ export const matchTags = (...tags: SearchTag[]) => matchAny(...tags.map((tag) =>
 export const matchName = (stems: string[]) => matchAll(...stems.map((stem) => `name:"${stem}"`));
 
 /** A number matches only whole, so that "FPS 5" does not find "FPS 50". */
-export const matchNamePrefix = (stem: string) => `name:"${stem}"${/^\d/.test(stem) ? '' : '*'}`;
+export const matchNamePrefix = (stem: string) => `name:"${stem}"${/\d/.test(stem) ? '' : '*'}`;
 
 export const matchIngredientWord = (stem: string) =>
   `ingredients:"${stem}"${stem.length >= MIN_INGREDIENT_PREFIX_LENGTH ? '*' : ''}`;
@@ -35,6 +37,7 @@ export const matchIngredientWord = (stem: string) =>
 /** A word of a name, a brand or an ingredient list. */
 export function createWordTerm(stem: string): SearchTerm & { any: string } {
   return {
+    stem,
     best: matchName([stem]),
     good: matchNamePrefix(stem),
     any: matchAny(matchNamePrefix(stem), matchIngredientWord(stem)),

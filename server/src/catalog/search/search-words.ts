@@ -10,19 +10,19 @@ const PLURAL_RULES: [RegExp, string][] = [
   [/(?<=..[^siu\d])s$/, ''],
 ];
 
-/** Punctuation only separates words, so no character of a query is an operator. "FPS50" is two. */
+/** "FPS 50" and "50 g" are one word each, so that neither finds the other. */
+const WORD = /\b(?:fps|spf|fator) ?\d+|\d+ ?(?:ml|g)\b|\p{L}+|\d+/giu;
+
+/** Punctuation only separates words, so no character of a query is an operator. */
 export function splitWords(text: string): string[] {
-  return (
-    text
-      .normalize('NFKC')
-      .replace(/['’]/g, '')
-      .match(/\p{L}+|\d+/gu) ?? []
-  );
+  return text.normalize('NFKC').replace(/['’]/g, '').match(WORD) ?? [];
 }
 
 /** The form in which a word is indexed and searched: lower case, unaccented and singular. */
 export function toStem(word: string): string {
-  const normalizedWord = normalizeText(word).replace(/[^\p{L}\d]/gu, '');
+  const normalizedWord = normalizeText(word)
+    .replace(/[^\p{L}\d]/gu, '')
+    .replace(/^(?:spf|fator)(?=\d)/, 'fps');
   const rule = PLURAL_RULES.find(([pattern]) => pattern.test(normalizedWord));
   return rule ? normalizedWord.replace(...rule) : normalizedWord;
 }

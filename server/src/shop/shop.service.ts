@@ -1,0 +1,85 @@
+import { Injectable } from '@nestjs/common';
+import type { CatalogProduct } from '../catalog/catalog-product.js';
+import { CatalogService } from '../catalog/catalog.service.js';
+import { toProductCard } from '../catalog/product-fit.js';
+import { toEligibilityFilter } from '../catalog/product-index/product-filter.js';
+import {
+  countProducts,
+  selectProducts,
+} from '../catalog/product-index/product-selection.queries.js';
+import { matchAll, matchTags } from '../catalog/search/search-term.js';
+import type { SearchTag } from '../catalog/search/search-tags.js';
+import { getSkinContext, type SkinContext } from '../catalog/skin-context.js';
+import { Database } from '../database/database.js';
+import { RoutinesService } from '../routines/routines.service.js';
+import { getSavingCents, isCheaperTwin, pickVariedProducts } from './shop-rules.js';
+import type { Shop } from './shop.schema.js';
+
+const MAX_CONCERN_ROW_COUNT = 3;
+const ROW_PRODUCT_COUNT = 8;
+const CANDIDATE_COUNT = 40;
+const MIN_SPF = 30;
+
+@Injectable()
+export class ShopService {
+  constructor(
+    private readonly database: Database,
+    private readonly catalog: CatalogService,
+    private readonly routines: RoutinesService,
+  ) {}
+
+  getShop(userId: string): Shop {
+    const context = getSkinContext(this.database, userId);
+    const routineProducts = this.routines.listRoutineProducts(userId);
+    const shownIds = new Set(routineProducts.map((product) => product.id));
+    const createRow = (candidates: CatalogProduct[]) => {
+      const newCandidates = candidates.filter((product) => !shownIds.has(product.id));
+      const products = pickVariedProducts(newCandidates, ROW_PRODUCT_COUNT);
+      for (const product of products) shownIds.add(product.id);
+      return products.map((product) => toProductCard(product, context));
+    };
+
+    const concernRows = context.topConcerns.slice(0, MAX_CONCERN_ROW_COUNT).map((concern) => ({
+      concern,
+      isGoal: context.goals.includes(concern),
+      items: createRow(this.listCandidates(context, [`care_${concern}`])),
+    }));
+    const sunscreens = this.listCandidates(context, ['category_sunscreen']);
+    return {
+      concernRows: concernRows.filter((row) => row.items.length > 0),
+      sunscreens: createRow(sunscreens.filter((product) => (product.spf ?? 0) >= MIN_SPF)),
+      twins: routineProducts
+        .flatMap((product) => this.findTwin(context, product) ?? [])
+        .sort((left, right) => right.savingCents - left.savingCents),
+      routinePriceDrops: routineProducts.flatMap((product) => {
+        const priceDrop = this.catalog.findPriceDrop(product.id);
+        return priceDrop ? { ...toProductCard(product, context), priceDrop } : [];
+      }),
+      productCount: countProducts(this.database, { filters: [] }),
+    };
+  }
+
+  /** Eligible products that have all of `tags`. */
+  private listCandidates(
+    context: SkinContext,
+    tags: SearchTag[],
+    sort: 'relevance' | 'price_asc' = 'relevance',
+  ): CatalogProduct[] {
+    const match = { any: matchAll(...tags.map((tag) => matchTags(tag))) };
+    const selection = { match, filters: [toEligibilityFilter(context)] };
+    const rows = selectProducts(this.database, selection, { sort }, { limit: CANDIDATE_COUNT });
+    return rows.map((row) => row.product);
+  }
+
+  private findTwin(context: SkinContext, routineProduct: CatalogProduct) {
+    const [mainActive] = routineProduct.keyActives;
+    const tags: SearchTag[] = [`category_${routineProduct.category}`];
+    if (mainActive) tags.push(`key_${mainActive}`);
+    const twin = this.listCandidates(context, tags, 'price_asc').find((product) =>
+      isCheaperTwin(product, routineProduct),
+    );
+    if (!twin) return undefined;
+    const savingCents = getSavingCents(twin, routineProduct);
+    return { product: toProductCard(twin, context), routineProduct, savingCents };
+  }
+}
