@@ -9,6 +9,14 @@ export function formatPrice(priceCents: number): string {
   return priceFormat.format(priceCents / 100);
 }
 
+/** As in "R$ 1,99/ml". */
+export function formatUnitPrice(
+  priceCents: number,
+  quantity: { amount: number; unit: string },
+): string {
+  return `${formatPrice(priceCents / quantity.amount)}/${quantity.unit}`;
+}
+
 export function formatNumber(value: number, fractionDigitCount = 0): string {
   return value.toLocaleString(getLanguage(), {
     minimumFractionDigits: fractionDigitCount,

@@ -1,15 +1,14 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Schemas } from '@/api/types';
-import { colors, getPackagePalette, motion, radii } from '@/theme';
-import { ProductArtwork } from './ProductArtwork';
+import { colors, motion, radii } from '@/theme';
+import { type DrawnProduct, getProductColors } from './artwork/packageDesign';
+import { ProductArtwork } from './artwork/ProductArtwork';
 
 export const PORTRAIT_ASPECT_RATIO = 0.72;
 
 interface ProductImageProps {
-  product: Pick<Schemas['ProductSummary'], 'brand' | 'category' | 'imageUrl'>;
+  product: DrawnProduct & { imageUrl: string | null };
   /** The height, and also the width of a `tile`. */
   size: number;
   /** `wide` fills its parent's width; `plain` does too, and has no background of its own. */
@@ -18,10 +17,9 @@ interface ProductImageProps {
 
 /** Shows the artwork until the product's photo has loaded, so a missing or failed one needs no state. */
 export function ProductImage({ product, size, variant = 'tile' }: ProductImageProps) {
-  const { brand, category, imageUrl } = product;
+  const { imageUrl } = product;
   // A URL, not a boolean, because a list reuses this component for other products.
   const [loadedUrl, setLoadedUrl] = useState<string>();
-  const palette = getPackagePalette(brand);
   const hasPhoto = loadedUrl === imageUrl;
 
   return (
@@ -32,20 +30,14 @@ export function ProductImage({ product, size, variant = 'tile' }: ProductImagePr
         { height: size },
         variant === 'tile' && { width: size },
         variant === 'portrait' && { width: size * PORTRAIT_ASPECT_RATIO },
+        variant !== 'plain' && { backgroundColor: getProductColors(product).background },
         hasPhoto && styles.photoFrame,
       ]}
     >
-      {!hasPhoto && variant !== 'plain' && (
-        <LinearGradient
-          colors={[colors.card, palette.background]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 0.4, y: 0.6 }}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!hasPhoto && <View style={[styles.halo, { height: size * 0.74 }]} />}
       {!hasPhoto && (
         <View testID="product-artwork">
-          <ProductArtwork category={category} palette={palette} size={size * 0.92} />
+          <ProductArtwork product={product} size={size * (variant === 'plain' ? 1 : 0.92)} />
         </View>
       )}
       {imageUrl && (
@@ -71,5 +63,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   photoFrame: { backgroundColor: colors.card },
+  halo: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    opacity: 0.55,
+  },
   hidden: { opacity: 0 },
 });

@@ -11,6 +11,8 @@ export const products: Translation<typeof source> = {
   shortSearch: 'Search products',
   storeCount_one: 'at {{count}} store',
   storeCount_other: 'compare {{count}} stores',
+  spf: 'SPF',
+  priceDrop: 'Down {{percent}}%',
   noOffer: 'No offer right now',
   analysisHint: 'Take an analysis to filter by your skin type and tone too.',
   noResults: {
@@ -220,5 +222,5 @@ export const products: Translation<typeof source> = {
       benefit: 'Holds water in the skin and prevents dryness.',
     },
   },
-  errors: {},
+  errors: { favorite_limit_reached: 'You already have 200 favourites. Remove one to save this.' },
 };

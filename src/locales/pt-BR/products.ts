@@ -8,6 +8,8 @@ export const products = {
   shortSearch: 'Buscar produtos',
   storeCount_one: 'em {{count}} loja',
   storeCount_other: 'compare em {{count}} lojas',
+  spf: 'FPS',
+  priceDrop: 'Baixou {{percent}}%',
   noOffer: 'Sem oferta no momento',
   analysisHint: 'Faça uma análise para filtrar também pelo seu tipo e tom de pele.',
   noResults: {
@@ -217,5 +219,5 @@ export const products = {
       benefit: 'Retém água na pele e evita o ressecamento.',
     },
   },
-  errors: {},
+  errors: { favorite_limit_reached: 'Você já tem 200 favoritos. Remova algum para salvar este.' },
 } as const;

@@ -6,6 +6,7 @@ import {
   useCachedProductSummary,
   useProduct,
 } from '@/api/products';
+import { getProductColors } from '@/components/products/artwork/packageDesign';
 import { ProductImage } from '@/components/products/ProductImage';
 import { BackHeader } from '@/components/ui/Headers';
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +18,6 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { RootScreenProps } from '@/navigation/types';
-import { getPackagePalette } from '@/theme';
 import { FitNotice } from './detail/FitNotice';
 import { FullIngredientList, KeyIngredients } from './detail/IngredientSections';
 import { OfferList } from './detail/OfferList';
@@ -83,7 +83,7 @@ export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>)
   return (
     <Screen
       header={<BackHeader />}
-      tint={summary && getPackagePalette(summary.brand).background}
+      tint={summary && getProductColors(summary).background}
       onRefresh={query.refetch}
     >
       {summary && <ProductHeading product={summary} />}
