@@ -266,6 +266,30 @@ describe('a catalogue change, which emits no event', () => {
     );
   });
 
+  it('reports a step that lost its product as kept', async () => {
+    const { server, user, products } = await startWithRoutine();
+
+    retireProduct(server, products.sunscreen);
+
+    expect((await getRoutine(user)).updates[0]?.stepChanges).toMatchObject([
+      { productName: null, isStepRemoved: false },
+    ]);
+  });
+
+  it('marks only the listed updates as seen, also one that no write has stored yet', async () => {
+    const { server, user, products } = await startWithRoutine();
+    createAnalysis(server, user, { severities: { acne: 60 } });
+    retireProduct(server, products.sunscreen);
+    const { updates } = await getRoutine(user);
+
+    await user.http
+      .post('/routine/updates/seen')
+      .send({ ids: [updates[0].id] })
+      .expect(204);
+
+    expect((await getRoutine(user)).updates.map(({ isSeen }) => isSeen)).toEqual([true, false]);
+  });
+
   it('fills an empty step when a product is imported', async () => {
     const server = await startTestServer();
     const user = createUser(server);
@@ -297,6 +321,56 @@ describe('deleting an analysis', () => {
     await user.http.delete(`/analysis/${analysis.id}`).expect(204);
 
     expect((await getRoutine(user)).updates).toMatchObject([{ skinChanges: [] }]);
+  });
+
+  it('restores the products that it replaced, although the new ones still fit', async () => {
+    const { server, user, routine } = await startWithRoutine();
+    createProduct(server, {
+      category: 'moisturizer',
+      ingredients: ['Azelaic Acid', 'Niacinamide'],
+    });
+    const analysis = createAnalysis(server, user, { severities: { acne: 30, pores: 60 } });
+    expect((await getRoutine(user)).steps).not.toEqual(routine.steps);
+
+    await user.http.delete(`/analysis/${analysis.id}`).expect(204);
+
+    expect((await getRoutine(user)).steps).toEqual(routine.steps);
+  });
+
+  it('keeps a product that the user chose after it', async () => {
+    const { server, user } = await startWithRoutine();
+    createProduct(server, { category: 'moisturizer', ingredients: ['Niacinamide'] });
+    const analysis = createAnalysis(server, user, { severities: { acne: 30, pores: 60 } });
+    const chosen = createProduct(server, { category: 'moisturizer' });
+    await swapProduct(user, 'am', chosen).expect(200);
+
+    await user.http.delete(`/analysis/${analysis.id}`).expect(204);
+
+    expect(findStep(await getRoutine(user), 'am', 'moisturizer')?.productId).toBe(chosen.id);
+  });
+
+  it('removes the banner of its unseen changes', async () => {
+    const { server, user } = await startWithRoutine();
+    const clearSkin = createAnalysis(server, user, { severities: {} });
+
+    await user.http.delete(`/analysis/${clearSkin.id}`).expect(204);
+
+    expect(await getRoutine(user)).toMatchObject({ hasUnseenUpdate: false, updates: [] });
+  });
+
+  it('announces the return of the earlier products if its changes were seen', async () => {
+    const { server, user } = await startWithRoutine();
+    const clearSkin = createAnalysis(server, user, { severities: {} });
+    await user.http.post('/routine/updates/seen').expect(204);
+
+    await user.http.delete(`/analysis/${clearSkin.id}`).expect(204);
+
+    expect((await getRoutine(user)).updates).toMatchObject([
+      {
+        cause: 'analysis_deleted',
+        stepChanges: [{ previousProductName: 'Toner' }, { productName: 'Salicylic gel' }],
+      },
+    ]);
   });
 
   it('deletes the routine with the last analysis', async () => {

@@ -131,6 +131,33 @@ describe('GET /routine', () => {
   });
 });
 
+describe('the cheaper alternative', () => {
+  it('is not a smaller package that costs more a month', async () => {
+    const { server, user } = await startWithRoutine();
+
+    createProduct(server, { category: 'cleanser', priceCents: 3000, size: '30 ml' });
+
+    expect((await getRoutine(user)).cheaperAlternative).toBeNull();
+  });
+
+  it('is withdrawn when a new sensitivity excludes it', async () => {
+    const { server, user } = await startWithRoutine();
+    createProduct(server, {
+      category: 'cleanser',
+      priceCents: 3000,
+      ingredients: ['Methylparaben'],
+    });
+    await user.http.post('/routine/build').expect(200);
+
+    await user.http
+      .patch('/me/profile')
+      .send({ sensitivities: ['parabens'] })
+      .expect(200);
+
+    expect((await getRoutine(user)).cheaperAlternative).toBeNull();
+  });
+});
+
 describe('swapping a product', () => {
   it('lists only eligible alternatives, with their price differences', async () => {
     const { server, user } = await startWithRoutine();
@@ -142,6 +169,43 @@ describe('swapping a product', () => {
     expect(response.body.items).toMatchObject([
       { product: { id: eligible.id }, priceDifferenceCents: 1550 },
     ]);
+  });
+
+  it('pages through every eligible product by price', async () => {
+    const { server, user } = await startWithRoutine();
+    const prices = Array.from({ length: 30 }, (_, index) => 1000 + 100 * Math.floor(index / 2));
+    for (const priceCents of prices) createProduct(server, { category: 'cleanser', priceCents });
+    const path = '/routine/am/steps/cleanser/alternatives';
+
+    const { body: first } = await user.http.get(path).query({ sort: 'price_asc', limit: 25 });
+    const { body: second } = await user.http
+      .get(path)
+      .query({ sort: 'price_asc', cursor: first.nextCursor });
+
+    const items = [...first.items, ...second.items];
+    expect(items.map(({ product }) => product.lowestPriceCents)).toEqual(prices);
+    expect(second).toMatchObject({ nextCursor: null, totalCount: 30 });
+  });
+
+  it('searches the alternatives', async () => {
+    const { server, user } = await startWithRoutine();
+    createProduct(server, { name: 'Espuma Suave', category: 'cleanser' });
+    const match = createProduct(server, { name: 'Gel Vitamina C', category: 'cleanser' });
+
+    const { body } = await user.http.get(
+      '/routine/am/steps/cleanser/alternatives?query=vitamina c',
+    );
+
+    expect(body.items).toMatchObject([{ product: { id: match.id } }]);
+  });
+
+  it('returns the nights on which an alternative is due', async () => {
+    const { server, user } = await startWithRoutine();
+    createProduct(server, { category: 'treatment', ingredients: ['Azelaic Acid', 'Retinol'] });
+
+    const { body } = await user.http.get('/routine/pm/steps/treatment/alternatives');
+
+    expect(body.items).toMatchObject([{ weekdays: [1, 4] }]);
   });
 
   it('replaces a shared product in both periods', async () => {

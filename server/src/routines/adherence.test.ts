@@ -27,6 +27,12 @@ describe('countAdherence', () => {
     expect(days).toEqual([{ date: MONDAY, dueStepCount: 1, doneStepCount: 1 }]);
   });
 
+  it('counts only the dates of the range', () => {
+    const days = countAdherence([schedule], [], { from: '2027-01-10', to: '2027-01-11' });
+
+    expect(days.map(({ date }) => date)).toEqual(['2027-01-10', '2027-01-11']);
+  });
+
   it('does not count rest nights', () => {
     const days = countAdherence([{ ...schedule, weekdays: [1, 4] }], [], {
       from: MONDAY,

@@ -58,6 +58,19 @@ export function getCategories(routine: Routine, period: Period): ProductCategory
   return routine.steps.filter((step) => step.period === period).map((step) => step.category);
 }
 
+export function findUpcomingStep(routine: Routine, period: Period, category: ProductCategory) {
+  return findStep({ ...routine, steps: routine.upcomingSteps }, period, category);
+}
+
+export async function getCoverage(user: TestUser, concern: string) {
+  const { body } = await user.http.get('/routine/concerns').expect(200);
+  return body.concerns.find((coverage) => coverage.concern === concern);
+}
+
+export function placeProduct(user: TestUser, { id }: { id: string }, ...periods: Period[]) {
+  return user.http.post('/routine/steps').send({ productId: id, periods });
+}
+
 export function swapProduct(
   user: TestUser,
   period: Period,

@@ -11,6 +11,7 @@ import {
   type DraftStep,
   getPeriodSteps,
   getProductSteps,
+  getTargetedSteps,
   hasStarted,
   type InactiveStep,
   isSameStep,
@@ -52,7 +53,16 @@ function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate:
   const isAlreadyUsed = ({ product }: Candidate) =>
     getProductSteps(draft.steps, product.id).length > 0;
 
-  const candidates = narrowItems(findCandidates(draft, templates), matchesConcern);
+  // A filler starts at once, which a product that is waiting for its turn must not.
+  const isWaiting = ({ product }: Candidate) =>
+    getTargetedSteps(getProductSteps(draft.steps, product.id)).some(
+      (step) => !hasStarted(step, draft.criteria),
+    );
+
+  const availableCandidates = findCandidates(draft, templates).filter(
+    (candidate) => !isWaiting(candidate),
+  );
+  const candidates = narrowItems(availableCandidates, matchesConcern);
   if (addBestCandidate(draft, narrowItems(candidates, isAlreadyUsed))) return;
   const startDate = draft.previousSteps.find(
     (step) => isSameStep(step, emptyTemplate) && !step.product,

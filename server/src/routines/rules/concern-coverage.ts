@@ -54,7 +54,9 @@ interface ConcernCoverage {
 /** A cleanser is rinsed off, and a sunscreen's actives are secondary, so neither counts. */
 function coversConcern({ role, category, product }: PlannedStep, concern: ConcernKey): boolean {
   if (role !== 'basic') return addressesConcern(product, concern);
-  return concern === 'dehydration' && category === 'moisturizer' && product !== null;
+  if (category !== 'moisturizer' || !product) return false;
+  const hasActive = addressesConcern(product, concern) && findConcernActive(product, concern);
+  return concern === 'dehydration' || Boolean(hasActive);
 }
 
 /** A moisturizer hydrates with any of its ingredients, not only with the key ones. */
@@ -126,6 +128,7 @@ function explainGap(
     return toGap('strong_active');
   const replacedSteps = replacedProducts.flatMap(({ id }) => getProductSteps(state.steps, id));
   const hasRoom = hasRoomForStep(state);
+  if (!hasRoom && state.criteria.usesMedicine) return toGap('medicine');
   const competingSteps = hasRoom ? replacedSteps : getTargetedSteps(state.steps);
   if ([...coveringSteps, ...competingSteps].some(isUserChoice)) return toGap('user_choice');
   return toGap(hasRoom && replacedSteps.length === 0 ? 'unchanged' : 'step_limit');

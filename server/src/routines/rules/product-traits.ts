@@ -92,7 +92,8 @@ export function isGentleProduct(product: RoutineProduct): boolean {
 
 export function needsMildActives(criteria: RoutineCriteria): boolean {
   const hasRedness = criteria.concerns.some(({ key }) => key === 'redness');
-  return criteria.age < ADULT_AGE || criteria.isPregnantOrBreastfeeding || hasRedness;
+  const { age, isPregnantOrBreastfeeding, usesMedicine } = criteria;
+  return age < ADULT_AGE || isPregnantOrBreastfeeding || usesMedicine || hasRedness;
 }
 
 /** The ISO weekdays on which a step with `product` is due. */

@@ -30,7 +30,7 @@ const POINTS = {
   ageActive: 6,
   fragranceOrAlcohol: -2,
   warrantedActive: 4,
-  soothingFiller: 6,
+  soothingActive: 6,
   harshActive: -12,
   repeatedActive: -4,
   repeatedBrand: -1,
@@ -95,15 +95,18 @@ function getStrongActivePoints(product: RoutineProduct, { criteria }: StepContex
   return isMild || needsMildActives(criteria) ? POINTS.harshActive : POINTS.warrantedActive;
 }
 
-/** Whether a basic step adds actives that a minor does not need, or a second acid. */
+/** Whether a basic step adds actives that a minor does not need, or an acid that nothing calls for. */
 function isHarshBasic(product: RoutineProduct, { template, criteria, otherSteps }: StepContext) {
   if (template.role !== 'basic') return false;
   const hasAdultActive =
     findConcernActive(product, 'acne') ?? findConcernActive(product, 'wrinkles');
   if (criteria.age < ADULT_AGE && hasAdultActive) return true;
-  const isAcidCleanser = product.ingredientGroups.includes('exfoliating_acids');
-  const hasOtherStrongActive = otherSteps.some((step) => hasStrongActive(step.product));
-  return isAcidCleanser && (hasOtherStrongActive || needsMildActives(criteria));
+  if (!product.ingredientGroups.includes('exfoliating_acids')) return false;
+  return (
+    otherSteps.some((step) => hasStrongActive(step.product)) ||
+    needsMildActives(criteria) ||
+    getMatchedConcerns(product, criteria).length === 0
+  );
 }
 
 function getRepetitionPoints(product: RoutineProduct, { otherSteps }: StepContext): number {
@@ -117,16 +120,20 @@ function getRepetitionPoints(product: RoutineProduct, { otherSteps }: StepContex
   return (repeatsBrand ? POINTS.repeatedBrand : 0) + (repeatsActive ? POINTS.repeatedActive : 0);
 }
 
-function getSoothingPoints(product: RoutineProduct, { template }: StepContext): number {
-  return template.role === 'filler' && hasSoothingActive(product) ? POINTS.soothingFiller : 0;
+/** A soothing formula suits a filler, and any step of skin that has no concern. */
+function getSoothingPoints(product: RoutineProduct, { template, criteria }: StepContext): number {
+  const isPreferred = template.role === 'filler' || criteria.concerns.length === 0;
+  return isPreferred && hasSoothingActive(product) ? POINTS.soothingActive : 0;
 }
 
-/** A targeted product that another step already uses needs no further purchase. */
 function getCostPoints(product: RoutineProduct, { template, criteria, otherSteps }: StepContext) {
+  // A targeted product that another step already uses needs no further purchase.
   const isReused =
     template.role === 'targeted' && otherSteps.some((step) => step.product?.id === product.id);
   if (isReused) return 0;
-  return -estimateMonthlyCost(product, criteria, 1) / MONTHLY_CENTS_PER_POINT[criteria.budget];
+  // A filler only completes the night, so it is not worth more on a higher budget.
+  const budget = template.role === 'filler' ? 'low' : criteria.budget;
+  return -estimateMonthlyCost(product, criteria, 1) / MONTHLY_CENTS_PER_POINT[budget];
 }
 
 /** How well a product that fits the step suits it. Only differences between scores matter. */

@@ -44,9 +44,11 @@ function findKnownStartDate(draft: Draft, step: DraftStep): string | null {
     (other) =>
       hasStarted(other, criteria) && other.product && hasSameMainActive(other.product, product),
   );
-  const startsAtOnce = step.role !== 'targeted' || (continuesActive && !previousDate);
+  const productSteps = getProductSteps(steps, product.id);
+  const startsAtOnce =
+    productSteps.some(({ role }) => role !== 'targeted') || (continuesActive && !previousDate);
   const [earliestDate = null] = [
-    ...listStartDates(getProductSteps(steps, product.id)),
+    ...listStartDates(productSteps),
     ...(previousDate ? [previousDate] : []),
     ...(startsAtOnce ? [criteria.today] : []),
   ].sort();

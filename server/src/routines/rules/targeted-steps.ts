@@ -62,7 +62,9 @@ export function getDeclinedSteps({ inactiveSteps, steps }: Plan): InactiveStep[]
 
 export function hasRoomForStep(plan: Plan): boolean {
   const stepCount = getTargetedSteps(plan.steps).length + getDeclinedSteps(plan).length;
-  return stepCount < MAX_TARGETED_STEP_COUNT[plan.criteria.budget];
+  // A medicine is the user's main active, and a physician decides what goes with it.
+  const { usesMedicine, budget } = plan.criteria;
+  return stepCount < (usesMedicine ? 1 : MAX_TARGETED_STEP_COUNT[budget]);
 }
 
 function getCoveringSteps({ steps }: Draft, { key }: RoutineConcern): DraftStep[] {
@@ -158,7 +160,9 @@ function addAdultSteps(draft: Draft, concerns: RoutineConcern[]): void {
 
 function addMinorStep(draft: Draft, concerns: RoutineConcern[]): void {
   const acne = concerns.find(({ key }) => key === 'acne');
-  if (acne && getCoveringSteps(draft, acne).length === 0) addConcernStep(draft, acne, ['pm']);
+  for (const period of ['pm', 'am'] as const) {
+    if (acne && getCoveringSteps(draft, acne).length === 0) addConcernStep(draft, acne, [period]);
+  }
 }
 
 /** Adds steps to `draft` for the top concerns that its steps do not cover. */
