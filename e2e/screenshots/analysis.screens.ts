@@ -142,7 +142,7 @@ test('gallery, retake hints and no connection', async ({ page, t }) => {
   await captureWithText(page, t('analysis.review.title'), 'analysis-review-gallery');
   await failApi(page, 'offline');
   await pressButton(page, t('analysis.review.send'));
-  await captureWithText(page, t('common.errors.needs_connection'), 'analysis-upload-offline');
+  await captureWithText(page, t('common.write.unconfirmed'), 'analysis-upload-offline');
   await pressButton(page, t('analysis.takeAnother'));
   await captureWithText(page, t('analysis.failure.offlineMessage'), 'analysis-offline');
 });
@@ -194,5 +194,5 @@ test('result variants', async ({ page, t, locale }) => {
   await captureWithText(page, t('analysis.result.disclaimer'), 'analysis-result-clinic');
   await failApi(page, 'offline');
   await pressButton(page, t('analysis.result.buildRoutine'));
-  await captureWithText(page, t('common.errors.needs_connection'), 'analysis-result-offline');
+  await captureWithText(page, t('common.write.unconfirmed'), 'analysis-result-offline');
 });

@@ -68,7 +68,10 @@ test('comparison', async ({ page, t }) => {
   await page.getByRole('tab', { name: t('progress.compare.side.before') }).click();
   await captureScreen(page, 'compare-before');
 
-  await page.getByText(/^\d+%$/).scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^\d+%$/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'compare-adherence');
 
   const { items } = await callApi('GET /analysis', { user });

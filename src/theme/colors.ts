@@ -60,33 +60,16 @@ export const pageFade = ['rgba(252, 253, 255, 0)', colors.page, colors.page] as 
 
 export const heroGradient = ['#0A4DA1', '#04275C', '#0A0B12'] as const;
 
+/** Each must stand out from every skin tone, because it marks zones on the drawn face. */
 export const concernColors = {
   acne: '#FF8FA0',
   redness: '#FF6B5E',
   spots: '#C7A2C8',
-  pores: '#F2C879',
-  dehydration: '#E8C9A0',
+  pores: '#FFCB57',
+  dehydration: '#8AD8D0',
   wrinkles: '#A8C8FF',
   dark_circles: '#9AA3D9',
 } as const;
 
-/** Deeper shades of `concernColors`, which stay visible on a face in a light tone. */
-export const deepConcernColors = {
-  acne: '#E23A68',
-  redness: '#E03A28',
-  spots: '#8A4C9C',
-  pores: '#B06F00',
-  dehydration: '#9A6B35',
-  wrinkles: '#2F74E0',
-  dark_circles: '#5560B8',
-} as const;
-
 /** The cheeks of the drawn face. */
 export const blushColor = '#FFB59E';
-
-/** Swatches of the Fitzpatrick tones; index 0 is tone I. */
-export const skinToneColors = ['#F8E1D0', '#EFC9A8', '#DBA97F', '#B67F55', '#84532F', '#4E2F1C'];
-
-/** The lines and the shadows of a face in each of those tones. */
-export const skinLineColors = ['#9A6A55', '#8C5A3E', '#74462A', '#552F18', '#2E170A', '#B98E6E'];
-export const skinShadeColors = ['#E9C5AE', '#DDAD87', '#C48D62', '#9A653E', '#683D20', '#371F11'];

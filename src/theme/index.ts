@@ -1,6 +1,7 @@
 export * from './avatarColors';
 export * from './chartColors';
 export * from './colors';
+export * from './faceColors';
 export * from './layout';
 export * from './packageColors';
 export * from './typography';

@@ -9,7 +9,6 @@ interface AnalysisZoneMapProps {
   width: number;
   /** The concerns to highlight, in place of the analysis's first two. */
   concerns?: Concern[];
-  isOnDark?: boolean;
   /** Omit it where text beside the map already lists the concerns. */
   accessibilityLabel?: string;
 }
@@ -17,6 +16,6 @@ interface AnalysisZoneMapProps {
 /** The face in the user's tone, with each concern's zones. A clinic's analysis has no zones. */
 export function AnalysisZoneMap({ analysis, concerns, ...props }: AnalysisZoneMapProps) {
   const { tone } = useSkinTraits(analysis);
-  const highlights = getZoneHighlights(concerns ?? getFocusConcerns(analysis), tone);
+  const highlights = getZoneHighlights(concerns ?? getFocusConcerns(analysis));
   return <FaceMap tone={tone} highlights={highlights} {...props} />;
 }

@@ -1,43 +1,116 @@
-import { LineFace, type LineFaceProps } from '@/components/ui/LineFace';
-import { skinLineColors, skinShadeColors, skinToneColors } from '@/theme';
+import { useId } from 'react';
+import { View } from 'react-native';
+import Svg, {
+  ClipPath,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
+import type { Schemas } from '@/api/types';
+import { colors, getFacePalette } from '@/theme';
+import { FACE_PATHS, FACE_VIEW_BOX, MIRROR_TRANSFORM, ZONE_PATHS } from './facePaths';
 
-/** Drawn as in a mirror: the person's left cheek is on the left. */
-const ZONE_ELLIPSES = {
-  forehead: [{ cx: 100, cy: 54, rx: 54, ry: 26 }],
-  nose: [{ cx: 100, cy: 122, rx: 16, ry: 28 }],
-  left_cheek: [{ cx: 62, cy: 138, rx: 29, ry: 28 }],
-  right_cheek: [{ cx: 138, cy: 138, rx: 29, ry: 28 }],
-  chin: [{ cx: 100, cy: 188, rx: 29, ry: 17 }],
-  under_eye: [
-    { cx: 70, cy: 115, rx: 22, ry: 10 },
-    { cx: 130, cy: 115, rx: 22, ry: 10 },
-  ],
-};
+/** In a narrower map, a dashed outline reads as noise. */
+const MIN_DASHED_WIDTH = 100;
 
 export interface ZoneHighlight {
-  zone: keyof typeof ZONE_ELLIPSES;
+  zone: Schemas['Zone'];
   color: string;
   /** From 0 to 1. */
   opacity: number;
 }
 
-interface FaceMapProps extends Omit<LineFaceProps, 'tints' | 'fill'> {
-  /** A Fitzpatrick class, whose colour fills the face. */
-  tone?: number;
+interface FaceMapProps {
+  /** The Fitzpatrick class whose colour the face takes. */
+  tone: number;
   highlights: ZoneHighlight[];
+  width: number;
+  /** Omit it where text beside the map already names the zones. */
+  accessibilityLabel?: string;
 }
 
-function getFill(tone: number): LineFaceProps['fill'] {
-  const [color, shadeColor, lineColor] = [skinToneColors, skinShadeColors, skinLineColors].map(
-    (palette) => palette[tone - 1],
-  );
-  return color && shadeColor && lineColor ? { color, shadeColor, lineColor } : undefined;
-}
-
-/** The zone map that is shown instead of the photo. */
-export function FaceMap({ tone, highlights, ...props }: FaceMapProps) {
-  const tints = highlights.map(({ zone, ...tint }) => ({ ...tint, ellipses: ZONE_ELLIPSES[zone] }));
+function Portrait({ tone }: { tone: number }) {
+  const id = useId();
+  const { skin, shade, lips, line } = getFacePalette(tone);
+  const lineProps = { fill: 'none', stroke: line, strokeLinecap: 'round' } as const;
   return (
-    <LineFace tints={tints} fill={tone === undefined ? undefined : getFill(tone)} {...props} />
+    <>
+      <Defs>
+        <RadialGradient id={id} cx="50%" cy="48%" r="58%">
+          <Stop offset={0.6} stopColor={skin} />
+          <Stop offset={1} stopColor={shade} />
+        </RadialGradient>
+      </Defs>
+      <Path d={FACE_PATHS.neck} fill={skin} />
+      <Path d={FACE_PATHS.neckShadow} fill={shade} />
+      <Path d={FACE_PATHS.shirt} fill={colors.card} />
+      <Path d={FACE_PATHS.leftEar} fill={shade} />
+      <Path d={FACE_PATHS.leftEar} fill={shade} transform={MIRROR_TRANSFORM} />
+      <Path d={FACE_PATHS.head} fill={`url(#${id})`} />
+      <G stroke={colors.borderStrong} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={FACE_PATHS.towelBack} fill={colors.recessed} />
+        <Path d={FACE_PATHS.towelFront} fill={colors.card} />
+        <Path d={FACE_PATHS.towelFolds} fill="none" />
+      </G>
+      {[undefined, MIRROR_TRANSFORM].map((transform, index) => (
+        <G key={index} transform={transform}>
+          <Path d={FACE_PATHS.leftBrow} fill={line} />
+          <Path d={FACE_PATHS.leftEye} {...lineProps} strokeWidth={2} />
+        </G>
+      ))}
+      <Path d={FACE_PATHS.lips} fill={lips} />
+      <Path
+        d={FACE_PATHS.nose + FACE_PATHS.mouth}
+        {...lineProps}
+        strokeWidth={1.5}
+        opacity={0.65}
+      />
+    </>
+  );
+}
+
+/** The zone map that is shown instead of the photo: a face in a mirror, in the user's tone. */
+export function FaceMap({ tone, highlights, width, accessibilityLabel }: FaceMapProps) {
+  const id = useId();
+  const accessibilityProps = accessibilityLabel
+    ? ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const)
+    : { 'aria-hidden': true };
+
+  return (
+    <View {...accessibilityProps}>
+      <Svg
+        width={width}
+        height={(width * FACE_VIEW_BOX.height) / FACE_VIEW_BOX.width}
+        viewBox={Object.values(FACE_VIEW_BOX).join(' ')}
+      >
+        <Defs>
+          <ClipPath id={`${id}frame`}>
+            <Path d={FACE_PATHS.frame} />
+          </ClipPath>
+          <LinearGradient id={`${id}glass`} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.onDarkAccent} />
+            <Stop offset={1} stopColor={colors.accentSoft} />
+          </LinearGradient>
+        </Defs>
+        <Path d={FACE_PATHS.frame} fill={`url(#${id}glass)`} />
+        <G clipPath={`url(#${id}frame)`}>
+          <Portrait tone={tone} />
+        </G>
+        {highlights.map(({ zone, color, opacity }) => (
+          <Path
+            key={zone}
+            d={ZONE_PATHS[zone]}
+            fill={color}
+            fillOpacity={opacity}
+            stroke={colors.card}
+            strokeWidth={width < MIN_DASHED_WIDTH ? 1.8 : 1.2}
+            strokeDasharray={width < MIN_DASHED_WIDTH ? undefined : [3, 2.5]}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 }

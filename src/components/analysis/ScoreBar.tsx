@@ -12,7 +12,7 @@ import { colors, motion, radii } from '@/theme';
 type ScoreRange = Schemas['ScoreRange'];
 
 const MARKER_SIZE = 14;
-const NARROWING_DURATION_MS = 900;
+const NARROWING_DURATION_MS = 600;
 
 interface ScoreBarProps {
   /** From 0 to 100. */
@@ -28,7 +28,7 @@ export function ScoreBar({ value, range, color, previousRange }: ScoreBarProps) 
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
-      withDelay(motion.durationMs.slow, withTiming(1, { duration: NARROWING_DURATION_MS })),
+      withDelay(motion.durationMs.instant, withTiming(1, { duration: NARROWING_DURATION_MS })),
     );
   }, [progress]);
 
@@ -43,6 +43,7 @@ export function ScoreBar({ value, range, color, previousRange }: ScoreBarProps) 
     <View aria-hidden style={styles.bar}>
       <View style={styles.track} />
       <View style={styles.scale}>
+        <View style={[styles.level, { width: `${value}%`, backgroundColor: color }]} />
         {previousRange && (
           <View
             style={[
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     left: MARKER_SIZE / 2 + 2,
     right: MARKER_SIZE / 2 + 2,
   },
+  level: { top: 7, height: 4, marginLeft: -9, borderRadius: radii.pill },
   // The negative margin puts the centre of each rounded end on its value.
   band: { position: 'absolute', top: 0, bottom: 0, marginHorizontal: -9, borderRadius: radii.pill },
   previousBand: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },

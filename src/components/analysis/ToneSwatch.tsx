@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, skinToneColors } from '@/theme';
+import { colors, getFacePalette, radii } from '@/theme';
 
 export function ToneSwatch({ tone, size }: { tone: number; size: number }) {
-  const style = { width: size, height: size, backgroundColor: skinToneColors[tone - 1] };
+  const style = { width: size, height: size, backgroundColor: getFacePalette(tone).skin };
   return <View style={[styles.swatch, style]} />;
 }
 

@@ -12,22 +12,19 @@ describe('getZoneHighlights', () => {
       ],
     });
 
-    expect(getZoneHighlights([concern], 6)).toMatchObject([{ zone: 'chin' }]);
+    expect(getZoneHighlights([concern])).toMatchObject([{ zone: 'chin' }]);
   });
 
   it('colours a shared zone by its most intense concern', () => {
-    const highlights = getZoneHighlights(
-      [
-        createConcern({ key: 'acne', zones: [{ zone: 'nose', intensity: 30 }] }),
-        createConcern({ key: 'pores', zones: [{ zone: 'nose', intensity: 50 }] }),
-      ],
-      6,
-    );
+    const highlights = getZoneHighlights([
+      createConcern({ key: 'acne', zones: [{ zone: 'nose', intensity: 30 }] }),
+      createConcern({ key: 'pores', zones: [{ zone: 'nose', intensity: 50 }] }),
+    ]);
 
     expect(highlights).toMatchObject([{ zone: 'nose', color: concernColors.pores }]);
   });
 
   it('highlights nothing for a concern without zones', () => {
-    expect(getZoneHighlights([createConcern({ zones: [] })], 6)).toEqual([]);
+    expect(getZoneHighlights([createConcern({ zones: [] })])).toEqual([]);
   });
 });

@@ -1,15 +1,6 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, {
-  ClipPath,
-  Defs,
-  Ellipse,
-  G,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Stop,
-} from 'react-native-svg';
+import Svg, { ClipPath, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { colors } from '@/theme';
 
 const VIEW_BOX = { x: 10, y: 4, width: 180, height: 236 };
@@ -18,8 +9,6 @@ const OUTLINE =
   'M100 14C58 14 34 44 34 92c0 16 1 30 5 46 8 34 36 66 61 66s53-32 61-66c4-16 5-30 5-46 0-48-24-78-66-78Z';
 const EARS_AND_NECK =
   'M34 98c-9-6-12 2-10 12s7 22 14 22M166 98c9-6 12 2 10 12s-7 22-14 22M68 188c1 16-1 30-12 44M132 188c-1 16 1 30 12 44';
-const EARS = 'M36 98c-11-7-14 2-12 12s7 22 16 22ZM164 98c11-7 14 2 12 12s-7 22-16 22Z';
-const NECK = 'M68 180v8c1 16-1 30-12 44l-6 8h100l-6-8c-11-14-13-28-12-44v-8Z';
 const FEATURES =
   'M52 86c9-7 22-8 33-3M148 86c-9-7-22-8-33-3M56 103c8 7 20 7 28 0M144 103c-8 7-20 7-28 0M95 108c0 12-2 20-6 27-1 4 3 6 6 6 3 2 7 2 10 0 3 0 7-2 6-6M80 164c7-3 12-7 16-6l4 1 4-1c4-1 9 3 16 6-7 1-13 2-20 2s-13-1-20-2c5 7 12 11 20 11s15-4 20-11';
 const CONTOUR_LINES = Array.from(
@@ -35,49 +24,25 @@ interface FaceTint {
   opacity: number;
 }
 
-export interface LineFaceProps {
+interface LineFaceProps {
   width: number;
   tints?: FaceTint[];
-  /** Fills the face, which is otherwise translucent. */
-  fill?: { color: string; shadeColor: string; lineColor: string };
   isOnDark?: boolean;
   hasContourLines?: boolean;
   /** Omit it where the drawing is decoration. */
   accessibilityLabel?: string;
 }
 
-function FaceFill({ color, shadeColor }: NonNullable<LineFaceProps['fill']>) {
-  const id = useId();
-  return (
-    <>
-      <Defs>
-        <RadialGradient id={`${id}face`} cx="50%" cy="44%" r="60%">
-          <Stop offset={0.55} stopColor={color} />
-          <Stop offset={1} stopColor={shadeColor} />
-        </RadialGradient>
-        <LinearGradient id={`${id}neck`} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0.45} stopColor={shadeColor} />
-          <Stop offset={1} stopColor={shadeColor} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={NECK} fill={`url(#${id}neck)`} />
-      <Path d={EARS} fill={shadeColor} />
-      <Path d={OUTLINE} fill={`url(#${id}face)`} />
-    </>
-  );
-}
-
 /** The line-drawn face: the app's motif. */
 export function LineFace({
   width,
   tints = [],
-  fill,
   isOnDark,
   hasContourLines,
   accessibilityLabel,
 }: LineFaceProps) {
   const id = useId();
-  const stroke = fill?.lineColor ?? (isOnDark ? colors.accentSoft : colors.accentDeep);
+  const stroke = isOnDark ? colors.accentSoft : colors.accentDeep;
   const accessibilityProps = accessibilityLabel
     ? ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const)
     : { 'aria-hidden': true };
@@ -101,9 +66,8 @@ export function LineFace({
             </RadialGradient>
           ))}
         </Defs>
-        {fill && <FaceFill {...fill} />}
         <G clipPath={`url(#${id}face)`}>
-          {!fill && <Path d={OUTLINE} fill={stroke} opacity={0.06} />}
+          <Path d={OUTLINE} fill={stroke} opacity={0.06} />
           {tints.flatMap(({ ellipses }, index) =>
             ellipses.map((ellipse) => (
               <Ellipse key={`${index}-${ellipse.cx}`} {...ellipse} fill={`url(#${id}${index})`} />
@@ -120,8 +84,8 @@ export function LineFace({
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          <Path d={OUTLINE} opacity={fill ? 0.5 : 1} />
-          {!fill && <Path d={EARS_AND_NECK} opacity={0.55} />}
+          <Path d={OUTLINE} />
+          <Path d={EARS_AND_NECK} opacity={0.55} />
           <Path d={FEATURES} />
         </G>
       </Svg>

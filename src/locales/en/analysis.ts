@@ -132,7 +132,7 @@ export const analysis: Translation<typeof source> = {
   },
   traits: {
     tone: 'Tone {{tone}}',
-    source: { answers: 'Your answers', clinic: 'From a clinic', photo: 'Photo’s guess' },
+    source: { answers: 'Your answers', clinic: 'From a clinic', photo: 'Photo estimate' },
     unanswered: 'Tap to answer',
     change: '{{value}}. {{source}}. Change',
   },

@@ -133,7 +133,7 @@ export const analysis = {
   },
   traits: {
     tone: 'Tom {{tone}}',
-    source: { answers: 'Suas respostas', clinic: 'Pela clínica', photo: 'Palpite da foto' },
+    source: { answers: 'Suas respostas', clinic: 'Pela clínica', photo: 'Estimado na foto' },
     unanswered: 'Toque para responder',
     change: '{{value}}. {{source}}. Alterar',
   },
@@ -145,7 +145,7 @@ export const analysis = {
     offerTitle: 'Cada luz mostra uma coisa',
     offerBody: 'Outra foto, em outra luz, entra nesta mesma análise e estreita as faixas.',
     offerHiddenBody:
-      'Esta luz escondeu {{scores}}. Outra foto, em outra luz, completa a análise e estreita as faixas.',
+      'Nesta luz, não deu para ver {{scores}}. Outra foto, em outra luz, completa a análise e estreita as faixas.',
     offerAction: 'Melhorar a precisão',
     confirmTitle: 'Mudou mesmo, ou foi a luz?',
     confirmBody:

@@ -12,7 +12,7 @@ export const skinQuestions = {
       tone2: { title: 'Clara', description: 'Queima fácil, bronzeia pouco' },
       tone3: { title: 'Morena clara', description: 'Às vezes queima, e bronzeia' },
       tone4: { title: 'Morena', description: 'Queima pouco, bronzeia fácil' },
-      tone5: { title: 'Morena escura ou negra', description: 'Raramente queima' },
+      tone5: { title: 'Negra ou morena escura', description: 'Raramente queima' },
       tone6: { title: 'Negra retinta', description: 'Quase nunca queima' },
     },
   },

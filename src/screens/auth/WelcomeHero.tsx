@@ -2,14 +2,17 @@ import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { FaceMap, type ZoneHighlight } from '@/components/analysis/FaceMap';
+import { LineFace } from '@/components/ui/LineFace';
 import { Text } from '@/components/ui/Text';
 import { blushColor, colors, spacing } from '@/theme';
 
-const FACE_HIGHLIGHTS: ZoneHighlight[] = [
-  { zone: 'forehead', color: colors.card, opacity: 1 },
-  { zone: 'left_cheek', color: blushColor, opacity: 0.9 },
-  { zone: 'right_cheek', color: blushColor, opacity: 0.9 },
+const FACE_TINTS = [
+  { ellipses: [{ cx: 100, cy: 54, rx: 54, ry: 26 }], color: colors.card, opacity: 1 },
+  {
+    ellipses: [62, 138].map((cx) => ({ cx, cy: 138, rx: 29, ry: 28 })),
+    color: blushColor,
+    opacity: 0.9,
+  },
 ];
 
 const FACE_WIDTH_PER_HEIGHT = 0.74;
@@ -43,7 +46,7 @@ export function WelcomeHero() {
       <Text variant="title">{t('auth.welcome.appName')}</Text>
       {faceWidth > 0 && (
         <View style={styles.face}>
-          <FaceMap width={faceWidth} highlights={FACE_HIGHLIGHTS} hasContourLines />
+          <LineFace width={faceWidth} tints={FACE_TINTS} hasContourLines />
         </View>
       )}
     </View>

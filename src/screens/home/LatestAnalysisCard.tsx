@@ -78,7 +78,7 @@ export function LatestAnalysisCard({ analysis, history, now, children }: LatestA
                 {describeSources(t, traits)}
               </Text>
             </Column>
-            <AnalysisZoneMap analysis={analysis} width={faceWidth} isOnDark />
+            <AnalysisZoneMap analysis={analysis} width={faceWidth} />
           </Row>
           <Row>
             <MainChangeBadge analysis={analysis} history={history} />

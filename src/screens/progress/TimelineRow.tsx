@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/api/analysis';
 import { AnalysisZoneMap } from '@/components/analysis/AnalysisZoneMap';
-import { formatMetricList, TREND_TONES } from '@/components/analysis/metricPresentation';
+import { TREND_TONES } from '@/components/analysis/metricPresentation';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { compareWithPrevious, getOverallTrend } from '@/domain/comparison';
 import { getFocusConcerns } from '@/domain/concerns';
-import { capitalize } from '@/formatting/text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '@/theme';
 import { formatAnalysisDate } from '@/components/analysis/analysisDates';
@@ -47,7 +46,7 @@ export function TimelineRow({
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
   const date = formatAnalysisDate(analysis, history, 'day');
-  const focusKeys = getFocusConcerns(analysis).map(({ key }) => key);
+  const [focus] = getFocusConcerns(analysis);
   const isFirst = analysis === history.at(0);
   const isLast = analysis === history.at(-1);
 
@@ -63,7 +62,9 @@ export function TimelineRow({
             <Column style={styles.texts}>
               <Text variant="cardTitle">{date}</Text>
               <Text variant="caption" color="textSecondary">
-                {capitalize(formatMetricList(t, focusKeys)) || t('home.latest.noConcern')}
+                {focus
+                  ? `${t(`terms.concern.${focus.key}`)} · ${focus.severity}`
+                  : t('home.latest.noConcern')}
               </Text>
             </Column>
             {!onDelete && <TimelineBadge analysis={analysis} history={history} />}

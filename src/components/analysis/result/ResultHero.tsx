@@ -13,10 +13,10 @@ import { formatMetricList } from '../metricPresentation';
 import { describeZones } from './formatZones';
 import { type TraitKey, TraitTiles } from './TraitTiles';
 
-const MAP_WIDTH_RATIO = 0.36;
+const MAP_WIDTH_RATIO = 0.37;
 
 /** The width of the longest line of a headline, in multiples of the font size. */
-const LONGEST_LINE_EM = 5.6;
+const LONGEST_LINE_EM = 5.7;
 
 /** Larger text would push the headline, which names the concern, off a small screen. */
 const MAX_OVERLINE_FONT_SCALE = 1.3;
@@ -63,7 +63,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
   return (
     <Column gap="lg" style={[styles.hero, { paddingTop }]}>
       <HeroBackground />
-      <Row gap="xs">
+      <Row gap="sm">
         <Column isFlexible gap="xs" style={styles.texts}>
           <Text
             variant="label"
@@ -86,7 +86,6 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
         <AnalysisZoneMap
           analysis={analysis}
           width={mapWidth}
-          isOnDark
           accessibilityLabel={zones && t('analysis.result.zoneMap', { zones })}
         />
       </Row>

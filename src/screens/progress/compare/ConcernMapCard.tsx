@@ -6,14 +6,16 @@ import type { Analysis, Concern } from '@/api/analysis';
 import { FaceMap } from '@/components/analysis/FaceMap';
 import { describeRange } from '@/components/analysis/metricPresentation';
 import { useSkinTraits } from '@/components/analysis/useSkinTraits';
-import { getHighlightColor } from '@/components/analysis/zoneHighlights';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { motion, radii, skinToneColors, spacing } from '@/theme';
+import { colors, getFacePalette, motion, radii, spacing } from '@/theme';
 import { type AnalysisPair, type Side, SIDES } from './analysisPair';
+
+/** Its shades are distinct on every skin tone, unlike those of a pale concern colour. */
+const ZONE_COLOR = colors.accentGraphic;
 
 /** An intensity in the middle of each level, from the highest. */
 const LEGEND_INTENSITIES = { high: 85, moderate: 55, mild: 30, none: 0 };
@@ -27,18 +29,18 @@ function listZones({ concerns, otherConcerns }: Analysis, concernKey: Concern['k
   return [...concerns, ...otherConcerns].find(({ key }) => key === concernKey)?.zones ?? [];
 }
 
-function Legend({ color, tone }: { color: string; tone: number }) {
+function Legend({ tone }: { tone: number }) {
   const { t } = useTranslation();
   const levels = Object.keys(LEGEND_INTENSITIES) as (keyof typeof LEGEND_INTENSITIES)[];
   return (
     <Column gap="xs">
       {levels.map((level) => (
         <Row key={level} gap="sm">
-          <View style={[styles.swatch, { backgroundColor: skinToneColors[tone - 1] }]}>
+          <View style={[styles.swatch, { backgroundColor: getFacePalette(tone).skin }]}>
             <View
               style={[
                 styles.swatch,
-                { backgroundColor: color, opacity: getOpacity(LEGEND_INTENSITIES[level]) },
+                { backgroundColor: ZONE_COLOR, opacity: getOpacity(LEGEND_INTENSITIES[level]) },
               ]}
             />
           </View>
@@ -67,11 +69,10 @@ export function ConcernMapCard({
     opacity: withTiming(side === 'after' ? 1 : 0, { duration: motion.durationMs.slow }),
   }));
 
-  const color = getHighlightColor(concernKey, tone);
   const renderMap = (analysis: Analysis) => {
     const highlights = listZones(analysis, concernKey).map(({ zone, intensity }) => ({
       zone,
-      color,
+      color: ZONE_COLOR,
       opacity: getOpacity(intensity),
     }));
     return <FaceMap tone={tone} highlights={highlights} width={mapWidth} />;
@@ -87,7 +88,7 @@ export function ConcernMapCard({
 
   return (
     <Card style={styles.card}>
-      <Row gap="md">
+      <Row gap="lg">
         <View accessible role="img" aria-label={mapLabel}>
           {renderMap(pair.before)}
           <Animated.View style={[StyleSheet.absoluteFill, afterStyle]}>
@@ -103,7 +104,7 @@ export function ConcernMapCard({
                 : describeRange(t, analysis.ranges[concernKey])}
             </Text>
           </Column>
-          <Legend color={color} tone={tone} />
+          <Legend tone={tone} />
         </Column>
       </Row>
       <SegmentedControl
@@ -116,7 +117,7 @@ export function ConcernMapCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.md },
   swatch: { width: 16, height: 16, borderRadius: radii.pill },
   legendLabel: { flexShrink: 1 },
 });
