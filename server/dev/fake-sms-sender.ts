@@ -17,11 +17,11 @@ export class FakeSmsSender extends SmsSender {
     this.onSend?.(message);
   }
 
-  /** The last six-digit code sent to `phone`, or to anyone when `phone` is omitted. */
+  /** The last code sent to `phone`, or to anyone when `phone` is omitted. */
   getLastCode(phone?: string): string | undefined {
     return this.messages
       .filter((message) => phone === undefined || message.to === phone)
-      .map((message) => message.text.match(/\b\d{6}\b/)?.[0])
+      .map((message) => message.text.match(/\b(\d{6}|\d{12})\b/)?.[0])
       .findLast((code) => code !== undefined);
   }
 }

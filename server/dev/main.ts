@@ -18,7 +18,7 @@ const app = await createApp(config, { smsSender, skinModel: new FakeSkinModel(re
 // The browser preview runs on Metro's origin. The phone app needs no CORS.
 app.enableCors({
   origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
-  exposedHeaders: 'Retry-After',
+  exposedHeaders: ['Retry-After', 'WWW-Authenticate'],
 });
 app.use(readFakeResultHeader);
 addDevRoutes(app, smsSender);

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, it } from 'vitest';
 import { clinicCodes } from '../src/clinic-codes/clinic-codes.tables.js';
-import { countRows, logIn, PHONE, repeatRequest, startSignUp } from './support/auth.js';
+import { countRows, logIn, PHONE, repeatRequest } from './support/auth.js';
 import { issueCode, signUpWithCode } from './support/clinic-codes.js';
 import { createTemporaryDirectory } from './support/temporary-directory.js';
 import { setCurrentTime, startTestServer, type TestServer } from './support/test-server.js';
@@ -11,8 +11,8 @@ import { createUser, getBirthDateForAge } from './support/users.js';
 
 const WRONG_CODE = 'AAAA0000';
 
-function checkCode(server: TestServer, code: string) {
-  return server.http.post('/auth/clinic-code/check').send({ code });
+function checkCode(server: TestServer, code: string, phone?: string) {
+  return server.http.post('/auth/clinic-code/check').send({ code, phone });
 }
 
 describe('POST /auth/clinic-code/check', () => {
@@ -106,14 +106,15 @@ describe('POST /auth/clinic-code', () => {
     });
   });
 
-  it("deletes the phone's pending sign-up", async () => {
+  it.each([
+    [{ analysisConsentAccepted: true }, expect.any(String)],
+    [{}, null],
+  ])('with %j sets analysisConsentAt to %s', async (fields, analysisConsentAt) => {
     const server = await startTestServer();
-    const verification = await startSignUp(server);
-    await signUpWithCode(server, issueCode(server));
 
-    const response = await server.http.post('/auth/verify').send(verification);
+    const response = await signUpWithCode(server, issueCode(server)).send(fields);
 
-    expect(response.body.errorCode).toBe('code_expired');
+    expect(response.body.user.analysisConsentAt).toEqual(analysisConsentAt);
   });
 
   it('keeps no copy of the analysis with the used code', async () => {
@@ -134,6 +135,27 @@ describe('POST /me/clinic-code', () => {
     const response = await user.http.post('/me/clinic-code').send({ code: issueCode(server) });
 
     expect(response.body).toMatchObject({ userId: user.id, source: 'clinic' });
+  });
+
+  it('records the analysis consent after a withdrawal', async () => {
+    const server = await startTestServer();
+    const user = createUser(server, { phone: PHONE });
+    await user.http.delete('/me/analysis-consent').expect(200);
+
+    const body = { code: issueCode(server), analysisConsentAccepted: true };
+    await user.http.post('/me/clinic-code').send(body).expect(200);
+
+    expect((await user.http.get('/me')).body.analysisConsentAt).not.toBeNull();
+  });
+
+  it('imports nothing when analysisConsentAccepted is false', async () => {
+    const server = await startTestServer();
+    const user = createUser(server, { phone: PHONE });
+
+    const body = { code: issueCode(server), analysisConsentAccepted: false };
+    await user.http.post('/me/clinic-code').send(body).expect(400);
+
+    expect(countRows(server, 'analyses')).toBe(0);
   });
 
   it("rejects another phone's code and leaves it unused", async () => {
@@ -199,6 +221,42 @@ describe('the limit on wrong clinic codes', () => {
     expect((await checkCode(server, WRONG_CODE)).status).toBe(429);
   });
 
+  it('lets a patient behind an address at its limit continue with the phone', async () => {
+    const server = await startTestServer();
+    await repeatRequest(5, () => checkCode(server, WRONG_CODE));
+
+    const response = await signUpWithCode(server, issueCode(server)).send({ phone: PHONE });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('lets a signed-in patient behind an address at its limit redeem a code', async () => {
+    const server = await startTestServer();
+    const user = createUser(server, { phone: PHONE });
+    await repeatRequest(5, () => checkCode(server, WRONG_CODE));
+
+    await user.http
+      .post('/me/clinic-code')
+      .send({ code: issueCode(server) })
+      .expect(200);
+  });
+
+  it('hides a valid code from a guesser who names another phone', async () => {
+    const server = await startTestServer();
+    await repeatRequest(5, () => checkCode(server, WRONG_CODE));
+
+    const response = await checkCode(server, issueCode(server), '+5521988887777');
+
+    expect(response.body.errorCode).toBe('invalid_clinic_code');
+  });
+
+  it('allows a guesser who names the phone 5 wrong codes in all', async () => {
+    const server = await startTestServer();
+    await repeatRequest(5, () => checkCode(server, WRONG_CODE, PHONE).expect(400));
+
+    expect((await checkCode(server, issueCode(server), PHONE)).status).toBe(429);
+  });
+
   it('survives a restart', async () => {
     const environment = { DATABASE_PATH: join(createTemporaryDirectory(), 'vico.sqlite') };
     const server = await startTestServer({ environment });
@@ -218,8 +276,8 @@ describe('the limit on wrong clinic codes', () => {
       status: 429,
     },
     {
-      name: 'counts each client behind a trusted proxy separately',
-      trustedProxies: '127.0.0.1',
+      name: 'counts each client behind a proxy on loopback separately by default',
+      trustedProxies: undefined,
       forwardedFor: ['192.0.2.1', '192.0.2.2'],
       status: 400,
     },

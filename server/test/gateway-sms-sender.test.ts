@@ -3,6 +3,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { UnconfirmedSmsError } from '../src/sms/sms-sender.js';
 import { GatewaySmsSender } from '../src/sms/gateway-sms-sender.js';
 
 const MESSAGE = { to: '+5511912345678', text: 'Viço: seu código é "123456".' };
@@ -22,7 +23,7 @@ async function startGateway(respond: (response: ServerResponse) => void) {
     SMS_GATEWAY_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/messages`,
     SMS_GATEWAY_TOKEN: 'gateway-token',
   });
-  return { sender, requests };
+  return { gateway, sender, requests };
 }
 
 describe('GatewaySmsSender', () => {
@@ -48,10 +49,20 @@ describe('GatewaySmsSender', () => {
     );
   });
 
-  it('rejects a dropped connection', async () => {
-    const { sender } = await startGateway((response) => response.destroy());
+  it.each([
+    ['a dropped connection', (response) => response.destroy()],
+    ['status 504', (response) => response.writeHead(504).end()],
+  ])('rejects as unconfirmed after %s', async (_name, respond) => {
+    const { sender } = await startGateway(respond);
 
-    await expect(sender.send(MESSAGE)).rejects.toThrow('fetch failed');
+    await expect(sender.send(MESSAGE)).rejects.toThrow(UnconfirmedSmsError);
+  });
+
+  it('rejects as not sent when the connection is refused', async () => {
+    const { gateway, sender } = await startGateway(() => {});
+    await once(gateway.close(), 'close');
+
+    await expect(sender.send(MESSAGE)).rejects.toThrow(TypeError);
   });
 
   it('does not follow a redirect', async () => {
@@ -59,16 +70,16 @@ describe('GatewaySmsSender', () => {
       response.writeHead(307, { Location: '/moved' }).end(),
     );
 
-    await expect(sender.send(MESSAGE)).rejects.toThrow('fetch failed');
+    await expect(sender.send(MESSAGE)).rejects.toThrow('status 307');
     expect(requests).toHaveLength(1);
   });
 
-  it('rejects when the timeout elapses without a response', async () => {
+  it('rejects as unconfirmed when the timeout elapses without a response', async () => {
     const timeout = new AbortController();
     const createTimeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
     onTestFinished(() => createTimeout.mockRestore());
     const { sender } = await startGateway(() => timeout.abort(new Error('Timed out.')));
 
-    await expect(sender.send(MESSAGE)).rejects.toThrow('Timed out.');
+    await expect(sender.send(MESSAGE)).rejects.toThrow(UnconfirmedSmsError);
   });
 });

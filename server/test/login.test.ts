@@ -115,6 +115,18 @@ describe('sessions', () => {
     expect((await user.http.get('/me')).status).toBe(200);
   });
 
+  it.each([
+    ['delete', '/me', expect.stringContaining('account_deleted')],
+    ['post', '/auth/logout', undefined],
+  ])('after %s %s returns 401 with WWW-Authenticate %s', async (method, path, challenge) => {
+    const { http } = createUser(await startTestServer());
+    await http[method](path).expect(204);
+
+    const response = await http.get('/me').expect(401);
+
+    expect(response.headers['www-authenticate']).toEqual(challenge);
+  });
+
   it('expires a session after 90 days', async () => {
     const server = await startTestServer();
     const user = createUser(server);

@@ -82,7 +82,7 @@ describe('POST /auth/signup', () => {
 
     expect(response.body).toEqual({ verificationId: expect.any(String) });
     expect(server.smsSender.messages).toEqual([
-      { to: PHONE, text: expect.stringMatching(/^\D*já tem uma conta\D*$/) },
+      { to: PHONE, text: expect.stringMatching(/^\D*ja tem uma conta\D*$/) },
     ]);
   });
 

@@ -16,6 +16,7 @@ const NON_PERSONAL_TABLES = [
   'product_search',
   'products',
   'search_words',
+  'sms_counts',
   'stores',
 ];
 

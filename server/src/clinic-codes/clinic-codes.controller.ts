@@ -3,9 +3,7 @@ import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js'
 import { ATTEMPT_LIMIT_ERRORS } from '../accounts/verifications/verifications.errors.js';
 import { type Analysis, analysisSchema } from '../analysis/analysis.schema.js';
 import { CurrentUser, Public } from '../common/decorators/access.decorators.js';
-import { ClientAddress } from '../common/decorators/client-address.decorator.js';
-import { RequestLanguage } from '../common/decorators/request-language.decorator.js';
-import type { Language } from '../common/language.js';
+import { type Client, RequestClient } from '../common/decorators/request-client.decorator.js';
 import { LimitAuthRequests } from '../http/rate-limit.js';
 import { FailsWith, Responds } from '../http/responses.decorators.js';
 import {
@@ -13,6 +11,8 @@ import {
   clinicCodeCheckSchema,
   type ClinicCodeRequest,
   clinicCodeRequestSchema,
+  type ClinicRedemption,
+  clinicRedemptionSchema,
   type ClinicSession,
   clinicSessionSchema,
   type ClinicSignUpRequest,
@@ -37,9 +37,9 @@ export class ClinicCodesController {
   @FailsWith(NEW_ACCOUNT_ERRORS)
   checkClinicCode(
     @Body({ schema: clinicCodeRequestSchema }) body: ClinicCodeRequest,
-    @ClientAddress() clientAddress: string,
+    @RequestClient() client: Client,
   ): ClinicCodeCheck {
-    return this.clinicCodes.checkCode(body.code, clientAddress);
+    return this.clinicCodes.checkCode(body, client);
   }
 
   @Post('auth/clinic-code')
@@ -48,10 +48,9 @@ export class ClinicCodesController {
   @FailsWith(NEW_ACCOUNT_ERRORS)
   signUpWithClinicCode(
     @Body({ schema: clinicSignUpRequestSchema }) body: ClinicSignUpRequest,
-    @ClientAddress() clientAddress: string,
-    @RequestLanguage() language: Language,
+    @RequestClient() client: Client,
   ): Promise<ClinicSession> {
-    return this.clinicCodes.signUp(body, clientAddress, language);
+    return this.clinicCodes.signUp(body, client);
   }
 
   @Post('me/clinic-code')
@@ -62,10 +61,9 @@ export class ClinicCodesController {
   })
   redeemClinicCode(
     @CurrentUser() user: AuthenticatedUser,
-    @Body({ schema: clinicCodeRequestSchema }) body: ClinicCodeRequest,
-    @ClientAddress() clientAddress: string,
-    @RequestLanguage() language: Language,
+    @Body({ schema: clinicRedemptionSchema }) body: ClinicRedemption,
+    @RequestClient() client: Client,
   ): Analysis {
-    return this.clinicCodes.redeemCode(user, body.code, clientAddress, language);
+    return this.clinicCodes.redeemCode(user, body, client);
   }
 }

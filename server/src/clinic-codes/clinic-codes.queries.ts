@@ -1,7 +1,19 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
+import type { UserRow } from '../accounts/users/users.tables.js';
 import { hashText } from '../common/text/hash-text.js';
 import type { Database } from '../database/database.js';
 import { type ClinicCodeRow, clinicCodes } from './clinic-codes.tables.js';
+
+/** While the user's phone is unverified, an unused code for it may be another person's. */
+function matchUser({ id, phone, phoneVerifiedAt, birthDate }: UserRow) {
+  const isUsedByUser = eq(clinicCodes.usedBy, id);
+  if (phone === null) return isUsedByUser;
+  const hasBirthDate = phoneVerifiedAt === null ? eq(clinicCodes.birthDate, birthDate) : undefined;
+  return or(
+    isUsedByUser,
+    and(isNull(clinicCodes.usedBy), eq(clinicCodes.phone, phone), hasBirthDate),
+  );
+}
 
 export function findUnexpiredClinicCode(
   { orm }: Database,
@@ -15,8 +27,8 @@ export function findUnexpiredClinicCode(
     .get();
 }
 
-export function listPhoneClinicCodes({ orm }: Database, phone: string): ClinicCodeRow[] {
-  return orm.select().from(clinicCodes).where(eq(clinicCodes.phone, phone)).all();
+export function listUserClinicCodes({ orm }: Database, user: UserRow): ClinicCodeRow[] {
+  return orm.select().from(clinicCodes).where(matchUser(user)).all();
 }
 
 export function insertClinicCode(
@@ -34,8 +46,8 @@ export function markClinicCodeUsed({ orm }: Database, codeHash: string, userId: 
     .run();
 }
 
-export function deletePhoneClinicCodes({ orm }: Database, phone: string): void {
-  orm.delete(clinicCodes).where(eq(clinicCodes.phone, phone)).run();
+export function deleteUserClinicCodes({ orm }: Database, user: UserRow): void {
+  orm.delete(clinicCodes).where(matchUser(user)).run();
 }
 
 export function deleteExpiredClinicCodes({ orm }: Database): void {

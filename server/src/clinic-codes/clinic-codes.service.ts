@@ -1,13 +1,15 @@
 import { BadRequestException, ConflictException, Injectable } from '@nestjs/common';
 import { LoginService } from '../accounts/auth/login.service.js';
 import { hashPassword } from '../accounts/auth/password.js';
-import { SignUpService } from '../accounts/auth/sign-up.service.js';
-import { findUserByPhone } from '../accounts/users/users.queries.js';
+import { deleteResetCodes } from '../accounts/auth/phone-claims.js';
+import { getSignInPhone } from '../accounts/users/phone-status.js';
+import { findUserByPhone, insertUser } from '../accounts/users/users.queries.js';
+import { UsersService } from '../accounts/users/users.service.js';
 import type { UserRow } from '../accounts/users/users.tables.js';
-import { AttemptsService } from '../accounts/verifications/attempts.service.js';
+import { type Attempt, AttemptsService } from '../accounts/verifications/attempts.service.js';
 import type { Analysis } from '../analysis/analysis.schema.js';
 import { AnalysisService } from '../analysis/analysis.service.js';
-import type { Language } from '../common/language.js';
+import type { Client } from '../common/decorators/request-client.decorator.js';
 import { Database } from '../database/database.js';
 import { Job } from '../database/job.decorator.js';
 import { type ClinicAnalysis, toAnalysisColumns } from './clinic-analysis.js';
@@ -16,10 +18,24 @@ import {
   findUnexpiredClinicCode,
   markClinicCodeUsed,
 } from './clinic-codes.queries.js';
-import type { ClinicCodeCheck, ClinicSession, ClinicSignUpRequest } from './clinic-codes.schema.js';
+import type {
+  ClinicCodeCheck,
+  ClinicCodeRequest,
+  ClinicRedemption,
+  ClinicSession,
+  ClinicSignUpRequest,
+} from './clinic-codes.schema.js';
 import type { ClinicCodeRow } from './clinic-codes.tables.js';
 
 type UnusedCode = ClinicCodeRow & { analysisPayload: ClinicAnalysis };
+
+function createAttempt(subject: string): Attempt {
+  return { kind: 'wrong_clinic_code', subject };
+}
+
+function listAttempts({ phone }: ClinicCodeRequest, { address }: Client): Attempt[] {
+  return (phone === undefined ? [address] : [address, phone]).map(createAttempt);
+}
 
 @Injectable()
 export class ClinicCodesService {
@@ -28,46 +44,43 @@ export class ClinicCodesService {
     private readonly analyses: AnalysisService,
     private readonly attempts: AttemptsService,
     private readonly login: LoginService,
-    private readonly signUpService: SignUpService,
+    private readonly users: UsersService,
   ) {}
 
-  checkCode(code: string, clientAddress: string): ClinicCodeCheck {
-    return { phoneSuffix: this.getCodeForNewAccount(code, clientAddress).phone.slice(-4) };
+  checkCode(request: ClinicCodeRequest, client: Client): ClinicCodeCheck {
+    return { phoneSuffix: this.getCodeForNewAccount(request, client).phone.slice(-4) };
   }
 
-  async signUp(
-    request: ClinicSignUpRequest,
-    clientAddress: string,
-    language: Language,
-  ): Promise<ClinicSession> {
+  async signUp(request: ClinicSignUpRequest, client: Client): Promise<ClinicSession> {
     // Hashed first, so that no await separates the check of the code from its use.
     const passwordHash = await hashPassword(request.password);
-    const clinicCode = this.getCodeForNewAccount(request.code, clientAddress);
+    const clinicCode = this.getCodeForNewAccount(request, client);
+    const { phone, birthDate } = clinicCode;
     const now = new Date().toISOString();
 
     return this.database.runTransaction(() => {
-      const user = this.signUpService.createUser({
-        phone: clinicCode.phone,
-        birthDate: clinicCode.birthDate,
-        passwordHash,
-        consentAt: now,
-        disclaimerAt: now,
-      });
-      const analysis = this.importAnalysis(clinicCode, user.id, language);
-      const session = this.login.startSession(user, language);
+      // A reset that was requested while the phone had no account holds no code.
+      deleteResetCodes(this.database, { phone });
+      const columns = { phone, birthDate, passwordHash, consentAt: now, disclaimerAt: now };
+      const user = insertUser(this.database, columns);
+      const analysis = this.importAnalysis(clinicCode, user, request, client);
+      const session = this.login.startSession(user, client);
       return { ...session, analysis: session.user.status === 'active' ? analysis : null };
     });
   }
 
-  redeemCode(user: UserRow, code: string, clientAddress: string, language: Language): Analysis {
-    const clinicCode = this.getUnusedCode(code, clientAddress);
+  redeemCode(user: UserRow, request: ClinicRedemption, client: Client): Analysis {
+    const guess = { code: request.code, phone: getSignInPhone(user) };
+    const clinicCode = this.getUnusedCode(guess, client);
     if (clinicCode.phone !== user.phone) {
-      this.attempts.recordAttempt('wrong_clinic_code', clientAddress);
+      this.attempts.recordAttempts(listAttempts(guess, client));
       throw new BadRequestException("The code was issued for a phone other than the account's.", {
         errorCode: 'clinic_code_phone_mismatch',
       });
     }
-    return this.database.runTransaction(() => this.importAnalysis(clinicCode, user.id, language));
+    return this.database.runTransaction(() =>
+      this.importAnalysis(clinicCode, user, request, client),
+    );
   }
 
   @Job({ intervalMs: 60 * 60_000 })
@@ -75,20 +88,30 @@ export class ClinicCodesService {
     deleteExpiredClinicCodes(this.database);
   }
 
-  /** Call it outside a transaction: a rollback would undo the count of a wrong code. */
-  private getUnusedCode(code: string, clientAddress: string): UnusedCode {
-    this.attempts.assertBelowLimit('wrong_clinic_code', clientAddress);
-    const row = findUnexpiredClinicCode(this.database, code);
-    if (row?.analysisPayload) return { ...row, analysisPayload: row.analysisPayload };
+  /**
+   * An address has five wrong guesses at all codes. After them, a guess must name a phone, is tested
+   * only against that phone's codes, and counts against that phone's own five. Call it outside a
+   * transaction: a rollback would undo the count of a wrong code.
+   */
+  private getUnusedCode(guess: ClinicCodeRequest, client: Client): UnusedCode {
+    const { code, phone } = guess;
+    const addressAttempt = createAttempt(client.address);
+    const isLimitedToPhone = phone !== undefined && !this.attempts.isBelowLimit(addressAttempt);
+    const limitedAttempt = isLimitedToPhone ? createAttempt(phone) : addressAttempt;
+    this.attempts.assertBelowLimits([limitedAttempt]);
 
-    this.attempts.recordAttempt('wrong_clinic_code', clientAddress);
+    const row = findUnexpiredClinicCode(this.database, code);
+    if (row?.analysisPayload && (!isLimitedToPhone || row.phone === phone)) {
+      return { ...row, analysisPayload: row.analysisPayload };
+    }
+    this.attempts.recordAttempts(isLimitedToPhone ? [limitedAttempt] : listAttempts(guess, client));
     throw new BadRequestException('The code is unknown, expired or already used.', {
       errorCode: 'invalid_clinic_code',
     });
   }
 
-  private getCodeForNewAccount(code: string, clientAddress: string): UnusedCode {
-    const clinicCode = this.getUnusedCode(code, clientAddress);
+  private getCodeForNewAccount(request: ClinicCodeRequest, client: Client): UnusedCode {
+    const clinicCode = this.getUnusedCode(request, client);
     if (findUserByPhone(this.database, clinicCode.phone)) {
       throw new ConflictException("The code's phone has an account. Use POST /me/clinic-code.", {
         errorCode: 'clinic_code_account_exists',
@@ -98,10 +121,16 @@ export class ClinicCodesService {
   }
 
   /** Marks the code as used and saves its analysis, dated when the code was issued. */
-  private importAnalysis(clinicCode: UnusedCode, userId: string, language: Language): Analysis {
+  private importAnalysis(
+    clinicCode: UnusedCode,
+    user: UserRow,
+    { analysisConsentAccepted }: ClinicRedemption,
+    { language }: Client,
+  ): Analysis {
     const { codeHash, analysisPayload, createdAt } = clinicCode;
-    markClinicCodeUsed(this.database, codeHash, userId);
-    const columns = { ...toAnalysisColumns(analysisPayload), userId, createdAt };
+    if (analysisConsentAccepted) this.users.grantAnalysisConsent(user);
+    markClinicCodeUsed(this.database, codeHash, user.id);
+    const columns = { ...toAnalysisColumns(analysisPayload), userId: user.id, createdAt };
     return this.analyses.describeAnalysis(this.analyses.saveAnalysis(columns), language);
   }
 }

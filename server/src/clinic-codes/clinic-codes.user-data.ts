@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { ProvidesUserData, type UserDataSource } from '../accounts/users/user-data-source.js';
 import type { UserRow } from '../accounts/users/users.tables.js';
 import { Database } from '../database/database.js';
-import { deletePhoneClinicCodes, listPhoneClinicCodes } from './clinic-codes.queries.js';
+import { deleteUserClinicCodes, listUserClinicCodes } from './clinic-codes.queries.js';
 
 @Injectable()
 @ProvidesUserData({ tableNames: ['clinic_codes'] })
@@ -11,7 +11,7 @@ export class ClinicCodesUserData implements UserDataSource {
 
   /** Omits an unused code's analysis: only the code proves that it is this user's. */
   exportRecords(user: UserRow) {
-    const rows = listPhoneClinicCodes(this.database, user.phone);
+    const rows = listUserClinicCodes(this.database, user);
     return {
       clinicCodes: rows.map(({ createdAt, expiresAt, usedBy }) => ({
         createdAt,
@@ -22,6 +22,6 @@ export class ClinicCodesUserData implements UserDataSource {
   }
 
   deleteRecords(user: UserRow): void {
-    deletePhoneClinicCodes(this.database, user.phone);
+    deleteUserClinicCodes(this.database, user);
   }
 }

@@ -1,3 +1,4 @@
+import { getCountries } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 
 const positiveInteger = z.coerce.number().int().positive();
@@ -12,10 +13,22 @@ const configSchema = z.object({
   /** Comma-separated addresses or subnets whose `X-Forwarded-For` header is trusted. */
   TRUSTED_PROXIES: z
     .string()
-    .default('')
+    .default('127.0.0.1,::1')
     .transform((value) => value.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
-  AUTH_REQUESTS_PER_MINUTE: positiveInteger.default(30),
+  AUTH_REQUESTS_PER_MINUTE: positiveInteger.default(600),
+  /** Comma-separated ISO 3166 codes of the countries whose new phones may receive an SMS code. */
+  SMS_COUNTRIES: z
+    .string()
+    .default('BR')
+    .transform((value) =>
+      value
+        .toUpperCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
+    .pipe(z.array(z.enum(getCountries(), 'expected a two-letter country code')).min(1)),
+  SMS_DAILY_BUDGET: positiveInteger.min(10).default(5000),
   ANALYSES_PER_HOUR: positiveInteger.default(30),
   SKIN_MODEL_WORKER_COUNT: positiveInteger.default(1),
   SKIN_MODEL_QUEUE_LIMIT: positiveInteger.default(16),

@@ -1,10 +1,15 @@
+import type { SmsText } from './compose-sms.js';
+
 export interface SmsMessage {
   /** The recipient in E.164 format. */
   to: string;
-  text: string;
+  text: SmsText;
 }
 
+/** The gateway may have accepted the message, but its response never arrived. */
+export class UnconfirmedSmsError extends Error {}
+
 export abstract class SmsSender {
-  /** Rejects when the message was not accepted for delivery. */
+  /** Rejects with `UnconfirmedSmsError`, or with any other error when nothing was sent. */
   abstract send(message: SmsMessage): Promise<void>;
 }

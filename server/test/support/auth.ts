@@ -59,3 +59,29 @@ export function countRows({ database }: TestServer, tableName: string) {
 export function isTextStored({ database }: TestServer, text: string) {
   return database.connection.serialize().includes(text);
 }
+
+export const NEW_PASSWORD = 'brand-new-password';
+
+export function requestReset(server: TestServer, phone = PHONE) {
+  return server.http.post('/auth/reset').send({ phone });
+}
+
+/** Requests a reset for `PHONE` and returns the body for `POST /auth/reset/confirm`. */
+export async function startReset(server: TestServer) {
+  const { body } = await requestReset(server).expect(200);
+  const code = server.smsSender.getLastCode(PHONE);
+  return { verificationId: body.verificationId, code, password: NEW_PASSWORD };
+}
+
+export function confirmReset(server: TestServer, body: object) {
+  return server.http.post('/auth/reset/confirm').send(body);
+}
+
+/** The header with which the proxy on loopback forwards the request of client number `index`. */
+export function createAddressHeader(index: number) {
+  return { 'X-Forwarded-For': `192.0.2.${index}` };
+}
+
+export function createPhone(index: number) {
+  return `+55219${88_000_000 + index}`;
+}

@@ -31,7 +31,7 @@ function createValidValue(unresolvedSchema, fieldName, knownValues) {
   switch (schema.type) {
     case 'object':
       return Object.fromEntries(
-        Object.entries(schema.properties).map(([name, property]) => [
+        Object.entries(schema.properties ?? {}).map(([name, property]) => [
           name,
           createValidValue(property, name, knownValues),
         ]),

@@ -4,8 +4,7 @@ import {
   CurrentUser,
   Public,
 } from '../../common/decorators/access.decorators.js';
-import { RequestLanguage } from '../../common/decorators/request-language.decorator.js';
-import type { Language } from '../../common/language.js';
+import { type Client, RequestClient } from '../../common/decorators/request-client.decorator.js';
 import { LimitAuthRequests } from '../../http/rate-limit.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../../http/responses.decorators.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
@@ -42,12 +41,15 @@ export class AuthController {
   @Public()
   @LimitAuthRequests()
   @Responds(verificationSchema)
-  @FailsWith({ 422: ['under_minimum_age', 'guardian_phone_not_distinct'], ...SMS_SEND_ERRORS })
+  @FailsWith({
+    422: ['under_minimum_age', 'guardian_phone_not_distinct', 'phone_country_not_supported'],
+    ...SMS_SEND_ERRORS,
+  })
   signUp(
     @Body({ schema: signUpRequestSchema }) body: SignUpRequest,
-    @RequestLanguage() language: Language,
+    @RequestClient() client: Client,
   ): Promise<Verification> {
-    return this.signUpService.signUp(body, language);
+    return this.signUpService.signUp(body, client);
   }
 
   @Post('verify')
@@ -57,9 +59,9 @@ export class AuthController {
   @FailsWith({ 400: SMS_CODE_ERROR_CODES })
   verifyPhone(
     @Body({ schema: verifyRequestSchema }) body: VerifyRequest,
-    @RequestLanguage() language: Language,
+    @RequestClient() client: Client,
   ): Promise<Session> {
-    return this.signUpService.verifyPhone(body, language);
+    return this.signUpService.verifyPhone(body, client);
   }
 
   @Post('login')
@@ -69,9 +71,9 @@ export class AuthController {
   @FailsWith({ 400: ['invalid_credentials'], ...ATTEMPT_LIMIT_ERRORS })
   logIn(
     @Body({ schema: loginRequestSchema }) body: LoginRequest,
-    @RequestLanguage() language: Language,
+    @RequestClient() client: Client,
   ): Promise<Session> {
-    return this.loginService.logIn(body, language);
+    return this.loginService.logIn(body, client);
   }
 
   @Post('logout')

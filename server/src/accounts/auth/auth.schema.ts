@@ -36,6 +36,7 @@ export type ResetRequest = z.infer<typeof resetRequestSchema>;
 
 export const confirmResetRequestSchema = verifyRequestSchema
   .extend({
+    code: z.string().regex(/^(\d{6}|\d{12})$/, 'expected 6 or 12 digits'),
     password: newPasswordSchema,
     birthDate: birthDateSchema.optional().describe('Required after birth_date_required.'),
   })
@@ -47,10 +48,24 @@ export const changePasswordRequestSchema = z
   .meta({ id: 'ChangePasswordRequest' });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 
+export const phoneChangeRequestSchema = z
+  .object({ phone: phoneSchema, password: currentPasswordSchema })
+  .meta({ id: 'PhoneChangeRequest' });
+export type PhoneChangeRequest = z.infer<typeof phoneChangeRequestSchema>;
+
 export const verificationSchema = z
   .object({ verificationId: z.uuid() })
   .meta({ id: 'Verification' });
 export type Verification = z.infer<typeof verificationSchema>;
+
+export const resetVerificationSchema = verificationSchema
+  .extend({
+    codeLength: z
+      .int()
+      .describe('6, or 12 for the recovery code, which may have been sent up to 24 hours ago.'),
+  })
+  .meta({ id: 'ResetVerification' });
+export type ResetVerification = z.infer<typeof resetVerificationSchema>;
 
 export const sessionSchema = z
   .object({ token: z.string(), user: accountSchema })

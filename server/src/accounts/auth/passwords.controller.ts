@@ -1,7 +1,6 @@
 import { Body, Controller, Post, Put } from '@nestjs/common';
 import { CurrentUser, Public } from '../../common/decorators/access.decorators.js';
-import { RequestLanguage } from '../../common/decorators/request-language.decorator.js';
-import type { Language } from '../../common/language.js';
+import { type Client, RequestClient } from '../../common/decorators/request-client.decorator.js';
 import { LimitAuthRequests } from '../../http/rate-limit.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../../http/responses.decorators.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
@@ -17,10 +16,10 @@ import {
   confirmResetRequestSchema,
   type ResetRequest,
   resetRequestSchema,
+  type ResetVerification,
+  resetVerificationSchema,
   type Session,
   sessionSchema,
-  type Verification,
-  verificationSchema,
 } from './auth.schema.js';
 import { PasswordsService } from './passwords.service.js';
 
@@ -31,24 +30,28 @@ export class PasswordsController {
 
   @Post('auth/reset')
   @Public()
-  @Responds(verificationSchema)
+  @Responds(resetVerificationSchema)
   @FailsWith(SMS_SEND_ERRORS)
   requestPasswordReset(
     @Body({ schema: resetRequestSchema }) body: ResetRequest,
-    @RequestLanguage() language: Language,
-  ): Promise<Verification> {
-    return this.passwords.requestReset(body.phone, language);
+    @RequestClient() client: Client,
+  ): Promise<ResetVerification> {
+    return this.passwords.requestReset(body.phone, client);
   }
 
   @Post('auth/reset/confirm')
   @Public()
   @Responds(sessionSchema)
-  @FailsWith({ 400: [...SMS_CODE_ERROR_CODES, 'wrong_birth_date'], 422: ['birth_date_required'] })
+  @FailsWith({
+    400: [...SMS_CODE_ERROR_CODES, 'wrong_birth_date'],
+    422: ['birth_date_required'],
+    ...ATTEMPT_LIMIT_ERRORS,
+  })
   confirmPasswordReset(
     @Body({ schema: confirmResetRequestSchema }) body: ConfirmResetRequest,
-    @RequestLanguage() language: Language,
+    @RequestClient() client: Client,
   ): Promise<Session> {
-    return this.passwords.confirmReset(body, language);
+    return this.passwords.confirmReset(body, client);
   }
 
   @Put('me/password')
@@ -57,7 +60,8 @@ export class PasswordsController {
   changePassword(
     @CurrentUser() user: AuthenticatedUser,
     @Body({ schema: changePasswordRequestSchema }) body: ChangePasswordRequest,
+    @RequestClient() client: Client,
   ): Promise<void> {
-    return this.passwords.changePassword(user, body);
+    return this.passwords.changePassword(user, body, client);
   }
 }

@@ -1,12 +1,17 @@
 import { BadRequestException, Injectable, UnprocessableEntityException } from '@nestjs/common';
-import type { Language } from '../../common/language.js';
+import type { Client } from '../../common/decorators/request-client.decorator.js';
 import { Database } from '../../database/database.js';
+import { RetryLaterException } from '../../http/retry-later.exception.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
-import { findUserByPhone, updateUser } from '../users/users.queries.js';
+import { findUserByPhone, getUser, updateUser } from '../users/users.queries.js';
 import type { UserRow } from '../users/users.tables.js';
+import { type Attempt, AttemptsService } from '../verifications/attempts.service.js';
 import { SMS_TEXTS } from '../verifications/sms-texts.js';
+import { VERIFICATION_RULES } from '../verifications/verification-rules.js';
+import { VerificationSmsService } from '../verifications/verification-sms.service.js';
 import {
   deleteVerifications,
+  findOpenVerification,
   incrementWrongAttemptCount,
 } from '../verifications/verifications.queries.js';
 import { VerificationsService } from '../verifications/verifications.service.js';
@@ -14,65 +19,98 @@ import type { VerificationRow } from '../verifications/verifications.tables.js';
 import type {
   ChangePasswordRequest,
   ConfirmResetRequest,
+  ResetVerification,
   Session,
-  Verification,
 } from './auth.schema.js';
 import { LoginService } from './login.service.js';
 import { hashPassword } from './password.js';
+import { deleteResetCodes, releaseOtherClaims } from './phone-claims.js';
 import { deleteOtherSessions, deleteUserSessions } from './sessions.queries.js';
+
+const RECOVERY_CODE_LENGTH = VERIFICATION_RULES.password_recovery.codeLength;
 
 /** Replaces a password, after an SMS code or the current password. */
 @Injectable()
 export class PasswordsService {
   constructor(
     private readonly database: Database,
+    private readonly attempts: AttemptsService,
     private readonly login: LoginService,
-
+    private readonly sms: VerificationSmsService,
     private readonly verifications: VerificationsService,
   ) {}
 
-  async requestReset(phone: string, language: Language): Promise<Verification> {
-    const user = findUserByPhone(this.database, phone);
-    const texts = SMS_TEXTS[language];
-    const verification = this.verifications.createVerification({
-      purpose: 'password_reset',
-      phone,
-      userId: user?.id,
-      message: user ? { renderCode: texts.renderResetCode } : { notice: texts.notRegisteredNotice },
-    });
-    await this.verifications.sendSms(verification);
-    return { verificationId: verification.id };
+  /** Past a limit on reset codes, returns the phone's one recovery code, sending it if needed. */
+  async requestReset(phone: string, client: Client): Promise<ResetVerification> {
+    try {
+      return await this.sendCode('password_reset', phone, client);
+    } catch (error) {
+      if (!(error instanceof RetryLaterException)) throw error;
+    }
+    const recovery = findOpenVerification(this.database, 'password_recovery', { phone });
+    if (recovery) return { verificationId: recovery.id, codeLength: RECOVERY_CODE_LENGTH };
+    return this.sendCode('password_recovery', phone, client);
   }
 
-  async confirmReset(request: ConfirmResetRequest, language: Language): Promise<Session> {
+  async confirmReset(request: ConfirmResetRequest, client: Client): Promise<Session> {
+    const { verificationId: id, code } = request;
+    const purpose = code.length === RECOVERY_CODE_LENGTH ? 'password_recovery' : 'password_reset';
     // Hashed first, so that no await separates the check of the code from its deletion.
     const passwordHash = await hashPassword(request.password);
-    const verification = this.verifications.checkCode(
-      'password_reset',
-      { id: request.verificationId },
-      request.code,
-    );
-    const user = findUserByPhone(this.database, verification.phone);
-    if (!user) throw new Error('A password_reset verification with a code has no user.');
+    const verification = this.verifications.checkCode(purpose, { id }, code);
+    if (verification.userId === null) throw new Error(`A ${purpose} code has no userId.`);
+    const user = getUser(this.database, verification.userId);
     if (user.phoneVerifiedAt === null) this.checkBirthDate(user, verification, request.birthDate);
 
     return this.database.runTransaction(() => {
-      const phoneVerifiedAt = user.phoneVerifiedAt ?? new Date().toISOString();
-      updateUser(this.database, user.id, { passwordHash, phoneVerifiedAt });
-      deleteVerifications(this.database, 'password_reset', { userId: user.id });
-      deleteUserSessions(this.database, user.id);
-      return this.login.startSession(user, language);
+      this.recoverAccount(user, verification.phone, passwordHash);
+      return this.login.startSession(user, client);
     });
   }
 
-  async changePassword(user: AuthenticatedUser, request: ChangePasswordRequest): Promise<void> {
+  /** Gives the account to the client that has proved `phone`, and ends every earlier session. */
+  recoverAccount(user: UserRow, phone: string, passwordHash: string): void {
+    releaseOtherClaims(this.database, phone, user.id);
+    updateUser(this.database, user.id, {
+      phoneVerifiedAt: user.phoneVerifiedAt ?? new Date().toISOString(),
+    });
+    this.replacePassword(user, passwordHash);
+    deleteUserSessions(this.database, user.id);
+  }
+
+  async changePassword(user: AuthenticatedUser, request: ChangePasswordRequest, client: Client) {
     const passwordHash = await hashPassword(request.newPassword);
-    await this.login.checkCredentials(user.phone, request.currentPassword);
+    await this.login.checkPassword(user, request.currentPassword, client);
     this.database.runTransaction(() => {
-      updateUser(this.database, user.id, { passwordHash });
-      deleteVerifications(this.database, 'password_reset', { userId: user.id });
+      this.replacePassword(user, passwordHash);
       deleteOtherSessions(this.database, user);
     });
+  }
+
+  private replacePassword({ id: userId }: UserRow, passwordHash: string): void {
+    updateUser(this.database, userId, { passwordHash });
+    deleteResetCodes(this.database, { userId });
+    deleteVerifications(this.database, 'phone_change', { userId });
+  }
+
+  /** An unknown phone is counted like a known one, and receives nothing. */
+  private async sendCode(
+    purpose: 'password_reset' | 'password_recovery',
+    phone: string,
+    client: Client,
+  ): Promise<ResetVerification> {
+    const user = findUserByPhone(this.database, phone);
+    const { renderResetCode, renderRecoveryCode } = SMS_TEXTS[client.language];
+    const renderCode = purpose === 'password_reset' ? renderResetCode : renderRecoveryCode;
+    const verification = this.verifications.createVerification({
+      purpose,
+      phone,
+      userId: user?.id,
+      message: user ? { renderCode } : null,
+      requester: client.address,
+    });
+    await this.sms.sendVerification(verification);
+    return { verificationId: verification.id, codeLength: VERIFICATION_RULES[purpose].codeLength };
   }
 
   /** A clinic may have mistyped the phone, so its SMS code alone does not prove the identity. */
@@ -82,11 +120,16 @@ export class PasswordsService {
         errorCode: 'birth_date_required',
       });
     }
-    if (birthDate !== user.birthDate) {
+    const attempts: Attempt[] = [{ kind: 'wrong_birth_date', subject: user.id }];
+    this.attempts.assertBelowLimits(attempts);
+    if (birthDate === user.birthDate) return;
+
+    this.database.runTransaction(() => {
+      this.attempts.recordAttempts(attempts);
       incrementWrongAttemptCount(this.database, verification.id);
-      throw new BadRequestException('birthDate: does not match the account.', {
-        errorCode: 'wrong_birth_date',
-      });
-    }
+    });
+    throw new BadRequestException('birthDate: does not match the account.', {
+      errorCode: 'wrong_birth_date',
+    });
   }
 }

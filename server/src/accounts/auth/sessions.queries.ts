@@ -4,7 +4,7 @@ import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
 import { guardians } from '../users/guardians.tables.js';
 import { users } from '../users/users.tables.js';
-import { sessions } from './sessions.tables.js';
+import { deletedAccountTokens, sessions } from './sessions.tables.js';
 
 const getSessionUserQuery = definePreparedQuery((orm) =>
   orm
@@ -55,5 +55,20 @@ export function deleteUserSessions({ orm }: Database, userId: string): void {
 }
 
 export function deleteExpiredSessions({ orm }: Database): void {
-  orm.delete(sessions).where(lte(sessions.expiresAt, new Date().toISOString())).run();
+  const now = new Date().toISOString();
+  orm.delete(sessions).where(lte(sessions.expiresAt, now)).run();
+  orm.delete(deletedAccountTokens).where(lte(deletedAccountTokens.expiresAt, now)).run();
+}
+
+export function insertDeletedAccountTokens({ orm }: Database, userId: string): void {
+  const { tokenHash, expiresAt } = sessions;
+  orm
+    .insert(deletedAccountTokens)
+    .select(orm.select({ tokenHash, expiresAt }).from(sessions).where(eq(sessions.userId, userId)))
+    .run();
+}
+
+export function isDeletedAccountToken({ orm }: Database, tokenHash: string): boolean {
+  const match = eq(deletedAccountTokens.tokenHash, tokenHash);
+  return orm.select().from(deletedAccountTokens).where(match).get() !== undefined;
 }

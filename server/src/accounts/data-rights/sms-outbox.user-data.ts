@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database.js';
 import { deleteRecipientMessages } from '../../sms/sms-outbox.queries.js';
+import { getVerifiedPhone } from '../users/phone-status.js';
 import { ProvidesUserData, type UserDataSource } from '../users/user-data-source.js';
 import type { UserRow } from '../users/users.tables.js';
 
@@ -15,6 +16,7 @@ export class SmsOutboxUserData implements UserDataSource {
   }
 
   deleteRecords(user: UserRow): void {
-    deleteRecipientMessages(this.database, user.phone);
+    const phone = getVerifiedPhone(user);
+    if (phone) deleteRecipientMessages(this.database, phone);
   }
 }

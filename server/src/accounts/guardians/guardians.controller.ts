@@ -28,7 +28,7 @@ export class GuardiansController {
   @Responds(accountSchema)
   @FailsWith({
     409: ['guardian_not_pending'],
-    422: ['guardian_phone_not_distinct'],
+    422: ['guardian_phone_not_distinct', 'phone_country_not_supported'],
     ...SMS_SEND_ERRORS,
   })
   setGuardian(

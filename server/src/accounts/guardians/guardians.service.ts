@@ -7,10 +7,15 @@ import { getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
 import { updateGuardian, upsertGuardian } from '../users/guardians.queries.js';
 import type { GuardianContact } from '../users/guardians.tables.js';
+import { getSignInPhone } from '../users/phone-status.js';
 import { UsersService } from '../users/users.service.js';
 import type { UserRow } from '../users/users.tables.js';
-import { AttemptsService } from '../verifications/attempts.service.js';
+import { SmsLimitsService } from '../verifications/sms-limits.service.js';
 import { SMS_TEXTS } from '../verifications/sms-texts.js';
+import {
+  type UnsentVerification,
+  VerificationSmsService,
+} from '../verifications/verification-sms.service.js';
 import {
   deleteVerifications,
   findOpenVerification,
@@ -38,8 +43,8 @@ function assertPending(user: AuthenticatedUser): void {
 export class GuardiansService {
   constructor(
     private readonly database: Database,
-    private readonly attempts: AttemptsService,
-
+    private readonly sms: VerificationSmsService,
+    private readonly smsLimits: SmsLimitsService,
     private readonly users: UsersService,
     private readonly verifications: VerificationsService,
   ) {}
@@ -50,9 +55,12 @@ export class GuardiansService {
     language: Language,
   ): Promise<Account> {
     assertPending(user);
-    assertDistinctPhones(user.phone, guardian.phone);
-    if (getGuardianMode(user.age) === 'supervision') await this.sendCode(user, guardian, language);
-    else this.saveGuardian(user, guardian);
+    assertDistinctPhones(getSignInPhone(user), guardian.phone);
+    if (getGuardianMode(user.age) === 'supervision') {
+      await this.sms.sendVerification(this.createCode(user, guardian, language));
+    } else {
+      this.database.runTransaction(() => this.saveGuardian(user, guardian));
+    }
     return this.users.getAccount(user.id);
   }
 
@@ -66,21 +74,24 @@ export class GuardiansService {
   }
 
   /** Saves the guardian with the new code, so that a code always belongs to the saved phone. */
-  async sendCode(user: UserRow, guardian: GuardianContact, language: Language): Promise<void> {
+  createCode(user: UserRow, guardian: GuardianContact, language: Language): UnsentVerification {
+    const { phone: minorPhone, guardian: savedGuardian } = this.users.getAccount(user.id);
+    if (guardian.phone !== savedGuardian?.phone)
+      this.smsLimits.assertCountryAllowed(guardian.phone);
     const renderCode = (code: string) =>
-      SMS_TEXTS[language].renderGuardianCode(code, user.phone.slice(-4));
-    const verification = this.database.runTransaction(() => {
-      const attemptId = this.attempts.recordAttempt('guardian_sms', user.phone);
+      SMS_TEXTS[language].renderGuardianCode(code, minorPhone.slice(-4));
+
+    return this.database.runTransaction(() => {
       this.saveGuardian(user, guardian);
-      const { attemptIds, ...sms } = this.verifications.createVerification({
+      return this.verifications.createVerification({
         purpose: 'guardian',
         phone: guardian.phone,
         userId: user.id,
         message: { renderCode },
+        requester: user.id,
+        senderAttempt: { kind: 'guardian_sms', subject: minorPhone },
       });
-      return { ...sms, attemptIds: [...attemptIds, attemptId] };
     });
-    await this.verifications.sendSms(verification);
   }
 
   getCodeStatus(userId: string): GuardianCodeStatus {

@@ -9,6 +9,7 @@ import {
 } from '../../common/skin.schemas.js';
 import { ACCOUNT_STATUSES } from './account-status.js';
 import { GUARDIAN_MODES } from './guardians.tables.js';
+import { PHONE_STATUSES } from './phone-status.js';
 import { ROLES } from './role-resolver.js';
 import { skinAnswersSchema } from './skin-answers.js';
 
@@ -56,6 +57,9 @@ export const accountSchema = z
   .object({
     id: z.uuid(),
     phone: z.string(),
+    phoneStatus: z
+      .enum(PHONE_STATUSES)
+      .describe('Only a verified phone receives notifications. displaced: another account has it.'),
     birthDate: z.iso.date(),
     age: z.int(),
     role: z.enum(ROLES),

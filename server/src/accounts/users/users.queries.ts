@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { getAge } from './age.js';
@@ -36,6 +36,16 @@ export function findUser(database: Database, userId: string): UserRow | undefine
 
 export function findUserByPhone({ orm }: Database, phone: string): UserRow | undefined {
   return orm.select().from(users).where(eq(users.phone, phone)).get();
+}
+
+/** The account that has `phone`, then those that lost it. */
+export function listUsersBySignInPhone({ orm }: Database, phone: string): UserRow[] {
+  return orm
+    .select()
+    .from(users)
+    .where(or(eq(users.phone, phone), eq(users.displacedPhone, phone)))
+    .orderBy(desc(users.phone))
+    .all();
 }
 
 export function insertUser({ orm }: Database, columns: NewUser): UserRow {

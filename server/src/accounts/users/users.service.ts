@@ -7,6 +7,7 @@ import type { Account } from './account.schema.js';
 import { ADULT_AGE, getAge } from './age.js';
 import { ANALYSIS_CONSENT_VERSION, hasAnalysisConsent } from './analysis-consent.js';
 import type { AuthenticatedUser } from './authenticated-user.js';
+import { getPhoneStatus, getSignInPhone } from './phone-status.js';
 import { applyProfileChanges, createEmptyProfile, toProfileChanges } from './profile-changes.js';
 import { RoleResolver } from './role-resolver.js';
 import { areSkinQuestionsDue } from './skin-answers.js';
@@ -32,6 +33,8 @@ export class UsersService {
     const age = getAge(user.birthDate);
     return {
       ...user,
+      phone: getSignInPhone(user),
+      phoneStatus: getPhoneStatus(user),
       age,
       role: this.roles.getRole(user),
       status: getAccountStatus(age, guardian),
@@ -72,22 +75,24 @@ export class UsersService {
   }
 
   saveLanguage(userId: string, language: Language): Account {
-    updateUser(this.database, userId, { language });
+    this.database.runTransaction(() => updateUser(this.database, userId, { language }));
     return this.getAccount(userId);
   }
 
   saveTimeZone(userId: string, timeZone: string): Account {
-    updateUser(this.database, userId, { timeZone });
+    this.database.runTransaction(() => updateUser(this.database, userId, { timeZone }));
     return this.getAccount(userId);
   }
 
   /** A repeated request keeps the time at which the user first agreed to the current text. */
   grantAnalysisConsent(user: UserRow): Account {
     if (!hasAnalysisConsent(user)) {
-      updateUser(this.database, user.id, {
-        analysisConsentAt: new Date().toISOString(),
-        analysisConsentVersion: ANALYSIS_CONSENT_VERSION,
-      });
+      this.database.runTransaction(() =>
+        updateUser(this.database, user.id, {
+          analysisConsentAt: new Date().toISOString(),
+          analysisConsentVersion: ANALYSIS_CONSENT_VERSION,
+        }),
+      );
     }
     return this.getAccount(user.id);
   }

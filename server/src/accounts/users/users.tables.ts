@@ -1,27 +1,34 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { LANGUAGES } from '../../common/language.js';
 import { BUDGETS, CLIMATES, type Sensitivity, SEXES } from '../../common/profile-options.js';
 import { type ConcernKey, SKIN_TYPES } from '../../common/skin-options.js';
 import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
 import type { SkinQuestionAnswers } from './skin-answers.js';
 
-export const users = sqliteTable('users', {
-  id: createIdColumn(),
-  phone: text().notNull().unique(),
-  /** `null` for an account created by a clinic code, until an SMS code proves the phone. */
-  phoneVerifiedAt: text(),
-  passwordHash: text().notNull(),
-  birthDate: text().notNull(),
-  /** The language of SMS messages that another user's request triggers. */
-  language: text({ enum: LANGUAGES }).notNull().default('pt-BR'),
-  /** The device's time zone, which dates step schedules as the device dates step logs. */
-  timeZone: text().notNull().default('America/Sao_Paulo'),
-  consentAt: text().notNull(),
-  disclaimerAt: text().notNull(),
-  analysisConsentAt: text(),
-  analysisConsentVersion: text(),
-  createdAt: createTimestampColumn(),
-});
+export const users = sqliteTable(
+  'users',
+  {
+    id: createIdColumn(),
+    /** `null` once another account has verified a phone that this one had not; see phone-status.ts. */
+    phone: text().unique(),
+    /** The phone that the account lost that way. It then serves only to sign in. */
+    displacedPhone: text(),
+    /** `null` for an account created by a clinic code, until an SMS code proves the phone. */
+    phoneVerifiedAt: text(),
+    passwordHash: text().notNull(),
+    birthDate: text().notNull(),
+    /** The language of SMS messages that another user's request triggers. */
+    language: text({ enum: LANGUAGES }).notNull().default('pt-BR'),
+    /** The device's time zone, which dates step schedules as the device dates step logs. */
+    timeZone: text().notNull().default('America/Sao_Paulo'),
+    consentAt: text().notNull(),
+    disclaimerAt: text().notNull(),
+    analysisConsentAt: text(),
+    analysisConsentVersion: text(),
+    createdAt: createTimestampColumn(),
+  },
+  (table) => [index('users_displaced_phone').on(table.displacedPhone)],
+);
 
 /** A reference to the user who owns the row; deleting the account deletes the row. */
 export const createUserIdColumn = () =>

@@ -10,11 +10,11 @@ export class UsersUserData implements UserDataSource {
 
   /** Lists the columns one by one, so that a secret added to `users` is not exported by default. */
   exportRecords(user: UserRow) {
-    const { role, status, profile, guardian } = this.usersService.getAccount(user.id);
+    const { phone, role, status, profile, guardian } = this.usersService.getAccount(user.id);
     return {
       user: {
         id: user.id,
-        phone: user.phone,
+        phone,
         phoneVerifiedAt: user.phoneVerifiedAt,
         birthDate: user.birthDate,
         role,

@@ -7,12 +7,12 @@ function matchSubject(subject: string) {
   return eq(attempts.subjectHash, hashText(subject));
 }
 
-/** Up to `rowCount` attempts that have not expired, newest first. */
-export function listCountedAttempts(
+/** Among the attempts that have not expired. A `position` of 1 is the newest. */
+export function findNthNewestAttempt(
   { orm }: Database,
   kind: AttemptKind,
   subject: string,
-  rowCount: number,
+  position: number,
 ) {
   const now = new Date().toISOString();
   return orm
@@ -20,8 +20,9 @@ export function listCountedAttempts(
     .from(attempts)
     .where(and(matchSubject(subject), eq(attempts.kind, kind), gt(attempts.expiresAt, now)))
     .orderBy(desc(attempts.expiresAt))
-    .limit(rowCount)
-    .all();
+    .limit(1)
+    .offset(position - 1)
+    .get();
 }
 
 export function listSubjectAttempts({ orm }: Database, subject: string) {
@@ -44,15 +45,10 @@ export function deleteAttempts({ orm }: Database, ids: string[]): void {
   orm.delete(attempts).where(inArray(attempts.id, ids)).run();
 }
 
-/** Without `kind`, deletes the attempts of every kind. */
-export function deleteSubjectAttempts(
-  { orm }: Database,
-  subject: string,
-  kind?: AttemptKind,
-): void {
+export function deleteSubjectAttempts({ orm }: Database, subject: string, kind: AttemptKind): void {
   orm
     .delete(attempts)
-    .where(and(matchSubject(subject), kind && eq(attempts.kind, kind)))
+    .where(and(matchSubject(subject), eq(attempts.kind, kind)))
     .run();
 }
 

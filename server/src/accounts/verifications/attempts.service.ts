@@ -6,62 +6,84 @@ import { RetryLaterException } from '../../http/retry-later.exception.js';
 import {
   deleteExpiredAttempts,
   deleteSubjectAttempts,
+  findNthNewestAttempt,
   insertAttempt,
-  listCountedAttempts,
 } from './attempts.queries.js';
 import type { AttemptKind } from './attempts.tables.js';
 
-interface AttemptLimit {
-  maxCount: number;
-  windowMinutes: number;
-  errorCode: string;
+export interface Attempt {
+  kind: AttemptKind;
+  subject: string;
 }
 
-const ATTEMPT_LIMITS: Record<AttemptKind, AttemptLimit> = {
+const DAY_MINUTES = 24 * 60;
+
+const ATTEMPT_LIMITS: Record<AttemptKind, { maxCount: number; windowMinutes: number }> = {
   // Per recipient.
-  sms: { maxCount: 5, windowMinutes: 60, errorCode: 'too_many_sms' },
-  // Per minor, who could otherwise message any number of phones by correcting the guardian's.
-  guardian_sms: { maxCount: 5, windowMinutes: 60, errorCode: 'too_many_sms' },
-  // Per phone, registered or not.
-  wrong_password: { maxCount: 10, windowMinutes: 15, errorCode: 'too_many_attempts' },
-  // Per client address.
-  wrong_clinic_code: { maxCount: 5, windowMinutes: 15, errorCode: 'too_many_attempts' },
+  sms: { maxCount: 5, windowMinutes: 60 },
+  reset_sms: { maxCount: 4, windowMinutes: 60 },
+  daily_reset_sms: { maxCount: 10, windowMinutes: DAY_MINUTES },
+  recovery_sms: { maxCount: 3, windowMinutes: DAY_MINUTES },
+  // Per sender, who could otherwise message any number of phones.
+  guardian_sms: { maxCount: 5, windowMinutes: 60 },
+  phone_change_sms: { maxCount: 5, windowMinutes: DAY_MINUTES },
+  requester_sms: { maxCount: 10, windowMinutes: DAY_MINUTES },
+  // Per phone and client address. One address alone cannot reach the next limit.
+  wrong_password: { maxCount: 10, windowMinutes: 15 },
+  phone_wrong_password: { maxCount: 50, windowMinutes: 60 },
+  address_wrong_password: { maxCount: 300, windowMinutes: 15 },
+  // Per account, so that the holder of a mistyped phone cannot guess it.
+  wrong_birth_date: { maxCount: 5, windowMinutes: 30 * DAY_MINUTES },
+  // Per client address, and per phone.
+  wrong_clinic_code: { maxCount: 5, windowMinutes: 15 },
 };
 
-/** Sliding-window limits on SMS messages, wrong passwords and wrong clinic codes. */
+/** Sliding-window limits on SMS messages and on wrong passwords, birth dates and clinic codes. */
 @Injectable()
 export class AttemptsService {
   constructor(private readonly database: Database) {}
 
-  /** Throws a 429 error while `subject` has no attempt of `kind` left. */
-  assertBelowLimit(kind: AttemptKind, subject: string): void {
-    const { maxCount, windowMinutes, errorCode } = ATTEMPT_LIMITS[kind];
-    const blockingAttempt = listCountedAttempts(this.database, kind, subject, maxCount)[
-      maxCount - 1
-    ];
-    if (!blockingAttempt) return;
-
-    throw new RetryLaterException({
-      status: HttpStatus.TOO_MANY_REQUESTS,
-      errorCode,
-      message: `The limit of ${maxCount} ${kind} attempts in ${windowMinutes} minutes was reached.`,
-      retryAfterSeconds: (Date.parse(blockingAttempt.expiresAt) - Date.now()) / 1000,
-    });
+  isBelowLimit(attempt: Attempt): boolean {
+    return this.findBlockingAttempt(attempt) === undefined;
   }
 
-  /** Counts one attempt and returns its id, or throws a 429 error when none is left. */
-  recordAttempt(kind: AttemptKind, subject: string): string {
-    this.assertBelowLimit(kind, subject);
-    const expiresAt = addMinutes(new Date(), ATTEMPT_LIMITS[kind].windowMinutes).toISOString();
-    return insertAttempt(this.database, kind, subject, expiresAt);
+  /** Throws a 429 error while any of `attempts` is at its limit. */
+  assertBelowLimits(attempts: Attempt[]): void {
+    for (const attempt of attempts) {
+      const blockingAttempt = this.findBlockingAttempt(attempt);
+      if (!blockingAttempt) continue;
+
+      const { kind } = attempt;
+      const { maxCount, windowMinutes } = ATTEMPT_LIMITS[kind];
+      throw new RetryLaterException({
+        status: HttpStatus.TOO_MANY_REQUESTS,
+        errorCode: kind.endsWith('sms') ? 'too_many_sms' : 'too_many_attempts',
+        message: `The limit of ${maxCount} ${kind} attempts in ${windowMinutes} minutes was reached.`,
+        retryAfterSeconds: (Date.parse(blockingAttempt.expiresAt) - Date.now()) / 1000,
+      });
+    }
   }
 
-  clearAttempts(kind: AttemptKind, subject: string): void {
-    deleteSubjectAttempts(this.database, subject, kind);
+  /** Returns the ids of the new rows. */
+  recordAttempts(attempts: Attempt[]): string[] {
+    return this.database.runTransaction(() =>
+      attempts.map(({ kind, subject }) => {
+        const expiresAt = addMinutes(new Date(), ATTEMPT_LIMITS[kind].windowMinutes).toISOString();
+        return insertAttempt(this.database, kind, subject, expiresAt);
+      }),
+    );
   }
 
-  @Job({ intervalMs: 10 * 60_000 })
+  clearAttempts(attempts: Attempt[]): void {
+    for (const { kind, subject } of attempts) deleteSubjectAttempts(this.database, subject, kind);
+  }
+
+  @Job({ intervalMs: 60_000 })
   purgeExpiredAttempts(): void {
     deleteExpiredAttempts(this.database);
+  }
+
+  private findBlockingAttempt({ kind, subject }: Attempt) {
+    return findNthNewestAttempt(this.database, kind, subject, ATTEMPT_LIMITS[kind].maxCount);
   }
 }

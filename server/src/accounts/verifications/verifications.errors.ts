@@ -1,5 +1,9 @@
 /** For `@FailsWith`, on a route that sends an SMS. */
-export const SMS_SEND_ERRORS = { 429: ['too_many_requests', 'too_many_sms'], 502: ['sms_failed'] };
+export const SMS_SEND_ERRORS = {
+  429: ['too_many_requests', 'too_many_sms'],
+  502: ['sms_failed'],
+  503: ['sms_budget_spent'],
+};
 
 /** For `@FailsWith` under status 400, on a route that checks an SMS code. */
 export const SMS_CODE_ERROR_CODES = ['invalid_code', 'code_expired'];

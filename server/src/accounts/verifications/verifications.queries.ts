@@ -1,5 +1,6 @@
-import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { getVerifiedPhone } from '../users/phone-status.js';
 import type { UserRow } from '../users/users.tables.js';
 import {
   type VerificationPurpose,
@@ -9,17 +10,24 @@ import {
 
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 
+/** A verification must match every field that is present. */
 export type VerificationKey = { id: string } | { userId: string } | { phone: string };
 
 function matchKey(key: VerificationKey) {
-  if ('id' in key) return eq(verifications.id, key.id);
-  return 'userId' in key
-    ? eq(verifications.userId, key.userId)
-    : eq(verifications.phone, key.phone);
+  return and(
+    'id' in key ? eq(verifications.id, key.id) : undefined,
+    'userId' in key ? eq(verifications.userId, key.userId) : undefined,
+    'phone' in key ? eq(verifications.phone, key.phone) : undefined,
+  );
 }
 
-function matchUser({ id, phone }: UserRow) {
-  return or(matchKey({ userId: id }), matchKey({ phone }));
+/** Another account's code for this phone, such as a minor's for a guardian, is not the user's. */
+function matchUser(user: UserRow) {
+  const phone = getVerifiedPhone(user);
+  return or(
+    matchKey({ userId: user.id }),
+    phone ? and(matchKey({ phone }), isNull(verifications.userId)) : undefined,
+  );
 }
 
 /** Finds a verification that has neither expired nor reached the limit of wrong attempts. */

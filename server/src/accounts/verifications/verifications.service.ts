@@ -1,12 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { BadGatewayException, BadRequestException, Injectable, Logger } from '@nestjs/common';
+import { BadRequestException, Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { hashText } from '../../common/text/hash-text.js';
 import { Database } from '../../database/database.js';
 import { Job } from '../../database/job.decorator.js';
-import { SmsSender } from '../../sms/sms-sender.js';
-import { deleteAttempts } from './attempts.queries.js';
-import { AttemptsService } from './attempts.service.js';
+import { composeSms } from '../../sms/compose-sms.js';
+import type { Attempt } from './attempts.service.js';
+import { SmsLimitsService } from './sms-limits.service.js';
+import { VERIFICATION_RULES } from './verification-rules.js';
+import type { UnsentVerification } from './verification-sms.service.js';
 import {
   deleteExpiredVerifications,
   deleteVerifications,
@@ -21,75 +23,59 @@ import type {
   VerificationRow,
 } from './verifications.tables.js';
 
-const CODE_LIFETIME_MINUTES = 10;
-
 interface VerificationRequest {
   purpose: VerificationPurpose;
   phone: string;
   userId?: string;
   pendingSignUp?: PendingSignUp;
   /**
-   * A notice holds no code. The response is the same as for a code, so only the phone's
-   * owner learns whether the phone has an account.
+   * With a notice or `null`, no code matches. The response is the same as for a code, so only the
+   * phone's holder learns whether the phone has an account.
    */
-  message: { renderCode: (code: string) => string } | { notice: string };
-}
-
-/** A verification that is stored and counted, and whose SMS is still to be sent. */
-export interface UnsentVerification {
-  id: string;
-  purpose: VerificationPurpose;
-  phone: string;
-  text: string;
-  /** The attempts to delete if the gateway does not accept the SMS. */
-  attemptIds: string[];
+  message: { renderCode: (code: string) => string } | { notice: string } | null;
+  /** The client address, or the id of a signed-in user. */
+  requester: string;
+  /** A limit besides those on the recipient. */
+  senderAttempt?: Attempt;
 }
 
 function hashCode(verificationId: string, code: string): string {
   return hashText(`${verificationId}:${code}`);
 }
 
-/** Issues and checks the six-digit SMS codes. */
+/** Issues and checks the SMS codes. */
 @Injectable()
 export class VerificationsService {
-  private readonly logger = new Logger(VerificationsService.name);
-
   constructor(
     private readonly database: Database,
-    private readonly attempts: AttemptsService,
-    private readonly smsSender: SmsSender,
+    private readonly smsLimits: SmsLimitsService,
   ) {}
 
-  /** Synchronous, so that it can share the caller's transaction. `sendSms` follows the commit. */
-  createVerification({ message, ...columns }: VerificationRequest): UnsentVerification {
+  /** Synchronous, so that it can share the caller's transaction. `sendVerification` follows it. */
+  createVerification(request: VerificationRequest): UnsentVerification {
+    const { message, requester, senderAttempt, ...columns } = request;
+    const { purpose, phone } = columns;
+    const { codeLength, lifetimeMinutes, pool, recipientLimits } = VERIFICATION_RULES[purpose];
     const id = randomUUID();
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
-    const isNotice = 'notice' in message;
-    const text = isNotice ? message.notice : message.renderCode(code);
-    const codeHash = isNotice ? null : hashCode(id, code);
-    const expiresAt = addMinutes(new Date(), CODE_LIFETIME_MINUTES).toISOString();
+    const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
+    const codeHash = message && 'renderCode' in message ? hashCode(id, code) : null;
+    const text =
+      message &&
+      composeSms(() => ('notice' in message ? message.notice : message.renderCode(code)));
+    const expiresAt = addMinutes(new Date(), lifetimeMinutes).toISOString();
+    const attempts = recipientLimits.map((kind): Attempt => ({ kind, subject: phone }));
+    if (senderAttempt) attempts.push(senderAttempt);
 
     return this.database.runTransaction(() => {
-      const attemptId = this.attempts.recordAttempt('sms', columns.phone);
+      const isBilled = text !== null;
+      const refund = this.smsLimits.chargeMessage({ pool, requester, attempts, isBilled });
       insertVerification(this.database, { ...columns, id, codeHash, expiresAt });
-      return { id, purpose: columns.purpose, phone: columns.phone, text, attemptIds: [attemptId] };
-    });
-  }
-
-  /** If the gateway fails, deletes the verification and its counts, so that it counts against no limit. */
-  async sendSms({ id, purpose, phone, text, attemptIds }: UnsentVerification): Promise<void> {
-    try {
-      await this.smsSender.send({ to: phone, text });
-    } catch (error) {
-      this.logger.error(`The SMS was not sent: ${String(error)}`);
-      this.database.runTransaction(() => {
+      const undo = () => {
+        refund();
         deleteVerifications(this.database, purpose, { id });
-        deleteAttempts(this.database, attemptIds);
-      });
-      throw new BadGatewayException('The SMS gateway did not accept the message.', {
-        errorCode: 'sms_failed',
-      });
-    }
+      };
+      return { id, message: isBilled ? { to: phone, text } : undefined, undo };
+    });
   }
 
   /**
@@ -104,7 +90,9 @@ export class VerificationsService {
       });
     }
     if (verification.codeHash !== hashCode(verification.id, code)) {
-      incrementWrongAttemptCount(this.database, verification.id);
+      if (VERIFICATION_RULES[purpose].countsWrongCodes) {
+        incrementWrongAttemptCount(this.database, verification.id);
+      }
       throw new BadRequestException('The code does not match.', { errorCode: 'invalid_code' });
     }
     return verification;

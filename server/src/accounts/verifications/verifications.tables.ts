@@ -3,7 +3,13 @@ import { createIdColumn } from '../../database/columns.js';
 import type { GuardianContact } from '../users/guardians.tables.js';
 import { type UserRow, users } from '../users/users.tables.js';
 
-const VERIFICATION_PURPOSES = ['sign_up', 'password_reset', 'guardian'] as const;
+const VERIFICATION_PURPOSES = [
+  'sign_up',
+  'password_reset',
+  'password_recovery',
+  'phone_change',
+  'guardian',
+] as const;
 export type VerificationPurpose = (typeof VERIFICATION_PURPOSES)[number];
 
 /** What a sign-up submitted. It becomes an account only once the phone is verified. */
@@ -22,7 +28,7 @@ export const verifications = sqliteTable(
     purpose: text({ enum: VERIFICATION_PURPOSES }).notNull(),
     phone: text().notNull(),
     userId: text().references(() => users.id, { onDelete: 'cascade' }),
-    /** `null` when the phone received a notice instead of a code, so that no code matches. */
+    /** `null` when the phone received a notice or nothing instead of a code, so that no code matches. */
     codeHash: text(),
     wrongAttemptCount: integer().notNull().default(0),
     pendingSignUp: text({ mode: 'json' }).$type<PendingSignUp>(),

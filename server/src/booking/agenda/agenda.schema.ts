@@ -17,7 +17,10 @@ export const ownProfessionalSchema = z
 export type OwnProfessional = z.infer<typeof ownProfessionalSchema>;
 
 export const agendaAppointmentSchema = z
-  .object({ ...appointmentSchema.shape, patientPhone: z.string() })
+  .object({
+    ...appointmentSchema.shape,
+    patientPhone: z.string().nullable().describe('null once someone else has proved that phone.'),
+  })
   .meta({ id: 'Visit' });
 /** An appointment as its professional sees it. */
 export type AgendaAppointment = z.infer<typeof agendaAppointmentSchema>;

@@ -18,7 +18,10 @@ import {
 } from './agenda.queries.js';
 import type { Agenda, AgendaAppointment, AgendaQuery, AgendaSummary } from './agenda.schema.js';
 
-function toAgendaAppointment(appointment: AppointmentRow, patientPhone: string): AgendaAppointment {
+function toAgendaAppointment(
+  appointment: AppointmentRow,
+  patientPhone: string | null,
+): AgendaAppointment {
   return { ...toAppointment(appointment), patientPhone };
 }
 
@@ -33,7 +36,7 @@ export class AgendaService {
     const rows = listAgendaEntries(this.database, id, toInstantRange(dates, timeZone));
     const entries = rows.map(({ slot, appointment, patientPhone }) => ({
       slot: toSlot(slot, timeZone, appointment !== null),
-      visit: appointment && patientPhone ? toAgendaAppointment(appointment, patientPhone) : null,
+      visit: appointment && toAgendaAppointment(appointment, patientPhone),
     }));
     return { entries, blockedDates: listBlockedDates(this.database, id, dates) };
   }

@@ -1,3 +1,4 @@
+import { getVerifiedPhone } from '../../accounts/users/phone-status.js';
 import { findUser, findUserByPhone } from '../../accounts/users/users.queries.js';
 import { toLocalTime } from '../../common/dates/local-time.js';
 import type { Language } from '../../common/language.js';
@@ -24,7 +25,11 @@ function findRecipient(
   party: Party,
   appointment: AppointmentRow,
 ): { phone: string; language: Language } | undefined {
-  if (party === 'patient') return findUser(database, appointment.patientId);
+  if (party === 'patient') {
+    const patient = findUser(database, appointment.patientId);
+    const phone = patient && getVerifiedPhone(patient);
+    return phone ? { phone, language: patient.language } : undefined;
+  }
   const professional =
     appointment.professionalId && findProfessional(database, appointment.professionalId);
   if (!professional) return undefined;

@@ -1,4 +1,5 @@
 import { ForbiddenException, NotFoundException } from '@nestjs/common';
+import { getVerifiedPhone } from '../../accounts/users/phone-status.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
 import { findProfessional, findProfessionalByPhone } from './professionals.queries.js';
@@ -11,7 +12,8 @@ export function findProfessionalOfUser(
   database: Database,
   user: Owner,
 ): ProfessionalRow | undefined {
-  return user.phoneVerifiedAt === null ? undefined : findProfessionalByPhone(database, user.phone);
+  const phone = getVerifiedPhone(user);
+  return phone === undefined ? undefined : findProfessionalByPhone(database, phone);
 }
 
 /** The active professional that gives `user` the `professional` role. */
