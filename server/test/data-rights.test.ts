@@ -1,9 +1,14 @@
+import { once } from 'node:events';
+import { json } from 'node:stream/consumers';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
 import { seedDatabase } from '../dev/seed/seed-database.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/test-logins.js';
+import { DataRightsService } from '../src/accounts/data-rights/data-rights.service.js';
 import { ReviewsUserData } from '../src/booking/reviews/reviews.user-data.js';
+import { countRows } from './support/auth.js';
+import { insertStepLogs } from './support/step-logs.js';
 import { createTemporaryDirectory } from './support/temporary-directory.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
@@ -52,6 +57,30 @@ describe('GET /me/export', () => {
     expect(response.text).not.toMatch(/"\w*(hash|token|password|photo)\w*":|\$argon2/i);
   });
 
+  it('holds every step log of a long history once, in order', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+    insertStepLogs(server, user, 5000);
+
+    const { stepLogs } = (await user.http.get('/me/export').expect(200)).body;
+
+    const dates = stepLogs.map(({ date }) => date);
+    expect(dates).toHaveLength(5000);
+    expect(dates).toEqual([...new Set(dates)].sort());
+  });
+
+  it('reads a long history only as fast as the client receives it', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+    insertStepLogs(server, user, 20_000);
+    const stream = server.app.get(DataRightsService).exportData(user).getStream();
+    await once(stream, 'readable');
+
+    server.database.connection.exec('delete from step_logs');
+
+    expect((await json(stream)).stepLogs.length).toBeLessThan(2000);
+  });
+
   it('is available to a minor who awaits a guardian', async () => {
     const user = createUser(await startTestServer(), { age: 14, profile: null });
 
@@ -77,6 +106,17 @@ describe('DELETE /me', () => {
     await createUser(server).http.delete('/me').expect(204);
 
     expect((await otherUser.http.get('/me')).body.profile.city).toBe('Recife, PE');
+  });
+
+  it('deletes a long history, and not that of another user', async () => {
+    const server = await startTestServer();
+    const user = createUser(server);
+    insertStepLogs(server, user, 5000);
+    insertStepLogs(server, createUser(server), 3000);
+
+    await user.http.delete('/me').expect(204);
+
+    expect(countRows(server, 'step_logs')).toBe(3000);
   });
 
   it('deletes nothing when one source fails', async () => {

@@ -67,6 +67,7 @@ describe('POST /steplogs', () => {
   it.each([
     [{ date: '2026-02-30' }, 'invalid_request'],
     [{ loggedAt: '0000-01-01T00:00:00+05:00' }, 'invalid_request'],
+    [{ date: '2020-01-01' }, 'step_log_too_old'],
     [{ date: '2999-01-01' }, 'step_log_in_future'],
     [{ loggedAt: '2999-01-01T00:00:00Z' }, 'step_log_in_future'],
   ])('rejects a batch that holds %j, and saves none of it', async (invalidItem, errorCode) => {

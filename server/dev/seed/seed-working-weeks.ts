@@ -4,7 +4,7 @@ import { appointments } from '../../src/booking/appointments/appointments.tables
 import { getReminderTime } from '../../src/booking/appointments/reminder-time.js';
 import type { AppointmentStatus } from '../../src/booking/appointments/transitions.js';
 import { isInFuture, isOverlapping } from '../../src/booking/slots/slot-time.js';
-import { listProfessionalSlots } from '../../src/booking/slots/slots.queries.js';
+import { iterateProfessionalSlots } from '../../src/booking/slots/slots.queries.js';
 import { blockedDays, slots } from '../../src/booking/slots/slots.tables.js';
 import { addDaysToDate, getIsoWeekday } from '../../src/common/dates/calendar-date.js';
 import { toInstant, toLocalTime } from '../../src/common/dates/local-time.js';
@@ -66,7 +66,7 @@ export function seedWorkingWeeks(
   const { orm } = database;
   const random = new SeededRandom('working-weeks');
   const patients = insertPatients(database, templateUserId);
-  const existingSlots = listProfessionalSlots(database, professionalId);
+  const existingSlots = [...iterateProfessionalSlots(database, professionalId)];
   const today = toLocalTime(new Date(), timeZone).localDate;
   // The first appointment of each of these days is pending.
   const pendingDayOffsets = new Set([1, 2, 4]);

@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { ConcernKey } from '../common/skin-options.js';
 import type { Database } from '../database/database.js';
+import { iteratePages } from '../database/iterate-pages.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import type { Reading } from '../skin-model/skin-model.js';
 import {
@@ -137,13 +138,12 @@ export function listAnalysisPage(
 }
 
 /** Newest first. */
-export function listUserAnalyses({ orm }: Database, userId: string): AnalysisRow[] {
-  return orm
-    .select()
-    .from(analyses)
-    .where(eq(analyses.userId, userId))
-    .orderBy(...NEWEST_FIRST)
-    .all();
+export function* iterateUserAnalyses(database: Database, userId: string): Generator<AnalysisRow> {
+  const rows = iteratePages<AnalysisRow & { rowId: number }>((lastRow, rowCount) => {
+    const after = lastRow && ([lastRow.createdAt, lastRow.rowId] as [string, number]);
+    return listAnalysisPage(database, userId, { rowCount, after });
+  });
+  for (const { rowId: _rowId, ...row } of rows) yield row;
 }
 
 export function insertAnalysis({ orm }: Database, columns: NewAnalysis): AnalysisRow {
@@ -171,13 +171,11 @@ export function getReadingsById({ orm }: Database, rows: { id: string }[]): Map<
   return readingsById;
 }
 
-export function listUserReadings({ orm }: Database, userId: string) {
-  return orm
-    .select(getTableColumns(analysisReadings))
-    .from(analysisReadings)
-    .innerJoin(analyses, eq(analyses.id, analysisReadings.analysisId))
-    .where(eq(analyses.userId, userId))
-    .all();
+export function* iterateUserReadings(database: Database, userId: string) {
+  for (const { id } of iterateUserAnalyses(database, userId)) {
+    const readings = database.orm.select().from(analysisReadings);
+    yield* readings.where(eq(analysisReadings.analysisId, id)).all();
+  }
 }
 
 export function insertReading({ orm }: Database, row: typeof analysisReadings.$inferInsert): void {

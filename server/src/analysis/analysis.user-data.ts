@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { ProvidesUserData, type UserDataSource } from '../accounts/users/user-data-source.js';
 import type { UserRow } from '../accounts/users/users.tables.js';
 import { Database } from '../database/database.js';
-import { listUserAnalyses, listUserReadings } from './analysis.queries.js';
+import { iterateUserAnalyses, iterateUserReadings } from './analysis.queries.js';
 
 @Injectable()
 @ProvidesUserData({ tableNames: ['analyses', 'analysis_readings'] })
@@ -11,8 +11,8 @@ export class AnalysisUserData implements UserDataSource {
 
   exportRecords(user: UserRow) {
     return {
-      analyses: listUserAnalyses(this.database, user.id),
-      analysisReadings: listUserReadings(this.database, user.id),
+      analyses: iterateUserAnalyses(this.database, user.id),
+      analysisReadings: iterateUserReadings(this.database, user.id),
     };
   }
 }

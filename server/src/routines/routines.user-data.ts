@@ -5,8 +5,10 @@ import { CatalogService } from '../catalog/catalog.service.js';
 import { Database } from '../database/database.js';
 import { listOwnedProductRows } from './owned-products/owned-products.queries.js';
 import { findRoutineRow, listStepRows } from './routines.queries.js';
-import { listUserStepLogs } from './step-logs.queries.js';
+import { deleteStepLogBatch, iterateUserStepLogs } from './step-logs.queries.js';
 import { listSchedules } from './step-schedules.queries.js';
+
+const DELETED_STEP_LOGS_PER_BATCH = 2000;
 
 @Injectable()
 @ProvidesUserData({
@@ -31,7 +33,11 @@ export class RoutinesUserData implements UserDataSource {
         name: row.description?.name ?? this.catalog.findProduct(row.id)?.name,
       })),
       stepSchedules: listSchedules(this.database, user.id),
-      stepLogs: listUserStepLogs(this.database, user.id),
+      stepLogs: iterateUserStepLogs(this.database, user.id),
     };
+  }
+
+  deleteRecordBatch(userId: string): boolean {
+    return deleteStepLogBatch(this.database, userId, DELETED_STEP_LOGS_PER_BATCH);
   }
 }

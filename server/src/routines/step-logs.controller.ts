@@ -27,7 +27,7 @@ export class StepLogsController {
 
   @Post()
   @RespondsWithNoContent()
-  @FailsWith({ 422: ['step_log_in_future'] })
+  @FailsWith({ 422: ['step_log_in_future', 'step_log_too_old'] })
   saveStepLogs(
     @CurrentUser() user: AuthenticatedUser,
     @Body({ schema: stepLogBatchSchema }) body: StepLogBatch,

@@ -1,5 +1,6 @@
 import { and, between, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { iteratePages } from '../database/iterate-pages.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { type StepLogRow, stepLogs } from './step-logs.tables.js';
 
@@ -63,20 +64,53 @@ export function listDoneSteps(database: Database, userId: string, range: DateRan
   return getDoneStepsQuery(database).all({ userId, ...getRangeParameters(range) });
 }
 
-export function listUserStepLogs({ orm }: Database, userId: string): StepLogRow[] {
-  return orm.select().from(stepLogs).where(eq(stepLogs.userId, userId)).all();
+/** Oldest first. */
+export function iterateUserStepLogs(database: Database, userId: string) {
+  return iteratePages<StepLogRow>((lastRow, rowCount) => {
+    if (!lastRow) return listStepLogPage(database, userId, { rowCount });
+    const { date, period, category } = lastRow;
+    return listStepLogPage(database, userId, {
+      from: date,
+      after: [date, period, category],
+      rowCount,
+    });
+  });
 }
 
-/** Keeps a stored step log of the same date, period and category if its `loggedAt` is later. */
-export function upsertStepLog({ orm }: Database, row: StepLogRow): void {
-  const { stepOrder, done, loggedAt } = row;
+/** Deletes `rowCount` of the user's step logs if there are more, and returns whether it did. */
+export function deleteStepLogBatch({ orm }: Database, userId: string, rowCount: number): boolean {
+  const matchesUser = eq(stepLogs.userId, userId);
+  const dates = orm.select({ date: stepLogs.date }).from(stepLogs).where(matchesUser);
+  if (!dates.limit(1).offset(rowCount).get()) return false;
+  orm.delete(stepLogs).where(matchesUser).limit(rowCount).run();
+  return true;
+}
+
+const getStepLogUpsert = definePreparedQuery((orm) =>
   orm
     .insert(stepLogs)
-    .values(row)
+    .values({
+      userId: sql.placeholder('userId'),
+      date: sql.placeholder('date'),
+      period: sql.placeholder('period'),
+      category: sql.placeholder('category'),
+      stepOrder: sql.placeholder('stepOrder'),
+      done: sql.placeholder('done'),
+      loggedAt: sql.placeholder('loggedAt'),
+    })
     .onConflictDoUpdate({
       target: [stepLogs.userId, ...SORT_COLUMNS],
-      set: { stepOrder, done, loggedAt },
-      setWhere: lte(stepLogs.loggedAt, loggedAt),
+      set: {
+        stepOrder: sql`excluded.step_order`,
+        done: sql`excluded.done`,
+        loggedAt: sql`excluded.logged_at`,
+      },
+      setWhere: lte(stepLogs.loggedAt, sql`excluded.logged_at`),
     })
-    .run();
+    .prepare(),
+);
+
+/** Keeps a stored step log of the same date, period and category if its `loggedAt` is later. */
+export function upsertStepLog(database: Database, row: StepLogRow): void {
+  getStepLogUpsert(database).run(row);
 }

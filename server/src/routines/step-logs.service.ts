@@ -24,6 +24,8 @@ import {
 } from './step-logs.schema.js';
 import { listSchedules } from './step-schedules.queries.js';
 
+const MAX_STEP_LOG_AGE_DAYS = 366;
+
 const sortKeySchema = z.tuple([z.string(), z.string(), z.string()]);
 
 /** A day of tolerance covers every time zone and a clock that runs fast. */
@@ -40,6 +42,17 @@ function assertNotInFuture(items: NewStepLog[]): void {
   );
 }
 
+/** An offline device's logs arrive late, but without a bound one account could store millions. */
+function assertNotTooOld(items: NewStepLog[]): void {
+  const minDate = addDaysToDate(getServerDate(), -MAX_STEP_LOG_AGE_DAYS);
+  const index = items.findIndex(({ date }) => date < minDate);
+  if (index === -1) return;
+  throw new UnprocessableEntityException(
+    `items.${index}: date is more than ${MAX_STEP_LOG_AGE_DAYS} days in the past.`,
+    { errorCode: 'step_log_too_old' },
+  );
+}
+
 @Injectable()
 export class StepLogsService {
   constructor(
@@ -50,6 +63,7 @@ export class StepLogsService {
   /** Saves all of `items` or none. For each date, period and category, the latest `loggedAt` wins. */
   saveStepLogs(userId: string, items: NewStepLog[]): void {
     assertNotInFuture(items);
+    assertNotTooOld(items);
     this.database.runTransaction(() => {
       // The user followed the rechecked routine, so its schedules are the ones to count against.
       const routine = this.store.refreshExistingRoutine(userId, 'catalog');

@@ -4,5 +4,3 @@ import { z } from 'zod';
 export const dataExportSchema = z
   .looseObject({ exportedAt: z.iso.datetime() })
   .meta({ id: 'DataExport' });
-
-export type DataExport = z.infer<typeof dataExportSchema>;

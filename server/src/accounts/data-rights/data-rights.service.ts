@@ -1,10 +1,12 @@
-import { Injectable } from '@nestjs/common';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { Injectable, StreamableFile } from '@nestjs/common';
 import { DiscoveryService } from '@nestjs/core';
 import { Database } from '../../database/database.js';
 import { ProvidesUserData, type UserDataSource } from '../users/user-data-source.js';
-import { deleteUser } from '../users/users.queries.js';
+import { deleteUser, getUser } from '../users/users.queries.js';
 import type { UserRow } from '../users/users.tables.js';
-import type { DataExport } from './data-rights.schema.js';
+import { serializeExport } from './serialize-export.js';
 
 @Injectable()
 export class DataRightsService {
@@ -13,9 +15,21 @@ export class DataRightsService {
     private readonly discovery: DiscoveryService,
   ) {}
 
-  exportData(user: UserRow): DataExport {
-    const sections = this.listSources().map((source) => source.exportRecords(user));
-    return Object.assign({ exportedAt: new Date().toISOString() }, ...sections);
+  /** Streams the JSON file, so its size affects neither the memory nor other requests. */
+  exportData(user: UserRow): StreamableFile {
+    const stream = Readable.from(serializeExport(this.iterateSections(user)), {
+      objectMode: false,
+    });
+    return new StreamableFile(stream, { type: 'application/json; charset=utf-8' });
+  }
+
+  /** Deletes a very long history in batches first. Any other account is deleted atomically. */
+  async deleteAccountInBatches(userId: string): Promise<void> {
+    for (const source of this.listSources()) {
+      const deleteBatch = () => source.deleteRecordBatch?.(userId);
+      while (await this.database.runWhenWritable(deleteBatch)) await setImmediate();
+    }
+    this.deleteAccount(getUser(this.database, userId));
   }
 
   deleteAccount(user: UserRow): void {
@@ -29,5 +43,10 @@ export class DataRightsService {
   private listSources(): UserDataSource[] {
     const providers = this.discovery.getProviders({ metadataKey: ProvidesUserData.KEY });
     return providers.map(({ instance }) => instance);
+  }
+
+  private *iterateSections(user: UserRow): Generator<Record<string, unknown>> {
+    yield { exportedAt: new Date().toISOString() };
+    for (const source of this.listSources()) yield source.exportRecords(user);
   }
 }

@@ -3,7 +3,10 @@ import type { UserRow } from './users.tables.js';
 
 /** One feature's part in the export and the deletion of an account. */
 export interface UserDataSource {
-  /** Returns this feature's top-level keys of the export file, without any secret. */
+  /**
+   * Returns this feature's top-level keys of the export file, without any secret. A list that can
+   * grow without a limit must be a generator (see `iteratePages`), which the export streams.
+   */
   exportRecords(user: UserRow): Record<string, unknown>;
 
   /**
@@ -11,6 +14,12 @@ export interface UserDataSource {
    * transaction, before the user row is deleted, and in no fixed order among the sources.
    */
   deleteRecords?(user: UserRow): void;
+
+  /**
+   * Deletes one batch if the user has more rows than the deletion transaction can delete without a
+   * stall, and returns whether it did. It is called before that transaction, until it returns false.
+   */
+  deleteRecordBatch?(userId: string): boolean;
 }
 
 /** Registers a provider that implements `UserDataSource` for the tables in `tableNames`. */

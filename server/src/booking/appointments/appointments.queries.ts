@@ -11,6 +11,7 @@ import {
   sql,
 } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { iteratePages } from '../../database/iterate-pages.js';
 import { professionals } from '../professionals/professionals.tables.js';
 import { ALL_TIME, isInFuture } from '../slots/slot-time.js';
 import { slots } from '../slots/slots.tables.js';
@@ -66,15 +67,20 @@ function matchParty(party: Party, partyId: string): SQL {
 }
 
 /** Earliest first. `partyId` is a user's id for a patient, and a professional's id otherwise. */
-export function listPartyAppointments(
-  database: Database,
-  party: Party,
-  partyId: string,
-): AppointmentRow[] {
-  return selectCurrentAppointments(database)
-    .where(matchParty(party, partyId))
-    .orderBy(appointments.startsAt)
-    .all();
+export function iteratePartyAppointments(database: Database, party: Party, partyId: string) {
+  const sortColumns = [appointments.startsAt, appointments.id];
+  return iteratePages<AppointmentRow>((lastRow, rowCount) =>
+    selectCurrentAppointments(database)
+      .where(
+        and(
+          matchParty(party, partyId),
+          lastRow && sql`${sortColumns} > ${[lastRow.startsAt, lastRow.id]}`,
+        ),
+      )
+      .orderBy(...sortColumns)
+      .limit(rowCount)
+      .all(),
+  );
 }
 
 /** Oldest first. */

@@ -6,9 +6,9 @@ import { findProfessionalOfUser } from '../professionals/professional-access.js'
 import { deleteProfessional } from '../professionals/professionals.queries.js';
 import type { ProfessionalRow } from '../professionals/professionals.tables.js';
 import { ALL_DATES } from '../slots/slot-time.js';
-import { listBlockedDates, listProfessionalSlots } from '../slots/slots.queries.js';
+import { iterateProfessionalSlots, listBlockedDates } from '../slots/slots.queries.js';
 import { cancelUpcomingAppointments } from './appointment-changes.js';
-import { listPartyAppointments } from './appointments.queries.js';
+import { iteratePartyAppointments } from './appointments.queries.js';
 
 /** Covers the user both as a patient and as a professional. */
 @Injectable()
@@ -19,7 +19,7 @@ export class AppointmentsUserData implements UserDataSource {
   exportRecords(user: UserRow) {
     const professional = findProfessionalOfUser(this.database, user);
     return {
-      appointments: listPartyAppointments(this.database, 'patient', user.id),
+      appointments: iteratePartyAppointments(this.database, 'patient', user.id),
       ...(professional && this.exportProfessional(professional)),
     };
   }
@@ -32,20 +32,20 @@ export class AppointmentsUserData implements UserDataSource {
     deleteProfessional(this.database, professional.id);
   }
 
-  /** Names and notes are the patients' data, so a professional's export omits them. */
   private exportProfessional(professional: ProfessionalRow) {
-    const rows = listPartyAppointments(this.database, 'professional', professional.id);
     return {
       listing: professional,
-      listingSlots: listProfessionalSlots(this.database, professional.id),
+      listingSlots: iterateProfessionalSlots(this.database, professional.id),
       listingBlockedDates: listBlockedDates(this.database, professional.id, ALL_DATES),
-      listingAppointments: rows.map(({ id, slotId, status, startsAt, minutes }) => ({
-        id,
-        slotId,
-        status,
-        startsAt,
-        minutes,
-      })),
+      listingAppointments: this.iterateProfessionalAppointments(professional.id),
     };
+  }
+
+  /** Names and notes are the patients' data, so a professional's export omits them. */
+  private *iterateProfessionalAppointments(professionalId: string) {
+    const rows = iteratePartyAppointments(this.database, 'professional', professionalId);
+    for (const { id, slotId, status, startsAt, minutes } of rows) {
+      yield { id, slotId, status, startsAt, minutes };
+    }
   }
 }

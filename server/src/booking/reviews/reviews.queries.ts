@@ -1,5 +1,6 @@
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { iteratePages } from '../../database/iterate-pages.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import { updateProfessional } from '../professionals/professionals.queries.js';
@@ -68,12 +69,23 @@ export function countPendingReviews({ orm }: Database, professionalId: string): 
   return orm.select({ count: count() }).from(reviews).where(isPending).get()?.count ?? 0;
 }
 
-export function listPublishedReviews({ orm }: Database, professionalId: string): ReviewRow[] {
-  return orm
-    .select()
-    .from(reviews)
-    .where(and(eq(reviews.professionalId, professionalId), isPublished))
-    .all();
+export function iteratePublishedReviews({ orm }: Database, professionalId: string) {
+  const sortColumns = [reviews.createdAt, reviews.id];
+  return iteratePages<ReviewRow>((lastRow, rowCount) =>
+    orm
+      .select()
+      .from(reviews)
+      .where(
+        and(
+          eq(reviews.professionalId, professionalId),
+          isPublished,
+          lastRow && sql`${sortColumns} > ${[lastRow.createdAt, lastRow.id]}`,
+        ),
+      )
+      .orderBy(...sortColumns)
+      .limit(rowCount)
+      .all(),
+  );
 }
 
 export function listPatientReviews({ orm }: Database, patientId: string) {

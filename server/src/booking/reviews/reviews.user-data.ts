@@ -3,7 +3,8 @@ import { ProvidesUserData, type UserDataSource } from '../../accounts/users/user
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
 import { findProfessionalOfUser } from '../professionals/professional-access.js';
-import { anonymizeReview, listPatientReviews, listPublishedReviews } from './reviews.queries.js';
+import type { ProfessionalRow } from '../professionals/professionals.tables.js';
+import { anonymizeReview, iteratePublishedReviews, listPatientReviews } from './reviews.queries.js';
 import { getReviewMonth, toReview } from './reviews.schema.js';
 
 @Injectable()
@@ -18,11 +19,7 @@ export class ReviewsUserData implements UserDataSource {
         ...review,
         ...toReview(review, timeZone),
       })),
-      listingReviews:
-        professional &&
-        listPublishedReviews(this.database, professional.id).map((review) =>
-          toReview(review, professional.timeZone),
-        ),
+      listingReviews: professional && this.iterateReceivedReviews(professional),
     };
   }
 
@@ -32,5 +29,10 @@ export class ReviewsUserData implements UserDataSource {
       if (review.status !== 'published') continue;
       anonymizeReview(this.database, review.id, getReviewMonth(review, timeZone));
     }
+  }
+
+  private *iterateReceivedReviews({ id, timeZone }: ProfessionalRow) {
+    for (const review of iteratePublishedReviews(this.database, id))
+      yield toReview(review, timeZone);
   }
 }

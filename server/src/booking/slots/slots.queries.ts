@@ -1,11 +1,23 @@
 import { and, between, eq, gt, gte, inArray, lt, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { iteratePages } from '../../database/iterate-pages.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { DateRange, InstantRange } from './slot-time.js';
 import { blockedDays, type NewSlotRow, type SlotRow, slots } from './slots.tables.js';
 
-export function listProfessionalSlots({ orm }: Database, professionalId: string): SlotRow[] {
-  return orm.select().from(slots).where(eq(slots.professionalId, professionalId)).all();
+/** Earliest first. */
+export function iterateProfessionalSlots({ orm }: Database, professionalId: string) {
+  return iteratePages<SlotRow>((lastRow, rowCount) =>
+    orm
+      .select()
+      .from(slots)
+      .where(
+        and(eq(slots.professionalId, professionalId), gt(slots.startsAt, lastRow?.startsAt ?? '')),
+      )
+      .orderBy(slots.startsAt)
+      .limit(rowCount)
+      .all(),
+  );
 }
 
 const getSlotInsert = definePreparedQuery((orm) =>
