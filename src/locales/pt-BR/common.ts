@@ -75,6 +75,7 @@ export const common = {
   errors: {
     needs_connection:
       'Isso precisa de conexão, e o Viço não respondeu. Tente de novo em instantes.',
+    unhealthy: 'O serviço está instável. Tente de novo em alguns minutos.',
     internal_error: 'Tivemos um problema do nosso lado. Tente de novo em instantes.',
     invalid_request: 'Confira os dados e tente de novo.',
     invalid_session: 'Sua sessão terminou. Entre de novo para continuar.',
