@@ -76,6 +76,7 @@ export const common: Translation<typeof source> = {
   },
   errors: {
     needs_connection: 'This needs a connection, and Viço didn’t respond. Try again in a moment.',
+    unhealthy: 'The service is having trouble. Try again in a few minutes.',
     internal_error: 'We had a problem on our side. Try again in a moment.',
     invalid_request: 'Check the details and try again.',
     invalid_session: 'Your session has ended. Sign in again to continue.',
