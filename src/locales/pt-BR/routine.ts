@@ -189,6 +189,7 @@ export const routine = {
     product_not_eligible: 'Este produto não serve mais para este passo. Escolha outro.',
     routine_changed: 'Sua rotina acabou de mudar. Confira os passos e tente de novo.',
     sunscreen_not_last: 'O protetor solar fica sempre por último.',
+    step_log_too_old: 'Só dá para marcar passos dos últimos 12 meses.',
     step_log_in_future: 'Confira a data e a hora do celular.',
   },
 } as const;
