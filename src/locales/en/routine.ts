@@ -192,6 +192,7 @@ export const routine: Translation<typeof source> = {
     product_not_eligible: 'This product no longer fits this step. Choose another.',
     routine_changed: 'Your routine has just changed. Check the steps and try again.',
     sunscreen_not_last: 'Sunscreen always goes last.',
+    step_log_too_old: 'You can only log steps from the last 12 months.',
     step_log_in_future: 'Check your phone’s date and time.',
   },
 };
