@@ -15,7 +15,7 @@ export const legal = {
       },
       data: {
         title: 'O que guardamos e por quê',
-        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
+        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Seus produtos favoritos, para mostrar quando o preço baixar; suas buscas não ficam no servidor. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
       },
       consent: {
         title: 'Dados sensíveis',
