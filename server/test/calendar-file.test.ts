@@ -82,6 +82,14 @@ describe('GET /appointments/:id/calendar-file', () => {
     expect(parseEvent(await getFile())).toMatchObject({ uid, sequence: 1 });
   });
 
+  it('does not find the appointment for anyone but its patient', async () => {
+    const { professional, appointment } = await startConfirmed();
+
+    expect(
+      (await professional.http.get(`/appointments/${appointment.id}/calendar-file`)).status,
+    ).toBe(404);
+  });
+
   it('rejects a pending appointment', async () => {
     const { server, professional, patient } = await startBookingScenario();
     const { id } = createAppointment(server, professional, patient, 'pending');

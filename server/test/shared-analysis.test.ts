@@ -113,11 +113,14 @@ describe('the shared context', () => {
     });
   });
 
-  it('holds only the earlier analyses of the same model version', async () => {
+  it('holds no analysis that is later or of another model version', async () => {
     const { server, patient, readAnalysis } = await startSharing(WITH_CONTEXT);
     createAnalysis(server, patient, { texture: 90 });
 
-    expect((await readAnalysis()).body.context.earlierAnalyses).toMatchObject([{ texture: 40 }]);
+    expect((await readAnalysis()).body.context.analyses).toMatchObject([
+      { texture: 71 },
+      { texture: 40 },
+    ]);
   });
 
   it('holds the products of the current routine, without the reasons for them', async () => {

@@ -10,6 +10,7 @@ const scoresSchema = z
     createdAt: true,
     source: true,
     modelVersion: true,
+    skinTypeSource: true,
     texture: true,
     oiliness: true,
     severities: true,
@@ -33,9 +34,9 @@ const contextSchema = z
     age: z.int(),
     sensitivities: z.array(z.enum(SENSITIVITIES)),
     routineSteps: z.array(stepSchema),
-    earlierAnalyses: z
+    analyses: z
       .array(scoresSchema)
-      .describe('Those with the same source and modelVersion, newest first.'),
+      .describe('The shared one, then earlier ones with its source and modelVersion.'),
   })
   .meta({ id: 'SharedContext' });
 export type SharedContext = z.infer<typeof contextSchema>;
@@ -45,7 +46,6 @@ export const sharedAnalysisSchema = z
   .object({
     ...scoresSchema.shape,
     skinType: analysisSchema.shape.skinType,
-    skinTypeSource: analysisSchema.shape.skinTypeSource,
     tone: analysisSchema.shape.tone,
     toneSource: analysisSchema.shape.toneSource,
     context: contextSchema.nullable().describe('null unless the appointment has shareContext.'),

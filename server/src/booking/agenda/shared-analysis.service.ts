@@ -47,7 +47,7 @@ export class SharedAnalysisService {
             age: patient.age,
             sensitivities: patient.profile?.sensitivities ?? [],
             routineSteps: this.listRoutineSteps(row.userId),
-            earlierAnalyses: this.listEarlierAnalyses(row).map(describe),
+            analyses: [row, ...this.listEarlierAnalyses(row)].map(describe),
           }
         : null,
     };
@@ -66,11 +66,10 @@ export class SharedAnalysisService {
 
   private listRoutineSteps(patientId: string): SharedContext['routineSteps'] {
     if (!findRoutineRow(this.database, patientId)) return [];
-    return this.routines.getRoutine(patientId).steps.flatMap(({ product, ...step }) => {
-      const { period, category, weekdays } = step;
-      return product
-        ? { period, category, weekdays, name: product.name, brand: product.brand }
-        : [];
+    return this.routines.getRoutine(patientId).steps.flatMap((step) => {
+      const { period, category, weekdays, product, ownedProduct } = step;
+      const name = product?.name ?? ownedProduct?.name;
+      return name ? { period, category, weekdays, name, brand: product?.brand ?? null } : [];
     });
   }
 }

@@ -14,7 +14,6 @@ import {
   calendarFileSchema,
   type PatientAppointment,
   patientAppointmentPageSchema,
-  patientAppointmentSchema,
 } from './history.schema.js';
 import { HistoryService } from './history.service.js';
 
@@ -30,16 +29,6 @@ export class HistoryController {
     @Query({ schema: appointmentQuerySchema }) query: AppointmentQuery,
   ): Page<PatientAppointment> {
     return this.history.listAppointments(user, query);
-  }
-
-  @Get(':id')
-  @Responds(patientAppointmentSchema)
-  @FailsWith({ 404: ['not_found'] })
-  getAppointment(
-    @CurrentUser() user: AuthenticatedUser,
-    @Param('id', { schema: z.uuid() }) id: string,
-  ): PatientAppointment {
-    return this.history.getAppointment(user, id);
   }
 
   @Get(':id/calendar-file')

@@ -7,7 +7,7 @@ import type { ProfessionalRow } from '../professionals/professionals.tables.js';
 import { reviewSchema, toReview } from '../reviews/reviews.schema.js';
 import type { ReviewRow } from '../reviews/reviews.tables.js';
 
-export const patientAppointmentSchema = z
+const patientAppointmentSchema = z
   .object({
     ...appointmentSchema.shape,
     professional: professionalSchema

@@ -28,12 +28,10 @@ export class HistoryService {
     return createPage(rows.map(toPatientAppointment), limit, ({ startsAt, id }) => [startsAt, id]);
   }
 
-  getAppointment(user: UserRow, id: string): PatientAppointment {
-    return toPatientAppointment(this.getHistoryEntry(user, id));
-  }
-
   getCalendarFile(user: UserRow, id: string, language: Language): CalendarFile {
-    const { appointment, professional } = this.getHistoryEntry(user, id);
+    const entry = findHistoryEntry(this.database, user.id, id);
+    if (!entry) throw new NotFoundException(`The patient has no appointment with the id ${id}.`);
+    const { appointment, professional } = entry;
     if (appointment.status !== 'confirmed' || !professional) {
       throw new ConflictException(
         `The appointment is ${appointment.status}, or has no professional.`,
@@ -46,11 +44,5 @@ export class HistoryService {
       fileName: `vico-${toLocalTime(appointment.startsAt, appointment.timeZone).localDate}.ics`,
       content: createCalendarEvent(appointment, professional, language),
     };
-  }
-
-  private getHistoryEntry(user: UserRow, id: string) {
-    const entry = findHistoryEntry(this.database, user.id, id);
-    if (entry) return entry;
-    throw new NotFoundException(`The patient has no appointment with the id ${id}.`);
   }
 }
