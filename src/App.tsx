@@ -7,6 +7,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { AccountQueryProvider } from '@/api/AccountQueryProvider';
 import { setApiUrl } from '@/api/client';
 import { watchConnectivity } from '@/api/connectivity';
+import { restoreTokenRevocations } from '@/api/tokenRevocation';
 import { TimeZoneSync } from '@/components/account/TimeZoneSync';
 import { RoutineSync } from '@/components/routine/RoutineSync';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
@@ -52,6 +53,7 @@ export function registerApp({ apiUrl, adapters }: { apiUrl: string; adapters: Ad
     loadAsync(fontAssets),
     restoreLanguage(),
     restoreSession(adapters.tokenStorage),
+    restoreTokenRevocations(adapters.tokenStorage),
     adapters.photoFiles.deleteAll(),
   ]);
   registerRootComponent(() => <App adapters={adapters} startup={startup} />);

@@ -6,6 +6,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
   return {
     id: TEST_SESSION.userId,
     phone: '+5581991234567',
+    phoneStatus: 'verified',
     birthDate: '1995-03-20',
     age: 31,
     role: 'consumer',

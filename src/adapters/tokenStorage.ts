@@ -1,6 +1,8 @@
-/** Holds the serialised session between launches. */
+type TokenKey = 'session' | 'unrevoked-tokens';
+
+/** Holds serialised values that contain session tokens between launches. */
 export interface TokenStorage {
-  read(): Promise<string | null>;
-  write(value: string): Promise<void>;
-  remove(): Promise<void>;
+  read(key: TokenKey): Promise<string | null>;
+  write(key: TokenKey, value: string): Promise<void>;
+  remove(key: TokenKey): Promise<void>;
 }

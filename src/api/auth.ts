@@ -1,5 +1,6 @@
-import { endSession, startSession } from '@/store/session';
-import { requestWithoutKey } from './client';
+import { endSession, startSession, useSessionStore } from '@/store/session';
+import { useAccountWrite } from './account';
+import { queueTokenRevocation } from './tokenRevocation';
 import type { Schemas } from './types';
 import { useWrite } from './useWrite';
 
@@ -51,10 +52,26 @@ export function useChangePassword() {
   });
 }
 
-/** Signs out immediately, with or without a connection. A token that was not revoked expires. */
-export function useSignOut(): () => void {
-  return () => {
-    requestWithoutKey((api) => api.POST('/auth/logout')).catch(() => undefined);
-    endSession('signed_out');
-  };
+/** Sends the SMS code. A second call with the same body resends it. */
+export function useRequestPhoneChange() {
+  return useWrite({
+    request: (api, body: Schemas['PhoneChangeRequest']) => api.POST('/me/phone', { body }),
+    isTransient: true,
+  });
+}
+
+export function useConfirmPhoneChange(verificationId: string) {
+  return useAccountWrite({
+    request: (api, code: string) =>
+      api.POST('/me/phone/confirm', { body: { verificationId, code } }),
+    isIdempotent: false,
+  });
+}
+
+/** Signs out at once, with or without a connection. The token is revoked when there is one. */
+export function signOut(): void {
+  const { session } = useSessionStore.getState();
+  if (!session) return;
+  queueTokenRevocation(session.token);
+  endSession('signed_out');
 }

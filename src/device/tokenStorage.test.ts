@@ -19,24 +19,24 @@ function restoreBackupOnAnotherDevice() {
 
 describe('deviceTokenStorage', () => {
   it('reads the value that it wrote', async () => {
-    await deviceTokenStorage.write('session');
+    await deviceTokenStorage.write('session', 'value');
 
-    expect(await deviceTokenStorage.read()).toBe('session');
+    expect(await deviceTokenStorage.read('session')).toBe('value');
   });
 
   it('reads null after remove', async () => {
-    await deviceTokenStorage.write('session');
+    await deviceTokenStorage.write('session', 'value');
 
-    await deviceTokenStorage.remove();
+    await deviceTokenStorage.remove('session');
 
-    expect(await deviceTokenStorage.read()).toBeNull();
+    expect(await deviceTokenStorage.read('session')).toBeNull();
   });
 
   it('keeps the value out of device backups', async () => {
-    await deviceTokenStorage.write('session');
+    await deviceTokenStorage.write('session', 'value');
 
     restoreBackupOnAnotherDevice();
 
-    expect(await deviceTokenStorage.read()).toBeNull();
+    expect(await deviceTokenStorage.read('session')).toBeNull();
   });
 });

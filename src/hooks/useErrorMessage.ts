@@ -5,10 +5,14 @@ import { ApiError, ConnectionError, UnconfirmedWriteError, WriteError } from '@/
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
 
-  const formatWait = (seconds: number) =>
-    seconds < 60
-      ? t('common.wait.seconds', { count: seconds })
-      : t('common.wait.minutes', { count: Math.ceil(seconds / 60) });
+  const formatWait = (seconds: number) => {
+    const minutes = Math.ceil(seconds / 60);
+    const hours = Math.ceil(minutes / 60);
+    if (seconds < 60) return t('common.wait.seconds', { count: seconds });
+    if (minutes <= 90) return t('common.wait.minutes', { count: minutes });
+    if (hours <= 48) return t('common.wait.hours', { count: hours });
+    return t('common.wait.days', { count: Math.ceil(hours / 24) });
+  };
 
   return (error) => {
     if (error instanceof UnconfirmedWriteError) return t('common.write.unconfirmed');

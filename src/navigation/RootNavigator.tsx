@@ -6,7 +6,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { analysisScreens } from '@/screens/analysis/routes';
-import { credentialScreens, guardianScreens, signedOutScreens } from '@/screens/auth/routes';
+import {
+  clinicResultScreens,
+  credentialScreens,
+  guardianScreens,
+  signedOutScreens,
+} from '@/screens/auth/routes';
 import { bookingScreens } from '@/screens/booking/routes';
 import { productsScreens } from '@/screens/products/routes';
 import {
@@ -37,7 +42,14 @@ function getAccountScreens(account: Account): ReactNode {
       </>
     );
   }
-  if (!account.profile) return profileSetupScreens;
+  if (!account.profile) {
+    return (
+      <>
+        {account.phoneStatus !== 'verified' && clinicResultScreens}
+        {profileSetupScreens}
+      </>
+    );
+  }
   return (
     <>
       <RootStack.Screen name="Tabs" component={TabNavigator} />

@@ -36,8 +36,10 @@ export function subscribeToSessionEnd(
 /** Loads the stored session, then writes every later change back to `tokenStorage`. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
   useSessionStore.subscribe(({ session }) => {
-    void (session ? tokenStorage.write(JSON.stringify(session)) : tokenStorage.remove());
+    void (session
+      ? tokenStorage.write('session', JSON.stringify(session))
+      : tokenStorage.remove('session'));
   });
-  const storedSession = await tokenStorage.read();
+  const storedSession = await tokenStorage.read('session');
   if (storedSession) startSession(JSON.parse(storedSession));
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { MaskArray } from 'react-native-mask-input';
 import { MaskedField } from '@/components/ui/MaskedField';
 import { normalizePhone } from '@/domain/phone';
-import { formatPhone } from '@/formatting/phone';
 import type { FieldProps } from './fieldProps';
 
 const NATIONAL_DIGIT_COUNT = 11;
@@ -18,10 +17,22 @@ function getPhoneMask(text = ''): MaskArray {
   return hasPrefix ? PREFIXED_MASK : NATIONAL_MASK;
 }
 
-/** Reduces a complete Brazilian number to its national form, however it was typed or pasted. */
-function normalizePhoneText(text: string): string {
+/** A trunk prefix, a carrier code and the national number. */
+const LONGEST_PREFIXED_DIGIT_COUNT = 14;
+
+/**
+ * Reduces a complete Brazilian number to its national form. The start of a longer number can be
+ * valid too: "0 15 71 912345" as an old 8-digit one, and "0 21 91 9912345" with the area code 21.
+ */
+function normalizePhoneText(text: string, previousText: string): string {
+  const symbols = text.replace(/[^+\d]/g, '');
+  const isTyped = text.length <= previousText.length + 1;
+  const mayContinue = symbols.startsWith('0') && symbols.length < LONGEST_PREFIXED_DIGIT_COUNT;
   const phone = normalizePhone(text);
-  return (phone ? formatPhone(phone) : text).replace(/[^+\d]/g, '');
+  if (!phone?.startsWith('+55') || (isTyped && mayContinue)) return symbols;
+
+  const nationalNumber = phone.slice('+55'.length);
+  return nationalNumber.length === NATIONAL_DIGIT_COUNT ? nationalNumber : symbols;
 }
 
 export function PhoneField<Values extends FieldValues>(props: FieldProps<Values>) {

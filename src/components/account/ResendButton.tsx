@@ -27,14 +27,19 @@ function useCountdown(durationSeconds: number) {
   return { remainingSeconds, restartCountdown: () => setStartTime(Date.now()) };
 }
 
+interface ResendButtonProps {
+  onResend: () => Promise<unknown>;
+  successMessage?: string;
+}
+
 /** Counts down from its mount and from each resend, then offers to call `onResend`. */
-export function ResendButton({ onResend }: { onResend: () => Promise<unknown> }) {
+export function ResendButton({ onResend, successMessage }: ResendButtonProps) {
   const { t } = useTranslation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const resendCode = useAction(async () => {
     await onResend();
     restartCountdown();
-    showToast(t('auth.smsCode.resent'));
+    showToast(successMessage ?? t('auth.smsCode.resent'));
   });
 
   if (remainingSeconds > 0) {

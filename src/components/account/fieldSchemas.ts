@@ -48,6 +48,10 @@ export function createFieldSchemas(t: TFunction) {
       ),
     ),
     smsCode: v.pipe(v.string(), v.length(SMS_CODE_LENGTH, t('auth.fields.smsCodeIncomplete'))),
+    analysisConsent: v.pipe(
+      v.boolean(),
+      v.check((isChecked) => isChecked, t('auth.clinicCode.analysisConsentRequired')),
+    ),
     consent: v.pipe(
       v.boolean(),
       v.check((isChecked) => isChecked, t('auth.fields.consentRequired')),

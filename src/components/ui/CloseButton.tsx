@@ -3,7 +3,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 
-export function CloseButton({ isOnDark }: { isOnDark?: boolean }) {
+export function CloseButton({ isOnDark, onPress }: { isOnDark?: boolean; onPress?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -11,7 +11,7 @@ export function CloseButton({ isOnDark }: { isOnDark?: boolean }) {
       icon={XIcon}
       variant={isOnDark ? 'onDark' : 'card'}
       accessibilityLabel={t('common.close')}
-      onPress={() => navigation.goBack()}
+      onPress={onPress ?? (() => navigation.goBack())}
     />
   );
 }

@@ -64,6 +64,13 @@ export const auth: Translation<typeof source> = {
     description: "Enter your account's number and we will send a code by SMS.",
     sendCode: 'Send code',
     confirmTitle: 'Set a new *password*',
+    codeDescription:
+      'If {{phone}} has a Viço account, it gets a code by SMS that lasts 10 minutes.',
+    resent: 'If this number has an account, a new SMS is on its way.',
+    recoveryDescription:
+      'There were many requests for {{phone}}. If it has an account, it got an SMS with a longer code in the last 24 hours.',
+    recoveryCode: '12-digit code',
+    recoveryCodeIncomplete: 'Enter the 12 digits from the SMS.',
     submit: 'Save and sign in',
   },
   changePassword: {
@@ -73,6 +80,30 @@ export const auth: Translation<typeof source> = {
     currentPasswordWrong: 'That is not your current password.',
     submit: 'Save new password',
     saved: 'Password changed.',
+  },
+  changePhone: {
+    link: 'Change mobile number',
+    newPhone: 'New mobile number',
+    saved: 'Number confirmed. Use it to sign in.',
+    verified: {
+      title: 'Change your *number*',
+      description: 'You now sign in with {{phone}}. We will confirm the new number by SMS.',
+    },
+    unverified: {
+      title: 'Confirm your *number*',
+      description:
+        'This is the number that your clinic gave. Correct it if needed, and we will send a code by SMS.',
+      noticeTitle: 'Confirm your number',
+      notice: 'You will then get updates on your appointments by SMS.',
+    },
+    displaced: {
+      title: 'Add your *number*',
+      description:
+        'Your clinic gave {{phone}}, but another account has confirmed that number. Your data is still only yours.',
+      noticeTitle: 'Add your number',
+      notice:
+        'The number that your clinic gave belongs to another account. Without yours, you cannot reset your password.',
+    },
   },
   guardian: {
     title: 'Who is your *guardian?*',
@@ -107,12 +138,14 @@ export const auth: Translation<typeof source> = {
     label: '8-character code',
     hint: 'It lasts 30 days and works once.',
     incomplete: 'Enter all 8 letters and digits of the code.',
+    phoneHint: 'To continue without waiting, enter the number that you gave the clinic.',
     redeem: 'Bring in my analysis',
     passwordTitle: 'Set your *password*',
     passwordDescription:
       'Your analysis is ready. Next time, sign in with the number ending in {{phoneSuffix}} and this password.',
-    consent:
-      "I accept the Terms of use and allow my data, including the clinic's skin analysis, to be used as the Privacy notice says.",
+    analysisConsent:
+      "I allow Viço to keep the clinic's analysis, which is sensitive data, and to analyse photos that I send. I can withdraw this in Profile.",
+    analysisConsentRequired: 'Tick this to bring in your analysis.',
     submit: 'Create account',
   },
   errors: {
@@ -121,15 +154,21 @@ export const auth: Translation<typeof source> = {
     invalid_code: 'Wrong code. Check the most recent SMS.',
     code_expired: 'That code no longer works. Ask for a new one.',
     sms_failed: 'We could not send the SMS. Try again.',
-    too_many_sms: 'We have sent too many messages. Try again in {{wait}}.',
+    sms_budget_spent: 'We have reached our SMS limit for today. Try again in {{wait}}.',
+    phone_country_not_supported: "We do not send SMS to that number's country yet.",
+    phone_unchanged: "That is already your account's number.",
+    phone_owns_listing:
+      'Your professional profile is tied to this number. Contact the Viço team to change it.',
+    too_many_sms: 'There were too many SMS requests. Try again in {{wait}}.',
     too_many_attempts: 'Too many wrong tries. Try again in {{wait}}.',
     birth_date_required: 'One more step: confirm the date of birth that you gave the clinic.',
-    wrong_birth_date: "That date of birth does not match the account's.",
+    wrong_birth_date:
+      'That date of birth does not match. If you never used a clinic code, go back and create an account.',
     guardian_phone_not_distinct: "Your guardian's number must be different from yours.",
     guardian_not_pending: 'The guardian step is already complete.',
     invalid_clinic_code: 'That code is unknown, expired or already used. Check with your clinic.',
     clinic_code_account_exists:
-      "That code's number already has an account. Sign in with it and use the code in Profile.",
+      "That code's number already has an account. Sign in with it and use the code in Profile. If the account is not yours, create yours first.",
     clinic_code_phone_mismatch: 'That code is for another number. Check it with your clinic.',
   },
 };

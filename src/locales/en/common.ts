@@ -73,6 +73,10 @@ export const common: Translation<typeof source> = {
     seconds_other: '{{count}} seconds',
     minutes_one: '{{count}} minute',
     minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
   },
   errors: {
     needs_connection: 'This needs a connection, and Viço didn’t respond. Try again in a moment.',

@@ -61,6 +61,13 @@ export const auth = {
     description: 'Informe o celular da sua conta e enviamos um código por SMS.',
     sendCode: 'Enviar código',
     confirmTitle: 'Crie uma nova *senha*',
+    codeDescription:
+      'Se {{phone}} tem conta no Viço, um código chega por SMS e vale por 10 minutos.',
+    resent: 'Se esse celular tem conta, um novo SMS está a caminho.',
+    recoveryDescription:
+      'Houve muitos pedidos para {{phone}}. Se ele tem conta, recebeu nas últimas 24 horas um SMS com um código mais longo.',
+    recoveryCode: 'Código de 12 dígitos',
+    recoveryCodeIncomplete: 'Digite os 12 dígitos do SMS.',
     submit: 'Salvar e entrar',
   },
   changePassword: {
@@ -70,6 +77,30 @@ export const auth = {
     currentPasswordWrong: 'Essa não é a sua senha atual.',
     submit: 'Salvar nova senha',
     saved: 'Senha alterada.',
+  },
+  changePhone: {
+    link: 'Alterar celular',
+    newPhone: 'Novo celular',
+    saved: 'Celular confirmado. Use esse número para entrar.',
+    verified: {
+      title: 'Alterar *celular*',
+      description: 'Hoje você entra com {{phone}}. Vamos confirmar o novo número por SMS.',
+    },
+    unverified: {
+      title: 'Confirme seu *celular*',
+      description:
+        'Este é o número que a clínica informou. Corrija se precisar, e enviamos um código por SMS.',
+      noticeTitle: 'Confirme seu celular',
+      notice: 'Assim você recebe por SMS os avisos das suas consultas.',
+    },
+    displaced: {
+      title: 'Informe seu *celular*',
+      description:
+        'A clínica informou {{phone}}, mas outra conta confirmou esse número. Seus dados continuam só seus.',
+      noticeTitle: 'Informe seu celular',
+      notice:
+        'O número que a clínica informou é de outra conta. Sem o seu, não dá para recuperar a senha.',
+    },
   },
   guardian: {
     title: 'Quem é seu *responsável?*',
@@ -104,12 +135,14 @@ export const auth = {
     label: 'Código de 8 caracteres',
     hint: 'Vale por 30 dias e funciona uma vez.',
     incomplete: 'Digite as 8 letras e números do código.',
+    phoneHint: 'Para continuar sem esperar, digite o celular que você informou à clínica.',
     redeem: 'Trazer minha análise',
     passwordTitle: 'Crie sua *senha*',
     passwordDescription:
       'Sua análise está pronta. Nas próximas vezes, entre com o celular de final {{phoneSuffix}} e esta senha.',
-    consent:
-      'Aceito os Termos de uso e autorizo o uso dos meus dados, incluindo a análise de pele da clínica, como diz o Aviso de privacidade.',
+    analysisConsent:
+      'Autorizo o Viço a guardar a análise da clínica, um dado sensível, e a analisar as fotos que eu enviar. Posso revogar no Perfil.',
+    analysisConsentRequired: 'Marque para trazer sua análise.',
     submit: 'Criar conta',
   },
   errors: {
@@ -118,15 +151,21 @@ export const auth = {
     invalid_code: 'Código incorreto. Confira o SMS mais recente.',
     code_expired: 'Esse código não vale mais. Peça um novo.',
     sms_failed: 'Não conseguimos enviar o SMS. Tente de novo.',
-    too_many_sms: 'Já enviamos muitos SMS. Tente de novo em {{wait}}.',
+    sms_budget_spent: 'Nosso envio de SMS chegou ao limite de hoje. Tente de novo em {{wait}}.',
+    phone_country_not_supported: 'Ainda não enviamos SMS para o país desse número.',
+    phone_unchanged: 'Esse já é o celular da sua conta.',
+    phone_owns_listing:
+      'Seu perfil profissional está ligado a este celular. Fale com a equipe do Viço para trocar.',
+    too_many_sms: 'Foram muitos pedidos de SMS. Tente de novo em {{wait}}.',
     too_many_attempts: 'Muitas tentativas erradas. Tente de novo em {{wait}}.',
     birth_date_required: 'Falta só confirmar a data de nascimento que você informou à clínica.',
-    wrong_birth_date: 'Essa data de nascimento não confere com a da conta.',
+    wrong_birth_date:
+      'Essa data de nascimento não confere. Se você não usou um código de clínica, volte e crie sua conta.',
     guardian_phone_not_distinct: 'O celular do responsável precisa ser diferente do seu.',
     guardian_not_pending: 'A etapa do responsável já foi concluída.',
     invalid_clinic_code: 'Esse código não existe, venceu ou já foi usado. Confira com a clínica.',
     clinic_code_account_exists:
-      'O celular desse código já tem conta. Entre com ele e use o código no Perfil.',
+      'O celular desse código já tem conta. Entre com ele e use o código no Perfil. Se a conta não é sua, crie a sua primeiro.',
     clinic_code_phone_mismatch: 'Esse código é de outro celular. Confira o número com a clínica.',
   },
 } as const;

@@ -71,6 +71,10 @@ export const common = {
     seconds_other: '{{count}} segundos',
     minutes_one: '{{count}} minuto',
     minutes_other: '{{count}} minutos',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    days_one: '{{count}} dia',
+    days_other: '{{count}} dias',
   },
   errors: {
     needs_connection:

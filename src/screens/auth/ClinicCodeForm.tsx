@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import type { Schemas } from '@/api/types';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { PhoneField } from '@/components/account/PhoneField';
+import { CheckboxField } from '@/components/ui/CheckboxField';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import { MaskedField } from '@/components/ui/MaskedField';
 import { fonts } from '@/theme';
@@ -13,18 +16,40 @@ const CODE_TEMPLATE = 'XXXX-XXXX';
 const CODE_MASK = [...CODE_TEMPLATE].map((symbol) => (symbol === 'X' ? /[A-Z\d]/ : symbol));
 
 interface ClinicCodeFormProps extends FormProps<Schemas['ClinicCodeRequest']> {
-  defaultCode?: string;
+  defaultValues?: Schemas['ClinicCodeRequest'];
+  /** The phone has its own limit on wrong codes, for when the network's is used up. */
+  isPhoneRequired?: boolean;
+  isConsentRequired?: boolean;
   submitLabel: string;
 }
 
-export function ClinicCodeForm({ defaultCode = '', onSubmit, ...props }: ClinicCodeFormProps) {
+export function ClinicCodeForm({
+  defaultValues,
+  isPhoneRequired,
+  isConsentRequired,
+  onSubmit,
+  ...props
+}: ClinicCodeFormProps) {
   const { t } = useTranslation();
   const code = v.pipe(v.string(), v.length(CODE_TEMPLATE.length, t('auth.clinicCode.incomplete')));
+  const fields = createFieldSchemas(t);
   const { control, handleSubmit } = useForm({
-    defaultValues: { code: defaultCode },
-    resolver: valibotResolver(v.object({ code })),
+    defaultValues: {
+      code: defaultValues?.code ?? '',
+      phone: defaultValues?.phone ?? '',
+      consent: false,
+    },
+    resolver: valibotResolver(
+      v.object({
+        code,
+        phone: isPhoneRequired ? fields.phone : v.string(),
+        consent: isConsentRequired ? fields.analysisConsent : v.boolean(),
+      }),
+    ),
   });
-  const submitCode = handleSubmit((values) => onSubmit(values));
+  const submitCode = handleSubmit((values) =>
+    onSubmit({ code: values.code, phone: values.phone || undefined }),
+  );
 
   return (
     <FormScreen
@@ -49,6 +74,21 @@ export function ClinicCodeForm({ defaultCode = '', onSubmit, ...props }: ClinicC
         onSubmitEditing={() => submitCode()}
         contentStyle={styles.code}
       />
+      {isPhoneRequired && (
+        <PhoneField
+          control={control}
+          name="phone"
+          hint={t('auth.clinicCode.phoneHint')}
+          autoFocus
+        />
+      )}
+      {isConsentRequired && (
+        <CheckboxField
+          control={control}
+          name="consent"
+          label={t('auth.clinicCode.analysisConsent')}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { ConsentField } from '@/components/account/ConsentField';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PasswordField } from '@/components/account/PasswordField';
+import { CheckboxField } from '@/components/ui/CheckboxField';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 
 interface ClinicPasswordFormProps extends FormProps<{ password: string }> {
@@ -14,10 +15,10 @@ interface ClinicPasswordFormProps extends FormProps<{ password: string }> {
 
 export function ClinicPasswordForm({ phoneSuffix, request, onSubmit }: ClinicPasswordFormProps) {
   const { t } = useTranslation();
-  const { newPassword, consent } = createFieldSchemas(t);
+  const { newPassword, analysisConsent, consent } = createFieldSchemas(t);
   const { control, handleSubmit } = useForm({
-    defaultValues: { password: '', consent: false },
-    resolver: valibotResolver(v.object({ password: newPassword, consent })),
+    defaultValues: { password: '', analysisConsent: false, consent: false },
+    resolver: valibotResolver(v.object({ password: newPassword, analysisConsent, consent })),
   });
 
   return (
@@ -30,7 +31,12 @@ export function ClinicPasswordForm({ phoneSuffix, request, onSubmit }: ClinicPas
       onSubmit={handleSubmit(onSubmit)}
     >
       <PasswordField control={control} name="password" isNew returnKeyType="done" />
-      <ConsentField control={control} name="consent" label={t('auth.clinicCode.consent')} />
+      <CheckboxField
+        control={control}
+        name="analysisConsent"
+        label={t('auth.clinicCode.analysisConsent')}
+      />
+      <ConsentField control={control} name="consent" label={t('auth.fields.consent')} />
     </FormScreen>
   );
 }

@@ -9,33 +9,35 @@ import { hasErrorCode } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { BirthDateField } from '@/components/account/BirthDateField';
 import { toIsoBirthDate } from '@/components/account/birthDateText';
-import { describeSentSms } from '@/components/account/describeSentSms';
-import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { createFieldSchemas, SMS_CODE_LENGTH } from '@/components/account/fieldSchemas';
+import { keepPhoneOnOneLine } from '@/components/account/keepPhoneOnOneLine';
 import { PasswordField } from '@/components/account/PasswordField';
 import { ResendButton } from '@/components/account/ResendButton';
 import { SmsCodeField } from '@/components/account/SmsCodeField';
 import { FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
 import { Column } from '@/components/ui/Stack';
+import { createRecoveryCodeSchema, RecoveryCodeField } from './RecoveryCodeField';
 
 interface ConfirmResetStepProps {
   phone: string;
-  initialVerification: Schemas['Verification'];
+  initialVerification: Schemas['ResetVerification'];
 }
 
 /** The form for the code and the new password. `birth_date_required` adds the birth date. */
 export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetStepProps) {
   const { t } = useTranslation();
-  const [{ verificationId }, setVerification] = useState(initialVerification);
+  const [{ verificationId, codeLength }, setVerification] = useState(initialVerification);
   const [isBirthDateRequired, setIsBirthDateRequired] = useState(false);
   const requestReset = useRequestPasswordReset();
   const confirmReset = useConfirmPasswordReset();
+  const isRecovery = codeLength !== SMS_CODE_LENGTH;
 
   const fields = createFieldSchemas(t);
   const { control, handleSubmit, resetField, setFocus } = useForm({
     defaultValues: { code: '', password: '', birthDate: '' },
     resolver: valibotResolver(
       v.object({
-        code: fields.smsCode,
+        code: isRecovery ? createRecoveryCodeSchema(t) : fields.smsCode,
         password: fields.newPassword,
         birthDate: isBirthDateRequired ? fields.birthDate : v.string(),
       }),
@@ -68,19 +70,27 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
     <FormScreen
       icon={KeyIcon}
       title={t('auth.reset.confirmTitle')}
-      description={describeSentSms(t, phone)}
+      description={t(isRecovery ? 'auth.reset.recoveryDescription' : 'auth.reset.codeDescription', {
+        phone: keepPhoneOnOneLine(phone),
+      })}
       submitLabel={t('auth.reset.submit')}
       request={omitErrorCode(confirmReset, 'birth_date_required')}
       onSubmit={submitReset}
     >
       <Column gap="xs">
-        <SmsCodeField
-          control={control}
-          name="code"
-          autoFocus
-          onComplete={() => setFocus('password')}
-        />
-        <ResendButton onResend={resendCode} />
+        {isRecovery ? (
+          <RecoveryCodeField control={control} name="code" autoFocus />
+        ) : (
+          <SmsCodeField
+            control={control}
+            name="code"
+            autoFocus
+            onComplete={() => setFocus('password')}
+          />
+        )}
+        {!isRecovery && (
+          <ResendButton onResend={resendCode} successMessage={t('auth.reset.resent')} />
+        )}
       </Column>
       <PasswordField control={control} name="password" label={t('auth.fields.newPassword')} isNew />
       {isBirthDateRequired && (

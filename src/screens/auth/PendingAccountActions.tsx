@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { useTranslation } from 'react-i18next';
-import { useSignOut } from '@/api/auth';
+import { signOut } from '@/api/auth';
 import { ListCard, ListRow } from '@/components/ui/List';
 
 /** The other actions available in the status `pending_guardian`. */
 export function PendingAccountActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const signOut = useSignOut();
   return (
     <ListCard>
       <ListRow

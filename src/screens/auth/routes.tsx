@@ -1,5 +1,7 @@
 import { RootStack } from '@/navigation/RootStack';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { ChangePhoneScreen } from './ChangePhoneScreen';
+import { ClinicResultScreen } from './ClinicResultScreen';
 import { ClinicSignUpScreen } from './ClinicSignUpScreen';
 import { GuardianPendingScreen } from './GuardianPendingScreen';
 import { RedeemClinicCodeScreen } from './RedeemClinicCodeScreen';
@@ -14,7 +16,9 @@ export type AuthRoutes = {
   SignIn: undefined;
   ResetPassword: { phone: string };
   ClinicSignUp: undefined;
+  ClinicResult: undefined;
   GuardianPending: undefined;
+  ChangePhone: undefined;
   ChangePassword: undefined;
   RedeemClinicCode: undefined;
 };
@@ -34,9 +38,15 @@ export const guardianScreens = (
   <RootStack.Screen name="GuardianPending" component={GuardianPendingScreen} />
 );
 
+/** Precedes Profile setup in an account that a clinic code created. */
+export const clinicResultScreens = (
+  <RootStack.Screen name="ClinicResult" component={ClinicResultScreen} />
+);
+
 /** Opened from Profile. */
 export const credentialScreens = (
   <>
+    <RootStack.Screen name="ChangePhone" component={ChangePhoneScreen} />
     <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <RootStack.Screen name="RedeemClinicCode" component={RedeemClinicCodeScreen} />
   </>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
 import { useRoutine } from '@/api/routine';
 import { adherenceQuery } from '@/api/stepLogs';
+import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
 import { NextAppointmentCard } from '@/components/booking/NextAppointmentCard';
 import { RoutineUpdateBanner } from '@/components/routine/RoutineUpdateBanner';
 import { Button } from '@/components/ui/Button';
@@ -66,6 +67,7 @@ export function HomeScreen() {
         {(history) => (
           <>
             <OfflineBanner />
+            <PhoneStatusNotice />
             {history[0] ? (
               <>
                 <LatestAnalysisCard analysis={history[0]} history={history} now={now}>

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
@@ -13,6 +14,7 @@ import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
+import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
 import { Button } from '@/components/ui/Button';
 import { BackHeader } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -61,6 +63,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
     <Screen header={<BackHeader title={t('profile.title')} />} onRefresh={refetch}>
       <OfflineBanner />
       <AccountCard account={account} />
+      <PhoneStatusNotice />
       {account.role === 'professional' && (
         <ListCard>
           <ListRow
@@ -85,6 +88,11 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
       {account.guardian && <GuardianGroup guardian={account.guardian} />}
       <SettingsGroup title={t('profile.sections.account')}>
         <LanguageSwitch />
+        <ListRow
+          icon={DeviceMobileIcon}
+          title={t('auth.changePhone.link')}
+          onPress={() => navigation.navigate('ChangePhone')}
+        />
         {renderLink('ChangePassword')}
         {renderLink('Privacy')}
         {renderLink('DataRights')}

@@ -31,11 +31,13 @@ interface ResultLayoutProps {
   /** Renders the controls that follow a concern's advice. */
   renderConcernControls?: (concern: Concern) => ReactNode;
   onChangeTrait?: (key: TraitKey) => void;
+  /** Defaults to going back. */
+  onClose?: () => void;
   /** Stays below the scrolling content, under the disclaimer. */
   actions: ReactNode;
 }
 
-/** A result with the disclaimer and the warning that every result shows. Needs no session. */
+/** A result with the disclaimer and the warning that every result shows. */
 export function ResultLayout({
   analysis,
   dateText = formatDate(analysis.createdAt, 'shortDay'),
@@ -44,6 +46,7 @@ export function ResultLayout({
   afterScores,
   renderConcernControls,
   onChangeTrait,
+  onClose,
   actions,
 }: ResultLayoutProps) {
   const { t } = useTranslation();
@@ -61,7 +64,11 @@ export function ResultLayout({
 
   return (
     <Column isFlexible style={styles.screen}>
-      <ResultTopBar title={t('analysis.result.title')} scrollOffset={scrollOffset} />
+      <ResultTopBar
+        title={t('analysis.result.title')}
+        scrollOffset={scrollOffset}
+        onClose={onClose}
+      />
       <Animated.ScrollView
         onScroll={trackScroll}
         bounces={false}

@@ -14,10 +14,11 @@ const OPAQUE_OFFSET = spacing.xl;
 interface ResultTopBarProps {
   title: string;
   scrollOffset: SharedValue<number>;
+  onClose?: () => void;
 }
 
 /** Overlays the hero. Its background fades in as the content scrolls under it. */
-export function ResultTopBar({ title, scrollOffset }: ResultTopBarProps) {
+export function ResultTopBar({ title, scrollOffset, onClose }: ResultTopBarProps) {
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const backgroundStyle = useAnimatedStyle(() => ({
@@ -33,7 +34,7 @@ export function ResultTopBar({ title, scrollOffset }: ResultTopBarProps) {
           {title}
         </Heading>
       </Animated.View>
-      <CloseButton isOnDark />
+      <CloseButton isOnDark onPress={onClose} />
     </View>
   );
 }

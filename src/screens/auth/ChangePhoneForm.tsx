@@ -1,0 +1,72 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import type { Account } from '@/api/account';
+import { hasErrorCode } from '@/api/errors';
+import type { Schemas } from '@/api/types';
+import { createFieldSchemas } from '@/components/account/fieldSchemas';
+import { keepPhoneOnOneLine } from '@/components/account/keepPhoneOnOneLine';
+import { PasswordField } from '@/components/account/PasswordField';
+import { PhoneField } from '@/components/account/PhoneField';
+import { type FormProps, FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
+import { formatPhone } from '@/formatting/phone';
+
+interface ChangePhoneFormProps extends FormProps<Schemas['PhoneChangeRequest']> {
+  account: Account;
+  defaultValues?: Schemas['PhoneChangeRequest'];
+}
+
+export function ChangePhoneForm({
+  account,
+  defaultValues,
+  request,
+  onSubmit,
+}: ChangePhoneFormProps) {
+  const { t } = useTranslation();
+  const { phoneStatus } = account;
+  const { phone, currentPassword } = createFieldSchemas(t);
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    defaultValues: defaultValues ?? {
+      phone: phoneStatus === 'unverified' ? formatPhone(account.phone) : '',
+      password: '',
+    },
+    resolver: valibotResolver(v.object({ phone, password: currentPassword })),
+  });
+  const submitValues = handleSubmit((values) => onSubmit(values));
+
+  useEffect(() => {
+    if (!hasErrorCode(request.error, 'invalid_credentials')) return;
+    const message = t('auth.changePassword.currentPasswordWrong');
+    setError('password', { message }, { shouldFocus: true });
+  }, [request.error, setError, t]);
+
+  return (
+    <FormScreen
+      icon={DeviceMobileIcon}
+      title={t(`auth.changePhone.${phoneStatus}.title`)}
+      description={t(`auth.changePhone.${phoneStatus}.description`, {
+        phone: keepPhoneOnOneLine(account.phone),
+      })}
+      submitLabel={t('auth.reset.sendCode')}
+      request={omitErrorCode(request, 'invalid_credentials')}
+      onSubmit={submitValues}
+    >
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t(phoneStatus === 'verified' ? 'auth.changePhone.newPhone' : 'auth.fields.phone')}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        returnKeyType="go"
+        onSubmitEditing={() => submitValues()}
+      />
+    </FormScreen>
+  );
+}
