@@ -58,9 +58,9 @@ test('after opening Home once, the routine and progress open offline days later'
 test('a cached catalogue page opens after an offline restart', async ({ page }) => {
   const user = await createUser();
   await openApp(page, user);
-  const response = page.waitForResponse(/\/products\?/);
+  const response = page.waitForResponse(/\/shop$/);
   await openTab(page, 'Produtos');
-  const [product] = (await (await response).json()).items;
+  const [product] = (await (await response).json()).sunscreens;
   await waitUntilCached(page, [product.id]);
 
   await restartOffline(page);

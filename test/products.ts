@@ -9,8 +9,13 @@ export function createProductSummary(
     brand: 'Aurela',
     category: 'serum',
     size: '30 ml',
+    quantity: { amount: 30, unit: 'ml' },
     imageUrl: null,
+    texture: 'fluid',
+    spf: null,
+    keyActives: ['niacinamide'],
     lowestPriceCents: 5990,
+    lowestPriceStaleAt: '2999-01-01T00:00:00.000Z',
     offerCount: 3,
     ...overrides,
   };
@@ -44,6 +49,25 @@ export function createProductFit(
   };
 }
 
+export function createProductCard(
+  overrides: Partial<Schemas['TrackedProduct']> = {},
+): Schemas['TrackedProduct'] {
+  return { ...createProductSummary(), fit: createProductFit(), priceDrop: null, ...overrides };
+}
+
+export function createProductPage(
+  items: Schemas['ProductCard'][],
+  overrides: Partial<Schemas['ProductPage']> = {},
+): Schemas['ProductPage'] {
+  const search = { totalCount: items.length, searchedText: null, ignoredWords: [] };
+  return { items, nextCursor: null, ...search, ...overrides };
+}
+
+export function createShop(overrides: Partial<Schemas['Shop']> = {}): Schemas['Shop'] {
+  const rows = { concernRows: [], sunscreens: [], twins: [], routinePriceDrops: [] };
+  return { ...rows, productCount: 1240, ...overrides };
+}
+
 export function createProduct(overrides: Partial<Schemas['Product']> = {}): Schemas['Product'] {
   return {
     ...createProductSummary(),
@@ -53,11 +77,11 @@ export function createProduct(overrides: Partial<Schemas['Product']> = {}): Sche
     maxTone: 6,
     ingredients: ['Aqua', 'Niacinamide', 'Phenoxyethanol'],
     keyIngredients: [{ name: 'Niacinamida', active: 'niacinamide' }],
-    texture: 'fluid',
-    spf: null,
     isTinted: false,
     isRetired: false,
     offers: [createOffer()],
+    priceHistory: null,
+    priceDrop: null,
     fit: createProductFit(),
     ...overrides,
   };

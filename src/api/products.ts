@@ -1,50 +1,70 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { requestApi } from './client';
+import { type ProfileStamp, stampResponse, useProfileKey, useRefetchOutdated } from './profileKey';
 import type { operations } from './schema';
 import type { Schemas } from './types';
 
-export type Product = Schemas['Product'];
 export type ProductSummary = Schemas['ProductSummary'];
 export type ProductQuery = NonNullable<operations['listProducts']['parameters']['query']>;
 
-type ProductPages = InfiniteData<Schemas['ProductPage']>;
+/** `fit` is absent where it predates a change to the profile. */
+type WithOptionalFit<Item extends { fit: unknown }> = Omit<Item, 'fit'> & { fit?: Item['fit'] };
+
+export type Product = WithOptionalFit<Schemas['Product']>;
+export type ListedProduct = WithOptionalFit<Schemas['ProductCard']> & {
+  priceDrop?: Schemas['PriceDrop'] | null;
+};
+
+type ProductPages = InfiniteData<Schemas['ProductPage'] & ProfileStamp>;
 
 export const productKeys = {
   all: ['products'],
-  lists: ['products', 'list'],
   list: (query: ProductQuery) => ['products', 'list', query],
   facets: ['products', 'facets'],
   detail: (id: string) => ['products', 'detail', id],
+  shop: ['products', 'shop'],
+  favorites: ['products', 'favorites'],
 } as const;
 
-/** A price that changes between two requests can put its product on both pages. */
-function mergePages({ pages }: ProductPages) {
-  const entries = pages
-    .flatMap((page) => page.items)
-    .map((product) => [product.id, product] as const);
-  return { products: [...new Map(entries).values()], totalCount: pages.at(-1)?.totalCount ?? 0 };
+export const removeFit = <Item>(item: Item) => ({ ...item, fit: undefined });
+
+function mergePages({ pages }: ProductPages, profileKey: string) {
+  const isOutdated = pages.some((page) => page.profileKey !== profileKey);
+  // A price that changes between two requests can put its product on both pages.
+  const entries = pages.flatMap((page) => page.items).map((item) => [item.id, item] as const);
+  const products: ListedProduct[] = [...new Map(entries).values()];
+  const { totalCount = 0, searchedText = null, ignoredWords = [] } = pages.at(-1) ?? {};
+  return {
+    products: isOutdated ? products.map(removeFit) : products,
+    totalCount,
+    searchedText,
+    ignoredWords,
+    isOutdated,
+  };
 }
 
-/** Keeps the previous results on screen until those of a changed `query` arrive. */
-export function useProducts(query: ProductQuery) {
-  return useInfiniteQuery({
-    queryKey: productKeys.list(query),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      requestApi((api) => api.GET('/products', { params: { query: { ...query, cursor } } }), {
-        signal,
-      }),
+export function useProducts(query: ProductQuery, { isEnabled }: { isEnabled: boolean }) {
+  const profileKey = useProfileKey();
+  const queryKey = productKeys.list(query);
+  const result = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ client, pageParam: cursor, signal }) =>
+      stampResponse(client, () =>
+        requestApi((api) => api.GET('/products', { params: { query: { ...query, cursor } } }), {
+          signal,
+        }),
+      ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
-    select: mergePages,
-    placeholderData: keepPreviousData,
+    select: useCallback((pages: ProductPages) => mergePages(pages, profileKey), [profileKey]),
+    enabled: isEnabled,
     meta: { persist: 'optional' },
   });
+  useRefetchOutdated(queryKey, result);
+  // Being in this list is itself a verdict.
+  const isHidden = query.forMySkin === 'true' && result.data?.isOutdated;
+  return { ...result, data: isHidden ? undefined : result.data };
 }
 
 export function useProductFacets() {
@@ -56,19 +76,33 @@ export function useProductFacets() {
 }
 
 export function useProduct(id: string) {
-  return useQuery({
+  const profileKey = useProfileKey();
+  const result = useQuery({
     queryKey: productKeys.detail(id),
-    queryFn: ({ signal }) =>
-      requestApi((api) => api.GET('/products/{id}', { params: { path: { id } } }), { signal }),
+    queryFn: ({ client, signal }) =>
+      stampResponse(client, () =>
+        requestApi((api) => api.GET('/products/{id}', { params: { path: { id } } }), { signal }),
+      ),
+    select(product): Product & { isOutdated: boolean } {
+      const isOutdated = product.profileKey !== profileKey;
+      return { ...(isOutdated ? removeFit(product) : product), isOutdated };
+    },
     meta: { persist: 'optional' },
   });
+  useRefetchOutdated(productKeys.detail(id), result);
+  return result;
 }
 
-/** The product from a cached list, so that its detail can render before the response arrives. */
-export function useCachedProductSummary(id: string): ProductSummary | undefined {
-  return useQueryClient()
-    .getQueriesData<ProductPages>({ queryKey: productKeys.lists })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((product) => product.id === id);
+/** Every row is a verdict, so `data` is absent while it predates a change to the profile. */
+export function useShop() {
+  const profileKey = useProfileKey();
+  const result = useQuery({
+    queryKey: productKeys.shop,
+    queryFn: ({ client, signal }) =>
+      stampResponse(client, () => requestApi((api) => api.GET('/shop'), { signal })),
+    select: (shop) => ({ ...shop, isOutdated: shop.profileKey !== profileKey }),
+    meta: { persist: 'optional' },
+  });
+  useRefetchOutdated(productKeys.shop, result);
+  return { ...result, data: result.data?.isOutdated ? undefined : result.data };
 }

@@ -3,6 +3,7 @@ import { setLanguage } from '@/locales/i18n';
 import type { Language } from '@/locales/resources';
 import { useAccountWrite } from './account';
 import { analysisKeys } from './analysis';
+import { UnconfirmedWriteError } from './errors';
 import { productKeys } from './products';
 import { professionalKeys } from './professionals';
 import { routineKeys } from './routine';
@@ -19,8 +20,17 @@ export function useCreateProfile() {
 
 /** Changes only the fields that it receives. */
 export function useUpdateProfile() {
+  const queryClient = useQueryClient();
   return useAccountWrite(
-    { request: (api, body: Schemas['ProfileChanges']) => api.PATCH('/me/profile', { body }) },
+    {
+      request: (api, body: Schemas['ProfileChanges']) => api.PATCH('/me/profile', { body }),
+      onError(error) {
+        // The cached account lacks a change that may be saved, so it cannot date the verdicts.
+        if (error instanceof UnconfirmedWriteError) {
+          void queryClient.resetQueries({ queryKey: productKeys.all });
+        }
+      },
+    },
     DEPENDENT_KEYS,
   );
 }

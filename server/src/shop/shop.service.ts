@@ -44,10 +44,13 @@ export class ShopService {
       isGoal: context.goals.includes(concern),
       items: createRow(this.listCandidates(context, [`care_${concern}`])),
     }));
-    const sunscreens = this.listCandidates(context, ['category_sunscreen']);
+    // A tint suits only some tones.
+    const sunscreens = this.listCandidates(context, ['category_sunscreen']).filter(
+      ({ spf, isTinted }) => (spf ?? 0) >= MIN_SPF && (!isTinted || context.tone !== null),
+    );
     return {
       concernRows: concernRows.filter((row) => row.items.length > 0),
-      sunscreens: createRow(sunscreens.filter((product) => (product.spf ?? 0) >= MIN_SPF)),
+      sunscreens: createRow(sunscreens),
       twins: routineProducts
         .flatMap((product) => this.findTwin(context, product) ?? [])
         .sort((left, right) => right.savingCents - left.savingCents),

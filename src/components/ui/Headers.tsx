@@ -12,9 +12,11 @@ interface TabHeaderProps {
   title: string;
   /** An `IconButton` in place of the profile button. */
   action?: ReactNode;
+  /** An `IconButton` before it. */
+  children?: ReactNode;
 }
 
-export function TabHeader({ overline, title, action }: TabHeaderProps) {
+export function TabHeader({ overline, title, action, children }: TabHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -25,6 +27,7 @@ export function TabHeader({ overline, title, action }: TabHeaderProps) {
         </Text>
         <Heading>{title}</Heading>
       </Column>
+      {children}
       {action ?? (
         <IconButton
           icon={UserIcon}

@@ -1,17 +1,19 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { fakeApi } from '@test/fakeApi';
+import { createAccount } from '@test/accounts';
+import { failToConnect, fakeApi } from '@test/fakeApi';
 import { createOffer, createProduct, createProductFit } from '@test/products';
 import { renderScreen } from '@test/renderScreen';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import type { Product } from '@/api/products';
+import { accountKeys } from '@/api/account';
+import type { Schemas } from '@/api/types';
 import { ProductDetailScreen } from './ProductDetailScreen';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
-function renderDetail(overrides: Partial<Product> = {}) {
+function renderDetail(overrides: Partial<Schemas['Product']> = {}) {
   const product = createProduct(overrides);
-  fakeApi({ [`GET /products/${product.id}`]: product });
+  fakeApi({ [`GET /products/${product.id}`]: product, 'GET /me/favorites': { items: [] } });
   return renderScreen(ProductDetailScreen, { params: { productId: product.id } });
 }
 
@@ -69,7 +71,7 @@ describe('offers', () => {
 });
 
 describe('fit', () => {
-  it.each<[Partial<Product['fit']>, string, string]>([
+  it.each<[Partial<Schemas['ProductFit']>, string, string]>([
     [
       {
         matchedConcerns: ['pores', 'redness'],
@@ -113,6 +115,67 @@ describe('fit', () => {
   });
 });
 
+describe('after a profile change', () => {
+  const changeProfile = (queryClient) =>
+    act(() => {
+      const profile = { ...createAccount().profile, sensitivities: ['fragrance'] };
+      queryClient.setQueryData(accountKeys.all, { ...createAccount(), profile });
+    });
+
+  it('keeps the offers and hides the earlier verdict while offline', async () => {
+    const { queryClient } = renderDetail();
+    await screen.findByText('Combina com a sua pele');
+    fakeApi({ 'GET /products/product-1': failToConnect, 'GET /me/favorites': failToConnect });
+
+    changeProfile(queryClient);
+
+    expect(await screen.findByText('Seu perfil mudou')).toBeOnTheScreen();
+    expect(screen.queryByText('Combina com a sua pele')).toBeNull();
+    expect(screen.getByRole('link', { name: /Loja Aurela/ })).toBeOnTheScreen();
+  });
+
+  it('loads the new verdict', async () => {
+    const { queryClient } = renderDetail();
+    await screen.findByText('Combina com a sua pele');
+    const product = createProduct({ fit: createProductFit({ mismatchReasons: ['tone'] }) });
+    fakeApi({ 'GET /products/product-1': product, 'GET /me/favorites': { items: [] } });
+
+    changeProfile(queryClient);
+
+    expect(await screen.findByText('Não é o ideal para você')).toBeOnTheScreen();
+  });
+});
+
+describe('price history', () => {
+  const createHistory = (startDate: string, currentCents: number) => ({
+    points: [
+      { date: startDate, priceCents: 5000 },
+      { date: '2027-01-05', priceCents: currentCents },
+    ],
+    endDate: '2027-01-10',
+    lowestPriceCents: Math.min(5000, currentCents),
+  });
+
+  it('compares the current price with the lowest in 90 days', async () => {
+    renderDetail({ priceHistory: createHistory('2026-10-13', 5990) });
+
+    expect(await screen.findByText('Menor em 90 dias')).toBeOnTheScreen();
+    expect(screen.getByText(/está R\$\s9,90 acima do menor/)).toBeOnTheScreen();
+  });
+
+  it('does not claim 90 days for a shorter history', async () => {
+    renderDetail({ priceHistory: createHistory('2026-12-20', 4000) });
+
+    expect(await screen.findByText('Menor desde 20 dez')).toBeOnTheScreen();
+  });
+
+  it('shows how far the price fell', async () => {
+    renderDetail({ priceDrop: { previousPriceCents: 7490, droppedOn: '2027-01-05' } });
+
+    expect(await screen.findByText('Baixou 20%')).toBeOnTheScreen();
+  });
+});
+
 describe('ingredients', () => {
   it('shows the benefit of a key ingredient', async () => {
     renderDetail({ keyIngredients: [{ name: 'Pantenol', active: 'panthenol' }] });
@@ -123,8 +186,6 @@ describe('ingredients', () => {
   it('shows a placeholder for an empty ingredient list', async () => {
     renderDetail({ ingredients: [] });
 
-    expect(
-      await screen.findByText('A marca ainda não informou a lista completa.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/Ainda não temos a lista completa/)).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,10 @@
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { useTranslation } from 'react-i18next';
-import {
-  type Product,
-  type ProductSummary,
-  useCachedProductSummary,
-  useProduct,
-} from '@/api/products';
+import { StyleSheet } from 'react-native';
+import { useFavorites } from '@/api/favorites';
+import { type Product, type ProductSummary, useProduct } from '@/api/products';
 import { getProductColors } from '@/components/products/artwork/packageDesign';
+import { PriceDropBadge } from '@/components/products/PriceDropBadge';
 import { ProductImage } from '@/components/products/ProductImage';
 import { BackHeader } from '@/components/ui/Headers';
 import { Notice } from '@/components/ui/Notice';
@@ -14,29 +12,50 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { formatPrice } from '@/formatting/numbers';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { RootScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+import { describeSize } from './cards/describeSize';
+import { FavoriteButton } from './cards/FavoriteButton';
 import { FitNotice } from './detail/FitNotice';
 import { FullIngredientList, KeyIngredients } from './detail/IngredientSections';
 import { OfferList } from './detail/OfferList';
+import { PriceHistory } from './detail/PriceHistory';
 import { ProductBadges } from './detail/ProductBadges';
 
-const IMAGE_HEIGHTS = { short: 128, tall: 176 };
+const IMAGE_HEIGHTS = { short: 144, tall: 216 };
 const HEADING_SKELETON_HEIGHT = 240;
 
-function ProductHeading({ product }: { product: ProductSummary }) {
+function ProductHeading({
+  product,
+  priceDrop,
+}: {
+  product: ProductSummary;
+  priceDrop?: Product['priceDrop'];
+}) {
   const imageHeight = useIsShortScreen() ? IMAGE_HEIGHTS.short : IMAGE_HEIGHTS.tall;
+  const { lowestPriceCents } = product;
   return (
     <Column gap="xs">
       <ProductImage product={product} size={imageHeight} variant="plain" />
-      <Text variant="label" color="textSecondary">
-        {[product.brand, product.size].filter(Boolean).join(' · ')}
+      <Text variant="label" color="textSecondary" style={styles.brand}>
+        {product.brand}
       </Text>
       <Text role="heading" variant="title">
         {product.name}
       </Text>
+      <Row isWrapping gap="sm">
+        {lowestPriceCents !== null && <Text variant="price">{formatPrice(lowestPriceCents)}</Text>}
+        <Text variant="small" color="textSecondary">
+          {describeSize(product)}
+        </Text>
+        {priceDrop && lowestPriceCents !== null && (
+          <PriceDropBadge priceDrop={priceDrop} priceCents={lowestPriceCents} />
+        )}
+      </Row>
     </Column>
   );
 }
@@ -58,6 +77,7 @@ function ProductDetails({ product }: { product: Product }) {
         <>
           <FitNotice fit={product.fit} />
           <OfferList offers={product.offers} />
+          {product.priceHistory && <PriceHistory history={product.priceHistory} />}
         </>
       )}
       <KeyIngredients product={product} />
@@ -68,8 +88,8 @@ function ProductDetails({ product }: { product: Product }) {
 
 export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>) {
   const query = useProduct(route.params.productId);
-  const cachedSummary = useCachedProductSummary(route.params.productId);
-  const summary = query.data ?? (query.error ? undefined : cachedSummary);
+  const favorites = useFavorites();
+  const summary = query.data ?? (query.error ? undefined : route.params.summary);
 
   const skeleton = (
     <Skeleton>
@@ -82,14 +102,25 @@ export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>)
 
   return (
     <Screen
-      header={<BackHeader />}
+      header={
+        <BackHeader>
+          {query.data && favorites.data && (
+            <FavoriteButton product={query.data} style={styles.favorite} />
+          )}
+        </BackHeader>
+      }
       tint={summary && getProductColors(summary).background}
       onRefresh={query.refetch}
     >
-      {summary && <ProductHeading product={summary} />}
+      {summary && <ProductHeading product={summary} priceDrop={query.data?.priceDrop} />}
       <QueryView query={query} skeleton={skeleton}>
         {(product) => <ProductDetails product={product} />}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  brand: { marginTop: spacing.sm },
+  favorite: { marginLeft: 'auto' },
+});

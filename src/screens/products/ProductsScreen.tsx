@@ -1,74 +1,56 @@
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
-import { ToteIcon } from 'phosphor-react-native/src/icons/Tote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProducts } from '@/api/products';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { useFavorites } from '@/api/favorites';
+import { useProducts, useShop } from '@/api/products';
 import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { formatNumber } from '@/formatting/numbers';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { FilterBar } from './list/FilterBar';
 import { FilterSheet } from './list/FilterSheet';
-import { FirstAnalysisHint } from './list/FirstAnalysisHint';
 import {
   DEFAULT_FILTERS,
   type FilterSection,
-  hasActiveFilter,
+  type ProductFilters,
   toProductQuery,
 } from './list/productFilters';
-import { ProductGrid } from './list/ProductGrid';
+import { SearchResults } from './list/SearchResults';
+import { ShopRows } from './shop/ShopRows';
 
+/** Opens on the user's rows, and shows a list while there is a search text or a choice of filters. */
 export function ProductsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [chosenFilters, setFilters] = useState<ProductFilters>();
   const [sheet, setSheet] = useState<{ isOpen: boolean; section?: FilterSection }>({
     isOpen: false,
   });
-  const productQuery = toProductQuery(useDebouncedValue(searchText), filters);
-  const query = useProducts(productQuery);
-  const count = query.data?.totalCount;
+  const debouncedText = useDebouncedValue(searchText);
+  const filters = chosenFilters ?? DEFAULT_FILTERS;
+  const productQuery = toProductQuery(searchText && debouncedText, filters);
+  const isListing = chosenFilters !== undefined || productQuery.query !== undefined;
 
-  const clearSearch = () => {
+  const shop = useShop();
+  const favorites = useFavorites();
+  const results = useProducts(productQuery, { isEnabled: isListing });
+  const count = isListing ? results.data?.totalCount : shop.data?.productCount;
+
+  const showShop = () => {
     setSearchText('');
-    setFilters(DEFAULT_FILTERS);
+    setFilters(undefined);
   };
-
-  // Placeholder data belongs to the previous search, so it does not imply an empty catalogue.
-  const isSearching =
-    Boolean(productQuery.query) || hasActiveFilter(filters) || query.isPlaceholderData;
-  const emptyState = isSearching ? (
-    <EmptyState
-      isCompact
-      icon={MagnifyingGlassIcon}
-      title={t('products.noResults.title')}
-      message={t('products.noResults.message')}
-    >
-      <Button label={t('products.noResults.action')} onPress={clearSearch} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      isCompact
-      icon={ToteIcon}
-      title={t('products.emptyCatalog.title')}
-      message={t('products.emptyCatalog.message')}
-    >
-      <Button
-        label={t('products.emptyCatalog.action')}
-        isLoading={query.isFetching}
-        onPress={query.refetch}
-      />
-    </EmptyState>
-  );
+  useAndroidBack(useIsFocused() && isListing ? showShop : undefined);
 
   const header = (
     <>
@@ -79,42 +61,67 @@ export function ProductsScreen() {
             ? t('products.overline')
             : t('products.count', { count, formattedCount: formatNumber(count) })
         }
-      />
+      >
+        <IconButton
+          icon={HeartIcon}
+          accessibilityLabel={t('products.favorites.title')}
+          onPress={() => navigation.navigate('Favorites')}
+        />
+      </TabHeader>
       <Row gap="sm">
+        {isListing && (
+          <IconButton
+            icon={CaretLeftIcon}
+            accessibilityLabel={t('products.shop.back')}
+            onPress={showShop}
+          />
+        )}
         <Column isFlexible>
           <SearchField
-            label={t(isNarrowScreen ? 'products.shortSearch' : 'products.search')}
+            label={t(isNarrowScreen || isListing ? 'products.shortSearch' : 'products.search')}
             value={searchText}
             onChangeText={setSearchText}
           />
         </Column>
-        <IconButton
-          icon={SlidersHorizontalIcon}
-          accessibilityLabel={t('products.filters.title')}
-          onPress={() => setSheet({ isOpen: true })}
-        />
+        {!(isListing && isNarrowScreen) && (
+          <IconButton
+            icon={SlidersHorizontalIcon}
+            accessibilityLabel={t('products.filters.title')}
+            onPress={() => setSheet({ isOpen: true })}
+          />
+        )}
       </Row>
+      {isListing && (
+        <FilterBar
+          filters={filters}
+          onChange={setFilters}
+          onOpenSection={(section) => setSheet({ isOpen: true, section })}
+        />
+      )}
     </>
   );
 
   return (
-    <Screen header={header} isScrollable={false}>
-      <ProductGrid
-        query={query}
-        searchKey={JSON.stringify(productQuery)}
-        emptyState={emptyState}
-        header={
-          <Column gap="md">
-            <FilterBar
-              filters={filters}
-              onChange={setFilters}
-              onOpenSection={(section) => setSheet({ isOpen: true, section })}
-            />
-            {query.data && <OfflineBanner />}
-            {filters.isForMySkin && Boolean(count) && <FirstAnalysisHint />}
-          </Column>
-        }
-      />
+    <>
+      <Screen
+        header={header}
+        isScrollable={!isListing}
+        onRefresh={() => Promise.all([shop.refetch(), favorites.refetch()])}
+      >
+        {isListing ? (
+          <SearchResults
+            key={JSON.stringify(productQuery)}
+            query={results}
+            isForMySkin={filters.isForMySkin}
+            onClear={showShop}
+          />
+        ) : (
+          <ShopRows
+            query={shop}
+            onBrowse={(change) => setFilters({ ...DEFAULT_FILTERS, ...change })}
+          />
+        )}
+      </Screen>
       <FilterSheet
         isOpen={sheet.isOpen}
         section={sheet.section}
@@ -122,7 +129,11 @@ export function ProductsScreen() {
         resultCount={count}
         onChange={setFilters}
         onClose={() => setSheet({ ...sheet, isOpen: false })}
+        onShowResults={() => {
+          setFilters(filters);
+          setSheet({ ...sheet, isOpen: false });
+        }}
       />
-    </Screen>
+    </>
   );
 }

@@ -17,7 +17,11 @@ export type SearchTag =
 
 export function getSearchTags(product: ProductDocument): SearchTag[] {
   const { category, concerns, skinTypes, texture } = product;
-  const careConcerns = CARE_CATEGORIES.includes(category) ? concerns : [];
+  // An eye cream is the care for dark circles, and for nothing on the rest of the face.
+  const careConcerns = concerns.filter(
+    (concern) =>
+      CARE_CATEGORIES.includes(category) && (category === 'eye') === (concern === 'dark_circles'),
+  );
   const tags: (SearchTag | false)[] = [
     `category_${category}`,
     texture !== null && `texture_${texture}`,

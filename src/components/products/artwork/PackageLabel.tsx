@@ -43,8 +43,8 @@ export function PackageLabel({ brand, design }: { brand: string; design: Package
     ),
   );
   const brandY = top + height * 0.2 + brandSize * (0.85 - brandLines.length / 2);
-  const symbolSize = fitFontSize(symbol ?? '', textWidth, CHARACTER_WIDTHS.symbol, height * 0.42);
-  const symbolY = top + height * 0.55;
+  const symbolSize = fitFontSize(symbol ?? '', textWidth, CHARACTER_WIDTHS.symbol, height * 0.4);
+  const symbolY = top + height * 0.52;
 
   return (
     <>
@@ -81,7 +81,7 @@ export function PackageLabel({ brand, design }: { brand: string; design: Package
       )}
       <Text
         x={50}
-        y={top + height * 0.88}
+        y={top + height * 0.9}
         textAnchor="middle"
         fontFamily={fonts.semibold}
         fontSize={4.2}

@@ -28,6 +28,9 @@ const SHEEN_STOPS = [
   { offset: 1, color: shadow, opacity: 0.1 },
 ];
 
+/** Keeps a white part visible on a pale background. */
+const OUTLINE = { stroke: shadow, strokeOpacity: 0.16, strokeWidth: 0.4 };
+
 interface ProductArtworkProps {
   product: DrawnProduct;
   size: number;
@@ -58,7 +61,7 @@ export const ProductArtwork = memo(function ProductArtwork({ product, size }: Pr
         </ClipPath>
       </Defs>
       <Ellipse cx={53} cy={93} rx={shape.footWidth * 0.62 + 9} ry={4} fill={`url(#${id}shadow)`} />
-      <Path d={shape.body} fill={colors.body} />
+      <Path d={shape.body} fill={colors.body} {...OUTLINE} />
       {colors.band && (
         <Rect
           y={shape.label.bottom + 1}
@@ -70,7 +73,7 @@ export const ProductArtwork = memo(function ProductArtwork({ product, size }: Pr
       )}
       <PackageLabel brand={product.brand} design={design} />
       <Path d={shape.body} fill={sheen} />
-      <Path d={shape.closure} fill={colors.closure} />
+      <Path d={shape.closure} fill={colors.closure} {...OUTLINE} />
       <Path d={shape.closure} fill={sheen} />
       <Path d={shape.trim} fill={colors.trim} />
       <Path d={shape.trim} fill={sheen} />

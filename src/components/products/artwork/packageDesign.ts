@@ -90,7 +90,7 @@ function listFinishes(ink: string, pastel: string, active: ActiveColors): Packag
 }
 
 function hashText(text: string): number {
-  return [...text].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 999_983, 7);
+  return [...text].reduce((hash, character) => (hash * 243 + character.charCodeAt(0)) % 999_983, 0);
 }
 
 function getActiveMark({ keyActives, category }: DrawnProduct) {

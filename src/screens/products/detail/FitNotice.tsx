@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
@@ -18,6 +19,16 @@ const VERDICT_STYLES = {
 export function FitNotice({ fit }: Pick<Product, 'fit'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (!fit) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={ArrowsClockwiseIcon}
+        title={t('products.fit.title.outdated')}
+        message={t('products.fit.outdated')}
+      />
+    );
+  }
   const { verdict, sentences } = describeFit(t, fit);
   return (
     <Notice

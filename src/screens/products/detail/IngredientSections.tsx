@@ -30,7 +30,7 @@ export function KeyIngredients({ product }: { product: Product }) {
 /** The ingredients that the user should avoid are set in bold. */
 export function FullIngredientList({ product }: { product: Product }) {
   const { t } = useTranslation();
-  const conflictingNames = product.fit.conflicts.flatMap((conflict) => conflict.ingredients);
+  const conflictingNames = product.fit?.conflicts.flatMap((conflict) => conflict.ingredients) ?? [];
   return (
     <Column gap="md">
       <SectionHeader title={t('products.detail.fullList')} />

@@ -2,13 +2,13 @@ import { differenceInYears } from 'date-fns/differenceInYears';
 import { isPast } from 'date-fns/isPast';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { openBrowserAsync } from 'expo-web-browser';
 import type { TFunction } from 'i18next';
 import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
+import { useOpenOffer } from '@/components/products/useOpenOffer';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -17,7 +17,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/formatting/dates';
 import { formatPrice } from '@/formatting/numbers';
-import { showToast } from '@/store/toast';
 import { colors, spacing } from '@/theme';
 
 type Offer = Schemas['Offer'];
@@ -35,11 +34,10 @@ function formatCheckDate(t: TFunction, checkedAt: string): string {
 function OfferRow({ offer, isLowest }: { offer: Offer; isLowest: boolean }) {
   const { t } = useTranslation();
   const isStale = offer.isStale || isPast(offer.staleAt);
-  const openStore = () =>
-    openBrowserAsync(offer.url).catch(() => showToast(t('products.offers.openFailed')));
+  const openOffer = useOpenOffer();
 
   return (
-    <Touchable role="link" onPress={openStore} style={styles.offer}>
+    <Touchable role="link" onPress={() => openOffer(offer)} style={styles.offer}>
       <Row gap="md">
         <Column isFlexible>
           <Text variant="cardTitle">{offer.store}</Text>

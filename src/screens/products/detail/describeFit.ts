@@ -10,7 +10,7 @@ interface FitDescription {
   sentences: string[];
 }
 
-function formatGroup(t: TFunction, group: IngredientGroup): string {
+export function formatGroup(t: TFunction, group: IngredientGroup): string {
   if (group === 'arbutin' || group === 'salicylic_acid') return t(`products.active.${group}.name`);
   return t(`terms.sensitivity.${group === 'ahas' ? 'exfoliating_acids' : group}`).toLowerCase();
 }

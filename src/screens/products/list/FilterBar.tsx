@@ -22,6 +22,7 @@ interface FilterBarProps {
 
 export function FilterBar({ filters, onChange, onOpenSection }: FilterBarProps) {
   const { t } = useTranslation();
+  const activeSections = FILTER_SECTIONS.filter((section) => isSectionActive(filters, section));
 
   const renderSectionChip = (section: FilterSection) => {
     const title = t(`products.filters.section.${section}`);
@@ -43,7 +44,8 @@ export function FilterBar({ filters, onChange, onOpenSection }: FilterBarProps) 
   };
 
   return (
-    <ChipScroller>
+    // Active filters come first, and the key scrolls back to them.
+    <ChipScroller key={activeSections.join()}>
       <Chip
         role="checkbox"
         label={t('products.filters.forMySkin')}
@@ -51,7 +53,10 @@ export function FilterBar({ filters, onChange, onOpenSection }: FilterBarProps) 
         isSelected={filters.isForMySkin}
         onPress={() => onChange({ ...filters, isForMySkin: !filters.isForMySkin })}
       />
-      {FILTER_SECTIONS.map(renderSectionChip)}
+      {activeSections.map(renderSectionChip)}
+      {FILTER_SECTIONS.filter((section) => !activeSections.includes(section)).map(
+        renderSectionChip,
+      )}
       {hasActiveFilter(filters) && (
         <Chip
           label={t('products.filters.clear')}

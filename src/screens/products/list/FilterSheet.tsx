@@ -18,7 +18,14 @@ import {
 } from './productFilters';
 
 /** Brands come last, because their list is the longest. */
-const SHEET_SECTIONS: FilterSection[] = ['sort', 'category', 'price', 'skinType', 'brand'];
+const SHEET_SECTIONS: FilterSection[] = [
+  'sort',
+  'concern',
+  'category',
+  'price',
+  'skinType',
+  'brand',
+];
 const BRAND_SKELETON_HEIGHT = 96;
 
 interface FilterSheetProps {
@@ -30,6 +37,7 @@ interface FilterSheetProps {
   resultCount: number | undefined;
   onChange: (filters: ProductFilters) => void;
   onClose: () => void;
+  onShowResults: () => void;
 }
 
 export function FilterSheet({
@@ -39,6 +47,7 @@ export function FilterSheet({
   resultCount,
   onChange,
   onClose,
+  onShowResults,
 }: FilterSheetProps) {
   const { t } = useTranslation();
   const facets = useProductFacets();
@@ -72,7 +81,7 @@ export function FilterSheet({
         label={t('products.filters.clear')}
         onPress={() => onChange(section ? clearSection(filters, section) : DEFAULT_FILTERS)}
       />
-      <Button label={showLabel} onPress={onClose} style={styles.showButton} />
+      <Button label={showLabel} onPress={onShowResults} style={styles.showButton} />
     </Row>
   );
 

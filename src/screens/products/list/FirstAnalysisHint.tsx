@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useTranslation } from 'react-i18next';
-import { useAnalysisHistory } from '@/api/analysis';
+import { useAccount } from '@/api/account';
 import { Notice } from '@/components/ui/Notice';
 
-/** Until the first analysis, "for my skin" can use only the profile. */
+/** Until the skin type is known, a product is checked only against the budget and the exclusions. */
 export function FirstAnalysisHint() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useAnalysisHistory().data?.length !== 0) return null;
+  if (useAccount().data?.skin.skinType !== null) return null;
   return (
     <Notice
+      icon={ScanSmileyIcon}
       message={t('products.analysisHint')}
       onPress={() => navigation.navigate('AnalysisFlow')}
     />

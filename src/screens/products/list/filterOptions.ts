@@ -4,13 +4,15 @@ import { terms } from '@/locales/pt-BR/terms';
 import type { FilterSection, PriceRange, ProductFilters } from './productFilters';
 
 const CATEGORIES = Object.keys(terms.category) as Schemas['ProductCategory'][];
+const CONCERNS = Object.keys(terms.concern) as Schemas['ConcernKey'][];
 const SKIN_TYPES = Object.keys(terms.skinType) as Schemas['SkinType'][];
 const SORTS = ['relevance', 'price_asc', 'price_desc'] as const;
+
+/** The limits of the low and the mid budget, and what lies between and above them. */
 const PRICE_RANGES: PriceRange[] = [
-  { min: 0, max: 50 },
-  { min: 50, max: 80 },
-  { min: 80, max: 120 },
-  { min: 120, max: 200 },
+  { min: 0, max: 80 },
+  { min: 0, max: 200 },
+  { min: 80, max: 200 },
   { min: 200 },
 ];
 
@@ -44,6 +46,12 @@ export function getFilterOptions(
         label: t(`terms.category.${category}`),
         isSelected: filters.categories.includes(category),
         change: { categories: toggleItem(filters.categories, category) },
+      }));
+    case 'concern':
+      return CONCERNS.map((concern) => ({
+        label: t(`terms.concern.${concern}`),
+        isSelected: filters.concerns.includes(concern),
+        change: { concerns: toggleItem(filters.concerns, concern) },
       }));
     case 'brand':
       return [...new Set([...brands, ...filters.brands])].map((brand) => ({

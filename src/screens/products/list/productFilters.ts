@@ -11,18 +11,27 @@ export interface ProductFilters {
   isForMySkin: boolean;
   sort: NonNullable<ProductQuery['sort']>;
   categories: Schemas['ProductCategory'][];
+  concerns: Schemas['ConcernKey'][];
   brands: string[];
   priceRange: PriceRange | undefined;
   skinType: Schemas['SkinType'] | undefined;
 }
 
-export const FILTER_SECTIONS = ['category', 'brand', 'price', 'skinType', 'sort'] as const;
+export const FILTER_SECTIONS = [
+  'concern',
+  'category',
+  'price',
+  'brand',
+  'skinType',
+  'sort',
+] as const;
 export type FilterSection = (typeof FILTER_SECTIONS)[number];
 
 export const DEFAULT_FILTERS: ProductFilters = {
   isForMySkin: false,
   sort: 'relevance',
   categories: [],
+  concerns: [],
   brands: [],
   priceRange: undefined,
   skinType: undefined,
@@ -31,6 +40,7 @@ export const DEFAULT_FILTERS: ProductFilters = {
 /** The field of `ProductFilters` that each section edits. */
 const SECTION_FIELDS = {
   category: 'categories',
+  concern: 'concerns',
   brand: 'brands',
   price: 'priceRange',
   skinType: 'skinType',
@@ -61,9 +71,10 @@ export function toProductQuery(searchText: string, filters: ProductFilters): Pro
     query: searchText.trim() || undefined,
     forMySkin: filters.isForMySkin ? 'true' : undefined,
     category: [...filters.categories].sort(),
+    concern: [...filters.concerns].sort(),
     brand: [...filters.brands].sort(),
     skinType: filters.skinType,
-    minPriceCents: min === undefined ? undefined : min * 100 + 1,
+    minPriceCents: min ? min * 100 + 1 : undefined,
     maxPriceCents: max && max * 100,
     sort: filters.sort,
   };
