@@ -1,28 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createFakeReading } from '../dev/fake-skin-model.js';
 import { fillHiddenConcerns } from '../src/analysis/hidden-concerns.js';
-import { SkinModel } from '../src/skin-model/skin-model.js';
-import {
-  createAnalysis,
-  listAnalysisIds,
-  requestFakeAnalysis,
-  uploadPhoto,
-} from './support/analyses.js';
+import { createAnalysis, listAnalysisIds, requestFakeAnalysis } from './support/analyses.js';
+import { EchoSkinModel, uploadReading } from './support/readings.js';
 import { setCurrentTime, startTestServer } from './support/test-server.js';
 import { createUser, type TestUser } from './support/users.js';
-
-/** Returns the reading that the uploaded bytes hold as JSON, so equal photos read equally. */
-class EchoSkinModel extends SkinModel {
-  async start() {}
-  async stop() {}
-  async analyze(photo) {
-    return { status: 'measured', reading: JSON.parse(Buffer.from(photo).toString()) };
-  }
-}
-
-function uploadReading(user: TestUser, reading: object) {
-  return uploadPhoto(user, Buffer.from(JSON.stringify(reading)));
-}
 
 function refineAnalysis(user: TestUser, analysis: { id: string }, resultName = 'uncertain') {
   return requestFakeAnalysis(user, resultName).field('refinesAnalysisId', analysis.id);

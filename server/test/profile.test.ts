@@ -44,6 +44,8 @@ describe('PUT /me/profile', () => {
       toneOverride: null,
       skinTypeOverride: null,
       skinAnswers: null,
+      goals: [],
+      concernAnswers: {},
     });
   });
 

@@ -78,6 +78,29 @@ describe('a database that b02e952 wrote', () => {
     expect(database.connection.pragma('foreign_key_check')).toEqual([]);
   });
 
+  it.each([
+    ['patient', { skinTypeSource: 'photo', tone: 4, toneSource: 'answers' }],
+    ['clinicPatient', { skinType: 'dry', skinTypeSource: 'clinic', tone: 2, toneSource: 'clinic' }],
+  ])('gives %s the skin %j, and asks the questions', async (account, skin) => {
+    const server = await startUpgradedServer();
+
+    const response = await server.http.get('/me').auth(release.tokens[account], { type: 'bearer' });
+
+    expect(response.body).toMatchObject({ skin, areSkinQuestionsDue: true });
+  });
+
+  it('accepts a photo under a stored consent', async () => {
+    const server = await startUpgradedServer();
+
+    const response = await server.http
+      .post('/analysis')
+      .auth(release.tokens.patient, { type: 'bearer' })
+      .set('x-fake-skin-result', 'combination')
+      .attach('photo', Buffer.from('photo'), 'photo.jpg');
+
+    expect(response.body).toMatchObject({ tone: 4, toneSource: 'answers' });
+  });
+
   it('accepts a stored password', async () => {
     const server = await startUpgradedServer();
 

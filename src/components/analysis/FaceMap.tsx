@@ -13,8 +13,8 @@ import type { Schemas } from '@/api/types';
 import { colors, getFacePalette } from '@/theme';
 import { FACE_PATHS, FACE_VIEW_BOX, MIRROR_TRANSFORM, ZONE_PATHS } from './facePaths';
 
-/** In a narrower map, a dashed outline reads as noise. */
-const MIN_DASHED_WIDTH = 100;
+/** In a narrower map, an outline would hide the zone's colour. */
+const MIN_OUTLINED_WIDTH = 100;
 
 export interface ZoneHighlight {
   zone: Schemas['Zone'];
@@ -46,7 +46,7 @@ function Portrait({ tone }: { tone: number }) {
       </Defs>
       <Path d={FACE_PATHS.neck} fill={skin} />
       <Path d={FACE_PATHS.neckShadow} fill={shade} />
-      <Path d={FACE_PATHS.shirt} fill={colors.card} />
+      <Path d={FACE_PATHS.shirt} fill={colors.accent} />
       <Path d={FACE_PATHS.leftEar} fill={shade} />
       <Path d={FACE_PATHS.leftEar} fill={shade} transform={MIRROR_TRANSFORM} />
       <Path d={FACE_PATHS.head} fill={`url(#${id})`} />
@@ -106,8 +106,8 @@ export function FaceMap({ tone, highlights, width, accessibilityLabel }: FaceMap
             fill={color}
             fillOpacity={opacity}
             stroke={colors.card}
-            strokeWidth={width < MIN_DASHED_WIDTH ? 1.8 : 1.2}
-            strokeDasharray={width < MIN_DASHED_WIDTH ? undefined : [3, 2.5]}
+            strokeWidth={width < MIN_OUTLINED_WIDTH ? 0 : 1.2}
+            strokeDasharray={[3, 2.5]}
           />
         ))}
       </Svg>

@@ -22,7 +22,7 @@ export const home: Translation<typeof source> = {
     yesterday: 'yesterday',
     daysAgo: '{{dayCount}} days ago',
     traits: 'Tone {{tone}} · {{source}}',
-    mixedSources: 'Type: {{skinTypeSource}}. Tone {{tone}}: {{toneSource}}.',
+    mixedSources: 'Type: {{skinTypeSource}}\nTone {{tone}}: {{toneSource}}',
     unconfirmed: 'To confirm: {{concerns}}',
     change: '{{metric}}: {{change}}',
     stable: 'No clear change since the last one',

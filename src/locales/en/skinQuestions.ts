@@ -6,7 +6,7 @@ export const skinQuestions: Translation<typeof source> = {
   skipAll: 'Skip',
   skipAllLabel: 'Skip the questions',
   saving: 'Saving',
-  saved: 'Answers saved.',
+  erase: 'Erase what I answered',
   tone: {
     title: 'What is your skin *tone*?',
     description: 'Light changes colour in a photo. Go by colour and by how you react to sun.',

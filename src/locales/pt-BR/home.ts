@@ -22,7 +22,7 @@ export const home = {
     yesterday: 'ontem',
     daysAgo: 'há {{dayCount}} dias',
     traits: 'Tom {{tone}} · {{source}}',
-    mixedSources: 'Tipo: {{skinTypeSource}}. Tom {{tone}}: {{toneSource}}.',
+    mixedSources: 'Tipo: {{skinTypeSource}}\nTom {{tone}}: {{toneSource}}',
     unconfirmed: 'A confirmar: {{concerns}}',
     change: '{{metric}}: {{change}}',
     stable: 'Sem mudança clara desde a anterior',

@@ -3,7 +3,7 @@ export const skinQuestions = {
   skipAll: 'Pular',
   skipAllLabel: 'Pular as perguntas',
   saving: 'Salvando',
-  saved: 'Respostas salvas.',
+  erase: 'Apagar o que respondi',
   tone: {
     title: 'Qual é o seu *tom* de pele?',
     description: 'A luz muda a cor na foto. Escolha pela cor e por como você reage ao sol.',

@@ -70,6 +70,17 @@ describe('SkinQuestionsScreen', () => {
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
+  it('erases the answer and the override of a trait', async () => {
+    const account = { skin: ANSWERED_SKIN };
+    const listChanges = renderQuestions({ params: { traitKey: 'tone' }, account });
+
+    await findAndPressButton('Apagar o que respondi');
+
+    await waitFor(() =>
+      expect(listChanges()).toEqual([{ toneOverride: null, skinAnswers: { tone: null } }]),
+    );
+  });
+
   it('keeps known traits without new answers', async () => {
     const listChanges = renderQuestions({ account: { skin: ANSWERED_SKIN } });
 

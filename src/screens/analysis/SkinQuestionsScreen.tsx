@@ -9,8 +9,8 @@ export function SkinQuestionsScreen({ navigation, route }: RootScreenProps<'Skin
   const { data: account } = useAccount();
   if (!account) return null;
 
-  const closeScreen = (hasAnswers: boolean) => {
-    if (hasAnswers) showToast(t('analysis.questions.saved'));
+  const closeScreen = (hasChanges: boolean) => {
+    if (hasChanges) showToast(t('profile.saved'));
     navigation.goBack();
   };
   return (

@@ -71,7 +71,7 @@ describe('latest analysis', () => {
     renderHome([createAnalysisOn(9, { skinType: 'oily' })], { 'GET /me': createAccount({ skin }) });
 
     expect(await screen.findByText('Pele seca')).toBeOnTheScreen();
-    expect(screen.getByText('Tipo: suas respostas. Tom II: estimado na foto.')).toBeOnTheScreen();
+    expect(screen.getByText('Tipo: suas respostas Tom II: estimado na foto')).toBeOnTheScreen();
   });
 
   it('offers the skin questions while they are due and a trait is a guess', async () => {

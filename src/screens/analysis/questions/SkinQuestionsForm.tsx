@@ -20,6 +20,9 @@ interface SkinQuestionsFormProps {
   error: unknown;
   /** Receives only the questions that the user answered now. */
   onSubmit: (answers: SkinAnswers) => void;
+  /** Omit it where there is no saved answer to erase. */
+  onErase?: () => void;
+  onRetry: () => void;
 }
 
 /** One question a screen. A tap answers it and opens the next. */
@@ -29,6 +32,8 @@ export function SkinQuestionsForm({
   isSaving,
   error,
   onSubmit,
+  onErase,
+  onRetry,
 }: SkinQuestionsFormProps) {
   const { t } = useTranslation();
   const [answers, setAnswers] = useState<SkinAnswers>({});
@@ -87,7 +92,7 @@ export function SkinQuestionsForm({
         hasFailed ? (
           <>
             <ErrorNotice error={error} />
-            <Button label={t('common.retry')} onPress={() => onSubmit(answers)} />
+            <Button label={t('common.retry')} onPress={onRetry} />
           </>
         ) : (
           <Button
@@ -105,6 +110,9 @@ export function SkinQuestionsForm({
         answers={{ ...savedAnswers, ...answers }}
         onAnswer={answerQuestion}
       />
+      {onErase && index === 0 && (
+        <Button variant="link" isCompact label={t('analysis.questions.erase')} onPress={onErase} />
+      )}
     </Screen>
   );
 }

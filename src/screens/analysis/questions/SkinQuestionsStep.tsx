@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Account } from '@/api/account';
 import { useUpdateProfile } from '@/api/profile';
+import type { Schemas } from '@/api/types';
 import type { TraitKey } from '@/components/analysis/result/TraitTiles';
 import type { SkinTraits } from '@/components/analysis/useSkinTraits';
 import { ALL_QUESTIONS, SKIN_TYPE_QUESTIONS, type SkinAnswers } from './skinQuestions';
@@ -8,6 +9,14 @@ import { SkinQuestionsForm } from './SkinQuestionsForm';
 import { TraitReview } from './TraitReview';
 
 const TRAIT_QUESTIONS = { tone: ['tone' as const], skinType: SKIN_TYPE_QUESTIONS };
+
+const ERASURES = {
+  tone: { toneOverride: null, skinAnswers: { tone: null } },
+  skinType: {
+    skinTypeOverride: null,
+    skinAnswers: { afterWashing: null, midday: null, stinging: null },
+  },
+};
 
 /** Undefined while either trait is missing or is only a photo's guess. */
 function getKnownTraits({ skin }: Account): SkinTraits | undefined {
@@ -21,7 +30,7 @@ interface SkinQuestionsStepProps {
   account: Account;
   /** Asks only about this trait, which does not count as the periodic offer. */
   traitKey?: TraitKey;
-  onSaved?: (hasAnswers: boolean) => void;
+  onSaved?: (hasChanges: boolean) => void;
 }
 
 /** Asks the skin questions and saves the answers. */
@@ -32,11 +41,14 @@ export function SkinQuestionsStep({ account, traitKey, onSaved }: SkinQuestionsS
   );
   const request = { isSaving: updateProfile.isPending, error: updateProfile.error };
 
-  const saveAnswers = (skinAnswers: SkinAnswers) =>
-    updateProfile.mutate(
-      { skinAnswers, hasSeenSkinQuestions: traitKey ? undefined : true },
-      { onSuccess: () => onSaved?.(Object.values(skinAnswers).some(Boolean)) },
+  const saveChanges = (changes: Schemas['ProfileChanges'] = {}) => {
+    const hasChanges = Object.values(changes.skinAnswers ?? {}).some(
+      (value) => value !== undefined,
     );
+    updateProfile.mutate(changes, { onSuccess: () => onSaved?.(hasChanges) });
+  };
+  const saveAnswers = (skinAnswers: SkinAnswers) =>
+    saveChanges({ skinAnswers, hasSeenSkinQuestions: traitKey ? undefined : true });
 
   if (reviewedTraits) {
     return (
@@ -49,6 +61,10 @@ export function SkinQuestionsStep({ account, traitKey, onSaved }: SkinQuestionsS
     );
   }
   const { skin, profile } = account;
+  const eraseAnswers =
+    traitKey && skin[`${traitKey}Source`] === 'answers'
+      ? () => saveChanges(ERASURES[traitKey])
+      : undefined;
   return (
     <SkinQuestionsForm
       questionKeys={traitKey ? TRAIT_QUESTIONS[traitKey] : ALL_QUESTIONS}
@@ -58,6 +74,8 @@ export function SkinQuestionsStep({ account, traitKey, onSaved }: SkinQuestionsS
       }}
       {...request}
       onSubmit={saveAnswers}
+      onRetry={() => saveChanges(updateProfile.variables)}
+      onErase={eraseAnswers}
     />
   );
 }

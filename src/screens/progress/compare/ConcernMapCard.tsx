@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { interpolateColor, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { Analysis, Concern } from '@/api/analysis';
 import { FaceMap } from '@/components/analysis/FaceMap';
 import { describeRange } from '@/components/analysis/metricPresentation';
@@ -11,18 +11,19 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { colors, getFacePalette, motion, radii, spacing } from '@/theme';
+import { getFacePalette, intensityColors, motion, radii, spacing } from '@/theme';
 import { type AnalysisPair, type Side, SIDES } from './analysisPair';
-
-/** Its shades are distinct on every skin tone, unlike those of a pale concern colour. */
-const ZONE_COLOR = colors.accentGraphic;
 
 /** An intensity in the middle of each level, from the highest. */
 const LEGEND_INTENSITIES = { high: 85, moderate: 55, mild: 30, none: 0 };
 
-/** The same scale on both dates, so that a stronger colour always means a higher intensity. */
-function getOpacity(intensity: number): number {
-  return Math.min(1, intensity / LEGEND_INTENSITIES.high);
+/** One scale for both dates and every concern, so that a deeper colour is always more intense. */
+function getZoneFill(intensity: number) {
+  const { mild, moderate, high } = LEGEND_INTENSITIES;
+  return {
+    color: interpolateColor(intensity, [0, mild, moderate, high], [...intensityColors]),
+    opacity: Math.min(1, intensity / mild),
+  };
 }
 
 function listZones({ concerns, otherConcerns }: Analysis, concernKey: Concern['key']) {
@@ -34,21 +35,18 @@ function Legend({ tone }: { tone: number }) {
   const levels = Object.keys(LEGEND_INTENSITIES) as (keyof typeof LEGEND_INTENSITIES)[];
   return (
     <Column gap="xs">
-      {levels.map((level) => (
-        <Row key={level} gap="sm">
-          <View style={[styles.swatch, { backgroundColor: getFacePalette(tone).skin }]}>
-            <View
-              style={[
-                styles.swatch,
-                { backgroundColor: ZONE_COLOR, opacity: getOpacity(LEGEND_INTENSITIES[level]) },
-              ]}
-            />
-          </View>
-          <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
-            {t(`analysis.level.${level}`)}
-          </Text>
-        </Row>
-      ))}
+      {levels.map((level) => {
+        const { color, opacity } = getZoneFill(LEGEND_INTENSITIES[level]);
+        const backgroundColor = opacity > 0 ? color : getFacePalette(tone).skin;
+        return (
+          <Row key={level} gap="sm">
+            <View style={[styles.swatch, { backgroundColor }]} />
+            <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
+              {t(`analysis.level.${level}`)}
+            </Text>
+          </Row>
+        );
+      })}
     </Column>
   );
 }
@@ -72,8 +70,7 @@ export function ConcernMapCard({
   const renderMap = (analysis: Analysis) => {
     const highlights = listZones(analysis, concernKey).map(({ zone, intensity }) => ({
       zone,
-      color: ZONE_COLOR,
-      opacity: getOpacity(intensity),
+      ...getZoneFill(intensity),
     }));
     return <FaceMap tone={tone} highlights={highlights} width={mapWidth} />;
   };
