@@ -1,5 +1,6 @@
 import { loadConfig } from '../src/config/config.js';
-import { createApp } from '../src/create-app.js';
+import { createApp, startServer } from '../src/create-app.js';
+import { createDatabase } from '../src/database/database-file.js';
 import { createSkinModel } from '../src/skin-model/create-skin-model.js';
 import { addDevRoutes } from './dev-routes.js';
 import { FakeSkinModel, readFakeResultHeader } from './fake-skin-model.js';
@@ -8,6 +9,7 @@ import { seedDatabase } from './seed/seed-database.js';
 
 // The separate default file keeps test logins out of the production entry's database.
 const config = loadConfig({ DATABASE_PATH: 'data/dev.sqlite', ...process.env });
+createDatabase(config.DATABASE_PATH);
 const smsSender = new FakeSmsSender(({ to, text }) => console.log(`SMS to ${to}: ${text}`));
 const realSkinModel = createSkinModel({
   workerCount: config.SKIN_MODEL_WORKER_COUNT,
@@ -26,5 +28,5 @@ app.enableShutdownHooks();
 
 await app.init();
 await seedDatabase(app);
-await app.listen(config.PORT);
+await startServer(app, config.PORT);
 console.log(`Viço dev API listening on http://localhost:${config.PORT}`);

@@ -22,6 +22,7 @@ import { CitiesModule } from './cities/cities.module.js';
 import { ClinicCodesModule } from './clinic-codes/clinic-codes.module.js';
 import type { Config } from './config/config.js';
 import { ConfigModule } from './config/config.module.js';
+import { Checkpointer } from './database/checkpointer.js';
 import { DatabaseModule } from './database/database.module.js';
 import { JobRunner } from './database/job-runner.js';
 import { HealthController } from './health/health.controller.js';
@@ -70,6 +71,7 @@ import { SmsModule } from './sms/sms.module.js';
     { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_INTERCEPTOR, useClass: WriteLockInterceptor },
+    Checkpointer,
     HealthService,
     JobRunner,
   ],

@@ -7,10 +7,13 @@ import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import type { Config } from './config/config.js';
 import { Database } from './database/database.js';
+import { JobRunner } from './database/job-runner.js';
+import { RevocationsService } from './database/revocations/revocations.service.js';
 import { HttpAdapter } from './http/http-adapter.js';
 import { JSON_BODY_LIMIT_BYTES } from './http/limits.js';
 import { createLogger } from './http/logging.js';
 import { createRequestMonitor } from './http/request-monitor.js';
+import { MetricsServer } from './metrics/metrics-server.js';
 import { Metrics } from './metrics/metrics.js';
 
 /** Keeps personal data out of proxies and the phone's HTTP cache. */
@@ -38,4 +41,14 @@ export async function createApp(
   app.useSecurityHeaders();
   app.useBodyParser('json', { limit: JSON_BODY_LIMIT_BYTES });
   return app;
+}
+
+/** Starts the jobs and serves requests. */
+export async function startServer(app: NestExpressApplication, port: number, host?: string) {
+  await app.init();
+  // The database may be a backup that was copied into place without the restore command.
+  app.get(RevocationsService).reapplyLostRevocations();
+  app.get(JobRunner).scheduleJobs();
+  await app.get(MetricsServer).listen();
+  return host ? app.listen(port, host) : app.listen(port);
 }

@@ -1,6 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { loadConfig, parseEnvironment } from './config/config.js';
-import { createApp } from './create-app.js';
+import { createApp, startServer } from './create-app.js';
 import { createSkinModel } from './skin-model/create-skin-model.js';
 import { GatewaySmsSender, smsGatewayConfigSchema } from './sms/gateway-sms-sender.js';
 
@@ -13,5 +13,5 @@ const app = await createApp(config, {
   }),
 });
 app.enableShutdownHooks();
-await app.listen(config.PORT);
+await startServer(app, config.PORT, config.HOST);
 new Logger('Main').log(`Viço API listening on ${await app.getUrl()}`);

@@ -1,20 +1,19 @@
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { renderSyntheticFace } from '../dev/synthetic-face/render-synthetic-face.js';
 import { profiles } from '../src/accounts/users/users.tables.js';
 import { Database } from '../src/database/database.js';
+import { createDatabaseFile } from './support/database-file.js';
 import { spawnProductionEntry, startProductionProcess } from './support/production-process.js';
 import { createTemporaryDirectory } from './support/temporary-directory.js';
 import { startTestServer } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
-const createDatabasePath = () => join(createTemporaryDirectory(), 'vico.sqlite');
-
 async function createUsersWithoutProfile(databasePath: string, count: number) {
   const server = await startTestServer({ environment: { DATABASE_PATH: databasePath } });
   const users = Array.from({ length: count }, () => createUser(server, { profile: null }));
-  server.database.connection.close();
+  await server.app.close();
   return users;
 }
 
@@ -26,8 +25,19 @@ describe('production entry', () => {
     expect(await errorOutput).toContain('SMS_GATEWAY_URL');
   });
 
-  it('creates the database and seeds nothing', async () => {
-    const databasePath = createDatabasePath();
+  it('exits with 1 and creates nothing when DATABASE_PATH names no file', async () => {
+    const directory = createTemporaryDirectory();
+    const databasePath = join(directory, 'mistyped', 'vico.sqlite');
+
+    await expect(startProductionProcess(databasePath)).rejects.toThrow(
+      `No database exists at ${databasePath}`,
+    );
+
+    expect(readdirSync(directory)).toEqual([]);
+  });
+
+  it('seeds nothing', async () => {
+    const databasePath = createDatabaseFile();
 
     await startProductionProcess(databasePath);
 
@@ -35,17 +45,20 @@ describe('production entry', () => {
   });
 
   it('closes the database on SIGTERM', async () => {
-    const directory = createTemporaryDirectory();
-    const { child, exit } = await startProductionProcess(join(directory, 'vico.sqlite'));
+    const databasePath = createDatabaseFile();
+    const { child, exit } = await startProductionProcess(databasePath);
 
     child.kill('SIGTERM');
     await exit;
 
-    expect(readdirSync(directory)).toEqual(['vico.sqlite']);
+    expect(readdirSync(dirname(databasePath))).toEqual([
+      'revocations-of-vico.sqlite',
+      'vico.sqlite',
+    ]);
   });
 
   it('loses no acknowledged write when it is killed during writes', async () => {
-    const databasePath = createDatabasePath();
+    const databasePath = createDatabaseFile();
     const users = await createUsersWithoutProfile(databasePath, 200);
     const { child, exit, http } = await startProductionProcess(databasePath);
     const acknowledgedUserIds: string[] = [];
@@ -66,7 +79,7 @@ describe('production entry', () => {
   });
 
   it('analyses a photo with the real model', async () => {
-    const databasePath = createDatabasePath();
+    const databasePath = createDatabaseFile();
     const [{ token }] = await createUsersWithoutProfile(databasePath, 1);
     const { http } = await startProductionProcess(databasePath);
     const photo = await renderSyntheticFace();

@@ -8,6 +8,7 @@ import { createUser } from './support/users.js';
 /** A new table goes either on this list or into the `tableNames` of a `@ProvidesUserData` provider. */
 const NON_PERSONAL_TABLES = [
   '__drizzle_migrations',
+  'backup_directories',
   'catalog_revisions',
   'offers',
   'price_changes',
@@ -15,9 +16,11 @@ const NON_PERSONAL_TABLES = [
   'product_filters',
   'product_search',
   'products',
+  'revocations',
   'search_words',
   'sms_counts',
   'stores',
+  'trace_erasures',
 ];
 
 function listTables(connection: Connection): string[] {

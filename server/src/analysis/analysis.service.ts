@@ -5,6 +5,7 @@ import { ADULT_AGE } from '../accounts/users/age.js';
 import { getAgeAndProfile } from '../accounts/users/users.queries.js';
 import type { Language } from '../common/language.js';
 import { Database } from '../database/database.js';
+import { Reapplies, recordRevocation } from '../database/revocations/revocation.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../http/pagination.js';
 import type { AdviceRecipient } from './advice.js';
 import { ANALYSIS_CREATED, ANALYSIS_DELETED } from './analysis.events.js';
@@ -24,6 +25,8 @@ const sortKeySchema = z.tuple([z.string(), z.int()]);
 function createNotFoundException(): NotFoundException {
   return new NotFoundException('The user has no analysis with this id.');
 }
+
+const ANALYSIS_DELETION = { kind: 'analysis_deletion', subjectTableName: 'users' };
 
 /** Stores and reads analyses of either source. */
 @Injectable()
@@ -81,10 +84,13 @@ export class AnalysisService {
   }
 
   /** Returns the number of deleted rows. */
+  @Reapplies(ANALYSIS_DELETION)
   private deleteRows(userId: string, analysisId?: string): number {
     return this.database.runTransaction(() => {
       const rowCount = deleteAnalyses(this.database, userId, analysisId);
-      if (rowCount > 0) this.events.emit(ANALYSIS_DELETED, userId);
+      if (rowCount === 0) return 0;
+      this.events.emit(ANALYSIS_DELETED, userId);
+      recordRevocation(this.database, ANALYSIS_DELETION, userId, analysisId);
       return rowCount;
     });
   }

@@ -2,9 +2,14 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import type { Config } from '../config/config.js';
 import { ConfigModule } from '../config/config.module.js';
 import { DatabaseModule } from '../database/database.module.js';
-import { BackupCommand } from './backup.command.js';
 import { CatalogCommandsModule } from './catalog-commands.module.js';
 import { ClinicCodeCommandsModule } from './clinic-code-commands.module.js';
+import {
+  BackupCommand,
+  CreateDatabaseCommand,
+  EraseTracesCommand,
+  RestoreCommand,
+} from './database.commands.js';
 import { ProfessionalCommandsModule } from './professional-commands.module.js';
 
 @Module({
@@ -14,7 +19,7 @@ import { ProfessionalCommandsModule } from './professional-commands.module.js';
     ClinicCodeCommandsModule,
     ProfessionalCommandsModule,
   ],
-  providers: [BackupCommand],
+  providers: [CreateDatabaseCommand, BackupCommand, RestoreCommand, EraseTracesCommand],
 })
 export class CliModule {
   static register(config: Config): DynamicModule {

@@ -6,9 +6,13 @@ const port = z.coerce.number().int().min(0).max(65_535);
 
 const configSchema = z.object({
   PORT: port.default(3000),
+  /** Without it, the server listens on every address. */
+  HOST: z.string().min(1).optional(),
   METRICS_PORT: port.optional(),
   METRICS_HOST: z.string().min(1).default('127.0.0.1'),
   DATABASE_PATH: z.string().min(1).default('data/vico.sqlite'),
+  /** By default a file beside the database. */
+  REVOCATION_LOG_PATH: z.string().min(1).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   /** Comma-separated addresses or subnets whose `X-Forwarded-For` header is trusted. */
   TRUSTED_PROXIES: z

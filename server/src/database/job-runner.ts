@@ -1,4 +1,4 @@
-import { Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { DiscoveryService } from '@nestjs/core';
 import { SchedulerRegistry } from '@nestjs/schedule';
 import { listDecoratedMethods } from '../common/decorators/list-decorated-methods.js';
@@ -8,7 +8,7 @@ import { Job } from './job.decorator.js';
 
 /** Runs the `@Job` methods. A job waits for the write lock like a request, and never overlaps itself. */
 @Injectable()
-export class JobRunner implements OnApplicationBootstrap {
+export class JobRunner {
   private readonly logger = new Logger(JobRunner.name);
   private readonly runningJobNames = new Set<string>();
 
@@ -23,7 +23,7 @@ export class JobRunner implements OnApplicationBootstrap {
     return listDecoratedMethods(this.discovery, Job);
   }
 
-  onApplicationBootstrap(): void {
+  scheduleJobs(): void {
     for (const { name, metadata, invoke } of this.listJobs()) {
       const interval = setInterval(() => void this.runJob(name, invoke), metadata.intervalMs);
       this.scheduler.addInterval(name, interval);

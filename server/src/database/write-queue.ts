@@ -9,7 +9,7 @@ export class WriteQueue {
   private lastWait = Promise.resolve();
   length = 0;
 
-  constructor(private readonly connection: Sqlite.Database) {}
+  constructor(private readonly getConnection: () => Sqlite.Database) {}
 
   /** Resolves after the earlier waits, once the lock is free or `deadline` (epoch ms) has passed. */
   waitForLock(deadline: number): Promise<void> {
@@ -27,7 +27,7 @@ export class WriteQueue {
   /** Any other error is left for the resumed operation to meet. */
   private isLocked(): boolean {
     try {
-      this.connection.exec('begin immediate; rollback');
+      this.getConnection().exec('begin immediate; rollback');
       return false;
     } catch (error) {
       return isBusyError(error);

@@ -1,6 +1,8 @@
 import { statfs } from 'node:fs/promises';
 import { HttpStatus, Injectable } from '@nestjs/common';
+import { MEMORY_PATH } from '../database/database-file.js';
 import { Database } from '../database/database.js';
+import { ErasureService } from '../database/erasure/erasure.service.js';
 import { RetryLaterException } from '../http/retry-later.exception.js';
 import { Metrics } from '../metrics/metrics.js';
 import { SkinModel } from '../skin-model/skin-model.js';
@@ -15,8 +17,14 @@ export class HealthService {
   constructor(
     private readonly database: Database,
     private readonly skinModel: SkinModel,
+    erasure: ErasureService,
     metrics: Metrics,
   ) {
+    metrics.addGauge(
+      'vico_last_erasure_timestamp_seconds',
+      'Rows deleted before this time have left no trace in the database files.',
+      () => erasure.getLastErasureTime() / 1000,
+    );
     metrics.addGauge('vico_disk_free_bytes', "Free space on the database's disk.", () =>
       this.getFreeDiskBytes(),
     );
@@ -44,9 +52,9 @@ export class HealthService {
   }
 
   private async getFreeDiskBytes(): Promise<number> {
-    const { memory, name } = this.database.connection;
-    if (memory) return Infinity;
-    const { bavail, bsize } = await statfs(name);
+    const { path } = this.database;
+    if (path === MEMORY_PATH) return Infinity;
+    const { bavail, bsize } = await statfs(path);
     return bavail * bsize;
   }
 }

@@ -1,12 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import {
-  Inject,
-  Injectable,
-  Logger,
-  type BeforeApplicationShutdown,
-  type OnApplicationBootstrap,
-} from '@nestjs/common';
+import { Inject, Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import { collectDefaultMetrics } from 'prom-client';
 import { CONFIG, type Config } from '../config/config.js';
 import { Metrics } from './metrics.js';
@@ -16,7 +10,7 @@ import { Metrics } from './metrics.js';
  * would admit everyone behind a proxy.
  */
 @Injectable()
-export class MetricsServer implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class MetricsServer implements BeforeApplicationShutdown {
   private readonly logger = new Logger(MetricsServer.name);
   server?: Server;
 
@@ -25,7 +19,7 @@ export class MetricsServer implements OnApplicationBootstrap, BeforeApplicationS
     private readonly metrics: Metrics,
   ) {}
 
-  async onApplicationBootstrap(): Promise<void> {
+  async listen(): Promise<void> {
     if (this.config.METRICS_PORT === undefined) return;
     const { registry } = this.metrics;
     collectDefaultMetrics({ register: registry });

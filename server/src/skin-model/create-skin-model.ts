@@ -1,13 +1,7 @@
-import { extname } from 'node:path';
+import { resolveWorker } from '../common/resolve-worker.js';
 import { PooledSkinModel, type PoolSize } from './pooled-skin-model.js';
 import type { SkinModel } from './skin-model.js';
 
 export function createSkinModel(size: PoolSize): SkinModel {
-  // A worker thread does not inherit a test runner's TypeScript support, so it needs the loader
-  // whenever the server runs from source.
-  const extension = extname(import.meta.url);
-  return new PooledSkinModel(size, {
-    filename: new URL(`./worker${extension}`, import.meta.url).href,
-    execArgv: extension === '.ts' ? ['--import', '@swc-node/register/esm-register'] : [],
-  });
+  return new PooledSkinModel(size, resolveWorker('worker', import.meta.url));
 }

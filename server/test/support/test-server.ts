@@ -3,7 +3,8 @@ import { onTestFinished, vi } from 'vitest';
 import { FakeSkinModel, readFakeResultHeader } from '../../dev/fake-skin-model.js';
 import { FakeSmsSender } from '../../dev/fake-sms-sender.js';
 import { loadConfig } from '../../src/config/config.js';
-import { createApp } from '../../src/create-app.js';
+import { createApp, startServer } from '../../src/create-app.js';
+import { createDatabase } from '../../src/database/database-file.js';
 import { Database } from '../../src/database/database.js';
 import type { SkinModel } from '../../src/skin-model/skin-model.js';
 import { SmsOutboxService } from '../../src/sms/sms-outbox.service.js';
@@ -20,13 +21,14 @@ export async function startTestServer(
     AUTH_REQUESTS_PER_MINUTE: '10000',
     ...options.environment,
   });
+  createDatabase(config.DATABASE_PATH);
   const smsSender = new FakeSmsSender();
   const app = await createApp(config, {
     smsSender,
     skinModel: options.skinModel ?? new FakeSkinModel(),
   });
   app.use(readFakeResultHeader);
-  await app.listen(0, '127.0.0.1');
+  await startServer(app, 0, '127.0.0.1');
   onTestFinished(() => app.close());
 
   const url = await app.getUrl();

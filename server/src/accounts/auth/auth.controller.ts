@@ -80,6 +80,6 @@ export class AuthController {
   @AllowPendingGuardian()
   @RespondsWithNoContent()
   logOut(@CurrentUser() user: AuthenticatedUser): void {
-    this.sessionsService.deleteCurrentSession(user);
+    this.sessionsService.endSession(user.id, user.sessionTokenHash);
   }
 }

@@ -1,6 +1,7 @@
 import { BadRequestException, Injectable, UnprocessableEntityException } from '@nestjs/common';
 import type { Client } from '../../common/decorators/request-client.decorator.js';
 import { Database } from '../../database/database.js';
+import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { RetryLaterException } from '../../http/retry-later.exception.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
 import { findUserByPhone, getUser, updateUser } from '../users/users.queries.js';
@@ -25,9 +26,11 @@ import type {
 import { LoginService } from './login.service.js';
 import { hashPassword } from './password.js';
 import { deleteResetCodes, releaseOtherClaims } from './phone-claims.js';
-import { deleteOtherSessions, deleteUserSessions } from './sessions.queries.js';
+import { deleteUserSessions } from './sessions.queries.js';
 
 const RECOVERY_CODE_LENGTH = VERIFICATION_RULES.password_recovery.codeLength;
+
+const PASSWORD_CHANGE = { kind: 'password_change', subjectTableName: 'users' };
 
 /** Replaces a password, after an SMS code or the current password. */
 @Injectable()
@@ -74,23 +77,28 @@ export class PasswordsService {
     updateUser(this.database, user.id, {
       phoneVerifiedAt: user.phoneVerifiedAt ?? new Date().toISOString(),
     });
-    this.replacePassword(user, passwordHash);
-    deleteUserSessions(this.database, user.id);
+    this.replacePassword(user.id, { passwordHash });
   }
 
   async changePassword(user: AuthenticatedUser, request: ChangePasswordRequest, client: Client) {
     const passwordHash = await hashPassword(request.newPassword);
     await this.login.checkPassword(user, request.currentPassword, client);
-    this.database.runTransaction(() => {
-      this.replacePassword(user, passwordHash);
-      deleteOtherSessions(this.database, user);
-    });
+    this.replacePassword(user.id, { passwordHash, keptTokenHash: user.sessionTokenHash });
   }
 
-  private replacePassword({ id: userId }: UserRow, passwordHash: string): void {
-    updateUser(this.database, userId, { passwordHash });
-    deleteResetCodes(this.database, { userId });
-    deleteVerifications(this.database, 'phone_change', { userId });
+  /** Also ends every session except that of `keptTokenHash`. */
+  @Reapplies(PASSWORD_CHANGE)
+  private replacePassword(
+    userId: string,
+    change: { passwordHash: string; keptTokenHash?: string },
+  ): void {
+    this.database.runTransaction(() => {
+      updateUser(this.database, userId, { passwordHash: change.passwordHash });
+      deleteResetCodes(this.database, { userId });
+      deleteVerifications(this.database, 'phone_change', { userId });
+      deleteUserSessions(this.database, userId, change.keptTokenHash);
+      recordRevocation(this.database, PASSWORD_CHANGE, userId, change);
+    });
   }
 
   /** An unknown phone is counted like a known one, and receives nothing. */

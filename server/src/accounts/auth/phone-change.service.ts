@@ -1,6 +1,7 @@
 import { ConflictException, Injectable } from '@nestjs/common';
 import type { Client } from '../../common/decorators/request-client.decorator.js';
 import { Database } from '../../database/database.js';
+import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { redirectMessages } from '../../sms/sms-outbox.queries.js';
 import { assertDistinctPhones } from '../guardians/guardians.service.js';
 import type { Account } from '../users/account.schema.js';
@@ -16,6 +17,8 @@ import { VerificationsService } from '../verifications/verifications.service.js'
 import type { PhoneChangeRequest, Verification, VerifyRequest } from './auth.schema.js';
 import { LoginService } from './login.service.js';
 import { deleteResetCodes, releaseOtherClaims } from './phone-claims.js';
+
+const PHONE_CHANGE = { kind: 'phone_change', subjectTableName: 'users' };
 
 /** Changes an account's phone, or verifies its current one, with the password and an SMS code. */
 @Injectable()
@@ -60,15 +63,21 @@ export class PhoneChangeService {
     this.assertCanChange(user, phone);
 
     return this.database.runTransaction(() => {
-      releaseOtherClaims(this.database, phone, userId);
-      deleteResetCodes(this.database, { userId });
-      deleteVerifications(this.database, 'phone_change', { userId });
       const previousPhone = getVerifiedPhone(user);
       if (previousPhone) redirectMessages(this.database, previousPhone, phone);
-      const phoneVerifiedAt = new Date().toISOString();
-      updateUser(this.database, userId, { phone, phoneVerifiedAt, displacedPhone: null });
+      this.replacePhone(userId, { phone, phoneVerifiedAt: new Date().toISOString() });
       return this.users.getAccount(userId);
     });
+  }
+
+  /** Reapplied, because the next holder of the previous phone could reset the password. */
+  @Reapplies(PHONE_CHANGE)
+  private replacePhone(userId: string, change: { phone: string; phoneVerifiedAt: string }): void {
+    releaseOtherClaims(this.database, change.phone, userId);
+    deleteResetCodes(this.database, { userId });
+    deleteVerifications(this.database, 'phone_change', { userId });
+    updateUser(this.database, userId, { ...change, displacedPhone: null });
+    recordRevocation(this.database, PHONE_CHANGE, userId, change);
   }
 
   private assertCanChange(user: UserRow, phone: string): void {

@@ -1,7 +1,6 @@
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import type { AuthenticatedUser } from '../users/authenticated-user.js';
 import { guardians } from '../users/guardians.tables.js';
 import { users } from '../users/users.tables.js';
 import { deletedAccountTokens, sessions } from './sessions.tables.js';
@@ -43,15 +42,11 @@ export function deleteSession({ orm }: Database, tokenHash: string): void {
   orm.delete(sessions).where(eq(sessions.tokenHash, tokenHash)).run();
 }
 
-export function deleteOtherSessions({ orm }: Database, user: AuthenticatedUser): void {
+export function deleteUserSessions({ orm }: Database, userId: string, keptTokenHash = ''): void {
   orm
     .delete(sessions)
-    .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, user.sessionTokenHash)))
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, keptTokenHash)))
     .run();
-}
-
-export function deleteUserSessions({ orm }: Database, userId: string): void {
-  orm.delete(sessions).where(eq(sessions.userId, userId)).run();
 }
 
 export function deleteExpiredSessions({ orm }: Database): void {

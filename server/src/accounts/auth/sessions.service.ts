@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { hashText } from '../../common/text/hash-text.js';
 import { Database } from '../../database/database.js';
 import { Job } from '../../database/job.decorator.js';
+import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { getAccountStatus } from '../users/account-status.js';
 import { getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
@@ -15,6 +16,8 @@ import {
 } from './sessions.queries.js';
 
 const SESSION_LIFETIME_DAYS = 90;
+
+const SIGN_OUT = { kind: 'sign_out', subjectTableName: 'users' };
 
 @Injectable()
 export class SessionsService {
@@ -46,8 +49,12 @@ export class SessionsService {
     });
   }
 
-  deleteCurrentSession({ sessionTokenHash }: AuthenticatedUser): void {
-    this.database.runTransaction(() => deleteSession(this.database, sessionTokenHash));
+  @Reapplies(SIGN_OUT)
+  endSession(userId: string, tokenHash: string): void {
+    this.database.runTransaction(() => {
+      deleteSession(this.database, tokenHash);
+      recordRevocation(this.database, SIGN_OUT, userId, tokenHash);
+    });
   }
 
   @Job({ intervalMs: 60 * 60_000 })

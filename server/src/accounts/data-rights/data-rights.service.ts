@@ -3,10 +3,13 @@ import { setImmediate } from 'node:timers/promises';
 import { Injectable, StreamableFile } from '@nestjs/common';
 import { DiscoveryService } from '@nestjs/core';
 import { Database } from '../../database/database.js';
+import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { ProvidesUserData, type UserDataSource } from '../users/user-data-source.js';
-import { deleteUser, getUser } from '../users/users.queries.js';
+import { deleteUser, findUser } from '../users/users.queries.js';
 import type { UserRow } from '../users/users.tables.js';
 import { serializeExport } from './serialize-export.js';
+
+const ACCOUNT_DELETION = { kind: 'account_deletion', subjectTableName: 'users' };
 
 @Injectable()
 export class DataRightsService {
@@ -29,15 +32,19 @@ export class DataRightsService {
       const deleteBatch = () => source.deleteRecordBatch?.(userId);
       while (await this.database.runWhenWritable(deleteBatch)) await setImmediate();
     }
-    this.deleteAccount(getUser(this.database, userId));
+    this.deleteAccount(userId);
   }
 
-  deleteAccount(user: UserRow): void {
+  /** `ErasureService` removes the last traces from the files within a day. */
+  @Reapplies(ACCOUNT_DELETION)
+  deleteAccount(userId: string): void {
     this.database.runTransaction(() => {
+      const user = findUser(this.database, userId);
+      if (!user) return;
       for (const source of this.listSources()) source.deleteRecords?.(user);
-      deleteUser(this.database, user.id);
+      deleteUser(this.database, userId);
+      recordRevocation(this.database, ACCOUNT_DELETION, userId);
     });
-    this.database.eraseDeletedRows();
   }
 
   private listSources(): UserDataSource[] {

@@ -1,17 +1,15 @@
-import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { BadRequestException } from '@nestjs/common';
 import type { Request } from 'express';
 import { configure } from 'safe-stable-stringify';
 import { z } from 'zod';
+import { decryptBytes, encryptBytes } from '../../common/encryption.js';
 import { readBearerToken } from '../auth/bearer-token.js';
 
 export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
 
 const MAX_KEY_LENGTH = 255;
-const CIPHER = 'aes-256-gcm';
-const NONCE_BYTES = 12;
-const TAG_BYTES = 16;
 
 // No schema accepts a deeper body, and an unlimited depth would overflow the stack.
 const stringifySorted = configure({ maximumDepth: 16 });
@@ -58,18 +56,12 @@ export class IdempotencyKey {
   }
 
   encryptResponse(body: unknown): Buffer {
-    const nonce = randomBytes(NONCE_BYTES);
-    const cipher = createCipheriv(CIPHER, this.createHmac('response').digest(), nonce);
-    const ciphertext = [cipher.update(deflateRawSync(JSON.stringify(body))), cipher.final()];
-    return Buffer.concat([nonce, ...ciphertext, cipher.getAuthTag()]);
+    return encryptBytes(this.createHmac('response').digest(), deflateRawSync(JSON.stringify(body)));
   }
 
   decryptResponse(bytes: Buffer): unknown {
-    const nonce = bytes.subarray(0, NONCE_BYTES);
-    const decipher = createDecipheriv(CIPHER, this.createHmac('response').digest(), nonce);
-    decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-    const plaintext = [decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()];
-    return JSON.parse(inflateRawSync(Buffer.concat(plaintext)).toString());
+    const compressedBody = decryptBytes(this.createHmac('response').digest(), bytes);
+    return JSON.parse(inflateRawSync(compressedBody).toString());
   }
 
   private createHmac(purpose: string) {

@@ -37,6 +37,10 @@ export function deleteRecords({ orm }: Database, ids: string[]): void {
   orm.delete(records).where(inArray(records.id, ids)).run();
 }
 
+export function deleteAllRecords({ orm }: Database): void {
+  orm.delete(records).run();
+}
+
 export function deleteExpiredRecords({ orm }: Database): void {
   orm.delete(records).where(lte(records.expiresAt, new Date().toISOString())).run();
 }

@@ -2,6 +2,7 @@ import { BadRequestException, Injectable, NotFoundException } from '@nestjs/comm
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
+import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { getAccountStatus } from './account-status.js';
 import type { Account } from './account.schema.js';
 import { ADULT_AGE, getAge } from './age.js';
@@ -18,6 +19,8 @@ import type { ProfileChanges, ProfileInput } from './users.schema.js';
 import type { ProfileRow, UserRow } from './users.tables.js';
 
 const SKIN_QUESTION_FIELDS = ['skinAnswers', 'hasSeenSkinQuestions'];
+
+const CONSENT_WITHDRAWAL = { kind: 'analysis_consent_withdrawal', subjectTableName: 'users' };
 
 @Injectable()
 export class UsersService {
@@ -97,10 +100,12 @@ export class UsersService {
     return this.getAccount(user.id);
   }
 
+  @Reapplies(CONSENT_WITHDRAWAL)
   revokeAnalysisConsent(userId: string): Account {
     this.database.runTransaction(() => {
       updateUser(this.database, userId, { analysisConsentAt: null, analysisConsentVersion: null });
       this.events.emit(ANALYSIS_CONSENT_REVOKED, userId);
+      recordRevocation(this.database, CONSENT_WITHDRAWAL, userId);
     });
     return this.getAccount(userId);
   }

@@ -18,6 +18,7 @@ import {
 } from './appointments.queries.js';
 import type { AppointmentRow } from './appointments.tables.js';
 import { getReminderTime } from './reminder-time.js';
+import { recordSharingWithdrawal } from './sharing.js';
 import type { AppointmentStatus, Party } from './transitions.js';
 
 function findRecipient(
@@ -67,6 +68,7 @@ export function changeStatus(
     ...(endsAnalysisAccess && { sharedAnalysisId: null }),
   };
   updateAppointment(database, appointment.id, columns);
+  recordSharingWithdrawal(database, appointment, { ...appointment, ...columns });
   const event = getEvent(status, party);
   if (event) queueAppointmentSms(database, event, appointment);
   return { ...appointment, ...columns };

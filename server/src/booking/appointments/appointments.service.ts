@@ -10,15 +10,18 @@ import { ANALYSIS_CONSENT_REVOKED } from '../../accounts/users/users.events.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
 import { Job } from '../../database/job.decorator.js';
+import { Reapplies } from '../../database/revocations/revocation.js';
 import { findOwnProfessional } from '../professionals/professional-access.js';
 import { changeStatus } from './appointment-changes.js';
 import {
   clearSharedAnalyses,
   findAppointment,
   listExpiredAppointments,
+  updateAppointment,
 } from './appointments.queries.js';
 import { type Appointment, type StatusChange, toAppointment } from './appointments.schema.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import { SHARING_WITHDRAWAL } from './sharing.js';
 import { findTransitionError, type Party } from './transitions.js';
 
 const EXPIRY_INTERVAL_MS = 60_000;
@@ -71,6 +74,11 @@ export class AppointmentsService implements OnModuleInit {
 
       return toAppointment(changeStatus(this.database, row, { status, party }));
     });
+  }
+
+  @Reapplies(SHARING_WITHDRAWAL)
+  endSharing(_patientId: string, id: string): void {
+    updateAppointment(this.database, id, { sharedAnalysisId: null, sharesContext: false });
   }
 
   private getAppointmentOfParty(user: UserRow, id: string): { row: AppointmentRow; party: Party } {

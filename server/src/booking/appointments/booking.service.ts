@@ -27,7 +27,7 @@ import {
   assertWithinDailyLimit,
   assertWithinRescheduleLimit,
 } from './booking-limits.js';
-import { getSharing, getSharingColumns } from './sharing.js';
+import { getSharing, getSharingColumns, recordSharingWithdrawal } from './sharing.js';
 import { isFinalStatus } from './transitions.js';
 
 type SlotWithHolder = NonNullable<ReturnType<typeof findSlotWithHolder>>;
@@ -134,6 +134,7 @@ export class BookingService {
         ...getSharingColumns(this.database, user, sharing, row.sharedAnalysisId),
       };
       updateAppointment(this.database, id, columns);
+      recordSharingWithdrawal(this.database, row, { ...row, ...columns });
       return toAppointment({ ...row, ...columns });
     });
   }

@@ -3,6 +3,7 @@ import { hasAnalysisConsent } from '../../accounts/users/analysis-consent.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { findLatestAnalysis } from '../../analysis/analysis.queries.js';
 import type { Database } from '../../database/database.js';
+import { recordRevocation } from '../../database/revocations/revocation.js';
 import type { AppointmentRow } from './appointments.tables.js';
 
 /** The routine and the sensitivities are read live, so that access has an end. */
@@ -32,4 +33,20 @@ export function getSharingColumns(
       ? (currentAnalysisId ?? findLatestAnalysis(database, patient.id)?.id ?? null)
       : null;
   return { sharedAnalysisId, sharesContext: sharedAnalysisId !== null && shareContext };
+}
+
+/** Its details are the appointment's id. */
+export const SHARING_WITHDRAWAL = { kind: 'sharing_withdrawal', subjectTableName: 'users' };
+
+/** Call it with every change of an appointment, so that a restore does not share more again. */
+export function recordSharingWithdrawal(
+  database: Database,
+  before: AppointmentRow,
+  after: AppointmentRow,
+): void {
+  const endsAnalysis = before.sharedAnalysisId !== null && after.sharedAnalysisId === null;
+  const endsContext = before.sharesContext && !after.sharesContext;
+  if (endsAnalysis || endsContext) {
+    recordRevocation(database, SHARING_WITHDRAWAL, before.patientId, before.id);
+  }
 }
