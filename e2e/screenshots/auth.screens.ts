@@ -4,6 +4,7 @@ import { failApi, openApp, pressButton } from '../support/app';
 import { createAuthActions, issueClinicCode } from '../support/auth';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
+import { getButton, submitAndDisconnect } from '../support/faults';
 import { expect, test } from '../support/fixtures';
 
 const RESEND_DELAY_MS = 30_000;
@@ -11,6 +12,14 @@ const RESEND_DELAY_MS = 30_000;
 async function captureWithText(page: Page, name: string, text: string) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name);
+}
+
+async function createClinicUser() {
+  const phone = createPhone();
+  const acceptance = { consentAccepted: true, disclaimerAccepted: true };
+  const body = { code: await issueClinicCode(phone), password: PASSWORD, ...acceptance };
+  const { token, user } = await callApi('POST /auth/clinic-code', { body });
+  return { token, userId: user.id, phone };
 }
 
 function getWrongCode(code: string) {
@@ -68,7 +77,8 @@ test('welcome and sign-up', async ({ page, t }) => {
 
 test('clinic code', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
-  const code = await issueClinicCode(createPhone());
+  const phone = createPhone();
+  const code = await issueClinicCode(phone);
   await openApp(page);
   await actions.openFromWelcome('clinicCode');
   await captureWithText(page, 'auth-clinic-code', t('auth.clinicCode.title'));
@@ -82,18 +92,84 @@ test('clinic code', async ({ page, t }) => {
   await actions.submitClinicCode(code);
   await captureWithText(page, 'auth-clinic-code-limit', t('common.wait.minutes', { count: 14 }));
 
+  await actions.getField(t('auth.fields.phone')).fill(phone);
   await actions.submitClinicCode(code);
   await captureWithText(page, 'auth-clinic-password', t('auth.clinicCode.passwordTitle'));
-  await actions.submitClinicPassword();
-  await captureWithText(page, 'auth-clinic-result', t('terms.concern.dehydration'));
+  await actions.fillClinicPassword();
+  const createButton = getButton(page, t('auth.clinicCode.submit'));
+  const reconnect = await submitAndDisconnect(page, 'POST /auth/clinic-code', createButton);
+  await captureWithText(page, 'auth-clinic-unconfirmed', t('common.write.unconfirmed'));
+  await reconnect();
+  await expect(getButton(page, t('common.continue'))).toBeEnabled();
+  await captureScreen(page, 'auth-clinic-result');
+});
+
+test('unverified and displaced phones', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  const user = await createClinicUser();
+  await callApi('PUT /me/profile', {
+    user,
+    body: { budget: 'mid', city: null, sensitivities: [] },
+  });
+  await openApp(page, user);
+  await captureWithText(page, 'auth-phone-notice', t('auth.changePhone.unverified.notice'));
+  await page.getByText(t('auth.changePhone.unverified.notice')).click();
+  await captureWithText(page, 'auth-phone-confirm', t('auth.changePhone.unverified.description'));
+
+  await createUser({ phone: user.phone });
+  await page.reload();
+  await pressButton(page, t('common.openProfile'));
+  await captureWithText(
+    page,
+    'auth-phone-displaced-notice',
+    t('auth.changePhone.displaced.notice'),
+  );
+  await page.getByText(t('auth.changePhone.displaced.notice')).last().click();
+  const newPhone = createPhone();
+  await actions.getField(t('auth.fields.phone')).fill(newPhone);
+  await actions.getField(t('auth.fields.password')).fill('wrong-password');
+  await pressButton(page, t('auth.reset.sendCode'));
+  await captureWithText(
+    page,
+    'auth-phone-displaced',
+    t('auth.changePassword.currentPasswordWrong'),
+  );
+
+  await actions.getField(t('auth.fields.password')).fill(PASSWORD);
+  await pressButton(page, t('auth.reset.sendCode'));
+  await captureWithText(page, 'auth-phone-code', t('auth.smsCode.title'));
+  await actions.enterSmsCode(await getSmsCode(newPhone));
+  await captureWithText(page, 'auth-phone-saved', t('auth.changePhone.saved'));
+  await pressButton(page, t('auth.changePhone.link'));
+  await captureWithText(page, 'auth-phone-change', t('auth.changePhone.newPhone'));
+
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('profile.links.RedeemClinicCode'));
+  await pressButton(page, t('auth.clinicCode.redeem'));
+  await captureWithText(page, 'auth-clinic-redeem', t('auth.clinicCode.analysisConsentRequired'));
+});
+
+test('outage and recovery code', async ({ page, t }) => {
+  const actions = createAuthActions(page, t);
+  const { phone } = await createUser();
+  for (let index = 0; index < 4; index++) await callApi('POST /auth/reset', { body: { phone } });
+  await openApp(page);
+  await actions.openFromWelcome('signIn');
+  await page.route(`${API_URL}/**`, (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+  await actions.signIn(phone, PASSWORD);
+  await captureWithText(page, 'auth-sign-in-outage', t('common.connection.error.outage'));
+  await page.unroute(`${API_URL}/**`);
+
+  await pressButton(page, t('auth.signIn.forgotPassword'));
+  await pressButton(page, t('auth.reset.sendCode'));
+  await expect(actions.getField(t('auth.reset.recoveryCode'))).toBeVisible();
+  await actions.getField(t('auth.reset.recoveryCode')).fill(await getSmsCode(phone));
+  await captureScreen(page, 'auth-reset-recovery');
 });
 
 test('change password, expired session, sign-in and reset', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
-  const phone = createPhone();
-  const acceptance = { consentAccepted: true, disclaimerAccepted: true };
-  const body = { code: await issueClinicCode(phone), password: PASSWORD, ...acceptance };
-  await callApi('POST /auth/clinic-code', { body });
+  const { phone } = await createClinicUser();
   const user = await createUser();
   await openApp(page, user);
   await pressButton(page, t('common.openProfile'));

@@ -53,10 +53,9 @@ export function createAuthActions(page: Page, t: TFunction) {
       await getField(t('auth.clinicCode.label')).press('Enter');
     },
 
-    async submitClinicPassword() {
+    async fillClinicPassword() {
       await getField(t('auth.fields.password')).fill(PASSWORD);
-      await pressCheckbox();
-      await pressButton(page, t('auth.clinicCode.submit'));
+      for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
     },
   };
 }

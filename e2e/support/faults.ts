@@ -1,28 +1,31 @@
-import type { APIResponse, Page, Route } from '@playwright/test';
+import { type APIResponse, expect, type Locator, type Page, type Route } from '@playwright/test';
 import { failApi } from './app';
 import { API_URL } from './environment';
 
-/** Calls `handler` for each request to `route`, such as `'PATCH /appointments/{id}'`. */
-async function interceptRoute(page: Page, route: string, handler: (route: Route) => unknown) {
-  const [method, pathTemplate] = route.split(' ');
-  const urlPattern = new RegExp(`^${API_URL}${pathTemplate.replaceAll(/{\w+}/g, '[^/]+')}$`);
-  await page.route(urlPattern, (request) =>
-    request.request().method() === method ? handler(request) : request.fallback(),
-  );
+/** A button to tap twice, or another way to submit, such as typing the last digit of a code. */
+type Submit = Locator | (() => Promise<unknown>);
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function runSubmit(submit: Submit) {
+  return typeof submit === 'function' ? submit() : submit.dblclick({ delay: 40 });
 }
 
 /**
- * Lets the next request to `route` commit and holds its response. `committed` resolves to the
- * status; `deliver` and `drop` end the request. `getRequestCount` also counts later requests.
+ * Lets the next request to `route`, such as `'PATCH /appointments/{id}'`, commit, and holds its
+ * response until `deliver` or `drop`. `committed` resolves to the status.
  */
 export async function delayResponse(page: Page, route: string) {
+  const [method, pathTemplate] = route.split(' ');
+  const urlPattern = new RegExp(`^${API_URL}${pathTemplate.replaceAll(/{\w+}/g, '[^/]+')}$`);
   let requestCount = 0;
   let resolveHeld: (held: { request: Route; response: APIResponse }) => void;
   const held = new Promise<Parameters<typeof resolveHeld>[0]>((resolve) => (resolveHeld = resolve));
 
-  await interceptRoute(page, route, async (request) => {
-    requestCount += 1;
-    if (requestCount > 1) await request.fallback();
+  await page.route(urlPattern, async (request) => {
+    if (request.request().method() !== method || ++requestCount > 1) await request.fallback();
     else resolveHeld({ request, response: await request.fetch() });
   });
   return {
@@ -33,18 +36,31 @@ export async function delayResponse(page: Page, route: string) {
   };
 }
 
-/**
- * Runs `submit`, lets its request to `route` commit, and drops the response with the whole
- * connection, so that the app cannot learn the outcome. Returns a function that reconnects.
- */
-export async function dropResponseAndDisconnect(
-  page: Page,
-  route: string,
-  submit: () => Promise<unknown>,
-) {
+async function submitAndHold(page: Page, route: string, submit: Submit) {
   const response = await delayResponse(page, route);
-  await submit();
-  await response.committed;
+  await runSubmit(submit);
+  await expect.poll(response.getRequestCount, `${route} is sent`).toBeGreaterThan(0);
+  expect(await response.committed, `the status of ${route}`).toBeLessThan(300);
+  return response;
+}
+
+/**
+ * Submits a write, lets it commit and drops its response. Returns once the app has learnt that it
+ * was applied, without sending it twice. The caller then expects the usual success.
+ */
+export async function submitWithLostResponse(page: Page, route: string, submit: Submit) {
+  const response = await submitAndHold(page, route, submit);
+  const [resolution] = await Promise.all([
+    page.waitForResponse(`${API_URL}/writes/resolve`),
+    response.drop(),
+  ]);
+  expect((await resolution.json()).outcome).toBe('applied');
+  expect(response.getRequestCount(), `the requests to ${route}`).toBe(1);
+}
+
+/** Also disconnects, so that the outcome stays unknown. Returns a function that reconnects. */
+export async function submitAndDisconnect(page: Page, route: string, submit: Submit) {
+  const response = await submitAndHold(page, route, submit);
   const reconnect = await failApi(page, 'offline');
   await response.drop();
   return reconnect;

@@ -43,6 +43,16 @@ describe('requestApi', () => {
     expect(useSessionStore.getState()).toEqual({ session: null, endReason: 'expired' });
   });
 
+  it('ends the session as account_deleted when the 401 states it', async () => {
+    const headers = { 'WWW-Authenticate': 'Bearer error_description="account_deleted"' };
+    fakeApi({ 'GET /me': createErrorResponse(401, 'invalid_session', headers) });
+    startSession(TEST_SESSION);
+
+    await expect(fetchAccount()).rejects.toThrow();
+
+    expect(useSessionStore.getState().endReason).toBe('account_deleted');
+  });
+
   it('keeps a new session when a 401 arrives for the previous token', async () => {
     fakeApi({ 'GET /me': createErrorResponse(401, 'invalid_session') });
     startSession(TEST_SESSION);

@@ -1,19 +1,19 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
-import type { Analysis } from '@/api/analysis';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '@/store/session';
 import { createAccount, TEST_SESSION } from '../../../test/accounts';
 import { createAnalysis } from '../../../test/analyses';
-import { fakeApi } from '../../../test/fakeApi';
-import { fillField, pressButton, pressCheckbox } from '../../../test/forms';
+import { createErrorResponse, fakeApi } from '../../../test/fakeApi';
+import { fillField, pressButton } from '../../../test/forms';
 import { renderScreen } from '../../../test/renderScreen';
 import { ClinicSignUpScreen } from './ClinicSignUpScreen';
 
 const CODE_LABEL = 'Código de 8 caracteres';
 
-async function signUp(analysis: Analysis | null) {
-  fakeApi({
-    'GET /me': createAccount(),
+/** Presses the checkboxes at `checkboxIndexes`, then the button. */
+async function signUp(checkboxIndexes = [0, 1]) {
+  const analysis = createAnalysis({ source: 'clinic' });
+  const requests = fakeApi({
     'POST /auth/clinic-code/check': { phoneSuffix: '5678' },
     'POST /auth/clinic-code': { token: TEST_SESSION.token, user: createAccount(), analysis },
   });
@@ -22,8 +22,9 @@ async function signUp(analysis: Analysis | null) {
   pressButton('Continuar');
   await screen.findByText(/celular de final 5678/);
   fillField('Senha', 'minha-senha');
-  pressCheckbox();
+  for (const index of checkboxIndexes) fireEvent.press(screen.getAllByRole('checkbox')[index]);
   pressButton('Criar conta');
+  return requests;
 }
 
 describe('ClinicSignUpScreen', () => {
@@ -46,24 +47,38 @@ describe('ClinicSignUpScreen', () => {
     expect(requests).toEqual([]);
   });
 
-  it("shows the clinic's analysis after sign-up", async () => {
-    await signUp(createAnalysis({ source: 'clinic' }));
-
-    expect(await screen.findByText('Cravos e espinhas')).toBeOnTheScreen();
-  });
-
-  it('starts the session when the user continues from the analysis', async () => {
-    await signUp(createAnalysis({ source: 'clinic' }));
-    await screen.findByText('Cravos e espinhas');
-
-    pressButton('Continuar');
-
-    expect(useSessionStore.getState().session).toEqual(TEST_SESSION);
-  });
-
-  it('starts the session immediately when the response has no analysis', async () => {
-    await signUp(null);
+  it('starts the session as soon as the account exists', async () => {
+    await signUp();
 
     await waitFor(() => expect(useSessionStore.getState().session).toEqual(TEST_SESSION));
+  });
+
+  it('sends the analysis consent', async () => {
+    const requests = await signUp();
+
+    await waitFor(() => expect(requests[1]?.body).toMatchObject({ analysisConsentAccepted: true }));
+  });
+
+  it('creates no account without the analysis consent', async () => {
+    const requests = await signUp([1]);
+
+    await screen.findByText('Marque para trazer sua análise.');
+    expect(requests).toHaveLength(1);
+  });
+
+  it('offers to continue with the phone after too_many_attempts', async () => {
+    const response = createErrorResponse(429, 'too_many_attempts');
+    const requests = fakeApi({ 'POST /auth/clinic-code/check': response });
+    renderScreen(ClinicSignUpScreen, { isSignedIn: false });
+    fillField(CODE_LABEL, 'PETA2345');
+    pressButton('Continuar');
+    await screen.findByRole('alert');
+
+    fillField('Celular', '11912345678');
+    pressButton('Continuar');
+
+    await waitFor(() =>
+      expect(requests[1]?.body).toEqual({ code: 'PETA-2345', phone: '(11) 91234-5678' }),
+    );
   });
 });
