@@ -129,7 +129,7 @@ export const analysis = {
     one_cheek: 'em uma bochecha',
     cheeks: 'nas bochechas',
     chin: 'no queixo',
-    under_eye: 'abaixo dos olhos',
+    under_eye: 'na área dos olhos',
   },
   traits: {
     tone: 'Tom {{tone}}',

@@ -11,15 +11,12 @@ import { sizes, spacing } from '@/theme';
 import { AnalysisZoneMap } from '../AnalysisZoneMap';
 import { formatMetricList } from '../metricPresentation';
 import { describeZones } from './formatZones';
-import { type TraitKey, TraitTiles } from './TraitTiles';
+import { MAX_HERO_FONT_SCALE, type TraitKey, TraitTiles } from './TraitTiles';
 
 const MAP_WIDTH_RATIO = 0.37;
 
 /** The width of the longest line of a headline, in multiples of the font size. */
 const LONGEST_LINE_EM = 5.7;
-
-/** Larger text would push the headline, which names the concern, off a small screen. */
-const MAX_OVERLINE_FONT_SCALE = 1.3;
 
 const CORNER_RADIUS = 32;
 
@@ -65,11 +62,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
       <HeroBackground />
       <Row gap="sm">
         <Column isFlexible gap="xs" style={styles.texts}>
-          <Text
-            variant="label"
-            color="onDarkAccent"
-            maxFontSizeMultiplier={MAX_OVERLINE_FONT_SCALE}
-          >
+          <Text variant="label" color="onDarkAccent" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
             {t(`analysis.result.overline.${analysis.source}`, { date: dateText })}
           </Text>
           <Heading
@@ -79,7 +72,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
           >
             {headline}
           </Heading>
-          <Text variant="small" color="onDarkSecondary">
+          <Text variant="small" color="onDarkSecondary" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
             {detail}
           </Text>
         </Column>

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Analysis, Concern } from '@/api/analysis';
 import type { Schemas } from '@/api/types';
 import { formatList } from '@/formatting/lists';
+import { capitalize } from '@/formatting/text';
 import { getAffectedZones } from '../zoneHighlights';
 
 function getZoneKeys(zones: Schemas['Zone'][], { mayBeMirrored }: Analysis) {
@@ -26,7 +27,7 @@ export function formatCoveredZones(t: TFunction, analysis: Analysis): string {
 export function describeZones(t: TFunction, concern: Concern, analysis: Analysis) {
   const zones = getAffectedZones(concern).map(({ zone }) => zone);
   const phrases = getZoneKeys(zones, analysis).map((key) => t(`analysis.inZone.${key}`));
-  return zones.length > 0
-    ? t('analysis.result.zones', { zones: formatList(t, phrases) })
-    : undefined;
+  if (zones.length === 0) return undefined;
+  const list = formatList(t, phrases);
+  return concern.zones.length > 1 ? t('analysis.result.zones', { zones: list }) : capitalize(list);
 }
