@@ -31,6 +31,8 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
       toneOverride: null,
       skinTypeOverride: null,
       skinAnswers: null,
+      goals: [],
+      concernAnswers: {},
     },
     ...overrides,
   };

@@ -6,6 +6,7 @@ export function createConcern(overrides: Partial<Concern> = {}): Concern {
     key: 'acne',
     severity: 46,
     level: 'moderate',
+    rank: 0,
     advice: 'Limpe com suavidade e não esprema.',
     confidence: 'medium',
     zones: [

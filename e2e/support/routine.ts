@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { components } from '../../src/api/schema';
 import { type ApiUser, callApi, createAnalysis, createUser } from './api';
-import { openApp, openTab } from './app';
+import { openApp, openTab, pressButton } from './app';
 
 export type Routine = components['schemas']['Routine'];
 
@@ -10,10 +10,10 @@ export function getRoutine(user: ApiUser): Promise<Routine> {
   return callApi('GET /routine', { user });
 }
 
-export async function createUserWithRoutine(profile = {}): Promise<ApiUser> {
+export async function createUserWithRoutine(profile = {}, pace = 'complete'): Promise<ApiUser> {
   const user = await createUser({ profile });
   await createAnalysis(user);
-  await callApi('POST /routine/build', { user });
+  await callApi('POST /routine/build', { user, body: { pace } });
   return user;
 }
 
@@ -26,4 +26,22 @@ export async function selectPeriod(page: Page, t: TFunction, period: 'am' | 'pm'
 export async function openRoutineTab(page: Page, t: TFunction, user: ApiUser) {
   await openApp(page, user);
   await openTab(page, t('common.tabs.Routine'));
+}
+
+/** A row's name ends with its amount, which differs for each category. */
+export function getStepCheckbox(page: Page, t: TFunction, category: string) {
+  return page.getByRole('checkbox', { name: t(`routine.amount.${category}`) });
+}
+
+export async function openStepDetails(page: Page, t: TFunction, product: string) {
+  await pressButton(page, t('routine.step.details', { product }));
+  await expect(page.getByRole('dialog')).toBeVisible();
+}
+
+/** From a "Build routine" button, through the setup with its defaults, to the Routine tab. */
+export async function buildRoutine(page: Page, t: TFunction) {
+  await pressButton(page, t('routine.empty.build'));
+  await pressButton(page, t('routine.setup.goals.skip'));
+  await pressButton(page, t('routine.empty.build'));
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
 }

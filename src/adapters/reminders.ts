@@ -1,10 +1,11 @@
-export interface DailyReminder {
-  /** Scheduling an id again replaces the earlier reminder. */
+export interface Reminder {
   id: string;
-  hour: number;
-  minute: number;
   title: string;
   body: string;
+  /** When it first fires, in the device's time zone. */
+  firstTime: Date;
+  /** It then repeats on that weekday and at that time. */
+  isWeekly: boolean;
 }
 
 /** Local notifications. Nothing is sent to a push service. */
@@ -12,6 +13,8 @@ export interface Reminders {
   hasPermission(): Promise<boolean>;
   /** Shows the system's prompt if it may still appear. Resolves to whether it is granted. */
   requestPermission(): Promise<boolean>;
-  schedule(reminder: DailyReminder): Promise<void>;
-  cancel(id: string): Promise<void>;
+  /** Makes `reminders` the only scheduled ones. iOS keeps at most 64. */
+  replaceAll(reminders: Reminder[]): Promise<void>;
+  /** Reports each reminder that the user opens, also one that launched the app. */
+  subscribeToOpen(listener: (id: string) => void): () => void;
 }

@@ -1,14 +1,23 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useQueuedSeenUpdates } from '@/store/seenUpdateQueue';
 import { requestApi } from './client';
 import { hasErrorCode } from './errors';
+import { type ProfileStamp, stampResponse, useProfileKey, useRefetchOutdated } from './profileKey';
 import type { Schemas } from './types';
-import { usePendingVariables, useWrite } from './useWrite';
+import { usePendingVariables } from './useWrite';
 
 export type Routine = Schemas['Routine'];
 export type RoutineStep = Schemas['RoutineStep'];
 export type Period = Schemas['Period'];
 export type StepKey = Pick<RoutineStep, 'period' | 'category'>;
+
+export interface StepOrder {
+  period: Period;
+  categories: RoutineStep['category'][];
+}
+
+type CachedRoutine = (Routine & ProfileStamp) | null;
 
 export const PERIODS = ['am', 'pm'] as const satisfies Period[];
 
@@ -16,121 +25,72 @@ export const routineKeys = {
   all: ['routine'],
   current: ['routine', 'current'],
   dueSteps: ['routine', 'dueSteps'],
-  alternatives: ({ period, category }: StepKey) => ['routine', 'alternatives', period, category],
+  concerns: ['routine', 'concerns'],
+  shoppingPlan: ['routine', 'shoppingPlan'],
+  ownedProducts: ['routine', 'ownedProducts'],
+  alternatives: (step: StepKey, query: object) => ['routine', 'alternatives', step, query],
+  placements: (productId: string) => ['routine', 'placements', productId],
+  gentlerProducts: (productId: string) => ['routine', 'gentlerProducts', productId],
 } as const;
 
-const REORDER_MUTATION_KEY = ['routine', 'reorder'];
+export const REORDER_MUTATION_KEY = ['routine', 'reorder'];
 
-const routineQuery = queryOptions({
+async function fetchRoutine(client: QueryClient, signal: AbortSignal): Promise<CachedRoutine> {
+  try {
+    return await stampResponse(client, () => requestApi((api) => api.GET('/routine'), { signal }));
+  } catch (error) {
+    if (hasErrorCode(error, 'routine_not_found')) return null;
+    throw error;
+  }
+}
+
+export const routineQuery = queryOptions({
   queryKey: routineKeys.current,
-  async queryFn({ signal }): Promise<Routine | null> {
-    try {
-      return await requestApi((api) => api.GET('/routine'), { signal });
-    } catch (error) {
-      if (hasErrorCode(error, 'routine_not_found')) return null;
-      throw error;
-    }
-  },
+  queryFn: ({ client, signal }) => fetchRoutine(client, signal),
   meta: { persist: 'essential' },
 });
 
-/**
- * `data` is `null` until the user builds a routine. It shows pending reorders, which never enter
- * the cache, so a failure or a restart leaves the saved order.
- */
-export function useRoutine() {
-  const pendingOrders = usePendingVariables<StepOrder>(REORDER_MUTATION_KEY);
-  const select = useCallback(
-    (routine: Routine | null) => routine && pendingOrders.reduce(applyStepOrder, routine),
-    [pendingOrders],
-  );
-  return useQuery({ ...routineQuery, select });
-}
-
-/** Returns a function that caches a mutation's response, which an earlier read must not replace. */
-function useCacheRoutine() {
-  const queryClient = useQueryClient();
-  return async (routine: Routine) => {
-    await queryClient.cancelQueries(routineQuery);
-    queryClient.setQueryData(routineQuery.queryKey, routine);
-    void queryClient.invalidateQueries({ queryKey: routineKeys.dueSteps });
+function applyStepOrder(routine: Routine, { period, categories }: StepOrder): Routine {
+  const reorderStep = (step: RoutineStep) =>
+    step.period === period && categories.includes(step.category)
+      ? { ...step, order: categories.indexOf(step.category) + 1 }
+      : step;
+  return {
+    ...routine,
+    steps: routine.steps.map(reorderStep),
+    upcomingSteps: routine.upcomingSteps.map(reorderStep),
   };
 }
 
-export function useBuildRoutine() {
-  return useWrite({
-    request: (api) => api.POST('/routine/build'),
-    isIdempotent: true,
-    onSuccess: useCacheRoutine(),
-  });
+export function applySeenUpdates<Value extends Routine>(routine: Value, seenIds: string[]): Value {
+  if (seenIds.length === 0) return routine;
+  const updates = routine.updates.map((update) => ({
+    ...update,
+    isSeen: update.isSeen || seenIds.includes(update.id),
+  }));
+  return { ...routine, updates, hasUnseenUpdate: updates.some(({ isSeen }) => !isSeen) };
 }
 
-export function useAlternatives({ period, category }: StepKey) {
-  const params = { path: { period, category } };
-  return useQuery({
-    queryKey: routineKeys.alternatives({ period, category }),
-    queryFn: ({ signal }) =>
-      requestApi((api) => api.GET('/routine/{period}/steps/{category}/alternatives', { params }), {
-        signal,
-      }),
-    // Any swap changes the alternatives and the price differences of every step.
-    gcTime: 0,
-  });
-}
-
-export function useSwapProduct() {
-  const queryClient = useQueryClient();
-  return useWrite({
-    request: (api, { period, category, productId }: StepKey & { productId: string }) =>
-      api.PUT('/routine/{period}/steps/{category}', {
-        params: { path: { period, category } },
-        body: { productId },
-      }),
-    isIdempotent: true,
-    onSuccess: useCacheRoutine(),
-    onError: () => void queryClient.invalidateQueries({ queryKey: routineKeys.all }),
-  });
-}
-
-interface StepOrder {
-  period: Period;
-  categories: RoutineStep['category'][];
-}
-
-function applyStepOrder(routine: Routine, { period, categories }: StepOrder): Routine {
-  const steps = routine.steps.map((step) =>
-    step.period === period ? { ...step, order: categories.indexOf(step.category) + 1 } : step,
+/**
+ * `data` is `null` until the user builds a routine. It shows pending reorders and queued seen
+ * updates, which never enter the cache. `isOutdated` means that it predates a profile change.
+ */
+export function useRoutine() {
+  const pendingOrders = usePendingVariables<StepOrder>(REORDER_MUTATION_KEY);
+  const seenIds = useQueuedSeenUpdates();
+  const profileKey = useProfileKey();
+  const select = useCallback(
+    (routine: CachedRoutine) =>
+      routine && {
+        ...pendingOrders.reduce(applyStepOrder, applySeenUpdates<Routine>(routine, seenIds)),
+        isOutdated: routine.profileKey !== profileKey,
+      },
+    [pendingOrders, seenIds, profileKey],
   );
-  return { ...routine, steps };
-}
-
-export function useReorderSteps() {
-  const queryClient = useQueryClient();
-  return useWrite({
-    mutationKey: REORDER_MUTATION_KEY,
-    request: (api, { period, categories }: StepOrder) =>
-      api.PUT('/routine/{period}/order', { params: { path: { period } }, body: { categories } }),
-    isIdempotent: true,
-    onSuccess: useCacheRoutine(),
-    onError: () => void queryClient.invalidateQueries(routineQuery),
+  const query = useQuery({ ...routineQuery, select });
+  useRefetchOutdated(routineKeys.current, {
+    data: query.data ?? undefined,
+    dataUpdatedAt: query.dataUpdatedAt,
   });
-}
-
-/** Returns a function that marks the updates as seen in the cache at once, then on the server. */
-export function useMarkUpdatesSeen() {
-  const queryClient = useQueryClient();
-  const { mutate } = useWrite({
-    request: (api) => api.POST('/routine/updates/seen'),
-    isIdempotent: true,
-    isTransient: true,
-  });
-  return useCallback(async () => {
-    await queryClient.cancelQueries(routineQuery);
-    queryClient.setQueryData(routineQuery.queryKey, (routine) => {
-      if (!routine) return routine;
-      const updates = routine.updates.map((update) => ({ ...update, isSeen: true }));
-      return { ...routine, updates, hasUnseenUpdate: false };
-    });
-    mutate();
-  }, [mutate, queryClient]);
+  return query;
 }

@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { addDaysToDate } from '@/domain/dates';
+import { addDaysToDate, toIsoDate } from '@/domain/dates';
 import { getStepDate, WEEK_DAY_COUNT } from '@/domain/schedule';
 import { useQueuedStepLogs } from '@/store/stepLogQueue';
 import { MAX_PAGE_SIZE, requestApi } from './client';
@@ -10,6 +10,9 @@ export type StepLog = Schemas['StepLog'];
 
 /** The longest range that `GET /steplogs/due-steps` accepts. */
 const MAX_DUE_STEPS_DAY_COUNT = 31;
+
+/** The longest range that `GET /steplogs/adherence` returns. */
+const MAX_ADHERENCE_DAY_COUNT = 366;
 
 export const stepLogKeys = {
   all: ['stepLogs'],
@@ -42,10 +45,14 @@ export const recentStepLogsQuery = queryOptions({
   meta: { persist: 'essential' },
 });
 
-/** The step logs of the last seven days with `done` set, including the queued ones. */
-export function useDoneStepLogs(): StepLog[] {
+/** The step logs of the last seven days, including the queued ones. */
+export function useStepLogs(): StepLog[] {
   const { data: savedLogs = [] } = useQuery(recentStepLogsQuery);
-  return mergeStepLogs(savedLogs, useQueuedStepLogs()).filter((log) => log.done);
+  return mergeStepLogs(savedLogs, useQueuedStepLogs());
+}
+
+export function useDoneStepLogs(): StepLog[] {
+  return useStepLogs().filter((log) => log.done);
 }
 
 /** The steps due on each date from the last week on. Later dates keep the week correct offline. */
@@ -62,17 +69,36 @@ export function useDueSteps() {
   });
 }
 
-/** Holds every day, so that any two dates can be compared offline. */
+const fetchLastYear = (signal: AbortSignal) =>
+  requestApi((api) => api.GET('/steplogs/adherence'), { signal });
+
+/** Holds the last year, so that any two of its dates can be compared offline. */
 export const adherenceQuery = queryOptions({
   queryKey: stepLogKeys.adherence,
-  queryFn: ({ signal }) => requestApi((api) => api.GET('/steplogs/adherence'), { signal }),
+  queryFn: ({ signal }) => fetchLastYear(signal),
   meta: { persist: 'essential' },
 });
 
+/** Requests a range of any length, a year at a time. */
+async function fetchAdherence(from: string, lastDate: string, signal: AbortSignal) {
+  const days: Awaited<ReturnType<typeof fetchLastYear>>['days'] = [];
+  for (let to = lastDate; to >= from; to = addDaysToDate(to, -MAX_ADHERENCE_DAY_COUNT)) {
+    const params = { query: { from, to } };
+    days.push(
+      ...(await requestApi((api) => api.GET('/steplogs/adherence', { params }), { signal })).days,
+    );
+  }
+  return { days };
+}
+
 /** Counts the steps that were due and done from `fromDate` up to, but excluding, `toDate`. */
 export function useAdherence(fromDate: string, toDate: string) {
+  const isInLastYear = fromDate > addDaysToDate(toIsoDate(new Date()), -MAX_ADHERENCE_DAY_COUNT);
   return useQuery({
-    ...adherenceQuery,
+    queryKey: isInLastYear ? adherenceQuery.queryKey : [...stepLogKeys.adherence, fromDate, toDate],
+    queryFn: ({ signal }) =>
+      isInLastYear ? fetchLastYear(signal) : fetchAdherence(fromDate, toDate, signal),
+    meta: adherenceQuery.meta,
     select({ days }) {
       const selectedDays = days.filter(({ date }) => date >= fromDate && date < toDate);
       return {

@@ -4,9 +4,12 @@ type Analysis = Schemas['Analysis'];
 
 const MAX_FOCUS_COUNT = 2;
 
-/** The concerns that a result leads with. */
+/** The concerns that a result leads with: goals first, and none that the user rejected. */
 export function getFocusConcerns({ concerns }: Analysis): Analysis['concerns'] {
-  return concerns.slice(0, MAX_FOCUS_COUNT);
+  return concerns
+    .filter(({ rank }) => rank !== null)
+    .sort((left, right) => (left.rank ?? 0) - (right.rank ?? 0))
+    .slice(0, MAX_FOCUS_COUNT);
 }
 
 export function hasHighSeverity({ concerns }: Analysis): boolean {

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { addDaysToDate, toIsoDate } from './dates';
 
 type Period = Schemas['Period'];
+type Routine = Schemas['Routine'];
 type RoutineStep = Schemas['RoutineStep'];
 
 export const MORNING_START_HOUR = 4;
@@ -31,6 +32,11 @@ export function getStepDate(period: Period, now: Date): string {
   return toIsoDate(isAfterMidnight ? subDays(now, 1) : now);
 }
 
+/** The date by which the routine starts products and counts weeks. It changes at 04:00. */
+export function getRoutineDate(now: Date): string {
+  return getStepDate('pm', now);
+}
+
 /** The seven dates that end on `lastDate`, oldest first. */
 export function getWeekDates(lastDate: string): string[] {
   return Array.from({ length: WEEK_DAY_COUNT }, (_, index) =>
@@ -38,16 +44,41 @@ export function getWeekDates(lastDate: string): string[] {
   );
 }
 
-export function getPeriodSteps(routine: Schemas['Routine'], period: Period): RoutineStep[] {
-  return routine.steps
+/** The steps of `period` on `date`. An upcoming step joins on its start date, also offline. */
+export function getPeriodSteps(routine: Routine, period: Period, date: string): RoutineStep[] {
+  const steps = routine.steps
     .filter((step) => step.period === period)
     .sort((left, right) => left.order - right.order);
+  for (const step of routine.upcomingSteps) {
+    if (step.period === period && !isUpcoming(step, date)) steps.splice(step.order - 1, 0, step);
+  }
+  return steps.map((step, index) => ({ ...step, order: index + 1 }));
+}
+
+export function getAllSteps({ steps, upcomingSteps }: Routine): RoutineStep[] {
+  return [...steps, ...upcomingSteps];
+}
+
+export function isUpcoming({ startDate }: RoutineStep, date: string): boolean {
+  return startDate !== null && startDate > date;
+}
+
+/** The first date after `date` on which `step` is due. */
+export function getNextDueDate(step: RoutineStep, date: string): string {
+  const nextDates = getWeekDates(addDaysToDate(date, WEEK_DAY_COUNT));
+  return nextDates.find((nextDate) => !isRestDay(step, nextDate)) ?? date;
+}
+
+/** The active that sets `date` apart: a strong one, due or at rest, or else the first one. */
+export function findFeaturedActive(steps: RoutineStep[], date: string) {
+  const step = steps.find(({ strongActive }) => strongActive) ?? steps.find(({ active }) => active);
+  return step?.active ? { active: step.active, isResting: isRestDay(step, date) } : undefined;
 }
 
 export function isRestDay(step: RoutineStep, date: string): boolean {
   return !step.weekdays.includes(getISODay(parseISO(date)));
 }
 
-export function isDailyStep(step: RoutineStep): boolean {
+export function isDailyStep(step: Pick<RoutineStep, 'weekdays'>): boolean {
   return step.weekdays.length === WEEK_DAY_COUNT;
 }

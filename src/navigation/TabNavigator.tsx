@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useReminderNavigation } from '@/components/routine/useReminderNavigation';
 import { ProfessionalsScreen } from '@/screens/booking/ProfessionalsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProductsScreen } from '@/screens/products/ProductsScreen';
@@ -10,6 +11,7 @@ import type { TabRoutes } from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
+  useReminderNavigation();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Period } from '@/api/routine';
 import type { AnalysisRoutes } from '@/screens/analysis/routes';
 import type { AuthRoutes } from '@/screens/auth/routes';
 import type { BookingRoutes } from '@/screens/booking/routes';
@@ -10,7 +11,7 @@ import type { RoutineRoutes } from '@/screens/routine/routes';
 
 export type TabRoutes = {
   Home: undefined;
-  Routine: undefined;
+  Routine: { period?: Period } | undefined;
   Products: undefined;
   Professionals: undefined;
   Progress: undefined;

@@ -4,4 +4,5 @@ export * from './colors';
 export * from './faceColors';
 export * from './layout';
 export * from './packageColors';
+export * from './periodColors';
 export * from './typography';

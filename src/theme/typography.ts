@@ -26,6 +26,8 @@ export const textStyles = {
   display: { fontFamily: fonts.serif, fontSize: 56, lineHeight: 60, letterSpacing: -1.2 },
   title: { fontFamily: fonts.serif, fontSize: 36, lineHeight: 41, letterSpacing: -0.7 },
   section: { fontFamily: fonts.serif, fontSize: 24, lineHeight: 28, letterSpacing: -0.3 },
+  lead: { fontFamily: fonts.regular, fontSize: 20, lineHeight: 28 },
+  leadStrong: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28 },
   cardTitle: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   price: {
     fontFamily: fonts.semibold,

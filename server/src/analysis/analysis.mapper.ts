@@ -29,14 +29,17 @@ export function toAnalysis(
   language: Language,
 ): Analysis {
   const topConcerns = getTopConcerns(row);
-  const strongAdviceKey = findStrongAdviceKey(rankConcerns(row, recipient.profile), recipient);
+  const rankedConcerns = rankConcerns(row, recipient.profile);
+  const strongAdviceKey = findStrongAdviceKey(rankedConcerns, recipient);
   const concerns = topConcerns.map((concern) => {
     const { key, severity, confidence } = concern;
     const level = getSeverityLevel(severity);
+    const rank = rankedConcerns.findIndex((rankedConcern) => rankedConcern.key === key);
     return {
       key,
       severity,
       level,
+      rank: rank === -1 ? null : rank,
       advice: getAdvice(key, level, { language, isStrongAllowed: key === strongAdviceKey }),
       confidence,
       zones: listZones(concern, row.mayBeMirrored),

@@ -28,6 +28,10 @@ const concernSchema = z
     severity: scoreSchema,
     level: z.enum(SEVERITY_LEVELS),
     advice: z.string(),
+    rank: z
+      .int()
+      .nullable()
+      .describe("From 0, with the user's goals first; null if they rejected it."),
     confidence: z.enum(CONFIDENCE_LEVELS).nullable().describe('null for a clinic analysis.'),
     zones: z
       .array(z.object({ zone: zoneSchema, intensity: scoreSchema }))

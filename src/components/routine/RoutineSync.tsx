@@ -1,60 +1,44 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAdapters } from '@/adapters/adapters';
-import { PERIODS } from '@/api/routine';
+import { syncSeenUpdates } from '@/api/seenUpdateSync';
 import { syncStepLogs } from '@/api/stepLogSync';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { removeReminderSettings, useReminderSettings } from '@/store/reminderSettings';
+import { removeReminderSettings } from '@/store/reminderSettings';
+import { clearSeenUpdateQueue, useQueuedSeenUpdates } from '@/store/seenUpdateQueue';
 import { subscribeToSessionEnd, useSessionStore } from '@/store/session';
 import { clearStepLogQueue, useQueuedStepLogs } from '@/store/stepLogQueue';
-import { showToast } from '@/store/toast';
+import { ReminderSync } from './ReminderSync';
 
 const SYNC_RETRY_INTERVAL_MS = 30_000;
 
-function useStepLogSync(): void {
+/** Calls `syncQueue` while the account's `queue` has items and the API is reachable. */
+function useQueueSync(
+  queue: readonly unknown[],
+  syncQueue: (userId: string, queryClient: QueryClient) => Promise<void>,
+): void {
   const queryClient = useQueryClient();
   const userId = useSessionStore((state) => state.session?.userId);
-  const queue = useQueuedStepLogs();
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (!userId || !isOnline || queue.length === 0) return;
-    const startSync = () => void syncStepLogs(userId, queryClient);
+    const startSync = () => void syncQueue(userId, queryClient);
     startSync();
     const timer = setInterval(startSync, SYNC_RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [userId, isOnline, queue, queryClient]);
-}
-
-/** Keeps the phone's scheduled reminders equal to the account's settings, in the app's language. */
-function useReminderSync(): void {
-  const { t } = useTranslation();
-  const { reminders } = useAdapters();
-  const settings = useReminderSettings();
-
-  useEffect(() => {
-    const updates = PERIODS.map((period) => {
-      const id = `routine-${period}`;
-      const { isEnabled, hour, minute } = settings[period];
-      if (!isEnabled) return reminders.cancel(id);
-      const title = t(`routine.reminders.notificationTitle.${period}`);
-      const body = t(`routine.reminders.notificationBody.${period}`);
-      return reminders.schedule({ id, hour, minute, title, body });
-    });
-    Promise.all(updates).catch(() => showToast(t('routine.reminders.failed')));
-  }, [settings, reminders, t]);
+  }, [userId, isOnline, queue, syncQueue, queryClient]);
 }
 
 function removeAccountData(userId: string): void {
   clearStepLogQueue(userId);
+  clearSeenUpdateQueue(userId);
   removeReminderSettings(userId);
 }
 
 /** Runs the routine's background work. Mounted once, inside the account's query provider. */
 export function RoutineSync() {
-  useStepLogSync();
-  useReminderSync();
+  useQueueSync(useQueuedStepLogs(), syncStepLogs);
+  useQueueSync(useQueuedSeenUpdates(), syncSeenUpdates);
   useEffect(
     () =>
       subscribeToSessionEnd((userId, reason) => {
@@ -62,5 +46,5 @@ export function RoutineSync() {
       }),
     [],
   );
-  return null;
+  return <ReminderSync />;
 }

@@ -1,17 +1,15 @@
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
-import type { RoutineStep } from '@/api/routine';
-import { PORTRAIT_ASPECT_RATIO, ProductImage } from '@/components/products/ProductImage';
+import { ProductImage } from '@/components/products/ProductImage';
 import { IconTile } from '@/components/ui/IconTile';
+import type { StepProduct } from './describeStep';
 
 interface StepImageProps {
-  step: Pick<RoutineStep, 'product'>;
+  step: Pick<StepProduct, 'category' | 'product'> & { ownedProduct: object | null };
   size: number;
-  variant?: 'tile' | 'portrait';
 }
 
-/** The step's product, or a neutral tile of the same width for a step without one. */
-export function StepImage({ step, size, variant }: StepImageProps) {
-  if (step.product) return <ProductImage product={step.product} size={size} variant={variant} />;
-  const width = variant === 'portrait' ? size * PORTRAIT_ASPECT_RATIO : size;
-  return <IconTile icon={DropIcon} tone="neutral" size={width} />;
+/** The step's product, a blank package for a custom one, or a neutral tile for an empty step. */
+export function StepImage({ step: { category, product, ownedProduct }, size }: StepImageProps) {
+  if (!product && !ownedProduct) return <IconTile icon={DropIcon} tone="neutral" size={size} />;
+  return <ProductImage product={product ?? { brand: '', category, imageUrl: null }} size={size} />;
 }

@@ -1,6 +1,6 @@
 import { useAdapters } from '@/adapters/adapters';
 import type { Period, Routine, RoutineStep } from '@/api/routine';
-import { useDoneStepLogs } from '@/api/stepLogs';
+import { useStepLogs } from '@/api/stepLogs';
 import { getCurrentPeriod, getPeriodSteps, getStepDate, isRestDay } from '@/domain/schedule';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { enqueueStepLog } from '@/store/stepLogQueue';
@@ -19,26 +19,32 @@ export function useRoutineChecklist(routine: Routine, selectedPeriod?: Period) {
   const now = useCurrentMinute();
   const period = selectedPeriod ?? getCurrentPeriod(now);
   const date = getStepDate(period, now);
-  const stepLogs = useDoneStepLogs().filter(
+  const stepLogs = useStepLogs().filter(
     (stepLog) => stepLog.date === date && stepLog.period === period,
   );
 
-  const isDone = (step: RoutineStep) =>
-    stepLogs.some((stepLog) => stepLog.category === step.category);
-  const steps = getPeriodSteps(routine, period);
+  const findStepLog = (step: RoutineStep) =>
+    stepLogs.find(({ category }) => category === step.category);
+  const isDone = (step: RoutineStep) => findStepLog(step)?.done ?? false;
+  const steps = getPeriodSteps(routine, period, date);
   const dueSteps = steps.filter((step) => !isRestDay(step, date));
   const doneCount = dueSteps.filter(isDone).length;
 
   function toggleStep(step: RoutineStep) {
-    const loggedAt = new Date();
     const done = !isDone(step);
+    // The latest `loggedAt` wins on the server, so it must not go back when the clock does.
+    const previousLoggedAt = findStepLog(step)?.loggedAt;
+    const loggedAtMs = Math.max(
+      Date.now(),
+      previousLoggedAt ? Date.parse(previousLoggedAt) + 1 : 0,
+    );
     enqueueStepLog({
-      date: getStepDate(period, loggedAt),
+      date: getStepDate(period, new Date()),
       period,
       category: step.category,
       stepOrder: step.order,
       done,
-      loggedAt: loggedAt.toISOString(),
+      loggedAt: new Date(loggedAtMs).toISOString(),
     });
     if (done) haptics.play(doneCount + 1 === dueSteps.length ? 'success' : 'light');
   }
@@ -52,3 +58,5 @@ export function useRoutineChecklist(routine: Routine, selectedPeriod?: Period) {
   const dueCount = dueSteps.length;
   return { period, date, items, doneCount, dueCount, isComplete: doneCount === dueCount };
 }
+
+export type Checklist = ReturnType<typeof useRoutineChecklist>;

@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import type { PagedQuery } from '@/api/pagedQuery';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Column } from './Stack';
 
+interface NextPageQuery {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  error: unknown;
+  fetchNextPage: () => unknown;
+}
+
 /** Loads the next page of `query`. Renders nothing on the last page. */
-export function ShowMoreButton<Item>({ query }: { query: PagedQuery<Item> }) {
+export function ShowMoreButton({ query }: { query: NextPageQuery }) {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (

@@ -18,11 +18,11 @@ export const legal: Translation<typeof source> = {
       },
       data: {
         title: 'What we keep and why',
-        body: 'Your mobile number, birth date and a scrambled form of your password, to run your account and check your age. Your device’s language and time zone, to write your SMS messages and count your routine’s days. Your profile, your answers about skin tone and type, your analyses and your routine, to choose products and show your progress. Your favourite products, to show when their price falls; your searches are not kept on the server. Appointments and reviews, so that you can book. Your device location is used only to search for professionals and is not kept.',
+        body: 'Your mobile number, birth date and a scrambled form of your password, to run your account and check your age. Your device’s language and time zone, to write your SMS messages and count your routine’s days. Your profile, your answers about skin tone and type, your goals, your analyses, your routine and the products that you own or that stung, to choose products and show your progress. Your favourite products, to show when their price falls; your searches are not kept on the server. Appointments and reviews, so that you can book. Your device location is used only to search for professionals and is not kept.',
       },
       consent: {
         title: 'Sensitive data',
-        body: "A skin analysis is sensitive data under Brazil's data protection law (LGPD). So we ask for a separate permission before your first photo, which you can withdraw in Profile. Telling us your sex, skin tone and type, sensitivities or pregnancy is optional.",
+        body: "A skin analysis is sensitive data under Brazil's data protection law (LGPD). So we ask for a separate permission before your first photo, which you can withdraw in Profile. Telling us your sex, skin tone and type, goals, own products, sensitivities or pregnancy is optional.",
       },
       sharing: {
         title: 'Who else sees it',

@@ -34,6 +34,7 @@ export const progress: Translation<typeof source> = {
       oiliness: 'Higher means more shine.',
       concern: 'Lower is better.',
     },
+    productStarts: 'When each product started',
     legend: {
       band: 'Likely range',
       clinic: 'At a clinic',

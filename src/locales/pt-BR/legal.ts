@@ -15,11 +15,11 @@ export const legal = {
       },
       data: {
         title: 'O que guardamos e por quê',
-        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, suas análises e sua rotina, para escolher produtos e mostrar sua evolução. Seus produtos favoritos, para mostrar quando o preço baixar; suas buscas não ficam no servidor. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
+        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, seus objetivos, suas análises, sua rotina e os produtos que você já tem ou que arderam, para escolher produtos e mostrar sua evolução. Seus produtos favoritos, para mostrar quando o preço baixar; suas buscas não ficam no servidor. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
       },
       consent: {
         title: 'Dados sensíveis',
-        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Informar sexo, tom e tipo de pele, sensibilidades e gestação é opcional.',
+        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Informar sexo, tom e tipo de pele, objetivos, produtos que você tem, sensibilidades e gestação é opcional.',
       },
       sharing: {
         title: 'Quem mais vê',

@@ -36,6 +36,7 @@ export const progress = {
       oiliness: 'Quanto maior, mais brilho.',
       concern: 'Quanto menor, melhor.',
     },
+    productStarts: 'Quando cada produto começou',
     legend: {
       band: 'Faixa provável',
       clinic: 'Na clínica',

@@ -1,6 +1,7 @@
 import { useAnalysis, useAnalysisHistory } from '@/api/analysis';
 import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 import { ResultLayout } from '@/components/analysis/result/ResultLayout';
+import { ConcernCheck } from '@/components/routine/ConcernCheck';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -50,6 +51,7 @@ export function AnalysisResultScreen({ route, navigation }: RootScreenProps<'Ana
       }
       afterFocus={!isOlder && !needsConfirmation && <RefinementCard analysis={analysis} />}
       afterScores={analysis.source === 'app' && <MethodLink />}
+      renderConcernControls={({ key }) => !isOlder && <ConcernCheck concernKey={key} />}
       onChangeTrait={(traitKey) => navigation.navigate('SkinQuestions', { traitKey })}
       actions={
         <ResultActions

@@ -1,16 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { useTranslation } from 'react-i18next';
-import { useBuildRoutine } from '@/api/routine';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 
 export function BuildRoutinePrompt() {
   const { t } = useTranslation();
-  const buildRoutine = useBuildRoutine();
+  const navigation = useNavigation();
 
   return (
     <Card>
@@ -22,11 +21,9 @@ export function BuildRoutinePrompt() {
             {t('home.noRoutine.message')}
           </Text>
         </Column>
-        <ErrorNotice error={buildRoutine.error} />
         <Button
           label={t('routine.empty.build')}
-          isLoading={buildRoutine.isPending}
-          onPress={() => buildRoutine.mutate()}
+          onPress={() => navigation.navigate('RoutineSetup')}
         />
       </Column>
     </Card>

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
@@ -9,7 +7,6 @@ import { adherenceQuery } from '@/api/stepLogs';
 import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
 import { NextAppointmentCard } from '@/components/booking/NextAppointmentCard';
 import { RoutineUpdateBanner } from '@/components/routine/RoutineUpdateBanner';
-import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Headers';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -22,6 +19,7 @@ import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { BuildRoutinePrompt } from './BuildRoutinePrompt';
 import { FirstAnalysisPrompt } from './FirstAnalysisPrompt';
 import { LatestAnalysisCard } from './LatestAnalysisCard';
+import { MainAction } from './MainAction';
 import { TodayChecklist } from './TodayChecklist';
 
 const CHECKLIST_HEIGHT = 260;
@@ -42,7 +40,6 @@ function getPartOfDay(now: Date) {
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useCurrentMinute();
   const queryClient = useQueryClient();
   const historyQuery = useAnalysisHistory();
@@ -71,12 +68,7 @@ export function HomeScreen() {
             {history[0] ? (
               <>
                 <LatestAnalysisCard analysis={history[0]} history={history} now={now}>
-                  <Button
-                    variant="light"
-                    icon={ScanSmileyIcon}
-                    label={t('home.analyseAgain')}
-                    onPress={() => navigation.navigate('AnalysisFlow')}
-                  />
+                  <MainAction routine={routineQuery.data} />
                 </LatestAnalysisCard>
                 {routineQuery.data && <RoutineUpdateBanner routine={routineQuery.data} />}
                 <InlineQueryView query={routineQuery} skeletonHeight={CHECKLIST_HEIGHT}>

@@ -2,13 +2,13 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/api/routine';
 import { useDueSteps } from '@/api/stepLogs';
+import { StepRow } from '@/components/routine/StepRow';
 import { useRoutineChecklist } from '@/components/routine/useRoutineChecklist';
 import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { ChecklistRow } from './ChecklistRow';
 
 /** The steps that are due in the current period. */
 export function TodayChecklist({ routine }: { routine: Routine }) {
@@ -30,7 +30,7 @@ export function TodayChecklist({ routine }: { routine: Routine }) {
         {items
           .filter(({ isRestDay }) => !isRestDay)
           .map((item) => (
-            <ChecklistRow key={item.step.category} item={item} />
+            <StepRow key={item.step.category} item={item} date={date} />
           ))}
       </ListCard>
       {isComplete && (

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFavorites } from '@/api/favorites';
 import { type Product, type ProductSummary, useProduct } from '@/api/products';
+import { describeSize } from '@/components/products/describeSize';
 import { getProductColors } from '@/components/products/artwork/packageDesign';
 import { PriceDropBadge } from '@/components/products/PriceDropBadge';
 import { ProductImage } from '@/components/products/ProductImage';
+import { RoutineProductActions } from '@/components/routine/RoutineProductActions';
 import { BackHeader } from '@/components/ui/Headers';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -18,7 +20,6 @@ import { formatPrice } from '@/formatting/numbers';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
-import { describeSize } from './cards/describeSize';
 import { FavoriteButton } from './cards/FavoriteButton';
 import { FitNotice } from './detail/FitNotice';
 import { FullIngredientList, KeyIngredients } from './detail/IngredientSections';
@@ -76,6 +77,7 @@ function ProductDetails({ product }: { product: Product }) {
       ) : (
         <>
           <FitNotice fit={product.fit} />
+          <RoutineProductActions product={product} />
           <OfferList offers={product.offers} />
           {product.priceHistory && <PriceHistory history={product.priceHistory} />}
         </>

@@ -10,6 +10,7 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useTranslation } from 'react-i18next';
 import type { Account, Profile } from '@/api/account';
+import { GoalsRow } from '@/components/routine/GoalsRow';
 import { ListRow } from '@/components/ui/List';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { formatTone } from '@/formatting/numbers';
@@ -75,6 +76,7 @@ export function SkinAnswers({ profile, skin, isAdult }: SkinAnswersProps) {
 
   return (
     <SettingsGroup title={t('profile.sections.skin')}>
+      <GoalsRow />
       <TraitRow traitKey="skinType" skin={skin} />
       <TraitRow traitKey="tone" skin={skin} />
       <AnswerRow questionKey="sensitivities" icon={ProhibitIcon} answer={sensitivities} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { Analysis } from '@/api/analysis';
+import { useRoutine } from '@/api/routine';
 import {
   describeChange,
   describeRange,
@@ -25,6 +26,8 @@ import { spacing } from '@/theme';
 import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 import { ChartLegend } from './chart/ChartLegend';
 import { LineChart } from './chart/LineChart';
+import { ProductFlagLegend } from './chart/ProductFlags';
+import { listProductFlags } from './chart/listProductFlags';
 import { getItemAt } from './getItemAt';
 
 /** The analyses that measured `metricKey`, oldest first. */
@@ -50,6 +53,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
   const formatDay = (analysis: Analysis) => formatAnalysisDate(analysis, history, 'shortDay');
 
   const points = getPoints(history, metricKey);
+  const flags = listProductFlags(useRoutine().data?.productStarts ?? [], points);
   const selected =
     points.find(({ analysis }) => analysis.id === selectedId) ?? getItemAt(points, -1);
   const series = points.filter(({ analysis }) => !getMethodDifference(analysis, selected.analysis));
@@ -105,6 +109,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
       </Column>
       <LineChart
         points={points}
+        flagTimes={flags.map(({ time }) => time)}
         selectedIndex={points.indexOf(selected)}
         onSelect={(index) => {
           haptics.play('selection');
@@ -117,6 +122,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
         {summary} {t(`progress.chart.scale.${getMetricKind(metricKey)}`)}
       </Text>
       <ChartLegend points={points} />
+      <ProductFlagLegend flags={flags} />
     </Card>
   );
 }

@@ -4,10 +4,8 @@ export function RoutineSkeleton() {
   return (
     <Skeleton>
       <SkeletonBlock height={48} />
-      <SkeletonBlock height={52} />
-      <SkeletonBlock height={172} />
-      <SkeletonBlock height={172} />
-      <SkeletonBlock height={172} />
+      <SkeletonBlock height={340} />
+      <SkeletonBlock height={96} />
     </Skeleton>
   );
 }

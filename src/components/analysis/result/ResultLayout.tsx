@@ -1,5 +1,5 @@
 import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -37,6 +37,17 @@ interface ResultLayoutProps {
   actions: ReactNode;
 }
 
+/** An answer on a concern changes the focus, but its card must not move from under the finger. */
+function useStableFocus(analysis: Analysis): Concern[] {
+  const [shownAnalysis, setShownAnalysis] = useState(analysis);
+  const isSameResult =
+    shownAnalysis.id === analysis.id && shownAnalysis.photoCount === analysis.photoCount;
+  if (!isSameResult) setShownAnalysis(analysis);
+  return getFocusConcerns(shownAnalysis).flatMap(({ key }) =>
+    analysis.concerns.filter((concern) => concern.key === key),
+  );
+}
+
 /** A result with the disclaimer and the warning that every result shows. */
 export function ResultLayout({
   analysis,
@@ -54,7 +65,7 @@ export function ResultLayout({
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const paddingBottom = useBottomMargin();
 
-  const focusConcerns = getFocusConcerns(analysis);
+  const focusConcerns = useStableFocus(analysis);
   const otherConcerns = analysis.concerns.filter((concern) => !focusConcerns.includes(concern));
   const renderConcern = (concern: Concern) => (
     <ConcernCard key={concern.key} analysis={analysis} concern={concern}>

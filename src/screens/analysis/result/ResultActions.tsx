@@ -1,9 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAdapters } from '@/adapters/adapters';
-import { useBuildRoutine } from '@/api/routine';
+import { useRoutine } from '@/api/routine';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Row } from '@/components/ui/Stack';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
@@ -15,36 +14,30 @@ interface ResultActionsProps {
 
 export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultActionsProps) {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
-  const buildRoutine = useBuildRoutine();
+  const navigation = useNavigation();
+  const routine = useRoutine().data;
   const isCompact = useIsShortScreen();
 
-  const openRoutine = () => {
-    haptics.play('success');
-    onOpenTab('Routine');
-  };
+  // The server has already brought an existing routine up to date with this analysis.
+  const openRoutine = () => (routine ? onOpenTab('Routine') : navigation.navigate('RoutineSetup'));
 
   return (
-    <>
-      <ErrorNotice error={buildRoutine.error} />
-      <Row gap="sm" isWrapping style={isProfessionalPrimary && styles.reversed}>
-        <Button
-          variant={isProfessionalPrimary ? 'primary' : 'secondary'}
-          isCompact={isCompact}
-          label={t('analysis.result.seeProfessional')}
-          onPress={() => onOpenTab('Professionals')}
-          style={styles.button}
-        />
-        <Button
-          variant={isProfessionalPrimary ? 'secondary' : 'primary'}
-          isCompact={isCompact}
-          isLoading={buildRoutine.isPending}
-          label={t('analysis.result.buildRoutine')}
-          onPress={() => buildRoutine.mutate(undefined, { onSuccess: openRoutine })}
-          style={styles.button}
-        />
-      </Row>
-    </>
+    <Row gap="sm" isWrapping style={isProfessionalPrimary && styles.reversed}>
+      <Button
+        variant={isProfessionalPrimary ? 'primary' : 'secondary'}
+        isCompact={isCompact}
+        label={t('analysis.result.seeProfessional')}
+        onPress={() => onOpenTab('Professionals')}
+        style={styles.button}
+      />
+      <Button
+        variant={isProfessionalPrimary ? 'secondary' : 'primary'}
+        isCompact={isCompact}
+        label={t('analysis.result.buildRoutine')}
+        onPress={openRoutine}
+        style={styles.button}
+      />
+    </Row>
   );
 }
 

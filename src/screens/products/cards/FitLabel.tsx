@@ -5,10 +5,10 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
+import { formatGroup } from '@/components/products/formatGroup';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme';
-import { formatGroup } from '../detail/describeFit';
 
 type Fit = Schemas['FitSummary'];
 

@@ -2,9 +2,9 @@ import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProductSummary } from '@/api/products';
+import { describeSize } from '@/components/products/describeSize';
 import { Text } from '@/components/ui/Text';
 import { formatPrice } from '@/formatting/numbers';
-import { describeSize } from './describeSize';
 
 /** The lowest price, with the size and the unit price. */
 export function ProductPrice({ product }: { product: ProductSummary }) {

@@ -1,18 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
+import { formatGroup } from '@/components/products/formatGroup';
 import { formatList } from '@/formatting/lists';
 
 type ProductFit = Schemas['ProductFit'];
-type IngredientGroup = ProductFit['conflicts'][number]['group'];
 
 interface FitDescription {
   verdict: 'match' | 'mismatch' | 'overBudget' | 'unknown';
   sentences: string[];
-}
-
-export function formatGroup(t: TFunction, group: IngredientGroup): string {
-  if (group === 'arbutin' || group === 'salicylic_acid') return t(`products.active.${group}.name`);
-  return t(`terms.sensitivity.${group === 'ahas' ? 'exfoliating_acids' : group}`).toLowerCase();
 }
 
 function describeConflicts(t: TFunction, { conflicts }: ProductFit): string[] {

@@ -2,12 +2,12 @@ import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftR
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
+import { describeSize } from '@/components/products/describeSize';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatPrice } from '@/formatting/numbers';
 import { colors, radii, spacing } from '@/theme';
-import { describeSize } from '../cards/describeSize';
 import { WideProductCard } from '../cards/WideProductCard';
 
 export function TwinCard({ twin }: { twin: Schemas['Twin'] }) {

@@ -71,7 +71,7 @@ interface ChartCanvasProps {
 }
 
 export function ChartCanvas({
-  layout: { markers, segments, ticks },
+  layout: { markers, segments, ticks, flagXs },
   width,
   selectedIndex,
 }: ChartCanvasProps) {
@@ -95,6 +95,17 @@ export function ChartCanvas({
           color={colors.border}
           strokeWidth={1}
         />
+      ))}
+      {flagXs.map((x, index) => (
+        <Line
+          key={index}
+          p1={{ x, y: 0 }}
+          p2={{ x, y: baselineY }}
+          color={colors.star}
+          strokeWidth={1}
+        >
+          <DashPathEffect intervals={[2, 3]} />
+        </Line>
       ))}
       {modelChangeXs.map((x, index) => (
         <Line

@@ -13,6 +13,7 @@ import {
   getTimeLabels,
   type Position,
 } from './chartLayout';
+import { FLAG_SIZE, FlagRow } from './ProductFlags';
 
 const AXIS_MAX_FONT_SCALE = 1.2;
 const DRAG_THRESHOLD = 6;
@@ -21,6 +22,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface LineChartProps {
   /** At least one point. */
   points: ChartPoint[];
+  /** When products started, in ascending order. Each gets a numbered flag. */
+  flagTimes: number[];
   selectedIndex: number;
   onSelect: (index: number) => void;
   accessibilityLabel: string;
@@ -31,14 +34,15 @@ interface LineChartProps {
 /** A tap or a horizontal drag selects the nearest point; a screen reader steps through them. */
 export function LineChart({
   points,
+  flagTimes,
   selectedIndex,
   onSelect,
   accessibilityLabel,
   selectedPointText,
 }: LineChartProps) {
   const [width, setWidth] = useState(0);
-  const layout = getChartLayout(points, width);
-  const timeLabels = getTimeLabels(points);
+  const layout = getChartLayout(points, width, flagTimes);
+  const timeLabels = getTimeLabels(points, flagTimes);
 
   const selectIndex = (index: number) => {
     if (index !== selectedIndex && points[index]) onSelect(index);
@@ -61,7 +65,7 @@ export function LineChart({
   } as const;
 
   return (
-    <Row style={styles.chart}>
+    <Row style={[styles.chart, flagTimes.length > 0 && styles.flaggedChart]}>
       <View aria-hidden style={styles.valueAxis}>
         {layout.ticks.map(({ value, y }) => (
           <Text key={value} {...labelProps} style={[styles.valueLabel, { top: y }]}>
@@ -70,6 +74,7 @@ export function LineChart({
         ))}
       </View>
       <Column isFlexible>
+        {width > 0 && <FlagRow xs={layout.flagXs} width={width} />}
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
@@ -104,6 +109,7 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   chart: { alignItems: 'flex-start' },
+  flaggedChart: { paddingTop: FLAG_SIZE },
   valueAxis: { width: 30, height: CHART_HEIGHT },
   valueLabel: { position: 'absolute', marginTop: -textStyles.caption.lineHeight / 2 },
   plot: { height: CHART_HEIGHT },

@@ -35,6 +35,7 @@ export interface ChartLayout {
   /** The runs of one model version, which alone share a line. No run has a clinic's marker. */
   segments: ChartMarker[][];
   ticks: { value: number; y: number }[];
+  flagXs: number[];
 }
 
 function splitByModelVersion(markers: ChartMarker[]): ChartMarker[][] {
@@ -47,8 +48,17 @@ function splitByModelVersion(markers: ChartMarker[]): ChartMarker[][] {
   return segments;
 }
 
+/** A product that started after the last analysis extends the time axis. */
+function getEndTime(points: ChartPoint[], flagTimes: number[]): number {
+  return Math.max(getItemAt(points, -1).time, ...flagTimes);
+}
+
 /** The value axis starts at 0, so that the model's noise does not look like a large change. */
-export function getChartLayout(points: ChartPoint[], width: number): ChartLayout {
+export function getChartLayout(
+  points: ChartPoint[],
+  width: number,
+  flagTimes: number[] = [],
+): ChartLayout {
   const maxValue = Math.max(
     MIN_AXIS_VALUE,
     ...points.map(({ value, range }) => range?.high ?? value),
@@ -58,7 +68,7 @@ export function getChartLayout(points: ChartPoint[], width: number): ChartLayout
     PLOT_INSET + (1 - value / (stepCount * TICK_STEP)) * (CHART_HEIGHT - 2 * PLOT_INSET);
 
   const startTime = getItemAt(points, 0).time;
-  const durationMs = getItemAt(points, -1).time - startTime;
+  const durationMs = getEndTime(points, flagTimes) - startTime;
   const getX = (time: number) =>
     durationMs === 0
       ? width / 2
@@ -75,6 +85,7 @@ export function getChartLayout(points: ChartPoint[], width: number): ChartLayout
   return {
     markers,
     segments: splitByModelVersion(markers),
+    flagXs: flagTimes.map(getX),
     ticks: Array.from({ length: stepCount + 1 }, (_, index) => ({
       value: index * TICK_STEP,
       y: getY(index * TICK_STEP),
@@ -83,9 +94,9 @@ export function getChartLayout(points: ChartPoint[], width: number): ChartLayout
 }
 
 /** One to three labels, evenly spaced along the time axis. */
-export function getTimeLabels(points: ChartPoint[]): string[] {
+export function getTimeLabels(points: ChartPoint[], flagTimes: number[] = []): string[] {
   const start = new Date(getItemAt(points, 0).time);
-  const end = new Date(getItemAt(points, -1).time);
+  const end = new Date(getEndTime(points, flagTimes));
   if (start.getTime() === end.getTime()) return [formatDate(start, 'shortDay')];
 
   const dayCount = differenceInCalendarDays(end, start);

@@ -1,0 +1,107 @@
+import type { TFunction } from 'i18next';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type PressableProps, StyleSheet, View } from 'react-native';
+import { formatGroup } from '@/components/products/formatGroup';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getNextDueDate } from '@/domain/schedule';
+import { formatDate } from '@/formatting/dates';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
+import { type ColorName, colors, spacing } from '@/theme';
+import { getProductName } from './describeStep';
+import { StepImage } from './StepImage';
+import type { ChecklistItem } from './useRoutineChecklist';
+
+type GestureProps = Pick<
+  PressableProps,
+  'onLongPress' | 'delayLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface StepRowProps extends GestureProps {
+  item: ChecklistItem;
+  date: string;
+  trailing?: ReactNode;
+}
+
+/** The one line under the name: what keeps the step from its usual use, or else the amount. */
+function getNote(
+  t: TFunction,
+  { step, isRestDay }: ChecklistItem,
+  date: string,
+): [string, ColorName] {
+  if (isRestDay) {
+    const day = formatDate(getNextDueDate(step, date), 'weekday');
+    return [t('routine.step.restNight', { day }), 'textSecondary'];
+  }
+  const [conflict] = step.ownedProduct?.conflicts ?? [];
+  if (conflict)
+    return [
+      t('routine.owned.check.contains', { group: formatGroup(t, conflict.group) }),
+      'warning',
+    ];
+  if (step.ownedProduct?.hasFullIngredientList === false) {
+    return [t('routine.owned.check.unknownTitle'), 'textSecondary'];
+  }
+  if (step.reasons[0]?.code === 'paused') return [t('routine.step.paused'), 'warning'];
+  return [t(`routine.amount.${step.category}`), 'textSecondary'];
+}
+
+/** One step of today. The whole row is its checkbox, except on a rest night. */
+export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps) {
+  const { t } = useTranslation();
+  const isCramped = useIsCrampedText();
+  const { step, isDone, isRestDay, toggleDone } = item;
+  const name = getProductName(t, step);
+  const [note, noteColor] = getNote(t, item, date);
+  const checkboxProps = { role: 'checkbox', 'aria-checked': isDone, onPress: toggleDone } as const;
+
+  return (
+    <Row>
+      <Touchable
+        aria-label={`${name}. ${note}`}
+        {...(!isRestDay && checkboxProps)}
+        {...gestureProps}
+        style={styles.main}
+      >
+        <View style={styles.mark}>
+          {isRestDay ? (
+            <MoonStarsIcon size={22} color={colors.outline} />
+          ) : (
+            <CheckCircle isChecked={isDone} />
+          )}
+        </View>
+        {!isCramped && (
+          <View style={(isDone || isRestDay) && styles.faded}>
+            <StepImage step={step} size={44} />
+          </View>
+        )}
+        <Column isFlexible>
+          <Text variant="smallStrong" color={isDone || isRestDay ? 'textSecondary' : 'text'}>
+            {name}
+          </Text>
+          <Text variant="caption" color={noteColor}>
+            {note}
+          </Text>
+        </Column>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    minHeight: 62,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  mark: { width: 28, alignItems: 'center' },
+  faded: { opacity: 0.5 },
+});

@@ -1,0 +1,82 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import type { Period } from '@/api/routine';
+import type { ChecklistItem } from '@/components/routine/useRoutineChecklist';
+import { Row } from '@/components/ui/Stack';
+import { colors, periodColors, radii } from '@/theme';
+
+/** The morning is light and the night is dark. */
+export const PERIOD_STYLES = {
+  am: {
+    textColor: 'text',
+    secondaryColor: 'warning',
+    buttonVariant: 'primary',
+    quietButtonVariant: 'secondary',
+  },
+  pm: {
+    textColor: 'onDark',
+    secondaryColor: 'onDarkSecondary',
+    buttonVariant: 'light',
+    quietButtonVariant: 'translucent',
+  },
+} as const;
+
+const SUN_RADII = [150, 110, 72];
+
+/** As percentages of the width and the height, with a radius in points. */
+const STARS = [
+  [58, 14, 1.2],
+  [66, 62, 0.9],
+  [74, 9, 0.9],
+  [88, 7, 1.3],
+  [96, 40, 1],
+  [44, 8, 0.8],
+  [7, 9, 0.8],
+] as const;
+
+/** Fills its parent with the period's sky. */
+export function PeriodBackground({ period }: { period: Period }) {
+  const { gradient, glow } = periodColors[period];
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <LinearGradient
+        colors={gradient}
+        start={{ x: 1, y: 0 }}
+        end={{ x: 0, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <Svg width="100%" height="100%">
+        {period === 'am'
+          ? SUN_RADII.map((radius) => (
+              <Circle key={radius} cx="100%" cy="0%" r={radius} fill={glow} />
+            ))
+          : STARS.map(([x, y, radius]) => (
+              <Circle key={x} cx={`${x}%`} cy={`${y}%`} r={radius} fill={glow} />
+            ))}
+      </Svg>
+    </View>
+  );
+}
+
+interface StepSegmentsProps {
+  period: Period;
+  items: ChecklistItem[];
+  currentIndex?: number;
+}
+
+/** One bar for each of `items`. The text beside it states the same progress. */
+export function StepSegments({ period, items, currentIndex }: StepSegmentsProps) {
+  const { track, fill } = periodColors[period];
+  const currentColor = colors[PERIOD_STYLES[period].textColor];
+  return (
+    <Row aria-hidden gap="xs">
+      {items.map(({ step, isDone }, index) => {
+        const backgroundColor = index === currentIndex ? currentColor : isDone ? fill : track;
+        return <View key={step.category} style={[styles.segment, { backgroundColor }]} />;
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ segment: { flex: 1, height: 4, borderRadius: radii.pill } });
