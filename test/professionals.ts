@@ -21,10 +21,17 @@ export const PROFESSIONAL: Professional = {
   timeZone: 'America/Recife',
   ratingAvg: 4.86,
   ratingCount: 7,
+  streetAddress: 'Rua da Aurora, 10',
+  practicePhone: '+558132221234',
+  feeCents: 32_000,
+  healthPlans: ['Unimed', 'Amil', 'Cassi'],
+  focusAreas: ['Acne'],
 };
 
 export const OWN_PROFESSIONAL: OwnProfessional = {
   ...PROFESSIONAL,
+  biography: null,
+  taskCount: 0,
   today: '2027-03-10',
   lastSlotDate: '2027-09-05',
   agendaDates: ['2027-03-10'],
@@ -46,12 +53,19 @@ export function createSlot(overrides: Partial<Slot> = {}): Slot {
 }
 
 export function createNearby(overrides: Partial<NearbyProfessional> = {}): NearbyProfessional {
-  return { ...PROFESSIONAL, distanceKm: 1.23, nextSlots: [createSlot()], ...overrides };
+  return {
+    ...PROFESSIONAL,
+    isOwnListing: false,
+    distanceKm: 1.23,
+    nextSlots: [createSlot()],
+    ...overrides,
+  };
 }
 
 export function createDetail(overrides: Partial<ProfessionalDetail> = {}): ProfessionalDetail {
   return {
     ...PROFESSIONAL,
+    biography: 'Atendo em Recife.',
     isOwnListing: false,
     availableDates: ['2027-03-10'],
     ratingDistribution: [6, 1, 0, 0, 0].map((count, index) => ({ stars: 5 - index, count })),
@@ -69,6 +83,9 @@ export function createAppointment(overrides: Partial<PatientAppointment> = {}): 
     patientName: 'Ana Modelo',
     note: null,
     shareAnalysis: false,
+    shareContext: false,
+    previousStart: null,
+    remindAt: null,
     hasStarted: false,
     professionalName: PROFESSIONAL.name,
     professional: PROFESSIONAL,
@@ -81,4 +98,18 @@ export function createProfessionalAppointment(
   overrides: Partial<ProfessionalAppointment> = {},
 ): ProfessionalAppointment {
   return { ...createAppointment(), patientPhone: '+5581991234567', ...overrides };
+}
+
+/** An agenda of 10 March 2027. A time is a free slot, and an object is an appointment. */
+export function createAgenda(
+  items: (string | Partial<ProfessionalAppointment>)[],
+  blockedDates: string[] = [],
+) {
+  const entries = items.map((item) => {
+    if (typeof item === 'string')
+      return { slot: createSlot({ id: item, localTime: item }), visit: null };
+    const visit = createProfessionalAppointment(item);
+    return { slot: createSlot({ localTime: visit.localTime, taken: true }), visit };
+  });
+  return { entries, blockedDates };
 }

@@ -5,12 +5,12 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import Supercluster from 'supercluster';
 import type { MapAdapter, MapPin, MapRegion, PinMapProps } from '@/adapters/map';
+import { ClusterPin } from '@/components/booking/ClusterPin';
 import { RatingPin } from '@/components/booking/RatingPin';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 /** The width of the world at zoom 0, which is also supercluster's default extent. */
 const WORLD_SIZE = 512;
@@ -50,7 +50,8 @@ function groupPins(pins: MapPin[], zoom: number) {
   return index.getClusters([-180, -85, 180, 85], Math.floor(zoom));
 }
 
-function PinMap({ initialRegion, pins, selectedPinId, onSelectPin, bottomPadding }: PinMapProps) {
+function PinMap(props: PinMapProps) {
+  const { initialRegion, pins, selectedPinId, onSelectPin, onRegionChange, bottomPadding } = props;
   const [layout, setLayout] = useState<LayoutRectangle>({ x: 0, y: 0, width: 0, height: 0 });
   const [region, setRegion] = useState(initialRegion);
   const visibleHeight = Math.max(1, layout.height - bottomPadding);
@@ -63,17 +64,20 @@ function PinMap({ initialRegion, pins, selectedPinId, onSelectPin, bottomPadding
     left: layout.width / 2 + (lng - region.longitude) * pixelsPerDegree - MARKER_WIDTH / 2,
     top: visibleHeight / 2 - (lat - region.latitude) * pixelsPerDegree - sizes.touchTarget / 2,
   });
-  const zoomBy = (factor: number, center?: Pick<MapRegion, 'latitude' | 'longitude'>) =>
-    setRegion({
+  const zoomBy = (factor: number, center?: Pick<MapRegion, 'latitude' | 'longitude'>) => {
+    const visibleRegion = {
       ...region,
       ...center,
-      latitudeDelta: region.latitudeDelta / factor,
-      longitudeDelta: region.longitudeDelta / factor,
-    });
+      latitudeDelta: visibleHeight / pixelsPerDegree / factor,
+      longitudeDelta: layout.width / pixelsPerDegree / factor,
+    };
+    setRegion(visibleRegion);
+    onRegionChange(visibleRegion);
+  };
   const renderPin = (pin: MapPin) => (
     <View key={pin.id} style={[styles.marker, getPosition(pin.lat, pin.lng)]}>
       <Touchable aria-label={pin.accessibilityLabel} onPress={() => onSelectPin(pin.id)}>
-        <RatingPin label={pin.label} isSelected={pin.id === selectedPinId} />
+        <RatingPin pin={pin} isSelected={pin.id === selectedPinId} />
       </Touchable>
     </View>
   );
@@ -93,10 +97,8 @@ function PinMap({ initialRegion, pins, selectedPinId, onSelectPin, bottomPadding
             key={properties.cluster_id}
             style={[styles.marker, getPosition(latitude, longitude)]}
           >
-            <Touchable onPress={() => zoomBy(2, { latitude, longitude })} style={styles.cluster}>
-              <Text variant="smallStrong" color="onDark">
-                {properties.point_count}
-              </Text>
+            <Touchable onPress={() => zoomBy(2, { latitude, longitude })}>
+              <ClusterPin count={properties.point_count} />
             </Touchable>
           </View>
         );
@@ -119,15 +121,6 @@ const styles = StyleSheet.create({
     width: MARKER_WIDTH,
     alignItems: 'center',
     pointerEvents: 'box-none',
-  },
-  cluster: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-    boxShadow: '0 0 0 6px rgba(20, 124, 255, 0.2)',
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   zoomButtons: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

@@ -6,6 +6,7 @@ import { getAge } from '../src/accounts/users/age.js';
 import { newPasswordSchema } from '../src/accounts/users/field.schemas.js';
 import { normalizePhone } from '../src/accounts/users/phone.js';
 import { newAppointmentSchema } from '../src/booking/appointments/appointments.schema.js';
+import { practiceChangesSchema } from '../src/booking/professionals/professionals.schema.js';
 import { newReviewSchema } from '../src/booking/reviews/reviews.schema.js';
 import { cityQuerySchema } from '../src/cities/cities.schema.js';
 import { getStepDate, isScheduledOn } from '../src/routines/step-schedules.js';
@@ -62,6 +63,9 @@ describe('text limits', () => {
     patientName: newAppointmentSchema.shape.patientName,
     appointmentNote: newAppointmentSchema.shape.note,
     reviewText: newReviewSchema.shape.text,
+    streetAddress: practiceChangesSchema.shape.streetAddress,
+    biography: practiceChangesSchema.shape.biography,
+    practiceLabel: practiceChangesSchema.shape.focusAreas.unwrap().element,
     // The app has one search field, and the city search has the lowest limit.
     searchQuery: cityQuerySchema.shape.query,
   };

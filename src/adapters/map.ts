@@ -4,6 +4,8 @@ export interface MapPin {
   id: string;
   lat: number;
   lng: number;
+  /** Several professionals work here, and `label` is their number instead of a rating. */
+  isShared: boolean;
   label: string;
   accessibilityLabel: string;
 }
@@ -23,6 +25,8 @@ export interface PinMapProps {
   /** This pin is never part of a cluster. */
   selectedPinId: string | undefined;
   onSelectPin: (id: string) => void;
+  /** Reports the visible region after the user moves the map. */
+  onRegionChange: (region: MapRegion) => void;
   /** The height that the screen covers at the bottom of the map. */
   bottomPadding: number;
 }

@@ -2,13 +2,14 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { requestApi } from './client';
 import { ConnectionError } from './errors';
 import { usePagedQuery } from './pagedQuery';
-import { professionalKeys } from './professionals';
+import { professionalKeys, SHARED_DATA_OPTIONS } from './professionals';
 import type { Schemas } from './types';
 import { useWrite, type WriteOptions } from './useWrite';
 
 export type Appointment = Schemas['Appointment'];
 export type PatientAppointment = Schemas['PatientAppointment'];
 export type AppointmentStatus = Schemas['AppointmentStatus'];
+export type Sharing = Pick<Appointment, 'shareAnalysis' | 'shareContext'>;
 export type AppointmentPeriod = 'upcoming' | 'past';
 
 export const appointmentKeys = {
@@ -35,6 +36,7 @@ export function useBookingWrite<Data, Variables>(options: WriteOptions<Data, Var
 
 export function useAppointments(period: AppointmentPeriod) {
   return usePagedQuery({
+    ...SHARED_DATA_OPTIONS,
     queryKey: appointmentKeys.list(period),
     fetchPage: (cursor, signal) => {
       const query = { period, cursor };
@@ -64,11 +66,32 @@ export function useBookAppointment() {
   });
 }
 
-export function useChangeAppointmentStatus(id: string) {
+/** The server rejects the change if the appointment no longer has this `startsAt`. */
+export function useChangeAppointmentStatus({ id, startsAt }: Appointment) {
   return useBookingWrite({
     request: (api, status: AppointmentStatus) =>
-      api.PATCH('/appointments/{id}', { params: { path: { id } }, body: { status } }),
+      api.PATCH('/appointments/{id}', { params: { path: { id } }, body: { status, startsAt } }),
   });
+}
+
+export function useRescheduleAppointment() {
+  return useBookingWrite({
+    request: (api, { id, slotId }: { id: string; slotId: string }) =>
+      api.PUT('/appointments/{id}/slot', { params: { path: { id } }, body: { slotId } }),
+  });
+}
+
+export function useChangeAppointmentDetails() {
+  return useBookingWrite({
+    request: (api, { id, ...body }: Schemas['AppointmentChanges'] & { id: string }) =>
+      api.PATCH('/appointments/{id}/details', { params: { path: { id } }, body }),
+    isIdempotent: true,
+  });
+}
+
+export function fetchCalendarFile(id: string) {
+  const params = { path: { id } };
+  return requestApi((api) => api.GET('/appointments/{id}/calendar-file', { params }));
 }
 
 export function useCreateReview() {

@@ -14,6 +14,9 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>;
   gcTime?: number;
+  staleTime?: number;
+  /** Shows the previous key's items while this key loads, if it returns true for that key. */
+  isContinuationOf?: (previousKey: QueryKey) => boolean;
   meta?: QueryMeta;
 }
 
@@ -24,12 +27,18 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>, string | null>):
 }
 
 /** A list route as an infinite query whose `data` is the items of the pages loaded so far. */
-export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
+export function usePagedQuery<Item>({
+  fetchPage,
+  isContinuationOf,
+  ...options
+}: PagedQueryOptions<Item>) {
   return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && isContinuationOf?.(previousQuery.queryKey) ? previousData : undefined,
     select: flattenPages<Item>,
   });
 }

@@ -8,17 +8,20 @@ import { deviceMap } from './map';
 // Only the native views are mocked, so the real clustering library runs.
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual<typeof import('react-native')>('react-native');
-  return { __esModule: true, default: View, Marker: View, Polyline: View };
+  // The native maps announce a marker by its title.
+  const Marker = ({ title, ...props }) => <View aria-label={title} {...props} />;
+  const MapView = (props) => <View aria-label="map" {...props} />;
+  return { __esModule: true, default: MapView, Marker };
 });
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
 const REGION = { latitude: -8.05, longitude: -34.9, latitudeDelta: 0.2, longitudeDelta: 0.2 };
 
 function createPin(id: string, lat: number): MapPin {
-  return { id, lat, lng: -34.9, label: '4,9', accessibilityLabel: id };
+  return { id, lat, lng: -34.9, isShared: false, label: '4,9', accessibilityLabel: id };
 }
 
-function renderMap(selectedPinId?: string) {
+function renderMap(selectedPinId?: string, onRegionChange = jest.fn()) {
   const onSelectPin = jest.fn();
   const pins = [
     createPin('a', -8.05),
@@ -32,6 +35,7 @@ function renderMap(selectedPinId?: string) {
       pins={pins}
       selectedPinId={selectedPinId}
       onSelectPin={onSelectPin}
+      onRegionChange={onRegionChange}
       bottomPadding={0}
     />,
   );
@@ -50,7 +54,7 @@ it.each([true, false])(
 it('groups neighbouring pins into a cluster that shows their count', () => {
   renderMap();
 
-  expect(screen.getByText('3')).toBeTruthy();
+  expect(screen.getByLabelText(/^3 endereços/)).toHaveTextContent('3');
   expect(screen.queryByLabelText('a')).toBeNull();
 });
 
@@ -73,4 +77,16 @@ it('draws the rating in the pin on iOS only', () => {
   renderMap();
 
   expect(screen.queryAllByText('4,9')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
+
+it('reports a region only after the user has touched the map', () => {
+  const onRegionChange = jest.fn();
+  renderMap(undefined, onRegionChange);
+  const movedRegion = { ...REGION, latitude: -8.1 };
+
+  fireEvent(screen.getByLabelText('map'), 'regionChangeComplete', REGION, {});
+  fireEvent(screen.getByLabelText('map'), 'touchStart');
+  fireEvent(screen.getByLabelText('map'), 'regionChangeComplete', movedRegion, {});
+
+  expect(onRegionChange.mock.calls).toEqual([[movedRegion]]);
 });

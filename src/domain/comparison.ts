@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 
-type Analysis = Schemas['Analysis'];
+/** The fields of an analysis that a comparison reads, which a professional also receives. */
+type Analysis = Schemas['SharedScores'];
 
 export type MetricKey = keyof Analysis['measurementNoise'];
 

@@ -5,5 +5,8 @@ export const TEXT_LIMITS = {
   patientName: { minLength: 1, maxLength: 100 },
   appointmentNote: { minLength: 0, maxLength: 500 },
   reviewText: { minLength: 0, maxLength: 1000 },
+  streetAddress: { minLength: 0, maxLength: 160 },
+  biography: { minLength: 0, maxLength: 600 },
+  practiceLabel: { minLength: 1, maxLength: 40 },
   searchQuery: { minLength: 0, maxLength: 100 },
 } as const;

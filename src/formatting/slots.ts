@@ -9,7 +9,10 @@ export type LocalStart = Pick<
 >;
 
 /** As in "Qui, 14 jan · 09:30". */
-export function formatSlotStart({ localDate, localTime }: LocalStart): string {
+export function formatSlotStart({
+  localDate,
+  localTime,
+}: Pick<LocalStart, 'localDate' | 'localTime'>): string {
   return `${capitalize(formatDate(localDate, 'shortWeekdayDay'))} · ${localTime}`;
 }
 

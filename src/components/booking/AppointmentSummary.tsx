@@ -1,27 +1,13 @@
-import type { Icon } from 'phosphor-react-native';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AppointmentStatus } from '@/api/appointments';
-import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
 import { formatSlotStart, type LocalStart } from '@/formatting/slots';
-import { colors, radii, spacing, type Tone } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
+import { StatusBadge } from './StatusBadge';
 import { TimeZoneLabel } from './TimeZoneLabel';
-
-const STATUS_BADGES: Record<AppointmentStatus, { tone: Tone; icon: Icon }> = {
-  pending: { tone: 'warning', icon: ClockIcon },
-  confirmed: { tone: 'success', icon: CheckIcon },
-  completed: { tone: 'accent', icon: ChecksIcon },
-  declined: { tone: 'neutral', icon: XIcon },
-  cancelled: { tone: 'neutral', icon: XIcon },
-};
 
 interface AppointmentSummaryProps {
   start: LocalStart;
@@ -36,7 +22,6 @@ interface AppointmentSummaryProps {
 /** An appointment's start, other party and status. */
 export function AppointmentSummary(props: AppointmentSummaryProps) {
   const { start, name, detail, status, trailing } = props;
-  const { t } = useTranslation();
   const isThisYear = start.localDate.startsWith(String(new Date().getFullYear()));
   return (
     <Column gap="md">
@@ -66,7 +51,7 @@ export function AppointmentSummary(props: AppointmentSummaryProps) {
       {status && (
         <Row gap="sm">
           <Row isFlexible>
-            <Badge label={t(`booking.appointments.status.${status}`)} {...STATUS_BADGES[status]} />
+            <StatusBadge status={status} />
           </Row>
           {trailing}
         </Row>

@@ -14,6 +14,8 @@ export function NextAppointmentCard() {
   const navigation = useNavigation();
   const appointment = useNextAppointment();
   if (!appointment) return null;
+  const { professional, status } = appointment;
+  const streetAddress = status === 'confirmed' && professional?.streetAddress;
   return (
     <Column gap="md">
       <SectionHeader title={t('booking.appointments.next')} />
@@ -21,7 +23,7 @@ export function NextAppointmentCard() {
         <AppointmentSummary
           start={appointment}
           name={appointment.professionalName}
-          detail={appointment.professional?.addressArea}
+          detail={[streetAddress, professional?.addressArea].filter(Boolean).join(' · ')}
           status={appointment.status}
           trailing={<CaretRightIcon size={16} color={colors.outline} />}
         />

@@ -1,15 +1,25 @@
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { StyleSheet } from 'react-native';
+import type { MapPin } from '@/adapters/map';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, shadows, spacing } from '@/theme';
 
-export function RatingPin({ label, isSelected }: { label: string; isSelected: boolean }) {
+export function RatingPin({ pin, isSelected }: { pin: MapPin; isSelected: boolean }) {
   return (
     <Row gap="xs" style={[styles.pin, isSelected && styles.selected]}>
-      <StarIcon size={14} weight="fill" color={isSelected ? colors.onDarkWarning : colors.star} />
+      {pin.isShared ? (
+        <UsersIcon
+          size={16}
+          weight="fill"
+          color={isSelected ? colors.onDarkAccent : colors.accent}
+        />
+      ) : (
+        <StarIcon size={14} weight="fill" color={isSelected ? colors.onDarkWarning : colors.star} />
+      )}
       <Text variant="smallStrong" color={isSelected ? 'onDark' : 'text'} maxFontSizeMultiplier={1}>
-        {label}
+        {pin.label}
       </Text>
     </Row>
   );

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const form: Translation<typeof source.form> = {
   title: 'Book a visit',
   changeSlot: 'Change time',
+  fee: '{{fee}} without a plan',
   name: 'Name of the person attending',
   nameRequired: 'Enter the name.',
   note: 'Note (optional)',
@@ -15,6 +16,9 @@ export const form: Translation<typeof source.form> = {
   confirm: 'Confirm request',
   pendingTitle: 'Request *sent*',
   pendingMessage: 'The slot is held for you. We will text you when there is an answer.',
+  firstRequestStands:
+    'Your first request had already arrived, with the details below. What you changed afterwards has not been sent.',
+  applyChanges: 'Send my changes',
   done: 'Done',
 };
 
@@ -28,6 +32,7 @@ export const appointments: Translation<typeof source.appointments> = {
     declined: 'Declined',
     cancelled: 'Cancelled',
     completed: 'Completed',
+    no_show: 'Did not attend',
   },
   empty: {
     upcoming: {
@@ -40,15 +45,49 @@ export const appointments: Translation<typeof source.appointments> = {
     },
   },
   findProfessional: 'Find a professional',
-  analysisShared: 'Analysis shared',
+  addToCalendar: 'Add to calendar',
+  reminder: 'We also text you the day before',
+  calendarFailed: 'The share sheet could not be opened.',
   professionalRetired: 'No longer on Viço',
-  viewProfile: 'View profile',
   bookAgain: 'Book again',
   cancel: 'Cancel',
   cancelTitle: 'Cancel this appointment?',
-  cancelMessage: 'The slot ({{when}}) becomes free again, and {{name}} gets a text message.',
+  cancelMessage: 'The appointment ({{when}}) is removed, and {{name}} gets a text message.',
   cancelConfirm: 'Cancel appointment',
-  cancelled: 'Appointment cancelled.',
+  cancelled: 'Appointment with {{name}} cancelled.',
+};
+
+export const reschedule: Translation<typeof source.reschedule> = {
+  action: 'Reschedule',
+  title: 'Reschedule',
+  currentSlot: 'Current time',
+  newSlot: 'New time',
+  hint: 'Rescheduling gives up your current time. The new one is held until the professional confirms it.',
+  slotTaken: 'That time is no longer available. Your current time is still yours.',
+  requested: 'New time requested from {{name}}: {{when}}.',
+};
+
+export const sharing: Translation<typeof source.sharing> = {
+  title: 'What to share',
+  message: 'You decide what {{name}} can see, and you can stop sharing at any time.',
+  share: 'Share analysis',
+  shared: 'Analysis shared',
+  analysis:
+    'My skin analysis, with type and tone. Access ends if the visit is cancelled or declined.',
+  context:
+    'Include my age, progress, current routine and sensitivities, until 7 days after the visit.',
+  level: {
+    none: 'Optional. It helps to prepare the visit',
+    analysis: 'Only the analysis',
+    context: 'With age, progress, routine and sensitivities',
+  },
+  save: 'Save',
+  stop: 'Stop sharing',
+  saved: {
+    none: '{{name}} has no access to your analysis.',
+    analysis: '{{name}} can see only your analysis.',
+    context: '{{name}} can see your analysis and routine.',
+  },
 };
 
 export const review: Translation<typeof source.review> = {

@@ -1,6 +1,7 @@
 export const form = {
   title: 'Agendar consulta',
   changeSlot: 'Trocar horário',
+  fee: '{{fee}} no particular',
   name: 'Nome de quem vai à consulta',
   nameRequired: 'Informe o nome.',
   note: 'Recado (opcional)',
@@ -12,6 +13,9 @@ export const form = {
   confirm: 'Confirmar pedido',
   pendingTitle: 'Pedido *enviado*',
   pendingMessage: 'O horário fica reservado para você. Avisamos por SMS quando houver resposta.',
+  firstRequestStands:
+    'O primeiro envio já tinha chegado, com os dados abaixo. O que você mudou depois ainda não foi enviado.',
+  applyChanges: 'Enviar minhas alterações',
   done: 'Concluir',
 } as const;
 
@@ -25,6 +29,7 @@ export const appointments = {
     declined: 'Não aceita',
     cancelled: 'Cancelada',
     completed: 'Concluída',
+    no_show: 'Não compareceu',
   },
   empty: {
     upcoming: {
@@ -37,15 +42,49 @@ export const appointments = {
     },
   },
   findProfessional: 'Encontrar profissional',
-  analysisShared: 'Análise compartilhada',
+  addToCalendar: 'Adicionar ao calendário',
+  reminder: 'Também lembramos por SMS na véspera',
+  calendarFailed: 'Não foi possível abrir o compartilhamento.',
   professionalRetired: 'Não atende mais pelo Viço',
-  viewProfile: 'Ver perfil',
   bookAgain: 'Agendar de novo',
   cancel: 'Cancelar',
   cancelTitle: 'Cancelar esta consulta?',
-  cancelMessage: 'O horário ({{when}}) fica livre de novo, e {{name}} recebe um aviso por SMS.',
+  cancelMessage: 'A consulta ({{when}}) sai da agenda, e {{name}} recebe um aviso por SMS.',
   cancelConfirm: 'Cancelar consulta',
-  cancelled: 'Consulta cancelada.',
+  cancelled: 'Consulta com {{name}} cancelada.',
+} as const;
+
+export const reschedule = {
+  action: 'Remarcar',
+  title: 'Remarcar consulta',
+  currentSlot: 'Horário atual',
+  newSlot: 'Novo horário',
+  hint: 'Ao remarcar, você libera o horário atual, e o novo fica reservado até o profissional confirmar.',
+  slotTaken: 'Esse horário não está mais disponível. O seu horário atual continua reservado.',
+  requested: 'Novo horário pedido a {{name}}: {{when}}.',
+} as const;
+
+export const sharing = {
+  title: 'O que compartilhar',
+  message: 'Você decide o que {{name}} pode ver, e pode parar de compartilhar quando quiser.',
+  share: 'Compartilhar análise',
+  shared: 'Análise compartilhada',
+  analysis:
+    'Minha análise de pele, com tipo e tom. O acesso termina se a consulta for cancelada ou recusada.',
+  context:
+    'Incluir minha idade, evolução, rotina atual e sensibilidades, até 7 dias depois da consulta.',
+  level: {
+    none: 'Opcional. Ajuda a preparar a consulta',
+    analysis: 'Só a análise',
+    context: 'Com idade, evolução, rotina e sensibilidades',
+  },
+  save: 'Salvar',
+  stop: 'Parar de compartilhar',
+  saved: {
+    none: '{{name}} não tem acesso à sua análise.',
+    analysis: '{{name}} pode ver só a sua análise.',
+    context: '{{name}} pode ver sua análise e sua rotina.',
+  },
 } as const;
 
 export const review = {

@@ -11,14 +11,14 @@ interface CancelActionProps {
 
 export function CancelAction({ appointment, otherPartyName }: CancelActionProps) {
   const { t } = useTranslation();
-  const changeStatus = useChangeAppointmentStatus(appointment.id);
+  const changeStatus = useChangeAppointmentStatus(appointment);
   const when = formatSlotStart(appointment);
   return (
     <ConfirmedAction
       title={t('booking.appointments.cancelTitle')}
       message={t('booking.appointments.cancelMessage', { when, name: otherPartyName })}
       confirmLabel={t('booking.appointments.cancelConfirm')}
-      successMessage={t('booking.appointments.cancelled')}
+      successMessage={t('booking.appointments.cancelled', { name: otherPartyName })}
       runAction={() => changeStatus.mutateAsync('cancelled')}
     >
       {(openConfirmation) => (

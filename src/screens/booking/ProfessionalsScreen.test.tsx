@@ -1,17 +1,22 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { createAccount } from '@test/accounts';
 import { createFakeMap } from '@test/adapters/map';
 import { createPage, fakeApi } from '@test/fakeApi';
-import { findAndPressButton } from '@test/forms';
+import { findAndPressButton, findAndPressControl } from '@test/forms';
 import { createNearby, createSlot } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
+import { endSession } from '@/store/session';
+import { useSearchPreferences } from '@/store/searchPreferences';
 import { ProfessionalsScreen } from './ProfessionalsScreen';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -19,6 +24,17 @@ jest.mock('expo-location', () => ({
 function setLocationPermission(granted: boolean) {
   const response = { granted } as Location.LocationPermissionResponse;
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(response);
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
+}
+
+function setDevicePosition(latitude: number, longitude: number) {
+  const position = { coords: { latitude, longitude } } as Location.LocationObject;
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(position);
+}
+
+async function reopenApp() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 }
 
 function turnLocationServicesOff() {
@@ -30,6 +46,7 @@ function renderSearch({ items = [createNearby()], account = createAccount(), ada
   const requests = fakeApi({
     'GET /me': account,
     'GET /professionals': createPage(items),
+    'GET /health-plans': { items: [{ name: 'Cassi', professionalCount: 1 }] },
     'GET /cities': createPage([{ name: 'Manaus, AM' }]),
   });
   const getLastSearch = () =>
@@ -41,10 +58,8 @@ function renderSearch({ items = [createNearby()], account = createAccount(), ada
 
 beforeEach(() => {
   setLocationPermission(false);
-  const position = { coords: { latitude: -8.0476543, longitude: -34.8771234 } };
-  jest
-    .mocked(Location.getCurrentPositionAsync)
-    .mockResolvedValue(position as Location.LocationObject);
+  setDevicePosition(-8.0476543, -34.8771234);
+  useSearchPreferences.setState(useSearchPreferences.getInitialState());
 });
 
 describe('search origin', () => {
@@ -94,6 +109,61 @@ describe('search origin', () => {
     await waitFor(() => expect(getLastSearch()).toMatchObject({ city: 'Manaus, AM' }));
   });
 
+  it.each([
+    ['follows the user to another city', -23.55, '-23.55'],
+    ['ignores a move of 200 m', -8.046, '-8.048'],
+  ])('%s when the app is reopened', async (_title, latitude, lat) => {
+    setLocationPermission(true);
+    const { getLastSearch } = renderSearch();
+    await screen.findByText('Perto de você');
+
+    setDevicePosition(latitude, -34.877);
+    await reopenApp();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(getLastSearch()).toMatchObject({ lat });
+  });
+
+  it('does not prompt for the permission again when the app is reopened', async () => {
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockClear();
+    renderSearch();
+    await screen.findByText('Dra. Helena Exemplo');
+
+    await reopenApp();
+
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('uses the city that was selected before a restart', async () => {
+    const stored = { state: { city: 'Manaus, AM' }, version: 1 };
+    await AsyncStorage.setItem('search-preferences', JSON.stringify(stored));
+    await useSearchPreferences.persist.rehydrate();
+
+    renderSearch();
+
+    expect(await screen.findByText('Perto de Manaus, AM')).toBeTruthy();
+  });
+
+  it('forgets the selected city when the session ends', async () => {
+    useSearchPreferences.setState({ city: 'Manaus, AM' });
+    renderSearch();
+    await screen.findByText('Dra. Helena Exemplo');
+
+    await act(async () => endSession('signed_out'));
+
+    expect(await AsyncStorage.getItem('search-preferences')).not.toContain('Manaus');
+  });
+
+  it.each([
+    [true, /Derby · 1,2.km$/],
+    [false, /Derby · 1,2.km do centro$/],
+  ])('with the permission %s, shows the distance as %s', async (isGranted, text) => {
+    setLocationPermission(isGranted);
+    renderSearch();
+
+    expect(await screen.findByText(text)).toBeTruthy();
+  });
+
   it('prefers a selected city to the device position', async () => {
     setLocationPermission(true);
     renderSearch();
@@ -123,13 +193,68 @@ describe('search results', () => {
   });
 
   it('shows the card of the selected pin', async () => {
-    renderSearch({ items: [createNearby(), createNearby({ id: 'other', name: 'Dr. Caio' })] });
+    renderSearch({
+      items: [createNearby(), createNearby({ id: 'other', name: 'Dr. Caio', lat: -8.06 })],
+    });
 
     fireEvent.press(await screen.findByRole('tab', { name: 'Mapa' }));
     fireEvent.press(await screen.findByRole('radio', { name: /^Dr. Caio/ }));
 
     expect(screen.getByText('Dr. Caio')).toBeTruthy();
     expect(screen.queryByText('Dra. Helena Exemplo')).toBeNull();
+  });
+
+  it('steps through the professionals at one address', async () => {
+    renderSearch({
+      items: [createNearby(), createNearby({ id: 'other', name: 'Dr. Caio', lat: -8.0501 })],
+    });
+    await findAndPressControl('tab', 'Mapa');
+
+    await findAndPressButton('Próximo profissional neste endereço');
+
+    expect(screen.getByRole('radio', { name: '2 profissionais neste endereço' })).toBeChecked();
+    expect(screen.getByText('Dr. Caio')).toBeTruthy();
+  });
+
+  it('searches the area that the map shows', async () => {
+    const { getLastSearch } = renderSearch();
+    await findAndPressControl('tab', 'Mapa');
+    const region = { latitude: -23, longitude: -46, latitudeDelta: 1, longitudeDelta: 2 };
+
+    fireEvent(await screen.findByLabelText('map'), 'regionChange', region);
+    await findAndPressButton('Buscar nesta área');
+
+    await waitFor(() =>
+      expect(getLastSearch()).toMatchObject({
+        south: '-23.5',
+        north: '-22.5',
+        west: '-47',
+        east: '-45',
+      }),
+    );
+  });
+
+  it("offers no booking on the professional's own card", async () => {
+    renderSearch({ items: [createNearby({ isOwnListing: true })] });
+
+    await screen.findByText('Este é o seu perfil');
+
+    expect(screen.queryByRole('button', { name: /^Agendar/ })).toBeNull();
+  });
+
+  it('starts with dermatology', async () => {
+    const { getLastSearch } = renderSearch();
+
+    await screen.findByText('Dra. Helena Exemplo');
+
+    expect(getLastSearch()).toMatchObject({ specialty: 'dermatology' });
+  });
+
+  it("shows the fee, and the user's health plan first", async () => {
+    useSearchPreferences.setState({ healthPlan: 'Cassi' });
+    renderSearch();
+
+    expect(await screen.findByText(/^R\$.320 · Cassi, Unimed \+1$/)).toBeTruthy();
   });
 
   it('shows only the list when the map is unavailable', async () => {
@@ -160,7 +285,8 @@ describe('search results', () => {
 
   it.each([
     [/^Nota mínima/, '4,5 ou mais', { minRating: '4.5' }],
-    [/^Área de atuação/, 'Estética', { specialty: 'aesthetics' }],
+    [/^Convênio/, 'Cassi', { healthPlan: 'Cassi' }],
+    [/^Especialidade/, 'Estética', { specialty: 'aesthetics' }],
   ])('applies the filter of the chip %s', async (chipName, optionName, expected) => {
     const { getLastSearch } = renderSearch();
 

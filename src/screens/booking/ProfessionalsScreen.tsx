@@ -1,32 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
+import type { MapRegion } from '@/adapters/map';
 import { useAccount } from '@/api/account';
 import type { SearchFilters } from '@/api/professionals';
 import { Button } from '@/components/ui/Button';
-import { ChipScroller } from '@/components/ui/Chip';
+import { Chip, ChipScroller } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { updateSearchPreferences, useSearchPreferences } from '@/store/searchPreferences';
 import { LocationPicker } from './search/LocationPicker';
 import { SearchFilterChips } from './search/SearchFilterChips';
 import { SearchResults, type SearchView } from './search/SearchResults';
-import { type DevicePositionQuery, useDevicePosition } from './search/useDevicePosition';
+import { type DevicePositionState, useDevicePosition } from './search/useDevicePosition';
 
 const VIEWS: SearchView[] = ['map', 'list'];
 
 /** The chosen city, else the device position, else the profile's city. */
-function useSearchOrigin(position: DevicePositionQuery, chosenCity: string | undefined) {
+function useSearchOrigin(position: DevicePositionState, chosenCity: string | undefined) {
   const profileCity = useAccount().data?.profile?.city;
   if (chosenCity) return { city: chosenCity };
-  if (position.data?.status === 'found') return position.data.coordinates;
+  if (position.coordinates) return position.coordinates;
   return profileCity ? { city: profileCity } : undefined;
 }
 
@@ -56,17 +59,25 @@ export function ProfessionalsScreen() {
   // On a short screen the card would cover most of the map, so the list opens first.
   const isShort = useIsShortScreen();
   const [view, setView] = useState<SearchView>(map.isAvailable && !isShort ? 'map' : 'list');
-  const [filters, setFilters] = useState<SearchFilters>({});
-  const [chosenCity, setChosenCity] = useState<string>();
+  const { city: chosenCity, healthPlan } = useSearchPreferences();
+  const [unsavedFilters, setUnsavedFilters] = useState<SearchFilters>({ specialty: 'dermatology' });
+  const filters = { ...unsavedFilters, healthPlan };
+  const [region, setRegion] = useState<MapRegion>();
   const [isPickingLocation, setIsPickingLocation] = useState(false);
-  const position = useDevicePosition();
+  const position = useDevicePosition(chosenCity === undefined);
   const origin = useSearchOrigin(position, chosenCity);
   const openPicker = () => setIsPickingLocation(true);
+
+  const changeFilters = (newFilters: SearchFilters) => {
+    setUnsavedFilters(newFilters);
+    updateSearchPreferences({ healthPlan: newFilters.healthPlan });
+  };
 
   if (isPickingLocation) {
     const closePicker = () => setIsPickingLocation(false);
     const chooseCity = (city: string | undefined) => {
-      setChosenCity(city);
+      updateSearchPreferences({ city });
+      setRegion(undefined);
       closePicker();
     };
     return <LocationPicker position={position} onChoose={chooseCity} onClose={closePicker} />;
@@ -87,14 +98,14 @@ export function ProfessionalsScreen() {
     );
   }
 
+  const originText =
+    'city' in origin
+      ? t('booking.search.nearCity', { city: origin.city })
+      : t('booking.search.nearYou');
   const header = (
     <>
       <ProfessionalsHeader
-        overline={
-          'city' in origin
-            ? t('booking.search.nearCity', { city: origin.city })
-            : t('booking.search.nearYou')
-        }
+        overline={region ? t('booking.search.inArea') : originText}
         onChangeLocation={openPicker}
       />
       <ChipScroller>
@@ -107,7 +118,16 @@ export function ProfessionalsScreen() {
             />
           </View>
         )}
-        <SearchFilterChips filters={filters} onChange={setFilters} />
+        {region && (
+          <Chip
+            isSelected
+            label={t('booking.search.areaFilter')}
+            accessibilityLabel={t('booking.search.clearArea')}
+            trailingIcon={XIcon}
+            onPress={() => setRegion(undefined)}
+          />
+        )}
+        <SearchFilterChips origin={origin} filters={filters} onChange={changeFilters} />
       </ChipScroller>
     </>
   );
@@ -117,7 +137,12 @@ export function ProfessionalsScreen() {
       view={view}
       origin={origin}
       filters={filters}
-      onClearFilters={() => setFilters({})}
+      region={region}
+      onSearchRegion={setRegion}
+      onClearFilters={() => {
+        changeFilters({});
+        setRegion(undefined);
+      }}
     />
   );
 }

@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/Headers';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
 import { Notice } from '@/components/ui/Notice';
+import { ShiftGuard } from '@/components/ui/ShiftGuard';
 import { Column, Row } from '@/components/ui/Stack';
 import { sizes, spacing } from '@/theme';
 import { DayPicker } from './DayPicker';
@@ -28,18 +29,20 @@ function SlotGrid({ slots, selectedSlotId, onSelectSlot }: SlotChoice & { slots:
   }
   return (
     <Column gap="sm">
-      <Row isWrapping gap="sm">
-        {slots.map((slot) => (
-          <View key={slot.id} style={styles.slot}>
-            <Chip
-              role="radio"
-              label={slot.localTime}
-              isSelected={slot.id === selectedSlotId}
-              onPress={() => onSelectSlot(slot)}
-            />
-          </View>
-        ))}
-      </Row>
+      <ShiftGuard itemKeys={slots.map(({ id }) => id)}>
+        <Row isWrapping gap="sm">
+          {slots.map((slot) => (
+            <View key={slot.id} style={styles.slot}>
+              <Chip
+                role="radio"
+                label={slot.localTime}
+                isSelected={slot.id === selectedSlotId}
+                onPress={() => onSelectSlot(slot)}
+              />
+            </View>
+          ))}
+        </Row>
+      </ShiftGuard>
       <TimeZoneLabel start={firstSlot} />
     </Column>
   );
@@ -54,13 +57,17 @@ function DaySlots(props: SlotChoice & { professional: ProfessionalDetail; date: 
   useEffect(() => {
     const nextDates = availableDates.filter((availableDate) => availableDate > date);
     for (const nextDate of nextDates.slice(0, PREFETCHED_DAY_COUNT)) {
-      void queryClient.prefetchQuery(createFreeSlotsQuery(id, nextDate));
+      // Any cached copy serves, because selecting the day refetches it.
+      void queryClient.prefetchQuery({
+        ...createFreeSlotsQuery(id, nextDate),
+        staleTime: Infinity,
+      });
     }
   }, [queryClient, id, availableDates, date]);
 
   return (
     <InlineQueryView query={query} skeletonHeight={sizes.touchTarget * 2 + spacing.sm}>
-      {({ items }) => <SlotGrid slots={items} {...choice} />}
+      {({ items }) => <SlotGrid key={date} slots={items} {...choice} />}
     </InlineQueryView>
   );
 }

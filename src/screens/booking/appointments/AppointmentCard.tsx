@@ -1,17 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { PatientAppointment } from '@/api/appointments';
-import type { Review } from '@/api/professionals';
+import type { Professional, Review } from '@/api/professionals';
 import { AppointmentSummary } from '@/components/booking/AppointmentSummary';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { CardAction } from '@/components/ui/CardAction';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatArea } from '@/formatting/practice';
+import { spacing } from '@/theme';
 import { AppointmentNote } from '../AppointmentNote';
 import { CancelAction } from '../CancelAction';
+import { PracticeContact } from '../PracticeContact';
+import { SharingRow } from '../SharingRow';
 import { Stars } from '../Stars';
+import { CalendarRow } from './CalendarRow';
 
 const REVIEW_TONES = { pending: 'warning', published: 'success', rejected: 'neutral' } as const;
 
@@ -31,49 +38,87 @@ function OwnReview({ review }: { review: Review }) {
   );
 }
 
+function AppointmentActions({
+  appointment,
+  professional,
+}: {
+  appointment: PatientAppointment;
+  professional: Professional;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, hasStarted, review } = appointment;
+
+  if (!hasStarted && (status === 'pending' || status === 'confirmed')) {
+    return (
+      <Row isWrapping gap="sm">
+        <CancelAction appointment={appointment} otherPartyName={professional.name} />
+        <CardAction
+          variant="secondary"
+          label={t('booking.reschedule.action')}
+          onPress={() => navigation.navigate('Reschedule', { appointment, professional })}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row isWrapping gap="sm">
+      <CardAction
+        variant="secondary"
+        label={t('booking.appointments.bookAgain')}
+        onPress={() => navigation.navigate('ProfessionalDetail', { professional })}
+      />
+      {status === 'completed' && !review && (
+        <CardAction
+          icon={StarIcon}
+          label={t('booking.review.write')}
+          onPress={() => navigation.navigate('WriteReview', { appointment })}
+        />
+      )}
+    </Row>
+  );
+}
+
 export function AppointmentCard({ appointment }: { appointment: PatientAppointment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { professional, professionalName, status, review } = appointment;
-  const isCancellable = !appointment.hasStarted && (status === 'pending' || status === 'confirmed');
-  const address = professional && `${professional.addressArea} · ${professional.city}`;
+  const isConfirmed = status === 'confirmed' && professional !== null;
+  const area = professional
+    ? formatArea(professional)
+    : t('booking.appointments.professionalRetired');
+  const summary = (
+    <AppointmentSummary
+      start={appointment}
+      name={professionalName}
+      detail={isConfirmed ? undefined : area}
+      status={status}
+    />
+  );
 
   return (
-    <Card>
+    <Card role="group" aria-label={professionalName}>
       <Column gap="md">
-        <AppointmentSummary
-          start={appointment}
-          name={professionalName}
-          detail={address ?? t('booking.appointments.professionalRetired')}
-          status={status}
-        />
+        {professional ? (
+          <Touchable onPress={() => navigation.navigate('ProfessionalDetail', { professional })}>
+            {summary}
+          </Touchable>
+        ) : (
+          summary
+        )}
         <AppointmentNote note={appointment.note} />
-        {appointment.shareAnalysis && (
-          <Text variant="caption" color="textSecondary">
-            {t('booking.appointments.analysisShared')}
-          </Text>
-        )}
         {review && <OwnReview review={review} />}
-        {professional && (
-          <Row isWrapping gap="sm">
-            <CardAction
-              variant="secondary"
-              label={t(`booking.appointments.${isCancellable ? 'viewProfile' : 'bookAgain'}`)}
-              onPress={() => navigation.navigate('ProfessionalDetail', { professional })}
-            />
-            {isCancellable && (
-              <CancelAction appointment={appointment} otherPartyName={professionalName} />
-            )}
-            {status === 'completed' && !review && (
-              <CardAction
-                icon={StarIcon}
-                label={t('booking.review.write')}
-                onPress={() => navigation.navigate('WriteReview', { appointment })}
-              />
-            )}
-          </Row>
-        )}
       </Column>
+      {isConfirmed && <PracticeContact professional={professional} />}
+      {isConfirmed && !appointment.hasStarted && <CalendarRow appointment={appointment} />}
+      <SharingRow appointment={appointment} />
+      {professional && (
+        <Column style={styles.actions}>
+          <AppointmentActions appointment={appointment} professional={professional} />
+        </Column>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: spacing.md } });

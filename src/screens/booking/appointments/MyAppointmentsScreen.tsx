@@ -1,5 +1,4 @@
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AppointmentPeriod, useAppointments } from '@/api/appointments';
 import { Button } from '@/components/ui/Button';
@@ -10,15 +9,17 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ShiftGuard } from '@/components/ui/ShiftGuard';
 import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import type { RootScreenProps } from '@/navigation/types';
 import { AppointmentCard } from './AppointmentCard';
 
 const PERIODS: AppointmentPeriod[] = ['upcoming', 'past'];
 
-export function MyAppointmentsScreen({ navigation }: RootScreenProps<'MyAppointments'>) {
+/** The period is a route param, so that a new booking can return to the upcoming list. */
+export function MyAppointmentsScreen({ navigation, route }: RootScreenProps<'MyAppointments'>) {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
+  const period = route.params?.period ?? 'upcoming';
   // Both queries start on mount, so that switching needs no request.
   const queries = { upcoming: useAppointments('upcoming'), past: useAppointments('past') };
   const query = queries[period];
@@ -32,7 +33,7 @@ export function MyAppointmentsScreen({ navigation }: RootScreenProps<'MyAppointm
           label: t(`booking.appointments.period.${value}`),
         }))}
         value={period}
-        onChange={setPeriod}
+        onChange={(value) => navigation.setParams({ period: value })}
       />
     </>
   );
@@ -59,9 +60,11 @@ export function MyAppointmentsScreen({ navigation }: RootScreenProps<'MyAppointm
           <>
             <OfflineBanner />
             {appointments.length === 0 && emptyState}
-            {appointments.map((appointment) => (
-              <AppointmentCard key={appointment.id} appointment={appointment} />
-            ))}
+            <ShiftGuard key={period} gap="lg" itemKeys={appointments.map(({ id }) => id)}>
+              {appointments.map((appointment) => (
+                <AppointmentCard key={appointment.id} appointment={appointment} />
+              ))}
+            </ShiftGuard>
             <ShowMoreButton query={query} />
           </>
         )}

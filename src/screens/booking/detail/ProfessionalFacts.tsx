@@ -1,38 +1,45 @@
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Professional } from '@/api/professionals';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { formatList } from '@/formatting/lists';
 import { formatNumber } from '@/formatting/numbers';
+import { formatFee } from '@/formatting/practice';
+import { useSearchPreferences } from '@/store/searchPreferences';
 import { colors, spacing } from '@/theme';
-import { formatDistance } from '../formatDistance';
+import { type Distance, formatDistance } from '../formatDistance';
+import { sortHealthPlans } from '../sortHealthPlans';
 
 interface ProfessionalFactsProps {
   professional: Professional;
-  distanceKm: number | undefined;
+  distance: Distance | undefined;
 }
 
-export function ProfessionalFacts({ professional, distanceKm }: ProfessionalFactsProps) {
+/** The rating, the fee, the distance and the health plans, as far as they are known. */
+export function ProfessionalFacts({ professional, distance }: ProfessionalFactsProps) {
   const { t } = useTranslation();
-  const { ratingAvg, ratingCount } = professional;
-  const facts: { value: string; label: string }[] = [
+  const { ratingAvg, ratingCount, feeCents, healthPlans } = professional;
+  const chosenPlan = useSearchPreferences(({ healthPlan }) => healthPlan);
+  const facts = [
     {
-      value: ratingAvg === null ? '–' : formatNumber(ratingAvg, 1),
-      label: t('booking.detail.averageRating'),
-    },
-    {
-      value: formatNumber(ratingCount),
+      value: ratingAvg === null ? t('booking.search.newPin') : formatNumber(ratingAvg, 1),
       label: t('booking.detail.reviewCount', { count: ratingCount }),
     },
-  ];
-  if (distanceKm !== undefined) {
-    facts.push({ value: formatDistance(distanceKm), label: t('booking.detail.distance') });
-  }
+    feeCents !== null && { value: formatFee(feeCents), label: t('booking.detail.fee') },
+    distance !== undefined && {
+      value: formatDistance(distance.distanceKm),
+      label: t(
+        distance.isFromCityCenter ? 'booking.detail.fromCityCenter' : 'booking.detail.fromYou',
+      ),
+    },
+  ].filter((fact) => fact !== false);
+
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row style={styles.facts}>
         {facts.map(({ value, label }, index) => (
           <Column key={label} accessible isFlexible style={index > 0 && styles.divided}>
             <Text variant="section" isCentered>
@@ -44,24 +51,29 @@ export function ProfessionalFacts({ professional, distanceKm }: ProfessionalFact
           </Column>
         ))}
       </Row>
-      <Row gap="xs" style={styles.address}>
-        <MapPinIcon size={16} color={colors.accent} />
-        <Text variant="small" style={styles.addressText}>
-          {`${professional.addressArea} · ${professional.city}`}
-        </Text>
-      </Row>
+      {healthPlans.length > 0 && (
+        <Row gap="sm" style={styles.healthPlans}>
+          <FirstAidIcon size={18} weight="duotone" color={colors.success} />
+          <Text variant="small" style={styles.healthPlansText}>
+            {t('booking.detail.accepts', {
+              plans: formatList(t, sortHealthPlans(healthPlans, chosenPlan)),
+            })}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingHorizontal: spacing.md, gap: spacing.md },
+  card: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm, gap: spacing.md },
+  facts: { alignItems: 'stretch' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
-  address: {
+  healthPlans: {
+    marginHorizontal: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    justifyContent: 'center',
   },
-  addressText: { flexShrink: 1 },
+  healthPlansText: { flex: 1 },
 });

@@ -1,15 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
-import { useAccount } from '@/api/account';
-import { useAnalysisHistory } from '@/api/analysis';
-import { usePreviousPatientName } from '@/api/appointments';
-import { ConnectionError } from '@/api/errors';
+import { ConnectionError, UnconfirmedWriteError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -21,14 +15,11 @@ import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/domain/textLimits';
 import { formatDate } from '@/formatting/dates';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-export interface BookingValues {
-  patientName: string;
-  note: string;
-  shareAnalysis: boolean;
-}
+import { SharingOptions, useShareableAnalysis } from '../SharingOptions';
+import type { BookingValues } from './useBookingForm';
 
 interface BookingFormProps {
+  form: UseFormReturn<BookingValues>;
   /** The professional and the slot, shown above the fields. */
   children: ReactNode;
   hasSlot: boolean;
@@ -37,34 +28,14 @@ interface BookingFormProps {
   onSubmit: (values: BookingValues) => void;
 }
 
-export function BookingForm({
-  children,
-  hasSlot,
-  isSubmitting,
-  error,
-  onSubmit,
-}: BookingFormProps) {
+export function BookingForm(props: BookingFormProps) {
+  const { form, children, hasSlot, isSubmitting, error, onSubmit } = props;
+  const { control, handleSubmit } = form;
   const { t } = useTranslation();
-  const isOffline = !useIsOnline() || error instanceof ConnectionError;
-  const hasConsent = Boolean(useAccount().data?.analysisConsentAt);
-  const latestAnalysis = useAnalysisHistory().data?.[0];
-  const createTextSchema = (limit: number) =>
-    v.pipe(v.string(), v.trim(), v.maxLength(limit, t('common.tooLong', { limit })));
-
-  const { control, handleSubmit } = useForm<BookingValues>({
-    values: { patientName: usePreviousPatientName() ?? '', note: '', shareAnalysis: false },
-    resetOptions: { keepDirtyValues: true },
-    resolver: valibotResolver(
-      v.object({
-        patientName: v.pipe(
-          createTextSchema(TEXT_LIMITS.patientName.maxLength),
-          v.minLength(TEXT_LIMITS.patientName.minLength, t('booking.form.nameRequired')),
-        ),
-        note: createTextSchema(TEXT_LIMITS.appointmentNote.maxLength),
-        shareAnalysis: v.boolean(),
-      }),
-    ),
-  });
+  const isOffline =
+    (!useIsOnline() || error instanceof ConnectionError) &&
+    !(error instanceof UnconfirmedWriteError);
+  const analysis = useShareableAnalysis();
   const note = useWatch({ control, name: 'note' });
 
   const footer = (
@@ -105,16 +76,16 @@ export function BookingForm({
         placeholder={t('booking.form.notePlaceholder')}
         limit={TEXT_LIMITS.appointmentNote.maxLength}
       />
-      {hasConsent && latestAnalysis && (
+      {analysis && (
         <Controller
           control={control}
-          name="shareAnalysis"
+          name="sharing"
           render={({ field }) => (
-            <Checkbox
-              label={t('booking.form.shareAnalysis', {
-                date: formatDate(latestAnalysis.createdAt, 'day'),
+            <SharingOptions
+              analysisLabel={t('booking.form.shareAnalysis', {
+                date: formatDate(analysis.createdAt, 'day'),
               })}
-              isChecked={field.value}
+              value={field.value}
               onChange={field.onChange}
             />
           )}

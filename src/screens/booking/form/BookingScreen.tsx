@@ -9,11 +9,14 @@ import { AppointmentSummary } from '@/components/booking/AppointmentSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
+import { formatFee } from '@/formatting/practice';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
+import { RetiredProfessional } from '../RetiredProfessional';
 import { SlotPicker } from '../SlotPicker';
-import { BookingForm, type BookingValues } from './BookingForm';
+import { BookingForm } from './BookingForm';
 import { BookingSuccess } from './BookingSuccess';
+import { type BookingValues, useBookingForm } from './useBookingForm';
 
 export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>) {
   const { professional } = route.params;
@@ -21,6 +24,7 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
   const { haptics } = useAdapters();
   const detailQuery = useProfessional(professional.id);
   const booking = useBookAppointment();
+  const form = useBookingForm();
   const [slot, setSlot] = useState(route.params.slot);
   const [isChangingSlot, setIsChangingSlot] = useState(false);
   const isSlotUnavailable = hasErrorCode(booking.error, 'slot_unavailable');
@@ -28,25 +32,37 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
   if (booking.data) {
     return (
       <BookingSuccess
-        appointment={booking.data}
-        onViewAppointments={() => navigation.popTo('MyAppointments')}
+        bookedAppointment={booking.data}
+        draft={{ ...form.getValues(), slotId: slot.id }}
+        onViewAppointments={() => navigation.popTo('MyAppointments', { period: 'upcoming' })}
         onDone={() => navigation.popToTop()}
       />
     );
   }
+
+  if (detailQuery.isRetired) return <RetiredProfessional name={professional.name} />;
 
   const selectSlot = (selectedSlot: Slot) => {
     setSlot(selectedSlot);
     setIsChangingSlot(false);
     booking.reset();
   };
-  const submitBooking = (values: BookingValues) =>
-    booking.mutate({ ...values, slotId: slot.id }, { onSuccess: () => haptics.play('success') });
+  const submitBooking = ({ sharing, ...values }: BookingValues) =>
+    booking.mutate(
+      { ...values, ...sharing, slotId: slot.id },
+      { onSuccess: () => haptics.play('success') },
+    );
   const isPickingSlot = isChangingSlot || isSlotUnavailable;
-  const duration = t('booking.slots.duration', { minutes: slot.minutes });
+  const details = [
+    t('booking.slots.duration', { minutes: slot.minutes }),
+    professional.addressArea,
+    professional.feeCents !== null &&
+      t('booking.form.fee', { fee: formatFee(professional.feeCents) }),
+  ];
 
   return (
     <BookingForm
+      form={form}
       hasSlot={!isPickingSlot}
       isSubmitting={booking.isPending}
       error={booking.error}
@@ -68,7 +84,7 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
           <AppointmentSummary
             start={slot}
             name={professional.name}
-            detail={`${duration} · ${professional.addressArea}`}
+            detail={details.filter(Boolean).join(' · ')}
           />
           <Button
             variant="secondary"

@@ -1,41 +1,71 @@
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Appointment } from '@/api/appointments';
 import { AppointmentSummary } from '@/components/booking/AppointmentSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/theme';
+import { AppointmentNote } from '../AppointmentNote';
+import { SharingRow } from '../SharingRow';
+import { type BookingDraft, useDraftChanges } from './useDraftChanges';
 
 interface BookingSuccessProps {
-  appointment: Appointment;
+  bookedAppointment: Appointment;
+  /** What the form held when the response arrived. */
+  draft: BookingDraft;
   onViewAppointments: () => void;
   onDone: () => void;
 }
 
-export function BookingSuccess({ appointment, onViewAppointments, onDone }: BookingSuccessProps) {
+export function BookingSuccess({
+  bookedAppointment,
+  draft,
+  onViewAppointments,
+  onDone,
+}: BookingSuccessProps) {
   const { t } = useTranslation();
+  const { appointment, isDraftUnsaved, ...changes } = useDraftChanges(bookedAppointment, draft);
   const footer = (
     <>
-      <Button label={t('booking.appointments.title')} onPress={onViewAppointments} />
+      <ErrorNotice error={changes.error} />
+      {isDraftUnsaved ? (
+        <Button
+          label={t('booking.form.applyChanges')}
+          isLoading={changes.isApplying}
+          onPress={changes.applyDraft}
+        />
+      ) : (
+        <Button label={t('booking.appointments.title')} onPress={onViewAppointments} />
+      )}
       <Button variant="link" label={t('booking.form.done')} onPress={onDone} />
     </>
   );
   return (
     <Screen footer={footer}>
       <EmptyState
+        isCompact
         icon={PaperPlaneTiltIcon}
         title={t('booking.form.pendingTitle')}
-        message={t('booking.form.pendingMessage')}
+        message={t(
+          isDraftUnsaved ? 'booking.form.firstRequestStands' : 'booking.form.pendingMessage',
+        )}
       >
-        <Card>
+        <Card style={styles.card}>
           <AppointmentSummary
             start={appointment}
             name={appointment.professionalName}
             status={appointment.status}
           />
+          <AppointmentNote note={appointment.note} />
+          <SharingRow appointment={appointment} onChange={changes.setAppointment} />
         </Card>
       </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -10,10 +10,10 @@ import { ListCard, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import type { DevicePositionQuery } from './useDevicePosition';
+import type { DevicePositionState } from './useDevicePosition';
 
 interface LocationPickerProps {
-  position: DevicePositionQuery;
+  position: DevicePositionState;
   /** `undefined` chooses the device position. */
   onChoose: (city: string | undefined) => void;
   onClose: () => void;
@@ -26,7 +26,7 @@ export function LocationPicker({ position, onChoose, onClose }: LocationPickerPr
   useAndroidBack(useIsFocused() ? onClose : undefined);
 
   const chooseDevicePosition = async () => {
-    const status = (await position.refetch()).data?.status;
+    const status = await position.requestPosition();
     if (status === 'found') onChoose(undefined);
     else setFailure(status);
   };
@@ -37,7 +37,7 @@ export function LocationPicker({ position, onChoose, onClose }: LocationPickerPr
         <ListRow
           icon={CrosshairIcon}
           title={t('booking.location.useDevice')}
-          description={t(position.isRefetching ? 'common.loading' : 'booking.location.privacy')}
+          description={t(position.isFetching ? 'common.loading' : 'booking.location.privacy')}
           onPress={chooseDevicePosition}
         />
       </ListCard>

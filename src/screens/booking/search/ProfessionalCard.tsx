@@ -1,28 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { NearbyProfessional, Slot } from '@/api/professionals';
 import { TimeZoneLabel } from '@/components/booking/TimeZoneLabel';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/formatting/dates';
 import { formatNumber } from '@/formatting/numbers';
+import { formatFee } from '@/formatting/practice';
 import { formatSlotStart } from '@/formatting/slots';
 import { capitalize } from '@/formatting/text';
-import { spacing } from '@/theme';
-import { formatDistance } from '../formatDistance';
+import { useSearchPreferences } from '@/store/searchPreferences';
+import { colors, spacing } from '@/theme';
+import { describeDistance, type Distance } from '../formatDistance';
 import { ProfessionalIdentity } from '../ProfessionalIdentity';
+import { sortHealthPlans } from '../sortHealthPlans';
 import { Star } from '../Stars';
 import { isNearby } from './nearby';
 
 /** From this screen width, two times and the "more" chip fit on one line. */
 const TWO_SLOTS_MIN_WIDTH = 375;
+const SHOWN_HEALTH_PLAN_COUNT = 2;
 
 /** A weekday alone is unambiguous only within the next six days. */
 function formatSlotChip({ localDate, localTime }: Slot): string {
@@ -31,13 +37,19 @@ function formatSlotChip({ localDate, localTime }: Slot): string {
   return `${day} ${localTime}`;
 }
 
-function RatingAndDistance({ professional }: { professional: NearbyProfessional }) {
+function RatingAndDistance({
+  professional,
+  distance,
+}: {
+  professional: NearbyProfessional;
+  distance: Distance;
+}) {
   const { t } = useTranslation();
-  const { ratingAvg, ratingCount, addressArea, city, distanceKm } = professional;
+  const { ratingAvg, ratingCount, addressArea, city } = professional;
   const details = [
     ratingAvg === null ? t('booking.search.noReviews') : `(${ratingCount})`,
     isNearby(professional) ? addressArea : city,
-    formatDistance(distanceKm),
+    describeDistance(t, distance),
   ];
   return (
     <Row gap="xs">
@@ -50,22 +62,57 @@ function RatingAndDistance({ professional }: { professional: NearbyProfessional 
   );
 }
 
+function FeeAndHealthPlans({ professional }: { professional: NearbyProfessional }) {
+  const { feeCents, healthPlans } = professional;
+  const chosenPlan = useSearchPreferences(({ healthPlan }) => healthPlan);
+  const otherCount = healthPlans.length - SHOWN_HEALTH_PLAN_COUNT;
+  const names = sortHealthPlans(healthPlans, chosenPlan)
+    .slice(0, SHOWN_HEALTH_PLAN_COUNT)
+    .join(', ');
+  const details = [
+    feeCents !== null && formatFee(feeCents),
+    otherCount > 0 ? `${names} +${otherCount}` : names,
+  ].filter(Boolean);
+  if (details.length === 0) return null;
+  return (
+    <Row gap="xs">
+      <WalletIcon size={16} color={colors.outline} />
+      <Text variant="small" color="textSecondary" style={styles.details}>
+        {details.join(' · ')}
+      </Text>
+    </Row>
+  );
+}
+
+interface ProfessionalCardProps {
+  professional: NearbyProfessional;
+  isFromCityCenter: boolean;
+}
+
 /** A search result. Each slot chip opens the booking form. */
-export function ProfessionalCard({ professional }: { professional: NearbyProfessional }) {
+export function ProfessionalCard({ professional, isFromCityCenter }: ProfessionalCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, distanceKm, nextSlots } = professional;
+  const { name, distanceKm, nextSlots, isOwnListing } = professional;
+  const distance = { distanceKm, isFromCityCenter };
   const shownSlotCount = useSafeAreaFrame().width >= TWO_SLOTS_MIN_WIDTH ? 2 : 1;
   const [firstSlot] = nextSlots;
-  const openDetail = () => navigation.navigate('ProfessionalDetail', { professional, distanceKm });
+  const openDetail = () => navigation.navigate('ProfessionalDetail', { professional, distance });
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={openDetail} style={styles.summary}>
         <ProfessionalIdentity professional={professional} />
-        <RatingAndDistance professional={professional} />
+        <Column gap="xs">
+          <RatingAndDistance professional={professional} distance={distance} />
+          <FeeAndHealthPlans professional={professional} />
+        </Column>
       </Touchable>
-      {firstSlot ? (
+      {isOwnListing ? (
+        <Row>
+          <Badge tone="accent" label={t('booking.search.ownListing')} />
+        </Row>
+      ) : firstSlot ? (
         <>
           <Row isWrapping style={styles.slots}>
             {nextSlots.slice(0, shownSlotCount).map((slot) => (

@@ -1,54 +1,102 @@
+import type { TFunction } from 'i18next';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
-import type { MapPin } from '@/adapters/map';
+import type { MapPin, MapRegion } from '@/adapters/map';
 import type { NearbyProfessional } from '@/api/professionals';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Column } from '@/components/ui/Stack';
 import { formatNumber } from '@/formatting/numbers';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { sizes, spacing } from '@/theme';
-import { getInitialRegion, isNearby } from './nearby';
+import { shadows, sizes, spacing } from '@/theme';
+import { AddressPager } from './AddressPager';
+import { type AddressGroup, getInitialRegion, groupByAddress, isNearby } from './nearby';
 import { NobodyNearbyNotice } from './NobodyNearbyNotice';
 import { ProfessionalCard } from './ProfessionalCard';
 
 /** The usual height of the card. A constant keeps the map's padding the same for every pin. */
-const CARD_HEIGHT = 176;
+const CARD_HEIGHT = 200;
 
-/** The pins of `professionals`, and the card of the selected one, at first the nearest. */
-export function ResultsMap({ professionals }: { professionals: NearbyProfessional[] }) {
+function createPin(t: TFunction, group: AddressGroup): MapPin {
+  const [{ id, lat, lng, name, ratingAvg, ratingCount }] = group;
+  const pin = { id, lat, lng, isShared: group.length > 1 };
+  if (pin.isShared) {
+    const accessibilityLabel = t('booking.search.sharedPinLabel', { count: group.length });
+    return { ...pin, label: String(group.length), accessibilityLabel };
+  }
+  if (ratingAvg === null) {
+    return { ...pin, label: t('booking.search.newPin'), accessibilityLabel: name };
+  }
+  const label = formatNumber(ratingAvg, 1);
+  const rating = t('booking.search.ratingLabel', { rating: label, count: ratingCount });
+  return { ...pin, label, accessibilityLabel: `${name}. ${rating}` };
+}
+
+interface ResultsMapProps {
+  professionals: NearbyProfessional[];
+  isFromCityCenter: boolean;
+  /** The region that the results are limited to. */
+  searchedRegion: MapRegion | undefined;
+  isSearching: boolean;
+  onSearchRegion: (region: MapRegion) => void;
+}
+
+/** One pin for each address, and the card of the selected professional, by default the first. */
+export function ResultsMap(props: ResultsMapProps) {
+  const { professionals, isFromCityCenter, searchedRegion, isSearching, onSearchRegion } = props;
   const { t } = useTranslation();
   const { map, haptics } = useAdapters();
   const bottom = useBottomInset() + spacing.md;
   const [selectedId, setSelectedId] = useState<string>();
+  const [visibleRegion, setVisibleRegion] = useState(searchedRegion);
   const selected = professionals.find(({ id }) => id === selectedId) ?? professionals[0];
+  const groups = groupByAddress(professionals);
+  const selectedGroup = selected && groups.find((group) => group.includes(selected));
 
-  const pins = professionals.map(({ id, lat, lng, name, ratingAvg, ratingCount }): MapPin => {
-    if (ratingAvg === null) {
-      return { id, lat, lng, label: t('booking.search.newPin'), accessibilityLabel: name };
-    }
-    const label = formatNumber(ratingAvg, 1);
-    const rating = t('booking.search.ratingLabel', { rating: label, count: ratingCount });
-    return { id, lat, lng, label, accessibilityLabel: `${name}. ${rating}` };
-  });
+  const selectProfessional = (id: string) => {
+    haptics.play('selection');
+    setSelectedId(id);
+  };
 
   return (
     <View style={styles.map}>
       <map.PinMap
-        initialRegion={getInitialRegion(professionals)}
-        pins={pins}
-        selectedPinId={selected?.id}
-        onSelectPin={(id) => {
-          haptics.play('selection');
-          setSelectedId(id);
-        }}
+        initialRegion={searchedRegion ?? getInitialRegion(professionals)}
+        pins={groups.map((group) => createPin(t, group))}
+        selectedPinId={selectedGroup?.[0].id}
+        onSelectPin={selectProfessional}
+        onRegionChange={setVisibleRegion}
         bottomPadding={bottom + CARD_HEIGHT}
       />
+      {visibleRegion && (visibleRegion !== searchedRegion || isSearching) && (
+        <Button
+          isCompact
+          icon={ArrowClockwiseIcon}
+          label={t('booking.search.searchArea')}
+          isLoading={isSearching}
+          onPress={() => onSearchRegion(visibleRegion)}
+          style={styles.searchButton}
+        />
+      )}
       <Column gap="sm" style={[styles.overlay, { bottom }]}>
         <OfflineBanner />
-        {!professionals.some(isNearby) && <NobodyNearbyNotice />}
-        {selected && <ProfessionalCard key={selected.id} professional={selected} />}
+        {!searchedRegion && !professionals.some(isNearby) && <NobodyNearbyNotice />}
+        {selected && selectedGroup ? (
+          <>
+            <AddressPager group={selectedGroup} selected={selected} onSelect={selectProfessional} />
+            <ProfessionalCard
+              key={selected.id}
+              professional={selected}
+              isFromCityCenter={isFromCityCenter}
+            />
+          </>
+        ) : (
+          <Notice tone="warning" message={t('booking.search.emptyAreaHint')} />
+        )}
       </Column>
     </View>
   );
@@ -56,5 +104,16 @@ export function ResultsMap({ professionals }: { professionals: NearbyProfessiona
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  overlay: { position: 'absolute', left: sizes.gutter, right: sizes.gutter },
+  searchButton: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    boxShadow: shadows.floating,
+  },
+  overlay: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: sizes.gutter,
+    pointerEvents: 'box-none',
+  },
 });

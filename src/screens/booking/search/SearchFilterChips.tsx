@@ -1,8 +1,9 @@
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useTranslation } from 'react-i18next';
-import type { SearchFilters, Specialty } from '@/api/professionals';
+import type { SearchFilters, SearchOrigin, Specialty } from '@/api/professionals';
 import { formatNumber } from '@/formatting/numbers';
 import { FilterChip } from './FilterChip';
+import { HealthPlanChip } from './HealthPlanChip';
 
 const SPECIALTIES: Specialty[] = [
   'dermatology',
@@ -14,17 +15,18 @@ const SPECIALTIES: Specialty[] = [
 const MIN_RATINGS = [4.5, 4, 3];
 
 interface SearchFilterChipsProps {
+  origin: SearchOrigin;
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
 }
 
-export function SearchFilterChips({ filters, onChange }: SearchFilterChipsProps) {
+export function SearchFilterChips({ origin, filters, onChange }: SearchFilterChipsProps) {
   const { t } = useTranslation();
-  const { specialty, minRating } = filters;
+  const { specialty, minRating, healthPlan } = filters;
   return (
     <>
       <FilterChip
-        label={t(specialty ? `booking.specialty.${specialty}` : 'booking.search.specialtyFilter')}
+        label={t(specialty ? `booking.specialty.${specialty}` : 'booking.search.specialtyTitle')}
         title={t('booking.search.specialtyTitle')}
         options={[
           { value: undefined, label: t('booking.search.anySpecialty') },
@@ -32,6 +34,11 @@ export function SearchFilterChips({ filters, onChange }: SearchFilterChipsProps)
         ]}
         value={specialty}
         onChange={(value) => onChange({ ...filters, specialty: value })}
+      />
+      <HealthPlanChip
+        origin={origin}
+        value={healthPlan}
+        onChange={(value) => onChange({ ...filters, healthPlan: value })}
       />
       <FilterChip
         label={minRating ? `${formatNumber(minRating, 1)}+` : t('booking.search.ratingFilter')}

@@ -2,6 +2,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import type { MapRegion } from '@/adapters/map';
 import { type SearchFilters, type SearchOrigin, useProfessionalSearch } from '@/api/professionals';
 import { Button } from '@/components/ui/Button';
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
@@ -13,7 +14,9 @@ import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { Column } from '@/components/ui/Stack';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
 import { spacing } from '@/theme';
+import { toSearchArea } from './coordinates';
 import { isNearby } from './nearby';
 import { NobodyNearbyNotice } from './NobodyNearbyNotice';
 import { ProfessionalCard } from './ProfessionalCard';
@@ -21,20 +24,14 @@ import { ResultsMap } from './ResultsMap';
 
 export type SearchView = 'map' | 'list';
 
-interface SearchResultsProps {
-  header: ReactNode;
-  view: SearchView;
-  origin: SearchOrigin;
-  filters: SearchFilters;
-  onClearFilters: () => void;
-}
-
 function NoResults({
-  filters,
+  isFiltered,
   onClearFilters,
-}: Pick<SearchResultsProps, 'filters' | 'onClearFilters'>) {
+}: {
+  isFiltered: boolean;
+  onClearFilters: () => void;
+}) {
   const { t } = useTranslation();
-  const isFiltered = Object.values(filters).some(Boolean);
   return (
     <EmptyState
       icon={MagnifyingGlassIcon}
@@ -46,25 +43,32 @@ function NoResults({
   );
 }
 
-function ResultsList({ query }: { query: ReturnType<typeof useProfessionalSearch> }) {
+interface ResultsListProps {
+  query: ReturnType<typeof useProfessionalSearch>;
+  isFromCityCenter: boolean;
+  isNobodyNearby: boolean;
+}
+
+function ResultsList({ query, isFromCityCenter, isNobodyNearby }: ResultsListProps) {
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(query.refetch);
   const isOnline = useIsOnline();
-  const isAnyoneNearby = query.data?.some(isNearby);
   const notices = (
     <Column gap="md">
       <OfflineBanner />
-      {!isAnyoneNearby && <NobodyNearbyNotice />}
+      {isNobodyNearby && <NobodyNearbyNotice />}
     </Column>
   );
   return (
     <FlatList
       {...refreshProps}
       data={query.data}
-      renderItem={({ item }) => <ProfessionalCard professional={item} />}
+      renderItem={({ item }) => (
+        <ProfessionalCard professional={item} isFromCityCenter={isFromCityCenter} />
+      )}
       initialNumToRender={5}
       windowSize={7}
-      ListHeaderComponent={isOnline && isAnyoneNearby ? undefined : notices}
+      ListHeaderComponent={isOnline && !isNobodyNearby ? undefined : notices}
       ListFooterComponent={<ShowMoreButton query={query} />}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[contentStyle, styles.list]}
@@ -72,19 +76,58 @@ function ResultsList({ query }: { query: ReturnType<typeof useProfessionalSearch
   );
 }
 
-export function SearchResults({ header, view, origin, ...filterProps }: SearchResultsProps) {
-  const search = { ...origin, ...filterProps.filters };
-  const query = useProfessionalSearch(search);
+interface SearchResultsProps {
+  header: ReactNode;
+  view: SearchView;
+  origin: SearchOrigin;
+  filters: SearchFilters;
+  /** Limits the results to what the map showed. */
+  region: MapRegion | undefined;
+  onSearchRegion: (region: MapRegion) => void;
+  onClearFilters: () => void;
+}
+
+export function SearchResults(props: SearchResultsProps) {
+  const { header, view, origin, filters, region, onSearchRegion, onClearFilters } = props;
+  const search = { ...origin, ...filters };
+  const query = useProfessionalSearch(search, region && toSearchArea(region));
+  const isFromCityCenter = 'city' in origin;
+  const hasResults = Boolean(query.data?.length);
+  // An empty region keeps its map, so that the user can move on from it.
+  const isMapShown =
+    view === 'map' && query.data !== undefined && (hasResults || region !== undefined);
+  useRefreshOnReturn(isMapShown ? query.refetch : undefined);
   // A new key resets the map's region and the list's scroll offset.
   const searchKey = JSON.stringify(search);
 
   return (
-    <Screen header={header} isScrollable={!query.data?.length} onRefresh={query.refetch}>
+    <Screen header={header} isScrollable={!hasResults && !isMapShown} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<CardsSkeleton />}>
         {(professionals) => {
-          if (professionals.length === 0) return <NoResults {...filterProps} />;
-          if (view === 'list') return <ResultsList key={searchKey} query={query} />;
-          return <ResultsMap key={searchKey} professionals={professionals} />;
+          if (isMapShown) {
+            return (
+              <ResultsMap
+                key={searchKey}
+                professionals={professionals}
+                isFromCityCenter={isFromCityCenter}
+                searchedRegion={region}
+                isSearching={query.isPlaceholderData}
+                onSearchRegion={onSearchRegion}
+              />
+            );
+          }
+          if (!hasResults) {
+            const isFiltered = [region, ...Object.values(filters)].some(Boolean);
+            return <NoResults isFiltered={isFiltered} onClearFilters={onClearFilters} />;
+          }
+          return (
+            <ResultsList
+              key={searchKey}
+              query={query}
+              isFromCityCenter={isFromCityCenter}
+              isNobodyNearby={!region && !professionals.some(isNearby)}
+            />
+          );
         }}
       </QueryView>
     </Screen>
