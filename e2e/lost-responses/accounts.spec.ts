@@ -82,7 +82,7 @@ test('a reset, a password change and a phone change survive lost responses', asy
 
   await pressButton(page, 'Alterar celular');
   await actions.getField('Novo celular').fill(newPhone);
-  await actions.getField('Senha').fill(PASSWORD);
+  await actions.getField('Senha atual').fill(PASSWORD);
   await submitWithLostResponse(page, 'POST /me/phone', getButton(page, 'Enviar código'));
   await submitWithLostResponse(page, 'POST /me/phone/confirm', async () =>
     actions.enterSmsCode(await getSmsCode(newPhone)),

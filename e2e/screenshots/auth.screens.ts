@@ -127,7 +127,7 @@ test('unverified and displaced phones', async ({ page, t }) => {
   await page.getByText(t('auth.changePhone.displaced.notice')).last().click();
   const newPhone = createPhone();
   await actions.getField(t('auth.fields.phone')).fill(newPhone);
-  await actions.getField(t('auth.fields.password')).fill('wrong-password');
+  await actions.getField(t('auth.changePassword.currentPassword')).fill('wrong-password');
   await pressButton(page, t('auth.reset.sendCode'));
   await captureWithText(
     page,
@@ -135,7 +135,7 @@ test('unverified and displaced phones', async ({ page, t }) => {
     t('auth.changePassword.currentPasswordWrong'),
   );
 
-  await actions.getField(t('auth.fields.password')).fill(PASSWORD);
+  await actions.getField(t('auth.changePassword.currentPassword')).fill(PASSWORD);
   await pressButton(page, t('auth.reset.sendCode'));
   await captureWithText(page, 'auth-phone-code', t('auth.smsCode.title'));
   await actions.enterSmsCode(await getSmsCode(newPhone));

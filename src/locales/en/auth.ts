@@ -138,7 +138,7 @@ export const auth: Translation<typeof source> = {
     label: '8-character code',
     hint: 'It lasts 30 days and works once.',
     incomplete: 'Enter all 8 letters and digits of the code.',
-    phoneHint: 'To continue without waiting, enter the number that you gave the clinic.',
+    phoneDescription: 'To continue without waiting, enter the number that you gave the clinic.',
     redeem: 'Bring in my analysis',
     passwordTitle: 'Set your *password*',
     passwordDescription:
@@ -166,7 +166,8 @@ export const auth: Translation<typeof source> = {
       'That date of birth does not match. If you never used a clinic code, go back and create an account.',
     guardian_phone_not_distinct: "Your guardian's number must be different from yours.",
     guardian_not_pending: 'The guardian step is already complete.',
-    invalid_clinic_code: 'That code is unknown, expired or already used. Check with your clinic.',
+    invalid_clinic_code:
+      'That code is unknown, expired or already used. Check with your clinic or, if you have set a password, sign in with your number.',
     clinic_code_account_exists:
       "That code's number already has an account. Sign in with it and use the code in Profile. If the account is not yours, create yours first.",
     clinic_code_phone_mismatch: 'That code is for another number. Check it with your clinic.',

@@ -34,7 +34,7 @@ export const common: Translation<typeof source> = {
   },
   write: {
     unconfirmed:
-      'The connection to Viço dropped, and we don’t know yet if this went through. We’ll check once it’s back, without repeating anything.',
+      'We lost contact with Viço and don’t know if this went through. We’ll check once it’s back.',
     confirmedLater: 'Your earlier request went through, with the details it had then.',
     failedLater: 'The connection is back, but your last request wasn’t saved. Try again.',
     cancelledTooLate: 'Too late to cancel: it had already finished and is saved.',
@@ -54,7 +54,7 @@ export const common: Translation<typeof source> = {
   showMore: 'Show more',
   characterCount: '{{length}} of {{limit}} characters',
   tooLong: 'Use up to {{limit}} characters.',
-  checkboxRequired: 'Tick the last item of the form to continue.',
+  checkboxRequired: 'An item of the form still needs a tick.',
   discard: {
     title: 'Leave without sending?',
     message: 'What you wrote will be erased.',

@@ -135,7 +135,7 @@ export const auth = {
     label: 'Código de 8 caracteres',
     hint: 'Vale por 30 dias e funciona uma vez.',
     incomplete: 'Digite as 8 letras e números do código.',
-    phoneHint: 'Para continuar sem esperar, digite o celular que você informou à clínica.',
+    phoneDescription: 'Para continuar sem esperar, digite o celular que você informou à clínica.',
     redeem: 'Trazer minha análise',
     passwordTitle: 'Crie sua *senha*',
     passwordDescription:
@@ -163,7 +163,8 @@ export const auth = {
       'Essa data de nascimento não confere. Se você não usou um código de clínica, volte e crie sua conta.',
     guardian_phone_not_distinct: 'O celular do responsável precisa ser diferente do seu.',
     guardian_not_pending: 'A etapa do responsável já foi concluída.',
-    invalid_clinic_code: 'Esse código não existe, venceu ou já foi usado. Confira com a clínica.',
+    invalid_clinic_code:
+      'Esse código não existe, venceu ou já foi usado. Confira com a clínica ou, se já criou sua senha, entre com o celular.',
     clinic_code_account_exists:
       'O celular desse código já tem conta. Entre com ele e use o código no Perfil. Se a conta não é sua, crie a sua primeiro.',
     clinic_code_phone_mismatch: 'Esse código é de outro celular. Confira o número com a clínica.',

@@ -32,7 +32,7 @@ export const common = {
   },
   write: {
     unconfirmed:
-      'A conexão com o Viço caiu, e ainda não sabemos se deu certo. Conferimos assim que ela voltar, sem repetir nada.',
+      'A conexão com o Viço caiu e não sabemos se deu certo. Conferimos assim que ela voltar.',
     confirmedLater: 'Seu envio anterior deu certo. Vale o que foi enviado naquela hora.',
     failedLater: 'A conexão voltou, mas seu último envio não foi salvo. Tente de novo.',
     cancelledTooLate: 'Não deu tempo de cancelar: já estava concluído e ficou salvo.',
@@ -52,7 +52,7 @@ export const common = {
   showMore: 'Mostrar mais',
   characterCount: '{{length}} de {{limit}} caracteres',
   tooLong: 'Use até {{limit}} caracteres.',
-  checkboxRequired: 'Falta marcar a última opção do formulário.',
+  checkboxRequired: 'Falta marcar uma opção do formulário.',
   discard: {
     title: 'Sair sem enviar?',
     message: 'O que você escreveu será apagado.',

@@ -64,6 +64,7 @@ export function ChangePhoneForm({
       <PasswordField
         control={control}
         name="password"
+        label={t('auth.changePassword.currentPassword')}
         returnKeyType="go"
         onSubmitEditing={() => submitValues()}
       />

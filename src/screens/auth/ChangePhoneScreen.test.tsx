@@ -15,7 +15,7 @@ async function requestCode(response: object = { verificationId: 'verification-1'
   const { navigations } = renderScreen(ChangePhoneScreen);
   await screen.findByLabelText('Novo celular');
   fillField('Novo celular', '71912345678');
-  fillField('Senha', 'minha-senha');
+  fillField('Senha atual', 'minha-senha');
   await findAndPressButton('Enviar código');
   return { requests, navigations };
 }

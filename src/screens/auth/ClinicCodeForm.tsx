@@ -15,6 +15,9 @@ import { fonts } from '@/theme';
 const CODE_TEMPLATE = 'XXXX-XXXX';
 const CODE_MASK = [...CODE_TEMPLATE].map((symbol) => (symbol === 'X' ? /[A-Z\d]/ : symbol));
 
+/** An edit in the middle leaves the text unmasked. The server ignores case, spaces and hyphens. */
+const CODE_PATTERN = /^[\s-]*([a-z\d][\s-]*){8}$/i;
+
 interface ClinicCodeFormProps extends FormProps<Schemas['ClinicCodeRequest']> {
   defaultValues?: Schemas['ClinicCodeRequest'];
   /** The phone has its own limit on wrong codes, for when the network's is used up. */
@@ -31,7 +34,7 @@ export function ClinicCodeForm({
   ...props
 }: ClinicCodeFormProps) {
   const { t } = useTranslation();
-  const code = v.pipe(v.string(), v.length(CODE_TEMPLATE.length, t('auth.clinicCode.incomplete')));
+  const code = v.pipe(v.string(), v.regex(CODE_PATTERN, t('auth.clinicCode.incomplete')));
   const fields = createFieldSchemas(t);
   const { control, handleSubmit } = useForm({
     defaultValues: {
@@ -55,7 +58,7 @@ export function ClinicCodeForm({
     <FormScreen
       icon={HospitalIcon}
       title={t('auth.clinicCode.title')}
-      description={t('auth.clinicCode.description')}
+      description={t(`auth.clinicCode.${isPhoneRequired ? 'phoneDescription' : 'description'}`)}
       onSubmit={submitCode}
       {...props}
     >
@@ -74,14 +77,7 @@ export function ClinicCodeForm({
         onSubmitEditing={() => submitCode()}
         contentStyle={styles.code}
       />
-      {isPhoneRequired && (
-        <PhoneField
-          control={control}
-          name="phone"
-          hint={t('auth.clinicCode.phoneHint')}
-          autoFocus
-        />
-      )}
+      {isPhoneRequired && <PhoneField control={control} name="phone" autoFocus />}
       {isConsentRequired && (
         <CheckboxField
           control={control}

@@ -36,6 +36,17 @@ describe('ClinicSignUpScreen', () => {
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('PETA-2345');
   });
 
+  it('accepts a code whose hyphen the user has deleted', async () => {
+    fakeApi({ 'POST /auth/clinic-code/check': { phoneSuffix: '5678' } });
+    renderScreen(ClinicSignUpScreen, { isSignedIn: false });
+    fillField(CODE_LABEL, 'PETA2345');
+    fillField(CODE_LABEL, 'PETA2345');
+
+    pressButton('Continuar');
+
+    expect(await screen.findByText(/celular de final 5678/)).toBeOnTheScreen();
+  });
+
   it('sends no request for an incomplete code', async () => {
     const requests = fakeApi({});
     renderScreen(ClinicSignUpScreen, { isSignedIn: false });

@@ -72,7 +72,7 @@ describe('SignUpScreen', () => {
   it('shows a toast when the consent is the only invalid field', async () => {
     submitAccount({ isConsentGiven: false });
 
-    expect(await screen.findByText(/Falta marcar a última opção/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Falta marcar uma opção/)).toBeOnTheScreen();
   });
 
   it.each([
