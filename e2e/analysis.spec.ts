@@ -15,6 +15,7 @@ import { openApp, pressButton } from './support/app';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { restartOffline, waitUntilCached } from './support/offline';
+import { buildRoutine } from './support/routine';
 
 type Analysis = components['schemas']['Analysis'];
 
@@ -160,13 +161,13 @@ test('opens a result after a cold start without a connection', async ({ page }) 
   await expect(page.getByText('Moderado · 46')).toBeVisible();
 });
 
-test('builds the routine from a result and opens the Routine tab', async ({ page }) => {
+test('builds the routine from a result and opens the Routine tab', async ({ page, t }) => {
   const user = await createUser();
   await createAnalysis(user);
   await openApp(page, user);
   await page.getByRole('button', { name: /Última análise/ }).click();
 
-  await pressButton(page, 'Montar rotina');
+  await buildRoutine(page, t);
 
   await expect(page.getByRole('tab', { name: 'Rotina' })).toHaveAttribute('aria-selected', 'true');
   expect(await callApi('GET /routine', { user })).toMatchObject({ version: 1 });

@@ -1,8 +1,9 @@
-import { allowCamera, capturePhoto } from './support/analysis';
+import { allowCamera, answerSkinQuestions, capturePhoto } from './support/analysis';
 import { createPhone, getSmsCode } from './support/api';
 import { openApp, pressButton } from './support/app';
 import { createAuthActions } from './support/auth';
 import { expect, test } from './support/fixtures';
+import { buildRoutine } from './support/routine';
 
 test('a new adult goes from Welcome to a routine built from a selfie', async ({ page, t }) => {
   const phone = createPhone();
@@ -29,9 +30,10 @@ test('a new adult goes from Welcome to a routine built from a selfie', async ({ 
   await pressButton(page, 'Fazer minha análise');
   await pressCheckbox();
   await pressButton(page, 'Continuar');
+  await answerSkinQuestions(page, t);
   await capturePhoto(page, t);
   await pressButton(page, 'Analisar');
-  await pressButton(page, 'Montar rotina');
+  await buildRoutine(page, t);
 
   await page.getByRole('tab', { name: 'Manhã' }).click();
   await expect(page.getByRole('checkbox', { name: /Proteção solar|FPS/ })).toBeVisible();

@@ -83,17 +83,18 @@ test('a new city and its climate show in the profile', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Clima Frio' })).toBeVisible();
 });
 
-test('a corrected skin type changes the products of the routine', async ({ page }) => {
+test('an answered skin type changes the products of the routine', async ({ page }) => {
   const user = await createUser();
   await createAnalysis(user);
   await callApi('POST /routine/build', { user });
   await openProfile(page, user);
 
   await pressButton(page, /^Tipo de pele/);
-  await page.getByRole('radio', { name: 'Seca' }).click();
-  await pressButton(page, 'Salvar');
+  for (const name of ['Repuxando', 'Seco ou áspero', 'Quase nunca']) {
+    await page.getByRole('radio', { name }).click();
+  }
 
-  await expect(page.getByText('Seca, corrigido por você')).toBeVisible();
+  await expect(page.getByText('Seca · Suas respostas')).toBeVisible();
   const { steps } = await callApi('GET /routine', { user });
   expect(steps.length).toBeGreaterThanOrEqual(6);
   for (const { product } of steps) {

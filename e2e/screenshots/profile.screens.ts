@@ -96,7 +96,7 @@ test('profile, privacy and data rights', async ({ page, t }) => {
     ['tone', 'tone'],
     ['skinType', 'skin-type'],
   ] as const) {
-    await openRow(page, t(`profile.questions.${key}.name`));
+    await openRow(page, t(`profile.traits.${key}`));
     await captureScreen(page, `profile-edit-${name}`);
     await pressButton(page, t('common.back'));
   }

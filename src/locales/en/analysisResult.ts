@@ -17,6 +17,7 @@ export const analysisResult: Translation<typeof source> = {
   onlyFocus: 'Nothing else stood out.',
   clearTitle: 'Nothing needs attention *now*',
   clearMessage: 'Gentle cleansing, moisturiser and sunscreen keep it that way.',
+  clearExceptHidden: 'We just couldn’t check for {{concerns}}.',
   unconfirmedTitle: 'Something may have *changed*',
   unconfirmedMessage: 'Still to confirm: {{concerns}}.',
   zoneMap: 'Face map: {{zones}}',

@@ -14,6 +14,7 @@ export const analysisResult = {
   onlyFocus: 'Foi o único ponto de atenção.',
   clearTitle: 'Nada pede atenção *agora*',
   clearMessage: 'Limpeza suave, hidratante e protetor solar mantêm a pele assim.',
+  clearExceptHidden: 'Só não deu para ver {{concerns}}.',
   unconfirmedTitle: 'Algo pode ter *mudado*',
   unconfirmedMessage: 'Falta confirmar: {{concerns}}.',
   zoneMap: 'Mapa do rosto: {{zones}}',

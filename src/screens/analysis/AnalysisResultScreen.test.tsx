@@ -122,6 +122,14 @@ describe('AnalysisResultScreen', () => {
     expect(screen.getByRole('heading', { name: 'Nada pede atenção agora' })).toBeOnTheScreen();
   });
 
+  it('names a hidden concern beside the empty state', async () => {
+    const hiddenScores = [{ key: 'dark_circles', reason: 'overhead_light' }];
+
+    await renderResult(createAnalysis({ concerns: [], hiddenScores }));
+
+    expect(screen.getByText('Só não deu para ver olheiras.')).toBeOnTheScreen();
+  });
+
   it('keeps the disclaimer and the warning about changing marks for clear skin', async () => {
     await renderResult(createAnalysis({ concerns: [] }));
 

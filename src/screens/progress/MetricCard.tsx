@@ -22,7 +22,7 @@ import {
   getMetricValue,
   type MetricKey,
 } from '@/domain/comparison';
-import { spacing } from '@/theme';
+import { spacing, textStyles } from '@/theme';
 import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 import { ChartLegend } from './chart/ChartLegend';
 import { LineChart } from './chart/LineChart';
@@ -87,12 +87,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
           {caption}
         </Text>
         <Row gap="sm" style={styles.reading}>
-          <Column>
-            <Text variant="display">{selected.value}</Text>
-            <Text variant="caption" color="textSecondary">
-              {rangeText}
-            </Text>
-          </Column>
+          <Text variant="display">{selected.value}</Text>
           {change && (
             <Column isFlexible gap="xs" style={styles.change}>
               <Badge
@@ -106,6 +101,9 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
             </Column>
           )}
         </Row>
+        <Text variant="caption" color="textSecondary" style={styles.range}>
+          {rangeText}
+        </Text>
       </Column>
       <LineChart
         points={points}
@@ -130,5 +128,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   reading: { minHeight: 64 },
+  // Keeps the chart still while a drag crosses a point without a range.
+  range: { minHeight: textStyles.caption.lineHeight },
   change: { alignItems: 'flex-end' },
 });

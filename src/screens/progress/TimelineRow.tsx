@@ -57,7 +57,7 @@ export function TimelineRow({
           onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
           style={styles.link}
         >
-          <AnalysisZoneMap analysis={analysis} width={36} />
+          <AnalysisZoneMap analysis={analysis} concerns={focus && [focus]} width={36} />
           <Column isFlexible gap="xs" style={isNarrow ? styles.stacked : styles.inline}>
             <Column style={styles.texts}>
               <Text variant="cardTitle">{date}</Text>

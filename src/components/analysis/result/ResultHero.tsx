@@ -6,6 +6,7 @@ import type { Analysis } from '@/api/analysis';
 import { HeroBackground } from '@/components/ui/HeroBackground';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
+import { isConcernKey } from '@/domain/comparison';
 import { getFocusConcerns } from '@/domain/concerns';
 import { sizes, spacing } from '@/theme';
 import { AnalysisZoneMap } from '../AnalysisZoneMap';
@@ -37,7 +38,14 @@ function summarizeAnalysis(t: TFunction, analysis: Analysis) {
       detail: t('analysis.result.unconfirmedMessage', { concerns }),
     };
   }
-  return { headline: t('analysis.result.clearTitle'), detail: t('analysis.result.clearMessage') };
+  const hiddenKeys = analysis.hiddenScores.map(({ key }) => key).filter(isConcernKey);
+  return {
+    headline: t('analysis.result.clearTitle'),
+    detail:
+      hiddenKeys.length > 0
+        ? t('analysis.result.clearExceptHidden', { concerns: formatMetricList(t, hiddenKeys) })
+        : t('analysis.result.clearMessage'),
+  };
 }
 
 interface ResultHeroProps {

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: '46%',
+    minWidth: '40%',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     flexDirection: 'row',
