@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { createProduct } from './support/products.js';
@@ -56,6 +57,18 @@ it('exits with 1 and prints each error with its line and column', async () => {
 
   expect(status).toBe(1);
   expect(stderr).toMatch(/^line 2, column sku: .*\n9 errors\. Nothing was imported\.\n$/s);
+});
+
+it('names the rows to confirm, and imports them with --confirm', async () => {
+  const { server, runCommand, searchProducts } = await startServerWithCli();
+  createProduct(server, { sku: 'A-1', priceCents: 4290 });
+  const path = join(createTemporaryDirectory(), 'offers.csv');
+  writeFileSync(path, 'sku;loja;preço;link\nA-1;Loja Teste;4,29;https://loja.example.com/a');
+
+  expect(runCommand('import-offers', path).stderr).toContain('add --confirm 2.');
+  runCommand('import-offers', path, '--confirm', '2');
+
+  expect(await searchProducts()).toMatchObject([{ lowestPriceCents: 429 }]);
 });
 
 it('hides a retired product on a server that is already running', async () => {

@@ -1,84 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { insertSampleCatalog } from '../dev/sample-catalog/insert-sample-catalog.js';
-import type { ProductPage } from '../src/catalog/product.schema.js';
 import { setProductsRetired } from '../src/catalog/retirement.js';
 import { createAnalysis } from './support/analyses.js';
+import { findNames, getProductPage } from './support/product-pages.js';
 import { createOffer, createProduct } from './support/products.js';
 import { setCurrentTime, startTestServer } from './support/test-server.js';
-import { createUser, type TestUser } from './support/users.js';
-
-async function getPage(user: TestUser, query: object = {}): Promise<ProductPage> {
-  return (await user.http.get('/products').query(query).expect(200)).body;
-}
-
-async function findNames(user: TestUser, query: object = {}) {
-  return (await getPage(user, query)).items.map((product) => product.name);
-}
-
-describe('GET /products?query', () => {
-  it.each([
-    ['a name without accents or case', 'SERUM acido'],
-    ['the start of a word', 'hialu'],
-    ['a brand', 'botane'],
-    ['an ingredient', 'propanediol'],
-    ['an ingredient by its Portuguese name', 'cafeína'],
-    ['words from several fields', 'botanê sérum caffeine'],
-    ['a phrase with stop words', 'sérum de ácido com cafeína'],
-  ])('finds a product by %s', async (_title, query) => {
-    const server = await startTestServer();
-    createProduct(server, {
-      name: 'Sérum Ácido Hialurônico',
-      brand: 'Botanê',
-      ingredients: ['Propanediol', 'Caffeine'],
-    });
-    createProduct(server, { name: 'Gel de Limpeza', category: 'cleanser' });
-
-    expect(await findNames(createUser(server), { query })).toEqual(['Sérum Ácido Hialurônico']);
-  });
-
-  it('distinguishes one vitamin from another', async () => {
-    const server = await startTestServer();
-    createProduct(server, { name: 'Gel Luminoso', ingredients: ['Ascorbic Acid'] });
-    createProduct(server, { name: 'Creme Vitamina E' });
-
-    expect(await findNames(createUser(server), { query: 'vitamina c' })).toEqual(['Gel Luminoso']);
-  });
-
-  it('ranks a match in the name above a match in the ingredients', async () => {
-    const server = await startTestServer();
-    createProduct(server, { name: 'Gel', ingredients: ['Niacinamide'] });
-    createProduct(server, { name: 'Sérum Concentrado Niacinamida' });
-
-    expect(await findNames(createUser(server), { query: 'niacinamida' })).toEqual([
-      'Sérum Concentrado Niacinamida',
-      'Gel',
-    ]);
-  });
-
-  it.each(['"sérum', '(sérum]', 'sérum*', '-sérum', "sérum'; --", '%sérum_', 'sérum\u0000'])(
-    'reads the punctuation in %j as a separator',
-    async (query) => {
-      const server = await startTestServer();
-      createProduct(server, { name: 'Sérum' });
-
-      expect(await findNames(createUser(server), { query })).toEqual(['Sérum']);
-    },
-  );
-
-  it.each(['"', '***', 'NEAR(a b)'])('finds nothing for %j', async (query) => {
-    const server = await startTestServer();
-    createProduct(server, { name: 'Sérum' });
-
-    expect(await findNames(createUser(server), { query })).toEqual([]);
-  });
-});
+import { createUser } from './support/users.js';
 
 describe('GET /products filters', () => {
   it.each([
     [{ category: 'toner' }, ['Tônico']],
     [{ category: ['toner', 'serum'] }, ['Tônico', 'Sérum']],
     [{ brand: 'botane' }, ['Tônico']],
+    [{ concern: 'redness' }, ['Tônico']],
+    [{ concern: ['acne', 'redness'] }, ['Tônico']],
     [{ skinType: 'oily' }, ['Sérum', 'Creme']],
     [{ minPriceCents: 5000 }, ['Sérum']],
     [{ maxPriceCents: 3000 }, ['Tônico']],
@@ -90,6 +26,7 @@ describe('GET /products filters', () => {
       category: 'toner',
       brand: 'Botanê',
       skinTypes: ['dry'],
+      concerns: ['redness'],
       priceCents: 3000,
     });
     createProduct(server, { name: 'Sérum', priceCents: 5000 });
@@ -144,6 +81,22 @@ describe('GET /products filters', () => {
 });
 
 describe('GET /products order and pages', () => {
+  it('lists eligible products first, each with its fit', async () => {
+    const server = await startTestServer();
+    createProduct(server, { priceCents: null });
+    createProduct(server, { ingredients: ['Parfum'] });
+    createProduct(server);
+    const user = createUser(server, { profile: { sensitivities: ['fragrance'] } });
+
+    const { items } = await getProductPage(user);
+
+    expect(items.map(({ fit }) => fit.mismatchReasons)).toEqual([
+      [],
+      ['excluded_ingredient'],
+      ['no_offer'],
+    ]);
+  });
+
   it.each([
     ['price_asc', ['Barato', 'Caro', 'Sem oferta']],
     ['price_desc', ['Caro', 'Barato', 'Sem oferta']],
@@ -161,16 +114,18 @@ describe('GET /products order and pages', () => {
     { sort: 'price_asc' },
     { sort: 'price_desc' },
     { query: 'gel' },
+    { query: 'manchas' },
+    { query: 'aqua' },
     { forMySkin: true },
   ])('returns each match once across the pages of %j', async (query) => {
     const server = await startTestServer();
     insertSampleCatalog(server.database, 200);
-    const user = createUser(server);
+    const user = createUser(server, { profile: { budget: 'low', goals: ['acne'] } });
 
-    let page = await getPage(user, { ...query, limit: 17 });
+    let page = await getProductPage(user, { ...query, limit: 17 });
     const ids = page.items.map((product) => product.id);
     while (page.nextCursor) {
-      page = await getPage(user, { ...query, limit: 17, cursor: page.nextCursor });
+      page = await getProductPage(user, { ...query, limit: 17, cursor: page.nextCursor });
       ids.push(...page.items.map((product) => product.id));
     }
 
@@ -183,7 +138,7 @@ describe('GET /products order and pages', () => {
     const user = createUser(server);
     createProduct(server, { sku: 'FIRST', priceCents: 1000 });
     createProduct(server, { name: 'Segundo', priceCents: 2000 });
-    const { nextCursor } = await getPage(user, { sort: 'price_asc', limit: 1 });
+    const { nextCursor } = await getProductPage(user, { sort: 'price_asc', limit: 1 });
 
     setProductsRetired(server.database, ['FIRST'], true);
 
@@ -238,6 +193,53 @@ describe('GET /products/:id', () => {
     const { body } = await createUser(server).http.get(`/products/${id}`);
 
     expect(body.offers).toMatchObject([{ isStale }]);
+  });
+
+  it('returns the history and the drop of the lowest price', async () => {
+    setCurrentTime('2027-03-10T12:00:00.000Z');
+    const server = await startTestServer();
+    const { id } = createProduct(server, { priceCents: null });
+    createOffer(server, id, { priceCents: 3000, checkedAt: '2026-06-01T12:00:00.000Z' });
+    createOffer(server, id, { priceCents: 6000, checkedAt: '2026-07-01T12:00:00.000Z' });
+    createOffer(server, id, { priceCents: 5000, checkedAt: '2027-03-02T01:00:00.000Z' });
+
+    const { body } = await createUser(server).http.get(`/products/${id}`);
+
+    expect(body).toMatchObject({
+      priceDrop: { previousPriceCents: 6000, droppedOn: '2027-03-01' },
+      priceHistory: {
+        points: [
+          { date: '2026-12-11', priceCents: 6000 },
+          { date: '2027-03-01', priceCents: 5000 },
+        ],
+        lowestPriceCents: 5000,
+      },
+    });
+  });
+
+  it('keeps no trace of a price that was corrected on the same day', async () => {
+    const server = await startTestServer();
+    const { id } = createProduct(server, { priceCents: 429 });
+    createOffer(server, id, { priceCents: 4290 });
+
+    const { body } = await createUser(server).http.get(`/products/${id}`);
+
+    expect(body.priceHistory.lowestPriceCents).toBe(4290);
+  });
+
+  it('ends the history in the current price after a backdated import', async () => {
+    setCurrentTime('2027-03-10T12:00:00.000Z');
+    const server = await startTestServer();
+    const { id } = createProduct(server, { priceCents: null });
+    createOffer(server, id, { priceCents: 6000, checkedAt: '2027-03-05T12:00:00.000Z' });
+    createOffer(server, id, { priceCents: 7000, checkedAt: '2027-02-01T12:00:00.000Z' });
+
+    const { body } = await createUser(server).http.get(`/products/${id}`);
+
+    expect(body.priceHistory.points).toEqual([
+      { date: '2027-03-05', priceCents: 6000 },
+      { date: '2027-03-10', priceCents: 7000 },
+    ]);
   });
 
   it('derives key ingredients and concerns that the operator omitted', async () => {

@@ -70,6 +70,7 @@ export function reindexProducts(database: Database): void {
       .filter(({ row, fingerprint }) => fingerprints.get(row.id) !== fingerprint);
   };
   if (listOutdatedEntries().length === 0) return;
-  // Read again under the lock, in case an import has changed a product since.
-  database.runTransaction(() => saveIndexEntries(database, listOutdatedEntries()));
+  // Read again under the lock, in case an import has changed a product since. Saving the rows too
+  // raises the catalogue's revision, which outdates results that other features have stored.
+  database.runTransaction(() => saveProducts(database, listOutdatedEntries()));
 }

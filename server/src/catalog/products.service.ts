@@ -18,7 +18,7 @@ import type { Product, ProductFacets, ProductPage, ProductQuery } from './produc
 import { interpretQuery } from './search/interpret-query.js';
 import { getSkinContext, type SkinContext } from './skin-context.js';
 
-const sortKeySchema = z.tuple([z.number(), z.number()]);
+const sortKeySchema = z.tuple([z.int(), z.int()]);
 
 const HAS_OFFER: ProductFilter = { minPriceCents: 0 };
 

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, isExists, isValid, parseISO } from 'date-fns';
+import { addDaysToDate } from '../../common/dates/calendar-date.js';
 import { type CellResult, rejectCell } from '../../csv/cell-schemas.js';
 
 const OPERATOR_TIME_ZONE = 'America/Sao_Paulo';
@@ -13,6 +14,24 @@ const LOCAL_FORMATS = [
 ].map((date) => new RegExp(date.source + TIME.source));
 const ISO_WITH_OFFSET = /^20\d{2}-\d{2}-\d{2}[ T][\d:.]+(?:Z|[+-]\d{2}(?::?\d{2})?)$/;
 
+const MONTH_PREFIXES =
+  'jan fe[vb] mar a[bp]r ma[iy] jun jul a(?:go|ug) se[tp] o[uc]t nov de[zc]'.split(' ');
+const NAMED_MONTH_DATE = /^(\d{1,2})(?: de |[ /.-])(\p{L}{3,9})\.?(?: de |[ /.-])(?=\d)/iu;
+
+/** The date on which a spreadsheet's count of days is 0. */
+const SERIAL_DATE_EPOCH = '1899-12-30';
+
+/** Rewrites "18/mar/25", "18 de março de 2025" and a spreadsheet's 45734 with numbers. */
+function toNumericDate(text: string): string {
+  if (/^[3-7]\d{4}$/.test(text)) return addDaysToDate(SERIAL_DATE_EPOCH, Number(text));
+  return text.replace(NAMED_MONTH_DATE, (_, day: string, name: string) => {
+    const monthIndex = MONTH_PREFIXES.findIndex((prefix) =>
+      new RegExp(`^${prefix}`, 'i').test(name),
+    );
+    return `${day}/${monthIndex + 1}/`;
+  });
+}
+
 function parseLocalDate(text: string): Date | undefined {
   const parts = LOCAL_FORMATS.map((format) => format.exec(text)?.groups).find(Boolean);
   if (!parts) return undefined;
@@ -24,7 +43,7 @@ function parseLocalDate(text: string): Date | undefined {
 
 /** Returns an ISO instant. The day comes before the month, and a local time is São Paulo's. */
 export function parseCheckDate(text: string): CellResult<string> {
-  const date = ISO_WITH_OFFSET.test(text) ? parseISO(text) : parseLocalDate(text);
+  const date = ISO_WITH_OFFSET.test(text) ? parseISO(text) : parseLocalDate(toNumericDate(text));
   if (!date || !isValid(date)) {
     return rejectCell('invalid_date', 'Expected an existing date as DD/MM/YYYY or YYYY-MM-DD.');
   }

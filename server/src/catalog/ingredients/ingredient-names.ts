@@ -51,8 +51,11 @@ const TECHNICAL_ADDITIVE = createWordPattern(
     peg ppg pol[iy]s+orbat[eo] polyglyceryl poloxamer sorbitan[oa]? \w*stearate \w*estearato \w{3,}eth
     cete?(?:ar)?yl cetoestearilico cetilico (?:decyl|lauryl|coco).glucoside
     cocamidoprop[iy]l \w*triglycerides? cyclo\w+ isopropyl silicate tocopheryl lecithin limonene
-    linalool citronellol geraniol benzyl`),
+    linalool citronellol geraniol benzyl ethylhexyl`),
 );
+
+/** An advert qualifies a scent, as in "fragrância suave"; a label only names it. */
+const BARE_FRAGRANCE = /^(?:parfum|perfume|fragrance|fragrancia)(?: ?[(/].*)?$/;
 
 const LATIN_ENDING = '(?:a|ae|us|um|is|es|i|ns|ex|ix|ys|os)';
 /** "Ricinus Communis Seed Oil": a label's name for what an advert calls castor oil. */
@@ -76,6 +79,7 @@ export function isIngredientName(name: string): boolean {
 
 export const isBase = (name: string) => BASE.test(name);
 
-export const isTechnicalAdditive = (name: string) => TECHNICAL_ADDITIVE.test(name);
+export const isTechnicalAdditive = (name: string) =>
+  TECHNICAL_ADDITIVE.test(name) || BARE_FRAGRANCE.test(name);
 
 export const isLatinLipid = (name: string) => LATIN_LIPID.test(name);

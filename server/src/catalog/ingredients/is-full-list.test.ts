@@ -25,6 +25,7 @@ const SLOGANS = [
 const HIGHLIGHTS = [
   'Squalane',
   'Niacinamida, Pantenol',
+  'Água termal, Niacinamida, Fragrância suave',
   'Aqua, Glycerin, Niacinamide',
   'Água termal, Niacinamida, Pantenol, Ácido Hialurônico, Ceramidas, Vitamina E',
   'Óleo de Argan, Manteiga de Karité, Tocoferol',

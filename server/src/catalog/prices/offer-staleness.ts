@@ -1,8 +1,6 @@
-import { addHours } from 'date-fns/addHours';
-
-const STALE_OFFER_AGE_HOURS = 7 * 24;
+import { millisecondsInWeek } from 'date-fns/constants';
 
 /** The instant from which a price that was checked at `checkedAt` may have changed. */
 export function getStaleAt(checkedAt: string): string {
-  return addHours(checkedAt, STALE_OFFER_AGE_HOURS).toISOString();
+  return new Date(Date.parse(checkedAt) + millisecondsInWeek).toISOString();
 }

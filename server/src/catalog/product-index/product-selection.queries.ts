@@ -1,16 +1,13 @@
-import { and, eq, gte, inArray, lte, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { CONCERN_KEYS, type ConcernKey, SKIN_TYPES } from '../../common/skin-options.js';
-import { normalizeText } from '../../common/text/normalize-text.js';
+import { memoize } from '../../common/text/memoize.js';
 import type { Database } from '../../database/database.js';
 import { type CatalogProduct, toCatalogProduct } from '../catalog-product.js';
-import type { ExcludedGroup } from '../eligibility.js';
-import { INGREDIENT_GROUPS } from '../ingredients/ingredient-groups.js';
-import { type ProductFilter, type TextMatch, toBitMask } from './product-filter.js';
-import { productDocuments, productFilters } from './product-index.tables.js';
+import { type BindValue, toCondition } from './filter-conditions.js';
+import type { ProductFilter, TextMatch } from './product-filter.js';
 
 /** Above any price and any name length. */
 const RANK_STEP = 100_000_000;
+
+const MAX_CACHED_STATEMENT_COUNT = 200;
 
 export interface ProductSelection {
   filters: ProductFilter[];
@@ -24,106 +21,130 @@ export interface ProductOrder {
 }
 
 /** Products are ordered by ascending rank, then by key. */
-export type SortKey = [rank: number, key: number];
+type SortKey = [rank: number, key: number];
 
-const hasAnyBit = (column: SQLiteColumn, mask: number) => sql`${column} & ${mask} != 0`;
-const hasAllBits = (column: SQLiteColumn, mask: number) => sql`${column} & ${mask} = ${mask}`;
-const hasNoBit = (column: SQLiteColumn, mask: number) => sql`${column} & ${mask} = 0`;
-
-function passesExclusions(exclusions: readonly ExcludedGroup[]): SQL | undefined {
-  if (exclusions.length === 0) return undefined;
-  const getMask = (selected: readonly ExcludedGroup[]) =>
-    toBitMask(
-      INGREDIENT_GROUPS,
-      selected.map(({ group }) => group),
-    );
-  return and(
-    hasNoBit(productFilters.groupMask, getMask(exclusions.filter((item) => !item.isLeaveOnOnly))),
-    hasNoBit(productFilters.leaveOnGroupMask, getMask(exclusions)),
-    eq(productFilters.hasFullIngredientList, true),
-  );
+interface PageLimits {
+  limit?: number;
+  after?: SortKey;
 }
 
-const hasConcern = (concerns: readonly ConcernKey[]) =>
-  hasAnyBit(productFilters.concernMask, toBitMask(CONCERN_KEYS, concerns));
+interface RankedProduct {
+  product: CatalogProduct;
+  sortKey: SortKey;
+}
 
-function passesFilter(filter: ProductFilter): SQL | undefined {
-  const { categories, brands, concerns, skinTypes, toneRange, minPriceCents, maxPriceCents } =
-    filter;
-  const { lowestPriceCents, minTone, maxTone } = productFilters;
-  return and(
-    categories && inArray(productFilters.category, [...categories]),
-    brands && inArray(productFilters.brandKey, brands.map(normalizeText)),
-    concerns && hasConcern(concerns),
-    minPriceCents === undefined ? undefined : gte(lowestPriceCents, minPriceCents),
-    maxPriceCents === undefined ? undefined : lte(lowestPriceCents, maxPriceCents),
-    passesExclusions(filter.exclusions ?? []),
-    skinTypes && hasAllBits(productFilters.skinTypeMask, toBitMask(SKIN_TYPES, skinTypes)),
-    toneRange && and(gte(maxTone, toneRange[0]), lte(minTone, toneRange[1])),
-  );
+// These statements depend on the filters, and Drizzle takes longer to build one than SQLite to run it.
+const createPreparer = ({ connection }: Database) =>
+  memoize((text) => connection.prepare(text).raw(), MAX_CACHED_STATEMENT_COUNT);
+const preparers = new WeakMap<Database, ReturnType<typeof createPreparer>>();
+
+function runQuery<Row>(database: Database, writeSql: (bind: BindValue) => string): Row[] {
+  const parameters: Record<string, string | bigint> = {};
+  let parameterCount = 0;
+  const text = writeSql((value) => {
+    const name = `p${parameterCount++}`;
+    // A number would be bound as a float, and converted again for each row.
+    parameters[name] = typeof value === 'number' ? BigInt(value) : value;
+    return `@${name}`;
+  });
+  const prepareStatement = preparers.get(database) ?? createPreparer(database);
+  preparers.set(database, prepareStatement);
+  return prepareStatement(text).all(parameters) as Row[];
 }
 
 /** A cross join keeps SQLite from running the text search once for each product. */
-function selectFrom({ filters, match }: ProductSelection): SQL {
-  const source = match?.any
-    ? sql`product_search(${match.any}) cross join ${productFilters} on ${productFilters.key} = product_search.rowid`
-    : productFilters;
-  return sql`from ${source} where ${and(...filters.map(passesFilter)) ?? sql`true`}`;
+function writeSource({ filters, match }: ProductSelection, bind: BindValue): string {
+  const condition = filters.map((filter) => toCondition(filter, bind)).join(' and ') || 'true';
+  if (!match?.any) return `from product_filters where ${condition}`;
+  return `from product_search(${bind(match.any)})
+    cross join product_filters on key = product_search.rowid where ${condition}`;
 }
 
-function getRank({ match }: ProductSelection, { sort, preferences = [] }: ProductOrder): SQL {
-  const { key, lowestPriceCents, nameLength } = productFilters;
-  if (sort !== 'relevance') {
-    const direction = sort === 'price_asc' ? 1 : -1;
-    return sql`coalesce(${lowestPriceCents} * ${direction}, ${RANK_STEP})`;
+/** The expressions that rank a product above a mere match, from the closest. */
+function listRankingExpressions({ best, good, any }: TextMatch = {}): string[] {
+  return [...new Set([best, good])].flatMap((text) => (text && text !== any ? text : []));
+}
+
+/** `undefined` when all products rank equally. */
+function writeRank({ match }: ProductSelection, order: ProductOrder, bind: BindValue) {
+  if (order.sort !== 'relevance') {
+    return `coalesce(${order.sort === 'price_asc' ? '' : '-'}lowest_price_cents, ${RANK_STEP})`;
   }
-  const expressions = new Set([match?.best, match?.good]);
-  expressions.delete(match?.any);
   const conditions = [
-    ...[...expressions].map(
-      (expression) =>
-        expression && sql`${key} in (select rowid from product_search(${expression}))`,
+    ...listRankingExpressions(match).map(
+      (expression) => `key in (select rowid from product_search(${bind(expression)}))`,
     ),
-    ...preferences.map(passesFilter),
-  ].filter((condition) => !!condition);
+    ...(order.preferences ?? []).map((filter) => toCondition(filter, bind)),
+  ];
   // Each condition outweighs all that follow it.
-  const penalties = conditions.map(
+  const terms = conditions.map(
     (condition, index) =>
-      sql`iif(${condition}, 0, ${RANK_STEP * 2 ** (conditions.length - 1 - index)})`,
+      `iif(${condition}, 0, ${RANK_STEP * 2 ** (conditions.length - 1 - index)})`,
   );
-  return sql.join([...penalties, match?.isName ? nameLength : sql`0`], sql` + `);
+  return [...terms, ...(match?.isName ? ['name_length'] : [])].join(' + ') || undefined;
 }
 
-export function countProducts({ orm }: Database, selection: ProductSelection): number {
-  return orm.get<{ count: number }>(sql`select count(*) as count ${selectFrom(selection)}`).count;
+type PageRow = [number, number, string, number | null, number, string | null];
+
+function selectRanked(
+  database: Database,
+  selection: ProductSelection,
+  order: ProductOrder,
+  { limit = -1, after }: PageLimits,
+): RankedProduct[] {
+  const rows = runQuery<PageRow>(database, (bind) => {
+    const rank = writeRank(selection, order, bind);
+    const key = selection.match?.any ? 'product_search.rowid' : 'key';
+    // Ordered by its source's own key alone, the scan stops at the limit.
+    return `
+      select page_rank, page_key, document, lowest_price_cents, offer_count, lowest_price_checked_at
+      from (
+        select ${rank ?? 0} as page_rank, ${key} as page_key ${writeSource(selection, bind)}
+        ${after ? `and (page_rank, page_key) > (${after.map(bind).join()})` : ''}
+        order by ${rank ? 'page_rank,' : ''} page_key limit ${bind(limit)})
+      cross join product_filters on product_filters.key = page_key
+      cross join product_documents on product_documents.key = page_key
+      order by page_rank, page_key`;
+  });
+  return rows.map(([rank, key, document, lowestPriceCents, offerCount, lowestPriceCheckedAt]) => {
+    const price = { lowestPriceCents, offerCount, lowestPriceCheckedAt };
+    return { product: toCatalogProduct(JSON.parse(document), price), sortKey: [rank, key] };
+  });
 }
 
-type SelectedRow = [number, number, string, number | null, number, string | null];
+/** The products that meet every condition of relevance, and so rank below `RANK_STEP`. */
+function narrowToMostRelevant({ filters, match }: ProductSelection, order: ProductOrder) {
+  const expressions = [...listRankingExpressions(match), match?.any].filter(Boolean);
+  return {
+    filters: [...filters, ...(order.preferences ?? [])],
+    match: { any: expressions.join(' AND '), isName: match?.isName },
+  };
+}
 
 /** Retired products are never selected. Without `limit`, returns every match. */
 export function selectProducts(
-  { orm }: Database,
+  database: Database,
   selection: ProductSelection,
   order: ProductOrder,
-  { limit = -1, after }: { limit?: number; after?: SortKey } = {},
-): { product: CatalogProduct; sortKey: SortKey }[] {
-  const afterCursor = after && sql`and (page_rank, page_key) > (${after[0]}, ${after[1]})`;
-  const rows = orm.values<SelectedRow>(sql`
-    select page_rank, page_key, ${productDocuments.document}, ${productFilters.lowestPriceCents},
-      ${productFilters.offerCount}, ${productFilters.lowestPriceCheckedAt}
-    from (
-      select ${getRank(selection, order)} as page_rank, ${productFilters.key} as page_key
-      ${selectFrom(selection)} ${afterCursor}
-      order by page_rank, page_key limit ${limit})
-    cross join ${productFilters} on ${productFilters.key} = page_key
-    cross join ${productDocuments} on ${productDocuments.key} = page_key
-    order by page_rank, page_key`);
-  return rows.map(([rank, key, document, lowestPriceCents, offerCount, lowestPriceCheckedAt]) => ({
-    product: toCatalogProduct(JSON.parse(document), {
-      lowestPriceCents,
-      offerCount,
-      lowestPriceCheckedAt,
-    }),
-    sortKey: [rank, key],
-  }));
+  page: PageLimits = {},
+): RankedProduct[] {
+  // In a large catalogue the most relevant products fill the page, and the others need no rank.
+  if (order.sort === 'relevance' && page.limit && (page.after?.[0] ?? 0) < RANK_STEP) {
+    const mostRelevant = narrowToMostRelevant(selection, order);
+    const rows = selectRanked(database, mostRelevant, { sort: 'relevance' }, page);
+    if (rows.length === page.limit) return rows;
+  }
+  return selectRanked(database, selection, order, page);
+}
+
+export function countProducts(database: Database, { filters, match }: ProductSelection): number {
+  const isTextOnly = filters.every((filter) =>
+    Object.values(filter).every((value) => value === undefined),
+  );
+  const [row] = runQuery<[number]>(database, (bind) =>
+    match?.any && isTextOnly
+      ? `select count(*) from product_search(${bind(match.any)})`
+      : `select count(*) ${writeSource({ filters, match }, bind)}`,
+  );
+  return row?.[0] ?? 0;
 }

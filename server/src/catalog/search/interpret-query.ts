@@ -85,6 +85,18 @@ function combineExpressions(expressions: (string | undefined)[]): string | undef
   return definedExpressions.length > 0 ? matchAll(...definedExpressions) : undefined;
 }
 
+function createTextMatch(database: Database, terms: SearchConcept[]): TextMatch {
+  // An expression that no product meets would keep every product out of the first rank.
+  const keepMatched = (expression: string | undefined) =>
+    expression && hasSearchMatch(database, expression) ? expression : undefined;
+  return {
+    best: keepMatched(combineExpressions(terms.map(({ best, good, any }) => best ?? good ?? any))),
+    good: keepMatched(combineExpressions(terms.map(({ good, any }) => good ?? any))),
+    any: combineExpressions(terms.map(({ any }) => any)),
+    isName: terms.some(({ stem = '' }) => stem.length >= MIN_LONE_WORD_LENGTH),
+  };
+}
+
 /** Turns what a user typed into FTS5 expressions and filters. */
 export function interpretQuery(database: Database, query: string): QueryInterpretation {
   const typedWords = splitWords(query).slice(0, MAX_WORD_COUNT);
@@ -104,12 +116,7 @@ export function interpretQuery(database: Database, query: string): QueryInterpre
   const lastTermIndex = searchedPhrases.findLastIndex(({ term }) => term);
   const searchedWords = searchedPhrases.slice(0, lastTermIndex + 1).flatMap(({ words }) => words);
   return {
-    match: {
-      best: combineExpressions(terms.map(({ best, good, any }) => best ?? good ?? any)),
-      good: combineExpressions(terms.map(({ good, any }) => good ?? any)),
-      any: combineExpressions(terms.map(({ any }) => any)),
-      isName: terms.some(({ stem }) => stem !== undefined),
-    },
+    match: createTextMatch(database, terms),
     filters: terms.flatMap(({ filter }) => filter ?? []),
     searchedText: isChanged ? joinWords(searchedWords) : null,
     ignoredWords: ignoredPhrases.map((phrase) => joinWords(phrase.words)),
