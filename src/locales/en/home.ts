@@ -9,6 +9,7 @@ export const home: Translation<typeof source> = {
     title: 'Get to know your *skin*',
     message: 'One selfie, a few seconds, and the photo is never kept.',
     action: 'Analyse my skin',
+    forProfessional: 'See Viço as patients do',
     stepsTitle: 'How it works',
     steps: {
       analysis: { title: 'Analysis', description: 'Skin type, tone, texture and main concerns.' },

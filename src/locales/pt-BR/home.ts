@@ -6,6 +6,7 @@ export const home = {
     title: 'Conheça a sua *pele*',
     message: 'Uma selfie, alguns segundos, e a foto nunca fica guardada.',
     action: 'Fazer minha análise',
+    forProfessional: 'Veja o Viço como os pacientes veem',
     stepsTitle: 'Como funciona',
     steps: {
       analysis: {

@@ -18,6 +18,22 @@ const STEPS = [
   { name: 'progress', icon: ChartLineUpIcon },
 ] as const;
 
+/** The prompt for a professional, whose Home leads with the agenda. */
+export function FirstAnalysisRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon={ScanSmileyIcon}
+        title={t('home.firstAnalysis.action')}
+        description={t('home.firstAnalysis.forProfessional')}
+        onPress={() => navigation.navigate('AnalysisFlow')}
+      />
+    </ListCard>
+  );
+}
+
 export function FirstAnalysisPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createErrorResponse, createPage, fakeApi } from '@test/fakeApi';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
+import { createAgenda, OWN_PROFESSIONAL } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { createRoutine, createStep } from '@test/routines';
 import type { Analysis } from '@/api/analysis';
@@ -31,6 +32,18 @@ function createStepLogs(period: 'am' | 'pm') {
 }
 
 beforeEach(() => setCurrentDay(SUNDAY));
+
+it("leads with today's agenda for a professional", async () => {
+  renderHome([], {
+    'GET /me': createAccount({ role: 'professional' }),
+    'GET /me/listing': OWN_PROFESSIONAL,
+    'GET /me/listing/agenda': createAgenda([]),
+  });
+
+  await screen.findByText('Sua agenda de hoje');
+
+  expect(screen.queryByText('Conheça a sua pele')).toBeNull();
+});
 
 describe('latest analysis', () => {
   it('is replaced by a prompt before the first analysis', async () => {

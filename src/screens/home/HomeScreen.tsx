@@ -1,11 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnalysisHistory } from '@/api/analysis';
-import { useRoutine } from '@/api/routine';
-import { adherenceQuery } from '@/api/stepLogs';
+import { accountKeys, useAccount } from '@/api/account';
+import { analysisKeys, useAnalysisHistory } from '@/api/analysis';
+import { appointmentKeys } from '@/api/appointments';
+import { routineKeys, useRoutine } from '@/api/routine';
+import { adherenceQuery, stepLogKeys } from '@/api/stepLogs';
 import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
 import { NextAppointmentCard } from '@/components/booking/NextAppointmentCard';
+import { TodayAgenda } from '@/components/booking/TodayAgenda';
 import { RoutineUpdateBanner } from '@/components/routine/RoutineUpdateBanner';
 import { TabHeader } from '@/components/ui/Headers';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
@@ -17,12 +20,14 @@ import { MORNING_START_HOUR } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { BuildRoutinePrompt } from './BuildRoutinePrompt';
-import { FirstAnalysisPrompt } from './FirstAnalysisPrompt';
+import { FirstAnalysisPrompt, FirstAnalysisRow } from './FirstAnalysisPrompt';
 import { LatestAnalysisCard } from './LatestAnalysisCard';
 import { MainAction } from './MainAction';
 import { TodayChecklist } from './TodayChecklist';
 
 const CHECKLIST_HEIGHT = 260;
+
+const SHOWN_RESOURCES = [accountKeys, analysisKeys, appointmentKeys, routineKeys, stepLogKeys];
 
 const skeleton = (
   <Skeleton>
@@ -44,6 +49,14 @@ export function HomeScreen() {
   const queryClient = useQueryClient();
   const historyQuery = useAnalysisHistory();
   const routineQuery = useRoutine();
+  const isProfessional = useAccount().data?.role === 'professional';
+  const firstAnalysisPrompt = isProfessional ? <FirstAnalysisRow /> : <FirstAnalysisPrompt />;
+  const refreshHome = () =>
+    Promise.all(
+      SHOWN_RESOURCES.map(({ all }) =>
+        queryClient.refetchQueries({ queryKey: all, type: 'active' }),
+      ),
+    );
 
   // Progress shows adherence offline even if the user has opened only Home.
   useEffect(() => {
@@ -58,8 +71,9 @@ export function HomeScreen() {
           title={t(`home.greeting.${getPartOfDay(now)}`)}
         />
       }
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refreshHome}
     >
+      {isProfessional && <TodayAgenda />}
       <QueryView query={historyQuery} skeleton={skeleton}>
         {(history) => (
           <>
@@ -78,7 +92,7 @@ export function HomeScreen() {
                 </InlineQueryView>
               </>
             ) : (
-              <FirstAnalysisPrompt />
+              firstAnalysisPrompt
             )}
             <NextAppointmentCard />
           </>
