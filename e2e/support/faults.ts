@@ -19,7 +19,7 @@ function runSubmit(submit: Submit) {
  */
 export async function delayResponse(page: Page, route: string) {
   const [method, pathTemplate] = route.split(' ');
-  const urlPattern = new RegExp(`^${API_URL}${pathTemplate.replaceAll(/{\w+}/g, '[^/]+')}$`);
+  const urlPattern = new RegExp(`^${API_URL}${pathTemplate.replaceAll(/{\w+}/g, '[^/]+')}(\\?|$)`);
   let requestCount = 0;
   let resolveHeld: (held: { request: Route; response: APIResponse }) => void;
   const held = new Promise<Parameters<typeof resolveHeld>[0]>((resolve) => (resolveHeld = resolve));
