@@ -171,11 +171,24 @@ export function getReadingsById({ orm }: Database, rows: { id: string }[]): Map<
   return readingsById;
 }
 
-export function* iterateUserReadings(database: Database, userId: string) {
-  for (const { id } of iterateUserAnalyses(database, userId)) {
-    const readings = database.orm.select().from(analysisReadings);
-    yield* readings.where(eq(analysisReadings.analysisId, id)).all();
-  }
+export function iterateUserReadings({ orm }: Database, userId: string) {
+  const sortColumns = [analysisReadings.analysisId, analysisReadings.photoIndex];
+  return iteratePages<typeof analysisReadings.$inferSelect>((lastRow, rowCount) =>
+    orm
+      .select(getTableColumns(analysisReadings))
+      .from(analyses)
+      .crossJoin(analysisReadings)
+      .where(
+        and(
+          eq(analyses.userId, userId),
+          eq(analyses.id, analysisReadings.analysisId),
+          lastRow && sql`${sortColumns} > ${[lastRow.analysisId, lastRow.photoIndex]}`,
+        ),
+      )
+      .orderBy(...sortColumns)
+      .limit(rowCount)
+      .all(),
+  );
 }
 
 export function insertReading({ orm }: Database, row: typeof analysisReadings.$inferInsert): void {

@@ -8,8 +8,6 @@ import { findRoutineRow, listStepRows } from './routines.queries.js';
 import { deleteStepLogBatch, iterateUserStepLogs } from './step-logs.queries.js';
 import { listSchedules } from './step-schedules.queries.js';
 
-const DELETED_STEP_LOGS_PER_BATCH = 2000;
-
 @Injectable()
 @ProvidesUserData({
   tableNames: ['routines', 'routine_steps', 'step_schedules', 'step_logs', 'owned_products'],
@@ -37,7 +35,7 @@ export class RoutinesUserData implements UserDataSource {
     };
   }
 
-  deleteRecordBatch(userId: string): boolean {
-    return deleteStepLogBatch(this.database, userId, DELETED_STEP_LOGS_PER_BATCH);
+  deleteRecordBatch(user: UserRow, rowCount: number): boolean {
+    return deleteStepLogBatch(this.database, user.id, rowCount);
   }
 }

@@ -20,6 +20,6 @@ export class DataRightsController {
   @AllowPendingGuardian()
   @RespondsWithNoContent()
   deleteAccount(@CurrentUser() user: AuthenticatedUser): Promise<void> {
-    return this.dataRights.deleteAccountInBatches(user.id);
+    return this.dataRights.deleteAccountInBatches(user);
   }
 }

@@ -9,6 +9,7 @@ import { deleteUser, findUser } from '../users/users.queries.js';
 import type { UserRow } from '../users/users.tables.js';
 import { serializeExport } from './serialize-export.js';
 
+const DELETION_BATCH_ROW_COUNT = 1000;
 const ACCOUNT_DELETION = { kind: 'account_deletion', subjectTableName: 'users' };
 
 @Injectable()
@@ -27,12 +28,12 @@ export class DataRightsService {
   }
 
   /** Deletes a very long history in batches first. Any other account is deleted atomically. */
-  async deleteAccountInBatches(userId: string): Promise<void> {
+  async deleteAccountInBatches(user: UserRow): Promise<void> {
     for (const source of this.listSources()) {
-      const deleteBatch = () => source.deleteRecordBatch?.(userId);
+      const deleteBatch = () => source.deleteRecordBatch?.(user, DELETION_BATCH_ROW_COUNT);
       while (await this.database.runWhenWritable(deleteBatch)) await setImmediate();
     }
-    this.deleteAccount(userId);
+    this.deleteAccount(user.id);
   }
 
   /** `ErasureService` removes the last traces from the files within a day. */

@@ -16,10 +16,10 @@ export interface UserDataSource {
   deleteRecords?(user: UserRow): void;
 
   /**
-   * Deletes one batch if the user has more rows than the deletion transaction can delete without a
-   * stall, and returns whether it did. It is called before that transaction, until it returns false.
+   * Deletes `rowCount` rows if the user has more, and returns whether it did. It is called before
+   * the deletion transaction until it returns false, so that a long history causes no stall.
    */
-  deleteRecordBatch?(userId: string): boolean;
+  deleteRecordBatch?(user: UserRow, rowCount: number): boolean;
 }
 
 /** Registers a provider that implements `UserDataSource` for the tables in `tableNames`. */

@@ -119,8 +119,11 @@ export function listUpcomingAppointments(
 }
 
 /** The expired appointments whose stored status is still `pending`. */
-export function listExpiredAppointments(database: Database): AppointmentRow[] {
-  return selectCurrentAppointments(database).where(isExpired(new Date().toISOString())).all();
+export function listExpiredAppointments(database: Database, rowCount: number): AppointmentRow[] {
+  return selectCurrentAppointments(database)
+    .where(isExpired(new Date().toISOString()))
+    .limit(rowCount)
+    .all();
 }
 
 /** Pending appointments, and confirmed ones that have started. */
@@ -174,6 +177,25 @@ export function updateTimeZones({ orm }: Database, professionalId: string, timeZ
     .set({ timeZone })
     .where(matchParty('professional', professionalId))
     .run();
+}
+
+/** Unlinks `rowCount` completed appointments from the professional if there are more, and returns whether it did. */
+export function unlinkAppointmentBatch(
+  { orm }: Database,
+  professionalId: string,
+  rowCount: number,
+): boolean {
+  const isCompleted = and(
+    matchParty('professional', professionalId),
+    eq(appointments.status, 'completed'),
+  );
+  const statuses = orm
+    .select({ status: appointments.status })
+    .from(appointments)
+    .where(isCompleted);
+  if (!statuses.limit(1).offset(rowCount).get()) return false;
+  orm.update(appointments).set({ professionalId: null }).where(isCompleted).limit(rowCount).run();
+  return true;
 }
 
 export function clearSharedAnalyses({ orm }: Database, patientId: string): void {

@@ -24,7 +24,10 @@ import type { AppointmentRow } from './appointments.tables.js';
 import { SHARING_WITHDRAWAL } from './sharing.js';
 import { findTransitionError, type Party } from './transitions.js';
 
-const EXPIRY_INTERVAL_MS = 60_000;
+const EXPIRY_INTERVAL_MS = 10_000;
+
+/** Limits how long one run holds the event loop. */
+const EXPIRY_BATCH_SIZE = 50;
 
 @Injectable()
 export class AppointmentsService implements OnModuleInit {
@@ -43,9 +46,9 @@ export class AppointmentsService implements OnModuleInit {
   @Job({ intervalMs: EXPIRY_INTERVAL_MS })
   declineExpiredAppointments(): void {
     // Most runs find none, and then take no write lock.
-    if (listExpiredAppointments(this.database).length === 0) return;
+    if (listExpiredAppointments(this.database, 1).length === 0) return;
     this.database.runTransaction(() => {
-      for (const row of listExpiredAppointments(this.database)) {
+      for (const row of listExpiredAppointments(this.database, EXPIRY_BATCH_SIZE)) {
         changeStatus(this.database, row, { status: 'declined', party: 'professional' });
       }
     });

@@ -6,9 +6,13 @@ import { findProfessionalOfUser } from '../professionals/professional-access.js'
 import { deleteProfessional } from '../professionals/professionals.queries.js';
 import type { ProfessionalRow } from '../professionals/professionals.tables.js';
 import { ALL_DATES } from '../slots/slot-time.js';
-import { iterateProfessionalSlots, listBlockedDates } from '../slots/slots.queries.js';
+import {
+  deletePastSlotBatch,
+  iterateProfessionalSlots,
+  listBlockedDates,
+} from '../slots/slots.queries.js';
 import { cancelUpcomingAppointments } from './appointment-changes.js';
-import { iteratePartyAppointments } from './appointments.queries.js';
+import { iteratePartyAppointments, unlinkAppointmentBatch } from './appointments.queries.js';
 
 /** Covers the user both as a patient and as a professional. */
 @Injectable()
@@ -30,6 +34,15 @@ export class AppointmentsUserData implements UserDataSource {
     if (!professional) return;
     cancelUpcomingAppointments(this.database, 'professional', professional.id);
     deleteProfessional(this.database, professional.id);
+  }
+
+  deleteRecordBatch(user: UserRow, rowCount: number): boolean {
+    const professional = findProfessionalOfUser(this.database, user);
+    if (!professional) return false;
+    return (
+      deletePastSlotBatch(this.database, professional.id, rowCount) ||
+      unlinkAppointmentBatch(this.database, professional.id, rowCount)
+    );
   }
 
   private exportProfessional(professional: ProfessionalRow) {

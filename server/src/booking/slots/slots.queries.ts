@@ -20,6 +20,30 @@ export function iterateProfessionalSlots({ orm }: Database, professionalId: stri
   );
 }
 
+/** Deletes `rowCount` of the professional's past slots if there are more, and returns whether it did. */
+export function deletePastSlotBatch(
+  { orm }: Database,
+  professionalId: string,
+  rowCount: number,
+): boolean {
+  const isPast = and(
+    eq(slots.professionalId, professionalId),
+    lt(slots.startsAt, new Date().toISOString()),
+  );
+  if (
+    !orm
+      .select({ startsAt: slots.startsAt })
+      .from(slots)
+      .where(isPast)
+      .limit(1)
+      .offset(rowCount)
+      .get()
+  )
+    return false;
+  orm.delete(slots).where(isPast).limit(rowCount).run();
+  return true;
+}
+
 const getSlotInsert = definePreparedQuery((orm) =>
   orm
     .insert(slots)

@@ -41,7 +41,7 @@ export function assertBackupIntact(path: string): void {
   }
 }
 
-function syncFile(path: string): void {
+export function syncFile(path: string): void {
   const fileDescriptor = openSync(path, 'r');
   fsyncSync(fileDescriptor);
   closeSync(fileDescriptor);
