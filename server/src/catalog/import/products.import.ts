@@ -91,7 +91,8 @@ function listNotices(row: ProductImportRow, product: ProductRow): CellProblem[] 
     notices.push({ code, column, message: `${sku} ${message}`, parameters: { sku } });
 
   if (!isFullList(product.ingredients, product.isIngredientListComplete)) {
-    const message = 'has no full ingredient list, so it fits no user who must avoid an ingredient.';
+    const message =
+      'has no full ingredient list, so it fits no user who must avoid an ingredient. If the label lists no more, set ingredients_complete to yes.';
     addNotice('no_full_ingredient_list', 'ingredients', message);
   }
   if (row.size && !parseQuantity(row.size)) {
