@@ -18,7 +18,7 @@ export const legal: Translation<typeof source> = {
       },
       data: {
         title: 'What we keep and why',
-        body: 'Your mobile number, birth date and a scrambled form of your password, to run your account and check your age. Your device’s language and time zone, to write your SMS messages and count your routine’s days. Your profile, your answers about skin tone and type, your goals, your analyses, your routine and the products that you own or that stung, to choose products and show your progress. Your favourite products, to show when their price falls; your searches are not kept on the server. Appointments and reviews, so that you can book. Your device location is used only to search for professionals and is not kept.',
+        body: 'Your mobile number, birth date and a scrambled form of your password, to run your account and check your age. Your device’s language and time zone, to write your SMS messages and count your routine’s days. Your profile, your answers about skin tone and type, your goals, your analyses, your routine and the products that you own or that stung, to choose products and show your progress. Your favourite products, to show when their price falls; your searches are not kept on the server. Appointments and reviews, so that you can book and get a reminder by SMS. Your device location is used only to search for professionals and is not kept; the city and health plan that you choose are kept only on your device.',
       },
       consent: {
         title: 'Sensitive data',
@@ -26,7 +26,7 @@ export const legal: Translation<typeof source> = {
       },
       sharing: {
         title: 'Who else sees it',
-        body: 'We do not sell data or show adverts. When you request an appointment, the professional sees the name you gave, your number and your note, and sees your analysis only if you tick that option. The SMS service receives the number and text of each message. The map comes from Apple or Google, who receive the area on show. Store links carry none of your data.',
+        body: 'We do not sell data or show adverts. When you request an appointment, the professional sees the name you gave, your number and your note, and sees your analysis only if you tick that option. With a second option they also see your age, progress, routine and sensitivities, until 7 days after the visit. You can stop sharing in My appointments. What a professional enters in their own profile is public in the app. The SMS service receives the number and text of each message. The map comes from Apple or Google, who receive the area on show. Store links carry none of your data.',
       },
       minors: {
         title: 'Under 18',

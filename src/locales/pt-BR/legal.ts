@@ -15,7 +15,7 @@ export const legal = {
       },
       data: {
         title: 'O que guardamos e por quê',
-        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, seus objetivos, suas análises, sua rotina e os produtos que você já tem ou que arderam, para escolher produtos e mostrar sua evolução. Seus produtos favoritos, para mostrar quando o preço baixar; suas buscas não ficam no servidor. Consultas e avaliações, para você marcar horários. A localização do aparelho serve só para a busca de profissionais e não é guardada.',
+        body: 'Celular, data de nascimento e uma versão embaralhada da senha, para manter sua conta e conferir sua idade. O idioma e o fuso horário do aparelho, para escrever seus SMS e contar os dias da rotina. Seu perfil, suas respostas sobre tom e tipo de pele, seus objetivos, suas análises, sua rotina e os produtos que você já tem ou que arderam, para escolher produtos e mostrar sua evolução. Seus produtos favoritos, para mostrar quando o preço baixar; suas buscas não ficam no servidor. Consultas e avaliações, para você marcar horários e receber um lembrete por SMS. A localização do aparelho serve só para a busca de profissionais e não é guardada; a cidade e o convênio que você escolher ficam só no aparelho.',
       },
       consent: {
         title: 'Dados sensíveis',
@@ -23,7 +23,7 @@ export const legal = {
       },
       sharing: {
         title: 'Quem mais vê',
-        body: 'Não vendemos dados nem mostramos anúncios. Ao pedir uma consulta, o profissional vê o nome que você informou, seu celular e seu recado, e só vê sua análise se você marcar essa opção. O serviço de SMS recebe o número e o texto de cada mensagem. O mapa é da Apple ou do Google, que recebem a área exibida. Os links das lojas não levam nenhum dado seu.',
+        body: 'Não vendemos dados nem mostramos anúncios. Ao pedir uma consulta, o profissional vê o nome que você informou, seu celular e seu recado, e só vê sua análise se você marcar essa opção. Com uma segunda opção, vê também sua idade, sua evolução, sua rotina e suas sensibilidades, até 7 dias depois da consulta. Você pode parar de compartilhar em Minhas consultas. O que um profissional informa no próprio perfil é público no app. O serviço de SMS recebe o número e o texto de cada mensagem. O mapa é da Apple ou do Google, que recebem a área exibida. Os links das lojas não levam nenhum dado seu.',
       },
       minors: {
         title: 'Menores de 18 anos',
