@@ -1,9 +1,10 @@
 import { chmodSync, existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import { Connection } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -27,7 +28,7 @@ function restrictWorldReadableFiles(path: string): void {
 
 /** Opens the file without changing it. Throws unless it holds a database of this application. */
 export function openExistingDatabase(path: string, options?: Sqlite.Options): Sqlite.Database {
-  const connection = new Sqlite(path, { ...options, fileMustExist: true });
+  const connection = new Connection(path, { ...options, fileMustExist: true });
   try {
     connection.prepare('select 1 from __drizzle_migrations, users');
     return connection;
@@ -53,7 +54,7 @@ function prepareConnection(connection: Sqlite.Database): Sqlite.Database {
 
 /** Opens and migrates the database. It never creates a file, because `path` may be mistyped. */
 export function openDatabase(path: string, busyTimeoutMs: number): Sqlite.Database {
-  if (path === MEMORY_PATH) return prepareConnection(new Sqlite(path));
+  if (path === MEMORY_PATH) return prepareConnection(new Connection(path));
   if (!existsSync(path)) {
     throw new Error(
       `No database exists at ${resolve(path)}. Check DATABASE_PATH, or run create-database.`,
@@ -68,6 +69,6 @@ export function openDatabase(path: string, busyTimeoutMs: number): Sqlite.Databa
 export function createDatabase(path: string): boolean {
   if (path === MEMORY_PATH || existsSync(path)) return false;
   createPrivateFile(path);
-  prepareConnection(new Sqlite(path)).close();
+  prepareConnection(new Connection(path)).close();
   return true;
 }
