@@ -5,12 +5,14 @@ import { browserMap } from './adapters/map';
 import { browserPhotoFiles } from './adapters/photoFiles';
 import { browserReminders } from './adapters/reminders';
 import { browserTokenStorage } from './adapters/tokenStorage';
+import { disablePositionCache } from './disablePositionCache';
 import { PreviewPanel } from './PreviewPanel';
 
 // The browser tests run their own API, and pass its port in the URL.
 const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? 3000);
 const apiUrl = `http://${location.hostname}:${apiPort}`;
 
+disablePositionCache();
 registerApp({
   apiUrl,
   adapters: {
