@@ -16,9 +16,10 @@ const [release, ...responses] = readFileSync('test/released-databases/b02e952.js
   .split('\n')
   .map((line) => JSON.parse(line));
 
-async function startUpgradedServer() {
+/** `extraSql` runs on the released schema, before the upgrade. */
+async function startUpgradedServer(extraSql = '') {
   const path = join(createTemporaryDirectory(), 'vico.sqlite');
-  new Sqlite(path).exec(dump).close();
+  new Sqlite(path).exec(dump).exec(extraSql).close();
   setCurrentTime(release.time);
   return startServerOnFile(path);
 }
@@ -87,6 +88,33 @@ describe('a database that b02e952 wrote', () => {
     const response = await server.http.get('/me').auth(release.tokens[account], { type: 'bearer' });
 
     expect(response.body).toMatchObject({ skin, areSkinQuestionsDue: true });
+  });
+
+  it('keeps a correction that overrode a clinic analysis', async () => {
+    const server = await startUpgradedServer(`
+      update analyses set created_at = '2020-01-01T12:00:00.000Z' where source = 'clinic';
+      insert into profiles (user_id, budget, climate, sensitivities, skin_type_override)
+      select user_id, 'mid', 'dry', '[]', 'oily' from analyses where source = 'clinic'`);
+
+    const response = await server.http
+      .get('/me')
+      .auth(release.tokens.clinicPatient, { type: 'bearer' });
+
+    expect(response.body.skin).toMatchObject({ skinType: 'oily', skinTypeSource: 'answers' });
+  });
+
+  it('gives an analysis the range of its model, and accepts no further photo', async () => {
+    const server = await startUpgradedServer();
+
+    const response = await server.http
+      .get('/analysis')
+      .auth(release.tokens.patient, { type: 'bearer' });
+
+    expect(response.body.items[0]).toMatchObject({
+      severities: { acne: 66 },
+      ranges: { acne: { low: 59, high: 73 } },
+      refinableUntil: null,
+    });
   });
 
   it('accepts a photo under a stored consent', async () => {

@@ -60,7 +60,7 @@ export class ReadingService {
       const reading = this.removeWrinklesOfMinor(userId, photo.reading);
       const [first, ...others] = getReadingsById(this.database, [row]).get(row.id) ?? [];
       if (first?.modelVersion !== reading.modelVersion) throw createRefinementClosedException();
-      if ([first, ...others].some((earlier) => isRepeatedReading(earlier, reading))) return row;
+      if (isRepeatedReading(reading, [first, ...others])) return row;
 
       insertReading(this.database, { analysisId, photoIndex: row.readingCount, reading });
       const refinedRow = updateAnalysis(this.database, analysisId, {

@@ -2,7 +2,7 @@ import { ConflictException } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { AnalysisRow } from './analysis.tables.js';
 
-export const MAX_PHOTO_COUNT = 3;
+const MAX_PHOTO_COUNT = 3;
 const REFINEMENT_MINUTES = 15;
 
 /** Until when `row` accepts another photo; `null` if it accepts none. */

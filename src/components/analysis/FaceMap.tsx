@@ -1,15 +1,7 @@
 import { useId } from 'react';
-import { View } from 'react-native';
-import Svg, {
-  ClipPath,
-  Defs,
-  G,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Stop,
-} from 'react-native-svg';
+import { ClipPath, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { Schemas } from '@/api/types';
+import { Drawing } from '@/components/ui/Drawing';
 import { colors, getFacePalette } from '@/theme';
 import { FACE_PATHS, FACE_VIEW_BOX, MIRROR_TRANSFORM, ZONE_PATHS } from './facePaths';
 
@@ -75,42 +67,33 @@ function Portrait({ tone }: { tone: number }) {
 /** The zone map that is shown instead of the photo: a face in a mirror, in the user's tone. */
 export function FaceMap({ tone, highlights, width, accessibilityLabel }: FaceMapProps) {
   const id = useId();
-  const accessibilityProps = accessibilityLabel
-    ? ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const)
-    : { 'aria-hidden': true };
 
   return (
-    <View {...accessibilityProps}>
-      <Svg
-        width={width}
-        height={(width * FACE_VIEW_BOX.height) / FACE_VIEW_BOX.width}
-        viewBox={Object.values(FACE_VIEW_BOX).join(' ')}
-      >
-        <Defs>
-          <ClipPath id={`${id}frame`}>
-            <Path d={FACE_PATHS.frame} />
-          </ClipPath>
-          <LinearGradient id={`${id}glass`} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.onDarkAccent} />
-            <Stop offset={1} stopColor={colors.accentSoft} />
-          </LinearGradient>
-        </Defs>
-        <Path d={FACE_PATHS.frame} fill={`url(#${id}glass)`} />
-        <G clipPath={`url(#${id}frame)`}>
-          <Portrait tone={tone} />
-        </G>
-        {highlights.map(({ zone, color, opacity }) => (
-          <Path
-            key={zone}
-            d={ZONE_PATHS[zone]}
-            fill={color}
-            fillOpacity={opacity}
-            stroke={colors.card}
-            strokeWidth={width < MIN_OUTLINED_WIDTH ? 0 : 1.2}
-            strokeDasharray={[3, 2.5]}
-          />
-        ))}
-      </Svg>
-    </View>
+    <Drawing viewBox={FACE_VIEW_BOX} width={width} accessibilityLabel={accessibilityLabel}>
+      <Defs>
+        <ClipPath id={`${id}frame`}>
+          <Path d={FACE_PATHS.frame} />
+        </ClipPath>
+        <LinearGradient id={`${id}glass`} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors.onDarkAccent} />
+          <Stop offset={1} stopColor={colors.accentSoft} />
+        </LinearGradient>
+      </Defs>
+      <Path d={FACE_PATHS.frame} fill={`url(#${id}glass)`} />
+      <G clipPath={`url(#${id}frame)`}>
+        <Portrait tone={tone} />
+      </G>
+      {highlights.map(({ zone, color, opacity }) => (
+        <Path
+          key={zone}
+          d={ZONE_PATHS[zone]}
+          fill={color}
+          fillOpacity={opacity}
+          stroke={colors.card}
+          strokeWidth={width < MIN_OUTLINED_WIDTH ? 0 : 1.2}
+          strokeDasharray={[3, 2.5]}
+        />
+      ))}
+    </Drawing>
   );
 }

@@ -1,7 +1,7 @@
 import { useId } from 'react';
-import { View } from 'react-native';
-import Svg, { ClipPath, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { ClipPath, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { colors } from '@/theme';
+import { Drawing } from './Drawing';
 
 const VIEW_BOX = { x: 10, y: 4, width: 180, height: 236 };
 
@@ -43,52 +43,43 @@ export function LineFace({
 }: LineFaceProps) {
   const id = useId();
   const stroke = isOnDark ? colors.accentSoft : colors.accentDeep;
-  const accessibilityProps = accessibilityLabel
-    ? ({ accessible: true, role: 'img', 'aria-label': accessibilityLabel } as const)
-    : { 'aria-hidden': true };
 
   return (
-    <View {...accessibilityProps}>
-      <Svg
-        width={width}
-        height={(width * VIEW_BOX.height) / VIEW_BOX.width}
-        viewBox={Object.values(VIEW_BOX).join(' ')}
-      >
-        <Defs>
-          <ClipPath id={`${id}face`}>
-            <Path d={OUTLINE} />
-          </ClipPath>
-          {tints.map(({ color, opacity }, index) => (
-            <RadialGradient key={index} id={`${id}${index}`}>
-              <Stop offset={0} stopColor={color} stopOpacity={opacity} />
-              <Stop offset={0.45} stopColor={color} stopOpacity={opacity * 0.65} />
-              <Stop offset={1} stopColor={color} stopOpacity={0} />
-            </RadialGradient>
-          ))}
-        </Defs>
-        <G clipPath={`url(#${id}face)`}>
-          <Path d={OUTLINE} fill={stroke} opacity={0.06} />
-          {tints.flatMap(({ ellipses }, index) =>
-            ellipses.map((ellipse) => (
-              <Ellipse key={`${index}-${ellipse.cx}`} {...ellipse} fill={`url(#${id}${index})`} />
-            )),
-          )}
-          {hasContourLines && (
-            <Path d={CONTOUR_LINES} fill="none" stroke={stroke} strokeWidth={0.35} opacity={0.4} />
-          )}
-        </G>
-        <G
-          fill="none"
-          stroke={stroke}
-          strokeWidth={Math.max(1.3, 120 / width)}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
+    <Drawing viewBox={VIEW_BOX} width={width} accessibilityLabel={accessibilityLabel}>
+      <Defs>
+        <ClipPath id={`${id}face`}>
           <Path d={OUTLINE} />
-          <Path d={EARS_AND_NECK} opacity={0.55} />
-          <Path d={FEATURES} />
-        </G>
-      </Svg>
-    </View>
+        </ClipPath>
+        {tints.map(({ color, opacity }, index) => (
+          <RadialGradient key={index} id={`${id}${index}`}>
+            <Stop offset={0} stopColor={color} stopOpacity={opacity} />
+            <Stop offset={0.45} stopColor={color} stopOpacity={opacity * 0.65} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+        ))}
+      </Defs>
+      <G clipPath={`url(#${id}face)`}>
+        <Path d={OUTLINE} fill={stroke} opacity={0.06} />
+        {tints.flatMap(({ ellipses }, index) =>
+          ellipses.map((ellipse) => (
+            <Ellipse key={`${index}-${ellipse.cx}`} {...ellipse} fill={`url(#${id}${index})`} />
+          )),
+        )}
+        {hasContourLines && (
+          <Path d={CONTOUR_LINES} fill="none" stroke={stroke} strokeWidth={0.35} opacity={0.4} />
+        )}
+      </G>
+      <G
+        fill="none"
+        stroke={stroke}
+        strokeWidth={Math.max(1.3, 120 / width)}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <Path d={OUTLINE} />
+        <Path d={EARS_AND_NECK} opacity={0.55} />
+        <Path d={FEATURES} />
+      </G>
+    </Drawing>
   );
 }

@@ -23,7 +23,6 @@ export const terms: Translation<typeof source> = {
     normal: 'normal skin',
     sensitive: 'sensitive skin',
   },
-  tone: 'Tone',
   metric: { texture: 'Texture', oiliness: 'Oiliness' },
   concern: {
     acne: 'Breakouts',

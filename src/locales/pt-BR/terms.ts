@@ -21,7 +21,6 @@ export const terms = {
     normal: 'pele normal',
     sensitive: 'pele sensível',
   },
-  tone: 'Tom',
   metric: { texture: 'Textura', oiliness: 'Oleosidade' },
   concern: {
     acne: 'Cravos e espinhas',
