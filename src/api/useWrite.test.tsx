@@ -138,12 +138,22 @@ describe('on a working connection', () => {
     expect(result.current.error?.constructor).toBe(ConnectionError);
   });
 
-  it('an API error needs no resolution', async () => {
+  it('a rejection needs no resolution', async () => {
     const requests = fakeApi({ 'POST /reviews': createErrorResponse(409, 'review_exists') });
 
     await renderWrite().submit('first');
 
     expect(requests).toHaveLength(1);
+  });
+
+  it('a 500 after the commit is not shown as a failure to repeat', async () => {
+    const response = createErrorResponse(500, 'internal_error');
+    fakeApi({ 'POST /reviews': response, 'POST /writes/resolve': { outcome: 'unknown' } });
+    const { result, submit } = renderWrite();
+
+    await submit('first');
+
+    expect(result.current.error).toMatchObject({ reason: 'unknown' });
   });
 
   it.each(['unknown', 'response_erased'])('the outcome %s is no success', async (outcome) => {

@@ -100,6 +100,10 @@ export class WriteSender<Data, Variables, Call extends Attempt<Variables>> {
     } catch (error) {
       const { successErrorCode } = options;
       if (successErrorCode && hasErrorCode(error, successErrorCode)) return undefined as Data;
+      // An unexpected failure can follow the commit.
+      if (hasErrorCode(error, 'internal_error')) {
+        return readResolution(await write.resolve().catch(() => Promise.reject(error)), error);
+      }
       if (!(error instanceof ConnectionError || signal.aborted)) throw error;
       const resolution = await write.resolve().catch((resolveError: unknown) => {
         if (options.isTransient) throw error;
