@@ -6,7 +6,7 @@ import {
   narrowItems,
 } from './candidates.js';
 import { updatePastProducts } from './past-products.js';
-import { getMatchedConcerns, hasStrongActive } from './product-traits.js';
+import { countActiveRepeats, getMatchedConcerns, hasStrongActive } from './product-traits.js';
 import {
   type DraftStep,
   getPeriodSteps,
@@ -26,13 +26,16 @@ import { orderSteps } from './step-order.js';
 
 const MAX_INACTIVE_STEP_COUNT = 30;
 
-/** The night comes first because it admits fewer products, and the morning then reuses them. */
+/**
+ * In planning order. The night admits fewer products, and the morning then reuses them. The cleanser
+ * is last so that a product that stays on the skin gets the best active.
+ */
 export const BASIC_TEMPLATES: StepTemplate[] = [
-  { period: 'pm', category: 'cleanser', role: 'basic' },
-  { period: 'am', category: 'cleanser', role: 'basic' },
   { period: 'pm', category: 'moisturizer', role: 'basic' },
   { period: 'am', category: 'moisturizer', role: 'basic' },
   { period: 'am', category: 'sunscreen', role: 'basic' },
+  { period: 'pm', category: 'cleanser', role: 'basic' },
+  { period: 'am', category: 'cleanser', role: 'basic' },
 ];
 const FILLER_TEMPLATES: StepTemplate[] = [
   { period: 'pm', category: 'toner', role: 'filler' },
@@ -48,8 +51,10 @@ export function hasThirdNightStep(steps: readonly DraftStep[], criteria: Routine
 
 /** Fills one of `templates`. With no eligible product, `emptyTemplate` stays without one. */
 function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate: StepTemplate) {
-  const matchesConcern = ({ product }: Candidate) =>
-    getMatchedConcerns(product, draft.criteria).length > 0;
+  // Only a basic step must match a concern, so a filler does not repeat an active to do so.
+  const matchesConcern = ({ product, role }: Candidate) =>
+    getMatchedConcerns(product, draft.criteria).length > 0 &&
+    (role === 'basic' || countActiveRepeats(product, draft.steps) === 0);
   const isAlreadyUsed = ({ product }: Candidate) =>
     getProductSteps(draft.steps, product.id).length > 0;
 

@@ -221,6 +221,13 @@ describe('a first routine from the sample catalogue', () => {
     );
   });
 
+  it('has no main active in more than three products', () => {
+    expectAll(firstRoutines, ({ steps }) => {
+      const actives = [...new Set(getProducts(steps))].map(({ keyActives }) => keyActives[0]);
+      return actives.every((active) => actives.filter((other) => other === active).length <= 3);
+    });
+  });
+
   it('is the same when planned again', () => {
     for (const { criteria, steps } of firstRoutines.slice(0, 100)) {
       expect(planFirstRoutine(criteria, [], listSampleProducts).steps).toEqual(steps);

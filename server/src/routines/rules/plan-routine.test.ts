@@ -133,6 +133,27 @@ describe('planning', () => {
     expect(planNames(products)).toEqual(['pm Panthenol']);
   });
 
+  it('does not repeat the active of the moisturizer in the toner', () => {
+    const products = [
+      buildActive('Niacinamide', { category: 'moisturizer', name: 'moisturizer' }),
+      buildActive('Niacinamide', { category: 'toner' }),
+      buildActive('Panthenol', { category: 'toner' }),
+    ];
+
+    expect(planNames(products, { concerns: [SPOTS] })).toContain('pm Panthenol');
+  });
+
+  it('repeats an active rather than choosing an acid cleanser beside a medicine', () => {
+    const products = [
+      buildActive('Niacinamide', { category: 'moisturizer', name: 'moisturizer' }),
+      buildActive('Niacinamide', { category: 'cleanser' }),
+      buildActive('Salicylic Acid', { category: 'cleanser' }),
+    ];
+    const concerns = [ACNE, { key: 'pores', severity: 40 }];
+
+    expect(planNames(products, { concerns, usesMedicine: true })).toContain('pm Niacinamide');
+  });
+
   it('keeps the current product when another is only slightly better', () => {
     const current = buildProduct({ category: 'sunscreen', lowestPriceCents: 5000 });
     const cheaper = buildProduct({ category: 'sunscreen', lowestPriceCents: 4000 });

@@ -45,6 +45,14 @@ export function hasSameMainActive(left: RoutineProduct, right: RoutineProduct): 
   return left.keyActives.length > 0 && left.keyActives[0] === right.keyActives[0];
 }
 
+/** How many other products of `steps` have the main active of `product`. */
+export function countActiveRepeats(product: RoutineProduct, steps: readonly DraftStep[]): number {
+  const productIds = steps.flatMap(({ product: other }) =>
+    other && other.id !== product.id && hasSameMainActive(other, product) ? other.id : [],
+  );
+  return new Set(productIds).size;
+}
+
 export function getMatchedConcerns(product: RoutineProduct, { concerns }: RoutineCriteria) {
   return concerns.filter(({ key }) => product.concerns.includes(key));
 }

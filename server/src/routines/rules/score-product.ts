@@ -4,10 +4,10 @@ import type { ProductTexture } from '../../catalog/product-options.js';
 import type { Budget, Climate } from '../../common/profile-options.js';
 import { estimateMonthlyCost } from './monthly-cost.js';
 import {
+  countActiveRepeats,
   findConcernActive,
   getMatchedConcerns,
   hasAgeActive,
-  hasSameMainActive,
   hasSoothingActive,
   hasStrongActive,
   needsMildActives,
@@ -31,8 +31,8 @@ const POINTS = {
   fragranceOrAlcohol: -2,
   warrantedActive: 4,
   soothingActive: 6,
-  harshActive: -12,
-  repeatedActive: -4,
+  harshActive: -30,
+  repeatedActive: -10,
   repeatedBrand: -1,
 };
 
@@ -110,14 +110,13 @@ function isHarshBasic(product: RoutineProduct, { template, criteria, otherSteps 
 }
 
 function getRepetitionPoints(product: RoutineProduct, { otherSteps }: StepContext): number {
-  const otherProducts = otherSteps.flatMap(({ product: other }) =>
-    other && other.id !== product.id ? other : [],
+  const repeatsBrand = otherSteps.some(
+    ({ product: other }) => other?.brand === product.brand && other.id !== product.id,
   );
-  const repeatsBrand = otherProducts.some((other) => other.brand === product.brand);
-  const repeatsActive = otherProducts.some(
-    (other) => other.isLeaveOn && hasSameMainActive(other, product),
+  return (
+    (repeatsBrand ? POINTS.repeatedBrand : 0) +
+    countActiveRepeats(product, otherSteps) * POINTS.repeatedActive
   );
-  return (repeatsBrand ? POINTS.repeatedBrand : 0) + (repeatsActive ? POINTS.repeatedActive : 0);
 }
 
 /** A soothing formula suits a filler, and any step of skin that has no concern. */
