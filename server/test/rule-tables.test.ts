@@ -9,6 +9,7 @@ import { newAppointmentSchema } from '../src/booking/appointments/appointments.s
 import { practiceChangesSchema } from '../src/booking/professionals/professionals.schema.js';
 import { newReviewSchema } from '../src/booking/reviews/reviews.schema.js';
 import { cityQuerySchema } from '../src/cities/cities.schema.js';
+import { productDescriptionSchema } from '../src/routines/owned-products/owned-products.schema.js';
 import { getStepDate, isScheduledOn } from '../src/routines/step-schedules.js';
 import { setCurrentTime } from './support/test-server.js';
 
@@ -66,6 +67,8 @@ describe('text limits', () => {
     streetAddress: practiceChangesSchema.shape.streetAddress,
     biography: practiceChangesSchema.shape.biography,
     practiceLabel: practiceChangesSchema.shape.focusAreas.unwrap().element,
+    ownedProductName: productDescriptionSchema.shape.name,
+    ingredientList: productDescriptionSchema.shape.ingredients,
     // The app has one search field, and the city search has the lowest limit.
     searchQuery: cityQuerySchema.shape.query,
   };

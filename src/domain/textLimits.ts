@@ -8,5 +8,7 @@ export const TEXT_LIMITS = {
   streetAddress: { minLength: 0, maxLength: 160 },
   biography: { minLength: 0, maxLength: 600 },
   practiceLabel: { minLength: 1, maxLength: 40 },
+  ownedProductName: { minLength: 1, maxLength: 80 },
+  ingredientList: { minLength: 0, maxLength: 4000 },
   searchQuery: { minLength: 0, maxLength: 100 },
 } as const;
