@@ -114,12 +114,13 @@ describe('metrics', () => {
     await expect.poll(server.readMetrics).toContain('vico_sms_messages_total{result="accepted"} 1');
   });
 
-  it.each(['nodejs_eventloop_lag_max_seconds', 'vico_skin_model_pending_photos'])(
-    'include %s',
-    async (name) => {
-      const server = await startServerWithMetrics();
+  it.each([
+    'nodejs_eventloop_lag_max_seconds',
+    'vico_skin_model_pending_photos',
+    'vico_sms_budget_remaining',
+  ])('include %s', async (name) => {
+    const server = await startServerWithMetrics();
 
-      expect(await server.readMetrics()).toMatch(new RegExp(`^${name} \\d`, 'm'));
-    },
-  );
+    expect(await server.readMetrics()).toMatch(new RegExp(`^${name} \\d`, 'm'));
+  });
 });

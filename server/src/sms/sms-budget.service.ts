@@ -4,8 +4,9 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { getServerDate } from '../common/dates/server-date.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
+import { Metrics } from '../metrics/metrics.js';
 import { addToMessageCount, getMessageCount } from './sms-budget.queries.js';
-import type { SmsPool } from './sms-budget.tables.js';
+import { SMS_POOLS, type SmsPool } from './sms-budget.tables.js';
 
 /** Each pool has its own part of `SMS_DAILY_BUDGET`, so that abuse of one leaves the others. */
 const POOL_PERCENTAGES: Record<SmsPool, number> = {
@@ -22,7 +23,12 @@ export class SmsBudgetService {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
-  ) {}
+    metrics: Metrics,
+  ) {
+    metrics.addGauge('vico_sms_budget_remaining', "Messages left in today's most spent pool.", () =>
+      Math.min(...SMS_POOLS.map((pool) => this.getRemainingCount(pool))),
+    );
+  }
 
   getRemainingCount(pool: SmsPool): number {
     return this.getLimit(pool) - getMessageCount(this.database, getServerDate(), pool);

@@ -1,6 +1,6 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-const SMS_POOLS = ['new_phone', 'reset', 'recovery', 'notification'] as const;
+export const SMS_POOLS = ['new_phone', 'reset', 'recovery', 'notification'] as const;
 export type SmsPool = (typeof SMS_POOLS)[number];
 
 /** The number of messages sent on each server date. */
