@@ -28,10 +28,14 @@ export function prepareUpsert<Table extends SQLiteTable>(
   keyColumns: SQLiteColumn[],
 ) {
   const placeholders = createPlaceholders(table);
+  // Assigning a key, even its own value, makes SQLite search every table that references it.
+  const assignments = Object.entries(getTableColumns(table))
+    .filter(([, column]) => !keyColumns.includes(column))
+    .map(([name]) => [name, placeholders[name]]);
   const statement = orm
     .insert(table)
     .values(placeholders as SQLiteInsertValue<Table>)
-    .onConflictDoUpdate({ target: keyColumns, set: placeholders as Partial<Table['$inferInsert']> })
+    .onConflictDoUpdate({ target: keyColumns, set: Object.fromEntries(assignments) })
     .prepare();
 
   return (row: Table['$inferSelect']): void => void statement.run(row);
