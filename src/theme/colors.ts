@@ -60,7 +60,6 @@ export const pageFade = ['rgba(252, 253, 255, 0)', colors.page, colors.page] as 
 
 export const heroGradient = ['#0A4DA1', '#04275C', '#0A0B12'] as const;
 
-/** Each must stand out from every skin tone, because it marks zones on the drawn face. */
 export const concernColors = {
   acne: '#FF8FA0',
   redness: '#FF6B5E',

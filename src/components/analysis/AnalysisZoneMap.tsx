@@ -1,21 +1,23 @@
 import type { Analysis, Concern } from '@/api/analysis';
-import { getFocusConcerns } from '@/domain/concerns';
+import { getAffectedZones, getFocusConcerns } from '@/domain/concerns';
 import { FaceMap } from './FaceMap';
 import { useSkinTraits } from './useSkinTraits';
-import { getZoneHighlights } from './zoneHighlights';
 
 interface AnalysisZoneMapProps {
   analysis: Analysis;
   width: number;
-  /** The concerns to highlight, in place of the analysis's first two. */
-  concerns?: Concern[];
-  /** Omit it where text beside the map already lists the concerns. */
+  /** Defaults to the concern that the analysis leads with. */
+  concern?: Concern;
+  /** Omit it where text beside the map already names the zones. */
   accessibilityLabel?: string;
 }
 
-/** The face in the user's tone, with each concern's zones. A clinic's analysis has no zones. */
-export function AnalysisZoneMap({ analysis, concerns, ...props }: AnalysisZoneMapProps) {
+/** The face in the user's tone, with the zones of one concern. A clinic's analysis has no zones. */
+export function AnalysisZoneMap({
+  analysis,
+  concern = getFocusConcerns(analysis)[0],
+  ...props
+}: AnalysisZoneMapProps) {
   const { tone } = useSkinTraits(analysis);
-  const highlights = getZoneHighlights(concerns ?? getFocusConcerns(analysis));
-  return <FaceMap tone={tone} highlights={highlights} {...props} />;
+  return <FaceMap tone={tone} zones={concern ? getAffectedZones(concern) : []} {...props} />;
 }

@@ -4,21 +4,15 @@ import type { Schemas } from '@/api/types';
 import { Drawing } from '@/components/ui/Drawing';
 import { colors, getFacePalette } from '@/theme';
 import { FACE_PATHS, FACE_VIEW_BOX, MIRROR_TRANSFORM, ZONE_PATHS } from './facePaths';
+import { Stipple } from './Stipple';
 
-/** In a narrower map, an outline would hide the zone's colour. */
-const MIN_OUTLINED_WIDTH = 100;
-
-export interface ZoneHighlight {
-  zone: Schemas['Zone'];
-  color: string;
-  /** From 0 to 1. */
-  opacity: number;
-}
+/** In a narrower map, the stipple keeps the size that it has at this width. */
+const MIN_STIPPLE_WIDTH = 110;
 
 interface FaceMapProps {
   /** The Fitzpatrick class whose colour the face takes. */
   tone: number;
-  highlights: ZoneHighlight[];
+  zones: Schemas['Concern']['zones'];
   width: number;
   /** Omit it where text beside the map already names the zones. */
   accessibilityLabel?: string;
@@ -65,7 +59,7 @@ function Portrait({ tone }: { tone: number }) {
 }
 
 /** The zone map that is shown instead of the photo: a face in a mirror, in the user's tone. */
-export function FaceMap({ tone, highlights, width, accessibilityLabel }: FaceMapProps) {
+export function FaceMap({ tone, zones, width, accessibilityLabel }: FaceMapProps) {
   const id = useId();
 
   return (
@@ -83,15 +77,13 @@ export function FaceMap({ tone, highlights, width, accessibilityLabel }: FaceMap
       <G clipPath={`url(#${id}frame)`}>
         <Portrait tone={tone} />
       </G>
-      {highlights.map(({ zone, color, opacity }) => (
-        <Path
+      {zones.map(({ zone, intensity }) => (
+        <Stipple
           key={zone}
-          d={ZONE_PATHS[zone]}
-          fill={color}
-          fillOpacity={opacity}
-          stroke={colors.card}
-          strokeWidth={width < MIN_OUTLINED_WIDTH ? 0 : 1.2}
-          strokeDasharray={[3, 2.5]}
+          path={ZONE_PATHS[zone]}
+          intensity={intensity}
+          color={getFacePalette(tone).stipple}
+          scale={Math.max(1, MIN_STIPPLE_WIDTH / width)}
         />
       ))}
     </Drawing>

@@ -109,7 +109,7 @@ export const analysis: Translation<typeof source> = {
     noFilter: 'Use no filter or portrait mode',
     uncoverFace: 'Move hair, hands, mask and glasses away',
   },
-  level: { none: 'None', mild: 'Mild', moderate: 'Moderate', high: 'Marked' },
+  level: { faint: 'Faint', mild: 'Mild', moderate: 'Moderate', high: 'Marked' },
   zone: {
     forehead: 'forehead',
     nose: 'nose',

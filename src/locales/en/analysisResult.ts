@@ -2,16 +2,16 @@ import type { analysisResult as source } from '../pt-BR/analysisResult';
 import type { Translation } from '../translation';
 
 export const analysisResult: Translation<typeof source> = {
-  overline: { app: 'Analysis of {{date}}', clinic: 'At a clinic · {{date}}' },
+  overline: { app: '{{date}}', clinic: 'Clinic · {{date}}' },
   title: 'Your *analysis*',
   focus: {
-    acne: 'Your focus is *breakouts*',
-    spots: 'Your focus is *dark spots*',
-    redness: 'Your focus is *redness*',
-    wrinkles: 'Your focus is *fine lines*',
-    pores: 'Your focus is *pores*',
-    dehydration: 'Your focus is *hydration*',
-    dark_circles: 'Your focus is *dark circles*',
+    acne: 'Let’s focus on *breakouts*',
+    spots: 'Let’s focus on *dark spots*',
+    redness: 'Let’s focus on *redness*',
+    wrinkles: 'Let’s focus on *fine lines*',
+    pores: 'Let’s focus on *pores*',
+    dehydration: 'Let’s focus on *hydration*',
+    dark_circles: 'Let’s focus on *dark circles*',
   },
   secondFocus: 'After that, {{concern}}.',
   onlyFocus: 'Nothing else stood out.',

@@ -110,7 +110,7 @@ export const analysis = {
     noFilter: 'Não use filtros nem modo retrato',
     uncoverFace: 'Afaste cabelo, mãos, máscara e óculos',
   },
-  level: { none: 'Nada', mild: 'Leve', moderate: 'Moderado', high: 'Intenso' },
+  level: { faint: 'Quase nada', mild: 'Leve', moderate: 'Moderado', high: 'Intenso' },
   zone: {
     forehead: 'testa',
     nose: 'nariz',

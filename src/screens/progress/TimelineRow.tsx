@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/api/analysis';
-import { AnalysisZoneMap } from '@/components/analysis/AnalysisZoneMap';
 import { TREND_TONES } from '@/components/analysis/metricPresentation';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
@@ -57,7 +57,6 @@ export function TimelineRow({
           onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
           style={styles.link}
         >
-          <AnalysisZoneMap analysis={analysis} concerns={focus && [focus]} width={36} />
           <Column isFlexible gap="xs" style={isNarrow ? styles.stacked : styles.inline}>
             <Column style={styles.texts}>
               <Text variant="cardTitle">{date}</Text>
@@ -69,6 +68,7 @@ export function TimelineRow({
             </Column>
             {!onDelete && <TimelineBadge analysis={analysis} history={history} />}
           </Column>
+          {!onDelete && <CaretRightIcon size={16} color={colors.outline} />}
         </Touchable>
         {onDelete && (
           <IconButton

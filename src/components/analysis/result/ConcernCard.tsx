@@ -28,7 +28,7 @@ export function ConcernCard({ analysis, concern, children }: ConcernCardProps) {
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        {zones && <AnalysisZoneMap analysis={analysis} concerns={[concern]} width={46} />}
+        {zones && <AnalysisZoneMap analysis={analysis} concern={concern} width={54} />}
         <Column isFlexible>
           <Text role="heading" variant="cardTitle">
             {t(`terms.concern.${key}`)}

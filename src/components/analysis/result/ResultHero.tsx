@@ -17,7 +17,7 @@ import { MAX_HERO_FONT_SCALE, type TraitKey, TraitTiles } from './TraitTiles';
 const MAP_WIDTH_RATIO = 0.37;
 
 /** The width of the longest line of a headline, in multiples of the font size. */
-const LONGEST_LINE_EM = 5.7;
+const LONGEST_LINE_EM = 5.5;
 
 const CORNER_RADIUS = 32;
 
@@ -60,7 +60,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
   const { width } = useSafeAreaFrame();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const mapWidth = width * MAP_WIDTH_RATIO;
-  const fontSize = (width - 2 * sizes.gutter - mapWidth) / LONGEST_LINE_EM;
+  const fontSize = (width - 2 * sizes.gutter - mapWidth - spacing.lg) / LONGEST_LINE_EM;
   const { headline, detail } = summarizeAnalysis(t, analysis);
   const [concern] = getFocusConcerns(analysis);
   const zones = concern && describeZones(t, concern, analysis);
@@ -68,7 +68,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
   return (
     <Column gap="lg" style={[styles.hero, { paddingTop }]}>
       <HeroBackground />
-      <Row gap="sm">
+      <Row gap="lg">
         <Column isFlexible gap="xs" style={styles.texts}>
           <Text variant="label" color="onDarkAccent" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
             {t(`analysis.result.overline.${analysis.source}`, { date: dateText })}

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Analysis, Concern } from '@/api/analysis';
 import type { Schemas } from '@/api/types';
+import { getAffectedZones } from '@/domain/concerns';
 import { formatList } from '@/formatting/lists';
 import { capitalize } from '@/formatting/text';
-import { getAffectedZones } from '../zoneHighlights';
 
 function getZoneKeys(zones: Schemas['Zone'][], { mayBeMirrored }: Analysis) {
   const hasBothCheeks = zones.includes('left_cheek') && zones.includes('right_cheek');

@@ -44,7 +44,7 @@ export function TraitReview({ traits, isSaving, error, onKeep, onAnswer }: Trait
     >
       {!isShortScreen && (
         <Row style={styles.face}>
-          <FaceMap tone={traits.tone} highlights={[]} width={140} />
+          <FaceMap tone={traits.tone} zones={[]} width={140} />
         </Row>
       )}
       <PageTitle

@@ -1,52 +1,52 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolateColor, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
 import type { Analysis, Concern } from '@/api/analysis';
 import { FaceMap } from '@/components/analysis/FaceMap';
+import { FACE_VIEW_BOX } from '@/components/analysis/facePaths';
 import { describeRange } from '@/components/analysis/metricPresentation';
+import { Stipple } from '@/components/analysis/Stipple';
 import { useSkinTraits } from '@/components/analysis/useSkinTraits';
 import { Card } from '@/components/ui/Card';
+import { Drawing } from '@/components/ui/Drawing';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { getFacePalette, intensityColors, motion, radii, spacing } from '@/theme';
+import { getFacePalette, motion, spacing } from '@/theme';
 import { type AnalysisPair, type Side, SIDES } from './analysisPair';
 
 /** An intensity in the middle of each level, from the highest. */
-const LEGEND_INTENSITIES = { high: 85, moderate: 55, mild: 30, none: 0 };
+const LEGEND_INTENSITIES = { high: 85, moderate: 55, mild: 30, faint: 10 };
 
-/** One scale for both dates and every concern, so that a deeper colour is always more intense. */
-function getZoneFill(intensity: number) {
-  const { mild, moderate, high } = LEGEND_INTENSITIES;
-  return {
-    color: interpolateColor(intensity, [0, mild, moderate, high], [...intensityColors]),
-    opacity: Math.min(1, intensity / mild),
-  };
-}
+const SWATCH_VIEW_BOX = { x: 0, y: 0, width: 24, height: 24 };
+const SWATCH_PATH = 'M6 0h12a6 6 0 0 1 6 6v12a6 6 0 0 1-6 6H6a6 6 0 0 1-6-6V6a6 6 0 0 1 6-6Z';
 
 function listZones({ concerns, otherConcerns }: Analysis, concernKey: Concern['key']) {
   return [...concerns, ...otherConcerns].find(({ key }) => key === concernKey)?.zones ?? [];
 }
 
-function Legend({ tone }: { tone: number }) {
+function Legend({ tone, mapWidth }: { tone: number; mapWidth: number }) {
   const { t } = useTranslation();
+  const { skin, stipple } = getFacePalette(tone);
   const levels = Object.keys(LEGEND_INTENSITIES) as (keyof typeof LEGEND_INTENSITIES)[];
+  // At the map's scale, so that equal densities look equal.
+  const swatchWidth = (SWATCH_VIEW_BOX.width * mapWidth) / FACE_VIEW_BOX.width;
   return (
     <Column gap="xs">
-      {levels.map((level) => {
-        const { color, opacity } = getZoneFill(LEGEND_INTENSITIES[level]);
-        const backgroundColor = opacity > 0 ? color : getFacePalette(tone).skin;
-        return (
-          <Row key={level} gap="sm">
-            <View style={[styles.swatch, { backgroundColor }]} />
-            <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
-              {t(`analysis.level.${level}`)}
-            </Text>
-          </Row>
-        );
-      })}
+      {levels.map((level) => (
+        <Row key={level} gap="sm">
+          <Drawing viewBox={SWATCH_VIEW_BOX} width={swatchWidth}>
+            <Path d={SWATCH_PATH} fill={skin} />
+            <Stipple path={SWATCH_PATH} intensity={LEGEND_INTENSITIES[level]} color={stipple} />
+          </Drawing>
+          <Text variant="caption" color="textSecondary" style={styles.legendLabel}>
+            {t(`analysis.level.${level}`)}
+          </Text>
+        </Row>
+      ))}
     </Column>
   );
 }
@@ -67,13 +67,9 @@ export function ConcernMapCard({
     opacity: withTiming(side === 'after' ? 1 : 0, { duration: motion.durationMs.slow }),
   }));
 
-  const renderMap = (analysis: Analysis) => {
-    const highlights = listZones(analysis, concernKey).map(({ zone, intensity }) => ({
-      zone,
-      ...getZoneFill(intensity),
-    }));
-    return <FaceMap tone={tone} highlights={highlights} width={mapWidth} />;
-  };
+  const renderMap = (analysis: Analysis) => (
+    <FaceMap tone={tone} zones={listZones(analysis, concernKey)} width={mapWidth} />
+  );
 
   const analysis = pair[side];
   const severity = analysis.severities[concernKey];
@@ -101,7 +97,7 @@ export function ConcernMapCard({
                 : describeRange(t, analysis.ranges[concernKey])}
             </Text>
           </Column>
-          <Legend tone={tone} />
+          <Legend tone={tone} mapWidth={mapWidth} />
         </Column>
       </Row>
       <SegmentedControl
@@ -115,6 +111,5 @@ export function ConcernMapCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  swatch: { width: 16, height: 16, borderRadius: radii.pill },
   legendLabel: { flexShrink: 1 },
 });
