@@ -39,7 +39,7 @@ const ALLOWED_IMPORTS = {
   theme: [],
   formatting: ['api/types.ts', 'domain', 'locales'],
   store: ['adapters', 'api/types.ts', 'domain'],
-  api: ['domain', 'locales', 'store'],
+  api: ['adapters/tokenStorage.ts', 'domain', 'locales', 'store'],
   hooks: ['adapters', 'api/errors.ts', 'store', 'theme'],
   ...Object.fromEntries(
     componentPaths.map((path, index) => [
