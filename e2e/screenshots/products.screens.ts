@@ -61,6 +61,10 @@ test('products: list, filters and details', async ({ page, t }) => {
   await expect(page.getByText('“noturno”')).toBeVisible();
   await captureScreen(page, 'products-list-corrected');
 
+  await page.getByRole('searchbox').fill('linalool');
+  await expect(page.getByText('“noturno”')).toBeHidden();
+  await captureScreen(page, 'products-list-conflicts');
+
   await page.getByRole('searchbox').fill('xampu');
   await expect(page.getByText(t('products.noResults.message'))).toBeVisible();
   await captureScreen(page, 'products-list-no-results');

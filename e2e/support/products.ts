@@ -6,7 +6,9 @@ export const getCard = (page: Page, name: string) =>
   page.getByRole('button').getByText(name, { exact: true });
 
 export async function openProduct(page: Page, name: string) {
-  await page.getByRole('searchbox').fill(name);
-  await page.waitForResponse(/\/products\?query=/);
+  await Promise.all([
+    page.waitForResponse(/\/products\?query=/),
+    page.getByRole('searchbox').fill(name),
+  ]);
   await getCard(page, name).click();
 }

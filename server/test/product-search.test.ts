@@ -142,6 +142,17 @@ describe('GET /products?query as people type', () => {
     expect(page).toMatchObject({ searchedText, ignoredWords });
   });
 
+  it.each(['Sérum Niacinamida 5%', 'Sérum Niacinamida'])(
+    'ranks %s first by its whole name',
+    async (name) => {
+      const server = await startTestServer();
+      createProduct(server, { name: `${name} Intense` });
+      createProduct(server, { name });
+
+      expect(await findNames(createUser(server), { query: name, limit: 1 })).toEqual([name]);
+    },
+  );
+
   it('does not find Aloe Barbadensis for "barba"', async () => {
     const server = await startTestServer();
     createProduct(server, { name: 'Gel', ingredients: ['Aloe Barbadensis Leaf Juice'] });

@@ -3,29 +3,26 @@ import type { CatalogProduct } from '../catalog/catalog-product.js';
 const MIN_SAVING_CENTS = 300;
 const MIN_UNIT_SAVING_RATIO = 0.1;
 
-/** The points that a product loses for each chosen one that shares the trait. */
-const SIMILARITY_POINTS: [getTrait: (product: CatalogProduct) => unknown, points: number][] = [
-  [(product) => product.keyActives[0], 3],
-  [(product) => product.brand, 3],
-  [(product) => `${product.category} ${product.texture}`, 2],
-];
-
-function getSimilarity(product: CatalogProduct, chosenProducts: CatalogProduct[]): number {
-  return SIMILARITY_POINTS.reduce(
-    (sum, [getTrait, points]) =>
-      sum + points * chosenProducts.filter((other) => getTrait(other) === getTrait(product)).length,
-    0,
+function getSimilarity(left: CatalogProduct, right: CatalogProduct): number {
+  const hasSamePackage = left.category === right.category && left.texture === right.texture;
+  return (
+    (left.keyActives[0] === right.keyActives[0] ? 3 : 0) +
+    (left.brand === right.brand ? 3 : 0) +
+    (hasSamePackage ? 2 : 0)
   );
 }
 
 /** Up to `count` products, each the earliest of those least like the ones before it. */
 export function pickVariedProducts(candidates: CatalogProduct[], count: number): CatalogProduct[] {
-  const remainingProducts = [...candidates];
+  const entries = candidates.map((product) => ({ product, similarity: 0 }));
   const chosenProducts: CatalogProduct[] = [];
-  while (chosenProducts.length < count && remainingProducts.length > 0) {
-    const similarities = remainingProducts.map((product) => getSimilarity(product, chosenProducts));
-    const index = similarities.indexOf(Math.min(...similarities));
-    chosenProducts.push(...remainingProducts.splice(index, 1));
+  while (chosenProducts.length < Math.min(count, candidates.length)) {
+    const chosen = entries.reduce((best, entry) =>
+      entry.similarity < best.similarity ? entry : best,
+    );
+    chosenProducts.push(chosen.product);
+    chosen.similarity = Infinity;
+    for (const entry of entries) entry.similarity += getSimilarity(entry.product, chosen.product);
   }
   return chosenProducts;
 }

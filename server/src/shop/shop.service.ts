@@ -17,7 +17,7 @@ import type { Shop } from './shop.schema.js';
 
 const MAX_CONCERN_ROW_COUNT = 3;
 const ROW_PRODUCT_COUNT = 8;
-const CANDIDATE_COUNT = 40;
+const CANDIDATE_COUNT = 32;
 const MIN_SPF = 30;
 
 @Injectable()
@@ -62,14 +62,15 @@ export class ShopService {
     };
   }
 
-  /** Eligible products that have all of `tags`. */
+  /** Eligible products that have all of `tags`. With `maxPriceCents`, the cheapest come first. */
   private listCandidates(
     context: SkinContext,
     tags: SearchTag[],
-    sort: 'relevance' | 'price_asc' = 'relevance',
+    maxPriceCents?: number,
   ): CatalogProduct[] {
     const match = { any: matchAll(...tags.map((tag) => matchTags(tag))) };
-    const selection = { match, filters: [toEligibilityFilter(context)] };
+    const selection = { match, filters: [{ maxPriceCents }, toEligibilityFilter(context)] };
+    const sort = maxPriceCents === undefined ? 'relevance' : 'price_asc';
     const rows = selectProducts(this.database, selection, { sort }, { limit: CANDIDATE_COUNT });
     return rows.map((row) => row.product);
   }
@@ -78,8 +79,8 @@ export class ShopService {
     const [mainActive] = routineProduct.keyActives;
     const tags: SearchTag[] = [`category_${routineProduct.category}`];
     if (mainActive) tags.push(`key_${mainActive}`);
-    const twin = this.listCandidates(context, tags, 'price_asc').find((product) =>
-      isCheaperTwin(product, routineProduct),
+    const twin = this.listCandidates(context, tags, routineProduct.lowestPriceCents ?? 0).find(
+      (product) => isCheaperTwin(product, routineProduct),
     );
     if (!twin) return undefined;
     const savingCents = getSavingCents(twin, routineProduct);

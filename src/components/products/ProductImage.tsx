@@ -5,7 +5,7 @@ import { colors, motion, radii } from '@/theme';
 import { type DrawnProduct, getProductColors } from './artwork/packageDesign';
 import { ProductArtwork } from './artwork/ProductArtwork';
 
-export const PORTRAIT_ASPECT_RATIO = 0.72;
+const PORTRAIT_ASPECT_RATIO = 0.72;
 
 interface ProductImageProps {
   product: DrawnProduct & { imageUrl: string | null };

@@ -19,12 +19,21 @@ export const products: Translation<typeof source> = {
   },
   card: {
     match: 'Suits you',
+    concern: {
+      acne: 'Breakouts',
+      spots: 'Dark spots',
+      redness: 'Redness',
+      wrinkles: 'Fine lines',
+      pores: 'Pores',
+      dehydration: 'Hydration',
+      dark_circles: 'Dark circles',
+    },
     contains: 'Contains {{group}}',
     no_ingredient_list: 'No full ingredient list',
     skin_type: 'Other skin type',
     tone: 'Other skin tone',
     budget: 'Over your budget',
-    stale: 'May have changed',
+    stale: 'Price to confirm',
   },
   shop: {
     back: 'Back to suggestions',

@@ -24,12 +24,12 @@ export interface ProductFilter {
   exclusions?: readonly ExcludedGroup[];
 }
 
-/** FTS5 expressions. A product must match `any`; `best` and then `good` rank it higher. */
+/** FTS5 expressions, each narrower than the next. `any` is required, and the others rank higher. */
 export interface TextMatch {
   best?: string;
   good?: string;
   any?: string;
-  /** The text is part of a name, so of two equal matches the shorter name is the closer. */
+  /** The text may be a name, so of two equal matches the shorter name is the closer. */
   isName?: boolean;
 }
 

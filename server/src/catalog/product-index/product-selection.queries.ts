@@ -114,10 +114,10 @@ function selectRanked(
 
 /** The products that meet every condition of relevance, and so rank below `RANK_STEP`. */
 function narrowToMostRelevant({ filters, match }: ProductSelection, order: ProductOrder) {
-  const expressions = [...listRankingExpressions(match), match?.any].filter(Boolean);
+  const [closestExpression = match?.any] = listRankingExpressions(match);
   return {
     filters: [...filters, ...(order.preferences ?? [])],
-    match: { any: expressions.join(' AND '), isName: match?.isName },
+    match: { any: closestExpression, isName: match?.isName },
   };
 }
 

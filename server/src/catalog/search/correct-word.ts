@@ -17,7 +17,6 @@ export interface QueryWord {
 }
 
 function findCompletion(stem: string): string | undefined {
-  if (stem.length < MIN_COMPLETED_LENGTH) return undefined;
   return [...SPELLINGS_BY_STEM.keys()].find((knownStem) => knownStem.startsWith(stem));
 }
 
@@ -39,9 +38,8 @@ function findCorrection(database: Database, word: string): string | undefined {
 export function resolveWord(database: Database, text: string): QueryWord {
   const stem = toStem(text);
   const typedWord = { text, stem, isCorrected: false };
-  if (SPELLINGS_BY_STEM.has(stem) || hasSearchMatch(database, matchNamePrefix(stem))) {
-    return typedWord;
-  }
+  if (stem.length < MIN_COMPLETED_LENGTH || SPELLINGS_BY_STEM.has(stem)) return typedWord;
+  if (hasSearchMatch(database, matchNamePrefix(stem))) return typedWord;
   const completion = findCompletion(stem);
   if (completion) return { ...typedWord, stem: completion };
   if (hasSearchMatch(database, createWordTerm(stem).any)) return typedWord;

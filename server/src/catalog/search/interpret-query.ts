@@ -89,12 +89,15 @@ function createTextMatch(database: Database, terms: SearchConcept[]): TextMatch 
   // An expression that no product meets would keep every product out of the first rank.
   const keepMatched = (expression: string | undefined) =>
     expression && hasSearchMatch(database, expression) ? expression : undefined;
-  return {
-    best: keepMatched(combineExpressions(terms.map(({ best, good, any }) => best ?? good ?? any))),
-    good: keepMatched(combineExpressions(terms.map(({ good, any }) => good ?? any))),
-    any: combineExpressions(terms.map(({ any }) => any)),
-    isName: terms.some(({ stem = '' }) => stem.length >= MIN_LONE_WORD_LENGTH),
-  };
+  const best = keepMatched(
+    combineExpressions(terms.map((term) => term.best ?? term.good ?? term.any)),
+  );
+  const good = keepMatched(combineExpressions(terms.map((term) => term.good ?? term.any)));
+  const mayBeName =
+    terms.filter(({ any }) => any).length > 1 ||
+    terms.some(({ stem = '' }) => stem.length >= MIN_LONE_WORD_LENGTH);
+  const any = combineExpressions(terms.map((term) => term.any));
+  return { best, good, any, isName: mayBeName && good !== undefined };
 }
 
 /** Turns what a user typed into FTS5 expressions and filters. */

@@ -5,7 +5,7 @@ import type { PackageDesign } from './packageDesign';
 const MAX_SINGLE_LINE_LENGTH = 10;
 
 /** The mean width of a character, in font sizes. SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTHS = { serif: 0.43, capitals: 0.8, symbol: 0.56 };
+const CHARACTER_WIDTHS = { serif: 0.43, capitals: 0.8, serifCapitals: 0.56 };
 
 const DROP = 'M0-6C2.5-2.5 4.2-.4 4.2 2a4.2 4.2 0 0 1-8.4 0C-4.2-.4-2.5-2.5 0-6Z';
 
@@ -43,7 +43,12 @@ export function PackageLabel({ brand, design }: { brand: string; design: Package
     ),
   );
   const brandY = top + height * 0.2 + brandSize * (0.85 - brandLines.length / 2);
-  const symbolSize = fitFontSize(symbol ?? '', textWidth, CHARACTER_WIDTHS.symbol, height * 0.4);
+  const symbolSize = fitFontSize(
+    symbol ?? '',
+    textWidth,
+    CHARACTER_WIDTHS[/[a-z]/.test(symbol ?? '') ? 'serif' : 'serifCapitals'],
+    height * 0.4,
+  );
   const symbolY = top + height * 0.52;
 
   return (

@@ -12,7 +12,7 @@ export interface PackageDesign {
   shape: PackageShape;
   colors: PackageFinish;
   brandFont: string;
-  /** The large mark on the label: the SPF, or the usual abbreviation of the main active. */
+  /** The large mark on the label: the SPF, or the main active as Brazilian packages print it. */
   symbol: string | undefined;
   /** Below the symbol: the concentration, or else the size. */
   detail: string;
@@ -31,27 +31,27 @@ interface PackageFinish {
 }
 
 const ACTIVE_MARKS: Record<Schemas['Active'], [symbol: string, keyof typeof activeColors]> = {
-  retinol: ['A', 'violet'],
+  retinol: ['Retinol', 'violet'],
   salicylic_acid: ['BHA', 'teal'],
   glycolic_acid: ['AHA', 'pink'],
   mandelic_acid: ['AHA', 'sand'],
   lactic_acid: ['AHA', 'slate'],
-  azelaic_acid: ['Aze', 'yellow'],
+  azelaic_acid: ['Azelaico', 'yellow'],
   vitamin_c: ['C', 'orange'],
   niacinamide: ['B3', 'pink'],
   tranexamic_acid: ['TXA', 'violet'],
-  kojic_acid: ['Koj', 'yellow'],
-  arbutin: ['Arb', 'slate'],
-  peptides: ['Pep', 'sand'],
-  bakuchiol: ['Bak', 'violet'],
-  caffeine: ['Caf', 'sand'],
+  kojic_acid: ['Kójico', 'yellow'],
+  arbutin: ['Arbutin', 'slate'],
+  peptides: ['Peptídeos', 'sand'],
+  bakuchiol: ['Bakuchiol', 'violet'],
+  caffeine: ['Cafeína', 'sand'],
   centella: ['Cica', 'green'],
-  ceramides: ['Cer', 'teal'],
+  ceramides: ['Ceramidas', 'teal'],
   hyaluronic_acid: ['HA', 'blue'],
   panthenol: ['B5', 'blue'],
   zinc_pca: ['Zn', 'teal'],
-  squalane: ['Sq', 'yellow'],
-  shea_butter: ['Shea', 'sand'],
+  squalane: ['Esqualano', 'yellow'],
+  shea_butter: ['Karité', 'sand'],
   aloe: ['Aloe', 'green'],
   allantoin: ['', 'slate'],
   zinc_oxide: ['Zn', 'yellow'],
@@ -107,7 +107,7 @@ export function getProductColors(product: DrawnProduct): ActiveColors {
 /** The brand sets the finish and the lettering, the texture the shape, and the active the colour. */
 export function getPackageDesign(product: DrawnProduct, spfLabel: string): PackageDesign {
   const { brand, category, texture, spf } = product;
-  // The lengths of the three lists are taken as digits, so that the choices are independent.
+  // Each choice consumes a part of the hash, so that the three are independent.
   let seed = hashText(brand.toLowerCase());
   const pickItem = <Item>(items: readonly Item[]): Item => {
     const item = items[seed % items.length] as Item;

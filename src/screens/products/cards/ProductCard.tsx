@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ListedProduct } from '@/api/products';
+import type { Schemas } from '@/api/types';
 import { PriceDropBadge } from '@/components/products/PriceDropBadge';
 import { ProductImage } from '@/components/products/ProductImage';
 import { Card } from '@/components/ui/Card';
@@ -8,15 +9,21 @@ import { Text } from '@/components/ui/Text';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 import { FavoriteButton } from './FavoriteButton';
-import { FitLabel } from './FitLabel';
+import { MatchBadge, MismatchLabel } from './FitLabels';
 import { ProductPrice } from './ProductPrice';
 import { useOpenProduct } from './useOpenProduct';
 
 const IMAGE_HEIGHTS = { short: 124, tall: 156 };
 const CARD_PADDING = 6;
 
+interface ProductCardProps {
+  product: ListedProduct;
+  /** The concern for which the product is shown. */
+  concern?: Schemas['ConcernKey'];
+}
+
 /** The heart lies over the card and not in it, because a control must hold no other. */
-export function ProductCard({ product }: { product: ListedProduct }) {
+export function ProductCard({ product, concern }: ProductCardProps) {
   const openProduct = useOpenProduct();
   const imageHeight = IMAGE_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];
   const { fit, priceDrop, lowestPriceCents } = product;
@@ -25,12 +32,13 @@ export function ProductCard({ product }: { product: ListedProduct }) {
     <View style={styles.frame}>
       <Card style={styles.card} onPress={() => openProduct(product)}>
         <ProductImage product={product} size={imageHeight} variant="wide" />
+        {fit && <MatchBadge fit={fit} concern={concern} />}
         <Column gap="xs" style={styles.details}>
           <Text variant="label" color="textSecondary">
             {product.brand}
           </Text>
           <Text variant="smallStrong">{product.name}</Text>
-          {fit && <FitLabel fit={fit} />}
+          {fit && <MismatchLabel fit={fit} />}
           <Column gap="xs" style={styles.price}>
             {priceDrop && lowestPriceCents !== null && (
               <PriceDropBadge priceDrop={priceDrop} priceCents={lowestPriceCents} />

@@ -29,15 +29,15 @@ const MAX_FAVORITE_CARD_COUNT = 10;
 type ProductRowProps = Pick<
   ComponentProps<typeof ShopRow<ListedProduct>>,
   'overline' | 'title' | 'items' | 'onShowAll'
->;
+> & { concern?: Schemas['ConcernKey'] };
 
-function ProductRow(props: ProductRowProps) {
+function ProductRow({ concern, ...props }: ProductRowProps) {
   return (
     <ShopRow
       {...props}
       itemWidth={PRODUCT_CARD_WIDTH}
       getKey={(product) => product.id}
-      renderItem={(product) => <ProductCard product={product} />}
+      renderItem={(product) => <ProductCard product={product} concern={concern} />}
     />
   );
 }
@@ -113,6 +113,7 @@ export function ShopRows({ query, onBrowse }: ShopRowsProps) {
   const renderConcernRow = ({ concern, isGoal, items }: Schemas['Shop']['concernRows'][number]) => (
     <ProductRow
       key={concern}
+      concern={concern}
       overline={t(isGoal ? 'products.shop.goal' : 'products.shop.fromAnalysis')}
       title={t(`products.shop.concern.${concern}`)}
       items={items}
