@@ -1,4 +1,5 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
 import { CurrentUser } from '../common/decorators/access.decorators.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
@@ -17,6 +18,7 @@ export class RoutinesController {
   constructor(private readonly routines: RoutinesService) {}
 
   @Post('build')
+  @ApiBody({ required: false })
   @Responds(routineSchema)
   @FailsWith({ 409: ['analysis_required'] })
   buildRoutine(
@@ -34,6 +36,7 @@ export class RoutinesController {
   }
 
   @Post('updates/seen')
+  @ApiBody({ required: false })
   @RespondsWithNoContent()
   markUpdatesSeen(
     @CurrentUser() user: AuthenticatedUser,
