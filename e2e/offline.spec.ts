@@ -49,7 +49,7 @@ test('after opening Home once, the routine and progress open offline days later'
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
   await expect(page.getByText('Última análise · há 12 dias')).toBeVisible();
   await openTab(page, 'Rotina');
-  await expect(page.getByRole('checkbox', { name: 'Limpeza: feito hoje' })).toBeVisible();
+  await expect(getCleanserStep(page)).toBeVisible();
   await openTab(page, 'Evolução');
   await page.getByRole('button', { name: 'Comparar duas datas' }).click();
   await expect(page.getByText(/passos feitos entre as duas datas/)).toBeVisible();

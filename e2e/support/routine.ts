@@ -28,9 +28,8 @@ export async function openRoutineTab(page: Page, t: TFunction, user: ApiUser) {
   await openTab(page, t('common.tabs.Routine'));
 }
 
-/** A row's name ends with its amount, which differs for each category. */
 export function getStepCheckbox(page: Page, t: TFunction, category: string) {
-  return page.getByRole('checkbox', { name: t(`routine.amount.${category}`) });
+  return page.getByRole('checkbox', { name: new RegExp(`^${t(`terms.category.${category}`)}`) });
 }
 
 export async function openStepDetails(page: Page, t: TFunction, product: string) {

@@ -1,4 +1,5 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { ApiError } from './errors';
 import { productKeys } from './products';
 import { stampResponse } from './profileKey';
 import {
@@ -37,7 +38,11 @@ function useRoutineWrite<Variables = void>(options: WriteOptions<Routine, Variab
   return useWrite({
     ...options,
     onSuccess: (routine) => cacheRoutine(queryClient, routine),
-    onError: () => void queryClient.invalidateQueries({ queryKey: routineKeys.all }),
+    onError(error) {
+      // A rejection means that what the screen offered is out of date.
+      const queryKey = error instanceof ApiError ? routineKeys.all : routineKeys.current;
+      void queryClient.invalidateQueries({ queryKey });
+    },
   });
 }
 

@@ -4,12 +4,19 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_SESSION } from '@test/accounts';
 import { createFakeReminders } from '@test/adapters/reminders';
-import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
+import {
+  createErrorResponse,
+  createPage,
+  failToConnect,
+  fakeApi,
+  waitUntilAborted,
+} from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
-import { createStepLog } from '@test/routines';
+import { createRoutine, createStepLog } from '@test/routines';
 import type { StepLog } from '@/api/stepLogs';
 import { setLanguage } from '@/locales/i18n';
 import { removeReminderSettings, updateReminderSetting } from '@/store/reminderSettings';
+import { enqueueSeenUpdate, getQueuedSeenUpdates } from '@/store/seenUpdateQueue';
 import { endSession, startSession } from '@/store/session';
 import { clearStepLogQueue, enqueueStepLog, getQueuedStepLogs } from '@/store/stepLogQueue';
 import { RoutineSync } from './RoutineSync';
@@ -143,38 +150,70 @@ describe('step log queue', () => {
   });
 });
 
+describe('seen update queue', () => {
+  it('sends the updates that were seen offline on reconnection', async () => {
+    const requests = fakeApi({ 'POST /routine/updates/seen': null });
+    renderOfflineWithQueue();
+    act(() => enqueueSeenUpdate('update-1'));
+
+    await goOnline();
+
+    await waitFor(() => expect(getQueuedSeenUpdates(userId)).toEqual([]));
+    expect(requests.map(({ body }) => body)).toEqual([{ ids: ['update-1'] }]);
+  });
+});
+
 describe('reminder sync', () => {
-  function renderWithNightReminder() {
+  async function renderWithNightReminder() {
     const reminders = createFakeReminders();
-    renderScreen(RoutineSync, { adapters: { reminders } });
+    fakeApi({
+      'GET /routine': createRoutine(),
+      'GET /steplogs': createPage([]),
+      'POST /steplogs': waitUntilAborted,
+    });
+    const { queryClient } = renderScreen(RoutineSync, { adapters: { reminders } });
     act(() => updateReminderSetting('pm', { isEnabled: true, hour: 22, minute: 15 }));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     return reminders;
   }
 
-  it('schedules only the enabled period', () => {
-    const { scheduled } = renderWithNightReminder();
+  it('schedules only the enabled period', async () => {
+    const reminders = await renderWithNightReminder();
 
-    expect([...scheduled.values()]).toMatchObject([{ hour: 22, minute: 15, title: 'Boa noite' }]);
+    expect(reminders.scheduled.map(({ title }) => title)).toEqual(Array(7).fill('Boa noite'));
+  });
+
+  it("drops tonight's reminder when the last step is checked", async () => {
+    const reminders = await renderWithNightReminder();
+
+    act(() => {
+      for (const category of ['cleanser', 'serum', 'moisturizer'])
+        enqueueStepLog(createStepLog({ period: 'pm', category }));
+    });
+
+    await waitFor(() =>
+      expect(reminders.scheduled.map(({ firstTime }) => firstTime.getDate())).not.toContain(10),
+    );
   });
 
   it('reschedules after a language change', async () => {
-    const { scheduled } = renderWithNightReminder();
+    const reminders = await renderWithNightReminder();
 
     await act(() => setLanguage('en'));
 
-    expect([...scheduled.values()]).toMatchObject([{ title: 'Good evening' }]);
+    expect(reminders.scheduled[0].title).toBe('Good evening');
   });
 
-  it('cancels the reminders on sign-out', () => {
-    const { scheduled } = renderWithNightReminder();
+  it('cancels the reminders on sign-out', async () => {
+    const reminders = await renderWithNightReminder();
 
     act(() => endSession('signed_out'));
 
-    expect(scheduled.size).toBe(0);
+    expect(reminders.scheduled).toEqual([]);
   });
 
   it('is deleted with the account', async () => {
-    renderWithNightReminder();
+    await renderWithNightReminder();
 
     act(() => endSession('account_deleted'));
 

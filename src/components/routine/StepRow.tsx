@@ -12,7 +12,7 @@ import { getNextDueDate } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
 import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { type ColorName, colors, spacing } from '@/theme';
-import { getProductName } from './describeStep';
+import { describeMainReason, getProductId, getProductName } from './describeStep';
 import { StepImage } from './StepImage';
 import type { ChecklistItem } from './useRoutineChecklist';
 
@@ -27,12 +27,12 @@ interface StepRowProps extends GestureProps {
   trailing?: ReactNode;
 }
 
-/** The one line under the name: what keeps the step from its usual use, or else the amount. */
+/** What keeps the step from its usual use, if anything does. */
 function getNote(
   t: TFunction,
   { step, isRestDay }: ChecklistItem,
   date: string,
-): [string, ColorName] {
+): [string, ColorName] | undefined {
   if (isRestDay) {
     const day = formatDate(getNextDueDate(step, date), 'weekday');
     return [t('routine.step.restNight', { day }), 'textSecondary'];
@@ -47,7 +47,8 @@ function getNote(
     return [t('routine.owned.check.unknownTitle'), 'textSecondary'];
   }
   if (step.reasons[0]?.code === 'paused') return [t('routine.step.paused'), 'warning'];
-  return [t(`routine.amount.${step.category}`), 'textSecondary'];
+  if (!getProductId(step)) return [describeMainReason(t, step.reasons), 'textSecondary'];
+  return undefined;
 }
 
 /** One step of today. The whole row is its checkbox, except on a rest night. */
@@ -55,18 +56,12 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
   const { t } = useTranslation();
   const isCramped = useIsCrampedText();
   const { step, isDone, isRestDay, toggleDone } = item;
-  const name = getProductName(t, step);
-  const [note, noteColor] = getNote(t, item, date);
+  const [note, noteColor] = getNote(t, item, date) ?? [];
   const checkboxProps = { role: 'checkbox', 'aria-checked': isDone, onPress: toggleDone } as const;
 
   return (
     <Row>
-      <Touchable
-        aria-label={`${name}. ${note}`}
-        {...(!isRestDay && checkboxProps)}
-        {...gestureProps}
-        style={styles.main}
-      >
+      <Touchable {...(!isRestDay && checkboxProps)} {...gestureProps} style={styles.main}>
         <View style={styles.mark}>
           {isRestDay ? (
             <MoonStarsIcon size={22} color={colors.outline} />
@@ -80,12 +75,19 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
           </View>
         )}
         <Column isFlexible>
-          <Text variant="smallStrong" color={isDone || isRestDay ? 'textSecondary' : 'text'}>
-            {name}
+          <Text variant="cardTitle" color={isDone || isRestDay ? 'textSecondary' : 'text'}>
+            {t(`terms.category.${step.category}`)}
           </Text>
-          <Text variant="caption" color={noteColor}>
-            {note}
-          </Text>
+          {getProductId(step) && (
+            <Text variant="caption" color="textSecondary">
+              {[getProductName(t, step), step.product?.brand].filter(Boolean).join(' · ')}
+            </Text>
+          )}
+          {note && (
+            <Text variant="captionStrong" color={noteColor}>
+              {note}
+            </Text>
+          )}
         </Column>
       </Touchable>
       {trailing}
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
   main: {
     flex: 1,
     minHeight: 62,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

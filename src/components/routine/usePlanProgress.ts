@@ -22,6 +22,6 @@ export function usePlanProgress({ plan }: Routine) {
       : t('routine.plan.week', { week, weekCount: PLAN_WEEK_COUNT }),
     analysisText: isDue
       ? t('routine.plan.analysisDue')
-      : t('routine.plan.nextAnalysis', { date: formatDate(plan.nextAnalysisDate, 'day') }),
+      : t('routine.plan.nextAnalysis', { date: formatDate(plan.nextAnalysisDate, 'shortDay') }),
   };
 }

@@ -57,7 +57,7 @@ export const setup: Translation<typeof source.setup> = {
 export const plan: Translation<typeof source.plan> = {
   title: 'Your plan',
   week: 'Week {{week}} of {{weekCount}}',
-  weekTitle: 'Week *{{week}}* of {{weekCount}}',
+  weekTitle: '*Week* {{week}} of {{weekCount}}',
   finished: 'Plan finished',
   finishedTitle: 'Eight weeks *done*',
   phase: {
@@ -119,6 +119,6 @@ export const coverage: Translation<typeof source.coverage> = {
   },
   suggestion: 'See how to add {{product}}',
   gapsTitle: 'Not in your routine for now',
-  gapNotice: 'Your routine does not follow all of the analysis',
-  gapNoticeMessage: 'See why for {{concerns}}.',
+  gapNotice: 'Not all of the analysis is in your routine',
+  gapNoticeMessage: '{{concerns}}: see why.',
 };

@@ -13,7 +13,7 @@ export const swap: Translation<typeof source.swap> = {
     monthly_cost_asc: 'Lowest cost a month',
   },
   onlyIn: { am: 'Morning only', pm: 'Night only' },
-  restNights: '{{days}} only; the others are rest nights',
+  restNights: '{{days}} nights only',
   samePrice: 'Same price',
   cheaper: '{{price}} less',
   dearer: '{{price}} more',

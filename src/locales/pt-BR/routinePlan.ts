@@ -54,7 +54,7 @@ export const setup = {
 export const plan = {
   title: 'Seu plano',
   week: 'Semana {{week}} de {{weekCount}}',
-  weekTitle: 'Semana *{{week}}* de {{weekCount}}',
+  weekTitle: '*Semana* {{week}} de {{weekCount}}',
   finished: 'Plano concluído',
   finishedTitle: 'Oito semanas *cumpridas*',
   phase: {
@@ -120,6 +120,6 @@ export const coverage = {
   },
   suggestion: 'Ver como incluir {{product}}',
   gapsTitle: 'Fora da rotina por enquanto',
-  gapNotice: 'A rotina não segue toda a análise',
-  gapNoticeMessage: 'Veja o motivo em {{concerns}}.',
+  gapNotice: 'Nem tudo da análise entrou na rotina',
+  gapNoticeMessage: '{{concerns}}: veja por quê.',
 } as const;

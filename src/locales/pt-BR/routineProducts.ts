@@ -10,7 +10,7 @@ export const swap = {
     monthly_cost_asc: 'Menor custo por mês',
   },
   onlyIn: { am: 'Só de manhã', pm: 'Só à noite' },
-  restNights: 'Só {{days}}; as outras noites são de pausa',
+  restNights: 'Só nas noites de {{days}}',
   samePrice: 'Mesmo preço',
   cheaper: '{{price}} a menos',
   dearer: '{{price}} a mais',

@@ -10,17 +10,28 @@ import {
   type FakeRoutes,
 } from '@test/fakeApi';
 import { renderScreen } from '@test/renderScreen';
+import { createRoutine, createStep } from '@test/routines';
 import type { Analysis } from '@/api/analysis';
 import { colors } from '@/theme';
 import { AnalysisResultScreen } from './AnalysisResultScreen';
 
 const IN_TEN_MINUTES = '2027-01-10T13:10:00.000Z';
 
+const WITH_ROUTINE = {
+  'GET /routine': createRoutine(),
+  'GET /routine/concerns': {
+    concerns: [
+      { concern: 'acne', steps: [createStep({ period: 'pm', category: 'serum' })], gap: null },
+    ],
+  },
+};
+
 async function renderResult(analysis: Analysis, routes: FakeRoutes = {}) {
   fakeApi({
     'GET /me': createAccount(),
     'GET /analysis': createPage([analysis]),
     [`GET /analysis/${analysis.id}`]: analysis,
+    'GET /routine': createErrorResponse(404, 'routine_not_found'),
     ...routes,
   });
   const result = renderScreen(AnalysisResultScreen, { params: { analysisId: analysis.id } });
@@ -37,8 +48,17 @@ describe('AnalysisResultScreen', () => {
 
     await renderResult(createAnalysis({ concerns }));
 
-    expect(screen.getByRole('heading', { name: 'Seu foco são as manchas' })).toBeOnTheScreen();
-    expect(screen.getByText('Em seguida, poros aparentes.')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Vamos cuidar das manchas' })).toBeOnTheScreen();
+    expect(screen.getByText('Depois, poros aparentes.')).toBeOnTheScreen();
+  });
+
+  it('leads with a goal, and not with a rejected concern', async () => {
+    const ranks = { spots: null, pores: 1, redness: 0 };
+    const concerns = Object.entries(ranks).map(([key, rank]) => createConcern({ key, rank }));
+
+    await renderResult(createAnalysis({ concerns }));
+
+    expect(screen.getByRole('heading', { name: 'Vamos cuidar da vermelhidão' })).toBeOnTheScreen();
   });
 
   it("shows the account's current type and tone with their sources", async () => {
@@ -194,22 +214,44 @@ describe('AnalysisResultScreen', () => {
     expect(await screen.findByText(/não foi validado por dermatologistas/)).toBeOnTheScreen();
   });
 
-  it('opens the Routine tab once the routine is built', async () => {
-    const { navigations } = await renderResult(createAnalysis(), {
-      'POST /routine/build': { version: 1 },
-    });
+  it('opens the setup of the first routine', async () => {
+    const { navigations } = await renderResult(createAnalysis());
 
     fireEvent.press(getButton('Montar rotina'));
 
-    await waitFor(() =>
-      expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Routine' } }]),
-    );
+    expect(navigations).toEqual([{ name: 'RoutineSetup' }]);
   });
 
-  it('shows the connection error when building the routine offline', async () => {
-    await renderResult(createAnalysis(), { 'POST /routine/build': failToConnect });
+  it('opens the Routine tab when there is a routine', async () => {
+    const { navigations } = await renderResult(createAnalysis(), WITH_ROUTINE);
+    await screen.findByText(/^Na sua rotina/);
 
     fireEvent.press(getButton('Montar rotina'));
+
+    expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Routine' } }]);
+  });
+
+  it("names the routine's product for a concern", async () => {
+    await renderResult(createAnalysis(), WITH_ROUTINE);
+
+    expect(await screen.findByText('Na sua rotina: Produto serum.')).toBeOnTheScreen();
+  });
+
+  it('saves the rejection of a concern', async () => {
+    const account = createAccount();
+    await renderResult(createAnalysis(), {
+      'PATCH /me/profile': ({ body }) => ({ ...account, profile: { ...account.profile, ...body } }),
+    });
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Cravos e espinhas: Não' }));
+
+    expect(await screen.findByText(/não terá um passo para isso/)).toBeOnTheScreen();
+  });
+
+  it('shows the connection error for an answer while offline', async () => {
+    await renderResult(createAnalysis(), { 'PATCH /me/profile': failToConnect });
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Cravos e espinhas: Não' }));
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/precisa de conexão/);
   });

@@ -114,16 +114,40 @@ describe('latest analysis', () => {
   });
 });
 
+describe('main action', () => {
+  it('starts the current period on the day of an analysis', async () => {
+    const { navigations } = renderHome([createAnalysisOn(SUNDAY)]);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Começar a rotina da manhã' }));
+
+    expect(navigations).toEqual([{ name: 'GuidedRoutine', params: { period: 'am' } }]);
+  });
+
+  it('opens the plan once the period is done', async () => {
+    renderHome([createAnalysisOn(9)], { 'GET /steplogs': createPage(createStepLogs('am')) });
+
+    expect(await screen.findByRole('button', { name: 'Ver meu plano' })).toBeOnTheScreen();
+  });
+
+  it('is a new analysis from the date that the plan sets', async () => {
+    const plan = { startDate: '2026-12-13', nextAnalysisDate: '2027-01-10' };
+
+    renderHome([createAnalysisOn(1)], { 'GET /routine': createRoutine({ plan }) });
+
+    await screen.findByText('Já é hora de analisar de novo');
+    expect(screen.queryByRole('button', { name: 'Começar a rotina da manhã' })).toBeNull();
+  });
+});
+
 describe('checklist', () => {
-  it('appears once the routine is built', async () => {
-    renderHome([createAnalysisOn(9)], {
+  it('is replaced by the way to the setup until the routine is built', async () => {
+    const { navigations } = renderHome([createAnalysisOn(9)], {
       'GET /routine': createErrorResponse(404, 'routine_not_found'),
-      'POST /routine/build': createRoutine(),
     });
 
     await userEvent.press(await screen.findByRole('button', { name: 'Montar rotina' }));
 
-    expect(await screen.findByText('Rotina da manhã')).toBeOnTheScreen();
+    expect(navigations).toEqual([{ name: 'RoutineSetup' }]);
   });
 
   it('omits a step on its rest night', async () => {

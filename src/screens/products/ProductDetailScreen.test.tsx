@@ -3,6 +3,7 @@ import { createAccount } from '@test/accounts';
 import { failToConnect, fakeApi } from '@test/fakeApi';
 import { createOffer, createProduct, createProductFit } from '@test/products';
 import { renderScreen } from '@test/renderScreen';
+import { createRoutine } from '@test/routines';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { accountKeys } from '@/api/account';
@@ -11,9 +12,15 @@ import { ProductDetailScreen } from './ProductDetailScreen';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
+const USER_ROUTES = {
+  'GET /me/favorites': { items: [] },
+  'GET /routine': createRoutine(),
+  'GET /owned-products': { products: [] },
+};
+
 function renderDetail(overrides: Partial<Schemas['Product']> = {}) {
   const product = createProduct(overrides);
-  fakeApi({ [`GET /products/${product.id}`]: product, 'GET /me/favorites': { items: [] } });
+  fakeApi({ [`GET /products/${product.id}`]: product, ...USER_ROUTES });
   return renderScreen(ProductDetailScreen, { params: { productId: product.id } });
 }
 
@@ -125,7 +132,8 @@ describe('after a profile change', () => {
   it('keeps the offers and hides the earlier verdict while offline', async () => {
     const { queryClient } = renderDetail();
     await screen.findByText('Combina com a sua pele');
-    fakeApi({ 'GET /products/product-1': failToConnect, 'GET /me/favorites': failToConnect });
+    const routes = ['GET /products/product-1', ...Object.keys(USER_ROUTES)];
+    fakeApi(Object.fromEntries(routes.map((route) => [route, failToConnect])));
 
     changeProfile(queryClient);
 
@@ -138,7 +146,7 @@ describe('after a profile change', () => {
     const { queryClient } = renderDetail();
     await screen.findByText('Combina com a sua pele');
     const product = createProduct({ fit: createProductFit({ mismatchReasons: ['tone'] }) });
-    fakeApi({ 'GET /products/product-1': product, 'GET /me/favorites': { items: [] } });
+    fakeApi({ 'GET /products/product-1': product, ...USER_ROUTES });
 
     changeProfile(queryClient);
 

@@ -6,6 +6,7 @@ import { createErrorResponse, createPage, failToConnect, fakeApi } from '@test/f
 import { findAndPressButton } from '@test/forms';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
 import { renderScreen } from '@test/renderScreen';
+import { createRoutine } from '@test/routines';
 import type { Analysis } from '@/api/analysis';
 import { ProgressScreen } from './ProgressScreen';
 
@@ -16,6 +17,7 @@ function renderProgress(history: Analysis[], routes = {}) {
   const requests = fakeApi({
     'GET /me': createAccount(),
     'GET /analysis': createPage(history),
+    'GET /routine': createRoutine(),
     ...routes,
   });
   return { requests, ...renderScreen(ProgressScreen) };
@@ -24,6 +26,16 @@ function renderProgress(history: Analysis[], routes = {}) {
 beforeEach(() => setCurrentDay(20));
 
 describe('chart', () => {
+  it('names the products that started in its range, with their dates', async () => {
+    const productStarts = [{ date: '2027-01-05', name: 'Sérum Retinol' }];
+
+    renderProgress([createAnalysisOn(9), createAnalysisOn(1)], {
+      'GET /routine': createRoutine({ productStarts }),
+    });
+
+    expect(await screen.findByText('5 jan Sérum Retinol')).toBeOnTheScreen();
+  });
+
   it('summarizes the main concern in text', async () => {
     renderProgress([
       createAnalysisOn(15, { severities: { acne: 38 } }),
@@ -179,7 +191,11 @@ describe('without analyses', () => {
   it('loads the history again on retry', async () => {
     renderProgress([], { 'GET /analysis': createErrorResponse(500, 'internal_error') });
     await screen.findByRole('button', { name: 'Tentar de novo' });
-    fakeApi({ 'GET /me': createAccount(), 'GET /analysis': createPage([createAnalysisOn(1)]) });
+    fakeApi({
+      'GET /me': createAccount(),
+      'GET /analysis': createPage([createAnalysisOn(1)]),
+      'GET /routine': createRoutine(),
+    });
 
     await findAndPressButton('Tentar de novo');
 

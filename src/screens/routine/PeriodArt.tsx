@@ -46,7 +46,7 @@ export function PeriodBackground({ period }: { period: Period }) {
         end={{ x: 0, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         {period === 'am'
           ? SUN_RADII.map((radius) => (
               <Circle key={radius} cx="100%" cy="0%" r={radius} fill={glow} />

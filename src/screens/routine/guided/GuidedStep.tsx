@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RoutineStep } from '@/api/routine';
 import {
   describeMainReason,
@@ -15,6 +15,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { radii } from '@/theme';
 import { PERIOD_STYLES } from '../PeriodArt';
 import { CleansingTimer } from './CleansingTimer';
 
@@ -32,7 +33,9 @@ export function GuidedStep({ step }: { step: RoutineStep }) {
 
   return (
     <>
-      <StepImage step={step} size={isSmall ? 88 : 184} />
+      <View style={styles.image}>
+        <StepImage step={step} size={isSmall ? 88 : 200} />
+      </View>
       <Column gap="xs">
         <Heading variant={isSmall ? 'title' : 'display'} color={textColor} isCentered>
           {t(`routine.guided.verb.${category}`)}
@@ -69,4 +72,7 @@ export function GuidedStep({ step }: { step: RoutineStep }) {
   );
 }
 
-const styles = StyleSheet.create({ actions: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  image: { borderRadius: radii.pill, overflow: 'hidden' },
+  actions: { justifyContent: 'center' },
+});

@@ -60,6 +60,15 @@ describe('RemindersScreen', () => {
     expect(getMorningSwitch()).not.toBeChecked();
   });
 
+  it('shows a message when the request for the permission fails', async () => {
+    const { reminders } = await renderReminders();
+    reminders.requestPermission = () => Promise.reject(new Error('Unavailable.'));
+
+    fireEvent(getMorningSwitch(), 'valueChange', true);
+
+    expect(await screen.findByText(/Não deu para ativar as notificações/)).toBeOnTheScreen();
+  });
+
   it('links to the system settings when the permission is denied', async () => {
     const { systemSettings } = await renderReminders({ isPromptAccepted: false });
     fireEvent(getMorningSwitch(), 'valueChange', true);

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters';
@@ -81,7 +81,7 @@ export function RoutineSetupScreen({ navigation }: RootScreenProps<'RoutineSetup
           <OwnedProductRow key={product.id} product={product} />
         ))}
         <ListRow
-          icon={PlusIcon}
+          icon={PlusCircleIcon}
           title={t('routine.owned.add')}
           onPress={() => navigation.navigate('AddOwnedProduct')}
         />

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOwnCatalogProduct } from '@/api/ownedProducts';
 import type { Schemas } from '@/api/types';
 import { describeSize } from '@/components/products/describeSize';
 import { PriceDropBadge } from '@/components/products/PriceDropBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
 import { formatPrice } from '@/formatting/numbers';
 import { useActionToast } from '@/hooks/useActionToast';
+import { spacing } from '@/theme';
 import { StalePriceNote } from '../prices';
 import { ProductRow } from '../ProductRow';
 
@@ -37,17 +39,39 @@ export function ShoppingItemRow({
   const { product, startDate, durationDays, monthlyCostCents, priceDrop } = item;
   const priceCents = product.lowestPriceCents ?? 0;
 
+  const monthlyCost = t('routine.shopping.perMonth', { price: formatPrice(monthlyCostCents) });
+
   return (
-    <ProductRow
-      image={{ category: product.category, product, ownedProduct: null }}
-      name={product.name}
-      note={[product.brand, describeSize(product)].filter(Boolean).join(' · ')}
-      onPress={() =>
-        navigation.navigate('ProductDetail', { productId: product.id, summary: product })
-      }
-      trailing={
+    <Column>
+      <ProductRow
+        image={{ category: product.category, product, ownedProduct: null }}
+        name={product.name}
+        note={[product.brand, describeSize(product)].filter(Boolean).join(' · ')}
+        onPress={() =>
+          navigation.navigate('ProductDetail', { productId: product.id, summary: product })
+        }
+      >
+        <Row gap="sm" isWrapping>
+          <Text variant="price">{formatPrice(priceCents)}</Text>
+          {isFirst && <Badge tone="accent" label={t('routine.shopping.first')} />}
+          {startDate && (
+            <Badge
+              label={t('routine.shopping.neededOn', { date: formatDate(startDate, 'shortDay') })}
+            />
+          )}
+          {priceDrop && <PriceDropBadge priceDrop={priceDrop} priceCents={priceCents} />}
+        </Row>
+        <StalePriceNote staleAt={product.lowestPriceStaleAt} />
+      </ProductRow>
+      <Row gap="sm" isWrapping style={styles.footer}>
+        <Column style={styles.estimate}>
+          <Text variant="captionStrong">{monthlyCost}</Text>
+          <Text variant="caption" color="textSecondary">
+            {describeDuration(t, durationDays)}
+          </Text>
+        </Column>
         <Button
-          variant="link"
+          variant="secondary"
           isCompact
           label={t('routine.owned.badge')}
           accessibilityLabel={t('routine.shopping.ownProduct', { product: product.name })}
@@ -56,22 +80,12 @@ export function ShoppingItemRow({
             reportOutcome(ownProduct.mutateAsync(product.id), t('routine.owned.added'))
           }
         />
-      }
-    >
-      <Row gap="sm" isWrapping>
-        <Text variant="price">{formatPrice(priceCents)}</Text>
-        {isFirst && <Badge tone="accent" label={t('routine.shopping.first')} />}
-        {priceDrop && <PriceDropBadge priceDrop={priceDrop} priceCents={priceCents} />}
       </Row>
-      <StalePriceNote staleAt={product.lowestPriceStaleAt} />
-      <Text variant="caption" color="textSecondary">
-        {`${describeDuration(t, durationDays)} · ${t('routine.shopping.perMonth', { price: formatPrice(monthlyCostCents) })}`}
-      </Text>
-      {startDate && (
-        <Text variant="caption" color="accent">
-          {t('routine.shopping.neededOn', { date: formatDate(startDate, 'day') })}
-        </Text>
-      )}
-    </ProductRow>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingBottom: spacing.md },
+  estimate: { flexGrow: 1, flexBasis: 140 },
+});

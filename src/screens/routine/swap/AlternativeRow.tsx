@@ -1,4 +1,3 @@
-import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -81,13 +80,9 @@ export function AlternativeRow({
           </>
         )}
         {!isDailyStep(alternative) && (
-          <Row>
-            <Badge
-              tone="accent"
-              icon={MoonStarsIcon}
-              label={t('routine.swap.restNights', { days: formatWeekdays(t, weekdays) })}
-            />
-          </Row>
+          <Text variant="captionStrong" color="accent">
+            {t('routine.swap.restNights', { days: formatWeekdays(t, weekdays) })}
+          </Text>
         )}
       </Column>
       {isSaving && <ActivityIndicator aria-hidden size={18} color={colors.accent} />}

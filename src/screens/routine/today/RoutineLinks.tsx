@@ -13,6 +13,7 @@ import { ListCard, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatPrice } from '@/formatting/numbers';
+import { capitalize } from '@/formatting/text';
 import { isStale } from '../prices';
 
 function describeCost(
@@ -36,7 +37,9 @@ function GapNotice() {
     <Notice
       tone="neutral"
       title={t('routine.coverage.gapNotice')}
-      message={t('routine.coverage.gapNoticeMessage', { concerns: formatMetricList(t, concerns) })}
+      message={t('routine.coverage.gapNoticeMessage', {
+        concerns: capitalize(formatMetricList(t, concerns)),
+      })}
       onPress={() => navigation.navigate('RoutinePlan')}
     />
   );
