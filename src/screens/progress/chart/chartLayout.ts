@@ -106,7 +106,8 @@ export function getTimeLabels(points: ChartPoint[], flagTimes: number[] = []): s
     return `${formatDate(date, 'shortMonth')} ${date.getFullYear()}`;
   };
   const middle = new Date((start.getTime() + end.getTime()) / 2);
-  return (dayCount < 2 ? [start, end] : [start, middle, end]).map(formatLabel);
+  const labels = (dayCount < 2 ? [start, end] : [start, middle, end]).map(formatLabel);
+  return labels[0] === labels.at(-1) ? labels.slice(0, 1) : labels;
 }
 
 export function findNearestIndex(markers: Position[], touch: Position): number {
