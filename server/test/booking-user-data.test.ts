@@ -6,12 +6,14 @@ import { reviews } from '../src/booking/reviews/reviews.tables.js';
 import { slots } from '../src/booking/slots/slots.tables.js';
 import {
   bookSlot,
+  changeStatus,
   createAppointment,
   createReview,
   insertProfessional,
   listItems,
   startBookingScenario,
 } from './support/booking.js';
+import { createKeyHeader } from './support/idempotency.js';
 import { sendQueuedMessages } from './support/test-server.js';
 import { createUser } from './support/users.js';
 
@@ -52,6 +54,18 @@ describe('DELETE /me by a patient', () => {
     await patient.http.delete('/me').expect(204);
 
     expect(server.database.orm.select().from(appointments).all()).toEqual([]);
+  });
+
+  it("erases the professional's stored responses, which hold the patient's name", async () => {
+    const { professional, slot, patient } = await startBookingScenario();
+    const keyHeader = createKeyHeader();
+    const { body: appointment } = await bookSlot(patient, slot, { patientName: 'Zuleide' });
+    await changeStatus(professional, appointment, 'confirmed').set(keyHeader).expect(200);
+
+    await patient.http.delete('/me').expect(204);
+
+    const replay = await changeStatus(professional, appointment, 'confirmed').set(keyHeader);
+    expect(replay.text).not.toContain('Zuleide');
   });
 
   it('frees the future slots', async () => {

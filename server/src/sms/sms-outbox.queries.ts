@@ -20,9 +20,16 @@ const getDueMessagesQuery = definePreparedQuery((orm) => {
     .prepare();
 });
 
+const getMessageInsert = definePreparedQuery((orm) =>
+  orm
+    .insert(smsOutbox)
+    .values({ recipient: sql.placeholder('to'), text: sql.placeholder('text') })
+    .prepare(),
+);
+
 /** Call it in the transaction of the change that the message reports. `SmsOutboxService` sends it. */
-export function queueSms({ orm }: Database, { to, text }: SmsMessage): void {
-  orm.insert(smsOutbox).values({ recipient: to, text }).run();
+export function queueSms(database: Database, { to, text }: SmsMessage): void {
+  getMessageInsert(database).run({ to, text });
 }
 
 /** Only each recipient's oldest message is due, so a confirmation never follows its cancellation. */

@@ -11,11 +11,7 @@ import {
   EVENT_RECIPIENTS,
   formatAppointmentMessage,
 } from './appointment-messages.js';
-import {
-  listUpcomingAppointments,
-  updateAppointment,
-  updateTimeZones,
-} from './appointments.queries.js';
+import { listUpcomingAppointments, updateStatus, updateTimeZones } from './appointments.queries.js';
 import type { AppointmentRow } from './appointments.tables.js';
 import { getReminderTime } from './reminder-time.js';
 import { recordSharingWithdrawal } from './sharing.js';
@@ -65,9 +61,9 @@ export function changeStatus(
   const columns = {
     status,
     remindAt: status === 'confirmed' ? getReminderTime(appointment) : null,
-    ...(endsAnalysisAccess && { sharedAnalysisId: null }),
+    sharedAnalysisId: endsAnalysisAccess ? null : appointment.sharedAnalysisId,
   };
-  updateAppointment(database, appointment.id, columns);
+  updateStatus(database, appointment.id, columns);
   recordSharingWithdrawal(database, appointment, { ...appointment, ...columns });
   const event = getEvent(status, party);
   if (event) queueAppointmentSms(database, event, appointment);

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { IdempotencyModule } from '../../accounts/idempotency/idempotency.module.js';
 import { UsersModule } from '../../accounts/users/users.module.js';
 import { AnalysisModule } from '../../analysis/analysis.module.js';
 import { SmsModule } from '../../sms/sms.module.js';
@@ -10,7 +11,7 @@ import { BookingService } from './booking.service.js';
 import { RemindersService } from './reminders.service.js';
 
 @Module({
-  imports: [AnalysisModule, ProfessionalsModule, SmsModule, UsersModule],
+  imports: [AnalysisModule, IdempotencyModule, ProfessionalsModule, SmsModule, UsersModule],
   controllers: [AppointmentsController],
   providers: [AppointmentsService, AppointmentsUserData, BookingService, RemindersService],
 })

@@ -10,8 +10,10 @@ import {
   type SQL,
   sql,
 } from 'drizzle-orm';
+import { users } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
 import { iteratePages } from '../../database/iterate-pages.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { professionals } from '../professionals/professionals.tables.js';
 import { ALL_TIME, isInFuture } from '../slots/slot-time.js';
 import { slots } from '../slots/slots.tables.js';
@@ -81,6 +83,17 @@ export function iteratePartyAppointments(database: Database, party: Party, party
       .limit(rowCount)
       .all(),
   );
+}
+
+/** The accounts of the professionals with whom the patient has any appointment. */
+export function listProfessionalAccounts({ orm }: Database, patientId: string) {
+  return orm
+    .selectDistinct({ userId: users.id })
+    .from(appointments)
+    .innerJoin(professionals, eq(professionals.id, appointments.professionalId))
+    .innerJoin(users, eq(users.phone, professionals.phone))
+    .where(matchParty('patient', patientId))
+    .all();
 }
 
 /** Oldest first. */
@@ -169,6 +182,27 @@ export function updateAppointment(
   columns: Partial<AppointmentRow>,
 ): void {
   orm.update(appointments).set(columns).where(eq(appointments.id, id)).run();
+}
+
+const getStatusUpdate = definePreparedQuery((orm) =>
+  orm
+    .update(appointments)
+    .set({
+      status: sql`${sql.placeholder('status')}`,
+      remindAt: sql`${sql.placeholder('remindAt')}`,
+      sharedAnalysisId: sql`${sql.placeholder('sharedAnalysisId')}`,
+    })
+    .where(eq(appointments.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+/** Prepared, because blocking days or retiring a professional cancels hundreds at once. */
+export function updateStatus(
+  database: Database,
+  id: string,
+  columns: Pick<AppointmentRow, 'status' | 'remindAt' | 'sharedAnalysisId'>,
+): void {
+  getStatusUpdate(database).run({ id, ...columns });
 }
 
 export function updateTimeZones({ orm }: Database, professionalId: string, timeZone: string): void {

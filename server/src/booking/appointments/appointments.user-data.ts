@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { eraseStoredResponses } from '../../accounts/idempotency/idempotency.queries.js';
 import { ProvidesUserData, type UserDataSource } from '../../accounts/users/user-data-source.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
@@ -12,7 +13,11 @@ import {
   listBlockedDates,
 } from '../slots/slots.queries.js';
 import { cancelUpcomingAppointments } from './appointment-changes.js';
-import { iteratePartyAppointments, unlinkAppointmentBatch } from './appointments.queries.js';
+import {
+  iteratePartyAppointments,
+  listProfessionalAccounts,
+  unlinkAppointmentBatch,
+} from './appointments.queries.js';
 
 /** Covers the user both as a patient and as a professional. */
 @Injectable()
@@ -30,6 +35,10 @@ export class AppointmentsUserData implements UserDataSource {
 
   deleteRecords(user: UserRow): void {
     cancelUpcomingAppointments(this.database, 'patient', user.id);
+    // The stored response to a professional's status change repeats the patient's name and note.
+    for (const { userId } of listProfessionalAccounts(this.database, user.id)) {
+      eraseStoredResponses(this.database, userId);
+    }
     const professional = findProfessionalOfUser(this.database, user);
     if (!professional) return;
     cancelUpcomingAppointments(this.database, 'professional', professional.id);

@@ -36,7 +36,7 @@ export function normalizeHealthPlans(names: string[]): string[] {
   return [...namesByKey].map(([key, name]) => wellKnownNamesByKey.get(key) ?? name);
 }
 
-/** As in "[amil][unimed]". The result for a list contains the result for each of its names. */
+/** As in "<amil><unimed>". The result for a list contains the result for each of its names. */
 export function joinHealthPlanKeys(names: string[]): string {
-  return names.map((name) => `[${getHealthPlanKey(name)}]`).join('');
+  return names.map((name) => `<${getHealthPlanKey(name)}>`).join('');
 }

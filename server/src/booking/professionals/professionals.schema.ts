@@ -31,8 +31,26 @@ export const professionalSchema = z
 type Professional = z.infer<typeof professionalSchema>;
 
 export function toProfessional(row: ProfessionalRow): Professional {
-  const { phone: _phone, retiredAt: _retiredAt, replacedDetails: _replaced, ...fields } = row;
-  return { ...fields, physicianTitle: getPhysicianTitle(row.name, row.specialty) };
+  return {
+    id: row.id,
+    name: row.name,
+    specialty: row.specialty,
+    physicianTitle: getPhysicianTitle(row.name, row.specialty),
+    registration: row.registration,
+    rqe: row.rqe,
+    city: row.city,
+    addressArea: row.addressArea,
+    lat: row.lat,
+    lng: row.lng,
+    timeZone: row.timeZone,
+    ratingAvg: row.ratingAvg,
+    ratingCount: row.ratingCount,
+    streetAddress: row.streetAddress,
+    practicePhone: row.practicePhone,
+    feeCents: row.feeCents,
+    healthPlans: row.healthPlans,
+    focusAreas: row.focusAreas,
+  };
 }
 
 const createLineSchema = (maxLength: number) =>

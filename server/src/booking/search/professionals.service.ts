@@ -1,13 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
+import { getVerifiedPhone } from '../../accounts/users/phone-status.js';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { type BoundingBox, getCenter } from '../professionals/bounding-box.js';
-import {
-  findOwnProfessional,
-  getActiveProfessional,
-} from '../professionals/professional-access.js';
+import { getActiveProfessional } from '../professionals/professional-access.js';
 import { findProfessional } from '../professionals/professionals.queries.js';
 import { toProfessional } from '../professionals/professionals.schema.js';
 import { countReviewsByStars } from '../reviews/reviews.queries.js';
@@ -45,13 +43,18 @@ export class ProfessionalsService {
     };
     const matches = findNearestProfessionals(this.database, search, area);
     const page = createPage(matches, query.limit, ({ radiusKm, id }) => [radiusKm, id]);
-    const ownId = findOwnProfessional(this.database, user)?.id;
+    const userPhone = getVerifiedPhone(user);
     const items = page.items.flatMap(({ id, distanceKm }) => {
       const professional = findProfessional(this.database, id);
       if (!professional) return [];
       const slotRows = listFreeSlots(this.database, id, { rowCount: NEXT_SLOT_COUNT });
       const nextSlots = slotRows.map((row) => toSlot(row, professional.timeZone));
-      return { ...toProfessional(professional), isOwnListing: id === ownId, distanceKm, nextSlots };
+      // A spread would copy every field again, for each of up to 100 results.
+      return Object.assign(toProfessional(professional), {
+        isOwnListing: professional.phone === userPhone,
+        distanceKm,
+        nextSlots,
+      });
     });
     return { ...page, items };
   }
@@ -64,7 +67,7 @@ export class ProfessionalsService {
     return {
       ...toProfessional(professional),
       biography: professional.biography,
-      isOwnListing: findOwnProfessional(this.database, user)?.id === id,
+      isOwnListing: professional.phone === getVerifiedPhone(user),
       availableDates: getDistinctLocalDates(freeSlots, professional.timeZone),
       ratingDistribution: [5, 4, 3, 2, 1].map(
         (stars) => starCounts.find((row) => row.stars === stars) ?? { stars, count: 0 },

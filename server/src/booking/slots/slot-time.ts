@@ -26,11 +26,20 @@ export function isOverlapping(left: TimeSpan, right: TimeSpan): boolean {
   return offsetMinutes < left.minutes && -offsetMinutes < right.minutes;
 }
 
+/** `timeSpans` are earliest first, so only the first of each date is converted. */
 export function getDistinctLocalDates(
   timeSpans: { startsAt: string }[],
   timeZone: string,
 ): string[] {
-  return [...new Set(timeSpans.map(({ startsAt }) => toLocalTime(startsAt, timeZone).localDate))];
+  const dates: string[] = [];
+  let nextMidnight = '';
+  for (const { startsAt } of timeSpans) {
+    if (startsAt < nextMidnight) continue;
+    const { localDate } = toLocalTime(startsAt, timeZone);
+    dates.push(localDate);
+    nextMidnight = toInstant(localDate, 24 * 60, timeZone);
+  }
+  return dates;
 }
 
 export function isInFuture({ startsAt }: TimeSpan): boolean {

@@ -26,7 +26,9 @@ export const slotSchema = localTimeSpanSchema
 export type Slot = z.infer<typeof slotSchema>;
 
 export function toSlot(row: NewSlotRow, timeZone: string, taken = false): Slot {
-  return { ...row, ...toLocalTime(row.startsAt, timeZone), taken };
+  const { id, professionalId, startsAt, minutes } = row;
+  const { localDate, localTime, utcOffsetMinutes } = toLocalTime(startsAt, timeZone);
+  return { id, professionalId, startsAt, minutes, localDate, localTime, utcOffsetMinutes, taken };
 }
 
 export const slotPageSchema = createPageSchema(slotSchema);

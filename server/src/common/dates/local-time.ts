@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { memoize } from '../text/memoize.js';
 
@@ -36,7 +36,9 @@ export function toMinuteOfDay(time: string): number {
 
 /** The UTC instant at which the clocks of `timeZone` show `minuteOfDay` on `localDate`. */
 export function toInstant(localDate: string, minuteOfDay: number, timeZone: string): string {
-  const date = new Date(localDate);
-  const [year, month, day] = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
-  return new Date(+new TZDate(year, month, day, 0, minuteOfDay, timeZone)).toISOString();
+  const wallClock = Date.parse(localDate) + minuteOfDay * millisecondsInMinute;
+  const subtractOffsetAt = (time: number) =>
+    wallClock - getUtcOffsetMinutes(new Date(time), timeZone) * millisecondsInMinute;
+  // The first result is within an hour of the instant, so its offset is the one that applies.
+  return new Date(subtractOffsetAt(subtractOffsetAt(wallClock))).toISOString();
 }
