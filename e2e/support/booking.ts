@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { type ApiUser, callApi, createUser } from './api';
+import { openApp, openTab } from './app';
 
 export interface TestProfessional extends ApiUser {
   professionalId: string;
@@ -15,7 +16,7 @@ export function getFutureDate(dayCount: number): string {
 }
 
 /** Creates a professional with an account, at a random position where no other one is nearer. */
-export async function createProfessional(): Promise<TestProfessional> {
+export async function createProfessional(columns = {}): Promise<TestProfessional> {
   const user = await createUser();
   const name = 'Dra. Clara Exemplo';
   const [lat, lng] = [-4.8 + randomInt(1000) / 1000, -39.5 + randomInt(1000) / 1000];
@@ -31,6 +32,7 @@ export async function createProfessional(): Promise<TestProfessional> {
       lat,
       lng,
       timeZone: 'America/Fortaleza',
+      ...columns,
     },
   });
   return {
@@ -70,4 +72,19 @@ export async function createStartedAppointment(
 export async function setDevicePosition(page: Page, position: TestProfessional['position']) {
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation(position);
+}
+
+export async function openSearchNear(
+  page: Page,
+  user: ApiUser,
+  { position }: Pick<TestProfessional, 'position'>,
+) {
+  await setDevicePosition(page, position);
+  await openApp(page, user);
+  await openTab(page, 'Médicos');
+  await expect(page.getByText('Perto de você')).toBeVisible();
+}
+
+export async function listAppointments(user: ApiUser) {
+  return (await callApi('GET /appointments', { user })).items;
 }

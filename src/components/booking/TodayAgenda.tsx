@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { useTranslation } from 'react-i18next';
 import { type OwnProfessional, useAgendaWeek, useOwnProfessional } from '@/api/professionalArea';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
 import { ListCard } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { type AgendaDay, getAgendaDay } from '@/domain/agenda';
@@ -55,7 +57,11 @@ function DaySummary({ day, taskCount }: { day: AgendaDay; taskCount: number }) {
   );
 }
 
-function Today({ professional: { today, taskCount } }: { professional: OwnProfessional }) {
+function Today({ professional }: { professional: OwnProfessional }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today, taskCount, agendaDates } = professional;
+  const hasUpcomingSlots = agendaDates.some((date) => date >= today);
   return (
     <InlineQueryView query={useAgendaWeek(today)} skeletonHeight={SKELETON_HEIGHT}>
       {(agenda) => {
@@ -63,6 +69,13 @@ function Today({ professional: { today, taskCount } }: { professional: OwnProfes
         return (
           <>
             <DaySummary day={day} taskCount={taskCount} />
+            {!hasUpcomingSlots && (
+              <Notice
+                icon={CalendarPlusIcon}
+                message={t('booking.professionalArea.today.addSlots')}
+                onPress={() => navigation.navigate('AddSlots', { professional, date: today })}
+              />
+            )}
             {day.appointments.length > 0 && (
               <ListCard>
                 {day.appointments.map((appointment) => (

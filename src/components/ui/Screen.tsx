@@ -7,6 +7,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, headerTints, pageFade, sizes, spacing } from '@/theme';
+import { useFooterHeight } from './useFooterHeight';
 
 const SUGGESTIONS_HEIGHTS = { short: 64, tall: 160 };
 
@@ -46,7 +47,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(isScrollable ? onRefresh : undefined);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useFooterHeight(Boolean(footer));
   const [isScrolled, setIsScrolled] = useState(false);
   const suggestionsHeight = SUGGESTIONS_HEIGHTS[useIsShortScreen() ? 'short' : 'tall'];
 

@@ -8,6 +8,8 @@ const GUARD_DURATION_MS = 1000;
 interface ShiftGuardProps {
   /** One key for each item, in order. */
   itemKeys: string[];
+  /** For controls that appear where the tap that opened them landed. */
+  isInitiallyGuarding?: boolean;
   gap?: keyof typeof spacing;
 }
 
@@ -19,10 +21,11 @@ function haveItemsMoved(previousKeys: string[], keys: string[]): boolean {
  * A list that ignores taps for a second after its items move, so that a tap meant for one item
  * cannot reach the one that replaced it. An ignored tap restarts that second.
  */
-export function ShiftGuard({ itemKeys, gap, children }: PropsWithChildren<ShiftGuardProps>) {
+export function ShiftGuard(props: PropsWithChildren<ShiftGuardProps>) {
+  const { itemKeys, isInitiallyGuarding, gap, children } = props;
   const [shownKeys, setShownKeys] = useState(itemKeys);
   // 0 while taps are accepted. Each increment restarts the timer.
-  const [guardCount, setGuardCount] = useState(0);
+  const [guardCount, setGuardCount] = useState(isInitiallyGuarding ? 1 : 0);
   const restartGuard = () => setGuardCount((count) => count + 1);
 
   if (shownKeys.join() !== itemKeys.join()) {

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenSheetsStore } from '@/store/openSheets';
 import { hideToast, useToastStore } from '@/store/toast';
@@ -17,6 +18,9 @@ const TOAST_DURATION_MS = 4000;
 export function Toast() {
   const message = useToastStore((state) => state.message);
   const isSheetOpen = useOpenSheetsStore(({ openSheetCount }) => openSheetCount > 0);
+  const footerHeight = useToastStore((state) => state.footer?.height ?? 0);
+  // The footer's height includes the safe area, and Snackbar adds that itself.
+  const bottom = Math.max(sizes.tabBar + spacing.md, footerHeight - useSafeAreaInsets().bottom);
   useAnnouncement(message);
   useEffect(() => {
     if (isSheetOpen) hideToast();
@@ -30,7 +34,7 @@ export function Toast() {
         visible
         duration={TOAST_DURATION_MS}
         onDismiss={hideToast}
-        wrapperStyle={styles.wrapper}
+        wrapperStyle={[styles.wrapper, { bottom }]}
         style={styles.toast}
       >
         <Text variant="small" color="onDark">
@@ -43,6 +47,6 @@ export function Toast() {
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
-  wrapper: { bottom: sizes.tabBar + spacing.md, pointerEvents: 'none' },
+  wrapper: { pointerEvents: 'none' },
   toast: { marginHorizontal: spacing.lg, borderRadius: radii.tile },
 });

@@ -46,7 +46,7 @@ export const appointments: Translation<typeof source.appointments> = {
   },
   findProfessional: 'Find a professional',
   addToCalendar: 'Add to calendar',
-  reminder: 'We also text you the day before',
+  reminder: 'SMS reminder the day before',
   calendarFailed: 'The share sheet could not be opened.',
   professionalRetired: 'No longer on Viço',
   bookAgain: 'Book again',
@@ -77,7 +77,7 @@ export const sharing: Translation<typeof source.sharing> = {
   context:
     'Include my age, progress, current routine and sensitivities, until 7 days after the visit.',
   level: {
-    none: 'Optional. It helps to prepare the visit',
+    none: 'Helps to prepare the visit',
     analysis: 'Only the analysis',
     context: 'With age, progress, routine and sensitivities',
   },

@@ -43,7 +43,7 @@ export const appointments = {
   },
   findProfessional: 'Encontrar profissional',
   addToCalendar: 'Adicionar ao calendário',
-  reminder: 'Também lembramos por SMS na véspera',
+  reminder: 'Lembrete por SMS na véspera',
   calendarFailed: 'Não foi possível abrir o compartilhamento.',
   professionalRetired: 'Não atende mais pelo Viço',
   bookAgain: 'Agendar de novo',
@@ -74,7 +74,7 @@ export const sharing = {
   context:
     'Incluir minha idade, evolução, rotina atual e sensibilidades, até 7 dias depois da consulta.',
   level: {
-    none: 'Opcional. Ajuda a preparar a consulta',
+    none: 'Ajuda a preparar a consulta',
     analysis: 'Só a análise',
     context: 'Com idade, evolução, rotina e sensibilidades',
   },

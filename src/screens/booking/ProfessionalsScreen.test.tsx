@@ -6,7 +6,7 @@ import * as Location from 'expo-location';
 import { createAccount } from '@test/accounts';
 import { createFakeMap } from '@test/adapters/map';
 import { createPage, fakeApi } from '@test/fakeApi';
-import { findAndPressButton, findAndPressControl } from '@test/forms';
+import { findAndPressButton } from '@test/forms';
 import { createNearby, createSlot } from '@test/professionals';
 import { renderScreen } from '@test/renderScreen';
 import { endSession } from '@/store/session';
@@ -164,6 +164,12 @@ describe('search origin', () => {
     expect(await screen.findByText(text)).toBeTruthy();
   });
 
+  it("names the origin's city beside a professional of another city", async () => {
+    renderSearch({ items: [createNearby({ city: 'Olinda, PE' })] });
+
+    expect(await screen.findByText(/1,2.km do centro de Recife$/)).toBeTruthy();
+  });
+
   it('prefers a selected city to the device position', async () => {
     setLocationPermission(true);
     renderSearch();
@@ -197,7 +203,7 @@ describe('search results', () => {
       items: [createNearby(), createNearby({ id: 'other', name: 'Dr. Caio', lat: -8.06 })],
     });
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Mapa' }));
+    await findAndPressButton('Mapa');
     fireEvent.press(await screen.findByRole('radio', { name: /^Dr. Caio/ }));
 
     expect(screen.getByText('Dr. Caio')).toBeTruthy();
@@ -208,7 +214,7 @@ describe('search results', () => {
     renderSearch({
       items: [createNearby(), createNearby({ id: 'other', name: 'Dr. Caio', lat: -8.0501 })],
     });
-    await findAndPressControl('tab', 'Mapa');
+    await findAndPressButton('Mapa');
 
     await findAndPressButton('Próximo profissional neste endereço');
 
@@ -218,7 +224,7 @@ describe('search results', () => {
 
   it('searches the area that the map shows', async () => {
     const { getLastSearch } = renderSearch();
-    await findAndPressControl('tab', 'Mapa');
+    await findAndPressButton('Mapa');
     const region = { latitude: -23, longitude: -46, latitudeDelta: 1, longitudeDelta: 2 };
 
     fireEvent(await screen.findByLabelText('map'), 'regionChange', region);
@@ -262,7 +268,7 @@ describe('search results', () => {
 
     await screen.findByText('Dra. Helena Exemplo');
 
-    expect(screen.queryByRole('tab', { name: 'Mapa' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Mapa' })).toBeNull();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 

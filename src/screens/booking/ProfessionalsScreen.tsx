@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { MapRegion } from '@/adapters/map';
 import { useAccount } from '@/api/account';
@@ -15,15 +16,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { updateSearchPreferences, useSearchPreferences } from '@/store/searchPreferences';
 import { LocationPicker } from './search/LocationPicker';
 import { SearchFilterChips } from './search/SearchFilterChips';
 import { SearchResults, type SearchView } from './search/SearchResults';
 import { type DevicePositionState, useDevicePosition } from './search/useDevicePosition';
-
-const VIEWS: SearchView[] = ['map', 'list'];
 
 /** The chosen city, else the device position, else the profile's city. */
 function useSearchOrigin(position: DevicePositionState, chosenCity: string | undefined) {
@@ -102,6 +100,7 @@ export function ProfessionalsScreen() {
     'city' in origin
       ? t('booking.search.nearCity', { city: origin.city })
       : t('booking.search.nearYou');
+  const otherView = view === 'map' ? 'list' : 'map';
   const header = (
     <>
       <ProfessionalsHeader
@@ -110,13 +109,11 @@ export function ProfessionalsScreen() {
       />
       <ChipScroller>
         {map.isAvailable && (
-          <View style={styles.viewControl}>
-            <SegmentedControl
-              options={VIEWS.map((value) => ({ value, label: t(`booking.search.view.${value}`) }))}
-              value={view}
-              onChange={setView}
-            />
-          </View>
+          <Chip
+            icon={otherView === 'map' ? MapTrifoldIcon : ListBulletsIcon}
+            label={t(`booking.search.view.${otherView}`)}
+            onPress={() => setView(otherView)}
+          />
         )}
         {region && (
           <Chip
@@ -146,5 +143,3 @@ export function ProfessionalsScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({ viewControl: { minWidth: 148 } });

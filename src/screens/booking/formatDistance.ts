@@ -10,11 +10,22 @@ export function formatDistance(distanceKm: number): string {
 
 export interface Distance {
   distanceKm: number;
-  /** False when it is measured from the device position. */
-  isFromCityCenter: boolean;
+  /** The city, as "Name, UF", from whose centre it is measured. Undefined for the device position. */
+  originCity: string | undefined;
 }
 
-export function describeDistance(t: TFunction, { distanceKm, isFromCityCenter }: Distance): string {
+/** As in "from the centre of Recife". */
+export function describeOriginCity(t: TFunction, originCity: string): string {
+  return t('booking.search.fromCenterOf', { city: originCity.replace(/,.*/, '') });
+}
+
+/** Omits the origin's name for a professional in that `city`. */
+export function describeDistance(
+  t: TFunction,
+  { distanceKm, originCity }: Distance,
+  city: string,
+): string {
   const distance = formatDistance(distanceKm);
-  return isFromCityCenter ? t('booking.search.fromCityCenter', { distance }) : distance;
+  if (originCity === undefined) return distance;
+  return `${distance} ${originCity === city ? t('booking.search.fromCenter') : describeOriginCity(t, originCity)}`;
 }

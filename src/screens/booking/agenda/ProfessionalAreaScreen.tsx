@@ -71,7 +71,8 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
   );
 
   return (
-    <Screen header={header} footer={footer} onRefresh={refreshArea}>
+    // A new key resets the scroll offset.
+    <Screen key={view} header={header} footer={footer} onRefresh={refreshArea}>
       <QueryView query={{ ...query, refetch: refreshArea }} skeleton={<CardsSkeleton />}>
         {(ownProfessional) => (
           <>

@@ -8,10 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { type AgendaDay, isFreePeriod } from '@/domain/agenda';
 import { formatDate } from '@/formatting/dates';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '@/theme';
 import { describeDays } from './describeDays';
-
-const SHOWN_FREE_PERIOD_COUNT = 2;
 
 /** The day's slots in order. The counts beside it carry the same information. */
 function OccupancyBar({ timeline }: Pick<AgendaDay, 'timeline'>) {
@@ -48,8 +47,9 @@ function DayRow({
   const periods = day.timeline
     .filter(isFreePeriod)
     .map(({ startTime, endTime }) => `${startTime}–${endTime}`);
-  const otherCount = periods.length - SHOWN_FREE_PERIOD_COUNT;
-  const freeTimes = `${periods.slice(0, SHOWN_FREE_PERIOD_COUNT).join(', ')}${otherCount > 0 ? ` +${otherCount}` : ''}`;
+  const shownCount = useIsNarrowScreen() ? 1 : 2;
+  const otherCount = periods.length - shownCount;
+  const freeTimes = `${periods.slice(0, shownCount).join(', ')}${otherCount > 0 ? ` +${otherCount}` : ''}`;
   const isEmpty = day.timeline.length === 0;
 
   return (

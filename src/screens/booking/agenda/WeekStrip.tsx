@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { type AgendaDay, getAgendaDay, listWeekDates } from '@/domain/agenda';
 import { formatDate } from '@/formatting/dates';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing, tones } from '@/theme';
 import { describeDays } from './describeDays';
 
@@ -51,8 +52,9 @@ interface WeekStripProps {
 export function WeekStrip({ agenda, today, selectedDate, onSelectDate }: WeekStripProps) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Row role="radiogroup" style={styles.strip}>
+    <Row role="radiogroup" style={isNarrow && styles.narrowStrip}>
       {listWeekDates(selectedDate).map((date) => {
         const day = agenda && getAgendaDay(agenda, date);
         const isSelected = date === selectedDate;
@@ -95,7 +97,7 @@ export function WeekStrip({ agenda, today, selectedDate, onSelectDate }: WeekStr
 
 const styles = StyleSheet.create({
   // The strip extends into the gutters, so that a day is 44 points wide on a 320-point screen.
-  strip: { marginHorizontal: -14 },
+  narrowStrip: { marginHorizontal: -14 },
   day: {
     flex: 1,
     paddingVertical: spacing.sm,

@@ -11,6 +11,8 @@ import { BackHeader } from '@/components/ui/Headers';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatSlotStart } from '@/formatting/slots';
 import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
@@ -75,13 +77,17 @@ export function RescheduleScreen({ navigation, route }: RootScreenProps<'Resched
       onRefresh={refreshProfessional}
     >
       <Card>
-        <AppointmentSummary
-          start={appointment}
-          name={professional.name}
-          detail={t('booking.reschedule.currentSlot')}
-        />
+        <Column gap="md">
+          <AppointmentSummary
+            start={appointment}
+            name={professional.name}
+            detail={t('booking.reschedule.currentSlot')}
+          />
+          <Text variant="caption" color="textSecondary">
+            {t('booking.reschedule.hint')}
+          </Text>
+        </Column>
       </Card>
-      <Notice message={t('booking.reschedule.hint')} />
       <InlineQueryView query={detailQuery} skeletonHeight={200}>
         {(detail) => (
           <SlotPicker

@@ -30,7 +30,7 @@ export function BlockDaysScreen({ navigation, route }: RootScreenProps<'BlockDay
   };
 
   return (
-    <Screen header={<BackHeader title={t('title')} />}>
+    <Screen header={<BackHeader title={t(mode === 'block' ? 'title' : 'mode.clear')} />}>
       <SegmentedControl
         options={MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
         value={mode}

@@ -10,7 +10,7 @@ import { formatNumber } from '@/formatting/numbers';
 import { formatFee } from '@/formatting/practice';
 import { useSearchPreferences } from '@/store/searchPreferences';
 import { colors, spacing } from '@/theme';
-import { type Distance, formatDistance } from '../formatDistance';
+import { describeOriginCity, type Distance, formatDistance } from '../formatDistance';
 import { sortHealthPlans } from '../sortHealthPlans';
 
 interface ProfessionalFactsProps {
@@ -25,15 +25,15 @@ export function ProfessionalFacts({ professional, distance }: ProfessionalFactsP
   const chosenPlan = useSearchPreferences(({ healthPlan }) => healthPlan);
   const facts = [
     {
-      value: ratingAvg === null ? t('booking.search.newPin') : formatNumber(ratingAvg, 1),
+      value: ratingAvg === null ? t('booking.search.unrated') : formatNumber(ratingAvg, 1),
       label: t('booking.detail.reviewCount', { count: ratingCount }),
     },
     feeCents !== null && { value: formatFee(feeCents), label: t('booking.detail.fee') },
     distance !== undefined && {
       value: formatDistance(distance.distanceKm),
-      label: t(
-        distance.isFromCityCenter ? 'booking.detail.fromCityCenter' : 'booking.detail.fromYou',
-      ),
+      label: distance.originCity
+        ? describeOriginCity(t, distance.originCity)
+        : t('booking.detail.fromYou'),
     },
   ].filter((fact) => fact !== false);
 

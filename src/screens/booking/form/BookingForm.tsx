@@ -32,9 +32,8 @@ export function BookingForm(props: BookingFormProps) {
   const { form, children, hasSlot, isSubmitting, error, onSubmit } = props;
   const { control, handleSubmit } = form;
   const { t } = useTranslation();
-  const isOffline =
-    (!useIsOnline() || error instanceof ConnectionError) &&
-    !(error instanceof UnconfirmedWriteError);
+  const isDisconnected = !useIsOnline() || error instanceof ConnectionError;
+  const isOffline = isDisconnected && !isSubmitting && !(error instanceof UnconfirmedWriteError);
   const analysis = useShareableAnalysis();
   const note = useWatch({ control, name: 'note' });
 

@@ -1,5 +1,5 @@
-import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
 import {
@@ -37,6 +37,8 @@ async function fillForm(note = 'Retorno') {
   fireEvent.changeText(screen.getByLabelText('Nome de quem vai à consulta'), 'Bia');
   fireEvent.changeText(screen.getByLabelText('Recado (opcional)'), note);
 }
+
+const waitForShiftGuard = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 const submitBooking = () => pressButton('Confirmar pedido');
 
@@ -175,6 +177,7 @@ describe('when an earlier request stands', () => {
   it('sends the changed note and slot on request', async () => {
     const getAppointment = await submitOverEarlierRequest();
 
+    await waitForShiftGuard();
     await findAndPressButton('Enviar minhas alterações');
     await screen.findByRole('button', { name: 'Minhas consultas' });
 
@@ -182,11 +185,23 @@ describe('when an earlier request stands', () => {
   });
 });
 
+it('ignores a second tap that lands on the success screen', async () => {
+  const { navigations } = renderBooking();
+  await fillForm();
+  submitBooking();
+
+  await findAndPressButton('Minhas consultas');
+
+  expect(navigations).toEqual([]);
+});
+
 it('returns to the upcoming appointments', async () => {
   const { navigations } = renderBooking();
   await fillForm();
   submitBooking();
 
+  await screen.findByText('Aguardando confirmação');
+  await waitForShiftGuard();
   await findAndPressButton('Minhas consultas');
 
   expect(navigations).toMatchObject([{ name: 'MyAppointments', params: { period: 'upcoming' } }]);

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
+import { ShiftGuard } from '@/components/ui/ShiftGuard';
 import { spacing } from '@/theme';
 import { AppointmentNote } from '../AppointmentNote';
 import { SharingRow } from '../SharingRow';
@@ -30,7 +31,7 @@ export function BookingSuccess({
   const { t } = useTranslation();
   const { appointment, isDraftUnsaved, ...changes } = useDraftChanges(bookedAppointment, draft);
   const footer = (
-    <>
+    <ShiftGuard gap="sm" isInitiallyGuarding itemKeys={[String(isDraftUnsaved)]}>
       <ErrorNotice error={changes.error} />
       {isDraftUnsaved ? (
         <Button
@@ -42,7 +43,7 @@ export function BookingSuccess({
         <Button label={t('booking.appointments.title')} onPress={onViewAppointments} />
       )}
       <Button variant="link" label={t('booking.form.done')} onPress={onDone} />
-    </>
+    </ShiftGuard>
   );
   return (
     <Screen footer={footer}>

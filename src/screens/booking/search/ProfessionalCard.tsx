@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { NearbyProfessional, Slot } from '@/api/professionals';
 import { TimeZoneLabel } from '@/components/booking/TimeZoneLabel';
@@ -31,10 +33,21 @@ const TWO_SLOTS_MIN_WIDTH = 375;
 const SHOWN_HEALTH_PLAN_COUNT = 2;
 
 /** A weekday alone is unambiguous only within the next six days. */
-function formatSlotChip({ localDate, localTime }: Slot): string {
-  const isThisWeek = differenceInCalendarDays(parseISO(localDate), new Date()) < 7;
-  const day = capitalize(formatDate(localDate, isThisWeek ? 'weekday' : 'shortDay'));
-  return `${day} ${localTime}`;
+function formatSlotChip(t: TFunction, { localDate, localTime }: Slot): string {
+  const dayCount = differenceInCalendarDays(parseISO(localDate), new Date());
+  if (dayCount === 0) return t('booking.search.todayAt', { time: localTime });
+  return `${capitalize(formatDate(localDate, dayCount < 7 ? 'weekday' : 'shortDay'))} ${localTime}`;
+}
+
+function FactLine({ icon, children }: PropsWithChildren<{ icon: ReactNode }>) {
+  return (
+    <Row gap="xs" style={styles.factLine}>
+      <View style={styles.factIcon}>{icon}</View>
+      <Text variant="small" color="textSecondary" style={styles.details}>
+        {children}
+      </Text>
+    </Row>
+  );
 }
 
 function RatingAndDistance({
@@ -47,18 +60,15 @@ function RatingAndDistance({
   const { t } = useTranslation();
   const { ratingAvg, ratingCount, addressArea, city } = professional;
   const details = [
-    ratingAvg === null ? t('booking.search.noReviews') : `(${ratingCount})`,
+    ratingAvg === null ? t('booking.search.unrated') : `(${ratingCount})`,
     isNearby(professional) ? addressArea : city,
-    describeDistance(t, distance),
+    describeDistance(t, distance, city),
   ];
   return (
-    <Row gap="xs">
-      <Star size={16} isFilled={ratingAvg !== null} />
-      {ratingAvg !== null && <Text variant="smallStrong">{formatNumber(ratingAvg, 1)}</Text>}
-      <Text variant="small" color="textSecondary" style={styles.details}>
-        {details.join(' · ')}
-      </Text>
-    </Row>
+    <FactLine icon={<Star size={16} isFilled={ratingAvg !== null} />}>
+      {ratingAvg !== null && <Text variant="smallStrong">{`${formatNumber(ratingAvg, 1)} `}</Text>}
+      {details.join(' · ')}
+    </FactLine>
   );
 }
 
@@ -75,30 +85,36 @@ function FeeAndHealthPlans({ professional }: { professional: NearbyProfessional 
   ].filter(Boolean);
   if (details.length === 0) return null;
   return (
-    <Row gap="xs">
-      <WalletIcon size={16} color={colors.outline} />
-      <Text variant="small" color="textSecondary" style={styles.details}>
-        {details.join(' · ')}
-      </Text>
-    </Row>
+    <FactLine icon={<WalletIcon size={16} color={colors.outline} />}>
+      {details.join(' · ')}
+    </FactLine>
   );
 }
 
 interface ProfessionalCardProps {
   professional: NearbyProfessional;
-  isFromCityCenter: boolean;
+  originCity: string | undefined;
+  /** Shows only the name and the registration, which leaves a short screen some map. */
+  isCompact?: boolean;
 }
 
 /** A search result. Each slot chip opens the booking form. */
-export function ProfessionalCard({ professional, isFromCityCenter }: ProfessionalCardProps) {
+export function ProfessionalCard({ professional, originCity, isCompact }: ProfessionalCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, distanceKm, nextSlots, isOwnListing } = professional;
-  const distance = { distanceKm, isFromCityCenter };
+  const distance = { distanceKm, originCity };
   const shownSlotCount = useSafeAreaFrame().width >= TWO_SLOTS_MIN_WIDTH ? 2 : 1;
   const [firstSlot] = nextSlots;
   const openDetail = () => navigation.navigate('ProfessionalDetail', { professional, distance });
 
+  if (isCompact) {
+    return (
+      <Card onPress={openDetail}>
+        <ProfessionalIdentity professional={professional} />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <Touchable onPress={openDetail} style={styles.summary}>
@@ -119,7 +135,7 @@ export function ProfessionalCard({ professional, isFromCityCenter }: Professiona
               <Chip
                 key={slot.id}
                 isSelected
-                label={formatSlotChip(slot)}
+                label={formatSlotChip(t, slot)}
                 accessibilityLabel={t('booking.search.bookSlot', {
                   when: formatSlotStart(slot),
                   name,
@@ -149,6 +165,8 @@ export function ProfessionalCard({ professional, isFromCityCenter }: Professiona
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { gap: spacing.md },
+  factLine: { alignItems: 'flex-start' },
+  factIcon: { marginTop: 2 },
   details: { flex: 1 },
   slots: { gap: 6 },
 });

@@ -12,6 +12,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Column } from '@/components/ui/Stack';
 import { formatNumber } from '@/formatting/numbers';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { shadows, sizes, spacing } from '@/theme';
 import { AddressPager } from './AddressPager';
 import { type AddressGroup, getInitialRegion, groupByAddress, isNearby } from './nearby';
@@ -19,7 +20,7 @@ import { NobodyNearbyNotice } from './NobodyNearbyNotice';
 import { ProfessionalCard } from './ProfessionalCard';
 
 /** The usual height of the card. A constant keeps the map's padding the same for every pin. */
-const CARD_HEIGHT = 200;
+const CARD_HEIGHTS = { full: 200, compact: 90 };
 
 function createPin(t: TFunction, group: AddressGroup): MapPin {
   const [{ id, lat, lng, name, ratingAvg, ratingCount }] = group;
@@ -29,7 +30,7 @@ function createPin(t: TFunction, group: AddressGroup): MapPin {
     return { ...pin, label: String(group.length), accessibilityLabel };
   }
   if (ratingAvg === null) {
-    return { ...pin, label: t('booking.search.newPin'), accessibilityLabel: name };
+    return { ...pin, label: t('booking.search.unrated'), accessibilityLabel: name };
   }
   const label = formatNumber(ratingAvg, 1);
   const rating = t('booking.search.ratingLabel', { rating: label, count: ratingCount });
@@ -38,7 +39,7 @@ function createPin(t: TFunction, group: AddressGroup): MapPin {
 
 interface ResultsMapProps {
   professionals: NearbyProfessional[];
-  isFromCityCenter: boolean;
+  originCity: string | undefined;
   /** The region that the results are limited to. */
   searchedRegion: MapRegion | undefined;
   isSearching: boolean;
@@ -47,9 +48,10 @@ interface ResultsMapProps {
 
 /** One pin for each address, and the card of the selected professional, by default the first. */
 export function ResultsMap(props: ResultsMapProps) {
-  const { professionals, isFromCityCenter, searchedRegion, isSearching, onSearchRegion } = props;
+  const { professionals, originCity, searchedRegion, isSearching, onSearchRegion } = props;
   const { t } = useTranslation();
   const { map, haptics } = useAdapters();
+  const isShort = useIsShortScreen();
   const bottom = useBottomInset() + spacing.md;
   const [selectedId, setSelectedId] = useState<string>();
   const [visibleRegion, setVisibleRegion] = useState(searchedRegion);
@@ -70,7 +72,7 @@ export function ResultsMap(props: ResultsMapProps) {
         selectedPinId={selectedGroup?.[0].id}
         onSelectPin={selectProfessional}
         onRegionChange={setVisibleRegion}
-        bottomPadding={bottom + CARD_HEIGHT}
+        bottomPadding={bottom + CARD_HEIGHTS[isShort ? 'compact' : 'full']}
       />
       {visibleRegion && (visibleRegion !== searchedRegion || isSearching) && (
         <Button
@@ -91,7 +93,8 @@ export function ResultsMap(props: ResultsMapProps) {
             <ProfessionalCard
               key={selected.id}
               professional={selected}
-              isFromCityCenter={isFromCityCenter}
+              originCity={originCity}
+              isCompact={isShort}
             />
           </>
         ) : (

@@ -45,11 +45,11 @@ function NoResults({
 
 interface ResultsListProps {
   query: ReturnType<typeof useProfessionalSearch>;
-  isFromCityCenter: boolean;
+  originCity: string | undefined;
   isNobodyNearby: boolean;
 }
 
-function ResultsList({ query, isFromCityCenter, isNobodyNearby }: ResultsListProps) {
+function ResultsList({ query, originCity, isNobodyNearby }: ResultsListProps) {
   const contentStyle = useScreenContentStyle();
   const refreshProps = usePullToRefresh(query.refetch);
   const isOnline = useIsOnline();
@@ -63,9 +63,7 @@ function ResultsList({ query, isFromCityCenter, isNobodyNearby }: ResultsListPro
     <FlatList
       {...refreshProps}
       data={query.data}
-      renderItem={({ item }) => (
-        <ProfessionalCard professional={item} isFromCityCenter={isFromCityCenter} />
-      )}
+      renderItem={({ item }) => <ProfessionalCard professional={item} originCity={originCity} />}
       initialNumToRender={5}
       windowSize={7}
       ListHeaderComponent={isOnline && !isNobodyNearby ? undefined : notices}
@@ -91,7 +89,7 @@ export function SearchResults(props: SearchResultsProps) {
   const { header, view, origin, filters, region, onSearchRegion, onClearFilters } = props;
   const search = { ...origin, ...filters };
   const query = useProfessionalSearch(search, region && toSearchArea(region));
-  const isFromCityCenter = 'city' in origin;
+  const originCity = 'city' in origin ? origin.city : undefined;
   const hasResults = Boolean(query.data?.length);
   // An empty region keeps its map, so that the user can move on from it.
   const isMapShown =
@@ -109,7 +107,7 @@ export function SearchResults(props: SearchResultsProps) {
               <ResultsMap
                 key={searchKey}
                 professionals={professionals}
-                isFromCityCenter={isFromCityCenter}
+                originCity={originCity}
                 searchedRegion={region}
                 isSearching={query.isPlaceholderData}
                 onSearchRegion={onSearchRegion}
@@ -124,7 +122,7 @@ export function SearchResults(props: SearchResultsProps) {
             <ResultsList
               key={searchKey}
               query={query}
-              isFromCityCenter={isFromCityCenter}
+              originCity={originCity}
               isNobodyNearby={!region && !professionals.some(isNearby)}
             />
           );

@@ -48,7 +48,7 @@ export function ProfessionalAppointmentScreen({
 
   // A new status puts other buttons in the same position.
   const footer = (status === 'pending' || status === 'confirmed') && (
-    <ShiftGuard itemKeys={[status, startsAt, String(hasStarted)]}>
+    <ShiftGuard isInitiallyGuarding itemKeys={[status, startsAt, String(hasStarted)]}>
       <ProfessionalAppointmentActions appointment={appointment} />
     </ShiftGuard>
   );
