@@ -1,18 +1,15 @@
-import { createAnalysis, createUser } from './support/api';
 import { openApp, openTab } from './support/app';
 import { expect, test } from './support/fixtures';
+import { createUserWithRoutine, getStepCheckbox } from './support/routine';
 import { getMiddayTimeZone } from './support/timeZone';
 
 test.use({ timezoneId: getMiddayTimeZone() });
 
-test('a step checked on Home is checked on the Routine tab', async ({ page }) => {
-  const user = await createUser();
-  await createAnalysis(user);
-  await openApp(page, user);
-  await page.getByRole('button', { name: 'Montar rotina' }).click();
+test('a step checked on Home is checked on the Routine tab', async ({ page, t }) => {
+  await openApp(page, await createUserWithRoutine());
 
-  await page.getByRole('checkbox', { name: /^Limpeza/ }).click();
+  await getStepCheckbox(page, t, 'cleanser').click();
   await openTab(page, 'Rotina');
 
-  await expect(page.getByRole('checkbox', { name: 'Limpeza: feito hoje' })).toBeChecked();
+  await expect(getStepCheckbox(page, t, 'cleanser')).toBeChecked();
 });

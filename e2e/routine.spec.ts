@@ -1,40 +1,38 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { type ApiUser, callApi, createAnalysis, createUser } from './support/api';
-import { openTab } from './support/app';
+import { failApi, openApp, openTab, pressButton } from './support/app';
 import { expect, test } from './support/fixtures';
-import { createUserWithRoutine, getRoutine, openRoutineTab, selectPeriod } from './support/routine';
+import {
+  buildRoutine,
+  createUserWithRoutine,
+  getRoutine,
+  getStepCheckbox,
+  openRoutineTab,
+  selectPeriod,
+} from './support/routine';
 import { getMiddayTimeZone } from './support/timeZone';
 
-type Category = 'cleanser' | 'moisturizer' | 'sunscreen';
+/** The z-index that ReorderableList gives the row that is being dragged. */
+const DRAGGED_ROW_SELECTOR = '[style*="z-index: 999"]';
 
-/** The z-index that ReorderableList gives the card that is being dragged. */
-const DRAGGED_CARD_SELECTOR = '[style*="z-index: 999"]';
-
-const getStepCard = (page: Page, t: TFunction, category: Category) =>
-  page.getByRole('button', { name: new RegExp(`^${t(`terms.category.${category}`)}: `) });
-
-const getCheckbox = (page: Page, t: TFunction, category: Category) =>
-  page.getByRole('checkbox', {
-    name: t('routine.step.markDone', { category: t(`terms.category.${category}`) }),
-  });
+/** The pan starts 20 ms after the row lifts. */
+const PAN_DELAY_MS = 100;
 
 async function getMorningCategories(user: ApiUser) {
   const { steps } = await getRoutine(user);
   return steps.filter((step) => step.period === 'am').map((step) => step.category);
 }
 
-/** Drags the step's handle down by `cardCount` cards. */
-async function dragStep(page: Page, category: Category, cardCount: number) {
-  const handle = page.getByTestId(`drag-handle-${category}`);
-  await handle.hover();
-  const box = await handle.boundingBox();
-  if (!box) throw new Error(`The handle of ${category} is not visible.`);
+/** Holds the step's row and drags it down by one row. */
+async function dragStepDown(page: Page, t: TFunction, category: string) {
+  const row = getStepCheckbox(page, t, category);
+  await row.hover();
+  const box = await row.boundingBox();
   await page.mouse.down();
-  await expect(page.locator(DRAGGED_CARD_SELECTOR).filter({ has: handle })).toBeVisible();
-  await page.mouse.move(box.x + box.width / 2, box.y + box.height * (0.5 + 1.2 * cardCount), {
-    steps: 30,
-  });
+  await expect(page.locator(DRAGGED_ROW_SELECTOR).filter({ has: row })).toBeVisible();
+  await page.waitForTimeout(PAN_DELAY_MS);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height * 1.7, { steps: 30 });
   await page.mouse.up();
 }
 
@@ -45,11 +43,11 @@ test('acceptance check 5: Routine build', async ({ page, t }) => {
   await createAnalysis(user);
   await openRoutineTab(page, t, user);
 
-  await page.getByRole('button', { name: t('routine.empty.build') }).click();
-  await selectPeriod(page, t, 'am');
+  await buildRoutine(page, t);
 
-  await expect(getStepCard(page, t, 'sunscreen')).toContainText('FPS');
-  for (const { period, product } of (await getRoutine(user)).steps) {
+  await expect(getStepCheckbox(page, t, 'sunscreen')).toContainText('FPS');
+  const { steps, upcomingSteps } = await getRoutine(user);
+  for (const { period, product } of [...steps, ...upcomingSteps]) {
     await selectPeriod(page, t, period);
     await expect(page.getByRole('button', { name: product?.name }).first()).toBeVisible();
     const { offers } = await callApi(`GET /products/${product?.id}`, { user });
@@ -73,75 +71,115 @@ test('acceptance check 6: Routine evolves', async ({ page, t }) => {
   await expect.poll(async () => (await getRoutine(user)).hasUnseenUpdate).toBe(false);
 });
 
-test('swaps a shared product in both periods', async ({ page, t }) => {
+test('keeps a banner dismissed offline across a restart', async ({ page, t }) => {
   const user = await createUserWithRoutine();
-  const { items } = await callApi('GET /routine/am/steps/cleanser/alternatives', { user });
-  const { name } = items[0].product;
+  await createAnalysis(user, 'acne_increased');
   await openRoutineTab(page, t, user);
-  await selectPeriod(page, t, 'am');
+  const banner = page.getByRole('button', { name: t('routine.banner.title') });
+  await expect(banner).toBeVisible();
+  const reconnect = await failApi(page, 'offline', '/routine/updates');
+  await banner.click();
+  await pressButton(page, t('routine.changes.done'));
 
-  const swapLabel = t('routine.step.swapProduct', { category: t('terms.category.cleanser') });
-  await page.getByRole('button', { name: swapLabel }).click();
-  await page.getByRole('dialog').getByRole('button', { name }).first().click();
+  await page.reload();
 
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(getStepCard(page, t, 'cleanser')).toContainText(name);
+  await expect(getStepCheckbox(page, t, 'cleanser')).toBeVisible();
+  await expect(banner).toBeHidden();
+  await reconnect();
+  await page.reload();
+  await expect.poll(async () => (await getRoutine(user)).hasUnseenUpdate).toBe(false);
+});
+
+test('fits a night of six steps above the tab bar', async ({ page, t }) => {
+  const user = await createUserWithRoutine();
+  for (const category of ['toner', 'serum', 'treatment', 'eye']) {
+    const body = { name: `Um nome de produto que ocupa duas linhas, ${category}`, category };
+    const { id } = await callApi('POST /owned-products/custom', { user, body });
+    await callApi('POST /routine/steps', { user, body: { productId: id, periods: ['pm'] } });
+  }
+  await openRoutineTab(page, t, user);
+
   await selectPeriod(page, t, 'pm');
-  await expect(getStepCard(page, t, 'cleanser')).toContainText(name);
+
+  await expect(page.getByRole('checkbox')).toHaveCount(6);
+  const lastRow = await page.getByRole('checkbox').last().boundingBox();
+  const tab = await page.getByRole('tab', { name: t('common.tabs.Routine') }).boundingBox();
+  expect(lastRow.y + lastRow.height).toBeLessThan(tab.y);
 });
 
-test('reorders a step by dragging its handle', async ({ page, t }) => {
-  const user = await createUserWithRoutine();
-  const [first, second, ...others] = await getMorningCategories(user);
+test('reorders a step by holding and dragging it, but not past the sunscreen', async ({
+  page,
+  t,
+}) => {
+  const user = await createUserWithRoutine({}, 'essential');
   await openRoutineTab(page, t, user);
-  await selectPeriod(page, t, 'am');
 
-  await dragStep(page, 'cleanser', 1);
+  await dragStepDown(page, t, 'cleanser');
 
-  await expect.poll(() => getMorningCategories(user)).toEqual([second, first, ...others]);
-  await expect(getStepCard(page, t, 'cleanser')).toContainText('2 · ');
-});
+  await expect
+    .poll(() => getMorningCategories(user))
+    .toEqual(['moisturizer', 'cleanser', 'sunscreen']);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
 
-test('restores the position of a step that is dropped after the sunscreen', async ({ page, t }) => {
-  await openRoutineTab(page, t, await createUserWithRoutine());
-  await selectPeriod(page, t, 'am');
-  await page.getByText(t('routine.total.title')).scrollIntoViewIfNeeded();
-  const getTop = async (category: Category) =>
-    (await getStepCard(page, t, category).boundingBox())?.y ?? NaN;
-
-  await dragStep(page, 'moisturizer', 1);
+  await dragStepDown(page, t, 'cleanser');
 
   await expect(page.getByText(t('routine.step.sunscreenStaysLast'))).toBeVisible();
+  const getTop = async (category: string) =>
+    (await getStepCheckbox(page, t, category).boundingBox()).y;
   await expect
-    .poll(async () => (await getTop('moisturizer')) < (await getTop('sunscreen')))
+    .poll(async () => (await getTop('cleanser')) < (await getTop('sunscreen')))
     .toBe(true);
 });
 
-test('reorders a step with the move buttons', async ({ page, t }) => {
+test('saves one step log for a double tap in the guided mode, and shows it after a restart', async ({
+  page,
+  t,
+}) => {
   const user = await createUserWithRoutine();
-  const [first, second, ...others] = await getMorningCategories(user);
-  await openRoutineTab(page, t, user);
-  await selectPeriod(page, t, 'am');
+  await openApp(page, user);
+  await pressButton(page, t('routine.guided.open.am'));
 
-  await getStepCard(page, t, 'cleanser').click();
-  await page.getByRole('button', { name: t('routine.step.moveDown') }).click();
-
-  await expect.poll(() => getMorningCategories(user)).toEqual([second, first, ...others]);
-});
-
-test('saves a step log and shows it after a restart', async ({ page, t }) => {
-  const user = await createUserWithRoutine();
-  await openRoutineTab(page, t, user);
-  await selectPeriod(page, t, 'am');
-
-  await getCheckbox(page, t, 'moisturizer').click();
+  await page.getByRole('button', { name: t('routine.guided.done') }).dblclick();
 
   await expect
     .poll(async () => (await callApi('GET /steplogs', { user })).items)
-    .toMatchObject([{ period: 'am', category: 'moisturizer', done: true }]);
+    .toMatchObject([{ period: 'am', category: 'cleanser', done: true }]);
   await page.reload();
   await openTab(page, t('common.tabs.Routine'));
-  await selectPeriod(page, t, 'am');
-  await expect(getCheckbox(page, t, 'moisturizer')).toBeChecked();
-  await expect(getCheckbox(page, t, 'cleanser')).not.toBeChecked();
+  await expect(getStepCheckbox(page, t, 'cleanser')).toBeChecked();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+});
+
+test("schedules from the first release's settings, and opens a tapped reminder's period", async ({
+  page,
+  t,
+}) => {
+  const user = await createUserWithRoutine();
+  const settings = {
+    am: { isEnabled: false, hour: 7, minute: 30 },
+    pm: { isEnabled: true, hour: 22, minute: 15 },
+  };
+  const storedSettings = JSON.stringify({
+    state: { settingsByUserId: { [user.userId]: settings } },
+    version: 1,
+  });
+  await page.addInitScript(
+    (value) => localStorage.setItem('reminder-settings', value),
+    storedSettings,
+  );
+  await openApp(page, user);
+  const readReminders = () => page.evaluate(() => localStorage.getItem('reminders'));
+  await expect.poll(readReminders).toContain('Hoje é noite de ácido salicílico');
+  await page.getByRole('button', { name: t('common.openProfile') }).click();
+
+  const [{ id }] = JSON.parse(await readReminders());
+  await page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('reminder-open', { detail })),
+    id,
+  );
+
+  await expect(page.getByRole('tab', { name: t('terms.period.pm') })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
 });

@@ -3,6 +3,7 @@ import { failApi, openApp, openTab } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { HOME_QUERY_KEYS, restartOffline, waitUntilCached } from '../support/offline';
+import { buildRoutine } from '../support/routine';
 
 test('home with history', async ({ page, t }) => {
   await openApp(page, await logInAs('adultWithHistory'));
@@ -29,7 +30,8 @@ test('home from an empty account to a completed routine', async ({ page, t }) =>
   await expect(page.getByText(t('home.noRoutine.title'))).toBeVisible();
   await captureScreen(page, 'home-no-routine');
 
-  await page.getByRole('button', { name: t('routine.empty.build') }).click();
+  await buildRoutine(page, t);
+  await openTab(page, t('common.tabs.Home'));
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   for (const step of await page.getByRole('checkbox').all()) await step.click();
   await page.mouse.wheel(0, 2000);

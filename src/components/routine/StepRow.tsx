@@ -57,6 +57,8 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
   const isCramped = useIsCrampedText();
   const { step, isDone, isRestDay, toggleDone } = item;
   const [note, noteColor] = getNote(t, item, date) ?? [];
+  // With three lines a row, the six steps of a night fit the screen. The details have the whole name.
+  const lineCount = note ? 1 : 2;
   const checkboxProps = { role: 'checkbox', 'aria-checked': isDone, onPress: toggleDone } as const;
 
   return (
@@ -79,7 +81,11 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
             {t(`terms.category.${step.category}`)}
           </Text>
           {getProductId(step) && (
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={isCramped ? undefined : lineCount}
+            >
               {[getProductName(t, step), step.product?.brand].filter(Boolean).join(' · ')}
             </Text>
           )}
