@@ -34,7 +34,7 @@ export async function createApp(
     { bodyParser: false, abortOnError: false, logger: false },
   );
   app.useLogger(app.get(Logger));
-  app.get(Database).disableBlockingWait();
+  app.get(Database).disableBlockingWaits();
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.set('etag', false);
   app.use(createRequestMonitor(logger, app.get(Metrics)), disableCaching, compression());

@@ -1,6 +1,7 @@
 import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Checkpointer } from '../src/database/checkpointer.js';
 import { Database } from '../src/database/database.js';
 import { createDatabaseFile, startServerOnFile } from './support/database-file.js';
@@ -75,6 +76,20 @@ describe("the database's files", () => {
     await startServerOnFile(databasePath);
 
     expect(new Set(listFileModes(dirname(databasePath)))).toEqual(new Set([0o600]));
+  });
+
+  it('are synced before a write gets its response', async () => {
+    const server = await startServerOnFile();
+    const user = createUser(server);
+    const file = await open(`${server.databasePath}-wal`);
+    const datasync = vi.spyOn(Object.getPrototypeOf(file), 'datasync');
+    await file.close();
+    datasync.mockRejectedValue(new Error('EIO'));
+    onTestFinished(() => datasync.mockRestore());
+
+    const response = await user.http.put('/me/language').send({ language: 'en' });
+
+    expect(response.status).toBe(500);
   });
 
   it('have an empty WAL after the job that follows a large write', async () => {

@@ -1,4 +1,4 @@
-import { Injectable, type BeforeApplicationShutdown, type OnModuleInit } from '@nestjs/common';
+import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
 import { resolveWorker } from '../common/resolve-worker.js';
 import { runCheckpoint } from './checkpoint.js';
@@ -13,14 +13,10 @@ const CHECKPOINT_PAGE_COUNT = 1000;
  * import or a backup would copy all of it on the request thread.
  */
 @Injectable()
-export class Checkpointer implements OnModuleInit, BeforeApplicationShutdown {
+export class Checkpointer implements BeforeApplicationShutdown {
   private pool?: Piscina<string, void>;
 
   constructor(private readonly database: Database) {}
-
-  onModuleInit(): void {
-    this.database.connection.pragma('wal_autocheckpoint = 0');
-  }
 
   @Job({ intervalMs: 1000 })
   async checkpointDatabase(): Promise<void> {

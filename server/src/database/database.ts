@@ -4,6 +4,7 @@ import type Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { openDatabase } from './database-file.js';
 import { isBusyError, isStorageError } from './sqlite-errors.js';
+import { WalSync } from './wal-sync.js';
 import { WriteQueue } from './write-queue.js';
 
 /** How long a write waits for another connection's write lock. The app waits 15 s for a response. */
@@ -17,6 +18,7 @@ export class Database implements OnApplicationShutdown {
   lastStorageErrorTime = 0;
   private openConnection?: Sqlite.Database;
   private openOrm?: BetterSQLite3Database;
+  private walSync?: WalSync;
   private readonly writeQueue = new WriteQueue(() => this.connection);
   private readonly currentOperation = new AsyncLocalStorage<{ commitCount: number }>();
   private readonly beforeCommitListeners: (() => void)[] = [];
@@ -64,16 +66,31 @@ export class Database implements OnApplicationShutdown {
     this.beforeCommitListeners.push(listener);
   }
 
-  /** Makes a write throw at once when the lock is taken. SQLite's own wait blocks the thread. */
-  disableBlockingWait(): void {
+  /**
+   * For the request thread: the connection no longer waits for a lock, a sync or a checkpoint.
+   * `runWhenWritable` and `Checkpointer` then do that asynchronously.
+   */
+  disableBlockingWaits(): void {
     this.connection.pragma('busy_timeout = 0');
+    this.connection.pragma('wal_autocheckpoint = 0');
+    if (!this.connection.memory) this.walSync = new WalSync(this.connection);
   }
 
   /**
-   * Runs `operation`, and runs it again if it failed on another connection's write lock before
-   * committing a transaction. Every request that writes and every job already runs in it.
+   * Runs `operation`, runs it again if it failed on another connection's write lock before
+   * committing a transaction, and settles once its writes are durable. Every request that writes and
+   * every job already runs in it.
    */
   async runWhenWritable<T>(operation: () => T | Promise<T>): Promise<T> {
+    try {
+      return await this.retryWhileLocked(operation).finally(() => this.walSync?.syncCommits());
+    } catch (error) {
+      if (isStorageError(error)) this.lastStorageErrorTime = Date.now();
+      throw error;
+    }
+  }
+
+  private async retryWhileLocked<T>(operation: () => T | Promise<T>): Promise<T> {
     const deadline = Date.now() + WRITE_LOCK_TIMEOUT_MS;
     const outerState = this.currentOperation.getStore();
     const state = outerState ?? { commitCount: 0 };
@@ -84,7 +101,6 @@ export class Database implements OnApplicationShutdown {
       try {
         return await this.currentOperation.run(state, operation);
       } catch (error) {
-        if (isStorageError(error)) this.lastStorageErrorTime = Date.now();
         const isRepeatable = isBusyError(error) && state.commitCount === initialCommitCount;
         if (!isRepeatable || Date.now() >= deadline) throw error;
       }

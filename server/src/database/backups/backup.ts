@@ -6,7 +6,7 @@ import { formatCopyName } from './backup-retention.js';
 import { backupDirectories } from './backups.tables.js';
 
 /** Room for the server's writes, in case the copy shares its disk. */
-const RESERVED_DISK_BYTES = 64 * 1024 * 1024;
+const RESERVED_DISK_BYTES = 32 * 1024 * 1024;
 
 /** Throws unless a copy of the file at `sourcePath` fits into `directory`. */
 export function assertCopyFits(sourcePath: string, directory: string): void {

@@ -38,7 +38,8 @@ export class RevocationLog {
     if (path !== MEMORY_PATH && !existsSync(path)) createPrivateFile(path);
     this.connection = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
     this.connection.pragma('journal_mode = WAL');
-    this.connection.pragma('synchronous = FULL');
+    // A commit does not wait for the disk. After a power loss, its rows are copied again.
+    this.connection.pragma('synchronous = NORMAL');
     this.connection.exec(LOG_SCHEMA);
     this.orm = drizzle(this.connection, { casing: 'snake_case' });
     this.lastIdQuery = this.connection
