@@ -14,7 +14,7 @@ import { createUserWithRoutine } from './support/routine';
 import { getMiddayTimeZone } from './support/timeZone';
 
 const TWELVE_DAYS_MS = 12 * 24 * 60 * 60 * 1000;
-const OFFLINE_BANNER = 'Sem conexão. Mostrando o que já estava salvo.';
+const OFFLINE_BANNER = 'Mostrando o que já estava salvo.';
 
 const getCleanserStep = (page: Page) => page.getByRole('checkbox', { name: /^Limpeza/ });
 
