@@ -10,7 +10,7 @@ export interface TestProfessional extends ApiUser {
 }
 
 /** The date `dayCount` days from today in Brasília time, as YYYY-MM-DD. */
-export function getFutureDate(dayCount: number): string {
+function getFutureDate(dayCount: number): string {
   const instant = new Date(Date.now() + dayCount * 24 * 60 * 60 * 1000);
   return instant.toLocaleDateString('en-CA', { timeZone: 'America/Sao_Paulo' });
 }

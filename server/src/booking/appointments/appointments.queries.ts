@@ -85,7 +85,7 @@ export function iteratePartyAppointments(database: Database, party: Party, party
   );
 }
 
-/** The accounts of the professionals with whom the patient has any appointment. */
+/** The accounts of the professionals with whom the patient has an appointment. */
 export function listProfessionalAccounts({ orm }: Database, patientId: string) {
   return orm
     .selectDistinct({ userId: users.id })

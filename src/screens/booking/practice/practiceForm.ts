@@ -26,7 +26,7 @@ export type PracticeValues = Record<
   Record<LabelsName, Labels>;
 
 /** Reads "320", "320,50", "320.50" and "1.200" in reais. Returns NaN for other text. */
-export function parseFeeCents(text: string): number {
+function parseFeeCents(text: string): number {
   const [, reais, cents = ''] =
     /^(?:R\$\s*)?(\d+|\d{1,3}(?:\.\d{3})+)(?:[.,](\d{1,2}))?$/.exec(text.trim()) ?? [];
   return Number(reais?.replaceAll('.', '')) * 100 + Number(cents.padEnd(2, '0'));

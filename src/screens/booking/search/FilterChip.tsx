@@ -26,7 +26,7 @@ export function FilterChip<Value>(props: FilterChipProps<Value>) {
         label={label}
         accessibilityLabel={`${title}: ${selectedOption?.label}`}
         icon={icon}
-        trailingIcon={icon ? undefined : CaretDownIcon}
+        trailingIcon={icon || value !== undefined ? undefined : CaretDownIcon}
         isSelected={value !== undefined}
         onPress={() => setIsOpen(true)}
       />

@@ -55,7 +55,7 @@ export function HealthPlanChip({ origin, value, onChange }: HealthPlanChoice) {
       <Chip
         label={value ?? title}
         accessibilityLabel={`${title}: ${value ?? t('booking.search.anyHealthPlan')}`}
-        trailingIcon={CaretDownIcon}
+        trailingIcon={value === undefined ? CaretDownIcon : undefined}
         isSelected={value !== undefined}
         onPress={() => setIsOpen(true)}
       />

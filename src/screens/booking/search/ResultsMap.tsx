@@ -20,7 +20,7 @@ import { NobodyNearbyNotice } from './NobodyNearbyNotice';
 import { ProfessionalCard } from './ProfessionalCard';
 
 /** The usual height of the card. A constant keeps the map's padding the same for every pin. */
-const CARD_HEIGHTS = { full: 200, compact: 90 };
+const CARD_HEIGHTS = { full: 230, compact: 90 };
 
 function createPin(t: TFunction, group: AddressGroup): MapPin {
   const [{ id, lat, lng, name, ratingAvg, ratingCount }] = group;
