@@ -32,7 +32,7 @@ export interface SampleCatalog {
 
 function createStore(name: string): StoreRow {
   const host = `${normalizeText(name).replaceAll(' ', '-')}.example.com`;
-  return { id: createSampleId(name), name, host };
+  return { id: createSampleId(name), name, host, retiredAt: null };
 }
 
 function generateOffers({ row, listPriceCents }: SampleProduct, index: number) {

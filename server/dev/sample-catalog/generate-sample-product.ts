@@ -109,6 +109,7 @@ export function generateSampleProduct(index: number): SampleProduct {
       isTinted: formula.toneRange !== undefined,
       size: random.pickItem(formula.sizes),
       imageUrl: null,
+      imageId: null,
       retiredAt: null,
     },
   };

@@ -3,6 +3,7 @@ import { isPast } from 'date-fns/isPast';
 import { getServerDate } from '../common/dates/server-date.js';
 import type { ConcernKey } from '../common/skin-options.js';
 import { Database } from '../database/database.js';
+import { Job } from '../database/job.decorator.js';
 import type { CatalogProduct } from './catalog-product.js';
 import { reindexProducts } from './catalog-writes.js';
 import { listOffers } from './catalog.queries.js';
@@ -12,6 +13,7 @@ import { listPriceChanges } from './prices/price-changes.queries.js';
 import { getPriceDrop } from './prices/price-history.js';
 import type { Offer, PriceDrop } from './prices/price.schema.js';
 import { toEligibilityFilter } from './product-index/product-filter.js';
+import { preloadProducts } from './product-index/product-cache.js';
 import { findCatalogProduct } from './product-index/product-index.queries.js';
 import {
   countProducts,
@@ -20,6 +22,8 @@ import {
 } from './product-index/product-selection.queries.js';
 import type { ProductCategory } from './product-options.js';
 import { interpretQuery } from './search/interpret-query.js';
+
+const PRELOAD_BATCH_SIZE = 500;
 
 export interface EligibleProductFilter {
   category: ProductCategory;
@@ -30,7 +34,7 @@ export interface EligibleProductFilter {
   query?: string;
 }
 
-/** The catalogue as other features read it. Every call reads the database, so none is outdated. */
+/** The catalogue as other features read it. Every call checks its revision, so none is outdated. */
 @Injectable()
 export class CatalogService implements OnModuleInit {
   constructor(private readonly database: Database) {}
@@ -38,6 +42,12 @@ export class CatalogService implements OnModuleInit {
   /** A release can change how ingredients are read, so no request may precede this. */
   async onModuleInit(): Promise<void> {
     await this.database.runWhenWritable(() => reindexProducts(this.database));
+  }
+
+  /** Refills the cache after an import in batches, so that no single request has to. */
+  @Job({ intervalMs: 250 })
+  preloadProducts(): void {
+    preloadProducts(this.database, PRELOAD_BATCH_SIZE);
   }
 
   /** Also finds a retired product. */

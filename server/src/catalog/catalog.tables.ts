@@ -23,6 +23,8 @@ export const products = sqliteTable('products', {
   isTinted: integer({ mode: 'boolean' }).notNull(),
   size: text(),
   imageUrl: text(),
+  /** An uploaded image, which the app shows in place of `imageUrl`. */
+  imageId: text(),
   /** A product is retired and never deleted, because routines refer to it. */
   retiredAt: text(),
 });
@@ -32,26 +34,26 @@ export const stores = sqliteTable('stores', {
   name: text().notNull().unique(),
   /** Lower case, without "www.". */
   host: text().notNull(),
+  /** A retired store has no row in `offers`. */
+  retiredAt: text(),
 });
 
-export const offers = sqliteTable(
-  'offers',
-  {
-    productId: text()
-      .notNull()
-      .references(() => products.id),
-    storeId: text()
-      .notNull()
-      .references(() => stores.id, { onDelete: 'cascade' }),
-    priceCents: integer().notNull(),
-    url: text().notNull(),
-    checkedAt: text().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.productId, table.storeId] }),
-    index('offers_store_id').on(table.storeId),
-  ],
-);
+export const createOfferColumns = () => ({
+  productId: text()
+    .notNull()
+    .references(() => products.id),
+  storeId: text()
+    .notNull()
+    .references(() => stores.id, { onDelete: 'cascade' }),
+  priceCents: integer().notNull(),
+  url: text().notNull(),
+  checkedAt: text().notNull(),
+});
+
+export const offers = sqliteTable('offers', createOfferColumns(), (table) => [
+  primaryKey({ columns: [table.productId, table.storeId] }),
+  index('offers_store_id').on(table.storeId),
+]);
 
 /**
  * At most one row. Triggers increment `revision` on every write to the tables above, so that a

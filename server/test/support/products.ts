@@ -41,6 +41,7 @@ function buildProductRow(columns: Partial<ProductRow>): ProductRow {
     isTinted: false,
     size: null,
     imageUrl: null,
+    imageId: null,
     retiredAt: null,
     ...columns,
   };

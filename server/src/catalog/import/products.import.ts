@@ -70,6 +70,7 @@ function mergeProduct(row: ProductImportRow, stored: ProductRow | undefined): Pr
     isTinted: mergeCell(row.is_tinted, stored?.isTinted, false),
     size: mergeCell(size, stored?.size, null),
     imageUrl: mergeCell(row.image_url, stored?.imageUrl, null),
+    imageId: stored?.imageId ?? null,
     retiredAt: stored?.retiredAt ?? null,
   };
 }

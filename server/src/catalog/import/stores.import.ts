@@ -46,7 +46,7 @@ export const storesImporter: Importer<StoreImportRow, StoreRow> = {
           parameters: { store: stored.name, host: stored.host },
         });
       }
-      return { record: { id: stored?.id ?? randomUUID(), name, host }, stored };
+      return { record: { id: stored?.id ?? randomUUID(), name, host, retiredAt: null }, stored };
     };
   },
 

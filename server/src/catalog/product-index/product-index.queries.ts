@@ -1,4 +1,5 @@
-import { asc, eq, inArray, min, sql } from 'drizzle-orm';
+import { asc, eq, gt, inArray, min, sql } from 'drizzle-orm';
+import type { BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import type { Database } from '../../database/database.js';
 import { createPlaceholders } from '../../database/prepare-upsert.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
@@ -10,16 +11,21 @@ import { productDocuments, productFilters, searchWords } from './product-index.t
 const selectJsonValues = (name: string) =>
   sql`(select value from json_each(${sql.placeholder(name)}))`;
 
-const getProductQuery = definePreparedQuery((orm) =>
-  orm
+function selectProductColumns(orm: BetterSQLite3Database) {
+  return orm
     .select({
+      key: productDocuments.key,
       document: productDocuments.document,
       lowestPriceCents: productFilters.lowestPriceCents,
       offerCount: productFilters.offerCount,
       lowestPriceCheckedAt: productFilters.lowestPriceCheckedAt,
     })
     .from(productDocuments)
-    .leftJoin(productFilters, eq(productFilters.key, productDocuments.key))
+    .leftJoin(productFilters, eq(productFilters.key, productDocuments.key));
+}
+
+const getProductQuery = definePreparedQuery((orm) =>
+  selectProductColumns(orm)
     .where(eq(productDocuments.productId, sql.placeholder('productId')))
     .prepare(),
 );
@@ -31,6 +37,35 @@ export function findCatalogProduct(
 ): CatalogProduct | undefined {
   const row = getProductQuery(database).get({ productId });
   return row && toCatalogProduct(row.document, row);
+}
+
+const getProductsByKeyQuery = definePreparedQuery((orm) =>
+  selectProductColumns(orm)
+    .where(inArray(productDocuments.key, selectJsonValues('keys')))
+    .prepare(),
+);
+
+export function listProductsByKey(database: Database, keys: number[]) {
+  return getProductsByKeyQuery(database)
+    .all({ keys: JSON.stringify(keys) })
+    .map((row) => ({ key: row.key, product: toCatalogProduct(row.document, row) }));
+}
+
+const getLaterKeysQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ key: productFilters.key })
+    .from(productFilters)
+    .where(gt(productFilters.key, sql.placeholder('key')))
+    .orderBy(productFilters.key)
+    .limit(sql.placeholder('rowCount'))
+    .prepare(),
+);
+
+/** The next keys of products that are not retired. */
+export function listKeysAfter(database: Database, key: number, rowCount: number): number[] {
+  return getLaterKeysQuery(database)
+    .all({ key, rowCount })
+    .map((row) => row.key);
 }
 
 const getBrandsQuery = definePreparedQuery((orm) => {

@@ -1,7 +1,8 @@
 import { memoize } from '../../common/text/memoize.js';
 import type { Database } from '../../database/database.js';
-import { type CatalogProduct, toCatalogProduct } from '../catalog-product.js';
+import type { CatalogProduct } from '../catalog-product.js';
 import { type BindValue, toCondition } from './filter-conditions.js';
+import { loadProducts } from './product-cache.js';
 import type { ProductFilter, TextMatch } from './product-filter.js';
 
 /** Above any price and any name length. */
@@ -84,31 +85,28 @@ function writeRank({ match }: ProductSelection, order: ProductOrder, bind: BindV
   return [...terms, ...(match?.isName ? ['name_length'] : [])].join(' + ') || undefined;
 }
 
-type PageRow = [number, number, string, number | null, number, string | null];
-
 function selectRanked(
   database: Database,
   selection: ProductSelection,
   order: ProductOrder,
   { limit = -1, after }: PageLimits,
 ): RankedProduct[] {
-  const rows = runQuery<PageRow>(database, (bind) => {
+  const sortKeys = runQuery<SortKey>(database, (bind) => {
     const rank = writeRank(selection, order, bind);
     const key = selection.match?.any ? 'product_search.rowid' : 'key';
     // Ordered by its source's own key alone, the scan stops at the limit.
     return `
-      select page_rank, page_key, document, lowest_price_cents, offer_count, lowest_price_checked_at
-      from (
-        select ${rank ?? 0} as page_rank, ${key} as page_key ${writeSource(selection, bind)}
-        ${after ? `and (page_rank, page_key) > (${after.map(bind).join()})` : ''}
-        order by ${rank ? 'page_rank,' : ''} page_key limit ${bind(limit)})
-      cross join product_filters on product_filters.key = page_key
-      cross join product_documents on product_documents.key = page_key
-      order by page_rank, page_key`;
+      select ${rank ?? 0} as page_rank, ${key} as page_key ${writeSource(selection, bind)}
+      ${after ? `and (page_rank, page_key) > (${after.map(bind).join()})` : ''}
+      order by ${rank ? 'page_rank,' : ''} page_key limit ${bind(limit)}`;
   });
-  return rows.map(([rank, key, document, lowestPriceCents, offerCount, lowestPriceCheckedAt]) => {
-    const price = { lowestPriceCents, offerCount, lowestPriceCheckedAt };
-    return { product: toCatalogProduct(JSON.parse(document), price), sortKey: [rank, key] };
+  const productsByKey = loadProducts(
+    database,
+    sortKeys.map(([, key]) => key),
+  );
+  return sortKeys.flatMap((sortKey) => {
+    const product = productsByKey.get(sortKey[1]);
+    return product ? { product, sortKey } : [];
   });
 }
 
