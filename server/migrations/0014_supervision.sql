@@ -22,7 +22,7 @@ CREATE TABLE `usage_days` (
 CREATE INDEX `usage_days_date` ON `usage_days` (`date`);--> statement-breakpoint
 ALTER TABLE `guardians` ADD `phone_verified_at` text;--> statement-breakpoint
 ALTER TABLE `guardians` ADD `invited_at` text;--> statement-breakpoint
-ALTER TABLE `guardians` ADD `guardian_user_id` text REFERENCES users(id);--> statement-breakpoint
+ALTER TABLE `guardians` ADD `guardian_user_id` text REFERENCES users(id) ON DELETE set null;--> statement-breakpoint
 ALTER TABLE `guardians` ADD `linked_at` text;--> statement-breakpoint
 ALTER TABLE `guardians` ADD `nickname` text;--> statement-breakpoint
 ALTER TABLE `guardians` ADD `are_store_links_allowed` integer;--> statement-breakpoint
@@ -32,9 +32,11 @@ CREATE INDEX `guardians_phone` ON `guardians` (`phone`);--> statement-breakpoint
 CREATE INDEX `guardians_guardian_user_id` ON `guardians` (`guardian_user_id`);--> statement-breakpoint
 ALTER TABLE `appointments` ADD `is_withheld` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `appointments` ADD `approval_expires_at` text;--> statement-breakpoint
-ALTER TABLE `appointments` ADD `requested_analysis_id` text REFERENCES analyses(id);--> statement-breakpoint
+ALTER TABLE `appointments` ADD `requested_analysis_id` text REFERENCES analyses(id) ON DELETE set null;--> statement-breakpoint
 ALTER TABLE `appointments` ADD `requests_context` integer DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE `appointments` ADD `replaced_appointment_id` text REFERENCES appointments(id);--> statement-breakpoint
+ALTER TABLE `appointments` ADD `replaced_appointment_id` text REFERENCES appointments(id) ON DELETE cascade;--> statement-breakpoint
 CREATE INDEX `appointments_approval_expires_at` ON `appointments` (`approval_expires_at`) WHERE approval_expires_at is not null;--> statement-breakpoint
 CREATE INDEX `appointments_requested_analysis_id` ON `appointments` (`requested_analysis_id`) WHERE requested_analysis_id is not null;--> statement-breakpoint
-CREATE INDEX `appointments_replaced_appointment_id` ON `appointments` (`replaced_appointment_id`) WHERE replaced_appointment_id is not null;
+CREATE INDEX `appointments_replaced_appointment_id` ON `appointments` (`replaced_appointment_id`) WHERE replaced_appointment_id is not null;--> statement-breakpoint
+-- Only under supervision did the guardian's phone receive a code.
+UPDATE `guardians` SET `phone_verified_at` = `confirmed_at` WHERE `mode` = 'supervision';

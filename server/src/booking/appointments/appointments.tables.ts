@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  type AnySQLiteColumn,
+  index,
+  integer,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 import { createUserIdColumn } from '../../accounts/users/users.tables.js';
 import { analyses } from '../../analysis/analysis.tables.js';
 import { createIdColumn, createTimestampColumn } from '../../database/columns.js';
@@ -29,6 +36,17 @@ export const appointments = sqliteTable(
     /** The start before the latest reschedule. */
     previousStartsAt: text(),
     rescheduleCount: integer().notNull().default(0),
+    /** True until a guardian approves a minor's booking. The professional never sees such a row. */
+    isWithheld: integer({ mode: 'boolean' }).notNull().default(false),
+    /** When the open request to the guardian, for this slot or for sharing, expires. */
+    approvalExpiresAt: text(),
+    /** The sharing that awaits the guardian. */
+    requestedAnalysisId: text().references(() => analyses.id, { onDelete: 'set null' }),
+    requestsContext: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The appointment that moves to this row's slot if the guardian approves. */
+    replacedAppointmentId: text().references((): AnySQLiteColumn => appointments.id, {
+      onDelete: 'cascade',
+    }),
     createdAt: createTimestampColumn(),
     // Copied at booking, so that the patient's history remains after the slot or the professional is deleted.
     professionalName: text().notNull(),
@@ -50,6 +68,15 @@ export const appointments = sqliteTable(
     index('appointments_remind_at')
       .on(table.remindAt)
       .where(sql`remind_at is not null`),
+    index('appointments_approval_expires_at')
+      .on(table.approvalExpiresAt)
+      .where(sql`approval_expires_at is not null`),
+    index('appointments_requested_analysis_id')
+      .on(table.requestedAnalysisId)
+      .where(sql`requested_analysis_id is not null`),
+    index('appointments_replaced_appointment_id')
+      .on(table.replacedAppointmentId)
+      .where(sql`replaced_appointment_id is not null`),
   ],
 );
 
