@@ -40,7 +40,10 @@ export const productFilters = sqliteTable(
     offerCount: integer().notNull().default(0),
     lowestPriceCheckedAt: text(),
   },
-  (table) => [index('product_filters_brand_key').on(table.brandKey)],
+  (table) => [
+    index('product_filters_brand_key').on(table.brandKey),
+    index('product_filters_category').on(table.category),
+  ],
 );
 
 /** The candidates for correcting a typo. A word may outlive the last product that had it. */

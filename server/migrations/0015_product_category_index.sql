@@ -1,0 +1,1 @@
+CREATE INDEX `product_filters_category` ON `product_filters` (`category`);
