@@ -101,7 +101,7 @@ export function changeProduct({ database }: Server, id: string, columns: Partial
   saveProducts(database, [createIndexEntry({ ...getProductRow(database, id), ...columns })]);
 }
 
-export function removeOffers({ database }: Server, productId: string) {
+function removeOffers({ database }: Server, productId: string) {
   const rows = database.orm.select().from(offers).where(eq(offers.productId, productId)).all();
   deleteOffers(database, rows);
 }
