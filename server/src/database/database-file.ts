@@ -1,4 +1,4 @@
-import { chmodSync, existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type Sqlite from 'better-sqlite3';
@@ -69,6 +69,13 @@ export function openDatabase(path: string, busyTimeoutMs: number): Sqlite.Databa
 export function createDatabase(path: string): boolean {
   if (path === MEMORY_PATH || existsSync(path)) return false;
   createPrivateFile(path);
-  prepareConnection(new Connection(path)).close();
-  return true;
+  const connection = new Connection(path);
+  try {
+    prepareConnection(connection).close();
+    return true;
+  } catch (error) {
+    connection.close();
+    rmSync(path);
+    throw error;
+  }
 }
