@@ -86,7 +86,7 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
               color="textSecondary"
               numberOfLines={isCramped ? undefined : lineCount}
             >
-              {[getProductName(t, step), step.product?.brand].filter(Boolean).join(' · ')}
+              {[step.product?.brand, getProductName(t, step)].filter(Boolean).join(' · ')}
             </Text>
           )}
           {note && (

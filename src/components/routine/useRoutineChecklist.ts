@@ -13,6 +13,12 @@ export interface ChecklistItem {
   toggleDone: () => void;
 }
 
+/** The latest `loggedAt` wins on the server, so it must not go back when the clock does. */
+function getNextLoggedAt(previousLoggedAt: string | undefined): string {
+  const minInstantMs = previousLoggedAt ? Date.parse(previousLoggedAt) + 1 : 0;
+  return new Date(Math.max(Date.now(), minInstantMs)).toISOString();
+}
+
 /** Today's steps of `selectedPeriod`, or of the current period, with their done state. */
 export function useRoutineChecklist(routine: Routine, selectedPeriod?: Period) {
   const { haptics } = useAdapters();
@@ -32,19 +38,13 @@ export function useRoutineChecklist(routine: Routine, selectedPeriod?: Period) {
 
   function toggleStep(step: RoutineStep) {
     const done = !isDone(step);
-    // The latest `loggedAt` wins on the server, so it must not go back when the clock does.
-    const previousLoggedAt = findStepLog(step)?.loggedAt;
-    const loggedAtMs = Math.max(
-      Date.now(),
-      previousLoggedAt ? Date.parse(previousLoggedAt) + 1 : 0,
-    );
     enqueueStepLog({
       date: getStepDate(period, new Date()),
       period,
       category: step.category,
       stepOrder: step.order,
       done,
-      loggedAt: new Date(loggedAtMs).toISOString(),
+      loggedAt: getNextLoggedAt(findStepLog(step)?.loggedAt),
     });
     if (done) haptics.play(doneCount + 1 === dueSteps.length ? 'success' : 'light');
   }

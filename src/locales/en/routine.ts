@@ -72,7 +72,6 @@ export const routine: Translation<typeof source> = {
   },
   step: {
     noProduct: '{{category}}, with no product',
-    markDone: '{{category}}: done today',
     details: 'Details of {{product}}',
     swap: 'Swap',
     choose: 'Choose a product',

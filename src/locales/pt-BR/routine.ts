@@ -79,7 +79,6 @@ export const routine = {
   },
   step: {
     noProduct: '{{category}}, sem produto',
-    markDone: '{{category}}: feito hoje',
     details: 'Detalhes de {{product}}',
     swap: 'Trocar',
     choose: 'Escolher produto',

@@ -35,7 +35,7 @@ const findCheckbox = (category: string) =>
   screen.findByRole('checkbox', { name: new RegExp(`Produto ${category}`) });
 
 const listStepNames = () =>
-  screen.getAllByText(/^Produto /).map(({ props }) => props.children.split(' · ')[0]);
+  screen.getAllByText(/Produto /).map(({ props }) => props.children.replace('Aurela · ', ''));
 
 afterEach(() => {
   act(() => clearStepLogQueue(TEST_SESSION.userId));
