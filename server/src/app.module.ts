@@ -8,6 +8,7 @@ import { DataRightsModule } from './accounts/data-rights/data-rights.module.js';
 import { GuardiansModule } from './accounts/guardians/guardians.module.js';
 import { IdempotencyInterceptor } from './accounts/idempotency/idempotency.interceptor.js';
 import { IdempotencyModule } from './accounts/idempotency/idempotency.module.js';
+import { SupervisionModule } from './accounts/supervision/supervision.module.js';
 import { UsersModule } from './accounts/users/users.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
@@ -48,6 +49,7 @@ import { SmsModule } from './sms/sms.module.js';
     SmsModule,
     CitiesModule,
     UsersModule,
+    SupervisionModule,
     GuardiansModule,
     AuthModule,
     IdempotencyModule,

@@ -20,8 +20,10 @@ const PENDING_GUARDIAN_ROUTES = [
   'GET /guardian/code',
   'GET /me',
   'GET /me/export',
+  'GET /supervision',
   'POST /auth/logout',
   'POST /guardian/confirm',
+  'POST /supervision/usage',
   'PUT /guardian',
   'PUT /me/time-zone',
 ];

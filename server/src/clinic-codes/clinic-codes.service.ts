@@ -2,6 +2,8 @@ import { BadRequestException, ConflictException, Injectable } from '@nestjs/comm
 import { LoginService } from '../accounts/auth/login.service.js';
 import { hashPassword } from '../accounts/auth/password.js';
 import { deleteResetCodes } from '../accounts/auth/phone-claims.js';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
+import { assertAnalysisAllowed } from '../accounts/users/guardian-errors.js';
 import { getSignInPhone } from '../accounts/users/phone-status.js';
 import { findUserByPhone, insertUser } from '../accounts/users/users.queries.js';
 import { UsersService } from '../accounts/users/users.service.js';
@@ -69,7 +71,8 @@ export class ClinicCodesService {
     });
   }
 
-  redeemCode(user: UserRow, request: ClinicRedemption, client: Client): Analysis {
+  redeemCode(user: AuthenticatedUser, request: ClinicRedemption, client: Client): Analysis {
+    assertAnalysisAllowed(user.controls);
     const guess = { code: request.code, phone: getSignInPhone(user) };
     const clinicCode = this.getUnusedCode(guess, client);
     if (clinicCode.phone !== user.phone) {

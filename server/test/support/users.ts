@@ -54,7 +54,7 @@ export function createUser(server: TestServer, options: UserOptions = {}) {
     const guardian = { name: 'Marta', phone: '+5511977770000', mode: 'supervision' } as const;
     orm
       .insert(guardians)
-      .values({ userId, ...guardian, confirmedAt: now })
+      .values({ userId, ...guardian, confirmedAt: now, phoneVerifiedAt: now })
       .run();
   }
 

@@ -1,12 +1,9 @@
-import {
-  type CanActivate,
-  type ExecutionContext,
-  ForbiddenException,
-  Injectable,
-} from '@nestjs/common';
+import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { RouteAccess } from '../../common/decorators/access.decorators.js';
+import { UsageService } from '../supervision/usage.service.js';
 import type { AuthenticatedRequest } from '../users/authenticated-user.js';
+import { createGuardianError } from '../users/guardian-errors.js';
 import { readBearerToken } from './bearer-token.js';
 import { SessionsService } from './sessions.service.js';
 
@@ -16,6 +13,7 @@ export class AuthGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: SessionsService,
+    private readonly usage: UsageService,
   ) {}
 
   canActivate(context: ExecutionContext): boolean {
@@ -25,10 +23,9 @@ export class AuthGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const user = this.sessions.authenticate(readBearerToken(request));
     if (user.status === 'pending_guardian' && access !== 'pending_guardian') {
-      throw new ForbiddenException('The account status is pending_guardian.', {
-        errorCode: 'guardian_required',
-      });
+      throw createGuardianError('The account status is pending_guardian.');
     }
+    if (access === undefined) this.usage.countRequest(user);
     request.user = user;
     return true;
   }

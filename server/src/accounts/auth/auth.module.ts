@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { SmsModule } from '../../sms/sms.module.js';
 import { GuardiansModule } from '../guardians/guardians.module.js';
+import { SupervisionModule } from '../supervision/supervision.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { VerificationsModule } from '../verifications/verifications.module.js';
 import { AuthController } from './auth.controller.js';
@@ -16,7 +17,7 @@ import { SessionsUserData } from './sessions.user-data.js';
 import { SignUpService } from './sign-up.service.js';
 
 @Module({
-  imports: [GuardiansModule, SmsModule, UsersModule, VerificationsModule],
+  imports: [GuardiansModule, SmsModule, SupervisionModule, UsersModule, VerificationsModule],
   controllers: [AuthController, PasswordsController, PhoneChangeController],
   providers: [
     LoginService,

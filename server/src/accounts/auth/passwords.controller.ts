@@ -1,5 +1,9 @@
 import { Body, Controller, Post, Put } from '@nestjs/common';
-import { CurrentUser, Public } from '../../common/decorators/access.decorators.js';
+import {
+  AllowPastTimeLimit,
+  CurrentUser,
+  Public,
+} from '../../common/decorators/access.decorators.js';
 import { type Client, RequestClient } from '../../common/decorators/request-client.decorator.js';
 import { LimitAuthRequests } from '../../http/rate-limit.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../../http/responses.decorators.js';
@@ -55,6 +59,7 @@ export class PasswordsController {
   }
 
   @Put('me/password')
+  @AllowPastTimeLimit()
   @RespondsWithNoContent()
   @FailsWith({ 400: ['invalid_credentials'], ...ATTEMPT_LIMIT_ERRORS })
   changePassword(

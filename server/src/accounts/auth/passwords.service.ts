@@ -3,7 +3,9 @@ import type { Client } from '../../common/decorators/request-client.decorator.js
 import { Database } from '../../database/database.js';
 import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { RetryLaterException } from '../../http/retry-later.exception.js';
+import { LinksService } from '../supervision/links.service.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
+import { listMinors } from '../users/guardians.queries.js';
 import { findUserByPhone, getUser, updateUser } from '../users/users.queries.js';
 import type { UserRow } from '../users/users.tables.js';
 import { type Attempt, AttemptsService } from '../verifications/attempts.service.js';
@@ -38,6 +40,7 @@ export class PasswordsService {
   constructor(
     private readonly database: Database,
     private readonly attempts: AttemptsService,
+    private readonly links: LinksService,
     private readonly login: LoginService,
     private readonly sms: VerificationSmsService,
     private readonly verifications: VerificationsService,
@@ -63,7 +66,7 @@ export class PasswordsService {
     const verification = this.verifications.checkCode(purpose, { id }, code);
     if (verification.userId === null) throw new Error(`A ${purpose} code has no userId.`);
     const user = getUser(this.database, verification.userId);
-    if (user.phoneVerifiedAt === null) this.checkBirthDate(user, verification, request.birthDate);
+    if (this.needsBirthDate(user)) this.checkBirthDate(user, verification, request.birthDate);
 
     return this.database.runTransaction(() => {
       this.recoverAccount(user, verification.phone, passwordHash);
@@ -78,6 +81,7 @@ export class PasswordsService {
       phoneVerifiedAt: user.phoneVerifiedAt ?? new Date().toISOString(),
     });
     this.replacePassword(user.id, { passwordHash });
+    this.links.linkMinorsOfPhone(phone);
   }
 
   async changePassword(user: AuthenticatedUser, request: ChangePasswordRequest, client: Client) {
@@ -121,12 +125,25 @@ export class PasswordsService {
     return { verificationId: verification.id, codeLength: VERIFICATION_RULES[purpose].codeLength };
   }
 
-  /** A clinic may have mistyped the phone, so its SMS code alone does not prove the identity. */
+  /**
+   * An SMS code alone does not prove the identity when a clinic may have mistyped the phone, and
+   * must not give a guardian's minors to the number's next holder.
+   */
+  private needsBirthDate(user: UserRow): boolean {
+    return (
+      user.phoneVerifiedAt === null ||
+      listMinors(this.database, user, 'linked', 'offered').length > 0
+    );
+  }
+
   private checkBirthDate(user: UserRow, verification: VerificationRow, birthDate?: string): void {
     if (birthDate === undefined) {
-      throw new UnprocessableEntityException('birthDate: required until the phone is verified.', {
-        errorCode: 'birth_date_required',
-      });
+      throw new UnprocessableEntityException(
+        'birthDate: required for an unverified phone or a guardian.',
+        {
+          errorCode: 'birth_date_required',
+        },
+      );
     }
     const attempts: Attempt[] = [{ kind: 'wrong_birth_date', subject: user.id }];
     this.attempts.assertBelowLimits(attempts);

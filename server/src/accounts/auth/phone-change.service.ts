@@ -4,7 +4,9 @@ import { Database } from '../../database/database.js';
 import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { redirectMessages } from '../../sms/sms-outbox.queries.js';
 import { assertDistinctPhones } from '../guardians/guardians.service.js';
+import { LinksService } from '../supervision/links.service.js';
 import type { Account } from '../users/account.schema.js';
+import { listMinors } from '../users/guardians.queries.js';
 import { getVerifiedPhone } from '../users/phone-status.js';
 import { findUserByPhone, updateUser } from '../users/users.queries.js';
 import { UsersService } from '../users/users.service.js';
@@ -25,6 +27,7 @@ const PHONE_CHANGE = { kind: 'phone_change', subjectTableName: 'users' };
 export class PhoneChangeService {
   constructor(
     private readonly database: Database,
+    private readonly links: LinksService,
     private readonly login: LoginService,
     private readonly sms: VerificationSmsService,
     private readonly smsLimits: SmsLimitsService,
@@ -42,13 +45,15 @@ export class PhoneChangeService {
     await this.login.checkPassword(user, password, client);
 
     const texts = SMS_TEXTS[client.language];
+    const holder = findUserByPhone(this.database, phone);
     const verification = this.verifications.createVerification({
       purpose: 'phone_change',
       phone,
       userId: user.id,
-      message: findUserByPhone(this.database, phone)?.phoneVerifiedAt
-        ? { notice: texts.phoneTakenNotice }
-        : { renderCode: texts.renderPhoneChangeCode },
+      message:
+        holder?.phoneVerifiedAt && holder.id !== user.id
+          ? { notice: texts.phoneTakenNotice }
+          : { renderCode: texts.renderPhoneChangeCode },
       requester: user.id,
       senderAttempt: { kind: 'phone_change_sms', subject: user.id },
     });
@@ -66,6 +71,7 @@ export class PhoneChangeService {
       const previousPhone = getVerifiedPhone(user);
       if (previousPhone) redirectMessages(this.database, previousPhone, phone);
       this.replacePhone(userId, { phone, phoneVerifiedAt: new Date().toISOString() });
+      this.links.linkMinorsOfPhone(phone);
       return this.users.getAccount(userId);
     });
   }
@@ -77,6 +83,7 @@ export class PhoneChangeService {
     deleteResetCodes(this.database, { userId });
     deleteVerifications(this.database, 'phone_change', { userId });
     updateUser(this.database, userId, { ...change, displacedPhone: null });
+    this.links.carryLinks(userId, change);
     recordRevocation(this.database, PHONE_CHANGE, userId, change);
   }
 
@@ -84,6 +91,7 @@ export class PhoneChangeService {
     const { role, guardian } = this.users.getAccount(user.id);
     if (guardian) assertDistinctPhones(phone, guardian.phone);
     if (phone === getVerifiedPhone(user)) {
+      if (listMinors(this.database, user, 'needs_phone_proof').length > 0) return;
       throw new ConflictException("phone: is already the account's verified phone.", {
         errorCode: 'phone_unchanged',
       });

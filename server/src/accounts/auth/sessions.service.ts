@@ -8,6 +8,7 @@ import { Reapplies, recordRevocation } from '../../database/revocations/revocati
 import { getAccountStatus } from '../users/account-status.js';
 import { getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
+import { getControls } from '../users/controls.js';
 import {
   deleteExpiredSessions,
   deleteSession,
@@ -37,7 +38,8 @@ export class SessionsService {
     if (!row) return undefined;
     const age = getAge(row.user.birthDate);
     const status = getAccountStatus(age, row.guardian);
-    return { ...row.user, age, status, sessionTokenHash: tokenHash };
+    const controls = getControls(age, row.guardian);
+    return { ...row.user, age, status, controls, sessionTokenHash: tokenHash };
   }
 
   /** Throws a 401 error unless `token` belongs to a session. */

@@ -2,6 +2,7 @@ import { HttpException, Injectable, UnprocessableEntityException } from '@nestjs
 import type { Client } from '../../common/decorators/request-client.decorator.js';
 import { Database } from '../../database/database.js';
 import { assertDistinctPhones, GuardiansService } from '../guardians/guardians.service.js';
+import { LinksService } from '../supervision/links.service.js';
 import { getGuardianMode } from '../users/account-status.js';
 import { ADULT_AGE, getAge, MINIMUM_AGE } from '../users/age.js';
 import { findUserByPhone, insertUser } from '../users/users.queries.js';
@@ -31,6 +32,7 @@ export class SignUpService {
   constructor(
     private readonly database: Database,
     private readonly guardians: GuardiansService,
+    private readonly links: LinksService,
     private readonly login: LoginService,
     private readonly passwords: PasswordsService,
     private readonly sms: VerificationSmsService,
@@ -97,7 +99,9 @@ export class SignUpService {
     }
     releaseOtherClaims(this.database, phone);
     const phoneVerifiedAt = new Date().toISOString();
-    return insertUser(this.database, { ...columns, phone, phoneVerifiedAt });
+    const user = insertUser(this.database, { ...columns, phone, phoneVerifiedAt });
+    this.links.linkMinorsOfPhone(phone);
+    return user;
   }
 
   /** Returns the guardian's code, if the account needs one. */

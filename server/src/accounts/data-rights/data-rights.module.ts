@@ -10,5 +10,6 @@ import { SmsOutboxUserData } from './sms-outbox.user-data.js';
   imports: [DiscoveryModule, SmsModule, UsersModule],
   controllers: [DataRightsController],
   providers: [DataRightsService, SmsOutboxUserData],
+  exports: [DataRightsService],
 })
 export class DataRightsModule {}

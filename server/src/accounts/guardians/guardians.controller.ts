@@ -1,5 +1,9 @@
 import { Body, Controller, Get, Post, Put } from '@nestjs/common';
-import { AllowPendingGuardian, CurrentUser } from '../../common/decorators/access.decorators.js';
+import {
+  AllowPastTimeLimit,
+  AllowPendingGuardian,
+  CurrentUser,
+} from '../../common/decorators/access.decorators.js';
 import { RequestLanguage } from '../../common/decorators/request-language.decorator.js';
 import type { Language } from '../../common/language.js';
 import { LimitAuthRequests } from '../../http/rate-limit.js';
@@ -7,9 +11,16 @@ import { FailsWith, Responds } from '../../http/responses.decorators.js';
 import { type Account, accountSchema } from '../users/account.schema.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
 import { SMS_CODE_ERROR_CODES, SMS_SEND_ERRORS } from '../verifications/verifications.errors.js';
+import { GuardianChangeService } from './guardian-change.service.js';
 import {
   type ConfirmGuardianRequest,
   confirmGuardianRequestSchema,
+  type GuardianChange,
+  type GuardianChangeConfirmation,
+  guardianChangeConfirmationSchema,
+  type GuardianChangeRequest,
+  guardianChangeRequestSchema,
+  guardianChangeSchema,
   type GuardianCodeStatus,
   guardianCodeStatusSchema,
   type GuardianRequest,
@@ -19,7 +30,10 @@ import { GuardiansService } from './guardians.service.js';
 
 @Controller('guardian')
 export class GuardiansController {
-  constructor(private readonly guardians: GuardiansService) {}
+  constructor(
+    private readonly changes: GuardianChangeService,
+    private readonly guardians: GuardiansService,
+  ) {}
 
   /** Under supervision every call sends a new code, so this route is also the resend. */
   @Put()
@@ -56,5 +70,38 @@ export class GuardiansController {
     @Body({ schema: confirmGuardianRequestSchema }) body: ConfirmGuardianRequest,
   ): Account {
     return this.guardians.confirmGuardian(user, body.code);
+  }
+
+  /** Sends a code to the new phone, and one to the current guardian's. It is also the resend. */
+  @Post('change')
+  @AllowPastTimeLimit()
+  @LimitAuthRequests()
+  @Responds(guardianChangeSchema)
+  @FailsWith({
+    403: ['no_guardian'],
+    422: ['guardian_phone_not_distinct', 'phone_country_not_supported'],
+    ...SMS_SEND_ERRORS,
+  })
+  requestGuardianChange(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: guardianChangeRequestSchema }) body: GuardianChangeRequest,
+    @RequestLanguage() language: Language,
+  ): Promise<GuardianChange> {
+    return this.changes.requestChange(user, body.phone, language);
+  }
+
+  @Post('change/confirm')
+  @AllowPastTimeLimit()
+  @LimitAuthRequests()
+  @Responds(accountSchema)
+  @FailsWith({
+    400: [...SMS_CODE_ERROR_CODES, 'invalid_current_guardian_code'],
+    403: ['no_guardian'],
+  })
+  confirmGuardianChange(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: guardianChangeConfirmationSchema }) body: GuardianChangeConfirmation,
+  ): Account {
+    return this.changes.confirmChange(user, body);
   }
 }

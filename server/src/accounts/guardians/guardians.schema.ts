@@ -20,3 +20,23 @@ export const guardianCodeStatusSchema = z
   .object({ isOpen: z.boolean().describe('Whether the guardian holds a code that still works.') })
   .meta({ id: 'GuardianCodeStatus' });
 export type GuardianCodeStatus = z.infer<typeof guardianCodeStatusSchema>;
+
+export const guardianChangeRequestSchema = guardianRequestSchema
+  .pick({ phone: true })
+  .meta({ id: 'GuardianChangeRequest' });
+export type GuardianChangeRequest = z.infer<typeof guardianChangeRequestSchema>;
+
+export const guardianChangeSchema = z
+  .object({
+    needsCurrentGuardianCode: z
+      .boolean()
+      .describe('false when the phone is the same, or the current one was never verified.'),
+  })
+  .meta({ id: 'GuardianChange' });
+export type GuardianChange = z.infer<typeof guardianChangeSchema>;
+
+export const guardianChangeConfirmationSchema = guardianRequestSchema
+  .pick({ name: true })
+  .extend({ newGuardianCode: smsCodeSchema, currentGuardianCode: smsCodeSchema.optional() })
+  .meta({ id: 'GuardianChangeConfirmation' });
+export type GuardianChangeConfirmation = z.infer<typeof guardianChangeConfirmationSchema>;

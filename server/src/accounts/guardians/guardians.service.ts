@@ -1,11 +1,12 @@
 import { ConflictException, Injectable, UnprocessableEntityException } from '@nestjs/common';
 import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
+import { LinksService } from '../supervision/links.service.js';
 import { getGuardianMode } from '../users/account-status.js';
 import type { Account } from '../users/account.schema.js';
 import { getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
-import { updateGuardian, upsertGuardian } from '../users/guardians.queries.js';
+import { replaceGuardian, updateGuardian } from '../users/guardians.queries.js';
 import type { GuardianContact } from '../users/guardians.tables.js';
 import { getSignInPhone } from '../users/phone-status.js';
 import { UsersService } from '../users/users.service.js';
@@ -43,6 +44,7 @@ function assertPending(user: AuthenticatedUser): void {
 export class GuardiansService {
   constructor(
     private readonly database: Database,
+    private readonly links: LinksService,
     private readonly sms: VerificationSmsService,
     private readonly smsLimits: SmsLimitsService,
     private readonly users: UsersService,
@@ -70,7 +72,7 @@ export class GuardiansService {
     if (mode === null) return;
     const confirmedAt = mode === 'acknowledgement' ? new Date().toISOString() : null;
     deleteVerifications(this.database, 'guardian', { userId: user.id });
-    upsertGuardian(this.database, { userId: user.id, name, phone, mode, confirmedAt });
+    replaceGuardian(this.database, { userId: user.id, name, phone, mode, confirmedAt });
   }
 
   /** Saves the guardian with the new code, so that a code always belongs to the saved phone. */
@@ -100,10 +102,12 @@ export class GuardiansService {
 
   confirmGuardian(user: AuthenticatedUser, code: string): Account {
     assertPending(user);
-    this.verifications.checkCode('guardian', { userId: user.id }, code);
+    const { phone } = this.verifications.checkCode('guardian', { userId: user.id }, code);
     this.database.runTransaction(() => {
       deleteVerifications(this.database, 'guardian', { userId: user.id });
-      updateGuardian(this.database, user.id, { confirmedAt: new Date().toISOString() });
+      const now = new Date().toISOString();
+      updateGuardian(this.database, user.id, { confirmedAt: now, phoneVerifiedAt: now });
+      this.links.linkMinorsOfPhone(phone);
     });
     return this.users.getAccount(user.id);
   }

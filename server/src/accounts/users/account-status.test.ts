@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getAccountStatus } from './account-status.js';
 
-const UNCONFIRMED = { confirmedAt: null };
-const CONFIRMED = { confirmedAt: '2027-01-10T12:00:00.000Z' };
+const UNCONFIRMED = { phoneVerifiedAt: null };
+const CONFIRMED = { phoneVerifiedAt: '2027-01-10T12:00:00.000Z' };
 
 describe('getAccountStatus', () => {
   it.each([

@@ -15,12 +15,12 @@ export function getGuardianMode(age: number): GuardianRow['mode'] | null {
 /** Derived on every request and never stored, because it changes on birthdays. */
 export function getAccountStatus(
   age: number,
-  guardian: Pick<GuardianRow, 'confirmedAt'> | null,
+  guardian: Pick<GuardianRow, 'phoneVerifiedAt'> | null,
 ): AccountStatus {
   const mode = getGuardianMode(age);
   if (mode === null) return 'active';
   if (guardian === null) return 'pending_guardian';
-  return mode === 'acknowledgement' || guardian.confirmedAt !== null
+  return mode === 'acknowledgement' || guardian.phoneVerifiedAt !== null
     ? 'active'
     : 'pending_guardian';
 }

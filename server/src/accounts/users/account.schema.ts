@@ -76,6 +76,7 @@ export const accountSchema = z
     areSkinQuestionsDue: z.boolean().describe('True at first, and then every eight weeks.'),
     profile: profileSchema.nullable(),
     guardian: guardianSchema.nullable(),
+    hasFamily: z.boolean().describe('Whether GET /family has a minor, an offer or a step to show.'),
   })
   .meta({ id: 'Account' });
 

@@ -1,5 +1,9 @@
 import { Body, Controller, Delete, Get, Patch, Put } from '@nestjs/common';
-import { AllowPendingGuardian, CurrentUser } from '../../common/decorators/access.decorators.js';
+import {
+  AllowPastTimeLimit,
+  AllowPendingGuardian,
+  CurrentUser,
+} from '../../common/decorators/access.decorators.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
 import { type Account, accountSchema } from './account.schema.js';
 import type { AuthenticatedUser } from './authenticated-user.js';
@@ -37,6 +41,7 @@ export class UsersController {
   }
 
   @Patch('profile')
+  @AllowPastTimeLimit()
   @Responds(accountSchema)
   @FailsWith({ 404: ['not_found'], 422: ['unknown_city'] })
   updateProfile(
@@ -47,6 +52,7 @@ export class UsersController {
   }
 
   @Put('language')
+  @AllowPastTimeLimit()
   @Responds(accountSchema)
   saveLanguage(
     @CurrentUser() user: AuthenticatedUser,
@@ -67,11 +73,13 @@ export class UsersController {
 
   @Put('analysis-consent')
   @Responds(accountSchema)
+  @FailsWith({ 403: ['guardian_required'] })
   grantAnalysisConsent(@CurrentUser() user: AuthenticatedUser): Account {
     return this.users.grantAnalysisConsent(user);
   }
 
   @Delete('analysis-consent')
+  @AllowPastTimeLimit()
   @Responds(accountSchema)
   revokeAnalysisConsent(@CurrentUser() user: AuthenticatedUser): Account {
     return this.users.revokeAnalysisConsent(user.id);

@@ -1,7 +1,8 @@
 import { desc, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { getAge } from './age.js';
+import { ADULT_AGE, getAge } from './age.js';
+import { type Controls, getControls } from './controls.js';
 import { guardians } from './guardians.tables.js';
 import { type NewUser, type ProfileRow, profiles, type UserRow, users } from './users.tables.js';
 
@@ -15,8 +16,15 @@ const getAccountQuery = definePreparedQuery((orm) =>
     .prepare(),
 );
 
-export function getAccountRows(database: Database, userId: string) {
+/** An adult has no guardian, even before a job has erased the record. */
+export function findAccountRows(database: Database, userId: string) {
   const rows = getAccountQuery(database).get({ userId });
+  const hasOutgrownGuardian = rows?.guardian && getAge(rows.user.birthDate) >= ADULT_AGE;
+  return hasOutgrownGuardian ? { ...rows, guardian: null } : rows;
+}
+
+export function getAccountRows(database: Database, userId: string) {
+  const rows = findAccountRows(database, userId);
   if (!rows) throw new Error(`No user has the id ${userId}.`);
   return rows;
 }
@@ -24,6 +32,11 @@ export function getAccountRows(database: Database, userId: string) {
 export function getAgeAndProfile(database: Database, userId: string) {
   const { user, profile } = getAccountRows(database, userId);
   return { age: getAge(user.birthDate), profile };
+}
+
+export function getUserControls(database: Database, userId: string): Controls {
+  const { user, guardian } = getAccountRows(database, userId);
+  return getControls(getAge(user.birthDate), guardian);
 }
 
 export function getUser(database: Database, userId: string): UserRow {

@@ -8,13 +8,15 @@ import type { Account } from './account.schema.js';
 import { ADULT_AGE, getAge } from './age.js';
 import { ANALYSIS_CONSENT_VERSION, hasAnalysisConsent } from './analysis-consent.js';
 import type { AuthenticatedUser } from './authenticated-user.js';
+import { assertAnalysisAllowed } from './guardian-errors.js';
+import { listMinors } from './guardians.queries.js';
 import { getPhoneStatus, getSignInPhone } from './phone-status.js';
 import { applyProfileChanges, createEmptyProfile, toProfileChanges } from './profile-changes.js';
 import { RoleResolver } from './role-resolver.js';
 import { areSkinQuestionsDue } from './skin-answers.js';
 import { SkinTraitsResolver } from './skin-traits-resolver.js';
 import { ANALYSIS_CONSENT_REVOKED, PROFILE_UPDATED } from './users.events.js';
-import { getAccountRows, updateUser, upsertProfile } from './users.queries.js';
+import { getAccountRows, getUserControls, updateUser, upsertProfile } from './users.queries.js';
 import type { ProfileChanges, ProfileInput } from './users.schema.js';
 import type { ProfileRow, UserRow } from './users.tables.js';
 
@@ -46,6 +48,7 @@ export class UsersService {
       areSkinQuestionsDue: areSkinQuestionsDue(profile?.skinQuestionsSeenAt ?? null),
       profile,
       guardian,
+      hasFamily: listMinors(this.database, user).length > 0,
     };
   }
 
@@ -89,6 +92,7 @@ export class UsersService {
 
   /** A repeated request keeps the time at which the user first agreed to the current text. */
   grantAnalysisConsent(user: UserRow): Account {
+    assertAnalysisAllowed(getUserControls(this.database, user.id));
     if (!hasAnalysisConsent(user)) {
       this.database.runTransaction(() =>
         updateUser(this.database, user.id, {

@@ -28,7 +28,13 @@ export class UsersUserData implements UserDataSource {
         createdAt: user.createdAt,
       },
       profile,
-      guardian,
+      guardian: guardian && {
+        userId: user.id,
+        name: guardian.name,
+        phone: guardian.phone,
+        mode: guardian.mode,
+        confirmedAt: guardian.confirmedAt,
+      },
     };
   }
 }

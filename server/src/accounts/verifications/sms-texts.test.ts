@@ -8,7 +8,7 @@ const cases = Object.entries(SMS_TEXTS).flatMap(([language, texts]) =>
 
 it.each(cases)('fits $name in $language into one segment', ({ name, template }) => {
   const code = name === 'renderRecoveryCode' ? '123456789012' : '123456';
-  const render = () => (typeof template === 'string' ? template : template(code, '5678'));
+  const render = () => (typeof template === 'string' ? template : template(code, '5678', '4321'));
 
   expect(() => composeSms(render)).not.toThrow();
 });

@@ -7,6 +7,7 @@ interface SmsTexts {
   renderPhoneChangeCode(code: string): string;
   /** Takes no name, because a user's text must not reach another person's phone. */
   renderGuardianCode(code: string, minorPhoneSuffix: string): string;
+  renderGuardianChangeCode(code: string, minorPhoneSuffix: string, newPhoneSuffix: string): string;
   alreadyRegisteredNotice: string;
   phoneTakenNotice: string;
 }
@@ -21,8 +22,11 @@ export const SMS_TEXTS: Record<Language, SmsTexts> = {
     renderPhoneChangeCode: (code) =>
       `Viço: seu código para confirmar este celular é ${code}. Não compartilhe.`,
     renderGuardianCode: (code, minorPhoneSuffix) =>
-      `Viço: um adolescente (final ${minorPhoneSuffix}) quer usar nosso app de análise de pele ` +
-      `por foto. Se você é responsável, autoriza e vai supervisionar, passe o código ${code}`,
+      `Viço: adolescente (final ${minorPhoneSuffix}) quer análise de pele por foto. Se é responsável ` +
+      `e autoriza, passe o código ${code} e supervisione em Família, no app Viço.`,
+    renderGuardianChangeCode: (code, minorPhoneSuffix, newPhoneSuffix) =>
+      `Viço: adolescente (final ${minorPhoneSuffix}) quer trocar você por outro responsável ` +
+      `(final ${newPhoneSuffix}). Só passe o código ${code} se concordar.`,
     alreadyRegisteredNotice:
       'Viço: este número já tem uma conta. Entre com sua senha ou toque em "Esqueci a senha". ' +
       'Se não foi você, ignore.',
@@ -39,8 +43,11 @@ export const SMS_TEXTS: Record<Language, SmsTexts> = {
     renderPhoneChangeCode: (code) =>
       `Viço: your code to confirm this phone is ${code}. Do not share it.`,
     renderGuardianCode: (code, minorPhoneSuffix) =>
-      `Viço: a teen (phone ending ${minorPhoneSuffix}) wants to use our photo skin analysis ` +
-      `app. If you are their guardian, agree and will supervise, give them the code ${code}`,
+      `Viço: a teen (phone ending ${minorPhoneSuffix}) wants photo skin analysis. If you are their ` +
+      `guardian and agree, give code ${code}, then supervise in Family in our app.`,
+    renderGuardianChangeCode: (code, minorPhoneSuffix, newPhoneSuffix) =>
+      `Viço: a teen (phone ending ${minorPhoneSuffix}) wants to replace you with another guardian ` +
+      `(ending ${newPhoneSuffix}). Give them the code ${code} only if you agree.`,
     alreadyRegisteredNotice:
       'Viço: this number already has an account. Sign in or tap "Forgot password". ' +
       'If this was not you, ignore it.',

@@ -16,6 +16,8 @@ const NEW_PHONE: VerificationRule = { ...SHORT_CODE, pool: 'new_phone', recipien
 export const VERIFICATION_RULES: Record<VerificationPurpose, VerificationRule> = {
   sign_up: NEW_PHONE,
   guardian: NEW_PHONE,
+  new_guardian: NEW_PHONE,
+  current_guardian: NEW_PHONE,
   phone_change: NEW_PHONE,
   password_reset: {
     ...SHORT_CODE,

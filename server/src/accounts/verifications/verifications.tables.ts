@@ -9,6 +9,8 @@ const VERIFICATION_PURPOSES = [
   'password_recovery',
   'phone_change',
   'guardian',
+  'new_guardian',
+  'current_guardian',
 ] as const;
 export type VerificationPurpose = (typeof VERIFICATION_PURPOSES)[number];
 

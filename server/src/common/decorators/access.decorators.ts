@@ -2,12 +2,17 @@ import { applyDecorators, createParamDecorator, type ExecutionContext } from '@n
 import { Reflector } from '@nestjs/core';
 import { ApiOperation } from '@nestjs/swagger';
 
-/** Without this metadata, a route requires the session of an active account. */
-export const RouteAccess = Reflector.createDecorator<'public' | 'pending_guardian'>();
+/** Without this metadata, a route requires the session of an active account with time left. */
+export const RouteAccess = Reflector.createDecorator<
+  'public' | 'pending_guardian' | 'past_time_limit'
+>();
 
 export const Public = () => applyDecorators(RouteAccess('public'), ApiOperation({ security: [] }));
 
-/** Also admits a minor whose guardian step is incomplete. */
+/** Also admits a minor who has reached the daily time limit. It does not count towards the limit. */
+export const AllowPastTimeLimit = () => RouteAccess('past_time_limit');
+
+/** Like `AllowPastTimeLimit`, and also admits a minor whose guardian step is incomplete. */
 export const AllowPendingGuardian = () => RouteAccess('pending_guardian');
 
 export const CurrentUser = createParamDecorator(
