@@ -3,7 +3,11 @@ import { blurPlane, createPlane, getPolygonIndices } from '../src/skin-model/ima
 import { allocateFloats, withScratchMemory } from '../src/skin-model/image/scratch-memory.js';
 import { warpImage } from '../src/skin-model/image/warp-image.js';
 import { classifySkinType } from '../src/skin-model/scoring/skin-type.js';
-import { computeRankCorrelation, fitTwoSlopes } from '../tools/skin-model/regression.js';
+import {
+  computeIntraclassCorrelation,
+  computeRankCorrelation,
+  fitSlopes,
+} from '../tools/skin-model/regression.js';
 
 describe('blurPlane', () => {
   it.each([0.75, 1.2, 3])('spreads a point with a standard deviation of %f', (sigma) => {
@@ -18,7 +22,7 @@ describe('blurPlane', () => {
 });
 
 describe('getPolygonIndices', () => {
-  it('leaves out the part of a polygon outside the plane', () => {
+  it('omits the part of a polygon outside the plane', () => {
     const square = [
       { x: -5, y: -5 },
       { x: 2, y: -5 },
@@ -38,7 +42,7 @@ describe('warpImage', () => {
     data: Uint8Array.from({ length: 192 }, (_, index) => [255, 7, 254][index % 3]!),
   };
 
-  it('keeps bright channels apart', () => {
+  it('does not overflow a bright channel into another', () => {
     const { data } = warpImage(
       source,
       { origin: { x: 3.3, y: 2.6 }, scale: 1.5, angle: 0.4 },
@@ -74,17 +78,38 @@ describe('classifySkinType', () => {
     ['dry', { dehydration: 60 }],
     ['sensitive', { redness: 60, tZoneOiliness: 50 }],
     ['normal', { redness: null, tZoneOiliness: null }],
-  ])('gives %s for %o', (skinType, scores) => {
+  ])('returns %s for %o', (skinType, scores) => {
     expect(classifySkinType({ ...clear, ...scores })).toBe(skinType);
   });
 });
 
 describe('regression', () => {
-  it('recovers two slopes', () => {
-    expect(fitTwoSlopes([1, 0, 1, 2], [0, 1, 1, 2], [2, -3, -1, -2])).toEqual([2, -3]);
+  it('recovers the slopes of two correlated columns', () => {
+    const slopes = fitSlopes(
+      [
+        [1, 0, 1, 2],
+        [0, 1, 1, 2],
+      ],
+      [2, -3, -1, -2],
+    );
+
+    expect(slopes).toEqual([expect.closeTo(2), expect.closeTo(-3)]);
   });
 
-  it('gives a monotonic relation a rank correlation of 1', () => {
+  it("returns the ICC(1) of Shrout and Fleiss's example", () => {
+    const ratings = [
+      [9, 2, 5, 8],
+      [6, 1, 3, 2],
+      [8, 4, 6, 8],
+      [7, 1, 2, 6],
+      [10, 5, 6, 9],
+      [6, 2, 4, 7],
+    ];
+
+    expect(computeIntraclassCorrelation(ratings)).toBeCloseTo(0.17);
+  });
+
+  it('returns a rank correlation of 1 for a monotonic relation', () => {
     expect(computeRankCorrelation([1, 2, 3, 4], [1, 10, 11, 500])).toBeCloseTo(1);
   });
 });

@@ -8,6 +8,8 @@ import { analyzePhoto, measurePhoto } from '../src/skin-model/analyze-photo.js';
 import { loadFaceNetworks } from '../src/skin-model/face/face-networks.js';
 import { decodePhoto } from '../src/skin-model/image/decode-photo.js';
 import type { RgbImage } from '../src/skin-model/image/rgb-image.js';
+import { locateFace } from '../tools/skin-model/alter-photo.js';
+import { REJECTED_EFFECTS } from '../tools/skin-model/camera-effects.js';
 import { findRetakeReason } from '../src/skin-model/quality/check-quality.js';
 
 const networks = await loadFaceNetworks();
@@ -53,9 +55,11 @@ describe('a retake', () => {
   it.each<[string, SyntheticFaceOptions]>([
     ['no_face', { faceCount: 0 }],
     ['multiple_faces', { faceCount: 2 }],
-    ['poor_light', { exposure: -2.5 }],
+    ['poor_light', { exposure: -2 }],
+    ['poor_light', { tone: 1, exposure: -2 }],
     ['poor_light', { exposure: -8 }],
     ['overexposed', { exposure: 2 }],
+    ['overexposed', { tone: 2, exposure: 1 }],
     ['too_far', { zoom: 0.35 }],
     ['face_covered', { hasMask: true }],
   ])('is requested as %s for %o', async (reason, options) => {
@@ -64,6 +68,21 @@ describe('a retake', () => {
 
   it('is requested for a blurred photo', async () => {
     expect(await getOutcome(await encodeJpeg(sharp(samplePhoto).blur(4)))).toBe('blurred');
+  });
+
+  it.each(['filtered', 'backlit'])('is requested for a %s photo', async (reason) => {
+    const face = await locateFace(networks, samplePhoto, 'sample');
+
+    expect(await getOutcome(await REJECTED_EFFECTS[reason](face))).toBe(reason);
+  });
+
+  it('is requested as backlit for a dim face before a bright background', async () => {
+    const create = { width: 768, height: 200, channels: 3, background: 'white' } as const;
+    const dimPhoto = sharp(await renderSyntheticFace({ exposure: -2 }));
+
+    const photo = await encodeJpeg(dimPhoto.composite([{ input: { create }, gravity: 'north' }]));
+
+    expect(await getOutcome(photo)).toBe('backlit');
   });
 
   it('is requested for a black and white photo', async () => {
@@ -86,9 +105,11 @@ describe('a retake', () => {
     'is requested for a head turned by %o',
     async (pose) => {
       const result = await measurePhoto(networks, samplePhoto);
-      if (result.status !== 'measured') throw new Error(`The sample photo gave ${result.reason}.`);
+      if (result.status !== 'measured')
+        throw new Error(`The sample photo returned ${result.reason}.`);
+      const frame = { brightestSample: 240, backgroundSample: 220 };
 
-      expect(findRetakeReason({ ...result.raw.conditions, ...pose })).toBe('head_turned');
+      expect(findRetakeReason({ ...result.raw.conditions, ...pose }, frame)).toBe('head_turned');
     },
   );
 });

@@ -35,7 +35,7 @@ describe('the worker pool', () => {
     expect(await model.analyze(photo, signal)).toMatchObject({ status: 'measured' });
   });
 
-  it('answers queue_full beyond its workers and its queue limit', async () => {
+  it('returns queue_full beyond its workers and its queue limit', async () => {
     const model = await startModel(createSkinModel({ workerCount: 1, queueLimit: 1 }));
 
     const results = await Promise.all([1, 2, 3].map(() => model.analyze(photo, signal)));

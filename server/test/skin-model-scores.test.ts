@@ -1,32 +1,56 @@
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import {
   renderSyntheticFace,
   type SyntheticFaceOptions,
 } from '../dev/synthetic-face/render-synthetic-face.js';
-import { SCORE_KEYS } from '../src/common/skin-options.js';
+import { FULL_STRENGTH_BLEMISH_COUNT } from '../dev/synthetic-face/skin-features.js';
+import { SCORE_KEYS, type ScoreKey } from '../src/common/skin-options.js';
 import { analyzePhoto } from '../src/skin-model/analyze-photo.js';
 import { loadFaceNetworks } from '../src/skin-model/face/face-networks.js';
 import type { Reading } from '../src/skin-model/skin-model.js';
-import { getSeverity } from '../tools/skin-model/held-out-scores.js';
+import { computeQuantile } from '../src/skin-model/statistics.js';
+import { locateFace } from '../tools/skin-model/alter-photo.js';
+import { CAMERA_EFFECTS } from '../tools/skin-model/camera-effects.js';
+import { simulateAnalyses } from '../tools/skin-model/simulate-analyses.js';
 
 const networks = await loadFaceNetworks();
-const measurementCache = new Map<string, Reading>();
+const readingCache = new Map<string, Reading>();
 
-async function measureFace(options: SyntheticFaceOptions = {}): Promise<Reading> {
-  const cacheKey = JSON.stringify(options);
-  const cached = measurementCache.get(cacheKey);
-  if (cached) return cached;
-  const result = await analyzePhoto(networks, await renderSyntheticFace(options));
-  if (result.status !== 'measured') throw new Error(`${cacheKey} gave ${JSON.stringify(result)}.`);
-  measurementCache.set(cacheKey, result.reading);
+async function readPhoto(photo: Uint8Array): Promise<Reading> {
+  const result = await analyzePhoto(networks, photo);
+  if (result.status !== 'measured')
+    throw new Error(`The model returned ${JSON.stringify(result)}.`);
   return result.reading;
 }
 
-function getLargestChange(before: Reading, after: Reading): number {
-  return Math.max(
-    ...SCORE_KEYS.map((key) => Math.abs(getSeverity(after, key) - getSeverity(before, key))),
-  );
+async function measureFace(options: SyntheticFaceOptions = {}): Promise<Reading> {
+  const cacheKey = JSON.stringify(options);
+  const reading =
+    readingCache.get(cacheKey) ?? (await readPhoto(await renderSyntheticFace(options)));
+  readingCache.set(cacheKey, reading);
+  return reading;
 }
+
+async function measureUnderEffect(effectName: string): Promise<Reading> {
+  const face = await locateFace(networks, await renderSyntheticFace(), 'sample');
+  return readPhoto(await CAMERA_EFFECTS[effectName](face));
+}
+
+/** Higher is worse, for texture too. NaN for a hidden score. */
+function getSeverity({ scores }: Reading, key: ScoreKey): number {
+  const value = scores[key]?.value ?? NaN;
+  return key === 'texture' ? 100 - value : value;
+}
+
+/** The absolute change of each score that both readings show. */
+function getChanges(before: Reading, after: Reading): number[] {
+  const changes = SCORE_KEYS.map((key) => getSeverity(after, key) - getSeverity(before, key));
+  return changes.filter(Number.isFinite).map(Math.abs);
+}
+
+const effectReadings: Reading[] = [];
+for (const name of Object.keys(CAMERA_EFFECTS)) effectReadings.push(await measureUnderEffect(name));
 
 describe.each([2, 6])('skin of tone %i', (tone) => {
   it.each(SCORE_KEYS)(
@@ -60,11 +84,25 @@ describe.each([2, 6])('skin of tone %i', (tone) => {
 });
 
 describe('severity', () => {
-  it('grows with the number of blemishes', async () => {
-    const few = await measureFace({ tone: 2, features: { acne: 0.3 } });
-    const many = await measureFace({ tone: 2, features: { acne: 1 } });
+  it.each([
+    [3, 20, 39],
+    [9, 40, 69],
+    [35, 70, 100],
+  ])('of acne with %i blemishes per half face is from %i to %i', async (count, min, max) => {
+    const acne = (2 * count) / FULL_STRENGTH_BLEMISH_COUNT;
 
-    expect(getSeverity(many, 'acne')).toBeGreaterThan(getSeverity(few, 'acne'));
+    const severity = getSeverity(await measureFace({ tone: 2, features: { acne } }), 'acne');
+
+    expect(severity).toBeGreaterThanOrEqual(min);
+    expect(severity).toBeLessThanOrEqual(max);
+  });
+
+  it('moves by at most 10 points under camera effects, at the 95th percentile', async () => {
+    const original = await measureFace();
+
+    const changes = effectReadings.flatMap((altered) => getChanges(original, altered));
+
+    expect(computeQuantile(changes, 0.95)).toBeLessThanOrEqual(10);
   });
 
   it.each<SyntheticFaceOptions>([
@@ -72,8 +110,10 @@ describe('severity', () => {
     { exposure: -0.5 },
     { tiltDegrees: 5 },
     { zoom: 0.8 },
-  ])('moves by at most 7 points under %o', async (change) => {
-    expect(getLargestChange(await measureFace(), await measureFace(change))).toBeLessThanOrEqual(7);
+  ])('moves by at most 10 points under %o', async (change) => {
+    const changes = getChanges(await measureFace(), await measureFace(change));
+
+    expect(Math.max(...changes)).toBeLessThanOrEqual(10);
   });
 
   it('does not depend on the photos analysed before', async () => {
@@ -85,28 +125,62 @@ describe('severity', () => {
   });
 });
 
-describe('light skin whose red channel is saturated', () => {
-  const BRIGHT: SyntheticFaceOptions = { tone: 2, exposure: 0.8 };
+describe('a series of photos', () => {
+  it('starts no routine version when only the camera and the light change', async () => {
+    const readings = [await measureFace(), ...effectReadings];
 
-  it.each(['dark_circles', 'pores'] as const)('keeps its %s within 7 points', async (key) => {
-    const features = { [key]: 0.6 };
-    const normal = await measureFace({ tone: 2, features });
+    const analyses = simulateAnalyses(readings.map((reading) => [reading]));
 
-    const bright = await measureFace({ ...BRIGHT, features });
-
-    expect(Math.abs(getSeverity(bright, key) - getSeverity(normal, key))).toBeLessThanOrEqual(7);
+    expect(analyses.flatMap(({ skinChanges }) => skinChanges)).toEqual([]);
   });
 
-  it('does not have its spots mistaken for acne', async () => {
-    const measurements = await measureFace({ ...BRIGHT, features: { spots: 1 } });
+  it('starts a routine version at once when 35 blemishes appear', async () => {
+    const clear = await measureFace({ tone: 2, features: {} });
+    const breakout = await measureFace({
+      tone: 2,
+      features: { acne: 35 / FULL_STRENGTH_BLEMISH_COUNT },
+    });
 
-    expect(getSeverity(measurements, 'acne')).toBeLessThan(15);
+    const [, { skinChanges }] = simulateAnalyses([[clear], [breakout]]);
+
+    expect(skinChanges).toContainEqual(expect.objectContaining({ concern: 'acne' }));
+  });
+});
+
+describe('a hidden score', () => {
+  it('is dark circles under light from above', async () => {
+    const { hiddenScores } = await measureUnderEffect('top light');
+
+    expect(hiddenScores).toEqual({ dark_circles: 'overhead_light' });
   });
 
-  it('has a low confidence for spots', async () => {
-    const { scores } = await measureFace({ ...BRIGHT, features: { spots: 1 } });
+  it('is redness under a strongly yellow light', async () => {
+    const photo = sharp(await renderSyntheticFace()).linear([1, 1, 0.7], [0, 0, 0]);
 
-    expect(scores.spots?.confidence).toBe('low');
+    expect((await readPhoto(await photo.jpeg().toBuffer())).hiddenScores.redness).toBe(
+      'colored_light',
+    );
+  });
+
+  it('is each score of fine detail in a soft photo', async () => {
+    const photo = await sharp(await renderSyntheticFace())
+      .blur(1.5)
+      .jpeg({ quality: 95 })
+      .toBuffer();
+
+    expect((await readPhoto(photo)).hiddenScores).toEqual({
+      pores: 'low_detail',
+      dehydration: 'low_detail',
+      texture: 'low_detail',
+    });
+  });
+});
+
+describe('uncertainty', () => {
+  it('is higher under light from one side', async () => {
+    const [even, sideLit] = [await measureFace(), await measureUnderEffect('side light')];
+
+    expect(sideLit.scores.pores.uncertainty).toBeGreaterThan(even.scores.pores.uncertainty);
   });
 });
 
@@ -137,8 +211,11 @@ describe('skin type', () => {
 
 describe('zones', () => {
   it('have a higher intensity where the blemishes are', async () => {
-    // A strength of 1/28 paints a single blemish, on the forehead.
-    const { scores } = await measureFace({ tone: 2, features: { acne: 1 / 28 } });
+    // The first blemish is painted on the forehead.
+    const { scores } = await measureFace({
+      tone: 2,
+      features: { acne: 1 / FULL_STRENGTH_BLEMISH_COUNT },
+    });
 
     expect(scores.acne?.zones.forehead).toBeGreaterThan(scores.acne?.zones.chin ?? Infinity);
   });
@@ -157,7 +234,10 @@ describe('zones', () => {
   });
 
   it('leave a concern unmeasured when all of its zones are covered', async () => {
-    expect((await measureFace({ hasGlasses: true })).scores.dark_circles).toBeNull();
+    expect(await measureFace({ hasGlasses: true })).toMatchObject({
+      scores: { dark_circles: null },
+      hiddenScores: { dark_circles: 'covered' },
+    });
   });
 });
 

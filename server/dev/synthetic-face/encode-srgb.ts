@@ -10,7 +10,7 @@ const SAMPLE_TABLE = Uint8Array.from({ length: TABLE_STEPS + 1 }, (_, index) => 
   );
 });
 
-/** Converts non-negative linear light to an sRGB sample; values above 1 give 255. */
+/** Converts non-negative linear light to an sRGB sample; a value above 1 becomes 255. */
 export function encodeSrgb(linear: number): number {
   return linear >= 1 ? 255 : SAMPLE_TABLE[(linear * TABLE_STEPS + 0.5) | 0]!;
 }

@@ -30,8 +30,12 @@ const DEFAULT_FEATURES: SkinFeatures = {
   oiliness: 0.55,
   texture: 0.33,
 };
-/** Even clear skin has some relief, and cheeks and a nose that are redder than the rest. */
-const BASE_FEATURES: SkinFeatures = { texture: 0.13, redness: 0.2 };
+/** Even clear skin has relief, redder cheeks and darker eye sockets. Dark skin has more contrast. */
+const BASE_FEATURES: Record<'light' | 'dark', SkinFeatures> = {
+  light: { texture: 0.19, redness: 0.2, dark_circles: 0.35 },
+  dark: { texture: 0.32, redness: 0.2, dark_circles: 0.55 },
+};
+const FIRST_DARK_TONE = 5;
 const FRAME_WIDTH_MILLIMETERS = 256;
 const FRAME_HEIGHT_MILLIMETERS = 340;
 const FACE_SPACING_MILLIMETERS = 220;
@@ -72,7 +76,11 @@ export async function renderSyntheticFace(options: SyntheticFaceOptions = {}): P
     { origin: getEyeMidpoint(0), scale, angle },
   );
   if (faceCount > 0) {
-    paintSkinFeatures(canvas, BASE_FEATURES, `${seed}:base`);
+    paintSkinFeatures(
+      canvas,
+      BASE_FEATURES[tone < FIRST_DARK_TONE ? 'light' : 'dark'],
+      `${seed}:base`,
+    );
     paintSkinFeatures(canvas, features, seed);
   }
   return sharp(canvas.toImage(exposure).data, { raw: { width, height, channels: 3 } })

@@ -10,6 +10,8 @@ import type { Patch, SkinCanvas } from './skin-canvas.js';
  */
 export type SkinFeatures = Partial<Record<ScoreKey, number>>;
 
+export const FULL_STRENGTH_BLEMISH_COUNT = 28;
+
 // Relative absorbance per channel: melanin's rises towards blue, haemoglobin's peaks in green.
 const MELANIN: Rgb = [0.74, 1, 1.24];
 const HEMOGLOBIN: Rgb = [0.35, 1, 0.87];
@@ -75,7 +77,7 @@ type Painter = (canvas: SkinCanvas, strength: number, random: SeededRandom) => v
 
 const PAINTERS: Record<ScoreKey, Painter> = {
   acne: (canvas, strength, random) =>
-    scatterPoints(random, MARK_AREAS, 28 * strength, (center) =>
+    scatterPoints(random, MARK_AREAS, FULL_STRENGTH_BLEMISH_COUNT * strength, (center) =>
       paintBlemish(canvas, center, random),
     ),
   spots: (canvas, strength, random) =>

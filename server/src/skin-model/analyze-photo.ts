@@ -7,6 +7,7 @@ import type { RgbImage } from './image/rgb-image.js';
 import { withScratchMemory } from './image/scratch-memory.js';
 import { measureSkin, type RawMeasurements } from './metrics/measure-skin.js';
 import { findRetakeReason, isFrameDark } from './quality/check-quality.js';
+import { measureFrame } from './quality/measure-frame.js';
 import { measurePhotoConditions } from './quality/photo-conditions.js';
 import { MODEL_PARAMETERS } from './scoring/parameters.js';
 import { scoreMeasurements } from './scoring/score-measurements.js';
@@ -17,18 +18,17 @@ export type PhotoMeasurement =
   | Extract<SkinModelResult, { status: 'retake' | 'undecodable' }>;
 
 function measureImage(networks: FaceNetworks, image: RgbImage): PhotoMeasurement {
-  if (isFrameDark(image)) return { status: 'retake', reason: 'poor_light' };
+  const frame = measureFrame(image);
+  if (isFrameDark(frame)) return { status: 'retake', reason: 'poor_light' };
 
   const landmarks = locateLandmarks(networks, image);
   if (typeof landmarks === 'string') return { status: 'retake', reason: landmarks };
 
-  const face = alignFace(image, landmarks);
-  const conditions = measurePhotoConditions(face);
-  const reason = findRetakeReason(conditions);
+  const skin = segmentSkin(alignFace(image, landmarks));
+  const conditions = measurePhotoConditions(skin);
+  const reason = findRetakeReason(conditions, frame);
   if (reason) return { status: 'retake', reason };
 
-  const skin = segmentSkin(face);
-  // Texture and oiliness are always reported, so at least one cheek must be bare.
   if (!skin.zones.left_cheek && !skin.zones.right_cheek)
     return { status: 'retake', reason: 'face_covered' };
   return { status: 'measured', raw: measureSkin(skin, conditions) };

@@ -12,7 +12,7 @@ export interface PoolSize {
 
 export interface WorkerTask {
   photo: Uint8Array;
-  /** Shared memory, set to 1 on abort. A worker answers `null` to a task that is already aborted. */
+  /** Shared memory, set to 1 on abort. A worker returns `null` for a task that is already aborted. */
   abortFlag: Uint8Array;
 }
 

@@ -40,3 +40,12 @@ export function computeQuantile(values: ArrayLike<number>, fraction: number): nu
 export function computeMedian(values: ArrayLike<number>): number {
   return computeQuantile(values, 0.5);
 }
+
+export function computeCovariance(first: ArrayLike<number>, second: ArrayLike<number>): number {
+  const [firstMean, secondMean] = [computeMean(first), computeMean(second)];
+  let sum = 0;
+  for (let index = 0; index < first.length; index++) {
+    sum += (first[index]! - firstMean) * (second[index]! - secondMean);
+  }
+  return sum / first.length;
+}

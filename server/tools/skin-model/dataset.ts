@@ -1,19 +1,22 @@
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import Papa from 'papaparse';
 import { resolveArgumentPath } from '../../src/cli/resolve-argument-path.js';
 import type { RetakeReason } from '../../src/skin-model/skin-model.js';
 
+/** The real-camera sets, by the name of their directory. Every other photo is a `portrait`. */
+const REAL_CAMERA_SETS = ['phone-selfies', 'exposure-series'] as const;
+
 export interface LabelledPhoto {
   path: string;
+  set: (typeof REAL_CAMERA_SETS)[number] | 'portrait';
   subjectId: string;
   /** The model-labelled Fitzpatrick class. */
   tone?: number;
   age?: number;
-  /** Labelled `neutral` and `smiling` photos of one subject form a retake. */
   expression?: string;
-  /** `null` for a borderline photo, which may be accepted or refused. */
+  /** `null` for a borderline photo, which may be accepted or rejected. */
   expectedOutcome: 'measured' | RetakeReason | null;
   /** Set on another encoding of the photo at this path. */
   referencePath?: string;
@@ -41,6 +44,7 @@ function getExpectedOutcome(row: LabelRow): LabelledPhoto['expectedOutcome'] {
 async function readLabels(directory: string): Promise<LabelledPhoto[]> {
   const labelPath = join(directory, LABEL_FILE);
   if (!existsSync(labelPath)) return [];
+  const set = REAL_CAMERA_SETS.find((name) => name === basename(directory)) ?? 'portrait';
   const text = await readFile(labelPath, 'utf8');
   return Papa.parse<LabelRow>(text, { header: true, skipEmptyLines: true }).data.map(
     (row, index) => {
@@ -48,11 +52,12 @@ async function readLabels(directory: string): Promise<LabelledPhoto[]> {
       const path = join(directory, row.file);
       return {
         path,
+        set,
         subjectId: row.subject_id || path,
         tone: parseNumber(row.model_labelled_fitzpatrick),
         age: parseNumber(row.age ?? row.age_at_photo),
         expression: row.expression,
-        expectedOutcome: getExpectedOutcome(row),
+        expectedOutcome: set === 'portrait' ? getExpectedOutcome(row) : null,
         referencePath: row.reference_file ? join(directory, row.reference_file) : undefined,
       };
     },
@@ -94,14 +99,17 @@ export function selectOnePerSubject<Photo extends LabelledPhoto>(photos: Photo[]
   );
 }
 
-export function findRetakes<Photo extends LabelledPhoto>(photos: Photo[]): [Photo, Photo][] {
-  return selectOnePerSubject(photos).flatMap((neutral): [Photo, Photo][] => {
-    const smiling = photos.find(
-      (photo) =>
-        isPortrait(photo) &&
-        photo.subjectId === neutral.subjectId &&
-        photo.expression === 'smiling',
-    );
-    return smiling ? [[neutral, smiling]] : [];
-  });
+export const TONE_GROUPS = ['1-2', '3-4', '5-6'] as const;
+
+export function getToneGroup({
+  tone,
+}: {
+  tone?: number;
+}): (typeof TONE_GROUPS)[number] | undefined {
+  return tone ? TONE_GROUPS[Math.floor((tone - 1) / 2)] : undefined;
+}
+
+export function groupBySubject<Photo extends { subjectId: string }>(photos: Photo[]): Photo[][] {
+  const subjectIds = new Set(photos.map(({ subjectId }) => subjectId));
+  return [...subjectIds].map((id) => photos.filter(({ subjectId }) => subjectId === id));
 }

@@ -1,157 +1,199 @@
-import { SCORE_KEYS, type ScoreKey, type Zone, ZONES } from '../../src/common/skin-options.js';
+import { mapKeys } from '../../src/common/map-keys.js';
+import { SCORE_KEYS, type ScoreKey, ZONES } from '../../src/common/skin-options.js';
 import type { RawMeasurements } from '../../src/skin-model/metrics/measure-skin.js';
-import { calibrateZones, getCovariates } from '../../src/skin-model/scoring/calibrate-zones.js';
-import type {
-  ScoreParameters,
-  ScoringParameters,
-  ZoneParameters,
-} from '../../src/skin-model/scoring/parameters.js';
+import { getSkinDarkness } from '../../src/skin-model/quality/measure-light.js';
 import {
+  correctZones,
+  getDarkSkinFactor,
+  toPoints,
+} from '../../src/skin-model/scoring/compute-points.js';
+import { getUncertaintyFactor } from '../../src/skin-model/scoring/confidence.js';
+import { getCovariates, SCORE_COVARIATES } from '../../src/skin-model/scoring/covariates.js';
+import { findHiddenReason } from '../../src/skin-model/scoring/hidden-scores.js';
+import type { ModelParameters, ScoreParameters } from '../../src/skin-model/scoring/parameters.js';
+import { getPigmentation } from '../../src/skin-model/scoring/tone.js';
+import {
+  computeMean,
   computeMedian,
   computeQuantiles,
   computeWeightedMean,
 } from '../../src/skin-model/statistics.js';
-import { computeStandardDeviation, fitSlope, fitTwoSlopes } from './regression.js';
+import { getToneGroup, groupBySubject, isPortrait, selectOnePerSubject } from './dataset.js';
+import { type MeasuredPhoto, selectCopies, selectOriginals } from './measure-dataset.js';
+import { computeWithinVariance, fitSlopes, subtractMean } from './regression.js';
 
-export interface CalibrationSubject {
-  subjectId: string;
-  tone?: number;
-  portrait: RawMeasurements;
-  /** The same person, smiling. */
-  retake?: RawMeasurements;
-  /** The portrait, blurred or reduced. */
-  softenedCopies: RawMeasurements[];
-}
+type Sample = MeasuredPhoto & { raw: RawMeasurements };
 
-/** The points that the calibration population's 10th and 90th percentiles get. */
-const ANCHORS = { low: { quantile: 0.1, points: 5 }, high: { quantile: 0.9, points: 40 } };
-/**
- * Few calibration photos show marks, so anchoring on them would give two blemishes 40 points.
- * With this gain instead, one blemish scores about 6 and ten score about 40.
- */
-const MARK_GAIN = 40;
+/** The points that the population's 10th and 90th percentiles get. */
+const DEFAULT_ANCHORS = { low: 5, high: 40 };
+const ANCHORS: Partial<Record<ScoreKey, typeof DEFAULT_ANCHORS>> = {
+  // Indirect signs, which alone should not give typical skin a moderate concern.
+  dark_circles: { low: 5, high: 35 },
+  dehydration: { low: 5, high: 30 },
+  // No concern, and typical skin has some.
+  oiliness: { low: 15, high: 55 },
+};
+/** Marks have a true zero, and few calibration photos show many, so their scales are fixed. */
+const MARK_GAINS: Partial<Record<ScoreKey, number>> = { acne: 40, spots: 95 };
+/** The weight of a simulated camera effect in the regression; a real selfie has 1. */
+const SIMULATED_WEIGHT = 0.5;
+/** Skin without blemishes reads 0 in any light, and would hide how much a real count varies. */
+const MIN_ACNE_POINTS_FOR_NOISE = 2;
 const TONES = [1, 2, 3, 4, 5, 6];
 
-function getPhotos({ portrait, retake }: CalibrationSubject): RawMeasurements[] {
-  return retake ? [portrait, retake] : [portrait];
+function getCorrectedValue({ raw }: Sample, key: ScoreKey, parameters: ScoreParameters): number {
+  return computeWeightedMean(correctZones(raw, key, parameters));
+}
+
+function getPoints(sample: Sample, key: ScoreKey, parameters: ScoreParameters): number {
+  return toPoints(sample.raw, key, parameters, getCorrectedValue(sample, key, parameters));
+}
+
+function selectSelfies(samples: Sample[]): Sample[] {
+  return selectOriginals(samples).filter(({ set }) => set === 'phone-selfies');
+}
+
+/** They share one camera and one light, whose effects would otherwise pass for the tone's. */
+function selectToneLabelled(samples: Sample[]): Sample[] {
+  return selectOriginals(samples).filter((sample) => isPortrait(sample) && sample.tone);
 }
 
 /** The slopes come from changes within a person, which differences between people cannot bias. */
-function fitZone(subjects: CalibrationSubject[], key: ScoreKey, zone: Zone): ZoneParameters | null {
-  const getChange = (from: RawMeasurements, to: RawMeasurements | undefined) => {
-    const [before, after] = [from.values[key][zone], to?.values[key][zone]];
-    if (!to || before === undefined || after === undefined) return [];
-    const [start, end] = [getCovariates(from), getCovariates(to)];
-    return {
-      value: after - before,
-      sharpness: end.sharpness - start.sharpness,
-      smile: end.smile - start.smile,
-    };
-  };
-  const retakes = subjects.flatMap(({ portrait, retake }) => getChange(portrait, retake));
-  if (retakes.length === 0) return null;
-  const changes = retakes.concat(
-    subjects.flatMap(({ portrait, softenedCopies }) =>
-      softenedCopies.flatMap((copy) => getChange(portrait, copy)),
+function fitCovariateSlopes(samples: Sample[], key: ScoreKey, parameters: ScoreParameters) {
+  const groups = [
+    ...groupBySubject(selectSelfies(samples)).map((photos) => ({ photos, weight: 1 })),
+    ...selectCopies(samples, 'camera').flatMap(({ original, copy }) =>
+      original ? { photos: [original, copy], weight: SIMULATED_WEIGHT } : [],
     ),
+  ];
+  const getColumn = (getValue: (sample: Sample) => number) =>
+    groups.flatMap(({ photos, weight }) =>
+      subtractMean(photos.map(getValue)).map((value) => value * Math.sqrt(weight)),
+    );
+  return fitSlopes(
+    SCORE_COVARIATES[key].map((_covariate, index) =>
+      getColumn(({ raw }) => getCovariates(key, raw.conditions)[index]!),
+    ),
+    getColumn((sample) => getCorrectedValue(sample, key, parameters)),
   );
-  const [sharpnessSlope, smileSlope] = fitTwoSlopes(
-    changes.map(({ sharpness }) => sharpness),
-    changes.map(({ smile }) => smile),
-    changes.map(({ value }) => value),
+}
+
+/** Gives tones 5-6 the same mean as tones 1-2. */
+function fitDarkSkinOffset(samples: Sample[], key: ScoreKey, parameters: ScoreParameters): number {
+  const getGap = (getValue: (sample: Sample) => number) => {
+    const getMean = (group: string) =>
+      computeMean(
+        selectToneLabelled(samples)
+          .filter((sample) => getToneGroup(sample) === group)
+          .map(getValue),
+      );
+    return getMean('5-6') - getMean('1-2');
+  };
+  return (
+    getGap((sample) => getCorrectedValue(sample, key, parameters)) /
+    getGap(({ raw }) => getSkinDarkness(raw.conditions))
   );
-  const correct = (value: number, covariates: { sharpness: number; smile: number }) =>
-    value - sharpnessSlope * covariates.sharpness - smileSlope * covariates.smile;
-  const correctedValues = subjects.flatMap(({ portrait }) => {
-    const value = portrait.values[key][zone];
-    return value === undefined ? [] : correct(value, getCovariates(portrait));
+}
+
+/** Midway between the medians of the studio and of phones, which smooth the skin. */
+function fitTypicalPoints(samples: Sample[], key: ScoreKey, parameters: ScoreParameters): number {
+  const medians = [selectToneLabelled(samples), selectSelfies(samples)].map((photos) =>
+    computeMedian(photos.map((sample) => getPoints(sample, key, parameters))),
+  );
+  return computeMean(medians);
+}
+
+/** Gives a painted feature the same mean rise on tones 5-6 as on tones 1-2. It never lowers the gain. */
+function fitDarkSkinGain(samples: Sample[], key: ScoreKey, parameters: ScoreParameters): number {
+  const trials = selectCopies(samples, 'feature').filter(
+    ({ name, original }) => name === key && original,
+  );
+  const getRises = (group: string) =>
+    trials
+      .filter((trial) => getToneGroup(trial) === group)
+      .map(({ original, copy }) => ({
+        rise:
+          getCorrectedValue(copy, key, parameters) - getCorrectedValue(original, key, parameters),
+        darkness: getSkinDarkness(copy.raw.conditions),
+      }));
+  const [light, dark] = [getRises('1-2'), getRises('5-6')];
+  const deficit =
+    computeMean(light.map(({ rise }) => rise)) - computeMean(dark.map(({ rise }) => rise));
+  return Math.max(0, deficit / computeMean(dark.map(({ rise, darkness }) => rise * darkness)));
+}
+
+function fitUncertainty(samples: Sample[], key: ScoreKey, parameters: ScoreParameters): number {
+  const selfies = selectSelfies(samples);
+  const points = groupBySubject(selfies)
+    .map((photos) => photos.map((sample) => getPoints(sample, key, parameters)))
+    .filter((values) => key !== 'acne' || computeMean(values) >= MIN_ACNE_POINTS_FOR_NOISE);
+  const varianceFactors = selfies.map(({ raw }) => {
+    const coverage = correctZones(raw, key, parameters).reduce(
+      (sum, { weight }) => sum + weight,
+      0,
+    );
+    return (
+      (getUncertaintyFactor(raw.conditions, coverage) * getDarkSkinFactor(raw, parameters)) ** 2
+    );
   });
-  const retakeNoise = computeStandardDeviation(
-    retakes.map((change) => correct(change.value, change)),
-  );
-  return {
-    sharpnessSlope,
-    smileSlope,
-    offset: computeMedian(correctedValues),
-    weight: 1 / retakeNoise ** 2,
-  };
+  return Math.sqrt(computeWithinVariance(points) / computeMean(varianceFactors));
 }
 
-function fitScore(subjects: CalibrationSubject[], key: ScoreKey): ScoreParameters {
-  const zones: ScoreParameters['zones'] = {};
-  for (const zone of ZONES) {
-    const parameters = fitZone(subjects, key, zone);
-    if (parameters) zones[zone] = parameters;
+/** Each step uses the values that the earlier ones have fitted. */
+function fitScore(allSamples: Sample[], key: ScoreKey): ScoreParameters {
+  const samples = allSamples.filter(({ raw }) => !findHiddenReason(raw, key));
+  const population = [...selectOnePerSubject(selectOriginals(samples)), ...selectSelfies(samples)];
+  const markGain = MARK_GAINS[key];
+  const parameters: ScoreParameters = {
+    slopes: SCORE_COVARIATES[key].map(() => 0),
+    darkSkinOffset: 0,
+    zoneOffsets: {},
+    gain: markGain ?? 1,
+    typicalPoints: 0,
+    darkSkinGain: 0,
+    uncertainty: 0,
+  };
+
+  if (!markGain) {
+    for (const zone of ZONES) {
+      const values = population.flatMap(({ raw }) => raw.values[key][zone] ?? []);
+      if (values.length > 0) parameters.zoneOffsets[zone] = computeMedian(values);
+    }
+    parameters.slopes = fitCovariateSlopes(samples, key, parameters);
+    parameters.darkSkinOffset = fitDarkSkinOffset(samples, key, parameters);
+
+    const values = population.map((sample) => getCorrectedValue(sample, key, parameters));
+    const [low, high] = computeQuantiles(values, 0.1, 0.9);
+    const anchors = ANCHORS[key] ?? DEFAULT_ANCHORS;
+    parameters.gain = (anchors.high - anchors.low) / (high - low);
+    for (const zone of ZONES.filter((zone) => zone in parameters.zoneOffsets)) {
+      parameters.zoneOffsets[zone]! += low - anchors.low / parameters.gain;
+    }
   }
-  const totalWeight = Object.values(zones).reduce((sum, { weight }) => sum + weight, 0);
-  for (const zone of Object.values(zones)) zone.weight /= totalWeight;
-
-  const getValues = (photos: RawMeasurements[], toneSlope: number) =>
-    photos
-      .map((raw) => ({
-        tone: getCovariates(raw).tone,
-        value: computeWeightedMean(calibrateZones(raw, key, { gain: 1, toneSlope, zones })),
-      }))
-      .filter(({ value }) => !Number.isNaN(value));
-
-  // Only tone-labelled photos: they share one camera, whose effect would otherwise pass for tone's.
-  const labelledPhotos = subjects.filter(({ tone }) => tone).flatMap(getPhotos);
-  const labelled = getValues(labelledPhotos, 0);
-  const toneSlope = fitSlope(
-    labelled.map(({ tone }) => tone),
-    labelled.map(({ value }) => value),
-  );
-
-  const population = getValues(
-    subjects.map(({ portrait }) => portrait),
-    toneSlope,
-  );
-  const [low, high] = computeQuantiles(
-    population.map(({ value }) => value),
-    ANCHORS.low.quantile,
-    ANCHORS.high.quantile,
-  );
-  const gain = (ANCHORS.high.points - ANCHORS.low.points) / (high - low);
-  for (const zone of Object.values(zones)) zone.offset += low - ANCHORS.low.points / gain;
-  return { gain, toneSlope, zones };
-}
-
-/** Marks have a true zero and need no correction, and zones count by their typical area. */
-function createMarkScore(): ScoreParameters {
-  const createZone = (weight: number) => ({ sharpnessSlope: 0, smileSlope: 0, offset: 0, weight });
-  const zones = {
-    forehead: createZone(0.35),
-    left_cheek: createZone(0.25),
-    right_cheek: createZone(0.25),
-    chin: createZone(0.15),
-  };
-  return { gain: MARK_GAIN, toneSlope: 0, zones };
+  parameters.typicalPoints = fitTypicalPoints(samples, key, parameters);
+  if (key !== 'acne') parameters.darkSkinGain = fitDarkSkinGain(samples, key, parameters);
+  parameters.uncertainty = fitUncertainty(samples, key, parameters);
+  return parameters;
 }
 
 /** Each boundary lies midway between the median pigmentations of two neighbouring tones. */
-function fitToneBoundaries(subjects: CalibrationSubject[]): number[] {
+function fitToneBoundaries(samples: Sample[]): number[] {
   const medians = TONES.map((tone) => {
-    const values = subjects
-      .filter((subject) => subject.tone === tone)
-      .flatMap(getPhotos)
-      .map(({ pigmentation }) => pigmentation);
-    if (values.length === 0) throw new Error(`Calibration needs more subjects of tone ${tone}.`);
-    return computeMedian(values);
+    const photos = selectToneLabelled(samples).filter((sample) => sample.tone === tone);
+    if (photos.length === 0) throw new Error(`Calibration needs more subjects of tone ${tone}.`);
+    return computeMedian(photos.map(({ raw }) => getPigmentation(raw.conditions)));
   });
   return medians.slice(1).map((median, index) => (median + medians[index]!) / 2);
 }
 
-export function fitParameters(subjects: CalibrationSubject[], version: string): ScoringParameters {
-  if (!subjects.some(({ retake }) => retake)) {
-    throw new Error('Calibration needs subjects with both a neutral and a smiling photo.');
+export function fitParameters(photos: MeasuredPhoto[], version: string): ModelParameters {
+  const samples = photos.filter((photo): photo is Sample => photo.raw !== undefined);
+  if (selectSelfies(samples).length === 0) {
+    throw new Error('Calibration needs a directory named phone-selfies.');
   }
-  const scores = SCORE_KEYS.map((key) => [
-    key,
-    key === 'acne' || key === 'spots' ? createMarkScore() : fitScore(subjects, key),
-  ]);
   return {
     version,
-    toneBoundaries: fitToneBoundaries(subjects),
-    scores: Object.fromEntries(scores) as ScoringParameters['scores'],
+    toneBoundaries: fitToneBoundaries(samples),
+    scores: mapKeys(SCORE_KEYS, (key) => fitScore(samples, key)),
   };
 }

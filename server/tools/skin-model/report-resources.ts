@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { createSkinModel } from '../../src/skin-model/create-skin-model.js';
 import { benchmarkSkinModel } from './benchmark-skin-model.js';
 import type { LabelledPhoto } from './dataset.js';
-import { type EvaluatedPhoto, printHeading, printLine } from './report.js';
+import type { EvaluatedPhoto } from './held-out-scores.js';
+import { selectOriginals } from './measure-dataset.js';
+import { printHeading, printLine } from './report.js';
 
 const MEMORY_PHOTO_COUNT = 500;
 const PHOTOS_PER_INTERVAL = 100;
@@ -42,11 +44,13 @@ export async function reportMemory(photos: LabelledPhoto[]): Promise<void> {
 }
 
 export async function reportCpuTime(photos: EvaluatedPhoto[]): Promise<void> {
-  printHeading('CPU time per photo, interleaved', "0.5x or less of Human's default face pipeline");
-  const accepted = photos
-    .filter(({ measurements }) => measurements)
-    .slice(0, MAX_BENCHMARK_PHOTO_COUNT);
-  const jpegs = await Promise.all(accepted.map(({ path }) => readFile(path)));
+  printHeading('CPU time per photo, interleaved', "0.33x or less of Human's default face pipeline");
+  const accepted = selectOriginals(photos).filter(({ reading }) => reading);
+  const selfies = accepted.filter(({ set }) => set === 'phone-selfies');
+  const candidates = selfies.length > 0 ? selfies : accepted;
+  const step = Math.ceil(candidates.length / MAX_BENCHMARK_PHOTO_COUNT);
+  const sample = candidates.filter((_photo, index) => index % step === 0);
+  const jpegs = await Promise.all(sample.map(({ path }) => readFile(path)));
   const result = await benchmarkSkinModel(jpegs.length > 0 ? jpegs : undefined);
   printLine('skin model', `${result.modelMilliseconds.toFixed(0)} ms`);
   printLine('baseline', `${result.baselineMilliseconds.toFixed(0)} ms`);

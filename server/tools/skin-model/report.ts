@@ -1,27 +1,11 @@
-import type { Reading } from '../../src/skin-model/skin-model.js';
-import type { LabelledPhoto } from './dataset.js';
+import { getToneGroup, TONE_GROUPS } from './dataset.js';
 
-export interface EvaluatedPhoto extends LabelledPhoto {
-  /** `measured`, or the reason for refusing the photo. */
-  outcome: string;
-  measurements?: Reading;
-}
-
-/** Analyses `jpeg`, which shows the subject of `photo`, with parameters not fitted to that subject. */
-export type EvaluatePhoto = (photo: LabelledPhoto, jpeg: Uint8Array) => Promise<EvaluatedPhoto>;
-
-export const TONE_GROUPS = ['1-2', '3-4', '5-6', 'no label'] as const;
-const LABEL_WIDTH = 34;
-const CELL_WIDTH = 22;
-
-export function getToneGroup({ tone }: { tone?: number }): (typeof TONE_GROUPS)[number] {
-  return tone ? TONE_GROUPS[Math.floor((tone - 1) / 2)]! : 'no label';
-}
+const LABEL_WIDTH = 44;
+const CELL_WIDTH = 20;
 
 export function printLine(label: string, ...cells: string[]): void {
-  console.log(
-    `  ${label.padEnd(LABEL_WIDTH)}${cells.map((cell) => cell.padEnd(CELL_WIDTH)).join('')}`.trimEnd(),
-  );
+  const columns = cells.map((cell) => cell.padEnd(CELL_WIDTH));
+  console.log(`  ${label.padEnd(LABEL_WIDTH)}${columns.join('')}`.trimEnd());
 }
 
 export function printHeading(measure: string, target: string): void {
@@ -48,9 +32,11 @@ export function printToneRow<Item extends { tone?: number }>(
 
 export function formatShare<Item>(items: Item[], isCounted: (item: Item) => boolean): string {
   const count = items.filter(isCounted).length;
-  return `${Math.round((100 * count) / items.length)}% (${count}/${items.length})`;
+  return `${((100 * count) / items.length).toFixed(1)}% (${count}/${items.length})`;
 }
 
-export function formatFigure(value: number, count: number, fractionDigits = 0): string {
-  return Number.isFinite(value) ? `${value.toFixed(fractionDigits)} (n=${count})` : '-';
+/** Summarises the `values` that are not NaN. */
+export function formatSummary(values: number[], summarize: (values: number[]) => number): string {
+  const measured = values.filter(Number.isFinite);
+  return measured.length > 0 ? `${summarize(measured).toFixed(1)} (n=${measured.length})` : '-';
 }

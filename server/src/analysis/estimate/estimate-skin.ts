@@ -167,6 +167,6 @@ export function estimateSkin({
     measurementNoise: mapKeys(SCORE_KEYS, (key) =>
       Math.ceil(Z_SCORE_95_PERCENT * Math.sqrt(2 * scores[key].estimate.variance)),
     ),
-    unconfirmedConcerns: CONCERN_KEYS.filter((key) => concerns[key] && scores[key].unconfirmed),
+    unconfirmedConcerns: CONCERN_KEYS.filter((key) => concerns[key] && scores[key].isUnconfirmed),
   };
 }

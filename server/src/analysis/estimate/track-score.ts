@@ -11,60 +11,87 @@ export interface Observation {
 
 export interface TrackedScore {
   estimate: Gaussian;
-  /** A large change that only one photo has shown. It is not part of `estimate`. */
-  unconfirmed: Gaussian | null;
+  /** The latest analysis showed a large change, which `estimate` does not include yet. */
+  isUnconfirmed: boolean;
 }
 
-/** The change, in points, that starts a routine version. */
-const LARGE_CHANGE = 15;
-/** In standard deviations: beyond the first, gradual change does not explain a reading. */
-const SURPRISE_THRESHOLD = 2.5;
-/** In standard deviations: beyond this, the light does not explain a reading either. */
-const CERTAINTY_THRESHOLD = 4.5;
+/** Photos, and what was known before them. */
+interface Evidence {
+  predicted: Gaussian;
+  photos: Gaussian[];
+}
+
+interface FilterState extends TrackedScore {
+  /** The latest analysis, which the next one may show to have been the start of a sudden change. */
+  latest?: { predicted: Gaussian; observed: Gaussian };
+}
+
+/** Rounding can turn a step of this size into the 15 points that start a routine version. */
+const LARGE_STEP = 14;
+/** Each is a difference from the estimate, in points and in standard deviations. */
+const THRESHOLDS = {
+  /** One photo that a gradual change does not explain. */
+  surprising: { points: 18, standardScore: 3 },
+  /** One photo that the light does not explain either. */
+  certain: { points: 30, standardScore: 3.5 },
+  /** The mean of photos that agree. */
+  confirmed: { points: 19, standardScore: 2.1 },
+};
+/** Two photos agree when the smaller change is at least this share of the larger one. */
+const MIN_AGREEING_SHARE = 0.3;
 /** The variance of a sudden change, such as a breakout. */
 const SUDDEN_CHANGE_VARIANCE = 30 ** 2;
 
-function isLargeChange(predicted: Gaussian, observed: Gaussian): boolean {
-  const change = Math.abs(observed.mean - predicted.mean);
-  const isSurprising =
-    change > SURPRISE_THRESHOLD * Math.sqrt(predicted.variance + observed.variance);
-  const step = Math.abs(combineGaussians(predicted, observed).mean - predicted.mean);
-  return step >= LARGE_CHANGE - 1 || (isSurprising && change >= LARGE_CHANGE);
+function exceeds(threshold: keyof typeof THRESHOLDS, { predicted, photos }: Evidence): boolean {
+  const { points, standardScore } = THRESHOLDS[threshold];
+  const observed = photos.reduce(combineGaussians);
+  const noise = Math.sqrt(predicted.variance + observed.variance);
+  return Math.abs(observed.mean - predicted.mean) >= Math.max(points, standardScore * noise);
 }
 
-/** Whether `photos` together show a large change, and two of them each show half of it. */
-function isConfirmedChange(predicted: Gaussian, photos: Gaussian[]): boolean {
-  const observed = photos.reduce(combineGaussians);
-  const largestChange = photos
-    .map(({ mean }) => mean - predicted.mean)
-    .reduce((left, right) => (Math.abs(right) > Math.abs(left) ? right : left));
-  const agreeingPhotos = photos.filter(({ mean }) => (mean - predicted.mean) / largestChange > 0.5);
-  return agreeingPhotos.length >= 2 && isLargeChange(predicted, observed);
+function hasAgreeingPhotos({ predicted, photos }: Evidence): boolean {
+  const changes = photos.map(({ mean }) => mean - predicted.mean);
+  const largest = changes.reduce((left, right) =>
+    Math.abs(right) > Math.abs(left) ? right : left,
+  );
+  return changes.filter((change) => change / largest >= MIN_AGREEING_SHARE).length >= 2;
 }
 
-function updateScore(score: TrackedScore, photos: Gaussian[], drift: number): TrackedScore {
-  const predicted = addVariance(score.estimate, drift);
-  const observed = photos.reduce(combineGaussians);
-  const acceptChange = (evidence: Gaussian) => ({
-    estimate: combineGaussians(addVariance(predicted, SUDDEN_CHANGE_VARIANCE), evidence),
-    unconfirmed: null,
-  });
+function acceptSuddenChange({ predicted, photos }: Evidence): FilterState {
+  const estimate = photos.reduce(combineGaussians, addVariance(predicted, SUDDEN_CHANGE_VARIANCE));
+  return { estimate, isUnconfirmed: false };
+}
 
-  if (observed.variance === 0) return acceptChange(observed);
-  if (score.unconfirmed) {
-    const evidence = [addVariance(score.unconfirmed, drift), observed];
-    if (isConfirmedChange(predicted, evidence)) {
-      return acceptChange(evidence.reduce(combineGaussians));
+/** `drift` is the variance that the true score has gained since the latest analysis. */
+function updateScore(state: FilterState, photos: Gaussian[], drift: number): FilterState {
+  const predicted = addVariance(state.estimate, drift);
+  const observed = photos.reduce(combineGaussians);
+  const current = { predicted, photos };
+  if (observed.variance === 0) return acceptSuddenChange(current);
+
+  const lastTwo = state.latest && {
+    predicted: state.latest.predicted,
+    photos: [addVariance(state.latest.observed, drift), observed],
+  };
+  for (const evidence of [lastTwo, current]) {
+    if (evidence && hasAgreeingPhotos(evidence) && exceeds('confirmed', evidence)) {
+      return acceptSuddenChange(evidence);
     }
   }
-  if (!isLargeChange(predicted, observed)) {
-    return { estimate: combineGaussians(predicted, observed), unconfirmed: null };
-  }
-  const noise = Math.sqrt(score.estimate.variance + observed.variance);
-  const isCertain = Math.abs(observed.mean - predicted.mean) > CERTAINTY_THRESHOLD * noise;
-  return isCertain || isConfirmedChange(predicted, photos)
-    ? acceptChange(observed)
-    : { estimate: predicted, unconfirmed: observed };
+  // Certainty concerns the noise of the measurements alone, so it does not fade with time.
+  if (exceeds('certain', { predicted: state.estimate, photos })) return acceptSuddenChange(current);
+
+  const updated = combineGaussians(predicted, observed);
+  const isLarge =
+    Math.abs(updated.mean - predicted.mean) >= LARGE_STEP || exceeds('surprising', current);
+  const isSupported =
+    hasAgreeingPhotos(current) || (state.isUnconfirmed && !!lastTwo && hasAgreeingPhotos(lastTwo));
+  const isUnconfirmed = isLarge && !isSupported;
+  return {
+    estimate: isUnconfirmed ? predicted : updated,
+    isUnconfirmed,
+    latest: { predicted, observed },
+  };
 }
 
 /**
@@ -74,16 +101,16 @@ function updateScore(score: TrackedScore, photos: Gaussian[], drift: number): Tr
 export function trackScore(prior: ScorePrior, observations: Observation[]): TrackedScore {
   const population = { mean: prior.mean, variance: prior.standardDeviation ** 2 };
   const [first, ...later] = observations.filter(({ photos }) => photos.length > 0);
-  if (!first) return { estimate: population, unconfirmed: null };
+  if (!first) return { estimate: population, isUnconfirmed: false };
 
-  let score: TrackedScore = {
+  let state: FilterState = {
     estimate: first.photos.reduce(combineGaussians, population),
-    unconfirmed: null,
+    isUnconfirmed: false,
   };
   let previousDay = first.day;
   for (const { day, photos } of later) {
-    score = updateScore(score, photos, prior.dailyVariance * (day - previousDay));
+    state = updateScore(state, photos, prior.dailyVariance * (day - previousDay));
     previousDay = day;
   }
-  return score;
+  return state;
 }

@@ -24,7 +24,7 @@ export interface AlignedFace extends LogPlanes {
   regions: Regions;
 }
 
-function getFaceTransform(landmarks: Landmark[]): Similarity {
+export function getFaceTransform(landmarks: Landmark[]): Similarity {
   const getEyeCenter = (outerIndex: number, innerIndex: number) => {
     const [outer, inner] = [landmarks[outerIndex]!, landmarks[innerIndex]!];
     return { ...getMidpoint(outer, inner), z: (outer.z + inner.z) / 2 };

@@ -24,34 +24,39 @@ interface Candidate {
   leftEye: Point;
 }
 
-const INPUT_SIZE = 256;
-/** BlazeFace predicts from two grids of anchors. */
+/**
+ * BlazeFace was trained on 256 by 256 pixels. A selfie's face is large, so an input that follows
+ * the photo's shape with this longest side finds it too, in a fifth of the time.
+ */
+const INPUT_SIZE = 128;
+const LARGEST_STRIDE = 32;
+/** BlazeFace predicts from two grids of anchors. The layers after these assume the trained size. */
 const ANCHOR_GRIDS = [
-  { stride: 16, anchorsPerCell: 2, logitOutput: 'Identity:0', boxOutput: 'Identity_2:0' },
-  { stride: 32, anchorsPerCell: 6, logitOutput: 'Identity_1:0', boxOutput: 'Identity_3:0' },
+  { stride: 16, anchorsPerCell: 2, logitLayer: 'conv2d_33', boxLayer: 'conv2d_35' },
+  { stride: LARGEST_STRIDE, anchorsPerCell: 6, logitLayer: 'conv2d_34', boxLayer: 'conv2d_36' },
 ];
+const OUTPUT_NAMES = ANCHOR_GRIDS.flatMap((grid) => [grid.logitLayer, grid.boxLayer]).map(
+  (layer) => `StatefulPartitionedCall/functional_1/${layer}/BiasAdd`,
+);
 /** Centre, width and height, then six key points, of which the first two are the eyes. */
 const VALUES_PER_BOX = 16;
-/** A probability of 0.27. The mesh network rejects the false positives that this admits. */
+/** A probability of 0.27, from which an anchor helps to locate a face. */
 const MIN_LOGIT = -1;
+/** Of a face's best anchor. The mesh network rejects the false positives that this admits. */
+const MIN_FACE_PROBABILITY = 0.45;
 const MAX_FACE_COUNT = 4;
 
 function findCandidates(networks: FaceNetworks, image: RgbImage): Candidate[] {
-  const side = Math.max(image.width, image.height);
-  const scale = side / INPUT_SIZE;
-  const origin = { x: (image.width - side) / 2, y: (image.height - side) / 2 };
-  const input = warpImage(
-    image,
-    { origin, scale, angle: 0 },
-    { width: INPUT_SIZE, height: INPUT_SIZE },
-    1,
-  );
-  const outputNames = ANCHOR_GRIDS.flatMap((grid) => [grid.logitOutput, grid.boxOutput]);
-  const outputs = runNetwork(networks.detector, input, -1, outputNames);
+  const scale = Math.max(image.width, image.height) / INPUT_SIZE;
+  const getInputSide = (side: number) => LARGEST_STRIDE * Math.ceil(side / scale / LARGEST_STRIDE);
+  const [width, height] = [getInputSide(image.width), getInputSide(image.height)];
+  const origin = { x: (image.width - width * scale) / 2, y: (image.height - height * scale) / 2 };
+  const input = warpImage(image, { origin, scale, angle: 0 }, { width, height }, 2);
+  const outputs = runNetwork(networks.detector, input, -1, OUTPUT_NAMES);
 
   const candidates: Candidate[] = [];
   ANCHOR_GRIDS.forEach(({ stride, anchorsPerCell }, gridIndex) => {
-    const columnCount = INPUT_SIZE / stride;
+    const columnCount = width / stride;
     outputs[gridIndex * 2]!.forEach((logit, anchorIndex) => {
       if (logit < MIN_LOGIT) return;
       const cellIndex = Math.floor(anchorIndex / anchorsPerCell);
@@ -113,5 +118,8 @@ export function detectFaces(networks: FaceNetworks, image: RgbImage): DetectedFa
     if (group) group.push(candidate);
     else groups.push([candidate]);
   }
-  return groups.slice(0, MAX_FACE_COUNT).map(mergeCandidates);
+  return groups
+    .map(mergeCandidates)
+    .filter(({ probability }) => probability >= MIN_FACE_PROBABILITY)
+    .slice(0, MAX_FACE_COUNT);
 }

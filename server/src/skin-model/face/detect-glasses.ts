@@ -1,31 +1,53 @@
-import { computeQuantile } from '../statistics.js';
+import type { Plane } from '../image/plane.js';
+import { clamp } from '../statistics.js';
 import type { AlignedFace } from './align-face.js';
+import { EYE_MIDPOINT } from './face-grid.js';
 import { LANDMARKS } from './locate-landmarks.js';
 
-// Lengths are in detail-grid pixels.
-const SEARCH_ABOVE_NOSE_ROOT = 14;
-const SEARCH_BELOW_NOSE_BRIDGE = 6;
-const BRIDGE_HALF_WIDTH = 8;
-/** Vertical tolerance, because the bridge of a frame is arched. */
-const ARCH_OFFSETS = [-2, -1, 0, 1, 2];
-/** The edge must span all but this share of the bridge's width. */
-const MAX_GAP_SHARE = 0.2;
-/** In log luminance. Bare noses reach 0.2, and a rimless frame 0.45. */
-const MIN_EDGE_CONTRAST = 0.3;
+/** In millimetres from the root of the nose. */
+const BRIDGE_SEARCH = { top: -7, bottom: 13, left: -6, right: 6 };
+/** In millimetres from the point between the eyes. */
+const RIM_SEARCHES = [
+  { top: 15, bottom: 45, left: -46, right: -18 },
+  { top: 15, bottom: 45, left: 18, right: 46 },
+];
+const LINE_HALF_WIDTH_PIXELS = 3;
+/** In log green. The limit keeps a short, dark feature from outweighing a gap in the line. */
+const MAX_CONTRAST = 0.3;
+/** Deep creases reach 0.15 on the nose and 0.19 on both cheeks. */
+const MIN_MEAN_CONTRAST = { bridge: 0.19, rim: 0.22 };
 
-/** Looks for the horizontal edge that the bridge of a pair of glasses draws across the nose. */
-export function hasGlasses({ detail: { data, width }, landmarks }: AlignedFace): boolean {
-  const root = landmarks[LANDMARKS.noseRoot]!;
-  const firstColumn = Math.round(2 * root.x) - BRIDGE_HALF_WIDTH;
-  const endRow = 2 * landmarks[LANDMARKS.noseBridge]!.y + SEARCH_BELOW_NOSE_BRIDGE;
-  const getEdge = (index: number) => Math.abs(data[index - width]! - data[index + width]!);
-  for (let row = Math.round(2 * root.y) - SEARCH_ABOVE_NOSE_ROOT; row < endRow; row++) {
-    const edges = Array.from({ length: 2 * BRIDGE_HALF_WIDTH }, (_, column) =>
-      Math.max(
-        ...ARCH_OFFSETS.map((offset) => getEdge((row + offset) * width + firstColumn + column)),
-      ),
+/** How much darker or brighter a pixel is than both the one above and the one below it. */
+function getLineContrast({ data, width }: Plane, index: number): number {
+  const above = data[index]! - data[index - LINE_HALF_WIDTH_PIXELS * width]!;
+  const below = data[index]! - data[index + LINE_HALF_WIDTH_PIXELS * width]!;
+  return clamp(Math.max(Math.min(above, below), Math.min(-above, -below)), 0, MAX_CONTRAST);
+}
+
+/** The mean contrast of the strongest line that crosses `search` from left to right. */
+function traceLine(detail: Plane, origin: { x: number; y: number }, search: typeof BRIDGE_SEARCH) {
+  const topLeft =
+    Math.round(2 * (origin.y + search.top)) * detail.width +
+    Math.round(2 * (origin.x + search.left));
+  const columnCount = 2 * (search.right - search.left);
+  let sums = Array.from({ length: 2 * (search.bottom - search.top) }, () => 0);
+  for (let column = 0; column < columnCount; column++) {
+    sums = sums.map(
+      (sum, row, previous) =>
+        Math.max(
+          previous[Math.max(row - 1, 0)]!,
+          sum,
+          previous[Math.min(row + 1, previous.length - 1)]!,
+        ) + getLineContrast(detail, topLeft + row * detail.width + column),
     );
-    if (computeQuantile(edges, MAX_GAP_SHARE) > MIN_EDGE_CONTRAST) return true;
   }
-  return false;
+  return Math.max(...sums) / columnCount;
+}
+
+/** Looks for a frame's bridge on the nose, or its lower rims on both cheeks. A shadow is no line. */
+export function hasGlasses({ detail, landmarks }: AlignedFace): boolean {
+  return (
+    traceLine(detail, landmarks[LANDMARKS.noseRoot]!, BRIDGE_SEARCH) > MIN_MEAN_CONTRAST.bridge ||
+    RIM_SEARCHES.every((search) => traceLine(detail, EYE_MIDPOINT, search) > MIN_MEAN_CONTRAST.rim)
+  );
 }

@@ -24,6 +24,11 @@ export function getHumanDirectory(): string {
 async function loadNetwork(name: string): Promise<GraphModel<tf.io.IOHandlerSync>> {
   const path = join(getHumanDirectory(), 'models', name);
   const topology = JSON.parse(await readFile(`${path}.json`, 'utf8')) as tf.io.ModelJSON;
+  // Both networks are convolutional, so the input size that their files declare can be lifted.
+  const { node: nodes } = topology.modelTopology as {
+    node: { op: string; attr: { shape?: unknown } }[];
+  };
+  for (const node of nodes) if (node.op === 'Placeholder') delete node.attr.shape;
   const weights = new Uint8Array(await readFile(`${path}.bin`));
   return loadGraphModelSync([topology, weights.buffer]);
 }

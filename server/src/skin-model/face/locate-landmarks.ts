@@ -27,7 +27,7 @@ const INPUT_SIZE = 192;
 const CROP_TO_FACE_RATIO = 1.5;
 /** The mesh fails on a profile, whose eyes almost coincide; a frontal face has an eye span of 0.4. */
 const PROFILE = { minProbability: 0.7, maxEyeSpan: 0.2 };
-/** The mesh network gives real faces 0.99 or more, even in poor light. */
+/** The mesh network returns 0.99 or more for a real face, even in poor light. */
 const MIN_FACE_PROBABILITY = 0.9;
 /** A face smaller than this share of the largest one is in the background, and is ignored. */
 const MIN_RELATIVE_FACE_SIZE = 0.25;

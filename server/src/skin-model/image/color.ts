@@ -10,8 +10,3 @@ const LINEAR_TABLE = Float32Array.from({ length: 256 * TABLE_STEPS_PER_LEVEL }, 
 export function decodeSrgb(sample: number): number {
   return LINEAR_TABLE[(sample * TABLE_STEPS_PER_LEVEL + 0.5) | 0]!;
 }
-
-/** Relative luminance of linear sRGB (ITU-R BT.709). */
-export function getLuminance(red: number, green: number, blue: number): number {
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}

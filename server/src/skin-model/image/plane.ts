@@ -1,4 +1,4 @@
-import { computeMean } from '../statistics.js';
+import { computeMean, computeQuantile } from '../statistics.js';
 import type { Point } from './rgb-image.js';
 import { allocateFloats } from './scratch-memory.js';
 
@@ -132,4 +132,23 @@ export function getPlaneValues(plane: Plane, indices: ArrayLike<number>): Float3
 
 export function averagePlane(plane: Plane, indices: ArrayLike<number>): number {
   return computeMean(getPlaneValues(plane, indices));
+}
+
+export function getPlaneQuantile(
+  plane: Plane,
+  indices: ArrayLike<number>,
+  fraction: number,
+): number {
+  return computeQuantile(getPlaneValues(plane, indices), fraction);
+}
+
+export function getPlaneMedian(plane: Plane, indices: ArrayLike<number>): number {
+  return getPlaneQuantile(plane, indices, 0.5);
+}
+
+/** How much the pixel at `index` differs from the mean of the four that lie `step` pixels from it. */
+export function getLocalContrast({ data, width }: Plane, index: number, step: number): number {
+  const horizontal = data[index - step]! + data[index + step]!;
+  const vertical = data[index - step * width]! + data[index + step * width]!;
+  return Math.abs(data[index]! - (horizontal + vertical) / 4);
 }

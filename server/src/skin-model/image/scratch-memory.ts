@@ -1,4 +1,4 @@
-/** One analysis needs about 2.3 million values. */
+/** One analysis needs about 2.4 million values. */
 const CAPACITY = 3_000_000;
 
 let memory: Float32Array | undefined;

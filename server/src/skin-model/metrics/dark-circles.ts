@@ -1,22 +1,19 @@
+import { selectArea } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
-import { averagePlane, getPlaneValues } from '../image/plane.js';
-import { computeMedian } from '../statistics.js';
-import {
-  measureZones,
-  selectCentralFace,
-  selectUpperFace,
-  type ZoneValues,
-} from './zone-values.js';
+import { averagePlane } from '../image/plane.js';
+import { measureZones, type ZoneValues } from './zone-values.js';
 
-/** From the midline. Beyond the pupil, the skin is in the shadow of the face's curvature. */
-const MAX_OFFSET_MILLIMETERS = 34;
+/** Beyond the pupil, the skin is in the shadow of the face's curvature. */
+const INNER_FACE = { maxOffset: 34 };
 
-/** How much darker than the upper face the inner under-eye skin is, in green: red saturates early. */
+/** How much darker the inner under-eye skin is than the cheek just below it. */
 export function measureDarkCircles(skin: Skin): ZoneValues {
   const { green, regions } = skin.face;
-  return measureZones(skin, ['under_eye'], () => {
-    const indices = selectCentralFace(regions.tearTroughs, MAX_OFFSET_MILLIMETERS);
-    const faceLevel = computeMedian(getPlaneValues(green, selectUpperFace(skin.indices)));
-    return faceLevel - averagePlane(green, indices);
-  });
+  return measureZones(
+    skin,
+    ['under_eye'],
+    () =>
+      averagePlane(green, regions.belowTearTroughs) -
+      averagePlane(green, selectArea(regions.tearTroughs, INNER_FACE)),
+  );
 }

@@ -1,113 +1,83 @@
-import { FACE_GRID } from '../face/face-grid.js';
-import { getRedSaturation, type LogPlanes } from '../face/log-planes.js';
+import { CLIPPING_LEVEL } from '../face/log-planes.js';
 import type { Skin } from '../face/segment-skin.js';
-import {
-  averagePlane,
-  blurPlane,
-  createPlane,
-  type Plane,
-  subtractPlanes,
-} from '../image/plane.js';
+import { getColorGain } from '../quality/measure-detail.js';
+import { getSkinDarkness } from '../quality/measure-light.js';
+import type { PhotoConditions } from '../quality/photo-conditions.js';
 import { computeRamp } from '../statistics.js';
-import { CHEEKS, measureZones, type ZoneValues } from './zone-values.js';
+import { createMarkFinder, type Mark } from './find-marks.js';
+import { CHEEKS, type ZoneValues } from './zone-values.js';
 
-/** For each pixel, how certainly (0 to 1) it belongs to a red blemish or to a brown spot. */
-export interface MarkMaps {
-  acne: Plane;
-  spots: Plane;
-}
-
-/** The nose is left out: the shadows beside its wings look like marks. */
+/** The nose is omitted: the shadows beside its wings look like marks. */
 const MARK_ZONES = ['forehead', ...CHEEKS, 'chin'] as const;
-/** Half of a ring of radius 4 mm; the negated offsets form the other half. */
-const RING_OFFSETS = [4, 3 + 3 * FACE_GRID.width, 4 * FACE_GRID.width, 3 * FACE_GRID.width - 3];
-const GREEN_SIGMA = 0.8;
-/** JPEG stores colour more coarsely than luminance. */
-const COLOR_SIGMA = 1.2;
-const ROUGHNESS_SIGMA = 3;
-/**
- * Melanin and shadow darken green about as much as 0.6 red plus 0.4 blue. Haemoglobin darkens it
- * more, and this excess, as a share of the mark's contrast, tells a blemish from a spot.
- */
-const GREEN_PREDICTION = { red: 0.6, blue: 0.4 };
-/**
- * Where red is saturated, blue alone predicts green. With these values, melanin and haemoglobin
- * each keep the excess that `GREEN_PREDICTION` gives them.
- */
-const BLUE_ONLY_PREDICTION = { blue: 0.77, scale: 1.35 };
-const BLEMISH_EXCESS_SHARE = { min: 0.12, full: 0.3 };
-/** Log contrasts over which a mark fades in, after deducting the roughness of the skin around it. */
-const BLEMISH_CONTRAST = { min: 0.01, full: 0.12, roughnessFactor: 0.95 };
-const SPOT_CONTRAST = { min: 0, full: 0.12, roughnessFactor: 1.4 };
-/** The share of a zone that counts as one unit: about six small marks over the whole face. */
-const UNIT_COVERAGE = 0.005;
 
-/** How much darker a pixel is than the ring around it, in the direction where that is least. */
-function getRoundContrast(data: Float32Array, index: number): number {
-  let darkestPair = Infinity;
-  let darkestPoint = Infinity;
-  for (const offset of RING_OFFSETS) {
-    darkestPair = Math.min(darkestPair, (data[index - offset]! + data[index + offset]!) / 2);
-    darkestPoint = Math.min(darkestPoint, data[index - offset]!, data[index + offset]!);
-  }
-  // Opposite pairs cancel a shading gradient but accept an edge; single points do the reverse.
-  return (darkestPair + darkestPoint) / 2 - data[index]!;
+// Each pair holds the values at which a mark counts not at all and in full. A share is relative to
+// the mark's mean contrast.
+const BLEMISH = {
+  clutterFactor: 3,
+  contrast: [0.025, 0.165],
+  excess: [0, 0.02],
+  excessShare: [0.03, 0.18],
+} as const;
+const SPOT = {
+  clutterFactor: 1.2,
+  contrast: [0, 0.15],
+  excessShare: [0.33, 0.13],
+  centerDepthShare: [2.5, 1.4],
+} as const;
+/** Keeps the shares of a faint mark finite. */
+const MIN_MEAN_CONTRAST = 0.01;
+/** Up to about this count, each spot adds the same to the metric. */
+const SPOT_COUNT_UNIT = 18;
+
+function getShare(value: number, { green }: Mark): number {
+  return value / Math.max(green.mean, MIN_MEAN_CONTRAST);
 }
 
-function getMeanContrast(data: Float32Array, index: number): number {
-  let sum = 0;
-  for (const offset of RING_OFFSETS) sum += data[index - offset]! + data[index + offset]!;
-  return sum / (2 * RING_OFFSETS.length) - data[index]!;
-}
-
-function getVisibility(contrast: number, roughness: number, limits: typeof SPOT_CONTRAST): number {
-  return computeRamp(contrast - limits.roughnessFactor * roughness, limits.min, limits.full);
-}
-
-/** Returns how much more the mark at a pixel index darkens green than the other channels predict. */
-function createGreenExcess({ red, green, blue }: LogPlanes): (index: number) => number {
-  const fromRedAndBlue = blurPlane(
-    subtractPlanes(subtractPlanes(green, red, GREEN_PREDICTION.red), blue, GREEN_PREDICTION.blue),
-    COLOR_SIGMA,
-  ).data;
-  const fromBlue = blurPlane(
-    subtractPlanes(green, blue, BLUE_ONLY_PREDICTION.blue),
-    COLOR_SIGMA,
-  ).data;
-  return (index) => {
-    const ringRed = red.data[index]! + getMeanContrast(red.data, index);
-    // A mark that is itself unsaturated keeps part of its contrast in red.
-    const saturation = (getRedSaturation(ringRed) + getRedSaturation(red.data[index]!)) / 2;
-    return (
-      (1 - saturation) * getMeanContrast(fromRedAndBlue, index) +
-      saturation * BLUE_ONLY_PREDICTION.scale * getMeanContrast(fromBlue, index)
-    );
-  };
-}
-
-export function findMarks(skin: Skin): MarkMaps {
-  const smoothGreen = blurPlane(skin.face.green, GREEN_SIGMA).data;
-  const getGreenExcess = createGreenExcess(skin.face);
-  const roughness = blurPlane(skin.roughness, ROUGHNESS_SIGMA).data;
-  const maps = { acne: createPlane(FACE_GRID), spots: createPlane(FACE_GRID) };
-  for (const zone of MARK_ZONES) {
-    for (const index of skin.zones[zone]?.indices ?? []) {
-      const contrast = getRoundContrast(smoothGreen, index);
-      if (contrast <= 0) continue;
-      const excessShare = getGreenExcess(index) / getMeanContrast(smoothGreen, index);
-      const redness = computeRamp(excessShare, BLEMISH_EXCESS_SHARE.min, BLEMISH_EXCESS_SHARE.full);
-      maps.acne.data[index] =
-        redness * getVisibility(contrast, roughness[index]!, BLEMISH_CONTRAST);
-      maps.spots.data[index] =
-        (1 - redness) * getVisibility(contrast, roughness[index]!, SPOT_CONTRAST);
-    }
-  }
-  return maps;
-}
-
-/** 0 without marks; the first few marks add more than later ones. */
-export function measureMarks(skin: Skin, map: Plane): ZoneValues {
-  return measureZones(skin, MARK_ZONES, (indices) =>
-    Math.log1p(averagePlane(map, indices) / UNIT_COVERAGE),
+/** From 0 to 1: how clearly `mark` is a red blemish. */
+function getBlemishWeight(mark: Mark, photo: PhotoConditions): number {
+  const { green, greenExcess, clutter } = mark;
+  const colorGain = getColorGain(photo);
+  // On dark skin most clutter is shine, which has no colour and cannot pass for a blemish.
+  const clutterFactor = BLEMISH.clutterFactor / (1 + getSkinDarkness(photo));
+  return (
+    computeRamp(green.pair - clutterFactor * clutter, ...BLEMISH.contrast) *
+    computeRamp((colorGain * (greenExcess.pair + greenExcess.point)) / 2, ...BLEMISH.excess) *
+    computeRamp(colorGain * getShare(greenExcess.mean, mark), ...BLEMISH.excessShare)
   );
+}
+
+/** From 0 to 1: how clearly `mark` is a brown spot that is wider than a pore. */
+function getSpotWeight(mark: Mark): number {
+  return (
+    computeRamp(mark.green.pair - SPOT.clutterFactor * mark.clutter, ...SPOT.contrast) *
+    computeRamp(getShare(mark.greenExcess.mean, mark), ...SPOT.excessShare) *
+    computeRamp(getShare(mark.centerDepth, mark), ...SPOT.centerDepthShare)
+  );
+}
+
+/**
+ * Acne is the count of blemishes that a whole face would have at each zone's density, and spots
+ * are the logarithm of such a count.
+ */
+export function measureMarks(
+  skin: Skin,
+  photo: PhotoConditions,
+): Record<'acne' | 'spots', ZoneValues> {
+  const { red, regions } = skin.face;
+  const findMarks = createMarkFinder(skin);
+  const faceArea = MARK_ZONES.reduce((sum, zone) => sum + regions[zone].length, 0);
+  const acne: ZoneValues = {};
+  const spots: ZoneValues = {};
+  for (const zone of MARK_ZONES) {
+    const bareIndices = skin.zones[zone]?.indices ?? [];
+    // Where red is clipped, every mark looks red.
+    const indices = bareIndices.filter((index) => red.data[index]! < CLIPPING_LEVEL);
+    if (indices.length <= bareIndices.length / 2) continue;
+    const marks = findMarks(indices);
+    const countMarks = (getWeight: (mark: Mark) => number) =>
+      (marks.reduce((sum, mark) => sum + getWeight(mark), 0) * faceArea) / indices.length;
+    acne[zone] = countMarks((mark) => getBlemishWeight(mark, photo));
+    spots[zone] = Math.log1p(countMarks(getSpotWeight) / SPOT_COUNT_UNIT);
+  }
+  return { acne, spots };
 }

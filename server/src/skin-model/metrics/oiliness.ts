@@ -1,16 +1,11 @@
+import { selectArea } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
 import { getPlaneValues } from '../image/plane.js';
 import { computeMean, computeQuantile } from '../statistics.js';
-import {
-  CHEEKS,
-  measureZones,
-  selectCentralFace,
-  selectUpperFace,
-  type ZoneValues,
-} from './zone-values.js';
+import { CHEEKS, measureZones, UPPER_FACE, type ZoneValues } from './zone-values.js';
 
-/** From the midline. Further out, the cheek turns away and reflects the background. */
-const MAX_OFFSET_MILLIMETERS = 48;
+/** Further out, the cheek turns away and reflects the background. */
+const FRONT_OF_FACE = { ...UPPER_FACE, maxOffset: 48 };
 /** Above the shaded part of a zone, which changes with the pose and the expression. */
 const MATTE_QUANTILE = 0.6;
 const HIGHLIGHT_SHARE = 0.2;
@@ -30,7 +25,7 @@ export function measureShine(skin: Skin): ZoneValues {
   };
   return {
     ...measureZones(skin, ['forehead', ...CHEEKS], (indices) =>
-      measureHighlights(selectCentralFace(selectUpperFace(indices), MAX_OFFSET_MILLIMETERS)),
+      measureHighlights(selectArea(indices, FRONT_OF_FACE)),
     ),
     ...measureZones(skin, ['nose'], () => measureHighlights(skin.face.regions.noseWithTip)),
   };

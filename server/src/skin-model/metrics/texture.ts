@@ -1,14 +1,20 @@
+import { getDetailIndex, selectArea } from '../face/face-grid.js';
 import type { Skin } from '../face/segment-skin.js';
-import { getPlaneValues } from '../image/plane.js';
+import { getLocalContrast } from '../image/plane.js';
 import { computeMedian } from '../statistics.js';
-import { CHEEKS, measureZones, type ZoneValues } from './zone-values.js';
+import { CHEEKS, measureZones, T_ZONE, UPPER_FACE, type ZoneValues } from './zone-values.js';
 
-/** About half the roughness of the smoothest skin; it limits the effect of a smoothing filter. */
+/** 1.5 mm. Sharpening and denoising change finer detail more. */
+const STEP_PIXELS = 3;
+/** Below the roughness of the smoothest skin; it keeps noise from moving the logarithm. */
 const ROUGHNESS_FLOOR = 0.002;
 
 /** The median roughness, which marks and lines do not move because they cover few pixels. */
 export function measureRoughness(skin: Skin): ZoneValues {
-  return measureZones(skin, ['forehead', ...CHEEKS], (indices) =>
-    Math.log(ROUGHNESS_FLOOR + computeMedian(getPlaneValues(skin.roughness, indices))),
-  );
+  return measureZones(skin, [...T_ZONE, ...CHEEKS, 'under_eye'], (indices) => {
+    const contrasts = selectArea(indices, UPPER_FACE).map((index) =>
+      getLocalContrast(skin.face.detail, getDetailIndex(index), STEP_PIXELS),
+    );
+    return Math.log(ROUGHNESS_FLOOR + computeMedian(contrasts));
+  });
 }

@@ -10,7 +10,7 @@ export interface SkinTypeScores {
 
 const MIN_SENSITIVE_REDNESS = 55;
 const MIN_OILINESS = 35;
-const MIN_DRY_DEHYDRATION = 45;
+const MIN_DRY_DEHYDRATION = 30;
 
 function isAtLeast(score: number | null, threshold: number): boolean {
   return score !== null && score >= threshold;
