@@ -88,8 +88,4 @@ ALTER TABLE `clinic_codes` ADD `clinic_id` text REFERENCES clinics(id);--> state
 ALTER TABLE `clinic_codes` ADD `sms_sent_at` text;--> statement-breakpoint
 ALTER TABLE `clinic_codes` ADD `revoked_at` text;--> statement-breakpoint
 CREATE UNIQUE INDEX `clinic_codes_id_unique` ON `clinic_codes` (`id`);--> statement-breakpoint
-CREATE INDEX `clinic_codes_clinic_id` ON `clinic_codes` (`clinic_id`,`created_at`);--> statement-breakpoint
--- A planned import of offers is outdated when its store is retired or changes host.
-CREATE TRIGGER `stores_after_update` AFTER UPDATE ON `stores` BEGIN
-	INSERT INTO `catalog_revisions` VALUES (1, 1) ON CONFLICT DO UPDATE SET `revision` = `revision` + 1;
-END;
+CREATE INDEX `clinic_codes_clinic_id` ON `clinic_codes` (`clinic_id`,`created_at`);
