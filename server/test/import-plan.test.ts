@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { offersImporter } from '../src/catalog/import/offers.import.js';
 import { productsImporter } from '../src/catalog/import/products.import.js';
 import { storesImporter } from '../src/catalog/import/stores.import.js';
-import { retireOffer, setProductsRetired } from '../src/catalog/retirement.js';
+import { retireOffers } from '../src/catalog/retirement.js';
 import { applyImport } from '../src/csv/apply-import.js';
 import { listUnknownValues } from '../src/csv/plan-import.js';
 import {
@@ -54,7 +54,7 @@ describe('a plan', () => {
       productsImporter,
       toCsv(PRODUCT_CELLS, { name: 'Novo' }),
     );
-    setProductsRetired(catalog.database, ['A-1'], true);
+    catalog.setRetired(true);
 
     applyImport(catalog.database, plan);
 
@@ -187,7 +187,7 @@ describe('a price that moved from R$ 59,90', () => {
   it('needs confirmation after the offer was removed on a later day', () => {
     const catalog = createCatalogWithOffer();
     setCurrentTime(addDays(new Date(), 1));
-    retireOffer(catalog.database, 'A-1', OFFER_CELLS.store);
+    retireOffers(catalog.database, catalog.listOffers());
 
     expect(() => catalog.importOffers({ price: '5,99' })).toThrow('needs confirmation');
   });

@@ -1,10 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { restoreProfessional, retireProfessional } from '../src/booking/management/retirement.js';
 import { professionalsImporter } from '../src/booking/management/professionals.import.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
-import { readCsvText } from '../src/csv/read-csv-text.js';
 import { Database } from '../src/database/database.js';
 import {
   bookSlot,
@@ -42,7 +42,7 @@ function importRow(cells: Record<string, string>, database = new Database(':memo
 
 describe('import-professionals', () => {
   it('imports the example file', () => {
-    const text = readCsvText(EXAMPLE_PATH);
+    const text = readFileSync(EXAMPLE_PATH, 'utf8');
 
     const summary = importCsv(new Database(':memory:'), professionalsImporter, text);
 

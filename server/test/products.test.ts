@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { insertSampleCatalog } from '../dev/sample-catalog/insert-sample-catalog.js';
-import { setProductsRetired } from '../src/catalog/retirement.js';
+import { getProductBySku, setProductRetired } from '../src/catalog/retirement.js';
 import { createAnalysis } from './support/analyses.js';
 import { findNames, getProductPage } from './support/product-pages.js';
 import { createOffer, createProduct } from './support/products.js';
@@ -140,7 +140,7 @@ describe('GET /products order and pages', () => {
     createProduct(server, { name: 'Segundo', priceCents: 2000 });
     const { nextCursor } = await getProductPage(user, { sort: 'price_asc', limit: 1 });
 
-    setProductsRetired(server.database, ['FIRST'], true);
+    setProductRetired(server.database, getProductBySku(server.database, 'FIRST'), true);
 
     expect(await findNames(user, { sort: 'price_asc', cursor: nextCursor })).toEqual(['Segundo']);
   });

@@ -1,5 +1,6 @@
 import { CONCERN_KEYS, type ConcernKey } from '../common/skin-options.js';
 import type { ProductRow } from './catalog.tables.js';
+import { getImagePath } from './images/image-path.js';
 import { type Active, ACTIVES_BY_CONCERN } from './ingredients/actives.js';
 import { classifyFormula } from './ingredients/classify-formula.js';
 import { getStaleAt } from './prices/offer-staleness.js';
@@ -46,7 +47,7 @@ export function toProductDocument(row: ProductRow) {
     isTinted: row.isTinted,
     size: row.size,
     quantity: parseQuantity(row.size ?? row.name),
-    imageUrl: row.imageUrl,
+    imageUrl: row.imageId ? getImagePath(row.imageId) : row.imageUrl,
     isRetired: row.retiredAt !== null,
     /** Everything but a cleanser stays on the skin. */
     isLeaveOn: row.category !== 'cleanser',

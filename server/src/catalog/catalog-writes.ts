@@ -14,6 +14,7 @@ import {
   refreshIndexedPrices,
   saveIndexEntries,
 } from './product-index/product-index.queries.js';
+import { deleteRelistedOffers } from './retired-offers.queries.js';
 
 // Every write to `products` and `offers` is here, and keeps the index and the price history in step.
 
@@ -46,6 +47,7 @@ export function saveOffers(database: Database, changes: OfferChange[]): void {
       upsertOffer(offer);
       if (priceDate) savePriceChange(database, { ...offer, date: priceDate }, today);
     }
+    deleteRelistedOffers(database);
     refreshIndexedPrices(database, listProductIds(changes.map(({ offer }) => offer)));
   });
 }

@@ -1,4 +1,4 @@
-import { and, asc, eq, isNull, sql } from 'drizzle-orm';
+import { and, asc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { normalizeText } from '../common/text/normalize-text.js';
 import type { Database } from '../database/database.js';
 import { prepareUpsert } from '../database/prepare-upsert.js';
@@ -18,8 +18,45 @@ export function listProductRows({ orm }: Database): ProductRow[] {
   return orm.select().from(products).all();
 }
 
-export function listProductKeys({ orm }: Database): Pick<ProductRow, 'id' | 'sku'>[] {
-  return orm.select({ id: products.id, sku: products.sku }).from(products).all();
+export function listSkus({ connection }: Database): string[] {
+  return connection.prepare<[], string>('select sku from products').pluck().all();
+}
+
+const getProductIdQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ id: products.id })
+    .from(products)
+    .where(eq(products.sku, sql.placeholder('sku')))
+    .prepare(),
+);
+
+export function findProductId(database: Database, sku: string): string | undefined {
+  return getProductIdQuery(database).get({ sku })?.id;
+}
+
+const getProductNameQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ sku: products.sku, name: products.name })
+    .from(products)
+    .where(eq(products.id, sql.placeholder('productId')))
+    .prepare(),
+);
+
+export function findProductName(database: Database, productId: string) {
+  return getProductNameQuery(database).get({ productId });
+}
+
+/** The scheme and host of each `imageUrl` that phones load, also for a retired product. */
+export function listImageOrigins({ orm }: Database): string[] {
+  const { imageUrl, imageId } = products;
+  // The host starts at the ninth character, after "https://".
+  const origin = sql<string>`substr(${imageUrl}, 1, 7 + instr(substr(${imageUrl}, 9) || '/', '/'))`;
+  return orm
+    .selectDistinct({ origin })
+    .from(products)
+    .where(and(isNotNull(imageUrl), isNull(imageId)))
+    .all()
+    .map((row) => row.origin);
 }
 
 const getProductByIdQuery = definePreparedQuery((orm) =>
@@ -30,8 +67,12 @@ const getProductByIdQuery = definePreparedQuery((orm) =>
     .prepare(),
 );
 
+export function findProductRow(database: Database, productId: string): ProductRow | undefined {
+  return getProductByIdQuery(database).get({ productId });
+}
+
 export function getProductRow(database: Database, productId: string): ProductRow {
-  const row = getProductByIdQuery(database).get({ productId });
+  const row = findProductRow(database, productId);
   if (!row) throw new Error(`No product has the id ${productId}.`);
   return row;
 }
@@ -109,7 +150,7 @@ export function getCatalogRevision(database: Database): number {
   return getRevisionQuery(database).get()?.revision ?? 0;
 }
 
-/** Keyed by `normalizeText(name)`. */
+/** Keyed by `normalizeText(name)`. It includes retired stores. */
 export function getStoresByName({ orm }: Database): Map<string, StoreRow> {
   const rows = orm.select().from(stores).all();
   return new Map(rows.map((store) => [normalizeText(store.name), store]));
@@ -119,6 +160,20 @@ export function prepareStoreUpsert(database: Database) {
   return prepareUpsert(database, stores, [stores.id]);
 }
 
-export function deleteStore({ orm }: Database, storeId: string): void {
-  orm.delete(stores).where(eq(stores.id, storeId)).run();
+const getStoreQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(stores)
+    .where(eq(stores.id, sql.placeholder('storeId')))
+    .prepare(),
+);
+
+export function findStoreRow(database: Database, storeId: string): StoreRow | undefined {
+  return getStoreQuery(database).get({ storeId });
+}
+
+export function getStoreRow(database: Database, storeId: string): StoreRow {
+  const row = findStoreRow(database, storeId);
+  if (!row) throw new Error(`No store has the id ${storeId}.`);
+  return row;
 }

@@ -24,7 +24,10 @@ export const productSummarySchema = z
     category: productCategorySchema,
     size: z.string().nullable(),
     quantity: z.object({ amount: z.number(), unit: z.enum(QUANTITY_UNITS) }).nullable(),
-    imageUrl: z.string().nullable(),
+    imageUrl: z
+      .string()
+      .nullable()
+      .describe('An https URL, or the path of an image on this server.'),
     texture: z.enum(PRODUCT_TEXTURES).nullable(),
     spf: z.int().nullable(),
     keyActives: z.array(activeSchema),

@@ -1,4 +1,4 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable } from 'drizzle-orm/sqlite-core';
 import { createOfferColumns } from './catalog.tables.js';
 
 /** Kept apart from `offers`, so that no query of the app has to exclude them. */

@@ -5,7 +5,9 @@ import {
   ImportStoresCommand,
 } from './catalog-import.commands.js';
 import {
+  RestoreOfferCommand,
   RestoreProductCommand,
+  RestoreStoreCommand,
   RetireOfferCommand,
   RetireProductCommand,
   RetireStoreCommand,
@@ -19,7 +21,9 @@ import {
     RetireProductCommand,
     RestoreProductCommand,
     RetireOfferCommand,
+    RestoreOfferCommand,
     RetireStoreCommand,
+    RestoreStoreCommand,
   ],
 })
 export class CatalogCommandsModule {}

@@ -11,6 +11,7 @@ import {
   RestoreCommand,
 } from './database.commands.js';
 import { ProfessionalCommandsModule } from './professional-commands.module.js';
+import { StaffCommandsModule } from './staff-commands.module.js';
 
 @Module({
   imports: [
@@ -18,6 +19,7 @@ import { ProfessionalCommandsModule } from './professional-commands.module.js';
     CatalogCommandsModule,
     ClinicCodeCommandsModule,
     ProfessionalCommandsModule,
+    StaffCommandsModule,
   ],
   providers: [CreateDatabaseCommand, BackupCommand, RestoreCommand, EraseTracesCommand],
 })

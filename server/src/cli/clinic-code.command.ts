@@ -1,8 +1,10 @@
 import { readFileSync, statSync } from 'node:fs';
 import { Command, CommandRunner } from 'nest-commander';
-import { issueClinicCode } from '../clinic-codes/issue-clinic-code.js';
+import { parseTypedDate } from '../common/dates/parse-typed-date.js';
 import { Database } from '../database/database.js';
 import { JSON_BODY_LIMIT_BYTES } from '../http/limits.js';
+import { COMMAND_ACTOR_ID } from '../operations/audit/audit.js';
+import { issueAuditedCode } from '../operations/clinic-codes/issue-audited-code.js';
 import { resolveArgumentPath } from './resolve-argument-path.js';
 
 function readAnalysisFile(path: string): unknown {
@@ -24,7 +26,7 @@ function readAnalysisFile(path: string): unknown {
   description: "Issue a single-use code that imports a clinic's analysis",
   argsDescription: {
     phone: "the patient's mobile number",
-    'birth-date': "the patient's birth date, as YYYY-MM-DD",
+    'birth-date': "the patient's birth date, as DD/MM/YYYY or YYYY-MM-DD",
     file: 'a JSON file with skinType, tone, texture, oiliness and concerns',
   },
 })
@@ -33,9 +35,10 @@ export class IssueClinicCodeCommand extends CommandRunner {
     super();
   }
 
-  async run([phone, birthDate, file]: [string, string, string]): Promise<void> {
+  async run([phone, dateText, file]: [string, string, string]): Promise<void> {
     const analysis = readAnalysisFile(resolveArgumentPath(file));
-    const { code, expiresAt } = issueClinicCode(this.database, { phone, birthDate, analysis });
+    const patient = { phone, birthDate: parseTypedDate(dateText) ?? dateText, analysis };
+    const { code, expiresAt } = issueAuditedCode(this.database, patient, COMMAND_ACTOR_ID);
     console.log(`Code: ${code}\nExpires: ${expiresAt}`);
   }
 }

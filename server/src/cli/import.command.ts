@@ -1,13 +1,16 @@
+import { basename } from 'node:path';
 import { Inject } from '@nestjs/common';
 import { CommandRunner, Option } from 'nest-commander';
-import { applyImport, type ImportSummary, summarizePlan } from '../csv/apply-import.js';
+import { type ImportSummary, summarizePlan } from '../csv/apply-import.js';
 import { formatProblem, ImportError } from '../csv/import-problems.js';
-import type { Importer } from '../csv/importer.js';
-import { parseCsvTable } from '../csv/parse-csv-table.js';
 import { type ImportDecisions, listUnknownValues, planImport } from '../csv/plan-import.js';
-import { readCsvText } from '../csv/read-csv-text.js';
+import { readImportFile } from '../csv/read-csv-text.js';
+import { readTable } from '../csv/read-table.js';
 import type { ValueMapping } from '../csv/value-mappings.js';
 import { Database } from '../database/database.js';
+import { COMMAND_ACTOR_ID } from '../operations/audit/audit.js';
+import { importRecords } from '../operations/lists/import-records.js';
+import type { RecordList } from '../operations/lists/record-list.js';
 import { resolveArgumentPath } from './resolve-argument-path.js';
 
 const MAX_LISTED_LINE_COUNT = 20;
@@ -16,6 +19,7 @@ interface ImportOptions {
   dryRun?: boolean;
   confirm?: ImportDecisions['confirmedLines'];
   map?: ValueMapping[];
+  sheet?: string;
 }
 
 /** How to get past the problems that the operator can decide on without editing the file. */
@@ -40,9 +44,9 @@ function printSummary(summary: ImportSummary, isDryRun: boolean): void {
   console.log(isDryRun ? `Dry run, nothing was saved: ${counts}` : `Imported: ${counts}`);
 }
 
-/** The base of every `import-* <file>` command. A subclass adds `@Command` and `importer`. */
-export abstract class ImportCommand<Row, Entity> extends CommandRunner {
-  protected abstract readonly importer: Importer<Row, Entity>;
+/** The base of every `import-* <file>` command. A subclass adds `@Command` and `list`. */
+export abstract class ImportCommand extends CommandRunner {
+  protected abstract readonly list: RecordList;
 
   @Inject(Database) private readonly database!: Database;
 
@@ -70,12 +74,31 @@ export abstract class ImportCommand<Row, Entity> extends CommandRunner {
     return [...previousMappings, { column, value, option: option === 'skip' ? null : option }];
   }
 
-  async run([path]: [string], { dryRun = false, confirm, map }: ImportOptions): Promise<void> {
-    const table = parseCsvTable(readCsvText(resolveArgumentPath(path)), this.importer);
+  @Option({ flags: '--sheet <name>', description: 'The sheet to read, where several would suit' })
+  parseSheetName(name: string): string {
+    return name;
+  }
+
+  async run(
+    [path]: [string],
+    { dryRun = false, confirm, map, sheet }: ImportOptions,
+  ): Promise<void> {
+    const { database, list } = this;
+    const bytes = readImportFile(resolveArgumentPath(path));
+    const { rows, candidateSheetNames } = await readTable(bytes, list.importer, {
+      sheetName: sheet,
+    });
+    if (!sheet && candidateSheetNames.length > 1) {
+      throw new Error(`Add --sheet with one of: ${candidateSheetNames.join(', ')}.`);
+    }
     const decisions = { confirmedLines: confirm, valueMappings: map };
-    const plan = planImport(this.database, this.importer, table, decisions);
+    const plan = planImport(database, list.importer, rows, decisions);
+    const options = { actorId: COMMAND_ACTOR_ID, fileName: basename(path) };
     try {
-      printSummary(dryRun ? summarizePlan(plan) : applyImport(this.database, plan), dryRun);
+      printSummary(
+        dryRun ? summarizePlan(plan) : importRecords(database, list, plan, options),
+        dryRun,
+      );
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
       throw new Error([error.message, ...listRemedies(error)].join('\n'), { cause: error });

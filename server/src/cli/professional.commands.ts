@@ -1,28 +1,29 @@
-import { Command, CommandRunner } from 'nest-commander';
+import { Command } from 'nest-commander';
 import { normalizePhone } from '../accounts/users/phone.js';
-import { restoreProfessional, retireProfessional } from '../booking/management/retirement.js';
-import type { ProfessionalImportRow } from '../booking/management/professional-row.schema.js';
-import { professionalsImporter } from '../booking/management/professionals.import.js';
-import type { ProfessionalRow } from '../booking/professionals/professionals.tables.js';
-import { Database } from '../database/database.js';
+import { findProfessionalByPhone } from '../booking/professionals/professionals.queries.js';
+import type { Database } from '../database/database.js';
+import { RECORD_LISTS } from '../operations/lists/lists.js';
+import { professionalsList } from '../operations/lists/professionals.list.js';
 import { ImportCommand } from './import.command.js';
+import { RetirementCommand } from './retirement.command.js';
 
-function parsePhoneArgument(text: string): string {
-  const phone = normalizePhone(text);
-  if (!phone) throw new Error(`phone: expected a mobile number, received "${text}".`);
-  return phone;
+function getProfessional(database: Database, phoneText: string, state: 'active' | 'retired') {
+  const phone = normalizePhone(phoneText);
+  if (!phone) throw new Error(`phone: expected a mobile number, received "${phoneText}".`);
+  const professional = findProfessionalByPhone(database, phone);
+  if (professional && professionalsList.isRetired(professional) === (state === 'retired')) {
+    return professional;
+  }
+  throw new Error(`No ${state} professional has the phone ${phone}.`);
 }
 
 @Command({
   name: 'import-professionals',
   arguments: '<file>',
-  description: 'Create or update professionals from a CSV file',
+  description: 'Create or update professionals from a CSV or Excel file',
 })
-export class ImportProfessionalsCommand extends ImportCommand<
-  ProfessionalImportRow,
-  ProfessionalRow
-> {
-  protected readonly importer = professionalsImporter;
+export class ImportProfessionalsCommand extends ImportCommand {
+  protected readonly list = RECORD_LISTS.professionals;
 }
 
 @Command({
@@ -30,14 +31,13 @@ export class ImportProfessionalsCommand extends ImportCommand<
   arguments: '<phone>',
   description: 'Hide a professional and cancel its upcoming appointments',
 })
-export class RetireProfessionalCommand extends CommandRunner {
-  constructor(private readonly database: Database) {
-    super();
-  }
-
+export class RetireProfessionalCommand extends RetirementCommand {
   async run([phone]: [string]): Promise<void> {
-    const { name, cancelledCount } = retireProfessional(this.database, parsePhoneArgument(phone));
-    console.log(`Retired ${name}. Appointments cancelled: ${cancelledCount}.`);
+    const findProfessionals = () => [getProfessional(this.database, phone, 'active')];
+    const [result] = this.setRetired(professionalsList, true, findProfessionals);
+    console.log(
+      `Retired ${result?.record.name}. Appointments cancelled: ${result?.affectedCount}.`,
+    );
   }
 }
 
@@ -46,12 +46,10 @@ export class RetireProfessionalCommand extends CommandRunner {
   arguments: '<phone>',
   description: 'Show a retired professional again',
 })
-export class RestoreProfessionalCommand extends CommandRunner {
-  constructor(private readonly database: Database) {
-    super();
-  }
-
+export class RestoreProfessionalCommand extends RetirementCommand {
   async run([phone]: [string]): Promise<void> {
-    console.log(`Restored ${restoreProfessional(this.database, parsePhoneArgument(phone)).name}.`);
+    const findProfessionals = () => [getProfessional(this.database, phone, 'retired')];
+    const [result] = this.setRetired(professionalsList, false, findProfessionals);
+    console.log(`Restored ${result?.record.name}.`);
   }
 }

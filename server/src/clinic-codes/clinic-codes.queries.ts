@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNull, like, lte, or } from 'drizzle-orm';
 import type { UserRow } from '../accounts/users/users.tables.js';
 import { hashText } from '../common/text/hash-text.js';
 import type { Database } from '../database/database.js';
@@ -36,6 +36,55 @@ export function insertClinicCode(
   columns: typeof clinicCodes.$inferInsert,
 ): void {
   orm.insert(clinicCodes).values(columns).run();
+}
+
+export function findClinicCode({ orm }: Database, clinicId: string, id: string) {
+  return orm
+    .select()
+    .from(clinicCodes)
+    .where(and(eq(clinicCodes.id, id), eq(clinicCodes.clinicId, clinicId)))
+    .get();
+}
+
+export function listPhoneClinicCodes({ orm }: Database, clinicId: string, phone: string) {
+  return orm
+    .select()
+    .from(clinicCodes)
+    .where(and(eq(clinicCodes.phone, phone), eq(clinicCodes.clinicId, clinicId)))
+    .all();
+}
+
+/** Newest first. `phoneDigits` is any part of the number. */
+export function searchClinicCodes(
+  { orm }: Database,
+  { clinicId, phoneDigits }: { clinicId: string; phoneDigits: string },
+  { offset, limit }: { offset: number; limit: number },
+) {
+  const matches = and(
+    eq(clinicCodes.clinicId, clinicId),
+    like(clinicCodes.phone, `%${phoneDigits}%`),
+  );
+  const query = orm.select().from(clinicCodes).where(matches).orderBy(desc(clinicCodes.createdAt));
+  return {
+    items: query.limit(limit).offset(offset).all(),
+    totalCount: orm.select({ count: count() }).from(clinicCodes).where(matches).get()?.count ?? 0,
+  };
+}
+
+export function updateClinicCode(
+  { orm }: Database,
+  codeHash: string,
+  columns: Partial<ClinicCodeRow>,
+): void {
+  orm.update(clinicCodes).set(columns).where(eq(clinicCodes.codeHash, codeHash)).run();
+}
+
+export function markClinicCodeRevoked({ orm }: Database, codeHash: string): void {
+  orm
+    .update(clinicCodes)
+    .set({ revokedAt: new Date().toISOString(), analysisPayload: null })
+    .where(and(eq(clinicCodes.codeHash, codeHash), isNull(clinicCodes.usedBy)))
+    .run();
 }
 
 export function markClinicCodeUsed({ orm }: Database, codeHash: string, userId: string): void {

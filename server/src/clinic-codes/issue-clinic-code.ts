@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { getAge, MINIMUM_AGE } from '../accounts/users/age.js';
@@ -7,9 +8,9 @@ import { hashText } from '../common/text/hash-text.js';
 import type { Database } from '../database/database.js';
 import { clinicAnalysisSchema } from './clinic-analysis.js';
 import { generateClinicCode } from './clinic-code.js';
-import { insertClinicCode } from './clinic-codes.queries.js';
+import { insertClinicCode, updateClinicCode } from './clinic-codes.queries.js';
 
-const CODE_LIFETIME_DAYS = 30;
+export const CODE_LIFETIME_DAYS = 30;
 
 const patientSchema = z.object({
   phone: phoneSchema,
@@ -20,23 +21,37 @@ const patientSchema = z.object({
   analysis: clinicAnalysisSchema,
 });
 
+export interface ClinicPatient {
+  phone: string;
+  birthDate: string;
+  analysis: unknown;
+}
+
+const getExpiryTime = () => addDays(new Date(), CODE_LIFETIME_DAYS).toISOString();
+
 /** Stores the hash of a new code. Throws an error that names every invalid field of `patient`. */
-export function issueClinicCode(
-  database: Database,
-  patient: { phone: string; birthDate: string; analysis: unknown },
-): { code: string; expiresAt: string } {
+export function issueClinicCode(database: Database, patient: ClinicPatient, clinicId?: string) {
   const result = patientSchema.safeParse(patient);
   if (!result.success) throw new Error(`No code was issued:\n${z.prettifyError(result.error)}`);
 
   const { phone, birthDate, analysis } = result.data;
-  const code = generateClinicCode();
-  const expiresAt = addDays(new Date(), CODE_LIFETIME_DAYS).toISOString();
+  const [id, code, expiresAt] = [randomUUID(), generateClinicCode(), getExpiryTime()];
   insertClinicCode(database, {
+    id,
+    clinicId,
     codeHash: hashText(code),
     phone,
     birthDate,
     analysisPayload: analysis,
     expiresAt,
   });
-  return { code, expiresAt };
+  return { id, code, expiresAt };
+}
+
+/** Gives an unused code's analysis a new code, for `phone`. The old code stops working. */
+export function replaceClinicCode(database: Database, codeHash: string, phone: string): string {
+  const code = generateClinicCode();
+  const columns = { codeHash: hashText(code), phone, expiresAt: getExpiryTime(), smsSentAt: null };
+  updateClinicCode(database, codeHash, columns);
+  return code;
 }

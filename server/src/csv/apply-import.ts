@@ -1,5 +1,6 @@
 import type { Database } from '../database/database.js';
 import { ImportError, type ImportProblem } from './import-problems.js';
+import type { RecordChange } from './importer.js';
 import { type ImportPlan, type PlannedRow, planRows, type RowStatus } from './plan-import.js';
 
 export interface ImportSummary {
@@ -33,25 +34,41 @@ export function summarizePlan<Row, Entity>({
   };
 }
 
-function prepareImport<Row, Entity>(database: Database, plan: ImportPlan<Row, Entity>) {
-  const summary = summarizePlan(plan);
-  const changes = filterRows(plan.rows, 'created', 'updated').flatMap((row) => row.change ?? []);
-  return { summary, saveChanges: plan.importer.prepareSave(database, changes) };
+/** Computes what it can in advance. The returned function runs in the import's transaction. */
+export type PrepareStep<Entity> = (rows: PlannedRow<Entity>[]) => (summary: ImportSummary) => void;
+
+export function listChanges<Entity>(rows: PlannedRow<Entity>[]): RecordChange<Entity>[] {
+  return filterRows(rows, 'created', 'updated').flatMap((row) => row.change ?? []);
 }
 
-/** Saves every row or none. A plan that another write has outdated is made again first. */
+/**
+ * Saves every row or none. A plan that another write has outdated is made again first.
+ * `prepareStep` receives the rows that are saved, and may throw to save none.
+ */
 export function applyImport<Row, Entity>(
   database: Database,
   plan: ImportPlan<Row, Entity>,
+  prepareStep?: PrepareStep<Entity>,
 ): ImportSummary {
-  const preparedImport = prepareImport(database, plan);
+  function prepareImport(rows: PlannedRow<Entity>[]) {
+    const runStep = prepareStep?.(rows);
+    const summary = summarizePlan({ ...plan, rows });
+    return {
+      summary,
+      runStep,
+      saveChanges: plan.importer.prepareSave(database, listChanges(rows)),
+    };
+  }
+
+  const preparedImport = prepareImport(plan.rows);
   return database.runTransaction(() => {
     const isCurrent =
       plan.revision !== undefined && plan.revision === plan.importer.getRevision?.(database);
-    const { summary, saveChanges } = isCurrent
+    const { summary, runStep, saveChanges } = isCurrent
       ? preparedImport
-      : prepareImport(database, { ...plan, rows: planRows(database, plan) });
+      : prepareImport(planRows(database, plan));
     saveChanges();
+    runStep?.(summary);
     return summary;
   });
 }

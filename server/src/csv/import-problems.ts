@@ -2,6 +2,10 @@
 export type ProblemCode =
   // The file and its header.
   | 'file_too_large'
+  | 'workbook_too_large'
+  | 'too_many_rows'
+  | 'unreadable_workbook'
+  | 'unknown_sheet'
   | 'no_header'
   | 'no_rows'
   | 'missing_column'
@@ -9,6 +13,8 @@ export type ProblemCode =
   | 'unclosed_quote'
   | 'surplus_cell'
   | 'repeated_record'
+  | 'key_in_use'
+  | 'key_changed'
   // Any cell.
   | 'required'
   | 'too_long'
@@ -34,6 +40,9 @@ export type ProblemCode =
   | 'inverted_tone_range'
   | 'unknown_sku'
   | 'unknown_store'
+  | 'store_retired'
+  | 'store_restored'
+  | 'check_date_kept'
   | 'sku_leading_zeros'
   | 'price_jump'
   | 'price_outlier'

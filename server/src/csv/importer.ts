@@ -32,6 +32,9 @@ export interface RowChange<Entity> extends RecordChange<Entity> {
   notices?: CellProblem[];
 }
 
+/** Declared as a method, so that the importer of any record is an `Importer<unknown, unknown>`. */
+type RowPlanner<Row, Entity> = { planRow(row: Row): RowChange<Entity> }['planRow'];
+
 export interface Importer<Row, Entity> extends TableFormat<Row> {
   /** The column that an error about a repeated key names. */
   keyColumn: string;
@@ -40,7 +43,7 @@ export interface Importer<Row, Entity> extends TableFormat<Row> {
   /** Changes whenever the planner's result could. Without it, rows are planned again under the lock. */
   getRevision?(database: Database): number;
   /** The planner only reads. It throws `CellError` to reject a row. */
-  createRowPlanner(database: Database): (row: Row) => RowChange<Entity>;
+  createRowPlanner(database: Database): RowPlanner<Row, Entity>;
   /** Computes what it can in advance. The returned function runs under the write lock. */
   prepareSave(database: Database, changes: RecordChange<Entity>[]): () => void;
 }

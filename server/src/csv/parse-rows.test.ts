@@ -80,7 +80,7 @@ describe('parseRows', () => {
   });
 
   it.each([
-    ['an empty file', '', 'no CSV header with the columns sku, product_name'],
+    ['an empty file', '', 'no header with the columns sku, product_name'],
     ['a header alone', 'sku,product_name\n', 'no rows'],
     ['a missing column', 'sku,spf\nA,30', 'line 1, column product_name: The header lacks'],
     [

@@ -37,7 +37,7 @@ function getHeader<Row>(rows: TableRow[], format: TableFormat<Row>): Header {
   const header = findHeader(rows, format);
   if (!header) {
     const columns = listRequiredColumns(format);
-    const message = `The file has no CSV header with the columns ${columns.join(', ')}.`;
+    const message = `The file has no header with the columns ${columns.join(', ')}.`;
     throw createFileError({ code: 'no_header', message, parameters: { columns } });
   }
   const position = { line: header.line, value: null };

@@ -8,6 +8,7 @@ import type { ValueMapping } from './value-mappings.js';
 
 export interface ImportDecisions {
   confirmedLines?: number[] | 'all';
+  skippedLines?: number[];
   valueMappings?: ValueMapping[];
 }
 
@@ -42,7 +43,7 @@ export interface ImportPlan<Row, Entity> {
 function planRow<Row, Entity>(
   { line, cells }: ParsedRow<Row>,
   planChange: () => RowChange<Entity>,
-  { confirmedLines = [] }: ImportDecisions,
+  isConfirmed: boolean,
 ): PlannedRow<Entity> {
   const locate = (problem: CellProblem) => ({
     line,
@@ -52,7 +53,7 @@ function planRow<Row, Entity>(
   try {
     const { confirmations = [], notices = [], ...change } = planChange();
     const plannedRow = { line, change, notices: notices.map(locate) };
-    if (confirmations.length > 0 && confirmedLines !== 'all' && !confirmedLines.includes(line)) {
+    if (confirmations.length > 0 && !isConfirmed) {
       return { ...plannedRow, status: 'needs_confirmation', problems: confirmations.map(locate) };
     }
     const status = isDeepStrictEqual(change.record, change.stored) ? 'unchanged' : 'updated';
@@ -75,9 +76,16 @@ export function planRows<Row, Entity>(
 ): PlannedRow<Entity>[] {
   const planChange = importer.createRowPlanner(database);
   const rowsByKey = new Map<string, ParsedRow<Row>>();
+  const confirmedLines = new Set(
+    decisions.confirmedLines === 'all'
+      ? table.rows.map(({ line }) => line)
+      : decisions.confirmedLines,
+  );
+  const skippedLines = new Set(decisions.skippedLines);
 
   return table.rows.flatMap((parsedRow): PlannedRow<Entity> | [] => {
     const { line, row, errors } = parsedRow;
+    if (skippedLines.has(line)) return { line, status: 'skipped', problems: [], notices: [] };
     if (row === undefined) {
       return {
         line,
@@ -94,7 +102,7 @@ export function planRows<Row, Entity>(
       if (earlierRow) throw createRepeatedRecordError(importer.keyColumn, earlierRow.line);
       return planChange(row);
     };
-    return planRow(parsedRow, planOrReject, decisions);
+    return planRow(parsedRow, planOrReject, confirmedLines.has(line));
   });
 }
 

@@ -2,7 +2,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { createTemporaryDirectory } from '../../test/support/temporary-directory.js';
-import { MAX_CSV_FILE_MB, readCsvText } from './read-csv-text.js';
+import { decodeCsvBytes, MAX_CSV_FILE_MB, readImportFile } from './read-csv-text.js';
 
 const TEXT = 'sku;name\nA;Loção hidratante para pele sensível • água e ácido hialurônico\n';
 
@@ -18,24 +18,24 @@ it.each([
   ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
   ['Windows-1252', Buffer.from(TEXT.replace('•', '\x95'), 'latin1')],
 ])('decodes %s', (_encoding, bytes) => {
-  expect(readCsvText(writeFile(bytes))).toBe(TEXT);
+  expect(decodeCsvBytes(bytes)).toBe(TEXT);
 });
 
 it('decodes a Windows-1252 file of one short row', () => {
   const text = 'sku;name\r\nA;Loção';
 
-  expect(readCsvText(writeFile(Buffer.from(text, 'latin1')))).toBe(text);
+  expect(decodeCsvBytes(Buffer.from(text, 'latin1'))).toBe(text);
 });
 
 it('rejects a file past the size limit', () => {
   const path = writeFile(Buffer.from(TEXT));
   truncateSync(path, MAX_CSV_FILE_MB * 1024 * 1024 + 1);
 
-  expect(() => readCsvText(path)).toThrow('exceeds the limit of 50 MB');
+  expect(() => readImportFile(path)).toThrow('exceeds the limit of 50 MB');
 });
 
 it('names a path that is not a file', () => {
   const directory = createTemporaryDirectory();
 
-  expect(() => readCsvText(directory)).toThrow(`There is no file at ${directory}.`);
+  expect(() => readImportFile(directory)).toThrow(`There is no file at ${directory}.`);
 });

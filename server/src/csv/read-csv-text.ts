@@ -7,13 +7,13 @@ export const MAX_CSV_FILE_MB = 50;
 /** What spreadsheets in Brazil save. With more candidates, a short file is often misjudged. */
 const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 
-function decodeCsvBytes(bytes: Buffer): string {
+export function decodeCsvBytes(bytes: Buffer): string {
   const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
   // Without `stream`, Node 20 decodes Windows-1252 bullets and dashes as control characters.
   return new TextDecoder(encoding ?? undefined).decode(bytes, { stream: true });
 }
 
-export function readCsvText(path: string): string {
+export function readImportFile(path: string): Buffer {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new Error(`There is no file at ${path}.`);
   if (stats.size > MAX_CSV_FILE_MB * 1024 * 1024) {
@@ -23,5 +23,5 @@ export function readCsvText(path: string): string {
       parameters: { maxMegabytes: MAX_CSV_FILE_MB },
     });
   }
-  return decodeCsvBytes(readFileSync(path));
+  return readFileSync(path);
 }

@@ -6,6 +6,7 @@ import { offersImporter } from '../../src/catalog/import/offers.import.js';
 import { productsImporter } from '../../src/catalog/import/products.import.js';
 import { storesImporter } from '../../src/catalog/import/stores.import.js';
 import { findCatalogProduct } from '../../src/catalog/product-index/product-index.queries.js';
+import { getProductBySku, setProductRetired } from '../../src/catalog/retirement.js';
 import { Database } from '../../src/database/database.js';
 import { importCsv } from './csv.js';
 
@@ -50,6 +51,8 @@ export function createCatalog(database = openDatabase()) {
     listStores: () => database.orm.select().from(stores).all(),
     listProducts: () => database.orm.select().from(products).all(),
     listOffers: () => database.orm.select().from(offers).all(),
+    setRetired: (isRetired: boolean) =>
+      setProductRetired(database, getProductBySku(database, PRODUCT_CELLS.sku), isRetired),
     findProduct: (sku = PRODUCT_CELLS.sku) =>
       findCatalogProduct(database, findProductBySku(database, sku)?.id ?? ''),
   };

@@ -36,6 +36,12 @@ const ATTEMPT_LIMITS: Record<AttemptKind, { maxCount: number; windowMinutes: num
   wrong_birth_date: { maxCount: 5, windowMinutes: 30 * DAY_MINUTES },
   // Per client address, and per phone.
   wrong_clinic_code: { maxCount: 5, windowMinutes: 15 },
+  // Per patient's phone, and per clinic.
+  clinic_code_sms: { maxCount: 5, windowMinutes: DAY_MINUTES },
+  clinic_sender_sms: { maxCount: 200, windowMinutes: DAY_MINUTES },
+  // Per email and client address, and per email. One address alone cannot reach the second.
+  staff_wrong_password: { maxCount: 5, windowMinutes: 15 },
+  staff_email_wrong_password: { maxCount: 30, windowMinutes: 60 },
 };
 
 /** Sliding-window limits on SMS messages and on wrong passwords, birth dates and clinic codes. */

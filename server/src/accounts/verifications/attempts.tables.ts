@@ -14,6 +14,10 @@ const ATTEMPT_KINDS = [
   'address_wrong_password',
   'wrong_birth_date',
   'wrong_clinic_code',
+  'clinic_code_sms',
+  'clinic_sender_sms',
+  'staff_wrong_password',
+  'staff_email_wrong_password',
 ] as const;
 export type AttemptKind = (typeof ATTEMPT_KINDS)[number];
 

@@ -34,11 +34,18 @@ function parseFee(text: string): CellResult<number> {
   return rejectCell('price_out_of_range', message, { maxPriceCents });
 }
 
+/** The cell for a list. One that ends in "|" is split only there, so that "Saúde e Vida" stays whole. */
+export function joinLabels(labels: string[]): string {
+  const hasSeparator = labels.some((label) => splitListCell(label).length > 1);
+  return hasSeparator ? `${labels.join(' | ')} |` : labels.join(', ');
+}
+
 function createLabelsCell(maxCount: number, splitLabels: (text: string) => string[]) {
   const maxLength = PRACTICE_LIMITS.labelLength;
   return createMultilineTextCell(2000).transform(
     applyParser((text: string): CellResult<string[]> => {
-      const labels = splitLabels(text).map((label) => label.replace(/\s+/g, ' ').trim());
+      const items = text.endsWith('|') ? text.split('|') : splitLabels(text);
+      const labels = items.map((label) => label.replace(/\s+/g, ' ').trim());
       const value = [...new Set(labels.filter(Boolean))];
       if (value.length <= maxCount && value.every(({ length }) => length <= maxLength)) {
         return { value };

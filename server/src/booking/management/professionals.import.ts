@@ -92,7 +92,11 @@ function listNotices(
   return notices;
 }
 
-export const professionalsImporter: Importer<ProfessionalImportRow, ProfessionalRow> = {
+/** See `applyImportedDetails` for `replacesOwnEdits`. */
+export const createProfessionalsImporter = ({ replacesOwnEdits = false } = {}): Importer<
+  ProfessionalImportRow,
+  ProfessionalRow
+> => ({
   rowSchema: professionalRowSchema,
   columnAliases: PROFESSIONAL_COLUMN_ALIASES,
   keyColumn: 'phone',
@@ -100,7 +104,11 @@ export const professionalsImporter: Importer<ProfessionalImportRow, Professional
 
   createRowPlanner: (database) => (row) => {
     const stored = findProfessionalByPhone(database, row.phone);
-    const merged = applyImportedDetails(mergeProfessional(row, stored), toPracticeDetails(row));
+    const merged = applyImportedDetails(
+      mergeProfessional(row, stored),
+      toPracticeDetails(row),
+      replacesOwnEdits,
+    );
     const change = { record: merged.row, stored };
     return { ...change, notices: listNotices(row, change, merged.keptFields) };
   },
@@ -116,4 +124,6 @@ export const professionalsImporter: Importer<ProfessionalImportRow, Professional
       }
     };
   },
-};
+});
+
+export const professionalsImporter = createProfessionalsImporter();

@@ -75,12 +75,15 @@ export function applyOwnDetails<Row extends PracticeColumns>(
 /**
  * Applies the operator's `cells`. A field that the professional edited changes only for a new
  * value: an empty cell, or the value that the professional replaced, puts it in `keptFields`.
+ * `replacesOwnEdits` is for an operator who has seen the professional's values.
  */
 export function applyImportedDetails<Row extends PracticeColumns>(
   row: Row,
   cells: Partial<PracticeDetails>,
+  replacesOwnEdits = false,
 ): { row: Row; keptFields: PracticeField[] } {
   const isOutdated = (field: PracticeField) =>
+    !replacesOwnEdits &&
     field in row.replacedDetails &&
     [row.replacedDetails[field], EMPTY_PRACTICE_COLUMNS[field]].some((value) =>
       isDeepStrictEqual(cells[field], value),

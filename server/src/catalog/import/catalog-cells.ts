@@ -21,9 +21,6 @@ function parseSku(text: string): CellResult<string> {
 
 export const skuCell = createTextCell(64).transform(applyParser(parseSku));
 
-/** A spreadsheet turns the sku 0017 into the number 17. */
-export const stripLeadingZeros = (sku: string) => sku.replace(/^0+(?=.)/, '');
-
 export const storeNameCell = createTextCell(80);
 
 function parseHttpsUrl(text: string): CellResult<string> {

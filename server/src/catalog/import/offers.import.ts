@@ -1,27 +1,30 @@
+import { isPast } from 'date-fns/isPast';
+import { isSameSecond } from 'date-fns/isSameSecond';
 import { z } from 'zod';
 import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser, type CellResult, rejectCell } from '../../csv/cell-schemas.js';
-import { CellError } from '../../csv/import-problems.js';
+import { CellError, type CellProblem } from '../../csv/import-problems.js';
 import type { Importer } from '../../csv/importer.js';
 import { createOfferChange, saveOffers } from '../catalog-writes.js';
 import {
   findOffer,
+  findProductId,
   getCatalogRevision,
   getStoresByName,
-  listProductKeys,
 } from '../catalog.queries.js';
 import type { OfferRow, StoreRow } from '../catalog.tables.js';
+import { getStaleAt } from '../prices/offer-staleness.js';
 import {
   httpsUrlCell,
   SKU_ALIASES,
   skuCell,
   STORE_ALIASES,
   storeNameCell,
-  stripLeadingZeros,
 } from './catalog-cells.js';
 import { parseCheckDate } from './parse-check-date.js';
 import { parsePriceCents } from './parse-price.js';
 import { listPriceDoubts } from './price-doubts.js';
+import { SimilarSkus } from './similar-skus.js';
 import { getStoreHost } from './store-host.js';
 
 const TRACKING_PARAMETER = /[?&](?:utm_\w+|gclid|fbclid|srsltid)=/i;
@@ -59,6 +62,10 @@ function checkStore(store: StoreRow | undefined, url: string): asserts store is 
     const message = 'No store has this name. Run import-stores first.';
     throw new CellError({ code: 'unknown_store', column: 'store', message });
   }
+  if (store.retiredAt !== null) {
+    const message = `${store.name} is retired. Run restore-store or import-stores first.`;
+    throw new CellError({ code: 'store_retired', column: 'store', message });
+  }
   if (getStoreHost(new URL(url)) === store.host) return;
   throw new CellError({
     code: 'wrong_host',
@@ -66,6 +73,20 @@ function checkStore(store: StoreRow | undefined, url: string): asserts store is 
     message: `${store.name} is on ${store.host}.`,
     parameters: { store: store.name, host: store.host },
   });
+}
+
+/** A downloaded list has no milliseconds, and must import again unchanged. */
+function mergeCheckTime(checkedAt: string, stored: OfferRow | undefined): string {
+  return stored && isSameSecond(checkedAt, stored.checkedAt) ? stored.checkedAt : checkedAt;
+}
+
+/** The operator typed a new price into a downloaded list, and left its old date. */
+function listNotices(record: OfferRow, stored: OfferRow | undefined): CellProblem[] {
+  const isDateKept =
+    record.checkedAt === stored?.checkedAt && record.priceCents !== stored.priceCents;
+  if (!isDateKept || !isPast(getStaleAt(record.checkedAt))) return [];
+  const message = 'The price is new and its date is not, so the app marks it as possibly changed.';
+  return [{ code: 'check_date_kept', column: 'checked_at', message }];
 }
 
 export const offersImporter: Importer<OfferImportRow, OfferRow> = {
@@ -84,25 +105,24 @@ export const offersImporter: Importer<OfferImportRow, OfferRow> = {
   createRowPlanner(database) {
     const importedAt = new Date().toISOString();
     const storesByName = getStoresByName(database);
-    const productKeys = listProductKeys(database);
-    const productIdsBySku = new Map(productKeys.map(({ sku, id }) => [sku, id]));
-    const skusByDigits = new Map(productKeys.map(({ sku }) => [stripLeadingZeros(sku), sku]));
+    const similarSkus = new SimilarSkus(database);
 
     return (row) => {
-      const productId = productIdsBySku.get(row.sku);
-      if (!productId) throw createUnknownSkuError(skusByDigits.get(stripLeadingZeros(row.sku)));
+      const productId = findProductId(database, row.sku);
+      if (!productId) throw createUnknownSkuError(similarSkus.find(row.sku));
       const store = storesByName.get(normalizeText(row.store));
       checkStore(store, row.url);
 
+      const key = { productId, storeId: store.id };
+      const stored = findOffer(database, key);
       const record = {
-        productId,
-        storeId: store.id,
+        ...key,
         priceCents: row.price,
         url: row.url,
-        checkedAt: row.checked_at ?? importedAt,
+        checkedAt: row.checked_at ? mergeCheckTime(row.checked_at, stored) : importedAt,
       };
-      const stored = findOffer(database, record);
-      return { record, stored, confirmations: listPriceDoubts(database, record, stored) };
+      const confirmations = listPriceDoubts(database, record, stored);
+      return { record, stored, confirmations, notices: listNotices(record, stored) };
     };
   },
 

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, isExists, isValid, parseISO } from 'date-fns';
 import { addDaysToDate } from '../../common/dates/calendar-date.js';
+import { replaceMonthName } from '../../common/dates/parse-typed-date.js';
 import { type CellResult, rejectCell } from '../../csv/cell-schemas.js';
 
 const OPERATOR_TIME_ZONE = 'America/Sao_Paulo';
@@ -14,22 +15,13 @@ const LOCAL_FORMATS = [
 ].map((date) => new RegExp(date.source + TIME.source));
 const ISO_WITH_OFFSET = /^20\d{2}-\d{2}-\d{2}[ T][\d:.]+(?:Z|[+-]\d{2}(?::?\d{2})?)$/;
 
-const MONTH_PREFIXES =
-  'jan fe[vb] mar a[bp]r ma[iy] jun jul a(?:go|ug) se[tp] o[uc]t nov de[zc]'.split(' ');
-const NAMED_MONTH_DATE = /^(\d{1,2})(?: de |[ /.-])(\p{L}{3,9})\.?(?: de |[ /.-])(?=\d)/iu;
-
 /** The date on which a spreadsheet's count of days is 0. */
 const SERIAL_DATE_EPOCH = '1899-12-30';
 
 /** Rewrites "18/mar/25", "18 de março de 2025" and a spreadsheet's 45734 with numbers. */
 function toNumericDate(text: string): string {
   if (/^[3-7]\d{4}$/.test(text)) return addDaysToDate(SERIAL_DATE_EPOCH, Number(text));
-  return text.replace(NAMED_MONTH_DATE, (_, day: string, name: string) => {
-    const monthIndex = MONTH_PREFIXES.findIndex((prefix) =>
-      new RegExp(`^${prefix}`, 'i').test(name),
-    );
-    return `${day}/${monthIndex + 1}/`;
-  });
+  return replaceMonthName(text);
 }
 
 function parseLocalDate(text: string): Date | undefined {

@@ -4,17 +4,17 @@ import { SKIN_TYPES } from '../../common/skin-options.js';
 import { CellError, type CellProblem } from '../../csv/import-problems.js';
 import type { Importer } from '../../csv/importer.js';
 import { saveProducts } from '../catalog-writes.js';
-import { findProductBySku, getCatalogRevision, listProductKeys } from '../catalog.queries.js';
+import { findProductBySku, getCatalogRevision } from '../catalog.queries.js';
 import type { ProductRow } from '../catalog.tables.js';
 import { isFullList } from '../ingredients/is-full-list.js';
 import { createIndexEntry } from '../product-index/index-entry.js';
 import { parseQuantity } from '../quantity.js';
-import { stripLeadingZeros } from './catalog-cells.js';
 import {
   PRODUCT_COLUMN_ALIASES,
   type ProductImportRow,
   productRowSchema,
 } from './product-row.schema.js';
+import { SimilarSkus } from './similar-skus.js';
 
 /** In a column named "quantidade", a number without a unit is as likely to be the stock. */
 const BARE_NUMBER = /^[\d.,]+$/;
@@ -122,16 +122,14 @@ export const productsImporter: Importer<ProductImportRow, ProductRow> = {
   getRevision: getCatalogRevision,
 
   createRowPlanner(database) {
-    const skusByDigits = new Map(
-      listProductKeys(database).map(({ sku }) => [stripLeadingZeros(sku), sku]),
-    );
+    const similarSkus = new SimilarSkus(database);
 
     return (row) => {
       const stored = findProductBySku(database, row.sku);
       const record = mergeProduct(row, stored);
       checkToneRange(record);
-      const similarSku = stored ? undefined : skusByDigits.get(stripLeadingZeros(row.sku));
-      skusByDigits.set(stripLeadingZeros(row.sku), row.sku);
+      const similarSku = stored ? undefined : similarSkus.find(row.sku);
+      if (!stored) similarSkus.add(row.sku);
       const confirmations = similarSku ? [describeSimilarSku(similarSku)] : [];
       return { record, stored, confirmations, notices: listNotices(row, record) };
     };

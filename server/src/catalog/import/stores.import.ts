@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { normalizeText } from '../../common/text/normalize-text.js';
 import { applyParser, type CellResult, rejectCell } from '../../csv/cell-schemas.js';
-import { CellError } from '../../csv/import-problems.js';
+import { CellError, type CellProblem } from '../../csv/import-problems.js';
 import type { Importer } from '../../csv/importer.js';
 import { getStoresByName, listStoreOffers, prepareStoreUpsert } from '../catalog.queries.js';
 import type { StoreRow } from '../catalog.tables.js';
@@ -23,6 +23,12 @@ const storeRowSchema = z.object({
 });
 
 export type StoreImportRow = z.infer<typeof storeRowSchema>;
+
+const STORE_RESTORED: CellProblem = {
+  code: 'store_restored',
+  column: 'store',
+  message: 'This retired store is listed again, without its offers.',
+};
 
 export const storesImporter: Importer<StoreImportRow, StoreRow> = {
   rowSchema: storeRowSchema,
@@ -46,7 +52,8 @@ export const storesImporter: Importer<StoreImportRow, StoreRow> = {
           parameters: { store: stored.name, host: stored.host },
         });
       }
-      return { record: { id: stored?.id ?? randomUUID(), name, host, retiredAt: null }, stored };
+      const record = { id: stored?.id ?? randomUUID(), name, host, retiredAt: null };
+      return { record, stored, notices: stored?.retiredAt ? [STORE_RESTORED] : [] };
     };
   },
 

@@ -39,6 +39,7 @@ export function toCustomProduct(id: string, description: ProductDescription): Ro
     isTinted: false,
     size: null,
     imageUrl: null,
+    imageId: null,
     retiredAt: null,
   });
   const product = toOwnedProduct(toCatalogProduct(document, NO_PRICE));
