@@ -5,7 +5,7 @@ import { routines, routineSteps } from '../src/routines/routines.tables.js';
 import { stepLogs } from '../src/routines/step-logs.tables.js';
 import { stepSchedules } from '../src/routines/step-schedules.tables.js';
 import { createAnalysis } from './support/analyses.js';
-import { createProduct } from './support/products.js';
+import { changeProduct, createProduct, setProductPrice } from './support/products.js';
 import {
   findStep,
   getCategories,
@@ -119,35 +119,58 @@ describe('GET /routine', () => {
 
     expect(response.body).toMatchObject({ statusCode: 404, errorCode: 'routine_not_found' });
   });
-
-  it('suggests a cheaper product that matches the same concerns', async () => {
-    const { server, user } = await startWithRoutine();
-    createProduct(server, { category: 'treatment', priceCents: 1000 });
-    const cheaper = createProduct(server, { category: 'cleanser', priceCents: 3000 });
-
-    const { cheaperAlternative } = await getRoutine(user);
-
-    expect(cheaperAlternative).toMatchObject({ product: { id: cheaper.id }, savingCents: 2000 });
-  });
 });
 
 describe('the cheaper alternative', () => {
-  it('is not a smaller package that costs more a month', async () => {
+  /** The search for an alternative runs on the user's first write after a catalogue change. */
+  async function startWithCheaperCleanser(columns = {}) {
     const { server, user } = await startWithRoutine();
+    createProduct(server, { category: 'treatment', priceCents: 1000 });
+    const cleanser = createProduct(server, { category: 'cleanser', priceCents: 3000, ...columns });
+    await user.http.post('/steplogs').send({ items: [] }).expect(204);
+    return { server, user, cleanser };
+  }
 
-    createProduct(server, { category: 'cleanser', priceCents: 3000, size: '30 ml' });
+  it('is a product that matches the same concerns', async () => {
+    const { user, cleanser } = await startWithCheaperCleanser();
+
+    const { cheaperAlternative } = await getRoutine(user);
+
+    expect(cheaperAlternative).toMatchObject({ product: { id: cleanser.id }, savingCents: 2000 });
+  });
+
+  it('is not a smaller package that costs more a month', async () => {
+    const { user } = await startWithCheaperCleanser({ size: '30 ml' });
+
+    expect((await getRoutine(user)).cheaperAlternative).toBeNull();
+  });
+
+  it('follows its new price on the next read', async () => {
+    const { server, user, cleanser } = await startWithCheaperCleanser();
+
+    setProductPrice(server, cleanser.id, 3500);
+
+    expect((await getRoutine(user)).cheaperAlternative).toMatchObject({ savingCents: 1500 });
+  });
+
+  it('is withdrawn when its price rises to the current one', async () => {
+    const { server, user, cleanser } = await startWithCheaperCleanser();
+
+    setProductPrice(server, cleanser.id, 5000);
+
+    expect((await getRoutine(user)).cheaperAlternative).toBeNull();
+  });
+
+  it('is withdrawn when it is retired', async () => {
+    const { server, user, cleanser } = await startWithCheaperCleanser();
+
+    changeProduct(server, cleanser.id, { retiredAt: new Date().toISOString() });
 
     expect((await getRoutine(user)).cheaperAlternative).toBeNull();
   });
 
   it('is withdrawn when a new sensitivity excludes it', async () => {
-    const { server, user } = await startWithRoutine();
-    createProduct(server, {
-      category: 'cleanser',
-      priceCents: 3000,
-      ingredients: ['Methylparaben'],
-    });
-    await user.http.post('/routine/build').expect(200);
+    const { user } = await startWithCheaperCleanser({ ingredients: ['Methylparaben'] });
 
     await user.http
       .patch('/me/profile')

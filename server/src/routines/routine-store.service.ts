@@ -14,7 +14,7 @@ import type { RoutineUpdate } from './routine-update.schema.js';
 import { addUpdate } from './routine-updates.js';
 import { deleteRoutineRow, replaceStepRows, upsertRoutineRow } from './routines.queries.js';
 import type { RoutineRow } from './routines.tables.js';
-import { findCheaperSwap } from './rules/cheaper-swap.js';
+import { type CheaperSwap, findCheaperSwap, recheckCheaperSwap } from './rules/cheaper-swap.js';
 import { evolveRoutine } from './rules/evolve-routine.js';
 import { getPlanDates } from './rules/plan-dates.js';
 import { getWeekdays } from './rules/product-traits.js';
@@ -190,7 +190,7 @@ export class RoutineStore {
   }
 
   saveRoutine(routine: CurrentRoutine): CurrentRoutine {
-    const cheaperSwap = this.getCheaperSwap(routine);
+    const cheaperSwap = this.refreshCheaperSwap(routine);
     const row = { ...routine.row, ...toStateColumns(routine), cheaperSwap };
     this.database.runTransaction(() => {
       if (routine.isChanged || cheaperSwap !== routine.row.cheaperSwap)
@@ -228,8 +228,16 @@ export class RoutineStore {
     );
   }
 
+  /** A read only rechecks the stored suggestion, so that it stays fast after an import. */
+  getCheaperSwap(routine: CurrentRoutine): CheaperSwap | null {
+    const { swap } = routine.row.cheaperSwap ?? this.refreshCheaperSwap(routine);
+    return (
+      swap && (recheckCheaperSwap(routine, routine.products.findProduct(swap.productId)) ?? null)
+    );
+  }
+
   /** The stored suggestion while the catalogue is unchanged, or else a new one. */
-  getCheaperSwap(routine: CurrentRoutine): NonNullable<RoutineRow['cheaperSwap']> {
+  private refreshCheaperSwap(routine: CurrentRoutine): NonNullable<RoutineRow['cheaperSwap']> {
     const catalogRevision = getCatalogRevision(this.database);
     if (routine.row.cheaperSwap?.catalogRevision === catalogRevision)
       return routine.row.cheaperSwap;

@@ -51,6 +51,6 @@ export class RoutinesService {
 
   describeRoutine(routine: CurrentRoutine): Routine {
     const { openSchedules } = this.store.computeSchedules(routine);
-    return toRoutine(routine, openSchedules, this.store.getCheaperSwap(routine).swap);
+    return toRoutine(routine, openSchedules, this.store.getCheaperSwap(routine));
   }
 }

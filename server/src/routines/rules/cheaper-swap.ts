@@ -12,7 +12,7 @@ import {
   type StepKey,
 } from './routine-plan.js';
 import { scoreProduct } from './score-product.js';
-import { getStepContext } from './step-fit.js';
+import { findIneligibilityReason, getStepContext } from './step-fit.js';
 
 const MIN_SAVING_CENTS = 1000;
 
@@ -71,4 +71,15 @@ export function findCheaperSwap(
       })),
     );
   return swaps.sort((left, right) => right.savingCents - left.savingCents)[0];
+}
+
+/** The swap to `product` at today's prices, if it still qualifies. It does not search the catalogue. */
+export function recheckCheaperSwap(
+  state: RoutineState,
+  product: RoutineProduct | undefined,
+): CheaperSwap | undefined {
+  if (!product || findIneligibilityReason(product, state.criteria)) return undefined;
+  return findCheaperSwap(state, (_criteria, { category, maxPriceCents = Infinity }) =>
+    product.category === category && getPurchasePrice(product) <= maxPriceCents ? [product] : [],
+  );
 }
