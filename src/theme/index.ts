@@ -2,6 +2,7 @@ export * from './avatarColors';
 export * from './chartColors';
 export * from './colors';
 export * from './faceColors';
+export * from './illustrationColors';
 export * from './layout';
 export * from './packageColors';
 export * from './periodColors';
