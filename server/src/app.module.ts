@@ -26,6 +26,7 @@ import { ConfigModule } from './config/config.module.js';
 import { Checkpointer } from './database/checkpointer.js';
 import { DatabaseModule } from './database/database.module.js';
 import { JobRunner } from './database/job-runner.js';
+import { FamilyModule } from './family/family.module.js';
 import { HealthController } from './health/health.controller.js';
 import { HealthService } from './health/health.service.js';
 import { ErrorFilter } from './http/error.filter.js';
@@ -65,6 +66,7 @@ import { SmsModule } from './sms/sms.module.js';
     AgendaModule,
     HistoryModule,
     SearchModule,
+    FamilyModule,
   ],
   controllers: [HealthController],
   providers: [

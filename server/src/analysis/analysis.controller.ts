@@ -13,7 +13,7 @@ import {
 import { ApiBody, ApiConsumes, type SchemaObject } from '@nestjs/swagger';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
-import { CurrentUser } from '../common/decorators/access.decorators.js';
+import { AllowPastTimeLimit, CurrentUser } from '../common/decorators/access.decorators.js';
 import { DisconnectSignal } from '../common/decorators/disconnect-signal.decorator.js';
 import { RequestLanguage } from '../common/decorators/request-language.decorator.js';
 import type { Language } from '../common/language.js';
@@ -101,6 +101,7 @@ export class AnalysisController {
   }
 
   @Delete(':id')
+  @AllowPastTimeLimit()
   @RespondsWithNoContent()
   @FailsWith({ 404: ['not_found'] })
   deleteAnalysis(
@@ -111,6 +112,7 @@ export class AnalysisController {
   }
 
   @Delete()
+  @AllowPastTimeLimit()
   @RespondsWithNoContent()
   deleteAllAnalyses(@CurrentUser() user: AuthenticatedUser): void {
     this.analyses.deleteAllAnalyses(user.id);

@@ -1,5 +1,6 @@
 import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
 import { isPast } from 'date-fns/isPast';
+import type { Controls } from '../accounts/users/controls.js';
 import { getServerDate } from '../common/dates/server-date.js';
 import type { ConcernKey } from '../common/skin-options.js';
 import { Database } from '../database/database.js';
@@ -76,10 +77,11 @@ export class CatalogService implements OnModuleInit {
   }
 
   /** Cheapest first. No response gets a store link from anywhere else. */
-  listOffers(productId: string): Offer[] {
+  listOffers(productId: string, { areStoreLinksAllowed }: Controls): Offer[] {
     return listOffers(this.database, productId).map((offer) => {
       const staleAt = getStaleAt(offer.checkedAt);
-      return { ...offer, currency: 'BRL', staleAt, isStale: isPast(staleAt) };
+      const url = areStoreLinksAllowed ? offer.url : null;
+      return { ...offer, url, currency: 'BRL', staleAt, isStale: isPast(staleAt) };
     });
   }
 

@@ -41,6 +41,6 @@ export class ProductsController {
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: z.uuid() }) id: string,
   ): Product {
-    return this.products.getProduct(user.id, id);
+    return this.products.getProduct(user, id);
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
+import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
 import { getServerDate } from '../common/dates/server-date.js';
 import { Database } from '../database/database.js';
 import { createPage, decodeCursor } from '../http/pagination.js';
@@ -76,7 +77,7 @@ export class ProductsService {
     return { brands: brands.sort((left, right) => left.localeCompare(right, 'pt-BR')) };
   }
 
-  getProduct(userId: string, productId: string): Product {
+  getProduct(user: AuthenticatedUser, productId: string): Product {
     const product = this.catalog.getProduct(productId);
     const row = getProductRow(this.database, productId);
     const today = getServerDate();
@@ -88,10 +89,10 @@ export class ProductsService {
         name,
         active: matchIngredient(name).actives[0] ?? null,
       })),
-      offers: this.catalog.listOffers(productId),
+      offers: this.catalog.listOffers(productId, user.controls),
       priceHistory: getPriceHistory(priceChanges, today),
       priceDrop: getPriceDrop(priceChanges, today),
-      fit: getProductFit(product, row, getSkinContext(this.database, userId)),
+      fit: getProductFit(product, row, getSkinContext(this.database, user.id)),
     };
   }
 }

@@ -1,7 +1,7 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { ApiBody } from '@nestjs/swagger';
 import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
-import { CurrentUser } from '../common/decorators/access.decorators.js';
+import { AllowPastTimeLimit, CurrentUser } from '../common/decorators/access.decorators.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
 import {
   type BuildRequest,
@@ -29,6 +29,7 @@ export class RoutinesController {
   }
 
   @Get()
+  @AllowPastTimeLimit()
   @Responds(routineSchema)
   @FailsWith({ 404: ['routine_not_found'] })
   getRoutine(@CurrentUser() user: AuthenticatedUser): Routine {
@@ -36,6 +37,7 @@ export class RoutinesController {
   }
 
   @Post('updates/seen')
+  @AllowPastTimeLimit()
   @ApiBody({ required: false })
   @RespondsWithNoContent()
   markUpdatesSeen(

@@ -1,6 +1,6 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js';
-import { CurrentUser } from '../common/decorators/access.decorators.js';
+import { AllowPastTimeLimit, CurrentUser } from '../common/decorators/access.decorators.js';
 import type { Page } from '../http/pagination.js';
 import { FailsWith, Responds, RespondsWithNoContent } from '../http/responses.decorators.js';
 import {
@@ -26,6 +26,7 @@ export class StepLogsController {
   constructor(private readonly stepLogs: StepLogsService) {}
 
   @Post()
+  @AllowPastTimeLimit()
   @RespondsWithNoContent()
   @FailsWith({ 422: ['step_log_in_future', 'step_log_too_old'] })
   saveStepLogs(
@@ -36,6 +37,7 @@ export class StepLogsController {
   }
 
   @Get()
+  @AllowPastTimeLimit()
   @Responds(stepLogPageSchema)
   listStepLogs(
     @CurrentUser() user: AuthenticatedUser,
@@ -54,6 +56,7 @@ export class StepLogsController {
   }
 
   @Get('due-steps')
+  @AllowPastTimeLimit()
   @Responds(dueStepsSchema)
   getDueSteps(
     @CurrentUser() user: AuthenticatedUser,

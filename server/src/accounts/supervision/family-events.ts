@@ -9,7 +9,7 @@ import { queueGuardianSms, queueMinorSms } from './family-sms.js';
 /** Per minor and kind, so that no loop of taps spends the SMS budget. Later events show in the app. */
 export const MAX_DAILY_SMS_COUNT = 5;
 
-export type FamilyEventDetails = Pick<NewFamilyEvent, 'kind' | 'professionalName' | 'minuteCount'>;
+export type FamilyEventDetails = Omit<NewFamilyEvent, 'id' | 'userId' | 'isSeen'>;
 
 function hasKey<Texts extends object>(texts: Texts, key: string): key is keyof Texts & string {
   return key in texts;

@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
-import { getServerDate } from '../../common/dates/server-date.js';
 import { Database } from '../../database/database.js';
 import { Job } from '../../database/job.decorator.js';
 import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { getGuardianMode } from '../users/account-status.js';
-import { ADULT_AGE, getAge } from '../users/age.js';
+import { ADULT_AGE, getAge, getLatestBirthDate } from '../users/age.js';
 import {
   deleteGuardian,
   listLinkedRecords,
@@ -97,8 +96,7 @@ export class LinksService {
   /** Every read ignores an adult's record from the birthday on. This erases it. */
   @Job({ intervalMs: 10 * 60_000 })
   eraseSupervisionOfAdults(): void {
-    const today = getServerDate();
-    const birthDate = `${Number(today.slice(0, 4)) - ADULT_AGE}${today.slice(4)}`;
+    const birthDate = getLatestBirthDate(ADULT_AGE);
     const userIds = listUserIdsBornBy(this.database, birthDate, ADULT_BATCH_SIZE);
     if (userIds.length === 0) return;
     this.database.runTransaction(() => {

@@ -1,7 +1,7 @@
 import { ADULT_AGE } from './age.js';
 import type { GuardianRow } from './guardians.tables.js';
 
-const ACKNOWLEDGEMENT_AGE = 16;
+export const ACKNOWLEDGEMENT_AGE = 16;
 
 export const ACCOUNT_STATUSES = ['pending_guardian', 'active'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];

@@ -11,3 +11,8 @@ export function getAge(birthDate: string, today = getServerDate()): number {
   const yearDifference = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
   return today.slice(5) < birthDate.slice(5) ? yearDifference - 1 : yearDifference;
 }
+
+/** Everyone born on or before the result is `age` or older. It is for text comparison only. */
+export function getLatestBirthDate(age: number, today = getServerDate()): string {
+  return `${Number(today.slice(0, 4)) - age}${today.slice(4)}`;
+}

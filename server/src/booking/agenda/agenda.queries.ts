@@ -1,12 +1,26 @@
 import { and, count, eq, gt, inArray, isNotNull, isNull, not, or, sql } from 'drizzle-orm';
+import { guardians } from '../../accounts/users/guardians.tables.js';
 import { users } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
-import { awaitsAction, holdsSlot } from '../appointments/appointments.queries.js';
+import { awaitsAction, holdsSlotVisibly } from '../appointments/appointments.queries.js';
 import type { AppointmentCursor } from '../appointments/appointments.schema.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import type { InstantRange } from '../slots/slot-time.js';
 import { startsWithin } from '../slots/slots.queries.js';
 import { slots } from '../slots/slots.tables.js';
+
+const CONTACT_COLUMNS = {
+  patient: {
+    birthDate: users.birthDate,
+    phone: users.phone,
+    phoneVerifiedAt: users.phoneVerifiedAt,
+  },
+  guardian: {
+    name: guardians.name,
+    phone: guardians.phone,
+    phoneVerifiedAt: guardians.phoneVerifiedAt,
+  },
+};
 
 /** A slot without an appointment leaves the agenda when it starts, and while it is blocked. */
 function isOnAgenda(professionalId: string, range: InstantRange, now: string) {
@@ -23,7 +37,7 @@ export function listAgendaStarts({ orm }: Database, professionalId: string, rang
   return orm
     .select({ startsAt: slots.startsAt })
     .from(slots)
-    .leftJoin(appointments, holdsSlot(now))
+    .leftJoin(appointments, holdsSlotVisibly(now))
     .where(isOnAgenda(professionalId, range, now))
     .orderBy(slots.startsAt)
     .all();
@@ -33,10 +47,11 @@ export function listAgendaStarts({ orm }: Database, professionalId: string, rang
 export function listAgendaEntries({ orm }: Database, professionalId: string, range: InstantRange) {
   const now = new Date().toISOString();
   return orm
-    .select({ slot: slots, appointment: appointments, patientPhone: users.phone })
+    .select({ slot: slots, appointment: appointments, ...CONTACT_COLUMNS })
     .from(slots)
-    .leftJoin(appointments, holdsSlot(now))
+    .leftJoin(appointments, holdsSlotVisibly(now))
     .leftJoin(users, eq(users.id, appointments.patientId))
+    .leftJoin(guardians, eq(guardians.userId, users.id))
     .where(isOnAgenda(professionalId, range, now))
     .orderBy(slots.startsAt)
     .all();
@@ -52,7 +67,7 @@ export function listOccupiedTimeSpans(
   return orm
     .select({ startsAt: slots.startsAt, minutes: slots.minutes })
     .from(slots)
-    .leftJoin(appointments, holdsSlot(now))
+    .leftJoin(appointments, holdsSlotVisibly(now))
     .where(
       and(
         eq(slots.professionalId, professionalId),
@@ -72,7 +87,7 @@ export function selectUnheldSlotIds(
   return orm
     .select({ id: slots.id })
     .from(slots)
-    .leftJoin(appointments, holdsSlot(new Date().toISOString()))
+    .leftJoin(appointments, holdsSlotVisibly(new Date().toISOString()))
     .where(
       and(
         eq(slots.professionalId, professionalId),
@@ -87,18 +102,19 @@ export function countUnheldSlots(database: Database, professionalId: string, ran
   return database.orm.select({ count: count() }).from(unheldSlots).get()?.count ?? 0;
 }
 
-function selectAppointmentsWithPhones({ orm }: Database) {
+function selectAppointmentsWithContacts({ orm }: Database) {
   return orm
-    .select({ appointment: appointments, patientPhone: users.phone })
+    .select({ appointment: appointments, ...CONTACT_COLUMNS })
     .from(appointments)
-    .innerJoin(users, eq(users.id, appointments.patientId));
+    .innerJoin(users, eq(users.id, appointments.patientId))
+    .leftJoin(guardians, eq(guardians.userId, users.id));
 }
 
 /** A declined or cancelled appointment is not found, so its patient's details leave the agenda. */
 export function findAgendaAppointment(database: Database, professionalId: string, id: string) {
   const now = new Date().toISOString();
-  return selectAppointmentsWithPhones(database)
-    .innerJoin(slots, holdsSlot(now))
+  return selectAppointmentsWithContacts(database)
+    .innerJoin(slots, holdsSlotVisibly(now))
     .where(and(eq(appointments.id, id), eq(appointments.professionalId, professionalId)))
     .get();
 }
@@ -110,7 +126,7 @@ export function listAppointmentsAwaitingAction(
   { after, rowCount }: { after?: AppointmentCursor; rowCount: number },
 ) {
   const now = new Date().toISOString();
-  return selectAppointmentsWithPhones(database)
+  return selectAppointmentsWithContacts(database)
     .where(
       and(
         awaitsAction(professionalId, now),

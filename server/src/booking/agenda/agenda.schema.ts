@@ -19,7 +19,14 @@ export type OwnProfessional = z.infer<typeof ownProfessionalSchema>;
 export const agendaAppointmentSchema = z
   .object({
     ...appointmentSchema.shape,
-    patientPhone: z.string().nullable().describe('null once someone else has proved that phone.'),
+    patientPhone: z
+      .string()
+      .nullable()
+      .describe(
+        "For a minor, the guardian's. null without one, or once someone else has proved it.",
+      ),
+    isPhoneVerified: z.boolean().describe('Whether an SMS code has proved patientPhone.'),
+    minor: z.object({ age: z.int(), guardianName: z.string().nullable() }).nullable(),
   })
   .meta({ id: 'Visit' });
 /** An appointment as its professional sees it. */

@@ -3,7 +3,7 @@ import type { UserRow } from '../../accounts/users/users.tables.js';
 import { addDaysToDate } from '../../common/dates/calendar-date.js';
 import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
-import { listUpcomingAppointments } from '../appointments/appointments.queries.js';
+import { countUpcomingAppointments } from '../appointments/appointments.queries.js';
 import { appointmentCursorSchema, toAppointment } from '../appointments/appointments.schema.js';
 import type { AppointmentRow } from '../appointments/appointments.tables.js';
 import { getOwnProfessional } from '../professionals/professional-access.js';
@@ -17,12 +17,10 @@ import {
   listAppointmentsAwaitingAction,
 } from './agenda.queries.js';
 import type { Agenda, AgendaAppointment, AgendaQuery, AgendaSummary } from './agenda.schema.js';
+import { type ContactRows, getPatientContact } from './patient-contact.js';
 
-function toAgendaAppointment(
-  appointment: AppointmentRow,
-  patientPhone: string | null,
-): AgendaAppointment {
-  return { ...toAppointment(appointment), patientPhone };
+function toAgendaAppointment(appointment: AppointmentRow, contact: ContactRows): AgendaAppointment {
+  return { ...toAppointment(appointment), ...getPatientContact(contact) };
 }
 
 /** What a professional reads in the professional area. */
@@ -34,9 +32,9 @@ export class AgendaService {
     const { id, timeZone } = getOwnProfessional(this.database, user);
     const dates = { from: date, to: addDaysToDate(date, dayCount - 1) };
     const rows = listAgendaEntries(this.database, id, toInstantRange(dates, timeZone));
-    const entries = rows.map(({ slot, appointment, patientPhone }) => ({
+    const entries = rows.map(({ slot, appointment, ...contact }) => ({
       slot: toSlot(slot, timeZone, appointment !== null),
-      visit: appointment && toAgendaAppointment(appointment, patientPhone),
+      visit: appointment && toAgendaAppointment(appointment, contact),
     }));
     return { entries, blockedDates: listBlockedDates(this.database, id, dates) };
   }
@@ -46,7 +44,7 @@ export class AgendaService {
     const range = toFutureRange(dates, timeZone);
     return {
       freeSlotCount: countUnheldSlots(this.database, id, range),
-      appointmentCount: listUpcomingAppointments(this.database, 'professional', id, range).length,
+      appointmentCount: countUpcomingAppointments(this.database, id, range),
       blockedDayCount: listBlockedDates(this.database, id, dates).length,
     };
   }
@@ -54,7 +52,7 @@ export class AgendaService {
   getAgendaAppointment(user: UserRow, id: string): AgendaAppointment {
     const professional = getOwnProfessional(this.database, user);
     const row = findAgendaAppointment(this.database, professional.id, id);
-    if (row) return toAgendaAppointment(row.appointment, row.patientPhone);
+    if (row) return toAgendaAppointment(row.appointment, row);
     throw new NotFoundException(`The agenda has no appointment with the id ${id}.`);
   }
 
@@ -68,9 +66,7 @@ export class AgendaService {
       after,
       rowCount: limit + 1,
     });
-    const items = rows.map(({ appointment, patientPhone }) =>
-      toAgendaAppointment(appointment, patientPhone),
-    );
+    const items = rows.map((row) => toAgendaAppointment(row.appointment, row));
     return createPage(items, limit, ({ startsAt, id }) => [startsAt, id]);
   }
 }

@@ -2,8 +2,11 @@ import { Injectable, UnprocessableEntityException } from '@nestjs/common';
 import type { UserRow } from '../../accounts/users/users.tables.js';
 import { listDates } from '../../common/dates/calendar-date.js';
 import { Database } from '../../database/database.js';
-import { cancelUpcomingAppointments } from '../appointments/appointment-changes.js';
-import { listUpcomingAppointments } from '../appointments/appointments.queries.js';
+import {
+  cancelUpcomingAppointments,
+  cancelWithheldRequests,
+} from '../appointments/appointment-changes.js';
+import { countUpcomingAppointments } from '../appointments/appointments.queries.js';
 import { getOwnProfessional } from '../professionals/professional-access.js';
 import { type DateRange, toInstantRange } from '../slots/slot-time.js';
 import {
@@ -30,10 +33,11 @@ export class BlockedDaysService {
       const range = toInstantRange(dates, timeZone);
       insertBlockedDays(this.database, id, listDates(dates.from, dates.to));
       updateSlotBlocking(this.database, id, { range, isBlocked: true });
+      cancelWithheldRequests(this.database, id, range);
       const cancelledCount = cancelAppointments
         ? cancelUpcomingAppointments(this.database, 'professional', id, range)
         : 0;
-      const keptCount = listUpcomingAppointments(this.database, 'professional', id, range).length;
+      const keptCount = countUpcomingAppointments(this.database, id, range);
       return { cancelledCount, keptCount };
     });
   }

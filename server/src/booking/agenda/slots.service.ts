@@ -72,7 +72,7 @@ export class SlotsService {
       if (target?.professional.id !== professional.id) {
         throw new NotFoundException(`The professional has no slot with the id ${slotId}.`);
       }
-      if (target.holder) {
+      if (target.holder && !target.holder.isWithheld) {
         throw new ConflictException(`An appointment holds the slot ${slotId}.`, {
           errorCode: 'slot_taken',
         });

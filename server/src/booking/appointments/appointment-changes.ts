@@ -11,11 +11,18 @@ import {
   EVENT_RECIPIENTS,
   formatAppointmentMessage,
 } from './appointment-messages.js';
-import { listUpcomingAppointments, updateStatus, updateTimeZones } from './appointments.queries.js';
+import {
+  findRescheduleRequest,
+  listUpcomingAppointments,
+  updateAppointment,
+  updateStatus,
+  updateTimeZones,
+} from './appointments.queries.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import { NO_REQUEST } from './approval-requests.js';
 import { getReminderTime } from './reminder-time.js';
 import { recordSharingWithdrawal } from './sharing.js';
-import type { AppointmentStatus, Party } from './transitions.js';
+import { type AppointmentStatus, isFinalStatus, type Party } from './transitions.js';
 
 function findRecipient(
   database: Database,
@@ -29,7 +36,7 @@ function findRecipient(
   }
   const professional =
     appointment.professionalId && findProfessional(database, appointment.professionalId);
-  if (!professional) return undefined;
+  if (!professional || appointment.isWithheld) return undefined;
   const { phone } = professional;
   return { phone, language: findUserByPhone(database, phone)?.language ?? 'pt-BR' };
 }
@@ -67,10 +74,38 @@ export function changeStatus(
   recordSharingWithdrawal(database, appointment, { ...appointment, ...columns });
   const event = getEvent(status, party);
   if (event) queueAppointmentSms(database, event, appointment);
+  if (isFinalStatus(status)) closeApprovalRequests(database, appointment);
   return { ...appointment, ...columns };
 }
 
-/** Cancels the party's open appointments that have not started, and returns their number. */
+/** An appointment that has ended leaves the guardian nothing to decide. */
+function closeApprovalRequests(database: Database, appointment: AppointmentRow): void {
+  if (appointment.approvalExpiresAt) updateAppointment(database, appointment.id, NO_REQUEST);
+  const request = findRescheduleRequest(database, appointment.id);
+  if (request) updateAppointment(database, request.id, { ...NO_REQUEST, status: 'cancelled' });
+}
+
+/** Makes the appointment pending on another slot, and queues the SMS to its professional. */
+export function moveAppointment(
+  database: Database,
+  appointment: AppointmentRow,
+  { slotId, startsAt, minutes }: Pick<AppointmentRow, 'slotId' | 'startsAt' | 'minutes'>,
+): AppointmentRow {
+  const columns = {
+    slotId,
+    startsAt,
+    minutes,
+    status: 'pending' as const,
+    remindAt: null,
+    previousStartsAt: appointment.startsAt,
+    rescheduleCount: appointment.rescheduleCount + 1,
+  };
+  updateAppointment(database, appointment.id, columns);
+  queueAppointmentSms(database, 'rescheduled', { ...appointment, ...columns });
+  return { ...appointment, ...columns };
+}
+
+/** Cancels the party's open appointments that have not started. The count omits withheld ones. */
 export function cancelUpcomingAppointments(
   database: Database,
   party: Party,
@@ -80,8 +115,19 @@ export function cancelUpcomingAppointments(
   return database.runTransaction(() => {
     const rows = listUpcomingAppointments(database, party, partyId, range);
     for (const row of rows) changeStatus(database, row, { status: 'cancelled', party });
-    return rows.length;
+    return rows.filter(({ isWithheld }) => !isWithheld).length;
   });
+}
+
+/** Cancels the requests in `range` that await a guardian, which the professional cannot see. */
+export function cancelWithheldRequests(
+  database: Database,
+  professionalId: string,
+  range: InstantRange,
+): void {
+  for (const row of listUpcomingAppointments(database, 'professional', professionalId, range)) {
+    if (row.isWithheld) changeStatus(database, row, { status: 'cancelled', party: 'professional' });
+  }
 }
 
 /** Keeps every instant, and notifies each patient whose upcoming appointment gets another local time. */

@@ -1,7 +1,7 @@
 import { Body, Controller, HttpStatus, Param, Patch, Post, Put } from '@nestjs/common';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
-import { CurrentUser } from '../../common/decorators/access.decorators.js';
+import { AllowPastTimeLimit, CurrentUser } from '../../common/decorators/access.decorators.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
 import {
   type Appointment,
@@ -28,6 +28,7 @@ export class AppointmentsController {
   @Post()
   @Responds(appointmentSchema, HttpStatus.CREATED)
   @FailsWith({
+    403: ['specialty_not_offered'],
     409: ['slot_unavailable', 'appointment_overlap'],
     422: ['own_slot', 'too_many_pending_requests'],
     429: ['too_many_requests'],
@@ -40,6 +41,7 @@ export class AppointmentsController {
   }
 
   @Patch(':id')
+  @AllowPastTimeLimit()
   @Responds(appointmentSchema)
   @FailsWith({
     403: ['professional_only'],
@@ -57,6 +59,7 @@ export class AppointmentsController {
   @Put(':id/slot')
   @Responds(appointmentSchema)
   @FailsWith({
+    403: ['specialty_not_offered'],
     404: ['not_found'],
     409: ['slot_unavailable', 'appointment_overlap', 'invalid_transition', 'visit_started'],
     422: ['too_many_pending_requests', 'too_many_reschedules'],
@@ -71,6 +74,7 @@ export class AppointmentsController {
   }
 
   @Patch(':id/details')
+  @AllowPastTimeLimit()
   @Responds(appointmentSchema)
   @FailsWith({ 404: ['not_found'], 409: ['invalid_transition'] })
   changeAppointmentDetails(

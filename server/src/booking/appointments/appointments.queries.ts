@@ -15,7 +15,7 @@ import type { Database } from '../../database/database.js';
 import { iteratePages } from '../../database/iterate-pages.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { professionals } from '../professionals/professionals.tables.js';
-import { ALL_TIME, isInFuture } from '../slots/slot-time.js';
+import { ALL_TIME, type InstantRange, isInFuture } from '../slots/slot-time.js';
 import { slots } from '../slots/slots.tables.js';
 import {
   type AppointmentRow,
@@ -28,11 +28,19 @@ import type { AppointmentStatus, Party } from './transitions.js';
 type Instant = string | Placeholder;
 
 /**
- * A pending appointment is declined from the instant that its slot starts. A job stores that
- * status within a minute, and until then the expressions below derive it, so that no read writes.
+ * A pending appointment is declined from the instant that its slot starts, and one that awaits a
+ * guardian when that request expires or its slot is removed. A job stores that status within a
+ * minute, and until then the expressions below derive it, so that no read writes.
  */
 function isExpired(now: Instant): SQL {
-  return sql`(${appointments.status} = 'pending' and ${appointments.startsAt} <= ${now})`;
+  const awaitsTooLong = sql`(${appointments.status} = 'awaiting_guardian' and ${appointments.approvalExpiresAt} <= ${now})`;
+  return sql`(${missesProfessional(now)} or ${awaitsTooLong})`;
+}
+
+/** The part of `isExpired` that the professional caused. */
+function missesProfessional(now: Instant): SQL {
+  return sql`((${appointments.status} = 'pending' and ${appointments.startsAt} <= ${now})
+    or (${appointments.status} = 'awaiting_guardian' and ${appointments.slotId} is null))`;
 }
 
 /** Every column as of `now`. Select these, not the table, unless the query excludes expired rows. */
@@ -46,14 +54,19 @@ export function getCurrentColumns(now: Instant) {
   };
 }
 
-/** Pending or confirmed, as of `now`. */
+/** Awaiting a guardian, pending or confirmed, as of `now`. */
 export function isOpen(now: Instant): SQL {
-  return sql`(${appointments.status} in ('pending', 'confirmed') and not ${isExpired(now)})`;
+  return sql`(${appointments.status} in ('awaiting_guardian', 'pending', 'confirmed') and not ${isExpired(now)})`;
 }
 
 /** Joins a slot to the appointment that holds it at `now`. */
 export function holdsSlot(now: Instant): SQL {
   return sql`(${appointments.slotId} = ${slots.id} and ${OCCUPIES_SLOT} and not ${isExpired(now)})`;
+}
+
+/** `holdsSlot` for the professional, to whom a slot that awaits a guardian looks free. */
+export function holdsSlotVisibly(now: Instant): SQL {
+  return sql`(${holdsSlot(now)} and not ${appointments.isWithheld})`;
 }
 
 function selectCurrentAppointments({ orm }: Database) {
@@ -68,6 +81,12 @@ function matchParty(party: Party, partyId: string): SQL {
   return eq(party === 'patient' ? appointments.patientId : appointments.professionalId, partyId);
 }
 
+/** The party's appointments, without those withheld from a professional. */
+function matchVisible(party: Party, partyId: string): SQL | undefined {
+  const isVisible = party === 'professional' ? eq(appointments.isWithheld, false) : undefined;
+  return and(matchParty(party, partyId), isVisible);
+}
+
 /** Earliest first. `partyId` is a user's id for a patient, and a professional's id otherwise. */
 export function iteratePartyAppointments(database: Database, party: Party, partyId: string) {
   const sortColumns = [appointments.startsAt, appointments.id];
@@ -75,7 +94,7 @@ export function iteratePartyAppointments(database: Database, party: Party, party
     selectCurrentAppointments(database)
       .where(
         and(
-          matchParty(party, partyId),
+          matchVisible(party, partyId),
           lastRow && sql`${sortColumns} > ${[lastRow.startsAt, lastRow.id]}`,
         ),
       )
@@ -119,7 +138,7 @@ export function listOpenAppointments(
     .all();
 }
 
-/** The party's open appointments that start in the future and within `range`. */
+/** The party's open appointments that start in the future and within `range`, withheld ones too. */
 export function listUpcomingAppointments(
   database: Database,
   party: Party,
@@ -131,12 +150,68 @@ export function listUpcomingAppointments(
   );
 }
 
-/** The expired appointments whose stored status is still `pending`. */
+/** The upcoming appointments in `range` that the professional can see. */
+export function countUpcomingAppointments(
+  database: Database,
+  professionalId: string,
+  range?: InstantRange,
+): number {
+  const rows = listUpcomingAppointments(database, 'professional', professionalId, range);
+  return rows.filter(({ isWithheld }) => !isWithheld).length;
+}
+
+/** The appointments that the professional let expire, and whose stored status is still open. */
 export function listExpiredAppointments(database: Database, rowCount: number): AppointmentRow[] {
   return selectCurrentAppointments(database)
-    .where(isExpired(new Date().toISOString()))
+    .where(missesProfessional(new Date().toISOString()))
     .limit(rowCount)
     .all();
+}
+
+/** The requests to a guardian whose expiry is not stored yet. */
+export function listExpiredRequests(database: Database, rowCount: number): AppointmentRow[] {
+  return selectCurrentAppointments(database)
+    .where(lte(appointments.approvalExpiresAt, new Date().toISOString()))
+    .limit(rowCount)
+    .all();
+}
+
+export function findExpiredSlotRequest(database: Database, slotId: string) {
+  const hasExpired = lte(appointments.approvalExpiresAt, new Date().toISOString());
+  return selectCurrentAppointments(database)
+    .where(and(eq(appointments.slotId, slotId), eq(appointments.isWithheld, true), hasExpired))
+    .get();
+}
+
+export function listRequestsOfPatientsBornBy(
+  database: Database,
+  birthDate: string,
+  rowCount: number,
+): AppointmentRow[] {
+  const isUnexpired = gt(appointments.approvalExpiresAt, new Date().toISOString());
+  return selectCurrentAppointments(database)
+    .innerJoin(users, eq(users.id, appointments.patientId))
+    .where(and(isUnexpired, lte(users.birthDate, birthDate)))
+    .limit(rowCount)
+    .all();
+}
+
+const getRescheduleRequestQuery = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.replacedAppointmentId, sql.placeholder('id')),
+        isOpen(sql.placeholder('now')),
+      ),
+    )
+    .prepare(),
+);
+
+/** The open request to the guardian to move the appointment `id`. */
+export function findRescheduleRequest(database: Database, id: string): AppointmentRow | undefined {
+  return getRescheduleRequestQuery(database).get({ id, now: new Date().toISOString() });
 }
 
 /** Pending appointments, and confirmed ones that have started. */
@@ -182,6 +257,10 @@ export function updateAppointment(
   columns: Partial<AppointmentRow>,
 ): void {
   orm.update(appointments).set(columns).where(eq(appointments.id, id)).run();
+}
+
+export function deleteAppointment({ orm }: Database, id: string): void {
+  orm.delete(appointments).where(eq(appointments.id, id)).run();
 }
 
 const getStatusUpdate = definePreparedQuery((orm) =>
@@ -235,7 +314,7 @@ export function unlinkAppointmentBatch(
 export function clearSharedAnalyses({ orm }: Database, patientId: string): void {
   orm
     .update(appointments)
-    .set({ sharedAnalysisId: null })
+    .set({ sharedAnalysisId: null, requestedAnalysisId: null })
     .where(matchParty('patient', patientId))
     .run();
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { toLocalTime } from '../../common/dates/local-time.js';
 import { localTimeSpanSchema } from '../slots/slot-time.js';
 import type { AppointmentRow } from './appointments.tables.js';
+import { findApprovalRequest } from './approval-requests.js';
 import { getSharing } from './sharing.js';
 import { APPOINTMENT_STATUSES } from './transitions.js';
 
@@ -9,6 +10,17 @@ const MAX_PATIENT_NAME_LENGTH = 100;
 const MAX_NOTE_LENGTH = 500;
 
 const statusSchema = z.enum(APPOINTMENT_STATUSES).meta({ id: 'AppointmentStatus' });
+
+export const approvalRequestSchema = z
+  .object({
+    kind: z
+      .enum(['booking', 'reschedule', 'sharing'])
+      .describe('reschedule: once approved, the appointment at previousStart replaces this one.'),
+    expiresAt: z.iso.datetime(),
+    shareAnalysis: z.boolean(),
+    shareContext: z.boolean(),
+  })
+  .meta({ id: 'ApprovalRequest' });
 
 /** The fields that both parties see. */
 export const appointmentSchema = localTimeSpanSchema
@@ -28,6 +40,10 @@ export const appointmentSchema = localTimeSpanSchema
       .describe('Before the latest reschedule.'),
     remindAt: z.iso.datetime().nullable().describe('When the patient will get a reminder SMS.'),
     professionalName: z.string(),
+    isWithheld: z.boolean().describe('The professional has not seen it, for want of an approval.'),
+    approvalRequest: approvalRequestSchema
+      .nullable()
+      .describe("What awaits the patient's guardian. Always null for the professional."),
   })
   .meta({ id: 'Appointment' });
 export type Appointment = z.infer<typeof appointmentSchema>;
@@ -40,7 +56,13 @@ export function toAppointment(row: AppointmentRow): Appointment {
     ...getSharing(row),
     previousStart: previousStartsAt === null ? null : toLocalTime(previousStartsAt, row.timeZone),
     hasStarted: row.startsAt <= new Date().toISOString(),
+    approvalRequest: null,
   };
+}
+
+/** Adds what only the patient's side may see. */
+export function toOwnAppointment(row: AppointmentRow): Appointment {
+  return Object.assign(toAppointment(row), { approvalRequest: findApprovalRequest(row) ?? null });
 }
 
 /** The start and id of the last appointment of a page. */
@@ -88,3 +110,13 @@ export const statusChangeSchema = z
   })
   .meta({ id: 'StatusChange' });
 export type StatusChange = z.infer<typeof statusChangeSchema>;
+
+export const decisionSchema = z
+  .object({
+    isApproved: z.boolean(),
+    startsAt: z.iso.datetime().describe('The start that the guardian saw.'),
+    shareAnalysis: z.boolean().default(false).describe('Counts only if the minor requested it.'),
+    shareContext: z.boolean().default(false).describe('Counts only if the minor requested it.'),
+  })
+  .meta({ id: 'Decision' });
+export type Decision = z.infer<typeof decisionSchema>;

@@ -19,7 +19,12 @@ import {
   listExpiredAppointments,
   updateAppointment,
 } from './appointments.queries.js';
-import { type Appointment, type StatusChange, toAppointment } from './appointments.schema.js';
+import {
+  type Appointment,
+  type StatusChange,
+  toAppointment,
+  toOwnAppointment,
+} from './appointments.schema.js';
 import type { AppointmentRow } from './appointments.tables.js';
 import { SHARING_WITHDRAWAL } from './sharing.js';
 import { findTransitionError, type Party } from './transitions.js';
@@ -75,21 +80,27 @@ export class AppointmentsService implements OnModuleInit {
         throw new Exception(message, { errorCode });
       }
 
-      return toAppointment(changeStatus(this.database, row, { status, party }));
+      const changedRow = changeStatus(this.database, row, { status, party });
+      return party === 'patient' ? toOwnAppointment(changedRow) : toAppointment(changedRow);
     });
   }
 
   @Reapplies(SHARING_WITHDRAWAL)
   endSharing(_patientId: string, id: string): void {
-    updateAppointment(this.database, id, { sharedAnalysisId: null, sharesContext: false });
+    updateAppointment(this.database, id, {
+      sharedAnalysisId: null,
+      sharesContext: false,
+      requestedAnalysisId: null,
+    });
   }
 
   private getAppointmentOfParty(user: UserRow, id: string): { row: AppointmentRow; party: Party } {
     const row = findAppointment(this.database, id);
     if (row?.patientId === user.id) return { row, party: 'patient' };
     const professional = findOwnProfessional(this.database, user);
-    if (professional && row?.professionalId === professional.id)
+    if (professional && row?.professionalId === professional.id && !row.isWithheld) {
       return { row, party: 'professional' };
+    }
     throw new NotFoundException(`The user has no appointment with the id ${id}.`);
   }
 }

@@ -16,15 +16,15 @@ export const MAX_DAILY_APPOINTMENT_COUNT = 20;
 /** Of one appointment. Each sends an SMS. */
 export const MAX_RESCHEDULE_COUNT = 5;
 
-/** Rejects a request for `slot` that the patient's open appointments, except `movedId`, rule out. */
+/** Rejects a request for `slot` that the patient's open appointments, except `movedIds`, rule out. */
 export function assertCanRequestSlot(
   database: Database,
   patientId: string,
   slot: TimeSpan,
-  movedId?: string,
+  movedIds: (string | null)[] = [],
 ): void {
   const rows = listOpenAppointments(database, 'patient', patientId).filter(
-    ({ id }) => id !== movedId,
+    ({ id }) => !movedIds.includes(id),
   );
   const overlapping = rows.find((row) => isOverlapping(row, slot));
   if (overlapping) {
@@ -32,7 +32,7 @@ export function assertCanRequestSlot(
       errorCode: 'appointment_overlap',
     });
   }
-  if (rows.filter(({ status }) => status === 'pending').length >= MAX_PENDING_APPOINTMENT_COUNT) {
+  if (rows.filter(({ status }) => status !== 'confirmed').length >= MAX_PENDING_APPOINTMENT_COUNT) {
     throw new UnprocessableEntityException(
       `The limit of ${MAX_PENDING_APPOINTMENT_COUNT} pending appointments was reached.`,
       { errorCode: 'too_many_pending_requests' },

@@ -46,7 +46,8 @@ export function recordSharingWithdrawal(
 ): void {
   const endsAnalysis = before.sharedAnalysisId !== null && after.sharedAnalysisId === null;
   const endsContext = before.sharesContext && !after.sharesContext;
-  if (endsAnalysis || endsContext) {
+  const endsRequest = before.requestedAnalysisId !== null && after.requestedAnalysisId === null;
+  if (endsAnalysis || endsContext || endsRequest) {
     recordRevocation(database, SHARING_WITHDRAWAL, before.patientId, before.id);
   }
 }

@@ -1,4 +1,5 @@
 export const APPOINTMENT_STATUSES = [
+  'awaiting_guardian',
   'pending',
   'confirmed',
   'declined',
@@ -14,6 +15,7 @@ type TransitionError =
   'professional_only' | 'invalid_transition' | 'visit_not_started' | 'visit_started';
 
 const NEXT_STATUSES: Record<AppointmentStatus, AppointmentStatus[]> = {
+  awaiting_guardian: ['cancelled'],
   pending: ['confirmed', 'declined', 'cancelled'],
   confirmed: ['cancelled', 'completed', 'no_show'],
   declined: [],

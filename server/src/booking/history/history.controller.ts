@@ -2,7 +2,7 @@ import { Controller, Get, Param, Query } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { z } from 'zod';
 import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
-import { CurrentUser } from '../../common/decorators/access.decorators.js';
+import { AllowPastTimeLimit, CurrentUser } from '../../common/decorators/access.decorators.js';
 import { RequestLanguage } from '../../common/decorators/request-language.decorator.js';
 import type { Language } from '../../common/language.js';
 import type { Page } from '../../http/pagination.js';
@@ -23,6 +23,7 @@ export class HistoryController {
   constructor(private readonly history: HistoryService) {}
 
   @Get()
+  @AllowPastTimeLimit()
   @Responds(patientAppointmentPageSchema)
   listAppointments(
     @CurrentUser() user: AuthenticatedUser,
@@ -32,6 +33,7 @@ export class HistoryController {
   }
 
   @Get(':id/calendar-file')
+  @AllowPastTimeLimit()
   @Responds(calendarFileSchema)
   @FailsWith({ 404: ['not_found'], 409: ['visit_not_confirmed'] })
   getCalendarFile(

@@ -10,5 +10,6 @@ import { HistoryService } from './history.service.js';
   imports: [AppointmentsModule, ProfessionalsModule, ReviewsModule, UsersModule],
   controllers: [HistoryController],
   providers: [HistoryService],
+  exports: [HistoryService],
 })
 export class HistoryModule {}

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { getCurrentColumns, isOpen } from '../appointments/appointments.queries.js';
@@ -31,6 +31,17 @@ const getEntryQuery = definePreparedQuery((orm) =>
 
 export function findHistoryEntry(database: Database, patientId: string, id: string) {
   return getEntryQuery(database).get({ patientId, id, now: new Date().toISOString() });
+}
+
+const getRequestsQuery = definePreparedQuery((orm) =>
+  selectHistory(orm, gt(appointments.approvalExpiresAt, now))
+    .orderBy(appointments.approvalExpiresAt)
+    .prepare(),
+);
+
+/** The entries with an unexpired request to the guardian, the first to expire first. */
+export function listRequestEntries(database: Database, patientId: string) {
+  return getRequestsQuery(database).all({ patientId, now: new Date().toISOString() });
 }
 
 function definePageQuery(order: typeof asc, condition?: SQL) {

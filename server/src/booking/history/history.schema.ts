@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { appointmentSchema, toAppointment } from '../appointments/appointments.schema.js';
+import { appointmentSchema, toOwnAppointment } from '../appointments/appointments.schema.js';
 import type { AppointmentRow } from '../appointments/appointments.tables.js';
 import { professionalSchema, toProfessional } from '../professionals/professionals.schema.js';
 import type { ProfessionalRow } from '../professionals/professionals.tables.js';
@@ -24,7 +24,7 @@ export function toPatientAppointment(row: {
   review: ReviewRow | null;
 }): PatientAppointment {
   return {
-    ...toAppointment(row.appointment),
+    ...toOwnAppointment(row.appointment),
     professional: row.professional && toProfessional(row.professional),
     review: row.review && toReview(row.review, row.appointment.timeZone),
   };

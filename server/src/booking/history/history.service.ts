@@ -6,7 +6,7 @@ import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { appointmentCursorSchema } from '../appointments/appointments.schema.js';
 import { createCalendarEvent } from './calendar-event.js';
-import { findHistoryEntry, listHistoryPage } from './history.queries.js';
+import { findHistoryEntry, listHistoryPage, listRequestEntries } from './history.queries.js';
 import {
   type AppointmentQuery,
   type CalendarFile,
@@ -26,6 +26,11 @@ export class HistoryService {
     const after = decodeCursor(cursor, appointmentCursorSchema);
     const rows = listHistoryPage(this.database, user.id, { period, after, rowCount: limit + 1 });
     return createPage(rows.map(toPatientAppointment), limit, ({ startsAt, id }) => [startsAt, id]);
+  }
+
+  listAppointmentsAwaitingGuardian(user: UserRow): PatientAppointment[] {
+    const appointments = listRequestEntries(this.database, user.id).map(toPatientAppointment);
+    return appointments.filter(({ approvalRequest }) => approvalRequest !== null);
   }
 
   getCalendarFile(user: UserRow, id: string, language: Language): CalendarFile {

@@ -1,11 +1,11 @@
-import { and, between, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { prepareUpsert } from '../../database/prepare-upsert.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { type BoundingBox, type Coordinates, EARTH_RADIUS_KM } from './bounding-box.js';
 import { joinHealthPlanKeys } from './health-plans.js';
 import { type ProfessionalRow, professionals } from './professionals.tables.js';
-import type { Specialty } from './specialties.js';
+import { MINOR_SPECIALTIES, type Specialty } from './specialties.js';
 
 export const isProfessionalActive = isNull(professionals.retiredAt);
 
@@ -43,6 +43,7 @@ export interface NearestSearch {
   center: Coordinates;
   /** The point from which `distanceKm` is measured. */
   origin: Coordinates;
+  isForMinor: boolean;
   specialty?: Specialty;
   minRating?: number;
   healthPlan?: string;
@@ -60,8 +61,9 @@ function getDistanceKmSql(point: 'center' | 'origin') {
     pow(sin(radians(${professionals.lng} - ${lng}) / 2), 2))))`;
 }
 
-const isActiveInBox = and(
+const isOfferedInBox = and(
   isProfessionalActive,
+  sql`(not ${sql.placeholder('isForMinor')} or ${inArray(professionals.specialty, MINOR_SPECIALTIES)})`,
   between(professionals.lat, sql.placeholder('south'), sql.placeholder('north')),
   between(professionals.lng, sql.placeholder('west'), sql.placeholder('east')),
 );
@@ -74,7 +76,7 @@ const getNearestQuery = definePreparedQuery((orm) => {
     .from(professionals)
     .where(
       and(
-        isActiveInBox,
+        isOfferedInBox,
         sql`${professionals.specialty} = coalesce(${sql.placeholder('specialty')}, ${professionals.specialty})`,
         // The app shows one decimal, so a 4.46 shown as 4.5 passes a filter of 4.5.
         sql`round(coalesce(${professionals.ratingAvg}, 0), 1) >= ${sql.placeholder('minRating')}`,
@@ -93,6 +95,7 @@ export function listNearestInBox(database: Database, search: NearestSearch, box:
   const [afterRadiusKm, afterId] = search.after ?? [-1, ''];
   return getNearestQuery(database).all({
     ...box,
+    isForMinor: Number(search.isForMinor),
     centerLat: center.lat,
     centerLng: center.lng,
     originLat: origin.lat,
@@ -112,14 +115,14 @@ const getHealthPlanCountsQuery = definePreparedQuery((orm) =>
     .select({ name: sql<string>`plan.value`, professionalCount: count() })
     .from(professionals)
     .crossJoin(sql`json_each(${professionals.healthPlans}) as plan`)
-    .where(isActiveInBox)
+    .where(isOfferedInBox)
     .groupBy(sql`plan.value`)
     .prepare(),
 );
 
 /** The number of active professionals in `box` that accept each spelling of a health plan. */
-export function countHealthPlans(database: Database, box: BoundingBox) {
-  return getHealthPlanCountsQuery(database).all(box);
+export function countHealthPlans(database: Database, box: BoundingBox, isForMinor: boolean) {
+  return getHealthPlanCountsQuery(database).all({ ...box, isForMinor: Number(isForMinor) });
 }
 
 export function prepareProfessionalUpsert(database: Database) {

@@ -1,3 +1,5 @@
+import { ADULT_AGE } from '../../accounts/users/age.js';
+
 export const SPECIALTIES = [
   'dermatology',
   'plastic_surgery',
@@ -6,6 +8,12 @@ export const SPECIALTIES = [
   'aesthetics',
 ] as const;
 export type Specialty = (typeof SPECIALTIES)[number];
+
+export const MINOR_SPECIALTIES: Specialty[] = ['dermatology', 'general_medicine'];
+
+export function isOfferedAtAge(specialty: Specialty, age: number): boolean {
+  return age >= ADULT_AGE || MINOR_SPECIALTIES.includes(specialty);
+}
 
 export const PHYSICIAN_TITLES = ['feminine', 'masculine', 'neutral'] as const;
 

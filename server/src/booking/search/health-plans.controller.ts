@@ -21,6 +21,6 @@ export class HealthPlansController {
     @CurrentUser() user: AuthenticatedUser,
     @Query({ schema: originQuerySchema }) query: OriginQuery,
   ): HealthPlanList {
-    return this.healthPlans.listHealthPlans(user.id, query);
+    return this.healthPlans.listHealthPlans(user, query);
   }
 }

@@ -1,4 +1,6 @@
 import { Injectable } from '@nestjs/common';
+import { ADULT_AGE } from '../../accounts/users/age.js';
+import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
 import { Database } from '../../database/database.js';
 import { getBoundingBox } from '../professionals/bounding-box.js';
 import { getHealthPlanKey, WELL_KNOWN_HEALTH_PLANS } from '../professionals/health-plans.js';
@@ -13,11 +15,11 @@ export class HealthPlansService {
   constructor(private readonly database: Database) {}
 
   /** The well-known plans and those accepted near the origin, the most accepted first. */
-  listHealthPlans(userId: string, query: OriginQuery): HealthPlanList {
-    const box = getBoundingBox(getSearchOrigin(this.database, userId, query), NEARBY_RADIUS_KM);
+  listHealthPlans(user: AuthenticatedUser, query: OriginQuery): HealthPlanList {
+    const box = getBoundingBox(getSearchOrigin(this.database, user.id, query), NEARBY_RADIUS_KM);
     const spellings = [
       ...WELL_KNOWN_HEALTH_PLANS.map((name) => ({ name, professionalCount: 0 })),
-      ...countHealthPlans(this.database, box),
+      ...countHealthPlans(this.database, box, user.age < ADULT_AGE),
     ];
     const plansByKey = new Map<string, (typeof spellings)[number]>();
     for (const { name, professionalCount } of spellings) {

@@ -1,13 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
+import { ADULT_AGE } from '../../accounts/users/age.js';
+import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
 import { getVerifiedPhone } from '../../accounts/users/phone-status.js';
-import type { UserRow } from '../../accounts/users/users.tables.js';
 import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { type BoundingBox, getCenter } from '../professionals/bounding-box.js';
 import { getActiveProfessional } from '../professionals/professional-access.js';
 import { findProfessional } from '../professionals/professionals.queries.js';
 import { toProfessional } from '../professionals/professionals.schema.js';
+import { isOfferedAtAge } from '../professionals/specialties.js';
 import { countReviewsByStars } from '../reviews/reviews.queries.js';
 import { getDistinctLocalDates, toInstantRange } from '../slots/slot-time.js';
 import { type Slot, type SlotQuery, toSlot } from '../slots/slots.schema.js';
@@ -29,12 +31,13 @@ function findArea({ south, north, west, east }: SearchQuery): BoundingBox | unde
 export class ProfessionalsService {
   constructor(private readonly database: Database) {}
 
-  searchProfessionals(user: UserRow, query: SearchQuery): Page<NearbyProfessional> {
+  searchProfessionals(user: AuthenticatedUser, query: SearchQuery): Page<NearbyProfessional> {
     const origin = getSearchOrigin(this.database, user.id, query);
     const area = findArea(query);
     const search = {
       origin,
       center: area ? getCenter(area) : origin,
+      isForMinor: user.age < ADULT_AGE,
       specialty: query.specialty,
       minRating: query.minRating,
       healthPlan: query.healthPlan,
@@ -59,15 +62,17 @@ export class ProfessionalsService {
     return { ...page, items };
   }
 
-  getProfessional(user: UserRow, id: string): ProfessionalDetail {
+  getProfessional(user: AuthenticatedUser, id: string): ProfessionalDetail {
     const professional = getActiveProfessional(this.database, id);
-    const freeSlots = listFreeSlots(this.database, id);
+    const isOffered = isOfferedAtAge(professional.specialty, user.age);
+    const freeSlots = isOffered ? listFreeSlots(this.database, id) : [];
     const starCounts = countReviewsByStars(this.database, id);
 
     return {
       ...toProfessional(professional),
       biography: professional.biography,
       isOwnListing: professional.phone === getVerifiedPhone(user),
+      isOffered,
       availableDates: getDistinctLocalDates(freeSlots, professional.timeZone),
       ratingDistribution: [5, 4, 3, 2, 1].map(
         (stars) => starCounts.find((row) => row.stars === stars) ?? { stars, count: 0 },
@@ -75,8 +80,13 @@ export class ProfessionalsService {
     };
   }
 
-  listFreeSlots(professionalId: string, { date, cursor, limit }: SlotQuery): Page<Slot> {
-    const { timeZone } = getActiveProfessional(this.database, professionalId);
+  listFreeSlots(
+    user: AuthenticatedUser,
+    professionalId: string,
+    { date, cursor, limit }: SlotQuery,
+  ): Page<Slot> {
+    const { specialty, timeZone } = getActiveProfessional(this.database, professionalId);
+    if (!isOfferedAtAge(specialty, user.age)) return { items: [], nextCursor: null };
     const [after] = decodeCursor(cursor, z.tuple([z.string()])) ?? [];
     const range =
       date === undefined ? undefined : toInstantRange({ from: date, to: date }, timeZone);

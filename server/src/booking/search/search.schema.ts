@@ -22,6 +22,7 @@ export const professionalDetailSchema = z
     ...professionalSchema.shape,
     biography: z.string().nullable(),
     isOwnListing: z.boolean(),
+    isOffered: z.boolean().describe('false for a specialty that a minor cannot book.'),
     ratingDistribution: z.array(z.object({ stars: z.int(), count: z.int() })),
     availableDates: z.array(z.iso.date()).describe('The local dates that have a free slot.'),
   })

@@ -6,7 +6,7 @@ export const offerSchema = z
     store: z.string(),
     priceCents: z.int(),
     currency: z.literal('BRL'),
-    url: z.string(),
+    url: z.string().nullable().describe('null for a minor whose store links are off.'),
     checkedAt: z.iso.datetime(),
     isStale: z.boolean().describe('The price was checked more than 7 days ago.'),
     staleAt: z.iso.datetime().describe('When isStale becomes true, for a cached response.'),

@@ -13,6 +13,6 @@ export class ShoppingPlanController {
   @Responds(shoppingPlanSchema)
   @FailsWith({ 404: ['routine_not_found'] })
   getShoppingPlan(@CurrentUser() user: AuthenticatedUser): ShoppingPlan {
-    return this.shoppingPlans.getShoppingPlan(user.id);
+    return this.shoppingPlans.getShoppingPlan(user);
   }
 }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { AuthenticatedUser } from '../../accounts/users/authenticated-user.js';
 import { CatalogService } from '../../catalog/catalog.service.js';
 import type { Offer } from '../../catalog/prices/price.schema.js';
 import type { ProductCategory } from '../../catalog/product-options.js';
@@ -65,14 +66,14 @@ export class ShoppingPlanService {
     private readonly routines: RoutinesService,
   ) {}
 
-  getShoppingPlan(userId: string): ShoppingPlan {
-    const routine = this.routines.loadRoutine(userId);
+  getShoppingPlan(user: AuthenticatedUser): ShoppingPlan {
+    const routine = this.routines.loadRoutine(user.id);
     const { steps, criteria } = routine;
     const items = listItems(routine);
     const lastDeliveryDate = addDaysToDate(criteria.today, DELIVERY_DAYS);
     const offersByProduct = items
       .filter(({ startDate }) => startDate === null || startDate <= lastDeliveryDate)
-      .map(({ product }) => this.catalog.listOffers(product.id));
+      .map(({ product }) => this.catalog.listOffers(product.id, user.controls));
     return {
       items: items.map((item) => ({
         ...item,
