@@ -31,18 +31,19 @@ function listCheaperProducts(
   listProducts: ListProducts,
 ): RoutineProduct[] {
   const { criteria } = state;
-  const context = getStepContext(state, step);
   const concerns = getMatchedConcerns(step.product, criteria).map(({ key }) => key);
-  const minScore = scoreProduct(step.product, context) - MAX_SCORE_LOSS;
-  const maxMonthlyCents = estimateMonthlyCost(step.product, criteria, 1);
-  const stepCount = getSharingSteps(state, step).length;
-  const filter = {
+  const products = listProducts(criteria, {
     category: step.category,
     maxPriceCents: getPurchasePrice(step.product) - MIN_SAVING_CENTS,
     concerns: concerns.length > 0 ? concerns.slice(0, 1) : undefined,
-  };
+  });
+  if (products.length === 0) return [];
 
-  return listProducts(criteria, filter).filter(
+  const context = getStepContext(state, step);
+  const minScore = scoreProduct(step.product, context) - MAX_SCORE_LOSS;
+  const maxMonthlyCents = estimateMonthlyCost(step.product, criteria, 1);
+  const stepCount = getSharingSteps(state, step).length;
+  return products.filter(
     (product) =>
       !product.isOwned &&
       product.isTinted === step.product.isTinted &&

@@ -41,7 +41,7 @@ function listProductEvents(t: TFunction, routine: Routine, today: string): PlanE
     const isDone = startDate <= today;
     const description = isDone
       ? t('routine.plan.timeline.started')
-      : t('routine.plan.timeline.upcoming', { frequency: frequency.toLowerCase() });
+      : t('routine.plan.timeline.upcoming', { frequency });
     return { date: startDate, title: getProductName(t, step), description, isDone };
   });
 }
