@@ -159,6 +159,20 @@ export function updateAnalysis(
 }
 
 /** The readings of each of `rows` by its id, in the order of capture. */
+/** For an account that turns out to be a minor's, whose analyses never score wrinkles. */
+export function eraseWrinkleScores({ orm }: Database, userId: string): void {
+  const path = '$.wrinkles';
+  orm
+    .update(analyses)
+    .set({
+      concerns: sql`json_replace(${analyses.concerns}, ${path}, null)`,
+      ranges: sql`json_replace(${analyses.ranges}, ${path}, null)`,
+      hiddenScores: sql`json_remove(${analyses.hiddenScores}, ${path})`,
+    })
+    .where(eq(analyses.userId, userId))
+    .run();
+}
+
 export function getReadingsById({ orm }: Database, rows: { id: string }[]): Map<string, Reading[]> {
   const readingsById = new Map(rows.map(({ id }) => [id, [] as Reading[]]));
   const readingRows = orm

@@ -58,8 +58,13 @@ export class ErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ErrorFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const exception = mapDatabaseBusy(error);
     const response = host.switchToHttp().getResponse<Response>();
+    response.json(this.reportError(error, response));
+  }
+
+  /** Logs `error`, sets the status and the headers of `response`, and returns its body. */
+  protected reportError(error: unknown, response: Response): ErrorResponse {
+    const exception = mapDatabaseBusy(error);
     const body = toErrorResponse(exception);
 
     response.locals.errorCode = body.errorCode;
@@ -67,6 +72,7 @@ export class ErrorFilter implements ExceptionFilter {
     if (exception instanceof RetryLaterException) {
       response.setHeader('Retry-After', exception.retryAfterSeconds);
     }
-    response.status(body.statusCode).json(body);
+    response.status(body.statusCode);
+    return body;
   }
 }

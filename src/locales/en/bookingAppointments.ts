@@ -112,5 +112,6 @@ export const review: Translation<typeof source.review> = {
     pending: 'Review awaiting confirmation',
     published: 'Review published',
     rejected: 'Visit not confirmed: review not published',
+    removed: 'Review removed for breaking the terms of use',
   },
 };

@@ -109,5 +109,6 @@ export const review = {
     pending: 'Avaliação aguardando confirmação',
     published: 'Avaliação publicada',
     rejected: 'Visita não confirmada: avaliação não publicada',
+    removed: 'Avaliação removida por violar os termos de uso',
   },
 } as const;

@@ -1,6 +1,6 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { RouteAccess } from '../../common/decorators/access.decorators.js';
+import { RouteAccess, ServesStaff } from '../../common/decorators/access.decorators.js';
 import { UsageService } from '../supervision/usage.service.js';
 import type { AuthenticatedRequest } from '../users/authenticated-user.js';
 import { createGuardianError } from '../users/guardian-errors.js';
@@ -18,7 +18,7 @@ export class AuthGuard implements CanActivate {
 
   canActivate(context: ExecutionContext): boolean {
     const access = this.reflector.get(RouteAccess, context.getHandler());
-    if (access === 'public') return true;
+    if (access === 'public' || this.reflector.get(ServesStaff, context.getClass())) return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const user = this.sessions.authenticate(readBearerToken(request));

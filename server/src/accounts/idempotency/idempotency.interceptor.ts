@@ -4,7 +4,9 @@ import {
   Injectable,
   type NestInterceptor,
 } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
 import { from, lastValueFrom } from 'rxjs';
+import { ServesStaff } from '../../common/decorators/access.decorators.js';
 import { Database } from '../../database/database.js';
 import type { AuthenticatedRequest } from '../users/authenticated-user.js';
 import { IdempotencyKey } from './idempotency-key.js';
@@ -13,7 +15,7 @@ import { eraseStoredResponses } from './idempotency.queries.js';
 import { IdempotencyService } from './idempotency.service.js';
 
 /**
- * Applies `Idempotency-Key` to every write route. It must be the outermost interceptor, so that it
+ * Applies `Idempotency-Key` to every write route of the API. It must be the outermost interceptor, so that it
  * stores a response as the client receives it.
  */
 @Injectable()
@@ -21,12 +23,14 @@ export class IdempotencyInterceptor implements NestInterceptor {
   constructor(
     private readonly database: Database,
     private readonly idempotency: IdempotencyService,
+    private readonly reflector: Reflector,
   ) {}
 
   intercept(context: ExecutionContext, next: CallHandler) {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const isRead = request.method === 'GET' || request.method === 'HEAD';
     if (isRead || context.getClass() === IdempotencyController) return next.handle();
+    if (this.reflector.get(ServesStaff, context.getClass())) return next.handle();
 
     const runHandler = async () => {
       await this.eraseResponsesBeforeDeletion(request);

@@ -127,6 +127,11 @@ export function updateReviewStatus(
   orm.update(reviews).set({ status }).where(eq(reviews.id, id)).run();
 }
 
+/** The row stays, so that the appointment cannot be reviewed again. */
+export function markReviewRemoved({ orm }: Database, id: string): void {
+  orm.update(reviews).set({ status: 'removed', text: '' }).where(eq(reviews.id, id)).run();
+}
+
 /** Recomputes the professional's stored rating from the published reviews. */
 export function updateRating(database: Database, professionalId: string): void {
   const rating = database.orm

@@ -19,7 +19,8 @@ export type ReviewState = z.infer<typeof reviewStateSchema>;
 
 /** Submitting a review confirms the appointment, so `patientVerified` is always true. */
 export function toReviewState({ id, status }: Pick<ReviewRow, 'id' | 'status'>): ReviewState {
-  return { id, status, patientVerified: true, doctorVerified: status === 'published' };
+  const doctorVerified = status === 'published' || status === 'removed';
+  return { id, status, patientVerified: true, doctorVerified };
 }
 
 export const reviewSchema = z

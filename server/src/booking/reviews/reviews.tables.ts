@@ -3,7 +3,8 @@ import { createIdColumn, createTimestampColumn } from '../../database/columns.js
 import { appointments } from '../appointments/appointments.tables.js';
 import { professionals } from '../professionals/professionals.tables.js';
 
-export const REVIEW_STATUSES = ['pending', 'published', 'rejected'] as const;
+/** The professional rejects a review, and the operator removes a published one. */
+export const REVIEW_STATUSES = ['pending', 'published', 'rejected', 'removed'] as const;
 
 export const reviews = sqliteTable(
   'reviews',

@@ -15,6 +15,9 @@ export const AllowPastTimeLimit = () => RouteAccess('past_time_limit');
 /** Like `AllowPastTimeLimit`, and also admits a minor whose guardian step is incomplete. */
 export const AllowPendingGuardian = () => RouteAccess('pending_guardian');
 
+/** Marks a controller that has its own guard, and for which an app session means nothing. */
+export const ServesStaff = Reflector.createDecorator<true>();
+
 export const CurrentUser = createParamDecorator(
   (_: unknown, context: ExecutionContext) =>
     context.switchToHttp().getRequest<{ user?: unknown }>().user,

@@ -21,6 +21,7 @@ export type AuditAction =
   | 'review_removed'
   | 'birth_date_corrected'
   | 'underage_account_deleted'
+  | 'guardian_removed'
   | 'code_issued'
   | 'code_reissued'
   | 'code_revoked'
@@ -38,7 +39,10 @@ export const REVIEW_REASONS = [
   'off_topic',
   'other',
 ] as const;
-export type AuditReason = (typeof BIRTH_DATE_REASONS | typeof REVIEW_REASONS)[number];
+export const GUARDIAN_REASONS = ['phone_lost', 'unreachable', 'wrong_person', 'other'] as const;
+export type AuditReason = (
+  typeof BIRTH_DATE_REASONS | typeof REVIEW_REASONS | typeof GUARDIAN_REASONS
+)[number];
 
 /** `note` may name a person, so it is deleted with that person's account. `reason` stays. */
 export interface Justification {

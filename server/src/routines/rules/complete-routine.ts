@@ -37,7 +37,7 @@ export const BASIC_TEMPLATES: StepTemplate[] = [
   { period: 'pm', category: 'cleanser', role: 'basic' },
   { period: 'am', category: 'cleanser', role: 'basic' },
 ];
-const FILLER_TEMPLATES: StepTemplate[] = [
+export const FILLER_TEMPLATES: StepTemplate[] = [
   { period: 'pm', category: 'toner', role: 'filler' },
   { period: 'pm', category: 'serum', role: 'filler' },
 ];

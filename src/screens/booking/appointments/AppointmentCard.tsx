@@ -20,7 +20,12 @@ import { SharingRow } from '../SharingRow';
 import { Stars } from '../Stars';
 import { CalendarRow } from './CalendarRow';
 
-const REVIEW_TONES = { pending: 'warning', published: 'success', rejected: 'neutral' } as const;
+const REVIEW_TONES = {
+  pending: 'warning',
+  published: 'success',
+  rejected: 'neutral',
+  removed: 'neutral',
+} as const;
 
 function OwnReview({ review }: { review: Review }) {
   const { t } = useTranslation();
