@@ -37,6 +37,11 @@ export function setApiUrl(apiUrl: string): void {
   baseUrl = apiUrl;
 }
 
+/** The API gives the path of a file that it serves itself, and a whole URL for any other. */
+export function resolveApiUrl(url: string): string {
+  return url.startsWith('/') ? `${baseUrl?.replace(/\/$/, '')}${url}` : url;
+}
+
 /** Classifies a response that a proxy or a captive portal sent in place of the API. */
 function getProxyFailure({ status }: Response): ConnectionFailure {
   if (status === 504) return 'timeout';

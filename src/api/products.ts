@@ -23,6 +23,7 @@ export const productKeys = {
   list: (query: ProductQuery) => ['products', 'list', query],
   facets: ['products', 'facets'],
   detail: (id: string) => ['products', 'detail', id],
+  imageHosts: ['products', 'image-hosts'],
   shop: ['products', 'shop'],
   favorites: ['products', 'favorites'],
 } as const;
@@ -105,4 +106,14 @@ export function useShop() {
   });
   useRefetchOutdated(productKeys.shop, result);
   return { ...result, data: result.data?.isOutdated ? undefined : result.data };
+}
+
+/** The other sites from which the app loads product photos. It needs no session. */
+export function useImageHosts() {
+  return useQuery({
+    queryKey: productKeys.imageHosts,
+    queryFn: ({ signal }) => requestApi((api) => api.GET('/product-images/hosts'), { signal }),
+    select: ({ hosts }) => hosts,
+    staleTime: 0,
+  });
 }

@@ -18,6 +18,15 @@ it('shows the artwork for a product with no photo', () => {
   expect(queryArtwork()).not.toBeNull();
 });
 
+it.each([
+  ['/product-images/1', 'http://localhost/product-images/1'],
+  ['https://example.com/a.jpg', 'https://example.com/a.jpg'],
+])('loads the image %s from %s', (imageUrl, uri) => {
+  render(createImage(imageUrl));
+
+  expect(screen.getByTestId('product-photo', HIDDEN)).toHaveProp('source', [{ uri }]);
+});
+
 it('keeps the artwork when the photo fails', () => {
   render(createImage('https://example.com/a.jpg'));
 

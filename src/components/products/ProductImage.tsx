@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { resolveApiUrl } from '@/api/client';
 import { colors, motion, radii } from '@/theme';
 import { type DrawnProduct, getProductColors } from './artwork/packageDesign';
 import { ProductArtwork } from './artwork/ProductArtwork';
@@ -43,7 +44,7 @@ export function ProductImage({ product, size, variant = 'tile' }: ProductImagePr
       {imageUrl && (
         <Image
           testID="product-photo"
-          source={imageUrl}
+          source={resolveApiUrl(imageUrl)}
           recyclingKey={imageUrl}
           contentFit="contain"
           transition={motion.durationMs.fast}

@@ -7,6 +7,12 @@ export const legal: Translation<typeof source> = {
     unset: "Use the contact on Viço's page in your app store.",
     noMailApp: 'We could not open your email app. Write to {{address}}.',
   },
+  imageHosts: {
+    some: 'Some product photos come from other sites, which receive the network address (IP) of your phone and learn which of those photos you opened. Today they are: {{hosts}}.',
+    none: 'Today every product photo comes from our server, so no other site learns which products you view.',
+    unknown:
+      'Product photos may come from other sites, which receive the network address (IP) of your phone and learn which of those photos you opened. They are listed here when the app can reach the server.',
+  },
   privacy: {
     name: 'Privacy notice',
     title: '*Privacy* notice',

@@ -4,6 +4,12 @@ export const legal = {
     unset: 'Use o contato indicado na página do Viço na loja de aplicativos.',
     noMailApp: 'Não deu para abrir o e-mail. Escreva para {{address}}.',
   },
+  imageHosts: {
+    some: 'Algumas fotos de produtos vêm de outros sites, que recebem o endereço de rede (IP) do seu aparelho e sabem quais dessas fotos você abriu. Hoje são estes: {{hosts}}.',
+    none: 'Hoje todas as fotos de produtos vêm do nosso servidor, então nenhum outro site sabe quais produtos você vê.',
+    unknown:
+      'Fotos de produtos podem vir de outros sites, que recebem o endereço de rede (IP) do seu aparelho e sabem quais dessas fotos você abriu. A lista deles aparece aqui quando o app consegue falar com o servidor.',
+  },
   privacy: {
     name: 'Aviso de privacidade',
     title: 'Aviso de *privacidade*',

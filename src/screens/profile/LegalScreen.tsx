@@ -1,6 +1,7 @@
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useImageHosts } from '@/api/products';
 import { BackHeader, PageTitle } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -27,6 +28,17 @@ function ContactCard() {
   );
 }
 
+/** These recipients depend on the catalogue, so the server lists them. */
+function ImageHosts() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'profile.legal.imageHosts' });
+  const { data: hosts } = useImageHosts();
+
+  if (!hosts) return <Text selectable>{t('unknown')}</Text>;
+  return (
+    <Text selectable>{hosts.length > 0 ? t('some', { hosts: hosts.join(', ') }) : t('none')}</Text>
+  );
+}
+
 export function LegalScreen({ route }: RootScreenProps<'Legal'>) {
   const { t } = useTranslation();
   const { document } = route.params;
@@ -36,10 +48,11 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>) {
     <Screen header={<BackHeader />}>
       <Column gap="xxl">
         <PageTitle title={title} description={summary} />
-        {Object.values<{ title: string; body: string }>(sections).map((section) => (
-          <Column key={section.title} gap="sm">
+        {Object.entries<{ title: string; body: string }>(sections).map(([name, section]) => (
+          <Column key={name} gap="sm">
             <Heading variant="section">{section.title}</Heading>
             <Text selectable>{section.body}</Text>
+            {document === 'privacy' && name === 'sharing' && <ImageHosts />}
           </Column>
         ))}
         {document !== 'credits' && <ContactCard />}
