@@ -1,12 +1,13 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './colors';
 import { fonts } from './typography';
 
+// `DefaultTheme` is `MD3LightTheme`, whose import Paper's Babel plugin leaves on the whole barrel.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     background: colors.page,
     surface: colors.card,
