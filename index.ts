@@ -1,5 +1,6 @@
 import { registerApp } from '@/App';
 import { getApiUrl } from '@/device/apiUrl';
+import { deviceCalendar } from '@/device/calendar';
 import { deviceFileSharing } from '@/device/fileSharing';
 import { deviceHaptics } from '@/device/haptics';
 import { deviceMap } from '@/device/map';
@@ -11,6 +12,7 @@ import { deviceTokenStorage } from '@/device/tokenStorage';
 registerApp({
   apiUrl: getApiUrl(),
   adapters: {
+    calendar: deviceCalendar,
     fileSharing: deviceFileSharing,
     haptics: deviceHaptics,
     map: deviceMap,

@@ -16,6 +16,7 @@ disablePositionCache();
 registerApp({
   apiUrl,
   adapters: {
+    calendar: { openEventEditor: () => Promise.reject(new Error('A browser has no calendar.')) },
     fileSharing: browserFileSharing,
     haptics: { play: () => undefined },
     map: browserMap,

@@ -28,6 +28,7 @@ export function renderScreen(
   const queryClient = createQueryClient();
   const navigations: unknown[] = [];
   const adapters = {
+    calendar: { openEventEditor: jest.fn(async () => undefined) },
     fileSharing: createFakeFileSharing(),
     haptics: { play: jest.fn() },
     map: createFakeMap(),

@@ -40,6 +40,21 @@ describe('GET /appointments/:id/calendar-file', () => {
     ]);
   });
 
+  it("returns the file's event as fields", async () => {
+    const { getFile } = await startConfirmed();
+
+    const file = await getFile();
+
+    const { summary, location, description } = parseEvent(file);
+    expect(file.event).toEqual({
+      title: summary,
+      startsAt: '2027-03-11T00:30:00.000Z',
+      endsAt: '2027-03-11T01:00:00.000Z',
+      location,
+      notes: description,
+    });
+  });
+
   it('holds the practice phone', async () => {
     const { getFile } = await startConfirmed({ practicePhone: '+558132221234' });
 

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { Calendar } from './calendar';
 import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
 import type { MapAdapter } from './map';
@@ -9,6 +10,7 @@ import type { TokenStorage } from './tokenStorage';
 
 /** The platform services that an entry point passes to the app. */
 export interface Adapters {
+  calendar: Calendar;
   fileSharing: FileSharing;
   haptics: Haptics;
   map: MapAdapter;

@@ -47,7 +47,7 @@ export const appointments: Translation<typeof source.appointments> = {
   findProfessional: 'Find a professional',
   addToCalendar: 'Add to calendar',
   reminder: 'SMS reminder the day before',
-  calendarFailed: 'The share sheet could not be opened.',
+  calendarFailed: 'The calendar could not be opened.',
   professionalRetired: 'No longer on Viço',
   bookAgain: 'Book again',
   cancel: 'Cancel',

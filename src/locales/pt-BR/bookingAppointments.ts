@@ -44,7 +44,7 @@ export const appointments = {
   findProfessional: 'Encontrar profissional',
   addToCalendar: 'Adicionar ao calendário',
   reminder: 'Lembrete por SMS na véspera',
-  calendarFailed: 'Não foi possível abrir o compartilhamento.',
+  calendarFailed: 'Não deu para abrir o calendário.',
   professionalRetired: 'Não atende mais pelo Viço',
   bookAgain: 'Agendar de novo',
   cancel: 'Cancelar',

@@ -37,7 +37,20 @@ export const appointmentQuerySchema = pageQuerySchema.extend({
 });
 export type AppointmentQuery = z.infer<typeof appointmentQuerySchema>;
 
+const calendarEventSchema = z.object({
+  title: z.string(),
+  startsAt: z.iso.datetime(),
+  endsAt: z.iso.datetime(),
+  location: z.string(),
+  notes: z.string(),
+});
+export type CalendarEvent = z.infer<typeof calendarEventSchema>;
+
 export const calendarFileSchema = z
-  .object({ fileName: z.string(), content: z.string().describe('iCalendar (RFC 5545).') })
+  .object({
+    fileName: z.string(),
+    content: z.string().describe('iCalendar (RFC 5545).'),
+    event: calendarEventSchema.describe("The file's event, for a phone's own event editor."),
+  })
   .meta({ id: 'CalendarFile' });
 export type CalendarFile = z.infer<typeof calendarFileSchema>;

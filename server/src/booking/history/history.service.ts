@@ -5,7 +5,7 @@ import type { Language } from '../../common/language.js';
 import { Database } from '../../database/database.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { appointmentCursorSchema } from '../appointments/appointments.schema.js';
-import { createCalendarEvent } from './calendar-event.js';
+import { createCalendarEvent, formatCalendarFile } from './calendar-event.js';
 import { findHistoryEntry, listHistoryPage, listRequestEntries } from './history.queries.js';
 import {
   type AppointmentQuery,
@@ -45,9 +45,11 @@ export class HistoryService {
         },
       );
     }
+    const event = createCalendarEvent(appointment, professional, language);
     return {
       fileName: `vico-${toLocalTime(appointment.startsAt, appointment.timeZone).localDate}.ics`,
-      content: createCalendarEvent(appointment, professional, language),
+      content: formatCalendarFile(appointment, event),
+      event,
     };
   }
 }

@@ -7,14 +7,18 @@ import { ListRow } from '@/components/ui/List';
 import { useAction } from '@/hooks/useAction';
 import { showToast } from '@/store/toast';
 
-/** Offers a confirmed appointment as an .ics file in the share sheet. */
+/**
+ * Opens a confirmed appointment in the system's event editor. The .ics file is only for a phone
+ * where none opens, because the share sheet of iOS does not offer Calendar.
+ */
 export function CalendarRow({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
-  const { fileSharing } = useAdapters();
+  const { calendar, fileSharing } = useAdapters();
   const { runAction, isPending, error } = useAction(async () => {
-    const { fileName, content } = await fetchCalendarFile(appointment.id);
-    await fileSharing
-      .shareFile(fileName, content, 'text/calendar')
+    const { event, fileName, content } = await fetchCalendarFile(appointment.id);
+    await calendar
+      .openEventEditor(event)
+      .catch(() => fileSharing.shareFile(fileName, content, 'text/calendar'))
       .catch(() => showToast(t('booking.appointments.calendarFailed')));
   });
   const reminder = appointment.remindAt === null ? undefined : t('booking.appointments.reminder');

@@ -126,11 +126,23 @@ it.each([
   expect(openUrl).toHaveBeenLastCalledWith(url);
 });
 
-it('offers the calendar file in the share sheet', async () => {
-  const { adapters } = renderUpcoming(
-    { status: 'confirmed' },
-    { 'GET /appointments/appointment-1/calendar-file': { fileName: 'a.ics', content: 'BEGIN' } },
+const CALENDAR_FILE = { fileName: 'a.ics', content: 'BEGIN', event: { title: 'Consulta' } };
+const CALENDAR_ROUTES = { 'GET /appointments/appointment-1/calendar-file': CALENDAR_FILE };
+
+it("opens the appointment in the system's event editor", async () => {
+  const { adapters } = renderUpcoming({ status: 'confirmed' }, CALENDAR_ROUTES);
+
+  await findAndPressButton(/Adicionar ao calendário/);
+
+  await waitFor(() =>
+    expect(adapters.calendar.openEventEditor).toHaveBeenCalledWith(CALENDAR_FILE.event),
   );
+  expect(adapters.fileSharing.shareFile).not.toHaveBeenCalled();
+});
+
+it('offers the calendar file in the share sheet when no event editor opens', async () => {
+  const { adapters } = renderUpcoming({ status: 'confirmed' }, CALENDAR_ROUTES);
+  adapters.calendar.openEventEditor.mockRejectedValue(new Error('No activity found.'));
 
   await findAndPressButton(/Adicionar ao calendário/);
 
