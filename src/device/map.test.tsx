@@ -1,5 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { MapPin } from '@/adapters/map';
@@ -13,6 +14,7 @@ jest.mock('react-native-maps', () => {
   const MapView = (props) => <View aria-label="map" {...props} />;
   return { __esModule: true, default: MapView, Marker };
 });
+jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
 const REGION = { latitude: -8.05, longitude: -34.9, latitudeDelta: 0.2, longitudeDelta: 0.2 };
@@ -50,6 +52,13 @@ it.each([true, false])(
     expect(deviceMap.isAvailable).toBe(hasKey || Platform.OS === 'ios');
   },
 );
+
+it('in Expo Go, is available on iOS only', () => {
+  Object.assign(Constants.expoConfig?.extra ?? {}, { hasGoogleMapsApiKey: true });
+  jest.mocked(isRunningInExpoGo).mockReturnValueOnce(true);
+
+  expect(deviceMap.isAvailable).toBe(Platform.OS === 'ios');
+});
 
 it('groups neighbouring pins into a cluster that shows their count', () => {
   renderMap();

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -120,9 +121,11 @@ function PinMap(props: PinMapProps) {
 }
 
 export const deviceMap: MapAdapter = {
-  // Google Maps crashes on mount without an API key. Apple Maps needs none.
   get isAvailable() {
-    return Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
+    if (Platform.OS === 'ios') return true;
+    // Google Maps crashes on mount without an API key. Expo Go holds react-native-maps 1.27, which
+    // on Android overwrites a marker when another is inserted before it.
+    return Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true && !isRunningInExpoGo();
   },
   PinMap,
 };

@@ -4,7 +4,8 @@ import { colors, radii, sizes } from '@/theme';
 
 export function ClusterPin({ count }: { count: number }) {
   return (
-    <View style={styles.pin}>
+    // Flattened, the count would be laid out after Android has rasterised the marker.
+    <View collapsable={false} style={styles.pin}>
       <Text variant="smallStrong" color="onDark" maxFontSizeMultiplier={1}>
         {count}
       </Text>
