@@ -69,6 +69,3 @@ export const concernColors = {
   wrinkles: '#A8C8FF',
   dark_circles: '#9AA3D9',
 } as const;
-
-/** The cheeks of the drawn face. */
-export const blushColor = '#FFB59E';

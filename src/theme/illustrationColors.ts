@@ -43,13 +43,14 @@ export const hairColors = {
 export const featureColors = {
   iris: '#24140E',
   sclera: '#F7EEE7',
+  mouth: '#5E211C',
   blush: '#F2674A',
-  glow: '#FFE3C7',
+  glow: '#FFC9A0',
 } as const;
 
 /** The portrait of a black-and-white photo. */
 export const greyscaleColors = {
-  face: { skin: '#BDBDBD', shade: '#A1A1A1', lips: '#8C8C8C', line: '#3D3D3D' },
+  face: { skin: '#BDBDBD', shade: '#A1A1A1', lips: '#8C8C8C', line: '#3D3D3D', tint: '#BDBDBD' },
   backdrop: '#E4E4E4',
   clothes: '#6F6F6F',
 } as const;

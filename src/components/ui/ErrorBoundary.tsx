@@ -1,4 +1,3 @@
-import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
@@ -9,12 +8,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState
-        icon={WarningCircleIcon}
-        tone="warning"
-        title={t('common.crashTitle')}
-        message={t('common.crashBody')}
-      >
+      <EmptyState subject="error" title={t('common.crashTitle')} message={t('common.crashBody')}>
         <Button label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     </Screen>

@@ -1,5 +1,3 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
 import { ConnectionError } from '@/api/errors';
 import { useConnectionText } from '@/hooks/useConnectionText';
@@ -20,8 +18,7 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
   const connectionText = useConnectionText(isOffline ? error.reason : undefined);
   return (
     <EmptyState
-      icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
-      tone="warning"
+      subject={isOffline ? 'offline' : 'error'}
       isCompact={isCompact}
       title={isOffline ? connectionText.title : t('common.errorTitle')}
       message={getErrorMessage(error)}

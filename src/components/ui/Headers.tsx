@@ -3,7 +3,12 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { IconButton } from './IconButton';
+import { Illustration } from './Illustration';
+import type { IllustrationSubject } from './illustrations/subjects';
 import { Column, Row } from './Stack';
 import { Heading, Text } from './Text';
 
@@ -67,11 +72,23 @@ export function BackHeader({ title, onBack, children }: BackHeaderProps) {
   );
 }
 
+interface PageTitleProps {
+  title: string;
+  description?: string;
+  /** Omitted on a short screen and with large text, where the content needs the space. */
+  subject?: IllustrationSubject;
+}
+
 /** The heading and description at the top of a form screen. */
-export function PageTitle({ title, description }: { title: string; description?: string }) {
+export function PageTitle({ title, description, subject }: PageTitleProps) {
+  const isShortScreen = useIsShortScreen();
+  const isCramped = useIsCrampedText();
   return (
     <Column gap="sm">
-      <Heading>{title}</Heading>
+      <Row gap="sm" style={styles.titleRow}>
+        <Heading style={styles.title}>{title}</Heading>
+        {subject && !isShortScreen && !isCramped && <Illustration subject={subject} size="small" />}
+      </Row>
       {description && <Text color="textSecondary">{description}</Text>}
     </Column>
   );
@@ -87,3 +104,5 @@ export function SectionHeader({ title, children }: { title: string; children?: R
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ titleRow: { alignItems: 'flex-end' }, title: { flex: 1 } });

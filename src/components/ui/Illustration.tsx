@@ -1,45 +1,33 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import type { Icon } from 'phosphor-react-native';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { colors, headerTints, radii, shadows, type Tone, tones } from '@/theme';
-import { LineFace } from './LineFace';
+import { Drawing } from './Drawing';
+import { SCENE_VIEW_BOX, Sill } from './illustrations/parts/backdrops';
+import { type IllustrationSubject, SCENES } from './illustrations/subjects';
+
+const WIDTHS = {
+  small: { short: 100, tall: 136 },
+  large: { short: 150, tall: 240 },
+};
+
+/** Above this font scale, an illustration shrinks no further. */
+const MAX_FONT_SCALE = 1.6;
 
 interface IllustrationProps {
-  icon: Icon;
-  tone?: Tone;
-  /** The default depends on the screen's height. */
-  size?: number;
+  subject: IllustrationSubject;
+  /** `small` goes beside a title, and `large` above one. */
+  size?: keyof typeof WIDTHS;
 }
 
-/** The face in a disc, with `icon` as a badge. */
-export function Illustration({
-  icon: BadgeIcon,
-  tone = 'accent',
-  size: fixedSize,
-}: IllustrationProps) {
-  const isShortScreen = useIsShortScreen();
-  const size = fixedSize ?? (isShortScreen ? 120 : 184);
-  const iconColor = colors[tones[tone].color];
+/** A decorative scene. It shrinks on a short screen and as the system text grows. */
+export function Illustration({ subject, size = 'large' }: IllustrationProps) {
+  const Scene = SCENES[subject];
+  const baseWidth = WIDTHS[size][useIsShortScreen() ? 'short' : 'tall'];
+  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   return (
-    <View aria-hidden style={styles.illustration}>
-      <LinearGradient
-        colors={[headerTints.am, colors.accentSoft]}
-        start={{ x: 0, y: 0.3 }}
-        end={{ x: 1, y: 0.7 }}
-        style={[styles.circle, { width: size, height: size }]}
-      >
-        <LineFace width={size * 0.58} />
-      </LinearGradient>
-      <View style={[styles.circle, styles.badge, { width: size * 0.3, height: size * 0.3 }]}>
-        <BadgeIcon size={size * 0.15} weight="duotone" color={iconColor} duotoneColor={iconColor} />
-      </View>
-    </View>
+    <Drawing viewBox={SCENE_VIEW_BOX} width={Math.round(baseWidth / fontScale)}>
+      <Sill>
+        <Scene />
+      </Sill>
+    </Drawing>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center' },
-  circle: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', backgroundColor: colors.card, boxShadow: shadows.card },
-});

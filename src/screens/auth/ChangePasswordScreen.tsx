@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -37,7 +36,7 @@ export function ChangePasswordScreen() {
 
   return (
     <FormScreen
-      icon={LockKeyIcon}
+      subject="password"
       title={t('auth.changePassword.title')}
       description={t('auth.changePassword.description')}
       submitLabel={t('auth.changePassword.submit')}

@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +44,7 @@ export function ChangePhoneForm({
 
   return (
     <FormScreen
-      icon={DeviceMobileIcon}
+      subject="smsCode"
       title={t(`auth.changePhone.${phoneStatus}.title`)}
       description={t(`auth.changePhone.${phoneStatus}.description`, {
         phone: keepPhoneOnOneLine(account.phone),

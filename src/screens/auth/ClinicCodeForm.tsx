@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { HospitalIcon } from 'phosphor-react-native/src/icons/Hospital';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -56,7 +55,7 @@ export function ClinicCodeForm({
 
   return (
     <FormScreen
-      icon={HospitalIcon}
+      subject="clinic"
       title={t('auth.clinicCode.title')}
       description={t(`auth.clinicCode.${isPhoneRequired ? 'phoneDescription' : 'description'}`)}
       onSubmit={submitCode}

@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -23,7 +22,7 @@ export function ClinicPasswordForm({ phoneSuffix, request, onSubmit }: ClinicPas
 
   return (
     <FormScreen
-      icon={SealCheckIcon}
+      subject="professionals"
       title={t('auth.clinicCode.passwordTitle')}
       description={t('auth.clinicCode.passwordDescription', { phoneSuffix })}
       submitLabel={t('auth.clinicCode.submit')}

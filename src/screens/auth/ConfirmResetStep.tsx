@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +67,7 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
 
   return (
     <FormScreen
-      icon={KeyIcon}
+      subject="password"
       title={t('auth.reset.confirmTitle')}
       description={t(isRecovery ? 'auth.reset.recoveryDescription' : 'auth.reset.codeDescription', {
         phone: keepPhoneOnOneLine(phone),

@@ -1,5 +1,4 @@
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useTranslation } from 'react-i18next';
 import { useConfirmGuardian, useGuardianCodeStatus, useSetGuardian } from '@/api/guardian';
 import type { Schemas } from '@/api/types';
@@ -51,7 +50,7 @@ export function GuardianCodeStep({ guardian, onCorrect }: GuardianCodeStepProps)
   return (
     <FormScreen
       header={null}
-      icon={UsersThreeIcon}
+      subject="family"
       title={t('auth.guardian.pendingTitle')}
       {...(isCodeOpen ? openCodeProps : closedCodeProps)}
     >

@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { TFunction } from 'i18next';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +57,7 @@ export function GuardianForm({
 
   return (
     <FormScreen
-      icon={UsersThreeIcon}
+      subject="family"
       title={t('auth.guardian.title')}
       description={t(`auth.guardian.description.${mode}`)}
       submitLabel={t('common.continue')}

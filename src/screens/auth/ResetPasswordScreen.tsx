@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { usePreventRemove } from '@react-navigation/native';
-import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +24,7 @@ function ResetForm({ defaultValues, request, onSubmit }: ResetFormProps) {
   });
   return (
     <FormScreen
-      icon={KeyIcon}
+      subject="password"
       title={t('auth.reset.title')}
       description={t('auth.reset.description')}
       submitLabel={t('auth.reset.sendCode')}

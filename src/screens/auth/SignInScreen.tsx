@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { HandWavingIcon } from 'phosphor-react-native/src/icons/HandWaving';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -24,7 +23,7 @@ function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
 
   return (
     <FormScreen
-      icon={HandWavingIcon}
+      subject="signIn"
       title={t('auth.signIn.title')}
       description={t('auth.signIn.description')}
       submitLabel={t('auth.signIn.submit')}

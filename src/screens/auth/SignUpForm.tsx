@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -29,7 +28,7 @@ export function SignUpForm({ defaultValues, request, onSubmit }: SignUpFormProps
 
   return (
     <FormScreen
-      icon={SparkleIcon}
+      subject="signUp"
       title={t('auth.signUp.title')}
       description={t('auth.signUp.description')}
       submitLabel={t('common.continue')}

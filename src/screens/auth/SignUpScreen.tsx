@@ -1,5 +1,4 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignUp } from '@/api/auth';
@@ -21,8 +20,7 @@ function UnderageStep() {
       footer={<Button label={t('auth.signUp.backToStart')} onPress={() => navigation.goBack()} />}
     >
       <EmptyState
-        icon={HourglassMediumIcon}
-        tone="warning"
+        subject="seedling"
         title={t('auth.signUp.underageTitle')}
         message={t('auth.signUp.underageMessage', { age: MINIMUM_AGE })}
       />

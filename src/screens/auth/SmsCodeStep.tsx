@@ -1,4 +1,3 @@
-import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDots';
 import { useTranslation } from 'react-i18next';
 import type { Write } from '@/api/useWrite';
 import { keepPhoneOnOneLine } from '@/components/account/keepPhoneOnOneLine';
@@ -27,7 +26,7 @@ export function SmsCodeStep<Data>({ phone, confirmation, onResend }: SmsCodeStep
 
   return (
     <FormScreen
-      icon={ChatCircleDotsIcon}
+      subject="smsCode"
       title={t('auth.smsCode.title')}
       description={t('auth.smsCode.description', { phone: keepPhoneOnOneLine(phone) })}
       submitLabel={t('auth.smsCode.submit')}

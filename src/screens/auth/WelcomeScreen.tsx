@@ -11,7 +11,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSessionStore } from '@/store/session';
 import { spacing } from '@/theme';
-import { WelcomeGlow, WelcomeHero } from './WelcomeHero';
+import { WelcomeHero } from './WelcomeHero';
 
 function SessionEndNotice() {
   const { t } = useTranslation();
@@ -41,7 +41,6 @@ export function WelcomeScreen() {
 
   return (
     <Screen isScrollable={false}>
-      <WelcomeGlow />
       <ScrollView
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[contentStyle, styles.content]}

@@ -86,7 +86,7 @@ export function ProfessionalsScreen() {
     return (
       <Screen header={<ProfessionalsHeader overline={overline} onChangeLocation={openPicker} />}>
         <EmptyState
-          icon={MapPinIcon}
+          subject="location"
           title={t('booking.location.promptTitle')}
           message={t('booking.location.promptMessage')}
         >

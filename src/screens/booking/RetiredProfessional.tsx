@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +14,7 @@ export function RetiredProfessional({ name }: { name: string }) {
   return (
     <Screen header={<BackHeader />}>
       <EmptyState
-        icon={StethoscopeIcon}
+        subject="calendar"
         title={t('booking.detail.retiredTitle')}
         message={t('booking.detail.retiredMessage', { name })}
       >

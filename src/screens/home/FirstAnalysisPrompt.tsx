@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Headers';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { LineFace } from '@/components/ui/LineFace';
+import { Illustration } from '@/components/ui/Illustration';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
-import { useHeroFaceWidth } from './useHeroFaceWidth';
 
 const STEPS = [
   { name: 'analysis', icon: ScanSmileyIcon },
@@ -37,7 +36,6 @@ export function FirstAnalysisRow() {
 export function FirstAnalysisPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const faceWidth = useHeroFaceWidth();
   return (
     <>
       <HeroCard>
@@ -51,7 +49,7 @@ export function FirstAnalysisPrompt() {
               {t('home.firstAnalysis.message')}
             </Text>
           </Column>
-          <LineFace width={faceWidth} isOnDark hasContourLines />
+          <Illustration subject="selfie" size="small" />
         </Row>
         <Button
           variant="light"

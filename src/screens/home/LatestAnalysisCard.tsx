@@ -18,7 +18,6 @@ import { formatTone } from '@/formatting/numbers';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { spacing } from '@/theme';
 import { MainChangeBadge } from './MainChangeBadge';
-import { useHeroFaceWidth } from './useHeroFaceWidth';
 
 function formatElapsedDays(t: TFunction, dayCount: number): string {
   if (dayCount <= 0) return t('home.latest.today');
@@ -51,7 +50,6 @@ export function LatestAnalysisCard({ analysis, history, now, children }: LatestA
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
-  const faceWidth = useHeroFaceWidth();
   const traits = useSkinTraits(analysis);
   const areQuestionsDue = useAccount().data?.areSkinQuestionsDue;
   const hasGuess = traits.skinTypeSource === 'photo' || traits.toneSource === 'photo';
@@ -78,7 +76,7 @@ export function LatestAnalysisCard({ analysis, history, now, children }: LatestA
                 {describeSources(t, traits)}
               </Text>
             </Column>
-            <AnalysisZoneMap analysis={analysis} width={faceWidth} />
+            <AnalysisZoneMap analysis={analysis} width={isNarrow ? 64 : 88} />
           </Row>
           <Row>
             <MainChangeBadge analysis={analysis} history={history} />

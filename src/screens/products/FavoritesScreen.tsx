@@ -1,4 +1,3 @@
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { useTranslation } from 'react-i18next';
 import { useFavorites } from '@/api/favorites';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +18,7 @@ export function FavoritesScreen({ navigation }: RootScreenProps<'Favorites'>) {
         header={query.data && <OfflineBanner />}
         emptyState={
           <EmptyState
-            icon={HeartIcon}
+            subject="favorites"
             title={t('products.favorites.emptyTitle')}
             message={t('products.favorites.hint')}
           >

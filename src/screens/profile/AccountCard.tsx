@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Account } from '@/api/account';
 import { HeroBackground } from '@/components/ui/HeroBackground';
-import { LineFace } from '@/components/ui/LineFace';
+import { Foliage } from '@/components/ui/illustrations/Foliage';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
@@ -25,9 +25,9 @@ export function AccountCard({ account }: { account: Account }) {
           {t('profile.account.birthDate', { date: formatDate(account.birthDate, 'full') })}
         </Text>
       </Column>
-      <Column>
-        <LineFace width={60} isOnDark />
-      </Column>
+      <View style={styles.foliage}>
+        <Foliage width={104} />
+      </View>
     </Row>
   );
 }
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.dark,
     overflow: 'hidden',
   },
+  foliage: { alignSelf: 'flex-end', margin: -spacing.xl, marginLeft: -spacing.md },
 });

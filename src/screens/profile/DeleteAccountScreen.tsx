@@ -50,7 +50,7 @@ export function DeleteAccountScreen() {
         </>
       }
     >
-      <PageTitle title={t('title')} description={t('description')} />
+      <PageTitle title={t('title')} description={t('description')} subject="deletion" />
       <Card>
         <Column gap="md">
           {consequences.map(({ key, icon }) => (

@@ -44,6 +44,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
       <PageTitle
         title={t('profile.privacy.title')}
         description={t('profile.privacy.description')}
+        subject="privacy"
       />
       <AnalysisConsentCard />
       {INVENTORY.map(({ storage, tone, items }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
 import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +26,7 @@ function EmptyProgress() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon={ChartLineUpIcon}
+      subject="progress"
       title={t('progress.empty.title')}
       message={t('progress.empty.message')}
     >

@@ -9,12 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Button } from '@/components/ui/Button';
 import { HeroBackground } from '@/components/ui/HeroBackground';
-import { LineFace } from '@/components/ui/LineFace';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors, radii } from '@/theme';
 import { CaptureLayout } from './CaptureLayout';
+import { LineFace } from './LineFace';
 
 const SCAN_DURATION_MS = 1400;
 
@@ -33,7 +33,7 @@ export function AnalyzingStep({ onCancel }: { onCancel: () => void }) {
     <CaptureLayout background={<HeroBackground />}>
       <Column isFlexible gap="xxl" style={styles.content}>
         <View accessible role="progressbar" aria-label={t('analysis.title')}>
-          <LineFace width={faceWidth} isOnDark hasContourLines />
+          <LineFace width={faceWidth} />
           <Animated.View style={[styles.scanLine, scanStyle]} />
         </View>
         <Column gap="sm">

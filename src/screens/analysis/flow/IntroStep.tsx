@@ -10,11 +10,8 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { PageTitle } from '@/components/ui/Headers';
-import { LineFace } from '@/components/ui/LineFace';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const ASSURANCES = [
   { key: 'photo', icon: LockSimpleIcon },
@@ -32,7 +29,6 @@ interface IntroStepProps {
 export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isShortScreen = useIsShortScreen();
   const grantConsent = useGrantAnalysisConsent();
   const [isChecked, setIsChecked] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -66,15 +62,11 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
         </>
       }
     >
-      <Row gap="md">
-        <Column isFlexible>
-          <PageTitle
-            title={t('analysis.intro.title')}
-            description={t('analysis.intro.description')}
-          />
-        </Column>
-        {!isShortScreen && <LineFace width={104} hasContourLines />}
-      </Row>
+      <PageTitle
+        title={t('analysis.intro.title')}
+        description={t('analysis.intro.description')}
+        subject="privacy"
+      />
       <ListCard>
         {ASSURANCES.map(({ key, icon }) => (
           <ListRow

@@ -1,16 +1,19 @@
-import type { Icon } from 'phosphor-react-native';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageTitle } from '@/components/ui/Headers';
+import type { IllustrationSubject } from '@/components/ui/illustrations/subjects';
 import { Screen } from '@/components/ui/Screen';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
-interface MessageLayoutProps {
-  icon: Icon;
+export interface MessageContent {
+  subject: IllustrationSubject;
   title: string;
   message: string;
+}
+
+interface MessageLayoutProps extends MessageContent {
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -31,7 +34,7 @@ export function MessageLayout({ footer, ...content }: MessageLayoutProps) {
           {content.children}
         </>
       ) : (
-        <EmptyState tone="warning" {...content} />
+        <EmptyState {...content} />
       )}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
-import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +20,7 @@ export function NoCameraStep({ cause, onRetry, onPickFromGallery }: NoCameraStep
   const isDenied = cause === 'denied';
   return (
     <MessageLayout
-      icon={CameraSlashIcon}
+      subject="noCamera"
       title={t(`analysis.noCamera.${cause}Title`)}
       message={t(`analysis.noCamera.${cause}Message`)}
       footer={

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useConnectionText } from '@/hooks/useConnectionText';
@@ -11,7 +10,7 @@ export function OfflineStep() {
   const { title } = useConnectionText();
   return (
     <MessageLayout
-      icon={CloudSlashIcon}
+      subject="offline"
       title={title}
       message={t('analysis.failure.offlineMessage')}
       footer={<Button label={t('common.back')} onPress={() => navigation.goBack()} />}

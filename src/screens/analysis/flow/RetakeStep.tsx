@@ -13,10 +13,10 @@ interface RetakeStepProps {
 
 export function RetakeStep({ reason, onRetake, onPickFromGallery }: RetakeStepProps) {
   const { t } = useTranslation();
-  const { icon, tips } = RETAKE_HINTS[reason];
+  const { subject, tips } = RETAKE_HINTS[reason];
   return (
     <MessageLayout
-      icon={icon}
+      subject={subject}
       title={t(`analysis.retakeTitle.${reason}`)}
       message={`${t('analysis.nothingSaved')} ${t(`analysis.errors.${reason}`)}`}
       footer={

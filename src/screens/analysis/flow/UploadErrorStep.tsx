@@ -1,12 +1,9 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
-import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
 import { ConnectionError, hasErrorCode, UnconfirmedWriteError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { useConnectionText } from '@/hooks/useConnectionText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { MessageLayout } from './MessageLayout';
+import { type MessageContent, MessageLayout } from './MessageLayout';
 
 interface UploadErrorStepProps {
   error: unknown;
@@ -20,16 +17,16 @@ export function UploadErrorStep({ error, onRetry, onRetake }: UploadErrorStepPro
   const connectionFailure = error instanceof ConnectionError ? error.reason : undefined;
   const connectionText = useConnectionText(connectionFailure);
 
-  const describeError = () => {
+  const describeError = (): MessageContent => {
     const isTimeout = connectionFailure === 'timeout' && !(error instanceof UnconfirmedWriteError);
     if (isTimeout || hasErrorCode(error, 'analysis_timeout')) {
       const message = t('analysis.errors.analysis_timeout');
-      return { icon: HourglassMediumIcon, title: t('analysis.failure.timeoutTitle'), message };
+      return { subject: 'waiting', title: t('analysis.failure.timeoutTitle'), message };
     }
     const message = getErrorMessage(error);
     return connectionFailure
-      ? { icon: CloudSlashIcon, title: connectionText.title, message }
-      : { icon: WarningCircleIcon, title: t('analysis.failure.errorTitle'), message };
+      ? { subject: 'offline', title: connectionText.title, message }
+      : { subject: 'error', title: t('analysis.failure.errorTitle'), message };
   };
 
   return (

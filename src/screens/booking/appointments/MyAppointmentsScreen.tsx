@@ -1,4 +1,3 @@
-import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { useTranslation } from 'react-i18next';
 import { type AppointmentPeriod, useAppointments } from '@/api/appointments';
 import { Button } from '@/components/ui/Button';
@@ -39,7 +38,7 @@ export function MyAppointmentsScreen({ navigation, route }: RootScreenProps<'MyA
   );
   const emptyState = (
     <EmptyState
-      icon={CalendarBlankIcon}
+      subject="professionals"
       title={t(`booking.appointments.empty.${period}.title`)}
       message={t(`booking.appointments.empty.${period}.message`)}
     >

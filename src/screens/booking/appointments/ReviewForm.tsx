@@ -55,7 +55,11 @@ export function ReviewForm({ appointmentDescription, status, error, onSubmit }: 
   );
   return (
     <Screen header={<BackHeader />} footer={footer}>
-      <PageTitle title={t('booking.review.title')} description={appointmentDescription} />
+      <PageTitle
+        title={t('booking.review.title')}
+        description={appointmentDescription}
+        subject="review"
+      />
       <Controller
         control={control}
         name="stars"

@@ -1,4 +1,3 @@
-import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Appointment } from '@/api/appointments';
@@ -49,7 +48,7 @@ export function BookingSuccess({
     <Screen footer={footer}>
       <EmptyState
         isCompact
-        icon={PaperPlaneTiltIcon}
+        subject="requestSent"
         title={t('booking.form.pendingTitle')}
         message={t(
           isDraftUnsaved ? 'booking.form.firstRequestStands' : 'booking.form.pendingMessage',

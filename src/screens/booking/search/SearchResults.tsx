@@ -1,4 +1,3 @@
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -34,7 +33,7 @@ function NoResults({
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={MagnifyingGlassIcon}
+      subject="search"
       title={t('booking.search.emptyTitle')}
       message={t(isFiltered ? 'booking.search.noMatchMessage' : 'booking.search.emptyMessage')}
     >

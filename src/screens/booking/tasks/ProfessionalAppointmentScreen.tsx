@@ -1,4 +1,3 @@
-import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '@/api/errors';
@@ -36,7 +35,7 @@ export function ProfessionalAppointmentScreen({
     return (
       <Screen header={header}>
         <EmptyState
-          icon={CalendarXIcon}
+          subject="calendar"
           title={t('booking.professionalArea.appointment.goneTitle')}
           message={t('booking.professionalArea.appointment.goneMessage')}
         >

@@ -1,4 +1,3 @@
-import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/errors';
@@ -30,7 +29,7 @@ export function ProfessionalTasksScreen({ navigation }: RootScreenProps<'Profess
   }));
 
   const emptyState = (
-    <EmptyState icon={ChecksIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
+    <EmptyState subject="allDone" title={t('emptyTitle')} message={t('emptyMessage')}>
       <Button label={t('openAgenda')} onPress={() => navigation.popTo('ProfessionalArea')} />
     </EmptyState>
   );

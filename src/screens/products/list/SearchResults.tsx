@@ -87,7 +87,7 @@ export function SearchResults({ query, isForMySkin, onClear }: SearchResultsProp
       emptyState={
         <EmptyState
           isCompact
-          icon={MagnifyingGlassIcon}
+          subject="search"
           title={t('products.noResults.title')}
           message={t('products.noResults.message')}
         >

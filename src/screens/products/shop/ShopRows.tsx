@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { ToteIcon } from 'phosphor-react-native/src/icons/Tote';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFavorites } from '@/api/favorites';
@@ -97,7 +96,7 @@ export function ShopRows({ query, onBrowse }: ShopRowsProps) {
     return (
       <EmptyState
         isCompact
-        icon={ToteIcon}
+        subject="shopping"
         title={t('products.emptyCatalog.title')}
         message={t('products.emptyCatalog.message')}
       >

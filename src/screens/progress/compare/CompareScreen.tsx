@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +29,7 @@ export function CompareScreen() {
             <Comparison history={history} />
           ) : (
             <EmptyState
-              icon={ArrowsLeftRightIcon}
+              subject="compare"
               title={t('progress.compare.emptyTitle')}
               message={t('progress.compare.emptyMessage')}
             >

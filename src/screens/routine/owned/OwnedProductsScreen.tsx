@@ -1,4 +1,3 @@
-import { JarIcon } from 'phosphor-react-native/src/icons/Jar';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
 import { type OwnedProduct, useOwnedProducts } from '@/api/ownedProducts';
@@ -53,7 +52,7 @@ export function OwnedProductsScreen({ navigation }: RootScreenProps<'OwnedProduc
         {({ products }) =>
           products.length + pausedProducts.length === 0 ? (
             <EmptyState
-              icon={JarIcon}
+              subject="shelf"
               title={t('routine.owned.emptyTitle')}
               message={t('routine.owned.emptyMessage')}
             />

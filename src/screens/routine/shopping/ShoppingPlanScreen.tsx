@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { useTranslation } from 'react-i18next';
 import { routineKeys } from '@/api/routine';
 import { useShoppingPlan } from '@/api/routineSuggestions';
@@ -87,7 +86,7 @@ export function ShoppingPlanScreen() {
         {(plan) =>
           plan.items.length === 0 ? (
             <EmptyState
-              icon={ShoppingBagIcon}
+              subject="shopping"
               title={t('routine.shopping.emptyTitle')}
               message={t('routine.shopping.emptyMessage')}
             />

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
-import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisHistory } from '@/api/analysis';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +11,7 @@ function AnalysisPrompt() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon={ScanSmileyIcon}
+      subject="selfie"
       title={t('routine.empty.noAnalysisTitle')}
       message={t('routine.empty.noAnalysisMessage')}
     >
@@ -30,7 +28,7 @@ function BuildPrompt() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon={ListChecksIcon}
+      subject="routine"
       title={t('routine.empty.noRoutineTitle')}
       message={t('routine.empty.noRoutineMessage')}
     >
