@@ -1,15 +1,14 @@
-import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { spacing, type Tone } from '@/theme';
+import { spacing } from '@/theme';
 import { Illustration } from './Illustration';
+import type { IllustrationSubject } from './illustrations/subjects';
 import { Column } from './Stack';
 import { Heading, Text } from './Text';
 
 interface EmptyStateProps {
-  icon: Icon;
-  tone?: Tone;
+  subject: IllustrationSubject;
   title: string;
   message: string;
   /** For a state below other controls: a short screen omits the illustration. */
@@ -18,11 +17,15 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, message, isCompact, children }: EmptyStateProps) {
+export function EmptyState({ subject, title, message, isCompact, children }: EmptyStateProps) {
   const isShortScreen = useIsShortScreen();
   return (
     <Column gap="xl" style={styles.state}>
-      {!(isCompact && isShortScreen) && <Illustration icon={icon} tone={tone} />}
+      {!(isCompact && isShortScreen) && (
+        <View style={styles.illustration}>
+          <Illustration subject={subject} />
+        </View>
+      )}
       <Column gap="sm">
         <Heading isCentered>{title}</Heading>
         <Text color="textSecondary" isCentered>
@@ -36,4 +39,5 @@ export function EmptyState({ icon, tone, title, message, isCompact, children }: 
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
+  illustration: { alignSelf: 'center' },
 });

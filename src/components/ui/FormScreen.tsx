@@ -1,17 +1,10 @@
-import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '@/api/errors';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
-import { BackHeader } from './Headers';
-import { Illustration } from './Illustration';
+import { BackHeader, PageTitle } from './Headers';
+import type { IllustrationSubject } from './illustrations/subjects';
 import { Screen } from './Screen';
-import { Column, Row } from './Stack';
-import { Heading, Text } from './Text';
-
-const ILLUSTRATION_SIZE = 112;
 
 /** The state of the request that a form submits. A TanStack mutation satisfies it. */
 interface RequestState {
@@ -32,8 +25,7 @@ export interface FormProps<Values> {
 interface FormScreenProps {
   /** `null` on the first screen of a stack. */
   header?: ReactNode;
-  /** The illustration's badge. A short screen has no illustration, because the fields need the space. */
-  icon: Icon;
+  subject: IllustrationSubject;
   title: string;
   description: string;
   submitLabel: string;
@@ -45,7 +37,7 @@ interface FormScreenProps {
 /** The layout of a short form. Its button and request error stay above the keyboard. */
 export function FormScreen({
   header = <BackHeader />,
-  icon,
+  subject,
   title,
   description,
   submitLabel,
@@ -53,7 +45,6 @@ export function FormScreen({
   onSubmit,
   children,
 }: FormScreenProps) {
-  const isShortScreen = useIsShortScreen();
   return (
     <Screen
       header={header}
@@ -64,16 +55,8 @@ export function FormScreen({
         </>
       }
     >
-      <Column gap="sm">
-        <Row gap="lg" style={styles.titleRow}>
-          <Heading style={styles.title}>{title}</Heading>
-          {!isShortScreen && <Illustration icon={icon} size={ILLUSTRATION_SIZE} />}
-        </Row>
-        <Text color="textSecondary">{description}</Text>
-      </Column>
+      <PageTitle title={title} description={description} subject={subject} />
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ titleRow: { alignItems: 'flex-end' }, title: { flex: 1 } });

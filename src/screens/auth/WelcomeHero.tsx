@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { WelcomeIllustration } from '@/components/ui/illustrations/WelcomeIllustration';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/theme';
@@ -8,11 +8,11 @@ import { sizes, spacing } from '@/theme';
 /** The name and the illustration, which fills the height that the rest of Welcome leaves free. */
 export function WelcomeHero() {
   const { t } = useTranslation();
-  const [layout, setLayout] = useState<LayoutRectangle>();
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   return (
     <View style={styles.hero} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       <View style={styles.illustration}>
-        {layout && <WelcomeIllustration width={layout.width} maxHeight={layout.height} />}
+        {height > 0 && <WelcomeIllustration width={width} maxHeight={height} />}
       </View>
       <Text variant="title">{t('auth.welcome.appName')}</Text>
     </View>
