@@ -10,7 +10,7 @@ export function pressButton(name: string) {
 }
 
 export async function findAndPressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'tab',
+  role: 'button' | 'checkbox' | 'radio',
   name: string | RegExp,
 ) {
   const control = await screen.findByRole(role, { name, disabled: false });

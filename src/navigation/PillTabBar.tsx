@@ -9,6 +9,7 @@ import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
+import { TAB_LIST_PROPS, TAB_ROLE } from '@/components/ui/tabRoles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBottomMargin } from '@/hooks/useBottomInset';
@@ -31,7 +32,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <>
       <LinearGradient colors={pageFade} style={[styles.fade, { height: bottom + sizes.tabBar }]} />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View {...TAB_LIST_PROPS} style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const TabIcon = TAB_ICONS[name];
@@ -45,7 +46,7 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               onPress={openTab}
               style={styles.tab}

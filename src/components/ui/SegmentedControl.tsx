@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 import { Row } from './Stack';
+import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,14 +20,14 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const { haptics } = useAdapters();
   return (
-    <Row role="tablist" style={styles.track}>
+    <Row {...TAB_LIST_PROPS} style={styles.track}>
       {options.map(({ value: optionValue, label, icon: OptionIcon }) => {
         const isSelected = optionValue === value;
         const color = isSelected ? 'text' : 'textSecondary';
         return (
           <Touchable
             key={optionValue}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => {
               haptics.play('selection');

@@ -68,7 +68,7 @@ describe('ProfileScreen', () => {
   it('stores the chosen language on the server', async () => {
     const { requests } = await renderProfile();
 
-    fireEvent.press(screen.getByRole('tab', { name: 'English' }));
+    fireEvent.press(screen.getByRole('button', { name: 'English' }));
 
     await waitFor(() =>
       expect(requests).toContainEqual(
@@ -80,7 +80,7 @@ describe('ProfileScreen', () => {
   it('shows the failure toast in the new language while offline', async () => {
     await renderProfile({}, { 'PUT /me/language': failToConnect });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'English' }));
+    fireEvent.press(screen.getByRole('button', { name: 'English' }));
 
     expect(await screen.findByText(/SMS messages have not/)).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('ProfileScreen', () => {
     );
     queryClient.setQueryData(analysisKeys.history, []);
 
-    fireEvent.press(screen.getByRole('tab', { name: 'English' }));
+    fireEvent.press(screen.getByRole('button', { name: 'English' }));
     await screen.findByText(/SMS messages have not/);
 
     expect(queryClient.getQueryState(analysisKeys.history)?.isInvalidated).toBe(true);

@@ -74,13 +74,13 @@ describe('steps', () => {
   ])('selects the current period at %s', async (now, name) => {
     renderRoutine({}, now);
 
-    expect(await screen.findByRole('tab', { name })).toBeSelected();
+    expect(await screen.findByRole('button', { name })).toBeSelected();
   });
 
   it('selects the period of an opened reminder', async () => {
     renderRoutine({}, SUNDAY_MORNING, { period: 'pm' });
 
-    expect(await screen.findByRole('tab', { name: 'Noite' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Noite' })).toBeSelected();
   });
 
   it("names tonight's active", async () => {

@@ -41,7 +41,7 @@ it('opens the tasks from their count', async () => {
 it('shows the counts of each day in the week view', async () => {
   renderArea();
 
-  await findAndPressControl('tab', 'Semana');
+  await findAndPressButton('Semana');
 
   expect(
     await screen.findByRole('button', {

@@ -41,7 +41,7 @@ function renderPast(appointment: PatientAppointment) {
       createPage(query.get('period') === 'past' ? [appointment] : []),
   });
   const result = renderScreen(MyAppointmentsScreen);
-  fireEvent.press(screen.getByRole('tab', { name: 'Anteriores' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Anteriores' }));
   return result;
 }
 

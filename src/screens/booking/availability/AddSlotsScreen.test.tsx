@@ -90,7 +90,7 @@ it.each([
   [['1400', '4:00'], '04:00'],
 ])('adds one slot edited through %j at %s', async (texts, time) => {
   const { requests } = renderForm();
-  fireEvent.press(screen.getByRole('tab', { name: 'Um horário' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Um horário' }));
 
   for (const text of texts) fillField('Hora', text);
   submitSlots();
@@ -111,7 +111,7 @@ it('shows an error on each field that makes the pattern empty', async () => {
 
 it('shows the error for slot_overlap', async () => {
   renderForm(createErrorResponse(409, 'slot_overlap'));
-  fireEvent.press(screen.getByRole('tab', { name: 'Um horário' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Um horário' }));
 
   submitSlots();
 

@@ -49,7 +49,7 @@ it('cancels the appointments only after a confirmation', async () => {
 
 it('removes the free slots of the range after a confirmation', async () => {
   const getBodies = renderForm();
-  await findAndPressControl('tab', 'Remover horários');
+  await findAndPressButton('Remover horários');
 
   await findAndPressButton('Remover 20 horários');
   await findAndPressButton('Sim, remover');

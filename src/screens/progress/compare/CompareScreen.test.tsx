@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createAnalysis } from '@test/analyses';
 import { createPage, fakeApi } from '@test/fakeApi';
-import { findAndPressControl } from '@test/forms';
+import { findAndPressButton, findAndPressControl } from '@test/forms';
 import { createAnalysisOn, setCurrentDay } from '@test/history';
 import { renderScreen } from '@test/renderScreen';
 import type { Analysis } from '@/api/analysis';
@@ -78,7 +78,7 @@ describe('CompareScreen', () => {
     renderComparison([createAnalysisOn(15), createAnalysisOn(1)]);
 
     await findAndPressControl('radio', 'Olheiras');
-    await findAndPressControl('tab', 'Antes');
+    await findAndPressButton('Antes');
 
     expect(screen.getByRole('img', { name: 'Mapa do rosto: Olheiras, antes' })).toBeOnTheScreen();
   });

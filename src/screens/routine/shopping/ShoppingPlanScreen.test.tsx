@@ -54,7 +54,7 @@ describe('ShoppingPlanScreen', () => {
   it('shows what the basket with the fewest stores costs more', async () => {
     renderShoppingPlan();
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Menos lojas' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Menos lojas' }));
 
     expect(screen.getByText(/R\$\s5,00 a mais/)).toBeOnTheScreen();
   });
