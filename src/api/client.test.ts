@@ -90,6 +90,12 @@ describe('requestApi', () => {
     expect(useSessionStore.getState().session).toEqual(TEST_SESSION);
   });
 
+  it.each(['', '{"id":'])('treats the truncated body %j as a connection error', async (body) => {
+    fakeApi({ 'GET /me': new Response(body, { status: 200 }) });
+
+    await expect(fetchAccount()).rejects.toMatchObject({ reason: 'unreachable' });
+  });
+
   it('exposes Retry-After on a 429', async () => {
     fakeApi({ 'GET /me': createErrorResponse(429, 'too_many_requests', { 'Retry-After': '90' }) });
 

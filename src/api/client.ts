@@ -53,6 +53,16 @@ export function setOffline(failure: ConnectionFailure): void {
   onlineManager.setOnline(false);
 }
 
+/**
+ * When the connection drops after the headers, expo/fetch on Android resolves with the bytes that
+ * it has, and openapi-fetch reads an empty body without `Content-Length` as a success.
+ */
+function assertHasBody({ data, response }: ApiResult<unknown>): void {
+  if (response.ok && response.status !== 204 && data === undefined) {
+    throw new Error(`The response with status ${response.status} has no body.`);
+  }
+}
+
 function readResult<Data>({ data, error, response }: ApiResult<Data>, token?: string): Data {
   // An error without `errorCode` comes from a proxy or a captive portal, not from the API.
   if (!response.ok && !error?.errorCode) throw new ConnectionError(getProxyFailure(response));
@@ -100,6 +110,7 @@ export async function sendRequest<Data>(
   let result: ApiResult<Data>;
   try {
     result = await callApi(api);
+    assertHasBody(result);
   } catch (error) {
     if (signal?.aborted || !wasSent) throw error;
     if (!useConnectionStore.getState().hasNetwork) throw new ConnectionError('no_network');
