@@ -19,6 +19,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
 }));
 
 function setLocationPermission(granted: boolean) {
@@ -40,6 +41,7 @@ async function reopenApp() {
 function turnLocationServicesOff() {
   setLocationPermission(true);
   jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services are off.'));
+  jest.mocked(Location.enableNetworkProviderAsync).mockRejectedValue(new Error('Declined.'));
 }
 
 function renderSearch({ items = [createNearby()], account = createAccount(), adapters = {} } = {}) {
@@ -87,6 +89,31 @@ describe('search origin', () => {
     await screen.findByText('Dra. Helena Exemplo');
 
     expect(getLastSearch()).toMatchObject({ city: 'Recife, PE' });
+  });
+
+  it("never opens Android's location dialog unasked", async () => {
+    turnLocationServicesOff();
+    renderSearch();
+
+    await screen.findByText('Dra. Helena Exemplo');
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
+
+  it("uses the position once the user turns location on in Android's dialog", async () => {
+    turnLocationServicesOff();
+    jest
+      .mocked(Location.enableNetworkProviderAsync)
+      .mockImplementation(async () => setDevicePosition(-8.05, -34.9));
+    const { getLastSearch } = renderSearch();
+    await screen.findByText('Perto de Recife, PE');
+
+    await findAndPressButton('Mudar local');
+    await findAndPressButton(/Usar minha localização/);
+
+    await waitFor(() => expect(getLastSearch()).toMatchObject({ lat: '-8.05', lng: '-34.9' }));
   });
 
   it('shows an error in the picker when location services are off', async () => {

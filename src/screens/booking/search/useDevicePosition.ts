@@ -9,6 +9,9 @@ type DevicePosition =
 
 const MAX_POSITION_AGE_MS = minutesToMilliseconds(2);
 
+// Android's dialog for turning location on pauses the app, so closing it would start another read.
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
+
 /** A shorter move keeps the previous position, because a new one restarts the search. */
 const MIN_MOVE_KM = 0.5;
 
@@ -26,8 +29,7 @@ async function findDevicePosition(previous: DevicePosition | undefined): Promise
     if (!granted) return { status: 'denied' };
     const cached =
       !previous && (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS }));
-    const { coords } =
-      cached || (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+    const { coords } = cached || (await Location.getCurrentPositionAsync(POSITION_OPTIONS));
     const coordinates = {
       lat: roundCoordinate(coords.latitude),
       lng: roundCoordinate(coords.longitude),
@@ -55,9 +57,13 @@ export function useDevicePosition(isNeeded: boolean) {
   });
   useRefreshOnReturn(isNeeded ? refetch : undefined);
 
-  /** Shows the system's prompt again, if it may still appear. */
+  /** Shows the system's prompt again, if it may still appear, or Android's dialog for turning location on. */
   async function requestPosition() {
     if (data?.status === 'denied') await Location.requestForegroundPermissionsAsync();
+    if (data?.status === 'unavailable') {
+      // It rejects when the user declines.
+      await Location.enableNetworkProviderAsync().catch(() => undefined);
+    }
     return (await refetch()).data?.status;
   }
 
