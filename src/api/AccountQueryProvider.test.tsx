@@ -5,12 +5,17 @@ import { createAccount, TEST_SESSION } from '@test/accounts';
 import { createErrorResponse, failToConnect, fakeApi } from '@test/fakeApi';
 import { act, render, screen } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
+import { updateReminderSetting } from '@/store/reminderSettings';
 import { endSession, startSession, useSessionStore } from '@/store/session';
+import { enqueueStepLog } from '@/store/stepLogQueue';
 import { accountQuery } from './account';
 import { AccountQueryProvider } from './AccountQueryProvider';
 import { requestApi } from './client';
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 
 const PHONE = '+5581991234567';
 const WRITE_THROTTLE_MS = 1000;
@@ -45,7 +50,12 @@ async function restartOffline({ dayCount = 0 } = {}) {
   await startApp();
 }
 
+function setAppVersion(version: string) {
+  Object.assign(Constants.expoConfig, { version });
+}
+
 beforeEach(() => {
+  setAppVersion('1.0.0');
   startSession(TEST_SESSION);
 });
 
@@ -127,6 +137,32 @@ describe('offline cache', () => {
     await advanceTime(2 * WRITE_THROTTLE_MS);
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('an app update', () => {
+  it('discards the cache', async () => {
+    await cacheAccount();
+
+    setAppVersion('2.0.0');
+    await restartOffline();
+
+    expect(screen.getByText('error')).toBeOnTheScreen();
+  });
+
+  it('keeps the queued step logs and the reminder settings', async () => {
+    const readStores = () => AsyncStorage.multiGet(['step-log-queue', 'reminder-settings']);
+    enqueueStepLog({ date: '2027-01-09', period: 'pm', category: 'serum', done: true });
+    updateReminderSetting('pm', { isEnabled: true, hour: 22 });
+    await cacheAccount();
+
+    setAppVersion('2.0.0');
+    await restartOffline();
+
+    expect(await readStores()).toEqual([
+      ['step-log-queue', expect.stringContaining('"date":"2027-01-09"')],
+      ['reminder-settings', expect.stringContaining('"isEnabled":true,"hour":22')],
+    ]);
   });
 });
 
