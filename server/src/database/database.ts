@@ -51,16 +51,6 @@ export class Database implements OnApplicationShutdown {
     return result;
   }
 
-  /** Commits `operation` without waiting for the disk. A power loss can undo it, a crash cannot. */
-  runWithoutSync(operation: () => void): void {
-    this.connection.pragma('synchronous = NORMAL');
-    try {
-      operation();
-    } finally {
-      this.connection.pragma('synchronous = FULL');
-    }
-  }
-
   /** Calls `listener` as the last step inside every outermost `runTransaction`. */
   onBeforeCommit(listener: () => void): void {
     this.beforeCommitListeners.push(listener);

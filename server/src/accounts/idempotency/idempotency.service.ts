@@ -106,13 +106,11 @@ export class IdempotencyService {
     }
   }
 
-  /** If `operation` fails or is lost, the record stays `committed`, which is safe. */
+  /** If `operation` fails, the record stays `committed`, which is safe. */
   private async runAfterWrite(operation: () => void): Promise<void> {
-    await this.database
-      .runWhenWritable(() => this.database.runWithoutSync(operation))
-      .catch((error: unknown) => {
-        this.logger.error(`The idempotency record was not updated: ${String(error)}`);
-      });
+    await this.database.runWhenWritable(operation).catch((error: unknown) => {
+      this.logger.error(`The idempotency record was not updated: ${String(error)}`);
+    });
   }
 
   /** Runs inside the write's transaction, so that a crash cannot separate the write from its key. */
