@@ -32,6 +32,9 @@ export async function seedAccounts(app: INestApplication): Promise<TestUserIds> 
     adultWithHistory: insertUser('adultWithHistory', 32),
     pendingMinor: insertUser('pendingMinor', 14),
     professional: insertUser('professional', 45),
+    guardian: insertUser('guardian', 44),
+    supervisedMinor: insertUser('supervisedMinor', 14),
+    linkedMinor: insertUser('linkedMinor', 17),
   };
   orm
     .insert(profiles)
@@ -48,6 +51,8 @@ export async function seedAccounts(app: INestApplication): Promise<TestUserIds> 
         skinQuestionsSeenAt: timestamp,
       },
       { userId: userIds.professional, ...RECIFE, budget: 'high', sensitivities: [] },
+      { userId: userIds.supervisedMinor, ...RECIFE, budget: 'low', sensitivities: [] },
+      { userId: userIds.linkedMinor, ...RECIFE, budget: 'low', sensitivities: [] },
     ])
     .run();
   orm

@@ -3,6 +3,7 @@ import { Database } from '../../src/database/database.js';
 import { seedAccounts } from './seed-accounts.js';
 import { seedCatalog } from './seed-catalog.js';
 import { seedClinicCode } from './seed-clinic-code.js';
+import { seedFamily } from './seed-family.js';
 import { seedHistory } from './seed-history.js';
 import { seedProfessionals } from './seed-professionals.js';
 
@@ -14,4 +15,5 @@ export async function seedDatabase(app: INestApplication): Promise<void> {
   await seedClinicCode(app);
   seedHistory(app, userIds);
   await seedProfessionals(app, userIds);
+  seedFamily(app, userIds);
 }
