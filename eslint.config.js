@@ -11,6 +11,7 @@ const COMPONENT_DIRECTORIES = [
   'products',
   'routine',
   'booking',
+  'family',
 ];
 
 const BASE_PATHS = ['adapters', 'formatting', 'hooks', 'locales', 'store', 'theme'];

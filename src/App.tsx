@@ -9,6 +9,7 @@ import { setApiUrl } from '@/api/client';
 import { watchConnectivity } from '@/api/connectivity';
 import { restoreTokenRevocations } from '@/api/tokenRevocation';
 import { TimeZoneSync } from '@/components/account/TimeZoneSync';
+import { SupervisionSync } from '@/components/family/SupervisionSync';
 import { RoutineSync } from '@/components/routine/RoutineSync';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { UiProviders } from '@/components/ui/UiProviders';
@@ -34,6 +35,7 @@ function App({ adapters, startup }: { adapters: Adapters; startup: Promise<unkno
         <AccountQueryProvider>
           <RootNavigator />
           <RoutineSync />
+          <SupervisionSync />
           <TimeZoneSync />
         </AccountQueryProvider>
       </ErrorBoundary>

@@ -19,6 +19,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     skin: { skinType: 'combination', skinTypeSource: 'photo', tone: 4, toneSource: 'photo' },
     areSkinQuestionsDue: false,
     guardian: null,
+    hasFamily: false,
     profile: {
       budget: 'mid',
       city: 'Recife, PE',

@@ -67,6 +67,7 @@ export function createDetail(overrides: Partial<ProfessionalDetail> = {}): Profe
     ...PROFESSIONAL,
     biography: 'Atendo em Recife.',
     isOwnListing: false,
+    isOffered: true,
     availableDates: ['2027-03-10'],
     ratingDistribution: [6, 1, 0, 0, 0].map((count, index) => ({ stars: 5 - index, count })),
     ...overrides,
@@ -87,6 +88,8 @@ export function createAppointment(overrides: Partial<PatientAppointment> = {}): 
     previousStart: null,
     remindAt: null,
     hasStarted: false,
+    isWithheld: false,
+    approvalRequest: null,
     professionalName: PROFESSIONAL.name,
     professional: PROFESSIONAL,
     review: null,
@@ -97,7 +100,13 @@ export function createAppointment(overrides: Partial<PatientAppointment> = {}): 
 export function createProfessionalAppointment(
   overrides: Partial<ProfessionalAppointment> = {},
 ): ProfessionalAppointment {
-  return { ...createAppointment(), patientPhone: '+5581991234567', ...overrides };
+  return {
+    ...createAppointment(),
+    patientPhone: '+5581991234567',
+    isPhoneVerified: true,
+    minor: null,
+    ...overrides,
+  };
 }
 
 /** An agenda of 10 March 2027. A time is a free slot, and an object is an appointment. */

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import type { TEST_LOGINS } from '../../server/dev/test-logins';
 import { API_URL } from './environment';
 
 export const PASSWORD = 'senha-de-teste';
@@ -40,9 +41,11 @@ export async function getSmsCode(phone: string): Promise<string> {
   return (await callApi(`GET /dev/sms-codes/${encodeURIComponent(phone)}`)).code;
 }
 
-/** Signs up an adult. `profile: null` stops before Profile setup. */
+/** Signs up an adult, or with `guardian` a minor. `profile: null` stops before Profile setup. */
 export async function createUser({
   phone = createPhone(),
+  age = 14,
+  guardian = undefined as { name: string; phone: string } | undefined,
   profile = {} as object | null,
   hasAnalysisConsent = true,
   hasSeenSkinQuestions = true,
@@ -51,7 +54,8 @@ export async function createUser({
     body: {
       phone,
       password: PASSWORD,
-      birthDate: '1995-03-20',
+      birthDate: guardian ? `${new Date().getFullYear() - age}-01-01` : '1995-03-20',
+      guardian: guardian && { ...guardian, acknowledged: true },
       consentAccepted: true,
       disclaimerAccepted: true,
     },
@@ -60,6 +64,12 @@ export async function createUser({
     body: { verificationId, code: await getSmsCode(phone) },
   });
   const user = { token: session.token, userId: session.user.id, phone };
+  if (guardian && age < 16) {
+    await callApi('POST /guardian/confirm', {
+      user,
+      body: { code: await getSmsCode(guardian.phone) },
+    });
+  }
   if (profile) {
     const body = { budget: 'mid', city: 'Recife, PE', sensitivities: [], ...profile };
     await callApi('PUT /me/profile', { user, body });
@@ -71,9 +81,7 @@ export async function createUser({
 }
 
 /** Signs in to a seeded account, which every test shares, so a test must not modify it. */
-export async function logInAs(
-  name: 'newAdult' | 'adultWithHistory' | 'pendingMinor' | 'professional',
-): Promise<ApiUser> {
+export async function logInAs(name: keyof typeof TEST_LOGINS): Promise<ApiUser> {
   const { logins, password } = await callApi('GET /dev/test-logins');
   const { phone } = logins[name];
   const { token, user } = await callApi('POST /auth/login', { body: { phone, password } });

@@ -9,6 +9,7 @@ import { newAppointmentSchema } from '../src/booking/appointments/appointments.s
 import { practiceChangesSchema } from '../src/booking/professionals/professionals.schema.js';
 import { newReviewSchema } from '../src/booking/reviews/reviews.schema.js';
 import { cityQuerySchema } from '../src/cities/cities.schema.js';
+import { minorChangesSchema } from '../src/family/family.schema.js';
 import { productDescriptionSchema } from '../src/routines/owned-products/owned-products.schema.js';
 import { getStepDate, isScheduledOn } from '../src/routines/step-schedules.js';
 import { setCurrentTime } from './support/test-server.js';
@@ -61,6 +62,7 @@ describe('text limits', () => {
   const schemasByField = {
     password: newPasswordSchema,
     guardianName: guardianRequestSchema.shape.name,
+    nickname: minorChangesSchema.shape.nickname,
     patientName: newAppointmentSchema.shape.patientName,
     appointmentNote: newAppointmentSchema.shape.note,
     reviewText: newReviewSchema.shape.text,

@@ -12,6 +12,19 @@ export type AppointmentStatus = Schemas['AppointmentStatus'];
 export type Sharing = Pick<Appointment, 'shareAnalysis' | 'shareContext'>;
 export type AppointmentPeriod = 'upcoming' | 'past';
 
+export function isOpenStatus(status: AppointmentStatus): boolean {
+  return status === 'awaiting_guardian' || status === 'pending' || status === 'confirmed';
+}
+
+/** What the patient chose to share, even if part of it still awaits a guardian. */
+export function getChosenSharing(appointment: Appointment): Sharing {
+  const { approvalRequest } = appointment;
+  const { shareAnalysis, shareContext } = approvalRequest?.shareAnalysis
+    ? approvalRequest
+    : appointment;
+  return { shareAnalysis, shareContext };
+}
+
 export const appointmentKeys = {
   all: ['appointments'],
   list: (period: AppointmentPeriod) => ['appointments', period],
@@ -46,7 +59,7 @@ export function useAppointments(period: AppointmentPeriod) {
   });
 }
 
-/** The soonest pending or confirmed appointment. */
+/** The soonest open appointment. */
 export function useNextAppointment(): PatientAppointment | undefined {
   return useAppointments('upcoming').data?.[0];
 }

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { accountKeys } from './account';
+import { accountKeys, useAccountWrite } from './account';
 import { requestApi } from './client';
+import { supervisionKeys } from './supervision';
 import type { Schemas } from './types';
 import { useWrite, type WriteOptions } from './useWrite';
 
@@ -21,7 +22,10 @@ function useGuardianWrite<Variables>(options: WriteOptions<Schemas['Account'], V
   const queryClient = useQueryClient();
   return useWrite({
     ...options,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: accountKeys.all }),
+    onSettled: () => {
+      void queryClient.invalidateQueries({ queryKey: supervisionKeys.all });
+      return queryClient.invalidateQueries({ queryKey: accountKeys.all });
+    },
   });
 }
 
@@ -37,4 +41,22 @@ export function useConfirmGuardian() {
   return useGuardianWrite({
     request: (api, code: string) => api.POST('/guardian/confirm', { body: { code } }),
   });
+}
+
+/** Also resends the codes. */
+export function useRequestGuardianChange() {
+  return useWrite({
+    request: (api, phone: string) => api.POST('/guardian/change', { body: { phone } }),
+  });
+}
+
+export function useConfirmGuardianChange() {
+  return useAccountWrite(
+    {
+      request: (api, body: Schemas['GuardianChangeConfirmation']) =>
+        api.POST('/guardian/change/confirm', { body }),
+      isIdempotent: false,
+    },
+    [supervisionKeys.all],
+  );
 }

@@ -1,4 +1,7 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { MutationCache, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import { accountKeys } from './account';
+import { hasErrorCode } from './errors';
+import { supervisionKeys } from './supervision';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -19,7 +22,16 @@ function shouldRefetchOnReconnect(query: Query): 'always' | false {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  // The guardian has changed a control or left, and the cached state does not show it yet.
+  const onError = (error: unknown) => {
+    if (!hasErrorCode(error, 'guardian_required')) return;
+    for (const { all } of [accountKeys, supervisionKeys]) {
+      void queryClient.invalidateQueries({ queryKey: all });
+    }
+  };
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // networkMode 'always' fails a request while offline; the default would pause it silently.
       queries: {
@@ -33,4 +45,5 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }

@@ -2,6 +2,7 @@
 export const TEXT_LIMITS = {
   password: { minLength: 8, maxLength: 128 },
   guardianName: { minLength: 2, maxLength: 100 },
+  nickname: { minLength: 0, maxLength: 30 },
   patientName: { minLength: 1, maxLength: 100 },
   appointmentNote: { minLength: 0, maxLength: 500 },
   reviewText: { minLength: 0, maxLength: 1000 },

@@ -1,10 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { type Account, useAccount } from '@/api/account';
+import { useIsMinor } from '@/api/supervision';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { ADULT_AGE } from '@/domain/age';
 import { analysisScreens } from '@/screens/analysis/routes';
 import {
   clinicResultScreens,
@@ -13,6 +15,8 @@ import {
   signedOutScreens,
 } from '@/screens/auth/routes';
 import { bookingScreens } from '@/screens/booking/routes';
+import { TimeLimitGate } from '@/screens/family/minor/TimeLimitGate';
+import { familyScreens, supervisionScreens } from '@/screens/family/routes';
 import { productsScreens } from '@/screens/products/routes';
 import {
   dataRightsScreens,
@@ -26,6 +30,7 @@ import { useSessionStore } from '@/store/session';
 import { colors } from '@/theme';
 import { RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
+import type { RootRoutes } from './types';
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -42,12 +47,23 @@ function getAccountScreens(account: Account): ReactNode {
       </>
     );
   }
+  const commonScreens = (
+    <>
+      {account.age < ADULT_AGE ? supervisionScreens : familyScreens}
+      {profileScreens}
+      {credentialScreens}
+      {dataRightsScreens}
+    </>
+  );
   if (!account.profile) {
+    // The key closes these screens once the profile exists, so that the tabs open.
     return (
-      <>
+      <RootStack.Group navigationKey="no_profile">
         {account.phoneStatus !== 'verified' && clinicResultScreens}
-        {profileSetupScreens}
-      </>
+        {!account.hasFamily && profileSetupScreens}
+        {commonScreens}
+        {account.hasFamily && profileSetupScreens}
+      </RootStack.Group>
     );
   }
   return (
@@ -58,16 +74,19 @@ function getAccountScreens(account: Account): ReactNode {
       {productsScreens}
       {bookingScreens}
       {progressScreens}
-      {profileScreens}
-      {credentialScreens}
-      {dataRightsScreens}
+      {commonScreens}
     </>
   );
+}
+
+function renderTimeLimitGate(props: { route: { name: keyof RootRoutes }; children: ReactNode }) {
+  return <TimeLimitGate routeName={props.route.name}>{props.children}</TimeLimitGate>;
 }
 
 export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const query = useAccount();
+  const isMinor = useIsMinor();
 
   if (isSignedIn && !query.data) {
     return (
@@ -88,7 +107,10 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <SheetHost>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={isMinor ? renderTimeLimitGate : undefined}
+        >
           {query.data ? getAccountScreens(query.data) : signedOutScreens}
           <RootStack.Group navigationKey={query.data?.status}>{legalScreens}</RootStack.Group>
         </RootStack.Navigator>

@@ -4,6 +4,7 @@ import type { Period } from '@/api/routine';
 import type { AnalysisRoutes } from '@/screens/analysis/routes';
 import type { AuthRoutes } from '@/screens/auth/routes';
 import type { BookingRoutes } from '@/screens/booking/routes';
+import type { FamilyRoutes } from '@/screens/family/routes';
 import type { ProductsRoutes } from '@/screens/products/routes';
 import type { ProfileRoutes } from '@/screens/profile/routes';
 import type { ProgressRoutes } from '@/screens/progress/routes';
@@ -20,6 +21,7 @@ export type TabRoutes = {
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AnalysisRoutes &
   AuthRoutes &
   BookingRoutes &
+  FamilyRoutes &
   ProductsRoutes &
   ProfileRoutes &
   ProgressRoutes &

@@ -9,12 +9,14 @@ import { colors, fonts, radii, spacing } from '@/theme';
 import { SMS_CODE_LENGTH } from './fieldSchemas';
 
 interface SmsCodeFieldProps<Values extends FieldValues> extends UseControllerProps<Values> {
+  label?: string;
   autoFocus?: boolean;
   onComplete: () => void;
 }
 
 /** One input overlays the six cells, so that autofill, paste and screen readers get one field. */
 export function SmsCodeField<Values extends FieldValues>({
+  label: customLabel,
   autoFocus,
   onComplete,
   ...controllerProps
@@ -24,6 +26,7 @@ export function SmsCodeField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController(controllerProps);
+  const label = customLabel ?? t('auth.fields.smsCode');
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, SMS_CODE_LENGTH - 1) : undefined;
 
@@ -37,7 +40,7 @@ export function SmsCodeField<Values extends FieldValues>({
   return (
     <Column gap="xs">
       <Text variant="smallStrong" aria-hidden>
-        {t('auth.fields.smsCode')}
+        {label}
       </Text>
       <View>
         <Row gap="sm" aria-hidden>
@@ -58,7 +61,7 @@ export function SmsCodeField<Values extends FieldValues>({
         </Row>
         <TextInput
           ref={ref}
-          accessibilityLabel={t('auth.fields.smsCode')}
+          accessibilityLabel={label}
           value={value}
           onChangeText={changeCode}
           onFocus={() => setIsFocused(true)}

@@ -89,6 +89,10 @@ export const auth: Translation<typeof source> = {
       title: 'Change your *number*',
       description: 'You now sign in with {{phone}}. We will confirm the new number by SMS.',
     },
+    repeated: {
+      title: 'Confirm your *phone*',
+      description: 'We send a code by SMS to check that {{phone}} is still yours.',
+    },
     unverified: {
       title: 'Confirm your *number*',
       description:
@@ -111,7 +115,7 @@ export const auth: Translation<typeof source> = {
       supervision:
         'From 13 to 15, a parent or guardian supervises you. They get a code by SMS to approve.',
       acknowledgement:
-        'At 16 and 17, a parent or guardian needs to know that you use Viço. We send them no SMS.',
+        'At 16 and 17, a parent or guardian needs to know that you use Viço. They supervise your account only if you invite them.',
     },
     name: "Guardian's name",
     nameRequired: "Enter your guardian's name.",
@@ -131,6 +135,24 @@ export const auth: Translation<typeof source> = {
     correctLabel: "Edit the guardian's details",
     dataRights: 'Export or delete data',
     signOut: 'Sign out',
+  },
+  changeGuardian: {
+    other: {
+      title: 'Change *guardian*',
+      description:
+        'The change needs an SMS code from the new person and, if the current phone was confirmed, one from it too.',
+    },
+    same: {
+      title: 'Send the SMS *again*',
+      description: 'Your guardian gets a code and the steps to supervise your account.',
+    },
+    codesTitle: 'Enter both *codes*',
+    codesDescription: 'Each person got one by SMS. They last 10 minutes.',
+    codeTitle: 'Enter the *code*',
+    codeDescription: 'Ask for the code that we sent by SMS. It lasts 10 minutes.',
+    currentCode: 'Code from {{name}}, your current guardian',
+    code: 'Code from {{name}}',
+    saved: 'Guardian confirmed.',
   },
   clinicCode: {
     title: 'Your *clinic* code',
@@ -161,9 +183,9 @@ export const auth: Translation<typeof source> = {
       'Your professional profile is tied to this number. Contact the Viço team to change it.',
     too_many_sms: 'There were too many SMS requests. Try again in {{wait}}.',
     too_many_attempts: 'Too many wrong tries. Try again in {{wait}}.',
-    birth_date_required: 'One more step: confirm the date of birth that you gave the clinic.',
+    birth_date_required: 'To protect your account, also confirm your date of birth.',
     wrong_birth_date:
-      'That date of birth does not match. If you never used a clinic code, go back and create an account.',
+      'That date of birth does not match. If you never had an account with this phone, go back and create one, or contact us.',
     guardian_phone_not_distinct: "Your guardian's number must be different from yours.",
     guardian_not_pending: 'The guardian step is already complete.',
     invalid_clinic_code:

@@ -1,6 +1,6 @@
 import type { booking as source } from '../pt-BR/booking';
 import type { Translation } from '../translation';
-import { appointments, form, reschedule, review, sharing } from './bookingAppointments';
+import { appointments, approval, form, reschedule, review, sharing } from './bookingAppointments';
 import { professionalArea } from './bookingProfessionalArea';
 
 export const booking: Translation<typeof source> = {
@@ -104,6 +104,7 @@ export const booking: Translation<typeof source> = {
     timeZone: 'Local time at the practice ({{offset}})',
   },
   form,
+  approval,
   appointments,
   reschedule,
   sharing,

@@ -22,11 +22,35 @@ export const form: Translation<typeof source.form> = {
   done: 'Done',
 };
 
+export const approval: Translation<typeof source.approval> = {
+  privacy:
+    'The professional will see your name, age and note, and your guardian’s name and phone in place of yours.',
+  required:
+    'Your guardian approves the request before the professional gets it, without seeing your note.',
+  notified: 'Your guardian is told of this request, without seeing your note.',
+  submit: 'Ask for approval',
+  sentTitle: 'Just the *approval* left',
+  sentMessage: 'Your guardian replies in Family, in the app. We will text you.',
+  heldUntil: 'The slot is held until {{when}}.',
+  replaces: 'Until the approval, the one on {{when}} stands.',
+  neverSent: 'This request never reached the professional.',
+  cancelMessage: 'The slot ({{when}}) is released. {{name}} never got the request.',
+  cancelled: 'Request cancelled.',
+  rescheduleHint:
+    'Your guardian approves the change first. Until then, your current slot stays yours.',
+  rescheduleRequested: 'The change to {{when}} went to your guardian.',
+  sharingRequired: 'Sharing more needs your guardian’s approval. Stopping does not.',
+  sharingNotified: 'Your guardian is told when you share.',
+  sharingAwaited: 'Awaiting your guardian',
+  sharingRequested: 'Request sent to your guardian.',
+};
+
 export const appointments: Translation<typeof source.appointments> = {
   title: 'My appointments',
   next: 'Next appointment',
   period: { upcoming: 'Upcoming', past: 'Past' },
   status: {
+    awaiting_guardian: 'Awaiting guardian',
     pending: 'Awaiting confirmation',
     confirmed: 'Confirmed',
     declined: 'Declined',

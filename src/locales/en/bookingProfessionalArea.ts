@@ -92,6 +92,11 @@ export const professionalArea: Translation<typeof source> = {
   appointment: {
     title: 'Appointment',
     call: 'Call {{name}}',
+    callGuardian: 'Call {{name}}, the guardian',
+    unverifiedPhone: 'Number as given, not confirmed by SMS',
+    noPhone: 'No confirmed phone',
+    noGuardian: 'No guardian on the account now',
+    minor: 'Minor, aged {{age}}',
     rescheduled: 'Asked to reschedule. Before: {{when}}',
     goneTitle: 'Off the *agenda*',
     goneMessage: 'This appointment was cancelled or declined.',

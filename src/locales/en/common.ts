@@ -84,7 +84,7 @@ export const common: Translation<typeof source> = {
     internal_error: 'We had a problem on our side. Try again in a moment.',
     invalid_request: 'Check the details and try again.',
     invalid_session: 'Your session has ended. Sign in again to continue.',
-    guardian_required: 'Finish the guardian step to continue.',
+    guardian_required: 'That depends on your guardian. See Profile, Supervision.',
     not_found: 'We couldn’t find what you were looking for.',
     too_many_requests: 'Too many attempts. Try again in {{wait}}.',
   },

@@ -86,6 +86,10 @@ export const auth = {
       title: 'Alterar *celular*',
       description: 'Hoje você entra com {{phone}}. Vamos confirmar o novo número por SMS.',
     },
+    repeated: {
+      title: 'Confirme seu *celular*',
+      description: 'Enviamos um código por SMS para conferir que {{phone}} continua sendo seu.',
+    },
     unverified: {
       title: 'Confirme seu *celular*',
       description:
@@ -108,7 +112,7 @@ export const auth = {
       supervision:
         'Dos 13 aos 15 anos, um responsável acompanha você. Ele recebe um código por SMS para autorizar.',
       acknowledgement:
-        'Aos 16 e 17 anos, um responsável precisa saber que você usa o Viço. Não enviamos SMS a ele.',
+        'Aos 16 e 17 anos, um responsável precisa saber que você usa o Viço. Ele só acompanha sua conta se você convidar.',
     },
     name: 'Nome do responsável',
     nameRequired: 'Informe o nome do seu responsável.',
@@ -128,6 +132,24 @@ export const auth = {
     correctLabel: 'Corrigir os dados do responsável',
     dataRights: 'Exportar ou excluir dados',
     signOut: 'Sair da conta',
+  },
+  changeGuardian: {
+    other: {
+      title: 'Trocar de *responsável*',
+      description:
+        'A troca precisa de um código por SMS da nova pessoa e, se o celular atual já foi confirmado, de um dele também.',
+    },
+    same: {
+      title: 'Mandar o SMS de *novo*',
+      description: 'Seu responsável recebe um código e as instruções para acompanhar você.',
+    },
+    codesTitle: 'Digite os dois *códigos*',
+    codesDescription: 'Cada pessoa recebeu um por SMS. Eles valem por 10 minutos.',
+    codeTitle: 'Digite o *código*',
+    codeDescription: 'Peça o código que enviamos por SMS. Ele vale por 10 minutos.',
+    currentCode: 'Código de {{name}}, responsável atual',
+    code: 'Código de {{name}}',
+    saved: 'Responsável confirmado.',
   },
   clinicCode: {
     title: 'Código da *clínica*',
@@ -158,9 +180,9 @@ export const auth = {
       'Seu perfil profissional está ligado a este celular. Fale com a equipe do Viço para trocar.',
     too_many_sms: 'Foram muitos pedidos de SMS. Tente de novo em {{wait}}.',
     too_many_attempts: 'Muitas tentativas erradas. Tente de novo em {{wait}}.',
-    birth_date_required: 'Falta só confirmar a data de nascimento que você informou à clínica.',
+    birth_date_required: 'Para proteger sua conta, confirme também sua data de nascimento.',
     wrong_birth_date:
-      'Essa data de nascimento não confere. Se você não usou um código de clínica, volte e crie sua conta.',
+      'Essa data de nascimento não confere. Se você nunca teve conta com este celular, volte e crie a sua, ou fale com a gente.',
     guardian_phone_not_distinct: 'O celular do responsável precisa ser diferente do seu.',
     guardian_not_pending: 'A etapa do responsável já foi concluída.',
     invalid_clinic_code:

@@ -1,4 +1,4 @@
-import { appointments, form, reschedule, review, sharing } from './bookingAppointments';
+import { appointments, approval, form, reschedule, review, sharing } from './bookingAppointments';
 import { professionalArea } from './bookingProfessionalArea';
 
 export const booking = {
@@ -102,6 +102,7 @@ export const booking = {
     timeZone: 'Horário local do consultório ({{offset}})',
   },
   form,
+  approval,
   appointments,
   reschedule,
   sharing,

@@ -19,11 +19,35 @@ export const form = {
   done: 'Concluir',
 } as const;
 
+export const approval = {
+  privacy:
+    'O profissional verá seu nome, sua idade e seu recado, e o nome e o celular do seu responsável no lugar do seu.',
+  required:
+    'Seu responsável aprova o pedido antes de ele ir para o profissional, sem ver seu recado.',
+  notified: 'Seu responsável recebe um aviso deste pedido, sem ver seu recado.',
+  submit: 'Pedir aprovação',
+  sentTitle: 'Falta só a *aprovação*',
+  sentMessage: 'Seu responsável responde em Família, no app. Avisamos você por SMS.',
+  heldUntil: 'O horário fica reservado até {{when}}.',
+  replaces: 'Até a aprovação, continua valendo o de {{when}}.',
+  neverSent: 'Este pedido não chegou ao profissional.',
+  cancelMessage: 'O horário ({{when}}) é liberado. {{name}} não chegou a receber o pedido.',
+  cancelled: 'Pedido cancelado.',
+  rescheduleHint:
+    'Seu responsável aprova a troca primeiro. Até lá, seu horário atual continua reservado.',
+  rescheduleRequested: 'Troca para {{when}} enviada ao seu responsável.',
+  sharingRequired: 'Compartilhar mais precisa da aprovação do seu responsável. Parar, não.',
+  sharingNotified: 'Seu responsável recebe um aviso quando você compartilha.',
+  sharingAwaited: 'Aguardando seu responsável',
+  sharingRequested: 'Pedido enviado ao seu responsável.',
+} as const;
+
 export const appointments = {
   title: 'Minhas consultas',
   next: 'Próxima consulta',
   period: { upcoming: 'Próximas', past: 'Anteriores' },
   status: {
+    awaiting_guardian: 'Aguardando responsável',
     pending: 'Aguardando confirmação',
     confirmed: 'Confirmada',
     declined: 'Não aceita',

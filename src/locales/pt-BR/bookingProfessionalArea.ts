@@ -89,6 +89,11 @@ export const professionalArea = {
   appointment: {
     title: 'Consulta',
     call: 'Ligar para {{name}}',
+    callGuardian: 'Ligar para {{name}}, responsável',
+    unverifiedPhone: 'Número informado, sem confirmação por SMS',
+    noPhone: 'Sem celular confirmado',
+    noGuardian: 'Sem responsável na conta agora',
+    minor: 'Menor de idade, {{age}} anos',
     rescheduled: 'Pedido de remarcação. Antes: {{when}}',
     goneTitle: 'Fora da *agenda*',
     goneMessage: 'Esta consulta foi cancelada ou recusada.',

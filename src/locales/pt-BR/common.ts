@@ -83,7 +83,7 @@ export const common = {
     internal_error: 'Tivemos um problema do nosso lado. Tente de novo em instantes.',
     invalid_request: 'Confira os dados e tente de novo.',
     invalid_session: 'Sua sessão terminou. Entre de novo para continuar.',
-    guardian_required: 'Falta a etapa do seu responsável para continuar.',
+    guardian_required: 'Isso depende do seu responsável. Veja em Perfil, Supervisão.',
     not_found: 'Não encontramos o que você procurava.',
     too_many_requests: 'Muitas tentativas. Tente de novo em {{wait}}.',
   },

@@ -2,6 +2,7 @@ import { analysis } from './analysis';
 import { auth } from './auth';
 import { booking } from './booking';
 import { common } from './common';
+import { family } from './family';
 import { home } from './home';
 import { products } from './products';
 import { profile } from './profile';
@@ -20,4 +21,5 @@ export const ptBR = {
   products,
   booking,
   progress,
+  family,
 };

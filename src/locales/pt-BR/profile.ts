@@ -7,6 +7,7 @@ export const profile = {
   setup: {
     skipCity: 'Continuar sem cidade',
     finish: 'Concluir',
+    family: 'Vim acompanhar um adolescente',
   },
   citySearch: {
     label: 'Buscar cidade',
@@ -93,6 +94,7 @@ export const profile = {
     RedeemClinicCode: 'Usar código da clínica',
     ChangePassword: 'Alterar senha',
     Privacy: 'Privacidade',
+    Family: 'Família',
     DataRights: 'Exportar ou excluir dados',
   },
   professionalAreaHint: 'Horários, consultas e avaliações',
@@ -173,6 +175,8 @@ export const profile = {
       records: 'Cadastro, perfil, análises e rotina são apagados.',
       appointments: 'Suas próximas consultas são canceladas.',
       reviews: 'Avaliações publicadas continuam, sem ligação com você.',
+      guardian: 'As contas que você acompanha ficam pausadas até indicarem outro responsável.',
+      minor: 'Seu responsável recebe um aviso por SMS.',
       professional: 'Seu perfil profissional sai do ar e sua agenda é cancelada.',
     },
     confirmationLabel: 'Digite {{word}} para confirmar',

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { type Analysis, useAnalysis } from '@/api/analysis';
+import { useControls } from '@/api/supervision';
 import type { RootScreenProps } from '@/navigation/types';
+import { AnalysisPausedStep } from './flow/AnalysisPausedStep';
 import { CaptureLayout } from './flow/CaptureLayout';
 import { PhotoCapture } from './flow/PhotoCapture';
 import { RefinedStep } from './flow/RefinedStep';
@@ -45,6 +47,7 @@ function RefinementFlow({ analysisId, onFinish }: RefinementFlowProps) {
 
 export function AnalysisFlowScreen({ navigation, route }: RootScreenProps<'AnalysisFlow'>) {
   const refinesAnalysisId = route.params?.refinesAnalysisId;
+  if (!useControls().isAnalysisAllowed) return <AnalysisPausedStep />;
   return refinesAnalysisId ? (
     <RefinementFlow
       analysisId={refinesAnalysisId}

@@ -15,21 +15,23 @@ import { formatPhone } from '@/formatting/phone';
 
 interface ChangePhoneFormProps extends FormProps<Schemas['PhoneChangeRequest']> {
   account: Account;
+  isRepeatedProof?: boolean;
   defaultValues?: Schemas['PhoneChangeRequest'];
 }
 
 export function ChangePhoneForm({
   account,
+  isRepeatedProof,
   defaultValues,
   request,
   onSubmit,
 }: ChangePhoneFormProps) {
   const { t } = useTranslation();
-  const { phoneStatus } = account;
+  const purpose = isRepeatedProof ? 'repeated' : account.phoneStatus;
   const { phone, currentPassword } = createFieldSchemas(t);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: defaultValues ?? {
-      phone: phoneStatus === 'unverified' ? formatPhone(account.phone) : '',
+      phone: purpose === 'unverified' || isRepeatedProof ? formatPhone(account.phone) : '',
       password: '',
     },
     resolver: valibotResolver(v.object({ phone, password: currentPassword })),
@@ -45,8 +47,8 @@ export function ChangePhoneForm({
   return (
     <FormScreen
       subject="smsCode"
-      title={t(`auth.changePhone.${phoneStatus}.title`)}
-      description={t(`auth.changePhone.${phoneStatus}.description`, {
+      title={t(`auth.changePhone.${purpose}.title`)}
+      description={t(`auth.changePhone.${purpose}.description`, {
         phone: keepPhoneOnOneLine(account.phone),
       })}
       submitLabel={t('auth.reset.sendCode')}
@@ -56,7 +58,7 @@ export function ChangePhoneForm({
       <PhoneField
         control={control}
         name="phone"
-        label={t(phoneStatus === 'verified' ? 'auth.changePhone.newPhone' : 'auth.fields.phone')}
+        label={t(purpose === 'verified' ? 'auth.changePhone.newPhone' : 'auth.fields.phone')}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />

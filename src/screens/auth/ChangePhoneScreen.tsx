@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
 import { useConfirmPhoneChange, useRequestPhoneChange } from '@/api/auth';
 import type { Schemas } from '@/api/types';
+import type { RootScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 import { ChangePhoneForm } from './ChangePhoneForm';
 import { SmsCodeStep } from './SmsCodeStep';
@@ -39,7 +40,7 @@ function ConfirmPhoneStep({ changeRequest, initialVerification, onBack }: Confir
 }
 
 /** Changes the account's phone, or verifies the one that a clinic gave. */
-export function ChangePhoneScreen() {
+export function ChangePhoneScreen({ route }: RootScreenProps<'ChangePhone'>) {
   const account = useAccount().data;
   const [values, setValues] = useState<Schemas['PhoneChangeRequest']>();
   const requestChange = useRequestPhoneChange();
@@ -57,6 +58,7 @@ export function ChangePhoneScreen() {
   return (
     <ChangePhoneForm
       account={account}
+      isRepeatedProof={route.params?.isRepeatedProof}
       defaultValues={values}
       request={requestChange}
       onSubmit={(submittedValues) => {

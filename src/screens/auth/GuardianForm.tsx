@@ -13,6 +13,14 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { getGuardianMode } from '@/domain/age';
 import { normalizePhone } from '@/domain/phone';
 import { TEXT_LIMITS } from '@/domain/textLimits';
+import { formatPhone } from '@/formatting/phone';
+
+export function toGuardianRequest({
+  name,
+  phone,
+}: Schemas['Guardian']): Schemas['GuardianRequest'] {
+  return { name, phone: formatPhone(phone), acknowledged: true };
+}
 
 function createGuardianSchema(t: TFunction, minorPhone: string) {
   const isDistinctPhone = (phone: string) => normalizePhone(phone) !== normalizePhone(minorPhone);
@@ -36,7 +44,11 @@ function createGuardianSchema(t: TFunction, minorPhone: string) {
 interface GuardianFormProps extends FormProps<Schemas['GuardianRequest']> {
   minor: { age: number; phone: string };
   defaultValues?: Schemas['GuardianRequest'];
+  /** Replaces the texts of the first guardian step. */
+  texts?: { title: string; description: string };
   header?: ReactNode;
+  /** Precedes the fields. */
+  notice?: ReactNode;
   /** Follows the fields. */
   children?: ReactNode;
 }
@@ -44,6 +56,8 @@ interface GuardianFormProps extends FormProps<Schemas['GuardianRequest']> {
 export function GuardianForm({
   minor,
   defaultValues,
+  texts,
+  notice,
   onSubmit,
   children,
   ...screenProps
@@ -62,8 +76,10 @@ export function GuardianForm({
       description={t(`auth.guardian.description.${mode}`)}
       submitLabel={t('common.continue')}
       onSubmit={handleSubmit(({ name, phone }) => onSubmit({ name, phone, acknowledged: true }))}
+      {...texts}
       {...screenProps}
     >
+      {notice}
       {/* Autofill is off, because it would offer the minor's own name and number. */}
       <FormTextField
         control={control}

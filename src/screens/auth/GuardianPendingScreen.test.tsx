@@ -5,6 +5,7 @@ import { useSessionStore } from '@/store/session';
 import { createAccount, TEST_SESSION } from '../../../test/accounts';
 import { createErrorResponse, failToConnect, fakeApi } from '../../../test/fakeApi';
 import { fillField, pressButton } from '../../../test/forms';
+import { createEvent, createSupervision } from '@test/family';
 import { renderScreen } from '../../../test/renderScreen';
 import { GuardianPendingScreen } from './GuardianPendingScreen';
 
@@ -18,7 +19,12 @@ const minor = createAccount({
 });
 
 async function renderPendingScreen(routes: FakeRoutes = {}) {
-  const requests = fakeApi({ 'GET /me': minor, 'GET /guardian/code': { isOpen: true }, ...routes });
+  const requests = fakeApi({
+    'GET /me': minor,
+    'GET /guardian/code': { isOpen: true },
+    'GET /supervision': createSupervision({ linkStatus: 'none' }),
+    ...routes,
+  });
   const { navigations } = renderScreen(GuardianPendingScreen);
   await screen.findByText('Sair da conta');
   const findRequest = (route: string) => requests.find((request) => request.route === route);
@@ -26,6 +32,15 @@ async function renderPendingScreen(routes: FakeRoutes = {}) {
 }
 
 describe('GuardianPendingScreen', () => {
+  it('explains that the guardian has left', async () => {
+    await renderPendingScreen({
+      'GET /me': { ...minor, guardian: null },
+      'GET /supervision': createSupervision({ events: [createEvent({ kind: 'guardian_left' })] }),
+    });
+
+    expect(await screen.findByText(/deixou de acompanhar sua conta/)).toBeOnTheScreen();
+  });
+
   it('shows the guardian form when the account has no guardian', async () => {
     await renderPendingScreen({ 'GET /me': { ...minor, guardian: null } });
 

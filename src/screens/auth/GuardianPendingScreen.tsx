@@ -1,17 +1,11 @@
 import { useState } from 'react';
 import { useAccount } from '@/api/account';
 import { useSetGuardian } from '@/api/guardian';
-import type { Schemas } from '@/api/types';
 import { BackHeader } from '@/components/ui/Headers';
-import { formatPhone } from '@/formatting/phone';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { GuardianCodeStep } from './GuardianCodeStep';
-import { GuardianForm } from './GuardianForm';
-import { PendingAccountActions } from './PendingAccountActions';
-
-function toGuardianRequest({ name, phone }: Schemas['Guardian']): Schemas['GuardianRequest'] {
-  return { name, phone: formatPhone(phone), acknowledged: true };
-}
+import { GuardianForm, toGuardianRequest } from './GuardianForm';
+import { GuardianLeftNotice, PendingAccountActions } from './PendingAccountActions';
 
 /** The only screen of a minor's account until the guardian step is complete. */
 export function GuardianPendingScreen() {
@@ -35,6 +29,7 @@ export function GuardianPendingScreen() {
       minor={account}
       defaultValues={guardian}
       header={isCorrecting ? <BackHeader onBack={closeForm} /> : null}
+      notice={!guardian && <GuardianLeftNotice />}
       request={setGuardian}
       onSubmit={(values) => setGuardian.mutate(values, { onSuccess: closeForm })}
     >

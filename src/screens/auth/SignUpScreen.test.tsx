@@ -88,7 +88,7 @@ describe('SignUpScreen', () => {
 
   it.each([
     [15, /recebe um código por SMS/],
-    [16, /Não enviamos SMS a ele/],
+    [16, /só acompanha sua conta se você convidar/],
   ])("shows the guardian step's description for age %i", async (age, description) => {
     submitAccount({ birthDate: getBirthDateText(age) });
 

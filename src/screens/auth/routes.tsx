@@ -1,4 +1,5 @@
 import { RootStack } from '@/navigation/RootStack';
+import { ChangeGuardianScreen } from './ChangeGuardianScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ChangePhoneScreen } from './ChangePhoneScreen';
 import { ClinicResultScreen } from './ClinicResultScreen';
@@ -18,7 +19,9 @@ export type AuthRoutes = {
   ClinicSignUp: undefined;
   ClinicResult: undefined;
   GuardianPending: undefined;
-  ChangePhone: undefined;
+  ChangeGuardian: { isSameGuardian: boolean } | undefined;
+  /** `isRepeatedProof` verifies the account's verified phone again. */
+  ChangePhone: { isRepeatedProof: boolean } | undefined;
   ChangePassword: undefined;
   RedeemClinicCode: undefined;
 };
@@ -46,6 +49,7 @@ export const clinicResultScreens = (
 /** Opened from Profile. */
 export const credentialScreens = (
   <>
+    <RootStack.Screen name="ChangeGuardian" component={ChangeGuardianScreen} />
     <RootStack.Screen name="ChangePhone" component={ChangePhoneScreen} />
     <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <RootStack.Screen name="RedeemClinicCode" component={RedeemClinicCodeScreen} />

@@ -13,12 +13,13 @@ export function CancelAction({ appointment, otherPartyName }: CancelActionProps)
   const { t } = useTranslation();
   const changeStatus = useChangeAppointmentStatus(appointment);
   const when = formatSlotStart(appointment);
+  const texts = appointment.isWithheld ? 'booking.approval' : 'booking.appointments';
   return (
     <ConfirmedAction
       title={t('booking.appointments.cancelTitle')}
-      message={t('booking.appointments.cancelMessage', { when, name: otherPartyName })}
+      message={t(`${texts}.cancelMessage`, { when, name: otherPartyName })}
       confirmLabel={t('booking.appointments.cancelConfirm')}
-      successMessage={t('booking.appointments.cancelled', { name: otherPartyName })}
+      successMessage={t(`${texts}.cancelled`, { name: otherPartyName })}
       runAction={() => changeStatus.mutateAsync('cancelled')}
     >
       {(openConfirmation) => (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Professional } from '@/api/professionals';
+import { Avatar } from '@/components/booking/Avatar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Avatar } from './Avatar';
 
 interface ProfessionalIdentityProps {
   professional: Professional;

@@ -1,7 +1,14 @@
 import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Appointment, type Sharing, useChangeAppointmentDetails } from '@/api/appointments';
+import {
+  type Appointment,
+  getChosenSharing,
+  isOpenStatus,
+  type Sharing,
+  useChangeAppointmentDetails,
+} from '@/api/appointments';
+import { useControls } from '@/api/supervision';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { ListRow } from '@/components/ui/List';
@@ -22,12 +29,14 @@ interface SharingRowProps {
 
 /** Shows what the professional can read, and changes it. A past appointment can only withdraw it. */
 export function SharingRow({ appointment, onChange }: SharingRowProps) {
-  const { id, status, shareAnalysis, shareContext, professionalName: name } = appointment;
+  const { id, status, approvalRequest, professionalName: name } = appointment;
+  const { shareAnalysis, shareContext } = getChosenSharing(appointment);
+  const { needsApproval, isLinked } = useControls();
   const { t } = useTranslation();
   const write = useChangeAppointmentDetails();
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState({ shareAnalysis, shareContext });
-  const isEditable = status === 'pending' || status === 'confirmed';
+  const isEditable = isOpenStatus(status) && approvalRequest?.kind !== 'reschedule';
   const canShare = useShareableAnalysis() !== undefined && isEditable;
   if (!shareAnalysis && !canShare && !isOpen) return null;
 
@@ -42,7 +51,11 @@ export function SharingRow({ appointment, onChange }: SharingRowProps) {
       {
         onSuccess: (saved) => {
           setIsOpen(false);
-          showToast(t(`booking.sharing.saved.${getSharingLevel(saved)}`, { name }));
+          showToast(
+            saved.approvalRequest?.shareAnalysis
+              ? t('booking.approval.sharingRequested')
+              : t(`booking.sharing.saved.${getSharingLevel(saved)}`, { name }),
+          );
           onChange?.(saved);
         },
       },
@@ -52,8 +65,12 @@ export function SharingRow({ appointment, onChange }: SharingRowProps) {
     <>
       <ListRow
         icon={ScanSmileyIcon}
-        title={t(shareAnalysis ? 'booking.sharing.shared' : 'booking.sharing.share')}
-        description={t(`booking.sharing.level.${getSharingLevel(appointment)}`)}
+        title={t(appointment.shareAnalysis ? 'booking.sharing.shared' : 'booking.sharing.share')}
+        description={
+          approvalRequest?.shareAnalysis
+            ? t('booking.approval.sharingAwaited')
+            : t(`booking.sharing.level.${getSharingLevel(appointment)}`)
+        }
         onPress={openSheet}
       />
       <Sheet isOpen={isOpen} title={t('booking.sharing.title')} onClose={() => setIsOpen(false)}>
@@ -64,6 +81,15 @@ export function SharingRow({ appointment, onChange }: SharingRowProps) {
             value={draft}
             onChange={setDraft}
           />
+        )}
+        {isEditable && (needsApproval || isLinked) && (
+          <Text variant="caption" color="textSecondary">
+            {t(
+              needsApproval
+                ? 'booking.approval.sharingRequired'
+                : 'booking.approval.sharingNotified',
+            )}
+          </Text>
         )}
         <ErrorNotice error={write.error} />
         <Button

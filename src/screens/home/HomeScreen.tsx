@@ -4,14 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { accountKeys, useAccount } from '@/api/account';
 import { analysisKeys, useAnalysisHistory } from '@/api/analysis';
 import { appointmentKeys } from '@/api/appointments';
+import { familyKeys } from '@/api/family';
 import { routineKeys, useRoutine } from '@/api/routine';
 import { adherenceQuery, stepLogKeys } from '@/api/stepLogs';
+import { supervisionKeys, useControls } from '@/api/supervision';
 import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
 import { NextAppointmentCard } from '@/components/booking/NextAppointmentCard';
 import { TodayAgenda } from '@/components/booking/TodayAgenda';
+import { FamilyRow } from '@/components/family/FamilyRow';
+import { SupervisionNews } from '@/components/family/SupervisionNews';
+import { SupervisionRow } from '@/components/family/SupervisionRow';
 import { RoutineUpdateBanner } from '@/components/routine/RoutineUpdateBanner';
+import { TodayChecklist } from '@/components/routine/TodayChecklist';
 import { TabHeader } from '@/components/ui/Headers';
 import { InlineQueryView } from '@/components/ui/InlineQueryView';
+import { ListCard } from '@/components/ui/List';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -23,11 +30,18 @@ import { BuildRoutinePrompt } from './BuildRoutinePrompt';
 import { FirstAnalysisPrompt, FirstAnalysisRow } from './FirstAnalysisPrompt';
 import { LatestAnalysisCard } from './LatestAnalysisCard';
 import { MainAction } from './MainAction';
-import { TodayChecklist } from './TodayChecklist';
 
 const CHECKLIST_HEIGHT = 260;
 
-const SHOWN_RESOURCES = [accountKeys, analysisKeys, appointmentKeys, routineKeys, stepLogKeys];
+const SHOWN_RESOURCES = [
+  accountKeys,
+  analysisKeys,
+  appointmentKeys,
+  familyKeys,
+  routineKeys,
+  stepLogKeys,
+  supervisionKeys,
+];
 
 const skeleton = (
   <Skeleton>
@@ -49,7 +63,9 @@ export function HomeScreen() {
   const queryClient = useQueryClient();
   const historyQuery = useAnalysisHistory();
   const routineQuery = useRoutine();
-  const isProfessional = useAccount().data?.role === 'professional';
+  const account = useAccount().data;
+  const { isLinked, needsApproval } = useControls();
+  const isProfessional = account?.role === 'professional';
   const firstAnalysisPrompt = isProfessional ? <FirstAnalysisRow /> : <FirstAnalysisPrompt />;
   const refreshHome = () =>
     Promise.all(
@@ -74,6 +90,8 @@ export function HomeScreen() {
       onRefresh={refreshHome}
     >
       {isProfessional && <TodayAgenda />}
+      {account?.hasFamily && <FamilyRow />}
+      <SupervisionNews />
       <QueryView query={historyQuery} skeleton={skeleton}>
         {(history) => (
           <>
@@ -95,6 +113,11 @@ export function HomeScreen() {
               firstAnalysisPrompt
             )}
             <NextAppointmentCard />
+            {(isLinked || needsApproval) && (
+              <ListCard>
+                <SupervisionRow />
+              </ListCard>
+            )}
           </>
         )}
       </QueryView>

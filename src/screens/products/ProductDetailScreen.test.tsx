@@ -1,6 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { createAccount } from '@test/accounts';
 import { failToConnect, fakeApi } from '@test/fakeApi';
+import { createMinorRoutes } from '@test/family';
 import { createOffer, createProduct, createProductFit } from '@test/products';
 import { renderScreen } from '@test/renderScreen';
 import { createRoutine } from '@test/routines';
@@ -13,6 +14,7 @@ import { ProductDetailScreen } from './ProductDetailScreen';
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
 const USER_ROUTES = {
+  'GET /me': createAccount(),
   'GET /me/favorites': { items: [] },
   'GET /routine': createRoutine(),
   'GET /owned-products': { products: [] },
@@ -25,6 +27,17 @@ function renderDetail(overrides: Partial<Schemas['Product']> = {}) {
 }
 
 describe('offers', () => {
+  it('shows a minor no link while store links are off, even with a cached address', async () => {
+    const product = createProduct();
+    fakeApi({ [`GET /products/${product.id}`]: product, ...USER_ROUTES, ...createMinorRoutes() });
+    renderScreen(ProductDetailScreen, { params: { productId: product.id } });
+
+    await screen.findByText('Os links das lojas estão desligados na sua conta.');
+
+    expect(screen.getByText('Loja Aurela')).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+
   it("opens the store's address unchanged", async () => {
     renderDetail({ offers: [createOffer({ url: 'https://loja.example.com/p?id=7' })] });
 

@@ -1,27 +1,18 @@
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '@/adapters/adapters';
 import { fetchDataExport } from '@/api/dataRights';
+import { useExportAction } from '@/components/account/useExportAction';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { BackHeader, PageTitle } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
-import { toIsoDate } from '@/domain/dates';
-import { useAction } from '@/hooks/useAction';
 import type { RootScreenProps } from '@/navigation/types';
-import { showToast } from '@/store/toast';
 
 export function DataRightsScreen({ navigation }: RootScreenProps<'DataRights'>) {
   const { t } = useTranslation(undefined, { keyPrefix: 'profile.dataRights' });
-  const { fileSharing } = useAdapters();
-  const exportData = useAction(async () => {
-    const content = JSON.stringify(await fetchDataExport(), null, 2);
-    await fileSharing
-      .shareFile(`vico-${toIsoDate(new Date())}.json`, content, 'application/json')
-      .catch(() => showToast(t('shareFailed')));
-  });
+  const exportData = useExportAction(fetchDataExport);
 
   return (
     <Screen header={<BackHeader />}>

@@ -1,6 +1,7 @@
-import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { SupervisionRow } from '@/components/family/SupervisionRow';
 import { ListRow } from '@/components/ui/List';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { formatDate } from '@/formatting/dates';
@@ -15,7 +16,8 @@ export function GuardianGroup({ guardian }: { guardian: Schemas['Guardian'] }) {
   }
   return (
     <SettingsGroup title={t('profile.sections.guardian')}>
-      <ListRow icon={UsersIcon} title={guardian.name} description={lines.join('\n')} />
+      <ListRow icon={UserIcon} title={guardian.name} description={lines.join('\n')} />
+      <SupervisionRow />
     </SettingsGroup>
   );
 }

@@ -11,6 +11,7 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
@@ -37,6 +38,7 @@ const LINK_ICONS = {
   ChangePassword: KeyIcon,
   Privacy: ShieldCheckIcon,
   DataRights: ExportIcon,
+  Family: UsersThreeIcon,
 };
 
 const LEGAL_LINKS = [
@@ -49,13 +51,14 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const { data: account, refetch } = useAccount();
   const [isSigningOut, setIsSigningOut] = useState(false);
-  if (!account?.profile) return null;
+  if (!account) return null;
+  const isAdult = account.age >= ADULT_AGE;
 
   const renderLink = (routeName: keyof typeof LINK_ICONS) => (
     <ListRow
       icon={LINK_ICONS[routeName]}
       title={t(`profile.links.${routeName}`)}
-      onPress={() => navigation.navigate(routeName)}
+      onPress={() => navigation.navigate(routeName, undefined, { pop: true })}
     />
   );
 
@@ -64,7 +67,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
       <OfflineBanner />
       <AccountCard account={account} />
       <PhoneStatusNotice />
-      {account.role === 'professional' && (
+      {account.profile && account.role === 'professional' && (
         <ListCard>
           <ListRow
             icon={StethoscopeIcon}
@@ -74,20 +77,21 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
           />
         </ListCard>
       )}
-      <SkinAnswers
-        profile={account.profile}
-        skin={account.skin}
-        isAdult={account.age >= ADULT_AGE}
-      />
-      <PersonalAnswers profile={account.profile} />
-      <SettingsGroup title={t('profile.sections.care')}>
-        {renderLink('MyAppointments')}
-        {renderLink('Reminders')}
-        {renderLink('RedeemClinicCode')}
-      </SettingsGroup>
+      {account.profile && (
+        <>
+          <SkinAnswers profile={account.profile} skin={account.skin} isAdult={isAdult} />
+          <PersonalAnswers profile={account.profile} />
+          <SettingsGroup title={t('profile.sections.care')}>
+            {renderLink('MyAppointments')}
+            {renderLink('Reminders')}
+            {renderLink('RedeemClinicCode')}
+          </SettingsGroup>
+        </>
+      )}
       {account.guardian && <GuardianGroup guardian={account.guardian} />}
       <SettingsGroup title={t('profile.sections.account')}>
         <LanguageSwitch />
+        {isAdult && renderLink('Family')}
         <ListRow
           icon={DeviceMobileIcon}
           title={t('auth.changePhone.link')}

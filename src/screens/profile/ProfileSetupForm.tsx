@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -28,6 +28,7 @@ interface ProfileSetupFormProps {
   onSubmit: (answers: ProfileAnswers) => void;
   /** Called by the back button of the first step. */
   onExit: () => void;
+  firstStepLinks: ReactNode;
 }
 
 export function ProfileSetupForm({
@@ -36,6 +37,7 @@ export function ProfileSetupForm({
   error,
   onSubmit,
   onExit,
+  firstStepLinks,
 }: ProfileSetupFormProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm<ProfileAnswers>({ defaultValues: DEFAULT_ANSWERS });
@@ -90,6 +92,7 @@ export function ProfileSetupForm({
       }
     >
       <Question questionKey={step} control={control} />
+      {stepIndex === 0 && firstStepLinks}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '@test/accounts';
 import { createPage, failToConnect, fakeApi } from '@test/fakeApi';
+import { createSupervision } from '@test/family';
 import { findAndPressButton, findAndPressControl } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
@@ -11,6 +12,7 @@ const CURITIBA = { name: 'Curitiba, PR', lat: -25.4, lng: -49.3, climate: 'cold'
 function renderSetup({ age = 30, routes = {} } = {}) {
   const requests = fakeApi({
     'GET /me': createAccount({ age, profile: null }),
+    'GET /supervision': createSupervision(),
     'GET /cities': createPage([CURITIBA]),
     'PUT /me/profile': createAccount(),
     ...routes,

@@ -17,6 +17,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { showToast } from '@/store/toast';
 import { colors } from '@/theme';
 import { CaptureCaption, CaptureLayout } from '../flow/CaptureLayout';
@@ -26,7 +27,6 @@ import { FaceOval } from './FaceOval';
 import type { FrameReader } from './frameReader';
 import { FrontCamera } from './FrontCamera';
 import { Shutter } from './Shutter';
-import { useIsForeground } from './useIsForeground';
 import { useLighting } from './useLighting';
 
 const LIGHTING_ICONS = {

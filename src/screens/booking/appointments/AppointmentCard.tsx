@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { PatientAppointment } from '@/api/appointments';
+import { isOpenStatus, type PatientAppointment } from '@/api/appointments';
 import type { Professional, Review } from '@/api/professionals';
 import { AppointmentSummary } from '@/components/booking/AppointmentSummary';
 import { Badge } from '@/components/ui/Badge';
@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatArea } from '@/formatting/practice';
 import { spacing } from '@/theme';
 import { AppointmentNote } from '../AppointmentNote';
+import { ApprovalNote } from '../ApprovalNote';
 import { CancelAction } from '../CancelAction';
 import { PracticeContact } from '../PracticeContact';
 import { SharingRow } from '../SharingRow';
@@ -54,7 +55,7 @@ function AppointmentActions({
   const navigation = useNavigation();
   const { status, hasStarted, review } = appointment;
 
-  if (!hasStarted && (status === 'pending' || status === 'confirmed')) {
+  if (!hasStarted && isOpenStatus(status)) {
     return (
       <Row isWrapping gap="sm">
         <CancelAction appointment={appointment} otherPartyName={professional.name} />
@@ -111,6 +112,7 @@ export function AppointmentCard({ appointment }: { appointment: PatientAppointme
         ) : (
           summary
         )}
+        <ApprovalNote appointment={appointment} />
         <AppointmentNote note={appointment.note} />
         {review && <OwnReview review={review} />}
       </Column>

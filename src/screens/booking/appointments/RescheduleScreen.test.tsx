@@ -1,5 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { createAccount } from '@test/accounts';
 import { createErrorResponse, createPage, fakeApi } from '@test/fakeApi';
 import { findAndPressButton, findAndPressControl } from '@test/forms';
 import { createAppointment, createDetail, createSlot, PROFESSIONAL } from '@test/professionals';
@@ -8,6 +9,7 @@ import { RescheduleScreen } from './RescheduleScreen';
 
 async function requestAfternoonSlot(response: object) {
   const requests = fakeApi({
+    'GET /me': createAccount(),
     'GET /professionals/professional-1': createDetail(),
     'GET /professionals/professional-1/slots': createPage([
       createSlot({ id: 'slot-2', localTime: '14:00' }),

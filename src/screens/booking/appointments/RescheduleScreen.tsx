@@ -4,6 +4,7 @@ import { useAdapters } from '@/adapters/adapters';
 import { useRescheduleAppointment } from '@/api/appointments';
 import { hasErrorCode } from '@/api/errors';
 import { type Slot, useProfessional, useRefreshProfessional } from '@/api/professionals';
+import { useControls } from '@/api/supervision';
 import { AppointmentSummary } from '@/components/booking/AppointmentSummary';
 import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -27,6 +28,7 @@ export function RescheduleScreen({ navigation, route }: RootScreenProps<'Resched
   const detailQuery = useProfessional(professional.id);
   const refreshProfessional = useRefreshProfessional(professional.id);
   const write = useRescheduleAppointment();
+  const keepsSlot = useControls().needsApproval && !appointment.isWithheld;
   const [slot, setSlot] = useState<Slot>();
   const isSlotUnavailable = hasErrorCode(write.error, 'slot_unavailable');
   const selectedSlot = isSlotUnavailable ? undefined : slot;
@@ -44,10 +46,15 @@ export function RescheduleScreen({ navigation, route }: RootScreenProps<'Resched
         onSuccess: (moved) => {
           haptics.play('success');
           showToast(
-            t('booking.reschedule.requested', {
-              when: formatSlotStart(moved),
-              name: professional.name,
-            }),
+            t(
+              moved.isWithheld
+                ? 'booking.approval.rescheduleRequested'
+                : 'booking.reschedule.requested',
+              {
+                when: formatSlotStart(moved),
+                name: professional.name,
+              },
+            ),
           );
           navigation.popTo('MyAppointments', { period: 'upcoming' });
         },
@@ -84,7 +91,7 @@ export function RescheduleScreen({ navigation, route }: RootScreenProps<'Resched
             detail={t('booking.reschedule.currentSlot')}
           />
           <Text variant="caption" color="textSecondary">
-            {t('booking.reschedule.hint')}
+            {t(keepsSlot ? 'booking.approval.rescheduleHint' : 'booking.reschedule.hint')}
           </Text>
         </Column>
       </Card>

@@ -74,9 +74,9 @@ export function ProfessionalDetailScreen({
           <>
             <OfflineBanner />
             {detail.biography && <Biography text={detail.biography} />}
-            {detail.isOwnListing ? (
-              <Notice message={t('booking.detail.ownProfile')} />
-            ) : (
+            {detail.isOwnListing && <Notice message={t('booking.detail.ownProfile')} />}
+            {!detail.isOffered && <Notice message={t('family.errors.specialty_not_offered')} />}
+            {detail.isOffered && !detail.isOwnListing && (
               <SlotPicker
                 professional={detail}
                 selectedSlotId={(chosenSlot ?? earliestSlot)?.id}

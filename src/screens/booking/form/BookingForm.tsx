@@ -1,8 +1,10 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConnectionError, UnconfirmedWriteError } from '@/api/errors';
+import { useControls, useIsMinor } from '@/api/supervision';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -35,6 +37,8 @@ export function BookingForm(props: BookingFormProps) {
   const isDisconnected = !useIsOnline() || error instanceof ConnectionError;
   const isOffline = isDisconnected && !isSubmitting && !(error instanceof UnconfirmedWriteError);
   const analysis = useShareableAnalysis();
+  const isMinor = useIsMinor();
+  const { needsApproval, isLinked } = useControls();
   const note = useWatch({ control, name: 'note' });
 
   const footer = (
@@ -45,7 +49,7 @@ export function BookingForm(props: BookingFormProps) {
         <ErrorNotice error={error} />
       )}
       <Button
-        label={t('booking.form.confirm')}
+        label={t(needsApproval ? 'booking.approval.submit' : 'booking.form.confirm')}
         isDisabled={!hasSlot}
         isLoading={isSubmitting}
         onPress={handleSubmit((values) => onSubmit(values))}
@@ -61,6 +65,12 @@ export function BookingForm(props: BookingFormProps) {
       footer={footer}
     >
       {children}
+      {(needsApproval || isLinked) && (
+        <Notice
+          icon={UsersIcon}
+          message={t(needsApproval ? 'booking.approval.required' : 'booking.approval.notified')}
+        />
+      )}
       <FormTextField
         control={control}
         name="patientName"
@@ -91,7 +101,7 @@ export function BookingForm(props: BookingFormProps) {
         />
       )}
       <Text variant="caption" color="textSecondary">
-        {t('booking.form.privacy')}
+        {t(isMinor ? 'booking.approval.privacy' : 'booking.form.privacy')}
       </Text>
       <DiscardGuard hasUnsentText={note.trim() !== ''} />
     </Screen>

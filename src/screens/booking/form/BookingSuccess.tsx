@@ -10,8 +10,18 @@ import { Screen } from '@/components/ui/Screen';
 import { ShiftGuard } from '@/components/ui/ShiftGuard';
 import { spacing } from '@/theme';
 import { AppointmentNote } from '../AppointmentNote';
+import { ApprovalNote } from '../ApprovalNote';
 import { SharingRow } from '../SharingRow';
 import { type BookingDraft, useDraftChanges } from './useDraftChanges';
+
+const PENDING_TEXTS = {
+  title: 'booking.form.pendingTitle',
+  message: 'booking.form.pendingMessage',
+} as const;
+const AWAITING_TEXTS = {
+  title: 'booking.approval.sentTitle',
+  message: 'booking.approval.sentMessage',
+} as const;
 
 interface BookingSuccessProps {
   bookedAppointment: Appointment;
@@ -29,6 +39,7 @@ export function BookingSuccess({
 }: BookingSuccessProps) {
   const { t } = useTranslation();
   const { appointment, isDraftUnsaved, ...changes } = useDraftChanges(bookedAppointment, draft);
+  const texts = appointment.isWithheld ? AWAITING_TEXTS : PENDING_TEXTS;
   const footer = (
     <ShiftGuard gap="sm" isInitiallyGuarding itemKeys={[String(isDraftUnsaved)]}>
       <ErrorNotice error={changes.error} />
@@ -49,10 +60,8 @@ export function BookingSuccess({
       <EmptyState
         isCompact
         subject="requestSent"
-        title={t('booking.form.pendingTitle')}
-        message={t(
-          isDraftUnsaved ? 'booking.form.firstRequestStands' : 'booking.form.pendingMessage',
-        )}
+        title={t(texts.title)}
+        message={t(isDraftUnsaved ? 'booking.form.firstRequestStands' : texts.message)}
       >
         <Card style={styles.card}>
           <AppointmentSummary
@@ -60,6 +69,7 @@ export function BookingSuccess({
             name={appointment.professionalName}
             status={appointment.status}
           />
+          <ApprovalNote appointment={appointment} />
           <AppointmentNote note={appointment.note} />
           <SharingRow appointment={appointment} onChange={changes.setAppointment} />
         </Card>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type Appointment,
+  getChosenSharing,
   useChangeAppointmentDetails,
   useRescheduleAppointment,
 } from '@/api/appointments';
@@ -25,10 +26,10 @@ export function useDraftChanges(bookedAppointment: Appointment, draft: BookingDr
   ];
 
   const endWithdrawnSharing = useEffectEvent(() => {
-    const shareAnalysis = appointment.shareAnalysis && sharing.shareAnalysis;
-    const shareContext = appointment.shareContext && sharing.shareContext;
-    if (shareAnalysis === appointment.shareAnalysis && shareContext === appointment.shareContext)
-      return;
+    const sent = getChosenSharing(appointment);
+    const shareAnalysis = sent.shareAnalysis && sharing.shareAnalysis;
+    const shareContext = sent.shareContext && sharing.shareContext;
+    if (shareAnalysis === sent.shareAnalysis && shareContext === sent.shareContext) return;
     changeDetails.mutate({ id, shareAnalysis, shareContext }, { onSuccess: setAppointment });
   });
   useEffect(() => endWithdrawnSharing(), []);

@@ -1,17 +1,13 @@
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useTranslation } from 'react-i18next';
 import type { SearchFilters, SearchOrigin, Specialty } from '@/api/professionals';
+import { useIsMinor } from '@/api/supervision';
 import { formatNumber } from '@/formatting/numbers';
 import { FilterChip } from './FilterChip';
 import { HealthPlanChip } from './HealthPlanChip';
 
-const SPECIALTIES: Specialty[] = [
-  'dermatology',
-  'general_medicine',
-  'allergy',
-  'plastic_surgery',
-  'aesthetics',
-];
+const MINOR_SPECIALTIES: Specialty[] = ['dermatology', 'general_medicine'];
+const SPECIALTIES: Specialty[] = [...MINOR_SPECIALTIES, 'allergy', 'plastic_surgery', 'aesthetics'];
 const MIN_RATINGS = [4.5, 4, 3];
 
 interface SearchFilterChipsProps {
@@ -23,6 +19,7 @@ interface SearchFilterChipsProps {
 export function SearchFilterChips({ origin, filters, onChange }: SearchFilterChipsProps) {
   const { t } = useTranslation();
   const { specialty, minRating, healthPlan } = filters;
+  const specialties = useIsMinor() ? MINOR_SPECIALTIES : SPECIALTIES;
   return (
     <>
       <FilterChip
@@ -30,7 +27,7 @@ export function SearchFilterChips({ origin, filters, onChange }: SearchFilterChi
         title={t('booking.search.specialtyTitle')}
         options={[
           { value: undefined, label: t('booking.search.anySpecialty') },
-          ...SPECIALTIES.map((value) => ({ value, label: t(`booking.specialty.${value}`) })),
+          ...specialties.map((value) => ({ value, label: t(`booking.specialty.${value}`) })),
         ]}
         value={specialty}
         onChange={(value) => onChange({ ...filters, specialty: value })}

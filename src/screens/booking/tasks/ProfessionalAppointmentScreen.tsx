@@ -15,8 +15,9 @@ import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 import { AppointmentNote } from '../AppointmentNote';
-import { PhoneRow } from '../PhoneRow';
 import { SharedAnalysisSection } from '../shared-analysis/SharedAnalysisSection';
+import { MinorBadge } from './MinorBadge';
+import { PatientContact } from './PatientContact';
 import { ProfessionalAppointmentActions } from './ProfessionalAppointmentActions';
 import { RescheduleNote } from './RescheduleNote';
 
@@ -28,7 +29,7 @@ export function ProfessionalAppointmentScreen({
   const query = useProfessionalAppointment(route.params.appointment.id);
   const refreshArea = useRefreshProfessionalArea();
   const appointment = query.data ?? route.params.appointment;
-  const { id, status, hasStarted, startsAt, minutes, patientName, patientPhone } = appointment;
+  const { id, status, hasStarted, startsAt, minutes, patientName } = appointment;
   const header = <BackHeader title={t('booking.professionalArea.appointment.title')} />;
 
   if (hasErrorCode(query.error, 'not_found')) {
@@ -54,7 +55,7 @@ export function ProfessionalAppointmentScreen({
   return (
     <Screen header={header} footer={footer} onRefresh={refreshArea}>
       <OfflineBanner />
-      <Card style={patientPhone !== null && styles.cardWithRow}>
+      <Card style={styles.cardWithRow}>
         <Column gap="md">
           <AppointmentSummary
             start={appointment}
@@ -62,15 +63,11 @@ export function ProfessionalAppointmentScreen({
             detail={t('booking.slots.duration', { minutes })}
             status={status}
           />
+          <MinorBadge appointment={appointment} />
           <RescheduleNote appointment={appointment} />
           <AppointmentNote note={appointment.note} />
         </Column>
-        {patientPhone !== null && (
-          <PhoneRow
-            phone={patientPhone}
-            description={t('booking.professionalArea.appointment.call', { name: patientName })}
-          />
-        )}
+        <PatientContact appointment={appointment} />
       </Card>
       {appointment.shareAnalysis ? (
         <SharedAnalysisSection appointmentId={id} />

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing, tones } from '@/theme';
 import { AppointmentNote } from '../AppointmentNote';
+import { MinorBadge } from './MinorBadge';
 import { ProfessionalAppointmentActions } from './ProfessionalAppointmentActions';
 import { RescheduleNote } from './RescheduleNote';
 import { ReviewActions } from './ReviewActions';
@@ -37,6 +38,7 @@ function AppointmentLink({ appointment }: { appointment: ProfessionalAppointment
         </Column>
         <CaretRightIcon size={16} color={colors.outline} />
       </Row>
+      <MinorBadge appointment={appointment} />
       <RescheduleNote appointment={appointment} />
       <AppointmentNote note={appointment.note} />
     </Touchable>

@@ -3,21 +3,18 @@ import { isPast } from 'date-fns/isPast';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import type { TFunction } from 'i18next';
-import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
-import { useOpenOffer } from '@/components/products/useOpenOffer';
+import { OfferLink, StoreLinksNotice } from '@/components/products/OfferLink';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/formatting/dates';
 import { formatPrice } from '@/formatting/numbers';
-import { colors, spacing } from '@/theme';
 
 type Offer = Schemas['Offer'];
 
@@ -34,10 +31,9 @@ function formatCheckDate(t: TFunction, checkedAt: string): string {
 function OfferRow({ offer, isLowest }: { offer: Offer; isLowest: boolean }) {
   const { t } = useTranslation();
   const isStale = offer.isStale || isPast(offer.staleAt);
-  const openOffer = useOpenOffer();
 
   return (
-    <Touchable role="link" onPress={() => openOffer(offer)} style={styles.offer}>
+    <OfferLink offer={offer}>
       <Row gap="md">
         <Column isFlexible>
           <Text variant="cardTitle">{offer.store}</Text>
@@ -46,15 +42,14 @@ function OfferRow({ offer, isLowest }: { offer: Offer; isLowest: boolean }) {
           </Text>
         </Column>
         <Text variant="price">{formatPrice(offer.priceCents)}</Text>
-        <ArrowUpRightIcon size={18} color={colors.accent} />
       </Row>
       {(isLowest || isStale) && (
-        <Row isWrapping gap="xs">
+        <Row isWrapping gap="xs" style={styles.badges}>
           {isLowest && <Badge tone="success" label={t('products.offers.lowest')} />}
           {isStale && <Badge tone="warning" label={t('products.offers.stale')} />}
         </Row>
       )}
-    </Touchable>
+    </OfferLink>
   );
 }
 
@@ -83,6 +78,7 @@ export function OfferList({ offers }: { offers: Offer[] }) {
           />
         )}
       </ListCard>
+      {offers.length > 0 && <StoreLinksNotice />}
       {offers.length > 0 && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t('products.offers.footnote')}
@@ -92,4 +88,4 @@ export function OfferList({ offers }: { offers: Offer[] }) {
   );
 }
 
-const styles = StyleSheet.create({ offer: { paddingVertical: spacing.md, gap: 6 } });
+const styles = StyleSheet.create({ badges: { marginTop: 6 } });

@@ -1,32 +1,29 @@
-import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
-import { useOpenOffer } from '@/components/products/useOpenOffer';
+import { OfferLink, StoreLinksNotice } from '@/components/products/OfferLink';
 import { SectionHeader } from '@/components/ui/Headers';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { formatPrice } from '@/formatting/numbers';
-import { colors, sizes, spacing } from '@/theme';
 import { isStale, StalePriceNote } from '../prices';
 
 const BASKET_NAMES = ['cheapestBasket', 'fewestStoresBasket'] as const;
 
 function OfferRow({ offer, productName }: { offer: Schemas['Offer']; productName: string }) {
-  const openOffer = useOpenOffer();
   return (
-    <Touchable role="link" onPress={() => openOffer(offer)} style={styles.offer}>
-      <Column isFlexible>
-        <Text variant="small">{productName}</Text>
-        <StalePriceNote staleAt={offer.staleAt} />
-      </Column>
-      <Text variant="smallStrong">{formatPrice(offer.priceCents)}</Text>
-      <ArrowUpRightIcon size={16} color={colors.accent} />
-    </Touchable>
+    <OfferLink offer={offer}>
+      <Row gap="sm">
+        <Column isFlexible>
+          <Text variant="small">{productName}</Text>
+          <StalePriceNote staleAt={offer.staleAt} />
+        </Column>
+        <Text variant="smallStrong">{formatPrice(offer.priceCents)}</Text>
+      </Row>
+    </OfferLink>
   );
 }
 
@@ -72,6 +69,7 @@ export function Baskets({ plan }: { plan: Schemas['ShoppingPlan'] }) {
           </Text>
         )}
       </Column>
+      <StoreLinksNotice />
       {[...new Set(offers.map(({ store }) => store))].map((store) => (
         <SettingsGroup key={store} title={store}>
           {offers
@@ -90,11 +88,4 @@ export function Baskets({ plan }: { plan: Schemas['ShoppingPlan'] }) {
 
 const styles = StyleSheet.create({
   total: { alignItems: 'baseline' },
-  offer: {
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
 });

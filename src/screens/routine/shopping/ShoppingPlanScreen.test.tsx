@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAccount } from '@test/accounts';
 import { fakeApi } from '@test/fakeApi';
 import { findAndPressButton } from '@test/forms';
 import { createProductSummary } from '@test/products';
@@ -33,6 +34,7 @@ function createPlan(staleAt = FRESH) {
 
 function renderShoppingPlan(routes = {}) {
   const requests = fakeApi({
+    'GET /me': createAccount(),
     'GET /routine': createRoutine(),
     'GET /routine/shopping-plan': createPlan(),
     ...routes,

@@ -1,0 +1,97 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
+import { useTranslation } from 'react-i18next';
+import { accountKeys, useAccount } from '@/api/account';
+import { useFamily } from '@/api/family';
+import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
+import { ActionCard } from '@/components/ui/ActionCard';
+import { Button } from '@/components/ui/Button';
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BackHeader, SectionHeader, TabHeader } from '@/components/ui/Headers';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ShiftGuard } from '@/components/ui/ShiftGuard';
+import { useAction } from '@/hooks/useAction';
+import type { RootScreenProps } from '@/navigation/types';
+import { InvitationCard } from './InvitationCard';
+import { MinorCard } from './MinorCard';
+import { RequestList } from './RequestList';
+
+export function FamilyScreen({ navigation, route }: RootScreenProps<'Family'>) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'family' });
+  const queryClient = useQueryClient();
+  const query = useFamily();
+  const hasProfile = Boolean(useAccount().data?.profile);
+  const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
+  const refreshFamily = () =>
+    Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: accountKeys.all })]);
+  const checkAgain = useAction(refreshFamily);
+
+  const header = isFirstScreen ? (
+    <TabHeader overline={t('overline')} title={t('title')} />
+  ) : (
+    <BackHeader title={t('title')} />
+  );
+  const emptyState = (
+    <EmptyState subject="family" title={t('empty.title')} message={t('empty.message')}>
+      <Button
+        label={t('empty.action')}
+        isLoading={checkAgain.isPending}
+        onPress={checkAgain.runAction}
+      />
+    </EmptyState>
+  );
+  const phoneProofCard = (
+    <ActionCard icon={DeviceMobileIcon} title={t('phoneProof.title')} body={t('phoneProof.body')}>
+      <Button
+        label={t('phoneProof.action')}
+        onPress={() => navigation.navigate('ChangePhone', { isRepeatedProof: true })}
+      />
+    </ActionCard>
+  );
+
+  return (
+    <Screen header={header} onRefresh={refreshFamily}>
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
+        {({ minors, invitations, needsPhoneProof }) => (
+          <>
+            <OfflineBanner />
+            <PhoneStatusNotice />
+            {needsPhoneProof && phoneProofCard}
+            {invitations.length > 0 && (
+              <ShiftGuard gap="lg" itemKeys={invitations.map(({ minorId }) => minorId)}>
+                {invitations.map((invitation) => (
+                  <InvitationCard key={invitation.minorId} invitation={invitation} />
+                ))}
+              </ShiftGuard>
+            )}
+            {minors.some(({ requests }) => requests.length > 0) && (
+              <>
+                <RequestList minors={minors} />
+                <SectionHeader title={t('overline')} />
+              </>
+            )}
+            {minors.map((minor) => (
+              <MinorCard key={minor.id} minor={minor} />
+            ))}
+            {minors.length + invitations.length === 0 && !needsPhoneProof && emptyState}
+            {isFirstScreen && !hasProfile && (
+              <ListCard>
+                <ListRow
+                  icon={ScanSmileyIcon}
+                  title={t('ownSkin.title')}
+                  description={t('ownSkin.description')}
+                  onPress={() => navigation.navigate('ProfileSetup')}
+                />
+              </ListCard>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
