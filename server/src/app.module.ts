@@ -11,6 +11,7 @@ import { IdempotencyModule } from './accounts/idempotency/idempotency.module.js'
 import { SupervisionModule } from './accounts/supervision/supervision.module.js';
 import { UsersModule } from './accounts/users/users.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
+import { AdminModule } from './admin/admin.module.js';
 import { AnalysisModule } from './analysis/analysis.module.js';
 import { AgendaModule } from './booking/agenda/agenda.module.js';
 import { AppointmentsModule } from './booking/appointments/appointments.module.js';
@@ -67,6 +68,7 @@ import { SmsModule } from './sms/sms.module.js';
     HistoryModule,
     SearchModule,
     FamilyModule,
+    AdminModule,
   ],
   controllers: [HealthController],
   providers: [

@@ -4,6 +4,7 @@ import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import { Logger } from 'nestjs-pino';
 import type { Adapters } from './adapters.module.js';
+import { CONTENT_SECURITY_POLICY, mountAdmin } from './admin/mount-admin.js';
 import { AppModule } from './app.module.js';
 import type { Config } from './config/config.js';
 import { Database } from './database/database.js';
@@ -38,7 +39,8 @@ export async function createApp(
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.set('etag', false);
   app.use(createRequestMonitor(logger, app.get(Metrics)), disableCaching, compression());
-  app.useSecurityHeaders();
+  app.useSecurityHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  mountAdmin(app);
   app.useBodyParser('json', { limit: JSON_BODY_LIMIT_BYTES });
   return app;
 }

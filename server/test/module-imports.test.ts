@@ -7,7 +7,7 @@ const EXEMPT_DIRECTORIES = ['src', 'src/cli', 'src/config', 'src/database', 'src
 
 const sourcePaths = readdirSync('src', { recursive: true })
   .map((path) => join('src', path))
-  .filter((path) => path.endsWith('.ts') && !path.endsWith('.test.ts'));
+  .filter((path) => /\.tsx?$/.test(path) && !path.endsWith('.test.ts'));
 
 const modulePaths = sourcePaths.filter(
   (path) => path.endsWith('.module.ts') && !EXEMPT_DIRECTORIES.includes(dirname(path)),

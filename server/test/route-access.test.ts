@@ -5,6 +5,8 @@ import { createUser } from './support/users.js';
 
 const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /product-images/:id',
+  'GET /product-images/hosts',
   'POST /auth/clinic-code',
   'POST /auth/clinic-code/check',
   'POST /auth/login',
@@ -31,8 +33,9 @@ const PENDING_GUARDIAN_ROUTES = [
 /** Reads Express's router, so that a route is covered whether or not OpenAPI documents it. */
 function listRoutes(server: TestServer) {
   const { stack } = server.app.getHttpAdapter().getInstance().router;
+  // admin-access.test.ts covers the back office's routes.
   return stack.flatMap(({ route }) =>
-    route
+    route && !route.path.startsWith('/admin')
       ? route.stack.map(({ method }) => ({ method: method.toUpperCase(), path: route.path }))
       : [],
   );

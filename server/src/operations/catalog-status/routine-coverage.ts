@@ -67,16 +67,18 @@ function listMissingSteps(products: CatalogProduct[], criteria: RoutineCriteria)
   ];
 }
 
-/** The steps that the planner would leave empty, for each budget, skin type and tone. */
-export function computeCoverage(database: Database, audience: Audience): CoverageCell[] {
+/** The steps that the planner would leave empty, for each audience's budgets, skin types and tones. */
+export function computeCoverage(database: Database, audiences: Audience[]): CoverageCell[][] {
   const categories = [...BASIC_TEMPLATES, ...FILLER_TEMPLATES].map(({ category }) => category);
   const rows = selectProducts(database, { filters: [{ categories }] }, { sort: 'relevance' });
   const products = rows.map(({ product }) => product);
   const cells = BUDGETS.flatMap((budget) =>
     SKIN_TYPES.flatMap((skinType) => TONES.map((tone) => ({ budget, skinType, tone }))),
   );
-  return cells.map((cell) => ({
-    ...cell,
-    missingSteps: listMissingSteps(products, createCoverageCriteria(audience, cell)),
-  }));
+  return audiences.map((audience) =>
+    cells.map((cell) => ({
+      ...cell,
+      missingSteps: listMissingSteps(products, createCoverageCriteria(audience, cell)),
+    })),
+  );
 }

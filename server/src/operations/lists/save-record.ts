@@ -1,3 +1,4 @@
+import { hashText } from '../../common/text/hash-text.js';
 import { applyImport } from '../../csv/apply-import.js';
 import type { ImportProblem } from '../../csv/import-problems.js';
 import { planImport } from '../../csv/plan-import.js';
@@ -26,7 +27,8 @@ interface RecordEdit {
 }
 
 /** It includes the value, so that a confirmation does not pass to a value that is typed later. */
-export const getDoubtKey = ({ code, column, value }: ImportProblem) => `${code}:${column}:${value}`;
+export const getDoubtKey = ({ code, column, value }: ImportProblem) =>
+  hashText(`${code}:${column}:${value}`);
 
 /** A form is a table of one row, so it has exactly the rules of an import. */
 function planRecord(database: Database, list: RecordList, cells: RecordCells, isConfirmed = false) {
