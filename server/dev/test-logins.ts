@@ -12,5 +12,16 @@ export const TEST_LOGINS = {
   professional: { label: 'Professional', phone: '+5581990000004' },
 };
 
+/** For /admin, also with `TEST_PASSWORD`. */
+export const TEST_STAFF_LOGINS = [
+  { role: 'operator', email: 'operacao@example.com', name: 'Marina Duarte' },
+  {
+    role: 'clinic',
+    email: 'clinica@example.com',
+    name: 'Paula Nogueira',
+    clinic: 'Clínica Exemplo',
+  },
+];
+
 /** The user id of each seeded login. */
 export type TestUserIds = Record<keyof typeof TEST_LOGINS, string>;

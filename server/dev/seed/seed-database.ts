@@ -6,6 +6,7 @@ import { seedClinicCode } from './seed-clinic-code.js';
 import { seedFamily } from './seed-family.js';
 import { seedHistory } from './seed-history.js';
 import { seedProfessionals } from './seed-professionals.js';
+import { seedStaff } from './seed-staff.js';
 
 /** Adds the sample data and test logins, but only to a database that holds no other data. */
 export async function seedDatabase(app: INestApplication): Promise<void> {
@@ -16,4 +17,5 @@ export async function seedDatabase(app: INestApplication): Promise<void> {
   seedHistory(app, userIds);
   await seedProfessionals(app, userIds);
   seedFamily(app, userIds);
+  await seedStaff(app);
 }
