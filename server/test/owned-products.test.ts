@@ -8,7 +8,7 @@ import {
   findStep,
   getCategories,
   getRoutine,
-  placeProduct,
+  addStep,
   startWithRoutine,
 } from './support/routines.js';
 import { startTestServer } from './support/test-server.js';
@@ -57,7 +57,7 @@ describe('a custom product', () => {
     const { user } = await startWithRoutine();
     const product = await createCustomProduct(user);
 
-    const { body } = await placeProduct(user, product, 'am', 'pm');
+    const { body } = await addStep(user, product, 'am', 'pm');
 
     expect(findStep(body, 'pm', 'moisturizer')).toMatchObject({
       productId: null,
@@ -68,7 +68,7 @@ describe('a custom product', () => {
 
   it('stays in its step with a warning when a new sensitivity excludes it', async () => {
     const { user } = await startWithRoutine();
-    await placeProduct(
+    await addStep(
       user,
       await createCustomProduct(user, { ingredients: SCENTED_LIST }),
       'pm',
@@ -99,11 +99,9 @@ describe('a custom product', () => {
 
   it('leaves the routine in pregnancy if it has retinol', async () => {
     const { user } = await startWithRoutine();
-    await placeProduct(
-      user,
-      await createCustomProduct(user, { actives: ['retinol'] }),
-      'pm',
-    ).expect(200);
+    await addStep(user, await createCustomProduct(user, { actives: ['retinol'] }), 'pm').expect(
+      200,
+    );
 
     await user.http.patch('/me/profile').send({ isPregnantOrBreastfeeding: true }).expect(200);
 
@@ -137,7 +135,7 @@ describe('a custom product', () => {
   it('is replaced by a catalogue product when it is deleted', async () => {
     const { user, products } = await startWithRoutine();
     const product = await createCustomProduct(user);
-    await placeProduct(user, product, 'am', 'pm').expect(200);
+    await addStep(user, product, 'am', 'pm').expect(200);
 
     await user.http.delete(`/owned-products/${product.id}`).expect(204);
 
@@ -149,7 +147,7 @@ describe('a custom product', () => {
   it('is rechecked in its step when its description is replaced', async () => {
     const { user } = await startWithRoutine();
     const { id, name, category } = await createCustomProduct(user);
-    await placeProduct(user, { id }, 'am', 'pm').expect(200);
+    await addStep(user, { id }, 'am', 'pm').expect(200);
 
     await user.http
       .put(`/owned-products/custom/${id}`)
@@ -164,7 +162,7 @@ describe('a custom product', () => {
     const { server, user } = await startWithRoutine();
     const product = await createCustomProduct(createUser(server));
 
-    await placeProduct(user, product, 'pm').expect(422);
+    await addStep(user, product, 'pm').expect(422);
     await user.http
       .put(`/owned-products/custom/${product.id}`)
       .send({ name: 'A', category: 'serum' })
@@ -201,11 +199,11 @@ describe('an owned catalogue product', () => {
       skinTypes: ['dry'],
       maxTone: 1,
     });
-    await placeProduct(user, product, 'am').expect(422);
+    await addStep(user, product, 'am').expect(422);
 
     await ownProduct(user, product);
 
-    await placeProduct(user, product, 'am').expect(200);
+    await addStep(user, product, 'am').expect(200);
   });
 
   it('fills its steps in the first routine', async () => {
@@ -234,14 +232,10 @@ describe('an owned catalogue product', () => {
 it('rejects a sixth morning step', async () => {
   const { user } = await startWithRoutine();
   for (const category of ['toner', 'serum']) {
-    await placeProduct(user, await createCustomProduct(user, { category }), 'am').expect(200);
+    await addStep(user, await createCustomProduct(user, { category }), 'am').expect(200);
   }
 
-  const response = await placeProduct(
-    user,
-    await createCustomProduct(user, { category: 'eye' }),
-    'am',
-  );
+  const response = await addStep(user, await createCustomProduct(user, { category: 'eye' }), 'am');
 
   expect(response.body.message).toContain('morning_full');
 });

@@ -7,7 +7,7 @@ import {
   getCategories,
   getCoverage,
   getRoutine,
-  placeProduct,
+  addStep,
   startWithRoutine,
   swapProduct,
 } from './support/routines.js';
@@ -152,16 +152,12 @@ describe('breakouts that rise from 46 to 66 with manual swaps in place', () => {
   it('get a step if a position is free, even beyond the count of the budget', async () => {
     const { server, user } = await startWithSwaps();
     const ingredients = ['Aqua', 'Niacinamide'];
-    await placeProduct(
-      user,
-      createProduct(server, { category: 'serum', ingredients }),
-      'am',
-    ).expect(200);
-    await placeProduct(
-      user,
-      createProduct(server, { category: 'treatment', ingredients }),
-      'am',
-    ).expect(200);
+    await addStep(user, createProduct(server, { category: 'serum', ingredients }), 'am').expect(
+      200,
+    );
+    await addStep(user, createProduct(server, { category: 'treatment', ingredients }), 'am').expect(
+      200,
+    );
     const acneSerum = createProduct(server, { ingredients: ['Aqua', 'Azelaic Acid'] });
 
     createAnalysis(server, user, { severities: { acne: 66, pores: 40 } });

@@ -6,7 +6,7 @@ import {
   findUpcomingStep,
   getCategories,
   getRoutine,
-  placeProduct,
+  addStep,
   startWithRoutine,
   swapProduct,
 } from './support/routines.js';
@@ -276,7 +276,7 @@ describe('pausing a product that stung', () => {
     const { user, products, routine } = await startWithRoutine();
     await pauseProduct(user, products.treatment).expect(200);
 
-    const { body } = await placeProduct(user, products.treatment, 'pm');
+    const { body } = await addStep(user, products.treatment, 'pm');
 
     expect(getCategories(body, 'pm')).toEqual(getCategories(routine, 'pm'));
     expect(body.pausedProducts).toEqual([]);

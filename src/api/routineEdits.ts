@@ -67,7 +67,7 @@ export function useSwapProduct() {
   });
 }
 
-export function usePlaceProduct() {
+export function useAddStep() {
   return useRoutineWrite({
     request: (api, body: { productId: string; periods: Period[] }) =>
       api.POST('/routine/steps', { body }),

@@ -39,11 +39,11 @@ export class RoutineEditsController {
   @Post('steps')
   @Responds(routineSchema)
   @FailsWith({ 404: ['routine_not_found'], 422: ['product_not_eligible'] })
-  placeProduct(
+  addStep(
     @CurrentUser() user: AuthenticatedUser,
     @Body({ schema: placementRequestSchema }) body: PlacementRequest,
   ): Routine {
-    return this.edits.placeProduct(user.id, body);
+    return this.edits.addStep(user.id, body);
   }
 
   @Post('paused-products')

@@ -11,7 +11,7 @@ import type { PlacementRequest, Routine } from './routines.schema.js';
 import { RoutinesService } from './routines.service.js';
 import { applySwap } from './rules/alternatives.js';
 import { completeRoutine } from './rules/complete-routine.js';
-import { placeProduct } from './rules/placements.js';
+import { createPlacement } from './rules/placements.js';
 import { getPlanDates } from './rules/plan-dates.js';
 import {
   changePace,
@@ -80,9 +80,9 @@ export class RoutineEditsService {
     });
   }
 
-  placeProduct(userId: string, { productId, periods }: PlacementRequest): Routine {
+  addStep(userId: string, { productId, periods }: PlacementRequest): Routine {
     return this.editRoutine(userId, (routine) => {
-      const placement = placeProduct(routine, getProduct(routine, productId), periods);
+      const placement = createPlacement(routine, getProduct(routine, productId), periods);
       if (typeof placement === 'string') throw createNotEligibleException(placement);
       return completeRoutine(routine, placement.steps, routine.products.listProducts);
     });

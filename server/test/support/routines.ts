@@ -67,7 +67,7 @@ export async function getCoverage(user: TestUser, concern: string) {
   return body.concerns.find((coverage) => coverage.concern === concern);
 }
 
-export function placeProduct(user: TestUser, { id }: { id: string }, ...periods: Period[]) {
+export function addStep(user: TestUser, { id }: { id: string }, ...periods: Period[]) {
   return user.http.post('/routine/steps').send({ productId: id, periods });
 }
 

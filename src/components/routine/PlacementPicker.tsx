@@ -3,7 +3,7 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/adapters';
-import { usePlaceProduct } from '@/api/routineEdits';
+import { useAddStep } from '@/api/routineEdits';
 import { usePlacements } from '@/api/routineSuggestions';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
@@ -47,7 +47,7 @@ export function PlacementPicker({ productId, onPlaced }: PlacementPickerProps) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const query = usePlacements(productId);
-  const placeProduct = usePlaceProduct();
+  const addStep = useAddStep();
   const [selectedPeriods, setSelectedPeriods] = useState<string>();
 
   function finishPlacement() {
@@ -85,12 +85,12 @@ export function PlacementPicker({ productId, onPlaced }: PlacementPickerProps) {
                 />
               ))}
             </Column>
-            <ErrorNotice error={placeProduct.error} />
+            <ErrorNotice error={addStep.error} />
             <Button
               label={t('routine.placement.title')}
-              isLoading={placeProduct.isPending}
+              isLoading={addStep.isPending}
               onPress={() =>
-                placeProduct.mutate(
+                addStep.mutate(
                   { productId, periods: selected.periods },
                   { onSuccess: finishPlacement },
                 )

@@ -1,7 +1,7 @@
 import type { Active } from '../../catalog/ingredients/actives.js';
 import type { IngredientGroup } from '../../catalog/ingredients/ingredient-groups.js';
 import { resemblesPausedProduct } from './candidates.js';
-import { listPlacements, placeProduct, type Placement } from './placements.js';
+import { listPlacements, createPlacement, type Placement } from './placements.js';
 import {
   addressesConcern,
   hasAnyActive,
@@ -68,7 +68,7 @@ function findPlacement(state: RoutineState, pausedSteps: InactiveStep[], product
   const periods = pausedSteps.map(({ period }) => period);
   const otherPlacements =
     pausedSteps[0]?.role === 'targeted' ? listPlacements(state, product).placements : [];
-  return [placeProduct(state, product, periods), ...otherPlacements].find(
+  return [createPlacement(state, product, periods), ...otherPlacements].find(
     (result): result is Placement =>
       typeof result !== 'string' && result.replacedProducts.every(isFiller),
   );

@@ -81,7 +81,7 @@ function explainConflict(
 }
 
 /** Puts `product` in the step of its category in each of `periods`, or returns why it cannot. */
-export function placeProduct(
+export function createPlacement(
   plan: Plan,
   product: RoutineProduct,
   periods: Period[],
@@ -131,7 +131,9 @@ export function listPlacements(
   plan: Plan,
   product: RoutineProduct,
 ): { placements: Placement[]; rejectionReason: PlacementRejectionReason | null } {
-  const results = listPeriodChoices(product).map((periods) => placeProduct(plan, product, periods));
+  const results = listPeriodChoices(product).map((periods) =>
+    createPlacement(plan, product, periods),
+  );
   const placements = results.filter((result) => typeof result !== 'string');
   if (!isBasicProduct(product)) {
     placements.sort((left, right) => left.replacedProducts.length - right.replacedProducts.length);
@@ -143,7 +145,7 @@ export function listPlacements(
 }
 
 /** The steps of a first routine that `ownedProducts` fill. The earlier product wins a position. */
-export function placeOwnedProducts(
+export function assignOwnedProducts(
   criteria: RoutineCriteria,
   ownedProducts: RoutineProduct[],
 ): DraftStep[] {

@@ -1,6 +1,6 @@
 import type { Draft } from './candidates.js';
 import { BASIC_TEMPLATES, completeRoutine, hasThirdNightStep } from './complete-routine.js';
-import { placeOwnedProducts } from './placements.js';
+import { assignOwnedProducts } from './placements.js';
 import {
   type DraftStep,
   getPeriodSteps,
@@ -79,7 +79,7 @@ export function planFirstRoutine(
   listProducts: ListProducts,
 ): RoutineState {
   const emptyState = { criteria, steps: [], inactiveSteps: [], pastProducts: [] };
-  return planRoutine(emptyState, placeOwnedProducts(criteria, ownedProducts), listProducts);
+  return planRoutine(emptyState, assignOwnedProducts(criteria, ownedProducts), listProducts);
 }
 
 /** The user's choices stay while they fit. The other products compete with the catalogue. */

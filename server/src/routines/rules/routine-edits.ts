@@ -2,7 +2,7 @@ import { addDaysToDate } from '../../common/dates/calendar-date.js';
 import { rankAlternatives } from './alternatives.js';
 import { completeRoutine, hasThirdNightStep } from './complete-routine.js';
 import { updatePastProducts } from './past-products.js';
-import { placeProduct, type PlacementRejectionReason } from './placements.js';
+import { createPlacement, type PlacementRejectionReason } from './placements.js';
 import {
   type DraftStep,
   getOtherSteps,
@@ -64,7 +64,7 @@ export function restoreStep(
   const [substitute] = findIneligibilityReason(product, criteria)
     ? rankAlternatives(state, { ...step, isManual: true, startDate: criteria.today }, listProducts)
     : [];
-  const placement = placeProduct(state, substitute?.product ?? product, [period]);
+  const placement = createPlacement(state, substitute?.product ?? product, [period]);
   return typeof placement === 'string'
     ? placement
     : completeRoutine(state, placement.steps, listProducts);

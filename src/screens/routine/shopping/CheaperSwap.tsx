@@ -11,7 +11,7 @@ import { formatPrice } from '@/formatting/numbers';
 import { useActionToast } from '@/hooks/useActionToast';
 import { StalePriceNote } from '../prices';
 
-/** The one swap that saves most, if the routine has any. */
+/** The one swap that saves most. Renders nothing without one. */
 export function CheaperSwap() {
   const { t } = useTranslation();
   const routine = useRoutine().data;

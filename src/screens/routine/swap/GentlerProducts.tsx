@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePlaceProduct } from '@/api/routineEdits';
+import { useAddStep } from '@/api/routineEdits';
 import { useGentlerProducts } from '@/api/routineSuggestions';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -25,7 +25,7 @@ export function GentlerProducts({
 }) {
   const { t } = useTranslation();
   const query = useGentlerProducts(productId);
-  const placeProduct = usePlaceProduct();
+  const addStep = useAddStep();
 
   return (
     <>
@@ -50,14 +50,9 @@ export function GentlerProducts({
                       accessibilityLabel={t('routine.irritation.useGentlerProduct', {
                         product: product.name,
                       })}
-                      isLoading={
-                        placeProduct.isPending && placeProduct.variables?.productId === product.id
-                      }
+                      isLoading={addStep.isPending && addStep.variables?.productId === product.id}
                       onPress={() =>
-                        placeProduct.mutate(
-                          { productId: product.id, periods },
-                          { onSuccess: onPlaced },
-                        )
+                        addStep.mutate({ productId: product.id, periods }, { onSuccess: onPlaced })
                       }
                     />
                   }
@@ -74,7 +69,7 @@ export function GentlerProducts({
           )
         }
       </InlineQueryView>
-      <ErrorNotice error={placeProduct.error} />
+      <ErrorNotice error={addStep.error} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoutine } from '@/api/routine';
-import { usePauseProduct, usePlaceProduct } from '@/api/routineEdits';
+import { usePauseProduct, useAddStep } from '@/api/routineEdits';
 import { getProductName } from '@/components/routine/describeStep';
 import { getProductSteps } from '@/components/routine/InRoutineNotice';
 import { Button } from '@/components/ui/Button';
@@ -32,7 +32,7 @@ export function IrritationScreen({ route, navigation }: RootScreenProps<'Irritat
   const { productId, shouldPause } = route.params;
   const routine = useRoutine().data;
   const { mutate: pauseProduct, error: pauseError } = usePauseProduct();
-  const resumeProduct = usePlaceProduct();
+  const resumeProduct = useAddStep();
   const pausedProduct = routine?.pausedProducts.find(({ id }) => id === productId);
   const product = pausedProduct ?? getProductSteps(routine, productId)[0];
   useEffect(() => {
