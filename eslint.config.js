@@ -97,6 +97,37 @@ const barrelImports = ['phosphor-react-native', 'date-fns', 'date-fns/locale'].m
   message: 'Import the single module: Metro bundles the whole barrel.',
 }));
 
+// Node and Chromium have these, so no test would fail where the phone throws.
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+
+const missingHermesProperties = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((entry) => ({ ...entry, message: HERMES_MESSAGE }));
+
+const missingHermesGlobals = ['FinalizationRegistry', 'Iterator', 'Temporal'].map((name) => ({
+  name,
+  message: HERMES_MESSAGE,
+}));
+
+/** Matches `map.values().filter()`. Unlike an iterator's method, `Object.values` takes an argument. */
+const iteratorHelperCall = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+};
+
 module.exports = defineConfig([
   { ignores: ['server/', 'dist/', '.expo/', 'dev/public/', 'src/api/schema.d.ts'] },
   expoConfig,
@@ -113,6 +144,9 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       'no-restricted-imports': ['error', { paths: [...barrelImports, bareMutationImport] }],
+      'no-restricted-properties': ['error', ...missingHermesProperties],
+      'no-restricted-globals': ['error', ...missingHermesGlobals],
+      'no-restricted-syntax': ['error', iteratorHelperCall],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...directoryZones, ...entryZones] },
