@@ -18,7 +18,7 @@ function listEntries(zip: ZipFile): Promise<Entry[]> {
   });
 }
 
-export function createWorkbookTooLargeError() {
+function createWorkbookTooLargeError() {
   return createFileError({
     code: 'workbook_too_large',
     message: `The workbook expands to over ${MAX_EXPANDED_MB} MB. Save only the sheet to import, or split it.`,

@@ -14,7 +14,7 @@ import type { UserRow } from '../users/users.tables.js';
 import type { UsageDay } from './supervision.schema.js';
 import { deleteUsageBefore, listUsageDays, upsertUsageDay } from './usage.queries.js';
 
-export const USAGE_DAY_COUNT = 7;
+const USAGE_DAY_COUNT = 7;
 
 /** These limit how long one run of a job holds the event loop. */
 const FLUSH_USER_COUNT = 100;

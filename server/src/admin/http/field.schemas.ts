@@ -4,7 +4,7 @@ import { normalizePhone } from '../../accounts/users/phone.js';
 import { parseTypedDate } from '../../common/dates/parse-typed-date.js';
 import type { AuditReason } from '../../operations/audit/audit.js';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 function createParsedField(
   parse: (text: string) => string | undefined,

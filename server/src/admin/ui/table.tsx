@@ -58,7 +58,7 @@ export function TitleCell({
 }
 
 /** The current address with `changes`, on its first page and without a notice. */
-export function useQueryLink(path?: string) {
+function useQueryLink(path?: string) {
   const page = usePage();
   return (changes: Record<string, string | number>) =>
     addQuery(path ?? page.path, { ...page.query, notice: '', count: '', page: '', ...changes });

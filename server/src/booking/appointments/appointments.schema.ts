@@ -11,7 +11,7 @@ const MAX_NOTE_LENGTH = 500;
 
 const statusSchema = z.enum(APPOINTMENT_STATUSES).meta({ id: 'AppointmentStatus' });
 
-export const approvalRequestSchema = z
+const approvalRequestSchema = z
   .object({
     kind: z
       .enum(['booking', 'reschedule', 'sharing'])

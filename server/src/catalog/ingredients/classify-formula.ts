@@ -46,7 +46,7 @@ const matchListedName = memoize((name) => matchIngredient(name));
 const matchKeyName = memoize((name) => matchIngredient(name, { isKeyIngredient: true }));
 
 /** The groups of a product that is sold for `keyActives`. */
-export function getActiveGroups(keyActives: readonly Active[]): IngredientGroup[] {
+function getActiveGroups(keyActives: readonly Active[]): IngredientGroup[] {
   return getUniqueItems(keyActives.flatMap((active) => GROUPS_BY_ACTIVE[active] ?? []));
 }
 

@@ -31,7 +31,7 @@ export const matchName = (stems: string[]) => matchAll(...stems.map((stem) => `n
 /** A number matches only whole, so that "FPS 5" does not find "FPS 50". */
 export const matchNamePrefix = (stem: string) => `name:"${stem}"${/\d/.test(stem) ? '' : '*'}`;
 
-export const matchIngredientWord = (stem: string) =>
+const matchIngredientWord = (stem: string) =>
   `ingredients:"${stem}"${stem.length >= MIN_INGREDIENT_PREFIX_LENGTH ? '*' : ''}`;
 
 /** A word of a name, a brand or an ingredient list. */

@@ -35,7 +35,7 @@ export interface CoverageCell {
 }
 
 /** For clear skin, which gets no targeted step and so needs the most from the basic products. */
-export function createCoverageCriteria(
+function createCoverageCriteria(
   audience: Audience,
   { budget, skinType, tone }: Omit<CoverageCell, 'missingSteps'>,
 ): RoutineCriteria {

@@ -16,7 +16,7 @@ export interface UnsentCode {
   clinic: ClinicRow;
 }
 
-export function composeCodeSms(code: string, clinicName: string) {
+function composeCodeSms(code: string, clinicName: string) {
   const render = (name: string) =>
     `Viço: ${name} enviou sua análise de pele. No app Viço, use o código de clínica ${code}. ` +
     `Vale por ${CODE_LIFETIME_DAYS} dias. Não compartilhe.`;
