@@ -22,7 +22,7 @@ export function WelcomeHero() {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    minHeight: 112,
+    minHeight: 100,
     marginHorizontal: -sizes.gutter,
     paddingHorizontal: sizes.gutter,
     marginBottom: spacing.xs,

@@ -7,10 +7,12 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
 import { formatPhone } from '@/formatting/phone';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { colors, radii, spacing } from '@/theme';
 
 export function AccountCard({ account }: { account: Account }) {
   const { t } = useTranslation();
+  const isCramped = useIsCrampedText();
   return (
     <Row gap="md" style={styles.card}>
       <HeroBackground />
@@ -26,7 +28,7 @@ export function AccountCard({ account }: { account: Account }) {
         </Text>
       </Column>
       <View style={styles.foliage}>
-        <Foliage width={104} />
+        <Foliage width={isCramped ? 64 : 104} />
       </View>
     </Row>
   );
