@@ -10,6 +10,7 @@ export const shadows = {
 } as const;
 
 export const motion = {
-  durationMs: { instant: 120, fast: 180, normal: 260, slow: 340 },
+  /** `explanatory` is for a movement that the user should follow, such as a chart being drawn. */
+  durationMs: { fast: 180, normal: 260, slow: 340, explanatory: 640 },
   pressScale: 0.97,
 } as const;

@@ -1,18 +1,12 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Schemas } from '@/api/types';
+import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
 import { colors, motion, radii } from '@/theme';
 
 type ScoreRange = Schemas['ScoreRange'];
 
 const MARKER_SIZE = 14;
-const NARROWING_DURATION_MS = 600;
 
 interface ScoreBarProps {
   /** From 0 to 100. */
@@ -25,12 +19,11 @@ interface ScoreBarProps {
 
 /** A scale from 0 to 100, with a band for the range and a marker for the estimate. */
 export function ScoreBar({ value, range, color, previousRange }: ScoreBarProps) {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(
-      withDelay(motion.durationMs.instant, withTiming(1, { duration: NARROWING_DURATION_MS })),
-    );
-  }, [progress]);
+  const progress = useAnimatedProgress(true, {
+    kind: 'movement',
+    durationMs: motion.durationMs.explanatory,
+    isAnimatedOnMount: Boolean(previousRange),
+  });
 
   const end = range ?? { low: value, high: value };
   const start = previousRange ?? end;

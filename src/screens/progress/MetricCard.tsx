@@ -106,6 +106,7 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
         </Text>
       </Column>
       <LineChart
+        seriesKey={metricKey}
         points={points}
         flagTimes={flags.map(({ time }) => time)}
         selectedIndex={points.indexOf(selected)}

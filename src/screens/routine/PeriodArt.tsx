@@ -1,10 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import type { Period } from '@/api/routine';
 import type { ChecklistItem } from '@/components/routine/useRoutineChecklist';
 import { Row } from '@/components/ui/Stack';
-import { colors, periodColors, radii } from '@/theme';
+import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
+import { colors, motion, periodColors, radii } from '@/theme';
 
 /** The morning is light and the night is dark. */
 export const PERIOD_STYLES = {
@@ -59,6 +61,28 @@ export function PeriodBackground({ period }: { period: Period }) {
   );
 }
 
+interface SegmentProps {
+  period: Period;
+  isDone: boolean;
+  isCurrent: boolean;
+}
+
+/** Fills from the left when its step is done. */
+function Segment({ period, isDone, isCurrent }: SegmentProps) {
+  const { track, fill } = periodColors[period];
+  const progress = useAnimatedProgress(isDone && !isCurrent, {
+    kind: 'movement',
+    durationMs: motion.durationMs.slow,
+  });
+  const fillStyle = useAnimatedStyle(() => ({ width: `${100 * progress.get()}%` }));
+  const backgroundColor = isCurrent ? colors[PERIOD_STYLES[period].textColor] : track;
+  return (
+    <View style={[styles.segment, { backgroundColor }]}>
+      <Animated.View style={[styles.segment, { backgroundColor: fill }, fillStyle]} />
+    </View>
+  );
+}
+
 interface StepSegmentsProps {
   period: Period;
   items: ChecklistItem[];
@@ -67,14 +91,16 @@ interface StepSegmentsProps {
 
 /** One bar for each of `items`. The text beside it states the same progress. */
 export function StepSegments({ period, items, currentIndex }: StepSegmentsProps) {
-  const { track, fill } = periodColors[period];
-  const currentColor = colors[PERIOD_STYLES[period].textColor];
   return (
     <Row aria-hidden gap="xs">
-      {items.map(({ step, isDone }, index) => {
-        const backgroundColor = index === currentIndex ? currentColor : isDone ? fill : track;
-        return <View key={step.category} style={[styles.segment, { backgroundColor }]} />;
-      })}
+      {items.map(({ step, isDone }, index) => (
+        <Segment
+          key={`${period}-${step.category}`}
+          period={period}
+          isDone={isDone}
+          isCurrent={index === currentIndex}
+        />
+      ))}
     </Row>
   );
 }

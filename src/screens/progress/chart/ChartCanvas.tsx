@@ -1,5 +1,16 @@
-import { Canvas, Circle, DashPathEffect, Line, Path, Rect } from '@shopify/react-native-skia';
-import { chartBandColor, colors } from '@/theme';
+import {
+  Canvas,
+  Circle,
+  DashPathEffect,
+  Group,
+  Line,
+  Path,
+  Rect,
+} from '@shopify/react-native-skia';
+import type { PropsWithChildren } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
+import { chartBandColor, colors, motion } from '@/theme';
 import { getItemAt } from '../getItemAt';
 import { CHART_HEIGHT, type ChartLayout, PLOT_INSET } from './chartLayout';
 
@@ -64,13 +75,32 @@ function Segment({ markers, isDense }: { markers: ChartLayout['markers']; isDens
   );
 }
 
+/** Uncovers `children` from left to right when it mounts. */
+function Reveal({ width, children }: PropsWithChildren<{ width: number }>) {
+  const progress = useAnimatedProgress(true, {
+    kind: 'movement',
+    durationMs: motion.durationMs.explanatory,
+    isAnimatedOnMount: true,
+  });
+  const clip = useDerivedValue(() => ({
+    x: 0,
+    y: 0,
+    width: width * progress.get(),
+    height: CHART_HEIGHT,
+  }));
+  return <Group clip={clip}>{children}</Group>;
+}
+
 interface ChartCanvasProps {
+  /** A new key draws the series again. */
+  seriesKey: string;
   layout: ChartLayout;
   width: number;
   selectedIndex: number;
 }
 
 export function ChartCanvas({
+  seriesKey,
   layout: { markers, segments, ticks, flagXs },
   width,
   selectedIndex,
@@ -116,23 +146,25 @@ export function ChartCanvas({
           strokeWidth={1.5}
         />
       ))}
-      <Line
-        p1={{ x: selectedMarker.x, y: selectedMarker.y }}
-        p2={{ x: selectedMarker.x, y: baselineY }}
-        color={colors.accentGraphic}
-        strokeWidth={1}
-      >
-        <DashPathEffect intervals={[3, 4]} />
-      </Line>
-      {segments.map((segment, index) => (
-        <Segment key={index} markers={segment} isDense={isDense} />
-      ))}
-      {markers
-        .filter(({ isFromClinic }) => isFromClinic || !isDense)
-        .map((marker, index) => (
-          <Marker key={index} marker={marker} />
+      <Reveal key={seriesKey} width={width}>
+        <Line
+          p1={{ x: selectedMarker.x, y: selectedMarker.y }}
+          p2={{ x: selectedMarker.x, y: baselineY }}
+          color={colors.accentGraphic}
+          strokeWidth={1}
+        >
+          <DashPathEffect intervals={[3, 4]} />
+        </Line>
+        {segments.map((segment, index) => (
+          <Segment key={index} markers={segment} isDense={isDense} />
         ))}
-      <Marker marker={selectedMarker} isSelected />
+        {markers
+          .filter(({ isFromClinic }) => isFromClinic || !isDense)
+          .map((marker, index) => (
+            <Marker key={index} marker={marker} />
+          ))}
+        <Marker marker={selectedMarker} isSelected />
+      </Reveal>
     </Canvas>
   );
 }

@@ -20,6 +20,8 @@ const DRAG_THRESHOLD = 6;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LineChartProps {
+  /** Identifies what `points` measure. */
+  seriesKey: string;
   /** At least one point. */
   points: ChartPoint[];
   /** When products started, in ascending order. Each gets a numbered flag. */
@@ -33,6 +35,7 @@ interface LineChartProps {
 
 /** A tap or a horizontal drag selects the nearest point; a screen reader steps through them. */
 export function LineChart({
+  seriesKey,
   points,
   flagTimes,
   selectedIndex,
@@ -91,7 +94,12 @@ export function LineChart({
             style={styles.plot}
           >
             {width > 0 && (
-              <ChartCanvas layout={layout} width={width} selectedIndex={selectedIndex} />
+              <ChartCanvas
+                seriesKey={seriesKey}
+                layout={layout}
+                width={width}
+                selectedIndex={selectedIndex}
+              />
             )}
           </View>
         </GestureDetector>

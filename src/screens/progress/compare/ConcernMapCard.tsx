@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import type { Analysis, Concern } from '@/api/analysis';
 import { FaceMap } from '@/components/analysis/FaceMap';
@@ -14,6 +14,7 @@ import { Drawing } from '@/components/ui/Drawing';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { getFacePalette, motion, spacing } from '@/theme';
 import { type AnalysisPair, type Side, SIDES } from './analysisPair';
@@ -63,9 +64,11 @@ export function ConcernMapCard({
   const [side, setSide] = useState<Side>('after');
   const { tone } = useSkinTraits(pair.after);
   const mapWidth = useIsNarrowScreen() ? 140 : 190;
-  const afterStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(side === 'after' ? 1 : 0, { duration: motion.durationMs.slow }),
-  }));
+  const afterOpacity = useAnimatedProgress(side === 'after', {
+    kind: 'fade',
+    durationMs: motion.durationMs.slow,
+  });
+  const afterStyle = useAnimatedStyle(() => ({ opacity: afterOpacity.get() }));
 
   const renderMap = (analysis: Analysis) => (
     <FaceMap tone={tone} zones={listZones(analysis, concernKey)} width={mapWidth} />

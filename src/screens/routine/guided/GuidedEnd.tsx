@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FinishedMark } from '@/components/routine/FinishedMark';
 import type { Checklist } from '@/components/routine/useRoutineChecklist';
 import { Illustration } from '@/components/ui/Illustration';
 import { Heading, Text } from '@/components/ui/Text';
@@ -15,7 +17,12 @@ export function GuidedEnd({ checklist }: { checklist: Checklist }) {
   useAnnouncement(message);
   return (
     <>
-      <Illustration subject={period === 'am' ? 'morning' : 'night'} />
+      <View style={styles.picture}>
+        <Illustration subject={period === 'am' ? 'morning' : 'night'} />
+        <View style={styles.mark}>
+          <FinishedMark isFinished={isComplete} width={120} isAnimatedOnMount />
+        </View>
+      </View>
       <Heading color={textColor} isCentered>
         {t(isComplete ? `routine.headline.${period}.done` : 'routine.guided.partialTitle')}
       </Heading>
@@ -25,3 +32,9 @@ export function GuidedEnd({ checklist }: { checklist: Checklist }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { alignItems: 'center' },
+  // The mark is centred on the illustration's sill.
+  mark: { marginTop: -37 },
+});

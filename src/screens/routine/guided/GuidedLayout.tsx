@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Period } from '@/api/routine';
 import { useBottomMargin } from '@/hooks/useBottomInset';
 import { motion, periodColors, sizes, spacing } from '@/theme';
 import { PeriodBackground } from '../PeriodArt';
+
+const CONTENT_FADE = FadeIn.duration(motion.durationMs.normal).reduceMotion(ReduceMotion.Never);
 
 interface GuidedLayoutProps {
   period: Period;
@@ -35,7 +37,7 @@ export function GuidedLayout({ period, header, footer, contentKey, children }: G
         contentContainerStyle={styles.scrollContent}
         showsVerticalScrollIndicator={false}
       >
-        <Animated.View entering={FadeIn.duration(motion.durationMs.normal)} style={styles.content}>
+        <Animated.View entering={CONTENT_FADE} style={styles.content}>
           {children}
         </Animated.View>
       </ScrollView>

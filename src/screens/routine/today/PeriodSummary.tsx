@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FinishedMark } from '@/components/routine/FinishedMark';
 import type { Checklist } from '@/components/routine/useRoutineChecklist';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
@@ -12,6 +13,7 @@ import { radii, spacing } from '@/theme';
 import { PERIOD_STYLES, PeriodBackground, StepSegments } from '../PeriodArt';
 
 const MINUTES_PER_STEP = 0.75;
+const MARK_WIDTH = 76;
 
 function getHeadline(t: TFunction, { period, date, items, isComplete }: Checklist): string {
   if (isComplete) return t(`routine.headline.${period}.done`);
@@ -46,9 +48,16 @@ export function PeriodSummary({ checklist }: { checklist: Checklist }) {
   return (
     <View style={styles.summary}>
       <PeriodBackground period={period} />
+      <View style={styles.mark}>
+        <FinishedMark key={period} isFinished={isComplete} width={MARK_WIDTH} />
+      </View>
       <Row gap="sm" isWrapping>
         <Column style={styles.texts}>
-          <Heading variant="section" color={textColor}>
+          <Heading
+            variant="section"
+            color={textColor}
+            style={isComplete && styles.finishedHeadline}
+          >
             {getHeadline(t, checklist)}
           </Heading>
           <Text variant="caption" color={secondaryColor}>
@@ -83,5 +92,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
     overflow: 'hidden',
   },
+  mark: { position: 'absolute', top: spacing.xs, right: spacing.md },
+  finishedHeadline: { marginRight: MARK_WIDTH },
   texts: { flexGrow: 1, flexBasis: 150, minHeight: 45, justifyContent: 'center' },
 });

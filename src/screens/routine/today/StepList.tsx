@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { RoutineStep } from '@/api/routine';
@@ -12,13 +13,15 @@ import type { Checklist, ChecklistItem } from '@/components/routine/useRoutineCh
 import { IconButton } from '@/components/ui/IconButton';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { colors, radii, spacing } from '@/theme';
+import { colors, motion, radii, spacing } from '@/theme';
 import type { StepMoves, useStepMoves } from './useStepMoves';
 
 const DRAG_DELAY_MS = 400;
 
 /** Slightly longer, as the list's library advises, so that scrolling and refreshing still work. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+
+const ROW_TRANSITION = LinearTransition.duration(motion.durationMs.normal);
 
 interface DraggableRowProps {
   item: ChecklistItem;
@@ -99,6 +102,7 @@ export function StepList({
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      itemLayoutAnimation={ROW_TRANSITION}
       panGesture={panGesture}
       onDragStart={() => {
         'worklet';
