@@ -11,7 +11,7 @@ import {
   type RoutineProduct,
   type RoutineState,
 } from './routine-plan.js';
-import { scoreProduct } from './score-product.js';
+import { isHarshBasic, scoreProduct } from './score-product.js';
 import { fitsStep, getStepContext } from './step-fit.js';
 
 export const ALTERNATIVE_SORTS = ['relevance', 'price_asc', 'monthly_cost_asc'] as const;
@@ -64,12 +64,13 @@ function createSortKeyGetter(state: RoutineState, step: PlannedStep, sort: Alter
       const stepCount = getSwappedSteps(state, step, product).length;
       return [0, estimateMonthlyCost(product, criteria, stepCount), product.id];
     }
-    const matchesConcern = getMatchedConcerns(product, criteria).length > 0;
-    return [matchesConcern ? 0 : 1, -scoreProduct(product, context), product.id];
+    const isPreferred =
+      getMatchedConcerns(product, criteria).length > 0 && !isHarshBasic(product, context);
+    return [isPreferred ? 0 : 1, -scoreProduct(product, context), product.id];
   };
 }
 
-/** Every product that can replace the one in `step`. By relevance, those for a concern come first. */
+/** Every product that can replace the one in `step`. By relevance, mild ones for a concern lead. */
 export function rankAlternatives(
   state: RoutineState,
   step: PlannedStep,

@@ -6,7 +6,12 @@ import {
   narrowItems,
 } from './candidates.js';
 import { updatePastProducts } from './past-products.js';
-import { countActiveRepeats, getMatchedConcerns, hasStrongActive } from './product-traits.js';
+import {
+  countActiveRepeats,
+  getMatchedConcerns,
+  getSameActiveSteps,
+  hasStrongActive,
+} from './product-traits.js';
 import {
   type DraftStep,
   getPeriodSteps,
@@ -21,10 +26,14 @@ import {
   type RoutineState,
   type StepTemplate,
 } from './routine-plan.js';
+import { isHarshBasic } from './score-product.js';
 import { assignStartDates } from './start-dates.js';
 import { orderSteps } from './step-order.js';
 
 const MAX_INACTIVE_STEP_COUNT = 30;
+
+/** Half of the shortest routine, so that no active is in most of the steps. */
+const MAX_STEPS_PER_ACTIVE = 3;
 
 /**
  * In planning order. The night admits fewer products, and the morning then reuses them. The cleanser
@@ -49,6 +58,22 @@ export function hasThirdNightStep(steps: readonly DraftStep[], criteria: Routine
   return getOptionalNightSteps(steps).some((step) => hasStarted(step, criteria));
 }
 
+function exceedsActiveLimit({ product, role, category }: Candidate, { steps }: Draft): boolean {
+  const isInBothPeriods = role === 'basic' && category !== 'sunscreen';
+  const stepCount = getSameActiveSteps(product, steps).length + (isInBothPeriods ? 2 : 1);
+  return stepCount > MAX_STEPS_PER_ACTIVE;
+}
+
+/** Matching a concern justifies neither a harsh product nor one active in most of the steps. */
+function narrowToBalanced(candidates: Candidate[], draft: Draft): Candidate[] {
+  const { criteria, steps: otherSteps } = draft;
+  const mildCandidates = narrowItems(
+    candidates,
+    (candidate) => !isHarshBasic(candidate.product, { template: candidate, criteria, otherSteps }),
+  );
+  return narrowItems(mildCandidates, (candidate) => !exceedsActiveLimit(candidate, draft));
+}
+
 /** Fills one of `templates`. With no eligible product, `emptyTemplate` stays without one. */
 function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate: StepTemplate) {
   // Only a basic step must match a concern, so a filler does not repeat an active to do so.
@@ -67,7 +92,7 @@ function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate:
   const availableCandidates = findCandidates(draft, templates).filter(
     (candidate) => !isWaiting(candidate),
   );
-  const candidates = narrowItems(availableCandidates, matchesConcern);
+  const candidates = narrowItems(narrowToBalanced(availableCandidates, draft), matchesConcern);
   if (addBestCandidate(draft, narrowItems(candidates, isAlreadyUsed))) return;
   const startDate = draft.previousSteps.find(
     (step) => isSameStep(step, emptyTemplate) && !step.product,

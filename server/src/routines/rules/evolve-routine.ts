@@ -1,6 +1,6 @@
 import type { AnalysisRow } from '../../analysis/analysis.tables.js';
 import type { SkinContext } from '../../catalog/skin-context.js';
-import { CONCERN_KEYS, type ConcernKey } from '../../common/skin-options.js';
+import { CONCERN_KEYS } from '../../common/skin-options.js';
 import type { SkinChange } from '../routine-update.schema.js';
 import { isValidRoutine, planFirstRoutine, repairRoutine, replanProducts } from './plan-routine.js';
 import { getRoutineConcerns } from './routine-concerns.js';
@@ -11,7 +11,7 @@ import type {
   RoutineProduct,
   RoutineState,
 } from './routine-plan.js';
-import { findSkinChanges, shareScale } from './skin-changes.js';
+import { findSkinChanges, revealsConcern, shareScale } from './skin-changes.js';
 
 export interface EvolutionInput {
   context: SkinContext;
@@ -63,9 +63,6 @@ function getCriteria(input: EvolutionInput, baseline: AnalysisRow): RoutineCrite
   };
 }
 
-const isMeasured = (analysis: AnalysisRow, key: ConcernKey) =>
-  analysis.concerns[key] !== null && !analysis.hiddenScores[key];
-
 /** Computes the next state of a routine. It is `previous` itself while nothing requires a change. */
 export function evolveRoutine(input: EvolutionInput): Evolution {
   const { latestAnalysis, previousAnalysis, previous, replan, listProducts } = input;
@@ -91,10 +88,10 @@ export function evolveRoutine(input: EvolutionInput): Evolution {
   if (isNewVersion || replan === 'products')
     return toEvolution(replanProducts(state, listProducts));
 
-  const hasFirstMeasuredConcern = criteria.concerns.some(
-    ({ key }) => isMeasured(latestAnalysis, key) && !references.some((row) => isMeasured(row, key)),
-  );
-  const mayNeedSteps = replan === 'missing_steps' || !keptBaseline || hasFirstMeasuredConcern;
+  const mayNeedSteps =
+    replan === 'missing_steps' ||
+    !keptBaseline ||
+    revealsConcern(latestAnalysis, previousAnalysis, baselineAnalysis);
   return toEvolution(
     mayNeedSteps || !isValidRoutine(state) ? repairRoutine(state, listProducts) : state,
   );

@@ -15,6 +15,8 @@ import { estimateTotalMonthlyCost } from './monthly-cost.js';
 import { isValidRoutine, planFirstRoutine, repairRoutine } from './plan-routine.js';
 import { listReportedConcerns } from './routine-concerns.js';
 import { getPeriodSteps, PERIODS } from './routine-plan.js';
+import { isHarshBasic } from './score-product.js';
+import { getStepContext } from './step-fit.js';
 
 const firstRoutines = sampleFirstRoutines(1200);
 const thinRoutines = sampleThinCatalogRoutines(500);
@@ -33,6 +35,9 @@ const isStrong = ({ category, ingredientGroups }) =>
 
 const matchesConcern = (product, { concerns }) =>
   concerns.some(({ key }) => product.concerns.includes(key));
+
+const countActiveSteps = (steps, active) =>
+  getProducts(steps).filter(({ keyActives }) => active && keyActives[0] === active).length;
 
 /** The start dates after today, one for each product, in ascending order. */
 function listUpcomingDates({ steps, criteria }) {
@@ -208,24 +213,42 @@ describe('a first routine from the sample catalogue', () => {
     expectAll(firstRoutines, ({ steps }) => steps.every((step) => step.product));
   });
 
-  it('misses the top concerns in a basic step only when no eligible product matches', () => {
+  it('misses the top concerns in a basic step only if every match is harsh or a repeat', () => {
     expectAll(firstRoutines.slice(0, 500), (routine) =>
       routine.steps.every(
         (step) =>
           step.role !== 'basic' ||
           matchesConcern(step.product, routine.criteria) ||
-          !rankAlternatives(routine, step, listSampleProducts).some(({ product }) =>
-            matchesConcern(product, routine.criteria),
+          !rankAlternatives(routine, step, listSampleProducts).some(
+            ({ product }) =>
+              matchesConcern(product, routine.criteria) &&
+              !isHarshBasic(product, getStepContext(routine, step)) &&
+              countActiveSteps(routine.steps, product.keyActives[0]) === 0,
           ),
       ),
     );
   });
 
-  it('has no main active in more than three products', () => {
-    expectAll(firstRoutines, ({ steps }) => {
-      const actives = [...new Set(getProducts(steps))].map(({ keyActives }) => keyActives[0]);
-      return actives.every((active) => actives.filter((other) => other === active).length <= 3);
-    });
+  it('has no main active in more than half of the steps', () => {
+    expectAll(firstRoutines, ({ steps }) =>
+      getProducts(steps).every(
+        ({ keyActives }) => countActiveSteps(steps, keyActives[0]) <= steps.length / 2,
+      ),
+    );
+  });
+
+  it('has no acid cleanser for a minor, in pregnancy or at the essential pace', () => {
+    const routines = firstRoutines.filter(
+      ({ criteria }) =>
+        criteria.age < 18 || criteria.isPregnantOrBreastfeeding || criteria.pace === 'essential',
+    );
+
+    expectAll(routines, ({ steps }) =>
+      getProducts(steps).every(
+        ({ category, ingredientGroups }) =>
+          category !== 'cleanser' || !ingredientGroups.includes('exfoliating_acids'),
+      ),
+    );
   });
 
   it('is the same when planned again', () => {

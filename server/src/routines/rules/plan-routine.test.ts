@@ -154,6 +154,47 @@ describe('planning', () => {
     expect(planNames(products, { concerns, usesMedicine: true })).toContain('pm Niacinamide');
   });
 
+  it.each([{ age: 13 }, { usesMedicine: true }, { pace: 'essential' }])(
+    'prefers a plain cleanser to an acid one that matches acne for %j',
+    (criteria) => {
+      const products = ['Salicylic Acid', 'Glycerin'].map((name) =>
+        buildActive(name, { category: 'cleanser' }),
+      );
+
+      expect(planNames(products, { concerns: [ACNE], ...criteria })).toEqual([
+        'am Glycerin',
+        'pm Glycerin',
+      ]);
+    },
+  );
+
+  it('does not repeat the active of the moisturizer in the cleanser to match a concern', () => {
+    const products = [
+      buildActive('Niacinamide', { category: 'moisturizer', name: 'moisturizer' }),
+      buildActive('Niacinamide', { category: 'cleanser' }),
+      buildActive('Glycerin', { category: 'cleanser' }),
+    ];
+
+    expect(planNames(products, { concerns: [SPOTS] })).toContain('pm Glycerin');
+  });
+
+  it('prefers a soothing cleanser when none matches a concern', () => {
+    const products = ['Ascorbic Acid', 'Panthenol'].map((name) =>
+      buildActive(name, { category: 'cleanser' }),
+    );
+
+    expect(planNames(products, { concerns: [ACNE] })).toContain('pm Panthenol');
+  });
+
+  it('gives a minor with spots a tinted sunscreen although it has vitamin C', () => {
+    const products = [
+      buildActive('Niacinamide', { category: 'sunscreen' }),
+      buildActive('Ascorbic Acid', { category: 'sunscreen', name: 'tinted', isTinted: true }),
+    ];
+
+    expect(planNames(products, { age: 17, concerns: [SPOTS] })).toEqual(['am tinted']);
+  });
+
   it('keeps the current product when another is only slightly better', () => {
     const current = buildProduct({ category: 'sunscreen', lowestPriceCents: 5000 });
     const cheaper = buildProduct({ category: 'sunscreen', lowestPriceCents: 4000 });

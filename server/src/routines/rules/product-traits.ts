@@ -45,12 +45,16 @@ export function hasSameMainActive(left: RoutineProduct, right: RoutineProduct): 
   return left.keyActives.length > 0 && left.keyActives[0] === right.keyActives[0];
 }
 
+/** The steps in which another product has the main active of `product`. */
+export function getSameActiveSteps(product: RoutineProduct, steps: readonly DraftStep[]) {
+  return steps.filter(
+    ({ product: other }) => other && other.id !== product.id && hasSameMainActive(other, product),
+  );
+}
+
 /** How many other products of `steps` have the main active of `product`. */
 export function countActiveRepeats(product: RoutineProduct, steps: readonly DraftStep[]): number {
-  const productIds = steps.flatMap(({ product: other }) =>
-    other && other.id !== product.id && hasSameMainActive(other, product) ? other.id : [],
-  );
-  return new Set(productIds).size;
+  return new Set(getSameActiveSteps(product, steps).map((step) => step.product?.id)).size;
 }
 
 export function getMatchedConcerns(product: RoutineProduct, { concerns }: RoutineCriteria) {

@@ -86,26 +86,36 @@ function getSunscreenPoints(product: RoutineProduct, { criteria }: StepContext):
   );
 }
 
-/** A strong active needs rest nights, so it scores only above a mild concern, on tolerant skin. */
-function getStrongActivePoints(product: RoutineProduct, { criteria }: StepContext): number {
-  if (!hasStrongActive(product)) return 0;
-  const isMild = getMatchedConcerns(product, criteria).every(
-    ({ severity }) => getSeverityLevel(severity) === 'mild',
+/** An acid or a retinoid is warranted only above a mild concern, on tolerant skin. */
+function isIrritantWarranted(product: RoutineProduct, criteria: RoutineCriteria): boolean {
+  const isAboveMild = getMatchedConcerns(product, criteria).some(
+    ({ severity }) => getSeverityLevel(severity) !== 'mild',
   );
-  return isMild || needsMildActives(criteria) ? POINTS.harshActive : POINTS.warrantedActive;
+  return isAboveMild && !needsMildActives(criteria);
 }
 
-/** Whether a basic step adds actives that a minor does not need, or an acid that nothing calls for. */
-function isHarshBasic(product: RoutineProduct, { template, criteria, otherSteps }: StepContext) {
-  if (template.role !== 'basic') return false;
+function getStrongActivePoints(product: RoutineProduct, { criteria }: StepContext): number {
+  if (!hasStrongActive(product)) return 0;
+  return isIrritantWarranted(product, criteria) ? POINTS.warrantedActive : POINTS.harshActive;
+}
+
+/**
+ * Whether a cleanser or moisturizer adds actives that a minor does not need, or an acid that is
+ * unwarranted, a second one, or ahead of the essential pace.
+ */
+export function isHarshBasic(
+  product: RoutineProduct,
+  { template, criteria, otherSteps }: StepContext,
+): boolean {
+  if (template.role !== 'basic' || template.category === 'sunscreen') return false;
   const hasAdultActive =
     findConcernActive(product, 'acne') ?? findConcernActive(product, 'wrinkles');
   if (criteria.age < ADULT_AGE && hasAdultActive) return true;
   if (!product.ingredientGroups.includes('exfoliating_acids')) return false;
   return (
+    criteria.pace === 'essential' ||
     otherSteps.some((step) => hasStrongActive(step.product)) ||
-    needsMildActives(criteria) ||
-    getMatchedConcerns(product, criteria).length === 0
+    !isIrritantWarranted(product, criteria)
   );
 }
 
@@ -119,9 +129,10 @@ function getRepetitionPoints(product: RoutineProduct, { otherSteps }: StepContex
   );
 }
 
-/** A soothing formula suits a filler, and any step of skin that has no concern. */
+/** A soothing formula suits a filler, and any product that matches no concern. */
 function getSoothingPoints(product: RoutineProduct, { template, criteria }: StepContext): number {
-  const isPreferred = template.role === 'filler' || criteria.concerns.length === 0;
+  const isPreferred =
+    template.role === 'filler' || getMatchedConcerns(product, criteria).length === 0;
   return isPreferred && hasSoothingActive(product) ? POINTS.soothingActive : 0;
 }
 

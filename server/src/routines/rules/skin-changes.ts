@@ -1,5 +1,6 @@
 import type { AnalysisRow } from '../../analysis/analysis.tables.js';
-import { CONCERN_KEYS } from '../../common/skin-options.js';
+import { LEVEL_THRESHOLDS } from '../../analysis/concerns.js';
+import { CONCERN_KEYS, type ConcernKey } from '../../common/skin-options.js';
 import type { SkinChange } from '../routine-update.schema.js';
 
 const MIN_SEVERITY_CHANGE = 15;
@@ -32,4 +33,20 @@ export function findSkinChanges(latest: SkinReading, references: SkinReading[]):
     if (from !== undefined) changes.push({ kind: 'severity', concern, from, to });
   }
   return changes;
+}
+
+/**
+ * Whether `latest` is the first to show, clear of the noise around `mild`, a concern that `baseline`
+ * did not measure. That adds its step without starting a version.
+ */
+export function revealsConcern(
+  latest: SkinReading,
+  previous: SkinReading | undefined,
+  baseline: SkinReading,
+): boolean {
+  const showsClearly = (reading: SkinReading | undefined, key: ConcernKey) =>
+    (reading?.concerns[key]?.severity ?? 0) >= LEVEL_THRESHOLDS.mild + MIN_SEVERITY_CHANGE;
+  return CONCERN_KEYS.some(
+    (key) => !baseline.concerns[key] && showsClearly(latest, key) && !showsClearly(previous, key),
+  );
 }
