@@ -1,10 +1,11 @@
-import { afterEach, describe, expect, it } from '@jest/globals';
+import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_SESSION } from '@test/accounts';
 import { createFakeReminders } from '@test/adapters/reminders';
 import { findAndPressButton } from '@test/forms';
 import { renderScreen } from '@test/renderScreen';
+import { Platform } from 'react-native';
 import { removeReminderSettings } from '@/store/reminderSettings';
 import { RemindersScreen } from './RemindersScreen';
 
@@ -88,6 +89,16 @@ describe('RemindersScreen', () => {
     act(() => focusManager.setFocused(true));
 
     expect(await screen.findByText(BLOCKED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('warns on Android that a reminder may be late', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await renderReminders();
+    const warning = screen.queryByText(/Android pode atrasar/);
+    platform.restore();
+
+    expect(warning).toBeOnTheScreen();
   });
 
   it('saves the chosen time', async () => {
