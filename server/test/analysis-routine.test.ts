@@ -21,7 +21,11 @@ function createReading(acne: number | null, overrides = {}) {
 async function startWithAnalysis(acne: number | null) {
   const server = await startTestServer({ skinModel: new EchoSkinModel() });
   for (const category of ['cleanser', 'toner', 'moisturizer']) createProduct(server, { category });
-  createProduct(server, { category: 'treatment', ingredients: ['Aqua', 'Salicylic Acid'] });
+  createProduct(server, {
+    category: 'treatment',
+    concerns: ['acne'],
+    ingredients: ['Aqua', 'Salicylic Acid'],
+  });
   createProduct(server, { name: 'Light', category: 'sunscreen', minTone: 1, maxTone: 3 });
   createProduct(server, { name: 'Deep', category: 'sunscreen', minTone: 4, maxTone: 6 });
   const user = createUser(server);
@@ -74,9 +78,24 @@ describe('the routine after a retake', () => {
     expect((await getRoutine(user)).updates[0].skinChanges).toMatchObject([{ from: 50, to: 66 }]);
   });
 
+  it.each([
+    [[34], false],
+    [[35], true],
+    [[25, 40], true],
+    [[36, 25], true],
+  ])('has a step for a hidden concern that later reads %j: %s', async (severities, expected) => {
+    const { user, analyze } = await startWithAnalysis(null);
+
+    for (const acne of severities) await analyze(createReading(acne));
+
+    const { steps, upcomingSteps } = await getRoutine(user);
+    const categories = [...steps, ...upcomingSteps].map(({ category }) => category);
+    expect(categories.includes('treatment')).toBe(expected);
+  });
+
   it('keeps the step of a concern that later photos hide', async () => {
     const { user, analyze } = await startWithAnalysis(null);
-    await analyze(createReading(30));
+    await analyze(createReading(40));
     const routine = await getRoutine(user);
 
     await analyze(createReading(null));

@@ -7,7 +7,7 @@ export const SEVERITY_LEVELS = ['mild', 'moderate', 'high'] as const;
 export type SeverityLevel = (typeof SEVERITY_LEVELS)[number];
 
 /** The lowest severity of each level. A severity below `mild` is not a concern. */
-const LEVEL_THRESHOLDS = { mild: 20, moderate: 40, high: 70 };
+export const LEVEL_THRESHOLDS = { mild: 20, moderate: 40, high: 70 };
 
 interface TopConcern extends StoredConcern {
   key: ConcernKey;

@@ -89,9 +89,7 @@ export function evolveRoutine(input: EvolutionInput): Evolution {
     return toEvolution(replanProducts(state, listProducts));
 
   const mayNeedSteps =
-    replan === 'missing_steps' ||
-    !keptBaseline ||
-    revealsConcern(latestAnalysis, previousAnalysis, baselineAnalysis);
+    replan === 'missing_steps' || !keptBaseline || revealsConcern(latestAnalysis, references);
   return toEvolution(
     mayNeedSteps || !isValidRoutine(state) ? repairRoutine(state, listProducts) : state,
   );

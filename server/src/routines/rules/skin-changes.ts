@@ -35,18 +35,18 @@ export function findSkinChanges(latest: SkinReading, references: SkinReading[]):
   return changes;
 }
 
+const isMeasured = (analysis: AnalysisRow, key: ConcernKey) =>
+  analysis.concerns[key] !== null && !analysis.hiddenScores[key];
+
 /**
- * Whether `latest` is the first to show, clear of the noise around `mild`, a concern that `baseline`
- * did not measure. That adds its step without starting a version.
+ * Whether `latest` measures a concern that none of `references` did. Near `mild`, one photo's noise
+ * would decide, so the severity must exceed that threshold by as much as any other change.
  */
-export function revealsConcern(
-  latest: SkinReading,
-  previous: SkinReading | undefined,
-  baseline: SkinReading,
-): boolean {
-  const showsClearly = (reading: SkinReading | undefined, key: ConcernKey) =>
-    (reading?.concerns[key]?.severity ?? 0) >= LEVEL_THRESHOLDS.mild + MIN_SEVERITY_CHANGE;
+export function revealsConcern(latest: AnalysisRow, references: AnalysisRow[]): boolean {
   return CONCERN_KEYS.some(
-    (key) => !baseline.concerns[key] && showsClearly(latest, key) && !showsClearly(previous, key),
+    (key) =>
+      isMeasured(latest, key) &&
+      !references.some((reference) => isMeasured(reference, key)) &&
+      (latest.concerns[key]?.severity ?? 0) >= LEVEL_THRESHOLDS.mild + MIN_SEVERITY_CHANGE,
   );
 }
