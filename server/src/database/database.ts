@@ -116,6 +116,8 @@ export class Database implements OnApplicationShutdown {
   }
 
   onApplicationShutdown(): void {
+    // Node visits every enabled storage on each new promise, and never collects one.
+    this.currentOperation.disable();
     this.openConnection?.close();
   }
 }

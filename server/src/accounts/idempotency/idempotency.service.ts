@@ -1,5 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { HttpException, Injectable, Logger } from '@nestjs/common';
+import { HttpException, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { z } from 'zod';
@@ -33,7 +33,7 @@ interface KeyedWrite {
 
 /** Applies each write at most once per `Idempotency-Key`, and keeps its response for a replay. */
 @Injectable()
-export class IdempotencyService {
+export class IdempotencyService implements OnApplicationShutdown {
   private readonly logger = new Logger(IdempotencyService.name);
   private readonly currentWrite = new AsyncLocalStorage<KeyedWrite>();
   private readonly runningTasks = new Map<string, Promise<unknown>>();
@@ -43,6 +43,10 @@ export class IdempotencyService {
     private readonly sessions: SessionsService,
   ) {
     database.onBeforeCommit(() => this.markCurrentWriteCommitted());
+  }
+
+  onApplicationShutdown(): void {
+    this.currentWrite.disable();
   }
 
   /** Runs `handler`, or returns the response of the earlier request that had `key`. */
