@@ -217,6 +217,36 @@ describe('GET /products/:id', () => {
     });
   });
 
+  it('returns an offer that was added since the last request', async () => {
+    const server = await startTestServer();
+    const { id } = createProduct(server, { priceCents: 5000 });
+    const { http } = createUser(server);
+    await http.get(`/products/${id}`).expect(200);
+
+    createOffer(server, id, { store: 'Nova', priceCents: 4000 });
+
+    expect((await http.get(`/products/${id}`)).body).toMatchObject({
+      lowestPriceCents: 4000,
+      offers: [{ priceCents: 4000 }, { priceCents: 5000 }],
+      priceHistory: { lowestPriceCents: 4000 },
+    });
+  });
+
+  it('follows the date while the catalogue is unchanged', async () => {
+    setCurrentTime('2027-03-10T12:00:00.000Z');
+    const server = await startTestServer();
+    const { id } = createProduct(server);
+    const { http } = createUser(server);
+    await http.get(`/products/${id}`).expect(200);
+
+    setCurrentTime('2027-03-20T12:00:00.000Z');
+
+    expect((await http.get(`/products/${id}`)).body).toMatchObject({
+      offers: [{ isStale: true }],
+      priceHistory: { endDate: '2027-03-20' },
+    });
+  });
+
   it('keeps no trace of a price that was corrected on the same day', async () => {
     const server = await startTestServer();
     const { id } = createProduct(server, { priceCents: 429 });

@@ -75,3 +75,23 @@ it('returns the routine products whose price fell', async () => {
     { id: products.sunscreen.id, priceDrop: { previousPriceCents: 5000 } },
   ]);
 });
+
+it("skips a cheaper twin that does not suit the user's skin", async () => {
+  const { server, user, products } = await startWithRoutine();
+  changeProduct(server, products.cleanser.id, { size: '150 ml' });
+  const cleanser = { category: 'cleanser', size: '150 ml' };
+  createProduct(server, { ...cleanser, priceCents: 2000, minTone: 6, maxTone: 6 });
+  const twin = createProduct(server, { ...cleanser, priceCents: 3000 });
+
+  expect((await getShop(user)).twins).toMatchObject([{ product: { id: twin.id } }]);
+});
+
+it('returns a product that was added since the last request', async () => {
+  const server = await startTestServer();
+  const user = createUser(server);
+  await getShop(user);
+
+  const { id } = createProduct(server, { category: 'sunscreen' });
+
+  expect(await getShop(user)).toMatchObject({ sunscreens: [{ id }], productCount: 1 });
+});

@@ -7,15 +7,11 @@ import { Database } from '../database/database.js';
 import { Job } from '../database/job.decorator.js';
 import type { CatalogProduct } from './catalog-product.js';
 import { reindexProducts } from './catalog-writes.js';
-import { listOffers } from './catalog.queries.js';
 import type { EligibilityCriteria } from './eligibility.js';
-import { getStaleAt } from './prices/offer-staleness.js';
-import { listPriceChanges } from './prices/price-changes.queries.js';
-import { getPriceDrop } from './prices/price-history.js';
 import type { Offer, PriceDrop } from './prices/price.schema.js';
+import { loadOffers, loadPriceTrend } from './product-details.js';
 import { toEligibilityFilter } from './product-index/product-filter.js';
-import { preloadProducts } from './product-index/product-cache.js';
-import { findCatalogProduct } from './product-index/product-index.queries.js';
+import { loadProduct, preloadProducts } from './product-index/product-cache.js';
 import {
   countProducts,
   type ProductSelection,
@@ -53,7 +49,7 @@ export class CatalogService implements OnModuleInit {
 
   /** Also finds a retired product. */
   findProduct(productId: string): CatalogProduct | undefined {
-    return findCatalogProduct(this.database, productId);
+    return loadProduct(this.database, productId);
   }
 
   getProduct(productId: string): CatalogProduct {
@@ -78,17 +74,17 @@ export class CatalogService implements OnModuleInit {
 
   /** Cheapest first. No response gets a store link from anywhere else. */
   listOffers(productId: string, { areStoreLinksAllowed }: Controls): Offer[] {
-    return listOffers(this.database, productId).map((offer) => {
-      const staleAt = getStaleAt(offer.checkedAt);
-      const url = areStoreLinksAllowed ? offer.url : null;
-      return { ...offer, url, currency: 'BRL', staleAt, isStale: isPast(staleAt) };
-    });
+    return loadOffers(this.database, productId).map(({ url, ...offer }) => ({
+      url: areStoreLinksAllowed ? url : null,
+      currency: 'BRL',
+      isStale: isPast(offer.staleAt),
+      ...offer,
+    }));
   }
 
   findPriceDrop(productId: string): PriceDrop | null {
     if (!this.findProduct(productId)?.offerCount) return null;
-    const today = getServerDate();
-    return getPriceDrop(listPriceChanges(this.database, productId, today), today);
+    return loadPriceTrend(this.database, productId, getServerDate()).priceDrop;
   }
 
   private createSelection(

@@ -4,12 +4,8 @@ import type { AuthenticatedUser } from '../accounts/users/authenticated-user.js'
 import { getServerDate } from '../common/dates/server-date.js';
 import { Database } from '../database/database.js';
 import { createPage, decodeCursor } from '../http/pagination.js';
-import { getProductRow } from './catalog.queries.js';
 import { CatalogService } from './catalog.service.js';
-import { classifyFormula } from './ingredients/classify-formula.js';
-import { matchIngredient } from './ingredients/match-ingredient.js';
-import { listPriceChanges } from './prices/price-changes.queries.js';
-import { getPriceDrop, getPriceHistory } from './prices/price-history.js';
+import { loadFormula, loadPriceTrend } from './product-details.js';
 import { getProductFit, toProductCard } from './product-fit.js';
 import { type ProductFilter, toEligibilityFilter } from './product-index/product-filter.js';
 import { listBrands } from './product-index/product-index.queries.js';
@@ -79,20 +75,18 @@ export class ProductsService {
 
   getProduct(user: AuthenticatedUser, productId: string): Product {
     const product = this.catalog.getProduct(productId);
-    const row = getProductRow(this.database, productId);
-    const today = getServerDate();
-    const priceChanges = product.isRetired ? [] : listPriceChanges(this.database, productId, today);
+    const { formula, keyIngredients } = loadFormula(this.database, productId);
+    const { priceHistory, priceDrop } = product.isRetired
+      ? { priceHistory: null, priceDrop: null }
+      : loadPriceTrend(this.database, productId, getServerDate());
     return {
-      ...product,
-      ingredients: product.hasFullIngredientList ? row.ingredients : [],
-      keyIngredients: classifyFormula(row).keyIngredients.map((name) => ({
-        name,
-        active: matchIngredient(name).actives[0] ?? null,
-      })),
+      ingredients: product.hasFullIngredientList ? formula.ingredients : [],
+      keyIngredients,
       offers: this.catalog.listOffers(productId, user.controls),
-      priceHistory: getPriceHistory(priceChanges, today),
-      priceDrop: getPriceDrop(priceChanges, today),
-      fit: getProductFit(product, row, getSkinContext(this.database, user.id)),
+      priceHistory,
+      priceDrop,
+      fit: getProductFit(product, formula, getSkinContext(this.database, user.id)),
+      ...product,
     };
   }
 }

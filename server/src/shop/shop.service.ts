@@ -1,23 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import type { CatalogProduct } from '../catalog/catalog-product.js';
 import { CatalogService } from '../catalog/catalog.service.js';
+import { createEligibilityFilter } from '../catalog/eligibility.js';
 import { toProductCard } from '../catalog/product-fit.js';
 import { toEligibilityFilter } from '../catalog/product-index/product-filter.js';
-import {
-  countProducts,
-  selectProducts,
-} from '../catalog/product-index/product-selection.queries.js';
-import { matchAll, matchTags } from '../catalog/search/search-term.js';
-import type { SearchTag } from '../catalog/search/search-tags.js';
 import { getSkinContext, type SkinContext } from '../catalog/skin-context.js';
 import { Database } from '../database/database.js';
 import { RoutinesService } from '../routines/routines.service.js';
-import { getSavingCents, isCheaperTwin, pickVariedProducts } from './shop-rules.js';
+import { countCatalogProducts, listCheaperTwins, listRowCandidates } from './shop-candidates.js';
+import { getSavingCents, pickVariedProducts } from './shop-rules.js';
 import type { Shop } from './shop.schema.js';
 
 const MAX_CONCERN_ROW_COUNT = 3;
 const ROW_PRODUCT_COUNT = 8;
-const CANDIDATE_COUNT = 32;
 const MIN_SPF = 30;
 
 @Injectable()
@@ -30,6 +25,7 @@ export class ShopService {
 
   getShop(userId: string): Shop {
     const context = getSkinContext(this.database, userId);
+    const filter = toEligibilityFilter(context);
     const routineProducts = this.routines.listRoutineProducts(userId);
     const shownIds = new Set(routineProducts.map((product) => product.id));
     const createRow = (candidates: CatalogProduct[]) => {
@@ -42,10 +38,10 @@ export class ShopService {
     const concernRows = context.topConcerns.slice(0, MAX_CONCERN_ROW_COUNT).map((concern) => ({
       concern,
       isGoal: context.goals.includes(concern),
-      items: createRow(this.listCandidates(context, [`care_${concern}`])),
+      items: createRow(listRowCandidates(this.database, `care_${concern}`, filter)),
     }));
     // A tint suits only some tones.
-    const sunscreens = this.listCandidates(context, ['category_sunscreen']).filter(
+    const sunscreens = listRowCandidates(this.database, 'category_sunscreen', filter).filter(
       ({ spf, isTinted }) => (spf ?? 0) >= MIN_SPF && (!isTinted || context.tone !== null),
     );
     return {
@@ -58,30 +54,13 @@ export class ShopService {
         const priceDrop = this.catalog.findPriceDrop(product.id);
         return priceDrop ? { ...toProductCard(product, context), priceDrop } : [];
       }),
-      productCount: countProducts(this.database, { filters: [] }),
+      productCount: countCatalogProducts(this.database),
     };
   }
 
-  /** Eligible products that have all of `tags`. With `maxPriceCents`, the cheapest come first. */
-  private listCandidates(
-    context: SkinContext,
-    tags: SearchTag[],
-    maxPriceCents?: number,
-  ): CatalogProduct[] {
-    const match = { any: matchAll(...tags.map((tag) => matchTags(tag))) };
-    const selection = { match, filters: [{ maxPriceCents }, toEligibilityFilter(context)] };
-    const sort = maxPriceCents === undefined ? 'relevance' : 'price_asc';
-    const rows = selectProducts(this.database, selection, { sort }, { limit: CANDIDATE_COUNT });
-    return rows.map((row) => row.product);
-  }
-
   private findTwin(context: SkinContext, routineProduct: CatalogProduct) {
-    const [mainActive] = routineProduct.keyActives;
-    const tags: SearchTag[] = [`category_${routineProduct.category}`];
-    if (mainActive) tags.push(`key_${mainActive}`);
-    const twin = this.listCandidates(context, tags, routineProduct.lowestPriceCents ?? 0).find(
-      (product) => isCheaperTwin(product, routineProduct),
-    );
+    const isEligible = createEligibilityFilter(context);
+    const twin = listCheaperTwins(this.database, routineProduct.id).find(isEligible);
     if (!twin) return undefined;
     const savingCents = getSavingCents(twin, routineProduct);
     return { product: toProductCard(twin, context), routineProduct, savingCents };

@@ -40,9 +40,12 @@ function mergeSkinColumns(row: ProductImportRow, stored: ProductRow | undefined)
     ...mergeCell(row.concerns && row.concerns.flat(), stored?.concerns, []),
     ...[row.category, ...row.skin_types].flatMap((wording) => wording.concerns),
   ];
+  // "Pele madura" names no type, and so excludes none.
+  const skinTypes = SKIN_TYPES.filter((type) => !namedTypes.length || namedTypes.includes(type));
+  // Another order of the same types is no change.
+  const isSameSet = isDeepStrictEqual(new Set(skinTypes), new Set(stored?.skinTypes));
   return {
-    // "Pele madura" names no type, and so excludes none.
-    skinTypes: SKIN_TYPES.filter((type) => namedTypes.length === 0 || namedTypes.includes(type)),
+    skinTypes: stored && isSameSet ? stored.skinTypes : skinTypes,
     concerns: [...new Set(concerns)],
   };
 }
