@@ -1,6 +1,6 @@
 import { applyDecorators, HttpCode, HttpStatus, SerializeOptions } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { errorResponseSchema } from './error.filter.js';
 
 /** Documents the success response, and strips every field that `schema` does not declare. */
@@ -8,7 +8,7 @@ export function Responds(schema: z.ZodType, status = HttpStatus.OK) {
   return applyDecorators(
     HttpCode(status),
     ApiResponse({ status, standardSchema: schema }),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
   );
 }
 

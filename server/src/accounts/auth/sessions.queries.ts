@@ -1,16 +1,14 @@
-import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { guardians } from '../users/guardians.tables.js';
 import { users } from '../users/users.tables.js';
 import { deletedAccountTokens, sessions } from './sessions.tables.js';
 
 const getSessionUserQuery = definePreparedQuery((orm) =>
   orm
-    .select({ user: users, guardian: guardians })
+    .select(getTableColumns(users))
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(guardians, eq(guardians.userId, users.id))
     .where(
       and(
         eq(sessions.tokenHash, sql.placeholder('tokenHash')),
@@ -20,7 +18,7 @@ const getSessionUserQuery = definePreparedQuery((orm) =>
     .prepare(),
 );
 
-/** The user and the guardian of a session that has not expired. */
+/** The user of a session that has not expired. */
 export function findSessionUser(database: Database, tokenHash: string) {
   return getSessionUserQuery(database).get({ tokenHash, now: new Date().toISOString() });
 }

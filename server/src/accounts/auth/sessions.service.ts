@@ -6,9 +6,10 @@ import { Database } from '../../database/database.js';
 import { Job } from '../../database/job.decorator.js';
 import { Reapplies, recordRevocation } from '../../database/revocations/revocation.js';
 import { getAccountStatus } from '../users/account-status.js';
-import { getAge } from '../users/age.js';
+import { ADULT_AGE, getAge } from '../users/age.js';
 import type { AuthenticatedUser } from '../users/authenticated-user.js';
 import { getControls } from '../users/controls.js';
+import { getAccountRows } from '../users/users.queries.js';
 import {
   deleteExpiredSessions,
   deleteSession,
@@ -34,12 +35,13 @@ export class SessionsService {
 
   findUserByToken(token: string): AuthenticatedUser | undefined {
     const tokenHash = hashText(token);
-    const row = findSessionUser(this.database, tokenHash);
-    if (!row) return undefined;
-    const age = getAge(row.user.birthDate);
-    const status = getAccountStatus(age, row.guardian);
-    const controls = getControls(age, row.guardian);
-    return { ...row.user, age, status, controls, sessionTokenHash: tokenHash };
+    const user = findSessionUser(this.database, tokenHash);
+    if (!user) return undefined;
+    const age = getAge(user.birthDate);
+    const guardian = age < ADULT_AGE ? getAccountRows(this.database, user.id).guardian : null;
+    const status = getAccountStatus(age, guardian);
+    const controls = getControls(age, guardian);
+    return { age, status, controls, sessionTokenHash: tokenHash, ...user };
   }
 
   /** Throws a 401 error unless `token` belongs to a session. */

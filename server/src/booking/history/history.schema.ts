@@ -24,9 +24,9 @@ export function toPatientAppointment(row: {
   review: ReviewRow | null;
 }): PatientAppointment {
   return {
-    ...toOwnAppointment(row.appointment),
     professional: row.professional && toProfessional(row.professional),
     review: row.review && toReview(row.review, row.appointment.timeZone),
+    ...toOwnAppointment(row.appointment),
   };
 }
 

@@ -6,22 +6,26 @@ import { appointments } from '../appointments/appointments.tables.js';
 import { ALL_TIME, type InstantRange } from '../slots/slot-time.js';
 import { type SlotRow, slots } from '../slots/slots.tables.js';
 
-/** SQLite reads a negative limit as none. */
-const NO_ROW_LIMIT = -1;
+const now = sql.placeholder('now');
+
+/** For `slots` joined with the appointment that holds each. */
+const isFreeSlot = and(
+  eq(slots.professionalId, sql.placeholder('professionalId')),
+  not(slots.isBlocked),
+  isNull(appointments.id),
+);
 
 const getFreeSlotsQuery = definePreparedQuery((orm) =>
   orm
     .select(getTableColumns(slots))
     .from(slots)
-    .leftJoin(appointments, holdsSlot(sql.placeholder('now')))
+    .leftJoin(appointments, holdsSlot(now))
     .where(
       and(
-        eq(slots.professionalId, sql.placeholder('professionalId')),
-        gt(slots.startsAt, sql`max(${sql.placeholder('now')}, ${sql.placeholder('after')})`),
+        isFreeSlot,
+        gt(slots.startsAt, sql`max(${now}, ${sql.placeholder('after')})`),
         gte(slots.startsAt, sql.placeholder('start')),
         lt(slots.startsAt, sql.placeholder('end')),
-        not(slots.isBlocked),
-        isNull(appointments.id),
       ),
     )
     .orderBy(slots.startsAt)
@@ -33,15 +37,30 @@ interface FreeSlotFilter {
   range?: InstantRange;
   /** The start of the last slot of the previous page. */
   after?: string;
-  rowCount?: number;
+  rowCount: number;
 }
 
 /** The future slots that are neither held nor blocked, earliest first. */
 export function listFreeSlots(
   database: Database,
   professionalId: string,
-  { range = ALL_TIME, after = '', rowCount = NO_ROW_LIMIT }: FreeSlotFilter = {},
+  { range = ALL_TIME, after = '', rowCount }: FreeSlotFilter,
 ): SlotRow[] {
-  const now = new Date().toISOString();
-  return getFreeSlotsQuery(database).all({ professionalId, now, after, rowCount, ...range });
+  const parameters = { professionalId, now: new Date().toISOString(), after, rowCount, ...range };
+  return getFreeSlotsQuery(database).all(parameters);
+}
+
+const getFreeStartsQuery = definePreparedQuery((orm) =>
+  orm
+    .select({ startsAt: slots.startsAt })
+    .from(slots)
+    .leftJoin(appointments, holdsSlot(now))
+    .where(and(isFreeSlot, gt(slots.startsAt, now)))
+    .orderBy(slots.startsAt)
+    .prepare(),
+);
+
+/** The start of every free slot, earliest first. An agenda can have thousands. */
+export function listFreeStarts(database: Database, professionalId: string) {
+  return getFreeStartsQuery(database).all({ professionalId, now: new Date().toISOString() });
 }

@@ -13,7 +13,7 @@ import { isOfferedAtAge } from '../professionals/specialties.js';
 import { countReviewsByStars } from '../reviews/reviews.queries.js';
 import { getDistinctLocalDates, toInstantRange } from '../slots/slot-time.js';
 import { type Slot, type SlotQuery, toSlot } from '../slots/slots.schema.js';
-import { listFreeSlots } from './free-slots.queries.js';
+import { listFreeSlots, listFreeStarts } from './free-slots.queries.js';
 import { findNearestProfessionals } from './nearest-search.js';
 import { getSearchOrigin } from './search-origin.js';
 import type { NearbyProfessional, ProfessionalDetail, SearchQuery } from './search.schema.js';
@@ -65,11 +65,10 @@ export class ProfessionalsService {
   getProfessional(user: AuthenticatedUser, id: string): ProfessionalDetail {
     const professional = getActiveProfessional(this.database, id);
     const isOffered = isOfferedAtAge(professional.specialty, user.age);
-    const freeSlots = isOffered ? listFreeSlots(this.database, id) : [];
+    const freeSlots = isOffered ? listFreeStarts(this.database, id) : [];
     const starCounts = countReviewsByStars(this.database, id);
 
     return {
-      ...toProfessional(professional),
       biography: professional.biography,
       isOwnListing: professional.phone === getVerifiedPhone(user),
       isOffered,
@@ -77,6 +76,7 @@ export class ProfessionalsService {
       ratingDistribution: [5, 4, 3, 2, 1].map(
         (stars) => starCounts.find((row) => row.stars === stars) ?? { stars, count: 0 },
       ),
+      ...toProfessional(professional),
     };
   }
 
