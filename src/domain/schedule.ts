@@ -69,9 +69,11 @@ export function getNextDueDate(step: RoutineStep, date: string): string {
   return nextDates.find((nextDate) => !isRestDay(step, nextDate)) ?? date;
 }
 
-/** The active that sets `date` apart: a strong one, due or at rest, or else the first one. */
+/** The active that sets `date` apart: a strong one, due or at rest, or else the whole face's first. */
 export function findFeaturedActive(steps: RoutineStep[], date: string) {
-  const step = steps.find(({ strongActive }) => strongActive) ?? steps.find(({ active }) => active);
+  const step =
+    steps.find(({ strongActive }) => strongActive) ??
+    steps.find(({ active, category }) => active && category !== 'eye');
   return step?.active ? { active: step.active, isResting: isRestDay(step, date) } : undefined;
 }
 

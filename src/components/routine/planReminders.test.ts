@@ -48,6 +48,16 @@ describe('planReminders', () => {
     expect(listBodiesOn(plan(), date)).toEqual([body]);
   });
 
+  it('does not name the caffeine of an eye product', () => {
+    const eyeStep = createStep({ period: 'pm', order: 2, category: 'eye', active: 'caffeine' });
+
+    const reminders = plan({ routine: createRoutine({ steps: [cleanser, eyeStep] }) });
+
+    expect(listBodiesOn(reminders, '2027-01-11')).toEqual([
+      t('routine.reminders.notificationBody.pm'),
+    ]);
+  });
+
   it('skips a night whose due steps are done, and not that weekday of the next week', () => {
     const reminders = plan({ doneLogs: [createStepLog({ period: 'pm' })] });
 
