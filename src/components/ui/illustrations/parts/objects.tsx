@@ -69,10 +69,8 @@ export function Phone({
   );
 }
 
-const PRINT_IMAGE = 'M-34-42h68v72h-68Z';
-
-/** An instant photo, 80 by 96. `children` are clipped to its image. */
-export function PhotoPrint({
+/** A page of a tear-off calendar, 80 by 96, with a heading in `color`. */
+export function CalendarPage({
   color,
   children,
   ...placement
@@ -84,12 +82,13 @@ export function PhotoPrint({
         y={-48}
         width={80}
         height={96}
-        rx={5}
+        rx={8}
         fill={palette.white}
         stroke={palette.mist}
       />
-      <Path d={PRINT_IMAGE} fill={color} />
-      <Clipped d={PRINT_IMAGE}>{children}</Clipped>
+      <Path d="M-40-28v-12q0-8 8-8h64q8 0 8 8v12Z" fill={color} />
+      <Stroke d="M-20-53v11M20-53v11" color={palette.night} width={5} />
+      {children}
     </Group>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { greyscaleColors, illustrationColors as palette } from '@/theme';
 import { Arch, Moon, SILL_Y, Sparkles, Sun, TiledWall } from '../parts/backdrops';
-import { Phone, PhotoPrint, Seal } from '../parts/objects';
+import { CalendarPage, Phone, Seal } from '../parts/objects';
 import { BananaLeaf, Blossom, Leaf, Monstera, Pot, Sprig } from '../parts/plants';
 import { Group, Stroke } from '../parts/primitives';
 import { PEOPLE } from '../people/people';
@@ -256,12 +256,15 @@ export function CompareScene() {
       <Arch color={palette.clayLight} />
       <Sprig x={54} y={196} angle={-18} scale={0.8} green="dark" />
       <Sprig x={190} y={196} angle={20} scale={0.7} />
-      <PhotoPrint x={162} y={132} angle={7} scale={1.15} color={palette.skyLight}>
-        <Seal glyph="plus" color={palette.blue} x={4} y={-6} scale={0.9} />
-      </PhotoPrint>
-      <PhotoPrint x={86} y={108} angle={-7} scale={1.15} color={palette.yellowLight}>
-        <Portrait person={PEOPLE.womanWithGreyHair} y={-7} scale={0.52} />
-      </PhotoPrint>
+      <CalendarPage x={162} y={132} angle={7} scale={1.1} color={palette.blue}>
+        <Seal glyph="plus" color={palette.blue} x={4} y={10} scale={0.9} />
+      </CalendarPage>
+      <CalendarPage x={84} y={108} angle={-7} scale={1.1} color={palette.clay}>
+        <Stroke d="M0 18V6" color={palette.leaf} />
+        <Leaf y={8} angle={-50} scale={0.5} />
+        <Leaf y={6} angle={40} scale={0.6} />
+        <Pot y={40} scale={0.72} />
+      </CalendarPage>
     </>
   );
 }
