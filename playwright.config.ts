@@ -1,6 +1,12 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, CAMERA_FEED_PATH, PREVIEW_ORIGIN } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  CAMERA_FEED_PATH,
+  LAPTOP,
+  PREVIEW_ORIGIN,
+} from './e2e/support/environment';
 
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
@@ -48,6 +54,7 @@ export default defineConfig({
     { name: 'acceptance', testMatch: '*.spec.ts' },
     { name: 'benchmark', testMatch: '*.benchmark.ts' },
     ...screenshotProjects,
+    { name: 'screenshots-admin', testMatch: 'admin/*.screens.ts', use: { viewport: LAPTOP } },
   ],
   webServer: [
     {

@@ -10,3 +10,6 @@ export const PREVIEW_URL = `${PREVIEW_ORIGIN}/?apiPort=${API_PORT}`;
 
 /** The JPEG that Chromium's fake camera shows. It is read each time the camera opens. */
 export const CAMERA_FEED_PATH = join(tmpdir(), `vico-camera-feed-${API_PORT}.mjpeg`);
+
+/** The browser window of a 1366x768 laptop, for the back office. */
+export const LAPTOP = { width: 1366, height: 660 };
