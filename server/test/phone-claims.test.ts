@@ -268,3 +268,26 @@ describe('a phone change', () => {
     expect(response.body.errorCode).toBe('phone_owns_listing');
   });
 });
+
+describe('a phone change before the guardian step', () => {
+  it("lets a clinic's minor name the phone that the clinic gave as the guardian's", async () => {
+    const server = await startTestServer();
+    const code = issueCode(server, { birthDate: `${new Date().getFullYear() - 15}-01-01` });
+    const minor = toClient(server, (await signUpWithCode(server, code)).body);
+    await changePhone(server, minor);
+
+    const guardian = { name: 'Marta Souza', phone: PHONE, acknowledged: true };
+    const response = await minor.http.put('/guardian').send(guardian).expect(200);
+
+    expect(response.body).toMatchObject({ phone: NEW_PHONE, guardian: { phone: PHONE } });
+  });
+
+  it('is rejected for a verified phone', async () => {
+    const user = await createUserWithPassword(await startTestServer(), { age: 14 });
+
+    const body = { phone: NEW_PHONE, password: PASSWORD };
+    const response = await user.http.post('/me/phone').send(body);
+
+    expect(response.body.errorCode).toBe('guardian_required');
+  });
+});

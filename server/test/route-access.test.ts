@@ -25,6 +25,8 @@ const PENDING_GUARDIAN_ROUTES = [
   'GET /supervision',
   'POST /auth/logout',
   'POST /guardian/confirm',
+  'POST /me/phone',
+  'POST /me/phone/confirm',
   'POST /supervision/usage',
   'PUT /guardian',
   'PUT /me/time-zone',

@@ -133,6 +133,8 @@ export const auth: Translation<typeof source> = {
     sendCode: 'Send code',
     correct: 'Edit',
     correctLabel: "Edit the guardian's details",
+    clinicPhone:
+      'The clinic registered you with {{phone}}. If that is your guardian’s number, give your own first.',
     dataRights: 'Export or delete data',
     signOut: 'Sign out',
   },

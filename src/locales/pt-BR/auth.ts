@@ -130,6 +130,8 @@ export const auth = {
     sendCode: 'Enviar código',
     correct: 'Corrigir',
     correctLabel: 'Corrigir os dados do responsável',
+    clinicPhone:
+      'A clínica cadastrou você com {{phone}}. Se esse é o celular do seu responsável, informe o seu primeiro.',
     dataRights: 'Exportar ou excluir dados',
     signOut: 'Sair da conta',
   },

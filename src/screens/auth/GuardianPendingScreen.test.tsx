@@ -4,7 +4,7 @@ import type { FakeRoutes } from '@test/fakeApi';
 import { useSessionStore } from '@/store/session';
 import { createAccount, TEST_SESSION } from '../../../test/accounts';
 import { createErrorResponse, failToConnect, fakeApi } from '../../../test/fakeApi';
-import { fillField, pressButton } from '../../../test/forms';
+import { fillField, findAndPressButton, pressButton } from '../../../test/forms';
 import { createEvent, createSupervision } from '@test/family';
 import { renderScreen } from '../../../test/renderScreen';
 import { GuardianPendingScreen } from './GuardianPendingScreen';
@@ -39,6 +39,16 @@ describe('GuardianPendingScreen', () => {
     });
 
     expect(await screen.findByText(/deixou de acompanhar sua conta/)).toBeOnTheScreen();
+  });
+
+  it('opens the phone change from the notice about the phone that a clinic gave', async () => {
+    const { navigations } = await renderPendingScreen({
+      'GET /me': { ...minor, guardian: null, phoneStatus: 'unverified' },
+    });
+
+    await findAndPressButton(/^A clínica cadastrou você/);
+
+    expect(navigations).toMatchObject([{ name: 'ChangePhone' }]);
   });
 
   it('shows the guardian form when the account has no guardian', async () => {

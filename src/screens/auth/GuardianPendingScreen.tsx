@@ -5,9 +5,13 @@ import { BackHeader } from '@/components/ui/Headers';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { GuardianCodeStep } from './GuardianCodeStep';
 import { GuardianForm, toGuardianRequest } from './GuardianForm';
-import { GuardianLeftNotice, PendingAccountActions } from './PendingAccountActions';
+import {
+  ClinicPhoneNotice,
+  GuardianLeftNotice,
+  PendingAccountActions,
+} from './PendingAccountActions';
 
-/** The only screen of a minor's account until the guardian step is complete. */
+/** The first screen of a minor's account until the guardian step is complete. */
 export function GuardianPendingScreen() {
   const account = useAccount().data;
   const setGuardian = useSetGuardian();
@@ -29,7 +33,12 @@ export function GuardianPendingScreen() {
       minor={account}
       defaultValues={guardian}
       header={isCorrecting ? <BackHeader onBack={closeForm} /> : null}
-      notice={!guardian && <GuardianLeftNotice />}
+      notice={
+        <>
+          {!guardian && <GuardianLeftNotice />}
+          <ClinicPhoneNotice account={account} />
+        </>
+      }
       request={setGuardian}
       onSubmit={(values) => setGuardian.mutate(values, { onSuccess: closeForm })}
     >

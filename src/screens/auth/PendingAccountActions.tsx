@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { useTranslation } from 'react-i18next';
+import type { Account } from '@/api/account';
 import { signOut } from '@/api/auth';
 import { useSupervision } from '@/api/supervision';
+import { keepPhoneOnOneLine } from '@/components/account/keepPhoneOnOneLine';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 
@@ -12,6 +14,19 @@ export function GuardianLeftNotice() {
   const { t } = useTranslation();
   if (useSupervision().data?.events[0]?.kind !== 'guardian_left') return null;
   return <Notice message={t('family.supervision.guardianLeft')} />;
+}
+
+/** A clinic often has only the guardian's phone, and the two phones must differ. */
+export function ClinicPhoneNotice({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (account.phoneStatus === 'verified') return null;
+  return (
+    <Notice
+      message={t('auth.guardian.clinicPhone', { phone: keepPhoneOnOneLine(account.phone) })}
+      onPress={() => navigation.navigate('ChangePhone')}
+    />
+  );
 }
 
 /** The other actions available in the status `pending_guardian`. */

@@ -38,7 +38,10 @@ export const signedOutScreens = (
 
 /** For a signed-in minor whose guardian step is incomplete. */
 export const guardianScreens = (
-  <RootStack.Screen name="GuardianPending" component={GuardianPendingScreen} />
+  <>
+    <RootStack.Screen name="GuardianPending" component={GuardianPendingScreen} />
+    <RootStack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+  </>
 );
 
 /** Precedes Profile setup in an account that a clinic code created. */

@@ -1,5 +1,5 @@
 import { Body, Controller, Post } from '@nestjs/common';
-import { AllowPastTimeLimit, CurrentUser } from '../../common/decorators/access.decorators.js';
+import { AllowPendingGuardian, CurrentUser } from '../../common/decorators/access.decorators.js';
 import { type Client, RequestClient } from '../../common/decorators/request-client.decorator.js';
 import { LimitAuthRequests } from '../../http/rate-limit.js';
 import { FailsWith, Responds } from '../../http/responses.decorators.js';
@@ -24,7 +24,7 @@ export class PhoneChangeController {
   constructor(private readonly phoneChanges: PhoneChangeService) {}
 
   @Post()
-  @AllowPastTimeLimit()
+  @AllowPendingGuardian()
   @Responds(verificationSchema)
   @FailsWith({
     ...SMS_SEND_ERRORS,
@@ -42,7 +42,7 @@ export class PhoneChangeController {
   }
 
   @Post('confirm')
-  @AllowPastTimeLimit()
+  @AllowPendingGuardian()
   @Responds(accountSchema)
   @FailsWith({ 400: SMS_CODE_ERROR_CODES, 409: CONFLICT_ERROR_CODES })
   confirmPhoneChange(

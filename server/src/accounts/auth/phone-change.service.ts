@@ -6,6 +6,7 @@ import { redirectMessages } from '../../sms/sms-outbox.queries.js';
 import { assertDistinctPhones } from '../guardians/guardians.service.js';
 import { LinksService } from '../supervision/links.service.js';
 import type { Account } from '../users/account.schema.js';
+import { createGuardianError } from '../users/guardian-errors.js';
 import { listMinors } from '../users/guardians.queries.js';
 import { getVerifiedPhone } from '../users/phone-status.js';
 import { findUserByPhone, updateUser } from '../users/users.queries.js';
@@ -88,7 +89,11 @@ export class PhoneChangeService {
   }
 
   private assertCanChange(user: UserRow, phone: string): void {
-    const { role, guardian } = this.users.getAccount(user.id);
+    const { role, status, phoneStatus, guardian } = this.users.getAccount(user.id);
+    // A clinic may have given the guardian's phone, which the guardian step would then reject.
+    if (status === 'pending_guardian' && phoneStatus === 'verified') {
+      throw createGuardianError('A pending_guardian account can replace only an unverified phone.');
+    }
     if (guardian) assertDistinctPhones(phone, guardian.phone);
     if (phone === getVerifiedPhone(user)) {
       if (listMinors(this.database, user, 'needs_phone_proof').length > 0) return;
