@@ -52,6 +52,16 @@ test('a guardian without a profile can add one, and then finds Family on Home', 
   await expect(page.getByText('Júlia')).toBeVisible();
 });
 
+test('a professional without a profile starts on the agenda, and can add one', async ({ page }) => {
+  await openApp(page, await createProfessional({}, { profile: null }));
+  await expect(page.getByRole('heading', { name: 'Agenda' })).toBeVisible();
+
+  await pressButton(page, 'Abrir perfil');
+  await openRow(page, 'Cuidar da minha pele');
+
+  await expect(page.getByRole('radio').first()).toBeVisible();
+});
+
 test('profile setup offers the export and the deletion', async ({ page }) => {
   await openApp(page, await createUser({ profile: null }));
   await pressButton(page, 'Exportar ou excluir dados');

@@ -16,8 +16,11 @@ function getFutureDate(dayCount: number): string {
 }
 
 /** Creates a professional with an account, at a random position where no other one is nearer. */
-export async function createProfessional(columns = {}): Promise<TestProfessional> {
-  const user = await createUser();
+export async function createProfessional(
+  columns = {},
+  userOptions = {},
+): Promise<TestProfessional> {
+  const user = await createUser(userOptions);
   const name = 'Dra. Clara Exemplo';
   const [lat, lng] = [-4.8 + randomInt(1000) / 1000, -39.5 + randomInt(1000) / 1000];
   const professional = await callApi('POST /dev/professionals', {

@@ -41,10 +41,10 @@ const navigationTheme = {
 function getAccountScreens(account: Account): ReactNode {
   if (account.status === 'pending_guardian') {
     return (
-      <>
+      <RootStack.Group navigationKey="pending_guardian">
         {guardianScreens}
-        <RootStack.Group navigationKey="pending_guardian">{dataRightsScreens}</RootStack.Group>
-      </>
+        {dataRightsScreens}
+      </RootStack.Group>
     );
   }
   const commonScreens = (
@@ -56,13 +56,16 @@ function getAccountScreens(account: Account): ReactNode {
     </>
   );
   if (!account.profile) {
+    const isProfessional = account.role === 'professional';
+    const isProfileOptional = isProfessional || account.hasFamily;
     // The key closes these screens once the profile exists, so that the tabs open.
     return (
       <RootStack.Group navigationKey="no_profile">
         {account.phoneStatus !== 'verified' && clinicResultScreens}
-        {!account.hasFamily && profileSetupScreens}
+        {!isProfileOptional && profileSetupScreens}
+        {isProfessional && bookingScreens}
         {commonScreens}
-        {account.hasFamily && profileSetupScreens}
+        {isProfileOptional && profileSetupScreens}
       </RootStack.Group>
     );
   }

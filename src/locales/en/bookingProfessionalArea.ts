@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const professionalArea: Translation<typeof source> = {
   title: 'Agenda',
+  overline: 'Your practice',
   today: {
     overline: 'Your agenda today',
     title_zero: 'No *appointments*',

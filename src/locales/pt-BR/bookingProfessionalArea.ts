@@ -1,5 +1,6 @@
 export const professionalArea = {
   title: 'Agenda',
+  overline: 'Seu consultório',
   today: {
     overline: 'Sua agenda de hoje',
     title_zero: 'Sem *consultas*',

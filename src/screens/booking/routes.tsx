@@ -30,14 +30,15 @@ export type BookingRoutes = {
   EditPractice: { professional: OwnProfessional };
 };
 
+/** ProfessionalArea is first, since a professional without a profile starts there. */
 export const bookingScreens = (
   <>
+    <RootStack.Screen name="ProfessionalArea" component={ProfessionalAreaScreen} />
     <RootStack.Screen name="ProfessionalDetail" component={ProfessionalDetailScreen} />
     <RootStack.Screen name="Booking" component={BookingScreen} />
     <RootStack.Screen name="MyAppointments" component={MyAppointmentsScreen} />
     <RootStack.Screen name="Reschedule" component={RescheduleScreen} />
     <RootStack.Screen name="WriteReview" component={WriteReviewScreen} />
-    <RootStack.Screen name="ProfessionalArea" component={ProfessionalAreaScreen} />
     <RootStack.Screen name="ProfessionalTasks" component={ProfessionalTasksScreen} />
     <RootStack.Screen name="ProfessionalAppointment" component={ProfessionalAppointmentScreen} />
     <RootStack.Screen name="AddSlots" component={AddSlotsScreen} />

@@ -15,7 +15,7 @@ export type FamilyRoutes = {
   Supervision: undefined;
 };
 
-/** For any adult. Family is the first screen of a guardian without one. */
+/** For any adult. Family is the first screen of a guardian without a profile. */
 export const familyScreens = (
   <>
     <RootStack.Screen name="Family" component={FamilyScreen} />

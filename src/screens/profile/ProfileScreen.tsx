@@ -16,6 +16,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/api/account';
 import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
+import { ProfileSetupCard } from '@/components/account/ProfileSetupCard';
 import { Button } from '@/components/ui/Button';
 import { BackHeader } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -67,13 +68,14 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
       <OfflineBanner />
       <AccountCard account={account} />
       <PhoneStatusNotice />
-      {account.profile && account.role === 'professional' && (
+      <ProfileSetupCard />
+      {account.role === 'professional' && (
         <ListCard>
           <ListRow
             icon={StethoscopeIcon}
             title={t('profile.links.ProfessionalArea')}
             description={t('profile.professionalAreaHint')}
-            onPress={() => navigation.navigate('ProfessionalArea')}
+            onPress={() => navigation.navigate('ProfessionalArea', undefined, { pop: true })}
           />
         </ListCard>
       )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOwnProfessional, useRefreshProfessionalArea } from '@/api/professionalArea';
 import { CardAction } from '@/components/ui/CardAction';
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
-import { BackHeader } from '@/components/ui/Headers';
+import { BackHeader, TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -14,6 +14,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row } from '@/components/ui/Stack';
+import { useIsFirstScreen } from '@/hooks/useIsFirstScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { Agenda } from './Agenda';
 
@@ -25,6 +26,7 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
   const { t } = useTranslation(undefined, { keyPrefix: 'booking.professionalArea' });
   const query = useOwnProfessional();
   const refreshArea = useRefreshProfessionalArea();
+  const isFirstScreen = useIsFirstScreen();
   const professional = query.data;
 
   const openForm = (name: 'AddSlots' | 'BlockDays') => {
@@ -34,17 +36,22 @@ export function ProfessionalAreaScreen({ navigation, route }: RootScreenProps<'P
     navigation.navigate(name, { professional, date: isOpenDate ? chosenDate : today });
   };
 
+  const practiceButton = professional && (
+    <IconButton
+      icon={IdentificationCardIcon}
+      accessibilityLabel={t('practice.open')}
+      onPress={() => navigation.navigate('EditPractice', { professional })}
+    />
+  );
   const header = (
     <>
-      <BackHeader title={t('title')}>
-        {professional && (
-          <IconButton
-            icon={IdentificationCardIcon}
-            accessibilityLabel={t('practice.open')}
-            onPress={() => navigation.navigate('EditPractice', { professional })}
-          />
-        )}
-      </BackHeader>
+      {isFirstScreen ? (
+        <TabHeader overline={t('overline')} title={t('title')}>
+          {practiceButton}
+        </TabHeader>
+      ) : (
+        <BackHeader title={t('title')}>{practiceButton}</BackHeader>
+      )}
       <SegmentedControl
         options={VIEWS.map((value) => ({ value, label: t(`agenda.view.${value}`) }))}
         value={view}

@@ -1,32 +1,31 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
-import { ScanSmileyIcon } from 'phosphor-react-native/src/icons/ScanSmiley';
 import { useTranslation } from 'react-i18next';
-import { accountKeys, useAccount } from '@/api/account';
+import { accountKeys } from '@/api/account';
 import { useFamily } from '@/api/family';
 import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
+import { ProfileSetupCard } from '@/components/account/ProfileSetupCard';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Button } from '@/components/ui/Button';
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader, SectionHeader, TabHeader } from '@/components/ui/Headers';
-import { ListCard, ListRow } from '@/components/ui/List';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ShiftGuard } from '@/components/ui/ShiftGuard';
 import { useAction } from '@/hooks/useAction';
+import { useIsFirstScreen } from '@/hooks/useIsFirstScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { InvitationCard } from './InvitationCard';
 import { MinorCard } from './MinorCard';
 import { RequestList } from './RequestList';
 
-export function FamilyScreen({ navigation, route }: RootScreenProps<'Family'>) {
+export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
   const { t } = useTranslation(undefined, { keyPrefix: 'family' });
   const queryClient = useQueryClient();
   const query = useFamily();
-  const hasProfile = Boolean(useAccount().data?.profile);
-  const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
+  const isFirstScreen = useIsFirstScreen();
   const refreshFamily = () =>
     Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: accountKeys.all })]);
   const checkAgain = useAction(refreshFamily);
@@ -79,16 +78,7 @@ export function FamilyScreen({ navigation, route }: RootScreenProps<'Family'>) {
               <MinorCard key={minor.id} minor={minor} />
             ))}
             {minors.length + invitations.length === 0 && !needsPhoneProof && emptyState}
-            {isFirstScreen && !hasProfile && (
-              <ListCard>
-                <ListRow
-                  icon={ScanSmileyIcon}
-                  title={t('ownSkin.title')}
-                  description={t('ownSkin.description')}
-                  onPress={() => navigation.navigate('ProfileSetup')}
-                />
-              </ListCard>
-            )}
+            {isFirstScreen && <ProfileSetupCard />}
           </>
         )}
       </QueryView>
