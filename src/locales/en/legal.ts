@@ -28,7 +28,7 @@ export const legal: Translation<typeof source> = {
       },
       consent: {
         title: 'Sensitive data',
-        body: "A skin analysis is sensitive data under Brazil's data protection law (LGPD). So we ask for a separate permission before your first photo, which you can withdraw in Profile. Telling us your sex, skin tone and type, goals, own products, sensitivities or pregnancy is optional.",
+        body: "A skin analysis is sensitive data under Brazil's data protection law (LGPD). So we ask for a separate permission before your first photo, which you can withdraw in Profile. A clinic's analysis enters your account only with that permission. Telling us your sex, skin tone and type, goals, own products, sensitivities or pregnancy is optional.",
       },
       sharing: {
         title: 'Who else sees it',
@@ -36,7 +36,15 @@ export const legal: Translation<typeof source> = {
       },
       minors: {
         title: 'Under 18',
-        body: "The minimum age is 13. From 13 to 15, a guardian confirms the account by SMS. At 16 and 17, a guardian must know about it. We keep that person's name and number with the account.",
+        body: 'The minimum age is 13. We keep a guardian’s name and number, and a professional whom you book sees that contact and your age in place of your number. From 13 to 15, the guardian confirms the account by SMS and then supervises it. At 16 and 17, they supervise only if you invite them and they accept, and you can end it at any time. At 18, we erase their details and the supervision history.',
+      },
+      supervision: {
+        title: 'What a guardian sees',
+        body: 'A guardian who supervises your account sees your age, the end of your number, your time in the app and your appointments, and can set a daily limit and turn store links off. The app does not show them your results, routine or notes. Until you turn 16, they also approve each appointment and each sharing, and can withdraw the analysis permission, delete the account or download a copy of everything, results included. You are always told. We count your time in the app only while someone supervises the account, and keep it for a week. The history stays for 90 days; the record of a downloaded copy, until you turn 18.',
+      },
+      guardians: {
+        title: 'If you are a guardian',
+        body: 'Your name and number are kept in the teen’s account, and the teen sees your controls and decisions. Only you see a nickname that you give. When you stop supervising or delete your account, your details leave theirs. If someone gave your number and you do not supervise that account, contact us to remove it.',
       },
       retention: {
         title: 'For how long',
@@ -44,7 +52,11 @@ export const legal: Translation<typeof source> = {
       },
       rights: {
         title: 'Your rights',
-        body: "In Profile you can see, correct, export and erase your data. To correct your number or birth date, or for any other request, contact us. You can also turn to the ANPD, Brazil's data protection authority.",
+        body: "In Profile you can see, correct, export and erase your data. To correct your birth date, or for any other request, contact us. You can also turn to the ANPD, Brazil's data protection authority.",
+      },
+      review: {
+        title: 'About this notice',
+        body: 'No lawyer has reviewed this text yet.',
       },
     },
   },

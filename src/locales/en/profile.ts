@@ -136,6 +136,14 @@ export const profile: Translation<typeof source> = {
         title: 'Appointments and reviews',
         description: 'The professional sees your name, number and note.',
       },
+      minorAppointments: {
+        title: 'Appointments and reviews',
+        description: 'The professional sees your name, age and note, and your guardian’s contact.',
+      },
+      supervision: {
+        title: 'Supervision',
+        description: 'Your guardian’s contact and, while they supervise, your time in the app.',
+      },
       device: {
         title: 'Reminders and offline copy',
         description: 'When you sign out, reminders stop and the copy is removed.',

@@ -25,7 +25,7 @@ export const legal = {
       },
       consent: {
         title: 'Dados sensíveis',
-        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Informar sexo, tom e tipo de pele, objetivos, produtos que você tem, sensibilidades e gestação é opcional.',
+        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Uma análise feita em clínica só entra na sua conta com essa autorização. Informar sexo, tom e tipo de pele, objetivos, produtos que você tem, sensibilidades e gestação é opcional.',
       },
       sharing: {
         title: 'Quem mais vê',
@@ -33,7 +33,15 @@ export const legal = {
       },
       minors: {
         title: 'Menores de 18 anos',
-        body: 'A idade mínima é 13 anos. Dos 13 aos 15, um responsável confirma a conta por SMS. Aos 16 e 17, ele precisa estar ciente. Guardamos o nome e o celular dessa pessoa junto com a conta.',
+        body: 'A idade mínima é 13 anos. Guardamos o nome e o celular de um responsável, e o profissional de uma consulta vê esse contato e sua idade, em vez do seu celular. Dos 13 aos 15, o responsável confirma a conta por SMS e passa a acompanhá-la. Aos 16 e 17, ele só acompanha se você convidar e ele aceitar, e você pode encerrar quando quiser. Aos 18, apagamos os dados dele e o histórico da supervisão.',
+      },
+      supervision: {
+        title: 'O que o responsável vê',
+        body: 'Quem acompanha sua conta vê sua idade, o final do seu celular, seu tempo no app e suas consultas, e pode definir um limite diário e desligar os links das lojas. No app, não vê seus resultados, sua rotina nem seus recados. Até você fazer 16, também aprova cada consulta e cada compartilhamento, e pode retirar a autorização da análise, excluir a conta ou baixar uma cópia de tudo, inclusive dos resultados. Você sempre fica sabendo. Só contamos seu tempo no app enquanto alguém acompanha a conta, e ele fica guardado por uma semana. O histórico fica por 90 dias; o registro de uma cópia baixada, até os 18 anos.',
+      },
+      guardians: {
+        title: 'Se você é responsável',
+        body: 'Seu nome e seu celular ficam na conta do adolescente, que vê os controles e as decisões que você tomar. O apelido que você der só aparece para você. Ao deixar de acompanhar ou excluir sua conta, seus dados saem da conta dele. Se alguém indicou seu número e você não acompanha essa conta, fale com a gente para retirá-lo.',
       },
       retention: {
         title: 'Por quanto tempo',
@@ -41,7 +49,11 @@ export const legal = {
       },
       rights: {
         title: 'Seus direitos',
-        body: 'No Perfil você pode ver, corrigir, exportar e apagar seus dados. Para corrigir o celular ou a data de nascimento, ou para qualquer outro pedido, fale com a gente. Você também pode recorrer à ANPD, a autoridade de proteção de dados.',
+        body: 'No Perfil você pode ver, corrigir, exportar e apagar seus dados. Para corrigir a data de nascimento, ou para qualquer outro pedido, fale com a gente. Você também pode recorrer à ANPD, a autoridade de proteção de dados.',
+      },
+      review: {
+        title: 'Sobre este aviso',
+        body: 'Este texto ainda não foi revisado por um advogado.',
       },
     },
   },

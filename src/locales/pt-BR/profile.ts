@@ -131,6 +131,15 @@ export const profile = {
         title: 'Consultas e avaliações',
         description: 'O profissional vê seu nome, celular e recado.',
       },
+      minorAppointments: {
+        title: 'Consultas e avaliações',
+        description:
+          'O profissional vê seu nome, sua idade, seu recado e o contato do responsável.',
+      },
+      supervision: {
+        title: 'Supervisão',
+        description: 'O contato do responsável e, se ele acompanha a conta, seu tempo no app.',
+      },
       device: {
         title: 'Lembretes e cópia offline',
         description: 'Ao sair da conta, os lembretes param e a cópia é removida.',

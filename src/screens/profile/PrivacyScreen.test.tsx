@@ -26,6 +26,14 @@ async function revokeWithDeletion() {
 }
 
 describe('PrivacyScreen', () => {
+  it("shows a minor that a professional gets the guardian's contact", async () => {
+    renderPrivacy({ 'GET /me': createAccount({ age: 15 }) });
+
+    expect(
+      await screen.findByText(/^O profissional vê .* contato do responsável/),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps the analyses by default when the consent is revoked', async () => {
     const listDeletions = renderPrivacy();
 
