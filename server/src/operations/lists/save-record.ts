@@ -83,6 +83,15 @@ function listKnownNoticeCodes(database: Database, list: RecordList, storedCells?
   }
 }
 
+/** Returns the saved record. `applyImport` may plan again, which gives a new record another id. */
+function applyRecord(database: Database, list: RecordList, cells: RecordCells): unknown {
+  let record: unknown;
+  applyImport(database, planRecord(database, list, cells, true).plan, ([row]) => () => {
+    record = row?.change?.record;
+  });
+  return record;
+}
+
 /** Creates or updates one record, and returns its id. Throws `RecordRejectedError` to save nothing. */
 export function saveRecord(database: Database, list: RecordList, edit: RecordEdit): string {
   const { stored, cells, confirmedDoubtKeys, actorId } = edit;
@@ -97,13 +106,10 @@ export function saveRecord(database: Database, list: RecordList, edit: RecordEdi
       throw new RecordRejectedError([], doubts);
     }
 
-    const { plan, change } = planRecord(database, list, cells, true);
-    applyImport(database, plan);
-    const subject = list.toSubject(database, change.record);
-    const changes = storedCells
-      ? compareCells(storedCells, list.toCells(database, change.record))
-      : [];
-    const isRestored = Boolean(stored) && list.isRetired(stored) && !list.isRetired(change.record);
+    const record = applyRecord(database, list, cells);
+    const subject = list.toSubject(database, record);
+    const changes = storedCells ? compareCells(storedCells, list.toCells(database, record)) : [];
+    const isRestored = Boolean(stored) && list.isRetired(stored) && !list.isRetired(record);
     if (!stored || isRestored || changes.length > 0) {
       const action = !stored ? 'created' : isRestored ? 'restored' : 'updated';
       recordAudit(database, actorId, { topic: list.name, action }, [{ ...subject, changes }]);
