@@ -18,6 +18,8 @@ export interface Sheet {
   rows: TableRow[];
 }
 
+const removeFloatError = (value: number) => Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+
 function formatNumber(value: number, { z: format, f: formula }: CellObject, date1904: boolean) {
   const numberFormat = String(format ?? '');
   if (SSF.is_date(numberFormat)) return SSF.format('yyyy-mm-dd hh:mm:ss', value, { date1904 });
@@ -28,8 +30,8 @@ function formatNumber(value: number, { z: format, f: formula }: CellObject, date
   // A computed price such as 42,90 * 0,85 means the cents that the sheet shows.
   const isMoney = TWO_DECIMALS_FORMAT.test(numberFormat) && (formula || numberFormat.includes('$'));
   return isMoney
-    ? SSF.format('0.00', value)
-    : `${Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))}`;
+    ? (Math.round(removeFloatError(value * 100)) / 100).toFixed(2)
+    : `${removeFloatError(value)}`;
 }
 
 /** The text that a CSV file would hold, without the effects of a locale or a narrow column. */
