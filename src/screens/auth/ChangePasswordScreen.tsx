@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useChangePassword } from '@/api/auth';
 import { hasErrorCode } from '@/api/errors';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PasswordField } from '@/components/account/PasswordField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
 import { showToast } from '@/store/toast';
 
@@ -17,7 +17,7 @@ export function ChangePasswordScreen() {
   const { currentPassword, newPassword } = createFieldSchemas(t);
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
-    resolver: valibotResolver(v.object({ currentPassword, newPassword })),
+    resolver: createFormResolver(v.object({ currentPassword, newPassword })),
   });
 
   const submitPasswords = handleSubmit((values) =>

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { keepPhoneOnOneLine } from '@/components/account/keepPhoneOnOneLine';
 import { PasswordField } from '@/components/account/PasswordField';
 import { PhoneField } from '@/components/account/PhoneField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
 import { formatPhone } from '@/formatting/phone';
 
@@ -34,7 +34,7 @@ export function ChangePhoneForm({
       phone: purpose === 'unverified' || isRepeatedProof ? formatPhone(account.phone) : '',
       password: '',
     },
-    resolver: valibotResolver(v.object({ phone, password: currentPassword })),
+    resolver: createFormResolver(v.object({ phone, password: currentPassword })),
   });
   const submitValues = handleSubmit((values) => onSubmit(values));
 

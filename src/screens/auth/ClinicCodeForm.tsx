@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PhoneField } from '@/components/account/PhoneField';
 import { CheckboxField } from '@/components/ui/CheckboxField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import { MaskedField } from '@/components/ui/MaskedField';
 import { fonts } from '@/theme';
@@ -41,7 +41,7 @@ export function ClinicCodeForm({
       phone: defaultValues?.phone ?? '',
       consent: false,
     },
-    resolver: valibotResolver(
+    resolver: createFormResolver(
       v.object({
         code,
         phone: isPhoneRequired ? fields.phone : v.string(),

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -6,6 +5,7 @@ import { ConsentField } from '@/components/account/ConsentField';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PasswordField } from '@/components/account/PasswordField';
 import { CheckboxField } from '@/components/ui/CheckboxField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 
 interface ClinicPasswordFormProps extends FormProps<{ password: string }> {
@@ -17,7 +17,7 @@ export function ClinicPasswordForm({ phoneSuffix, request, onSubmit }: ClinicPas
   const { newPassword, analysisConsent, consent } = createFieldSchemas(t);
   const { control, handleSubmit } = useForm({
     defaultValues: { password: '', analysisConsent: false, consent: false },
-    resolver: valibotResolver(v.object({ password: newPassword, analysisConsent, consent })),
+    resolver: createFormResolver(v.object({ password: newPassword, analysisConsent, consent })),
   });
 
   return (

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { keepPhoneOnOneLine } from '@/components/account/keepPhoneOnOneLine';
 import { PasswordField } from '@/components/account/PasswordField';
 import { ResendButton } from '@/components/account/ResendButton';
 import { SmsCodeField } from '@/components/account/SmsCodeField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { FormScreen, omitErrorCode } from '@/components/ui/FormScreen';
 import { Column } from '@/components/ui/Stack';
 import { createRecoveryCodeSchema, RecoveryCodeField } from './RecoveryCodeField';
@@ -34,7 +34,7 @@ export function ConfirmResetStep({ phone, initialVerification }: ConfirmResetSte
   const fields = createFieldSchemas(t);
   const { control, handleSubmit, resetField, setFocus } = useForm({
     defaultValues: { code: '', password: '', birthDate: '' },
-    resolver: valibotResolver(
+    resolver: createFormResolver(
       v.object({
         code: isRecovery ? createRecoveryCodeSchema(t) : fields.smsCode,
         password: fields.newPassword,

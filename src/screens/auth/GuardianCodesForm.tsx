@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -6,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { ResendButton } from '@/components/account/ResendButton';
 import { SmsCodeField } from '@/components/account/SmsCodeField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 
 interface GuardianCodesFormProps extends FormProps<
@@ -24,7 +24,7 @@ export function GuardianCodesForm(props: GuardianCodesFormProps) {
   const hasTwoCodes = currentGuardianName !== undefined;
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { currentGuardianCode: '', newGuardianCode: '' },
-    resolver: valibotResolver(
+    resolver: createFormResolver(
       v.object({
         currentGuardianCode: hasTwoCodes ? smsCode : v.string(),
         newGuardianCode: smsCode,

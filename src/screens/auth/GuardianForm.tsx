@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import type { Schemas } from '@/api/types';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PhoneField } from '@/components/account/PhoneField';
 import { CheckboxField } from '@/components/ui/CheckboxField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { getGuardianMode } from '@/domain/age';
@@ -66,7 +66,7 @@ export function GuardianForm({
   const mode = getGuardianMode(minor.age);
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: defaultValues ?? { name: '', phone: '', acknowledged: false },
-    resolver: valibotResolver(createGuardianSchema(t, minor.phone)),
+    resolver: createFormResolver(createGuardianSchema(t, minor.phone)),
   });
 
   return (

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useRequestPasswordReset } from '@/api/auth';
 import type { Schemas } from '@/api/types';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PhoneField } from '@/components/account/PhoneField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { ConfirmResetStep } from './ConfirmResetStep';
@@ -20,7 +20,7 @@ function ResetForm({ defaultValues, request, onSubmit }: ResetFormProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues,
-    resolver: valibotResolver(v.object({ phone: createFieldSchemas(t).phone })),
+    resolver: createFormResolver(v.object({ phone: createFieldSchemas(t).phone })),
   });
   return (
     <FormScreen

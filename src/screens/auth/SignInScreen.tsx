@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PasswordField } from '@/components/account/PasswordField';
 import { PhoneField } from '@/components/account/PhoneField';
 import { Button } from '@/components/ui/Button';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 
 function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
@@ -17,7 +17,7 @@ function SignInForm({ request, onSubmit }: FormProps<Schemas['LoginRequest']>) {
   const { phone, currentPassword } = createFieldSchemas(t);
   const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { phone: '', password: '' },
-    resolver: valibotResolver(v.object({ phone, password: currentPassword })),
+    resolver: createFormResolver(v.object({ phone, password: currentPassword })),
   });
   const submitCredentials = handleSubmit((values) => onSubmit(values));
 

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -7,6 +6,7 @@ import { ConsentField } from '@/components/account/ConsentField';
 import { createFieldSchemas } from '@/components/account/fieldSchemas';
 import { PasswordField } from '@/components/account/PasswordField';
 import { PhoneField } from '@/components/account/PhoneField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { type FormProps, FormScreen } from '@/components/ui/FormScreen';
 import { MINIMUM_AGE } from '@/domain/age';
 
@@ -23,7 +23,7 @@ export function SignUpForm({ defaultValues, request, onSubmit }: SignUpFormProps
   const { phone, birthDate, newPassword, consent } = createFieldSchemas(t);
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues,
-    resolver: valibotResolver(v.object({ phone, birthDate, password: newPassword, consent })),
+    resolver: createFormResolver(v.object({ phone, birthDate, password: newPassword, consent })),
   });
 
   return (

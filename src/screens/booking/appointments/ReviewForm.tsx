@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Button } from '@/components/ui/Button';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { BackHeader, PageTitle } from '@/components/ui/Headers';
@@ -30,7 +30,7 @@ export function ReviewForm({ appointmentDescription, status, error, onSubmit }: 
   const tooLongMessage = t('common.tooLong', { limit: TEXT_LIMITS.reviewText.maxLength });
   const { control, handleSubmit } = useForm<ReviewValues>({
     defaultValues: { stars: 0, text: '' },
-    resolver: valibotResolver(
+    resolver: createFormResolver(
       v.object({
         stars: v.pipe(v.number(), v.minValue(1, t('booking.review.starsRequired'))),
         text: v.pipe(

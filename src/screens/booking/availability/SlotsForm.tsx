@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OwnProfessional } from '@/api/professionalArea';
 import { Button } from '@/components/ui/Button';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { BackHeader } from '@/components/ui/Headers';
 import { ListCard } from '@/components/ui/List';
@@ -45,9 +45,7 @@ export function SlotsForm({
       weekdays: [],
       weekCount: 4,
     },
-    resolver: valibotResolver(createSlotsFormSchema(t)),
-    // Otherwise the resolver stops at the first invalid field.
-    criteriaMode: 'all',
+    resolver: createFormResolver(createSlotsFormSchema(t)),
   });
   const { field: mode } = useController({ control, name: 'mode' });
   const isWeekly = mode.value === 'weekly';

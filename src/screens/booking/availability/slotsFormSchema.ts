@@ -37,7 +37,7 @@ function hasTimeForOneSlot({ mode, startTime, endTime, minutes }: SlotsFormValue
 }
 
 export function createSlotsFormSchema(t: TFunction) {
-  return v.pipe(
+  const schema = v.pipe(
     valuesSchema,
     v.forward(v.check(hasValidStart, t('booking.professionalArea.slots.invalidTime')), [
       'startTime',
@@ -50,4 +50,6 @@ export function createSlotsFormSchema(t: TFunction) {
       'endTime',
     ]),
   );
+  // Otherwise the resolver stops at the first invalid field.
+  return v.config(schema, { abortPipeEarly: false });
 }

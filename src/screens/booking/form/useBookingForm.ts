@@ -1,8 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { type Sharing, usePreviousPatientName } from '@/api/appointments';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { TEXT_LIMITS } from '@/domain/textLimits';
 
 export interface BookingValues {
@@ -23,7 +23,7 @@ export function useBookingForm() {
       sharing: { shareAnalysis: false, shareContext: false },
     },
     resetOptions: { keepDirtyValues: true },
-    resolver: valibotResolver(
+    resolver: createFormResolver(
       v.object({
         patientName: v.pipe(
           createTextSchema(TEXT_LIMITS.patientName.maxLength),

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useChangePracticeDetails } from '@/api/professionalArea';
 import { useHealthPlans } from '@/api/professionals';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -48,7 +48,7 @@ export function EditPracticeScreen({ navigation, route }: RootScreenProps<'EditP
   const [initialValues] = useState(() => toPracticeValues(professional));
   const { control, handleSubmit, setError, formState } = useForm<PracticeValues>({
     defaultValues: initialValues,
-    resolver: valibotResolver(createPracticeSchema(t)),
+    resolver: createFormResolver(createPracticeSchema(t)),
   });
 
   // An effect, so that `DiscardGuard` is disabled before `goBack` runs.

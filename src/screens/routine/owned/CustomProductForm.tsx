@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { TFunction } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -9,6 +8,7 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chip } from '@/components/ui/Chip';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { FieldError } from '@/components/ui/FieldError';
@@ -116,7 +116,7 @@ interface CustomProductFormProps extends FormProps<Schemas['ProductDescription']
 export function CustomProductForm({ product, request, isSaved, onSubmit }: CustomProductFormProps) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm<Values>({
-    resolver: valibotResolver(createSchema(t)),
+    resolver: createFormResolver(createSchema(t)),
     defaultValues: {
       name: product.name ?? '',
       category: product.category,
