@@ -73,6 +73,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  text-wrap-style: pretty;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -1,7 +1,6 @@
 table {
   width: 100%;
   border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
 }
 
 th {
@@ -38,6 +37,7 @@ td:not([class]) {
 }
 .cell-number,
 .cell-actions {
+  font-variant-numeric: tabular-nums;
   text-align: right;
 }
 .cell-actions .actions {
@@ -162,6 +162,7 @@ td:not([class]) {
   line-height: 34px;
 }
 .empty-state p {
+  text-wrap: balance;
   color: var(--text-secondary);
   font-size: 15px;
   line-height: 22px;
@@ -293,14 +294,14 @@ blockquote {
   color: var(--danger);
 }
 
-.timeline li {
+.timeline > li {
   position: relative;
   display: grid;
   gap: 4px;
   padding: 0 0 16px 18px;
   border-left: 1px solid var(--border-strong);
 }
-.timeline li:last-child {
+.timeline > li:last-child {
   padding-bottom: 0;
   border-color: transparent;
 }
@@ -462,7 +463,7 @@ blockquote {
   height: 14px;
 }
 .coverage-mark.tone-danger {
-  box-shadow: inset 0 0 0 1px currentColor;
+  box-shadow: inset 0 0 0 1px color-mix(in srgb, currentColor 30%, transparent);
 }
 
 .hero-card {

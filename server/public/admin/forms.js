@@ -51,6 +51,11 @@ for (const form of document.querySelectorAll('form[method=post]')) {
   });
 }
 
+// The second click of a double click must not confirm the warning that the first one loaded.
+addEventListener('click', (event) => {
+  if (event.detail > 1 && event.target.closest('button')) event.preventDefault();
+});
+
 for (const input of document.querySelectorAll('[data-mask]')) {
   input.addEventListener('change', () => (input.value = MASKS[input.dataset.mask](input.value)));
 }

@@ -82,7 +82,7 @@ export function CodesPage({ items, totalCount, query, pageNumber }: CodesPagePro
   return (
     <Page
       title="Códigos *emitidos*"
-      description={`Cada código vale por ${CODE_LIFETIME_DAYS} dias. Depois disso, ele é apagado e sai desta lista.`}
+      description={`Cada código vale por ${CODE_LIFETIME_DAYS} dias, e depois sai desta lista.`}
       actions={
         hasCodes && (
           <>

@@ -29,7 +29,7 @@ const ERROR_TEXTS: Record<string, ErrorText> = {
   401: {
     icon: 'clock-countdown',
     title: 'Sua sessão *terminou*',
-    message: 'Nada foi salvo. Entre de novo para continuar.',
+    message: 'Nada foi salvo.',
   },
   403: {
     icon: 'shield-warning',
@@ -58,7 +58,7 @@ const ERROR_TEXTS: Record<string, ErrorText> = {
   },
   wrong_staff_role: {
     icon: 'lock',
-    title: 'Esta área não é do seu *acesso*',
+    title: 'Você não tem *acesso* a esta área',
     message: 'Se você precisa dela, fale com a equipe do Viço.',
   },
   upload_too_large: {

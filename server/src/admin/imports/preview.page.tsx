@@ -10,7 +10,12 @@ import { formatCount, formatList } from '../ui/format.js';
 import { Page } from '../ui/layout.js';
 import { IconTile, Notice } from '../ui/status.js';
 import { Pagination, Tabs } from '../ui/table.js';
-import { PREVIEW_TABS, type PreviewRow, type PreviewTab } from './import-preview.js';
+import {
+  type ImportPreview,
+  PREVIEW_TABS,
+  type PreviewRow,
+  type PreviewTab,
+} from './import-preview.js';
 import { ImportSteps } from './import-steps.js';
 import { MappingCard } from './mapping-card.js';
 import { PreviewRows } from './preview-rows.js';
@@ -49,16 +54,21 @@ function DecisionForm({
   );
 }
 
+/** The rows that need no attention. It omits each count of 0, and so may be empty. */
+function describeValidRows({ lines, unchangedCount }: ImportPreview): string {
+  const counts: Parameters<typeof formatCount>[] = [
+    [lines.created.length, 'cadastro novo', 'cadastros novos'],
+    [lines.updated.length, 'alteração', 'alterações'],
+    [lines.skipped.length, 'linha ignorada', 'linhas ignoradas'],
+    [unchangedCount, 'linha sem mudança', 'linhas sem mudança'],
+  ];
+  return formatList(counts.filter(([count]) => count > 0).map((count) => formatCount(...count)));
+}
+
 function describeVerdict({ staged: { preview } }: StagedProps) {
-  const { error, needs_confirmation: doubts, created, updated, skipped } = preview.lines;
-  const message = formatList([
-    formatCount(created.length, 'cadastro novo', 'cadastros novos'),
-    formatCount(updated.length, 'alteração', 'alterações'),
-    ...(skipped.length > 0
-      ? [formatCount(skipped.length, 'linha ignorada', 'linhas ignoradas')]
-      : []),
-    formatCount(preview.unchangedCount, 'linha sem mudança', 'linhas sem mudança'),
-  ]);
+  const { error, needs_confirmation: doubts, created, updated } = preview.lines;
+  const message = describeValidRows(preview);
+  const pendingMessage = message ? `Fora isso: ${message}.` : 'Veja os detalhes abaixo.';
   if (error.length > 0) {
     const title = formatCount(
       error.length,
@@ -69,7 +79,7 @@ function describeVerdict({ staged: { preview } }: StagedProps) {
       tone: 'danger',
       icon: 'warning-circle',
       title,
-      message: `Fora isso: ${message}.`,
+      message: pendingMessage,
       canApply: false,
     } as const;
   }
@@ -83,7 +93,7 @@ function describeVerdict({ staged: { preview } }: StagedProps) {
       tone: 'warning',
       icon: 'question',
       title,
-      message: `Fora isso: ${message}.`,
+      message: pendingMessage,
       canApply: false,
     } as const;
   }

@@ -95,7 +95,7 @@ export const LIST_TEXTS: Record<ListName, ListTexts> = {
     description:
       'Quem atende pelo app. Cada um abre a própria agenda ao entrar com o celular cadastrado.',
     newTitle: 'Novo profissional',
-    searchLabel: 'Nome, registro, cidade ou celular',
+    searchLabel: 'Nome, CRM ou cidade',
     views: { active: 'No app', retired: 'Retirados' },
     emptyTitle: 'Nenhum profissional *ainda*',
     emptyMessage:

@@ -90,9 +90,9 @@ const PROBLEM_TEXTS: Record<ProblemCode, ProblemText> = {
   sku_leading_zeros: ({ similarSku }) =>
     `Já existe o código ${similarSku}, que só muda nos zeros do começo. Confirme apenas se for outro produto.`,
   price_jump: ({ lastPriceCents }) =>
-    `É menos da metade ou mais do dobro do último preço nesta loja, ${toPrice(lastPriceCents)}.`,
+    `Está muito longe do último preço nesta loja, ${toPrice(lastPriceCents)}.`,
   price_outlier: ({ lowestPriceCents }) =>
-    `É menos da metade ou mais do dobro do preço das outras lojas, a partir de ${toPrice(lowestPriceCents)}.`,
+    `Está muito longe do preço das outras lojas, a partir de ${toPrice(lowestPriceCents)}.`,
   no_full_ingredient_list:
     'Não parece a lista completa do rótulo, então o produto não será indicado a quem evita algum ingrediente. Se o rótulo só tem isso, responda Sim em “Lista completa”.',
   unreadable_size: 'Sem ml ou g, o app não mostra o preço por medida.',

@@ -77,11 +77,7 @@ export function ReviewsPage({
       description="Remova só o que viola os termos de uso. Uma nota baixa não é motivo."
       actions={
         (query || totalCount > 0) && (
-          <SearchForm
-            label="Profissional ou trecho do texto"
-            query={query}
-            keptValues={{ professionalId }}
-          />
+          <SearchForm label="Profissional ou texto" query={query} keptValues={{ professionalId }} />
         )
       }
     >

@@ -36,7 +36,7 @@ export function PasswordPage({ member, state }: { member: StaffMember; state: Fo
               label="Nova senha"
               type="password"
               autocomplete="new-password"
-              hint={`Pelo menos ${MIN_PASSWORD_LENGTH} caracteres. Uma frase é fácil de lembrar e difícil de adivinhar.`}
+              hint={`Uma frase de ${MIN_PASSWORD_LENGTH} caracteres ou mais é fácil de lembrar e difícil de adivinhar.`}
             />
             <TextField
               name="repeatedPassword"

@@ -11,7 +11,7 @@ export function SignInPage({ state }: { state: FormState }) {
       <main class="sign-in">
         <div class="sign-in-hero">
           <p class="brand">Viço</p>
-          <img src="/admin/assets/face.svg" alt="" width="300" height="393" />
+          <img src="/admin/assets/icon.svg" alt="" width="300" height="300" />
           <p class="sign-in-motto">
             Por trás de cada rotina, <em>o seu cuidado.</em>
           </p>

@@ -6,6 +6,8 @@ import { Notice } from './status.js';
 
 const FormContext = createContext(EMPTY_FORM);
 
+const FILE_ERROR_TEXT = 'Nada foi alterado. Veja abaixo o que houve com o arquivo.';
+
 export const useForm = () => useContext(FormContext);
 
 export function HiddenFields({ values }: { values: Record<string, string | undefined> }) {
@@ -24,7 +26,7 @@ function ErrorSummary({ errors }: FormState) {
   const fieldText = fieldCount === 1 ? 'o campo marcado' : `os ${fieldCount} campos marcados`;
   return (
     <Notice tone="danger" role="alert">
-      {errors.form ?? `Confira ${fieldText} e tente de novo.`}
+      {errors.form ?? (errors.file ? FILE_ERROR_TEXT : `Confira ${fieldText} e tente de novo.`)}
     </Notice>
   );
 }

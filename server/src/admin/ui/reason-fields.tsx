@@ -2,8 +2,8 @@ import type { AuditReason } from '../../operations/audit/audit.js';
 import { ChoiceField, TextAreaField } from './fields.js';
 
 export const REASON_LABELS: Record<AuditReason, string> = {
-  user_typo: 'A pessoa digitou errado',
-  clinic_typo: 'A clínica digitou errado',
+  user_typo: 'Erro da pessoa',
+  clinic_typo: 'Erro da clínica',
   guardian_report: 'Um responsável avisou',
   phone_lost: 'Perdeu o celular',
   unreachable: 'Não responde',
