@@ -78,7 +78,7 @@ test('reconnecting shows an analysis that was created while offline', async ({ p
 
   await reconnect();
 
-  await expect(page.getByText('Cravos e espinhas: piorou 20 pontos')).toBeVisible();
+  await expect(page.getByText('Cravos e espinhas: piora de 20 pontos')).toBeVisible();
 });
 
 test.describe('step log queue', () => {

@@ -57,9 +57,9 @@ test('the comparison describes each metric and the adherence', async ({ page }) 
   await openSeededComparison(page);
 
   await expect(page.getByRole('img', { name: /^Mapa do rosto: Cravos/ })).toBeVisible();
-  await expect(page.getByLabel('Textura: de 52 para 73. Melhorou 21 pontos')).toBeVisible();
+  await expect(page.getByLabel('Textura: de 52 para 73. Melhora de 21 pontos')).toBeVisible();
   await expect(
-    page.getByLabel('Cravos e espinhas: de 68 para 31. Melhorou 37 pontos'),
+    page.getByLabel('Cravos e espinhas: de 68 para 31. Melhora de 37 pontos'),
   ).toBeVisible();
   await expect(
     page.getByLabel('Linhas de expressão: de 11 para 11. Sem mudança clara'),

@@ -56,7 +56,7 @@ test("a patient's changes survive a lost response", async ({ page }) => {
   await pressButton(page, 'Remarcar');
   await page.getByRole('radio', { name: '14:00' }).click();
   await submitWithLostResponse(page, 'PUT /appointments/{id}/slot', getButton(page, 'Remarcar'));
-  await expect(page.getByText(/^Novo horário pedido/)).toBeVisible();
+  await expect(page.getByText(/^Você pediu um novo horário/)).toBeVisible();
   await pressButton(page, 'Cancelar');
   await submitWithLostResponse(
     page,

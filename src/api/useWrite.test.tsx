@@ -240,7 +240,7 @@ describe('an unconfirmed write', () => {
 
     await submit('second');
 
-    expect(getToast()).toMatch(/Vale o que foi enviado naquela hora/);
+    expect(getToast()).toMatch(/com os dados daquela hora/);
   });
 
   it('stops the same write on a screen that was opened again', async () => {

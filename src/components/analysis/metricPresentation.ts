@@ -26,10 +26,10 @@ export function getMetricLabel(t: TFunction, key: MetricKey): string {
 
 /** The labels in lower case, for the middle of a sentence. */
 export function formatMetricList(t: TFunction, keys: MetricKey[]): string {
-  return formatList(
-    t,
-    keys.map((key) => getMetricLabel(t, key).toLowerCase()),
-  );
+  const labels = keys.map((key) => getMetricLabel(t, key).toLowerCase());
+  // "Cravos e espinhas" counts as two items, so that the list has one conjunction.
+  const items = labels.flatMap((label) => label.split(` ${t('common.and')} `));
+  return formatList(t, items);
 }
 
 export function getMetricColor(key: MetricKey): string {

@@ -33,10 +33,8 @@ function describeSteps(t: TFunction, steps: RoutineStep[]): string {
 
 function describeGap(t: TFunction, { steps, advisedActives }: ConcernCoverage): string {
   if (steps.length === 0) return t('routine.coverage.noStep');
-  const actives = advisedActives
-    .map((active): string => t(`products.active.${active}.name`))
-    .reduce((first, last) => t('routine.coverage.either', { first, last }));
-  return t('routine.coverage.noActive', { actives });
+  const names = advisedActives.map((active) => t(`products.active.${active}.name`));
+  return t('routine.coverage.noActive', { actives: formatList(t, names, 'or') });
 }
 
 /** The products that address one concern, and why the routine departs from the advice, if it does. */

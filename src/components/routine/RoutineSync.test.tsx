@@ -113,7 +113,7 @@ describe('step log queue', () => {
 
     await goOnline();
 
-    expect(await screen.findByText(/Uma marcação não foi aceita/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Não deu para registrar um passo/)).toBeOnTheScreen();
   });
 
   it('is sent when the same user signs in after the session expired', async () => {

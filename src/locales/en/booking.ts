@@ -16,6 +16,7 @@ export const booking: Translation<typeof source> = {
   search: {
     nearYou: 'Near you',
     nearCity: 'Near {{city}}',
+    nearCity_withArticle: 'Near {{city}}',
     noOrigin: 'Care close by',
     view: { map: 'Map', list: 'List' },
     specialtyTitle: 'Specialty',
@@ -31,6 +32,7 @@ export const booking: Translation<typeof source> = {
     emptyAreaHint: 'Nobody in this area. Move or zoom out the map, and search again.',
     fromCenter: 'from the centre',
     fromCenterOf: 'from the centre of {{city}}',
+    fromCenterOf_withArticle: 'from the centre of {{city}}',
     todayAt: 'Today {{time}}',
     ownListing: 'This is your profile',
     clusterLabel_one: '{{count}} address. Zoom in',

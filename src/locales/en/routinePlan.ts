@@ -102,7 +102,6 @@ export const coverage: Translation<typeof source.coverage> = {
   upcoming: '{{product}} (from {{date}})',
   noStep: 'Your routine has no step for this.',
   noActive: 'The analysis named {{actives}}, which your routine does not have.',
-  either: '{{first}} or {{last}}',
   reason: {
     rejected: 'You answered that you do not notice it.',
     minor: 'Under 18, only breakouts get an active of their own.',

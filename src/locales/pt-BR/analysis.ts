@@ -12,9 +12,9 @@ export const analysis = {
     description:
       'Com quatro perguntas e uma selfie, vemos seu tipo de pele e o que merece atenção.',
     photoTitle: 'A foto nunca fica guardada',
-    photoBody: 'Ela vai ao nosso servidor, é analisada e descartada na hora.',
+    photoBody: 'Ela é analisada no nosso servidor e descartada na hora.',
     resultTitle: 'Só o resultado fica salvo',
-    resultBody: 'Ele monta sua rotina e sua evolução. Exporte ou apague quando quiser.',
+    resultBody: 'É a base da sua rotina e da sua evolução. Exporte ou apague quando quiser.',
     identityTitle: 'Sem reconhecimento facial',
     identityBody: 'A foto não identifica você e não treina nenhum modelo.',
     privacyNotice: 'Ler o aviso de privacidade',
@@ -29,13 +29,13 @@ export const analysis = {
         description: 'Sem óculos e sem maquiagem, se puder',
       },
       refining: {
-        title: 'Vire-se para outra luz',
+        title: 'Procure outra luz',
         description: 'Outra janela, outra lâmpada ou outro cômodo',
       },
       dark: { title: 'Procure mais luz', description: 'Uma janela ou a luz da tela ajudam' },
       bright: { title: 'Saia da luz direta', description: 'Luz forte apaga os detalhes da pele' },
       backlit: { title: 'Dê meia-volta', description: 'A luz precisa bater no seu rosto' },
-      side: { title: 'Vire de frente para a luz', description: 'Um lado do rosto está na sombra' },
+      side: { title: 'Fique de frente para a luz', description: 'Um lado do rosto está na sombra' },
       overhead: {
         title: 'Saia de baixo da lâmpada',
         description: 'A sombra nos olhos parece olheira',
@@ -89,7 +89,7 @@ export const analysis = {
     too_far: 'Chegue mais *perto*',
     blurred: 'A foto saiu *tremida*',
     head_turned: 'Olhe para a *frente*',
-    overexposed: 'Sobrou *luz*',
+    overexposed: 'Tinha luz *demais*',
     uneven_light: 'Um lado ficou na *sombra*',
     black_and_white: 'Faltou a *cor*',
     face_covered: 'O rosto ficou *coberto*',
@@ -102,7 +102,7 @@ export const analysis = {
     avoidDirectSun: 'Saia do sol direto e não use flash',
     eyeLevel: 'Segure o celular na altura dos olhos',
     fillOval: 'Preencha o contorno com o rosto',
-    beAlone: 'Deixe só você na foto',
+    beAlone: 'Só você deve aparecer na foto',
     plainBackground: 'Prefira um fundo liso, sem retratos',
     holdStill: 'Apoie o cotovelo e segure firme',
     cleanLens: 'Limpe a lente da câmera',
@@ -133,7 +133,7 @@ export const analysis = {
   },
   traits: {
     tone: 'Tom {{tone}}',
-    source: { answers: 'Suas respostas', clinic: 'Pela clínica', photo: 'Estimado na foto' },
+    source: { answers: 'Suas respostas', clinic: 'Pela clínica', photo: 'Estimado pela foto' },
     unanswered: 'Toque para responder',
     change: '{{value}}. {{source}}. Alterar',
   },
@@ -145,7 +145,7 @@ export const analysis = {
     offerTitle: 'Cada luz mostra uma coisa',
     offerBody: 'Outra foto, em outra luz, entra nesta mesma análise e estreita as faixas.',
     offerHiddenBody:
-      'Nesta luz, não deu para ver {{scores}}. Outra foto, em outra luz, completa a análise e estreita as faixas.',
+      'Nesta luz, não deu para avaliar {{scores}}. Outra foto, em outra luz, completa a análise e estreita as faixas.',
     offerAction: 'Melhorar a precisão',
     confirmTitle: 'Mudou mesmo, ou foi a luz?',
     confirmBody:
@@ -154,10 +154,10 @@ export const analysis = {
     outcome: {
       narrowed: {
         title: 'Ficou mais *preciso*',
-        message: 'Somamos as fotos, e as faixas ficaram mais estreitas.',
+        message: 'Combinamos as fotos, e as faixas ficaram mais estreitas.',
       },
       added: {
-        title: 'Foto *somada*',
+        title: 'Foto *adicionada*',
         message: 'As faixas mudaram pouco. A luz de uma janela costuma ajudar mais.',
       },
       confirmed: {
@@ -193,7 +193,7 @@ export const analysis = {
       'A luz e a câmera mexem nas notas, que vão de 0 a 100. A faixa mostra essa margem. Cada foto nova, somada às anteriores, estreita a faixa.',
     traitsTitle: 'Tipo e tom vêm de você',
     traitsBody:
-      'Uma foto erra muito nos dois, então valem as suas respostas ou a análise de uma clínica. Sem elas, fica o palpite da primeira foto. O tom segue a escala de Fitzpatrick, de I a VI.',
+      'A foto costuma errar os dois, então valem as suas respostas ou a análise de uma clínica. Sem elas, fica a estimativa da primeira foto. O tom segue a escala de Fitzpatrick, de I a VI.',
     limitsTitle: 'É uma estimativa',
     limitsBody:
       'O método não foi validado por dermatologistas e não avalia pintas nem a saúde da pele. Para qualquer condição de pele, procure um médico.',
@@ -215,7 +215,7 @@ export const analysis = {
     refinement_closed:
       'Uma análise aceita até 3 fotos, em 15 minutos. Esta foto pode abrir uma análise nova.',
     consent_required: 'Autorize a análise de pele para continuar.',
-    analysis_busy: 'Muita gente está analisando agora. Tente de novo em {{wait}}.',
+    analysis_busy: 'Há muitas análises na fila. Tente de novo em {{wait}}.',
     analysis_timeout:
       'A resposta não chegou em 20 segundos. Você pode enviar a mesma foto de novo.',
     photo_missing: 'A foto não chegou até nós. Tente de novo.',

@@ -5,11 +5,11 @@ export const form = {
   name: 'Nome de quem vai à consulta',
   nameRequired: 'Informe o nome.',
   note: 'Recado (opcional)',
-  notePlaceholder: 'O que você gostaria de conversar?',
+  notePlaceholder: 'Sobre o que você quer conversar?',
   shareAnalysis:
     'Compartilhar minha análise de {{date}} com este profissional. O acesso termina se a consulta for cancelada ou recusada.',
-  privacy: 'O profissional verá seu nome, seu telefone e seu recado.',
-  offline: 'Agendar precisa de conexão. O que você escreveu fica aqui.',
+  privacy: 'O profissional verá seu nome, seu celular e seu recado.',
+  offline: 'Você precisa de conexão para agendar. O que escreveu fica aqui.',
   confirm: 'Confirmar pedido',
   pendingTitle: 'Pedido *enviado*',
   pendingMessage: 'O horário fica reservado para você. Avisamos por SMS quando houver resposta.',
@@ -29,14 +29,14 @@ export const approval = {
   sentTitle: 'Falta só a *aprovação*',
   sentMessage: 'Seu responsável responde em Família, no app. Avisamos você por SMS.',
   heldUntil: 'O horário fica reservado até {{when}}.',
-  replaces: 'Até a aprovação, continua valendo o de {{when}}.',
+  replaces: 'Até a aprovação, vale o horário atual: {{when}}.',
   neverSent: 'Este pedido não chegou ao profissional.',
   cancelMessage: 'O horário ({{when}}) é liberado. {{name}} não chegou a receber o pedido.',
   cancelled: 'Pedido cancelado.',
   rescheduleHint:
     'Seu responsável aprova a troca primeiro. Até lá, seu horário atual continua reservado.',
-  rescheduleRequested: 'Troca para {{when}} enviada ao seu responsável.',
-  sharingRequired: 'Compartilhar mais precisa da aprovação do seu responsável. Parar, não.',
+  rescheduleRequested: 'Novo horário enviado ao seu responsável: {{when}}.',
+  sharingRequired: 'Para compartilhar mais, seu responsável precisa aprovar. Para parar, não.',
   sharingNotified: 'Seu responsável recebe um aviso quando você compartilha.',
   sharingAwaited: 'Aguardando seu responsável',
   sharingRequested: 'Pedido enviado ao seu responsável.',
@@ -50,7 +50,7 @@ export const appointments = {
     awaiting_guardian: 'Aguardando responsável',
     pending: 'Aguardando confirmação',
     confirmed: 'Confirmada',
-    declined: 'Não aceita',
+    declined: 'Recusada',
     cancelled: 'Cancelada',
     completed: 'Concluída',
     no_show: 'Não compareceu',
@@ -62,7 +62,7 @@ export const appointments = {
     },
     past: {
       title: 'Ainda sem *histórico*',
-      message: 'Depois de cada consulta, ela aparece aqui para você avaliar.',
+      message: 'Cada consulta realizada aparece aqui para você avaliar.',
     },
   },
   findProfessional: 'Encontrar profissional',
@@ -85,7 +85,7 @@ export const reschedule = {
   newSlot: 'Novo horário',
   hint: 'Ao remarcar, você libera o horário atual, e o novo fica reservado até o profissional confirmar.',
   slotTaken: 'Esse horário não está mais disponível. O seu horário atual continua reservado.',
-  requested: 'Novo horário pedido a {{name}}: {{when}}.',
+  requested: 'Você pediu um novo horário com {{name}}: {{when}}.',
 } as const;
 
 export const sharing = {
@@ -126,13 +126,13 @@ export const review = {
   text: 'Seu comentário (opcional)',
   textPlaceholder: 'Conte como foi o atendimento, sem dados pessoais ou de saúde.',
   attestation:
-    'Ao enviar, você confirma que esteve na consulta. O profissional confirma a visita sem ver sua nota nem seu texto, e então a avaliação é publicada sem o seu nome.',
+    'Ao enviar, você confirma que esteve na consulta. O profissional também confirma, sem ver sua nota nem seu texto, e então a avaliação é publicada sem o seu nome.',
   submit: 'Enviar avaliação',
-  submitted: 'Avaliação enviada. Ela aparece depois que a visita for confirmada.',
+  submitted: 'Avaliação enviada. Ela aparece quando o profissional confirmar sua presença.',
   status: {
     pending: 'Avaliação aguardando confirmação',
     published: 'Avaliação publicada',
-    rejected: 'Visita não confirmada: avaliação não publicada',
+    rejected: 'Presença não confirmada: avaliação não publicada',
     removed: 'Avaliação removida por violar os termos de uso',
   },
 } as const;

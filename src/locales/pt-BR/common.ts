@@ -1,9 +1,10 @@
 export const common = {
   back: 'Voltar',
   close: 'Fechar',
-  dismissSheet: 'Dispensar painel',
+  dismissSheet: 'Recolher painel',
   cancel: 'Cancelar',
-  pair: '{{first}} e {{last}}',
+  and: 'e',
+  or: 'ou',
   continue: 'Continuar',
   stepProgress: '{{number}} de {{total}}',
   save: 'Salvar',
@@ -33,7 +34,7 @@ export const common = {
   write: {
     unconfirmed:
       'A conexão com o Viço caiu e não sabemos se deu certo. Conferimos assim que ela voltar.',
-    confirmedLater: 'Seu envio anterior deu certo. Vale o que foi enviado naquela hora.',
+    confirmedLater: 'Seu envio anterior deu certo, com os dados daquela hora.',
     failedLater: 'A conexão voltou, mas seu último envio não foi salvo. Tente de novo.',
     cancelledTooLate: 'Não deu tempo de cancelar: já estava concluído e ficou salvo.',
     errors: {
@@ -47,12 +48,12 @@ export const common = {
     },
   },
   errorTitle: 'Não deu para *carregar*',
-  crashTitle: 'Algo saiu do *lugar*',
+  crashTitle: 'Algo deu *errado*',
   crashBody: 'Seus dados estão seguros. Toque abaixo para recomeçar.',
   showMore: 'Mostrar mais',
   characterCount: '{{length}} de {{limit}} caracteres',
   tooLong: 'Use até {{limit}} caracteres.',
-  checkboxRequired: 'Falta marcar uma opção do formulário.',
+  checkboxRequired: 'Falta marcar uma opção.',
   discard: {
     title: 'Sair sem enviar?',
     message: 'O que você escreveu será apagado.',
@@ -82,7 +83,7 @@ export const common = {
     unhealthy: 'O serviço está instável. Tente de novo em alguns minutos.',
     internal_error: 'Tivemos um problema do nosso lado. Tente de novo em instantes.',
     invalid_request: 'Confira os dados e tente de novo.',
-    invalid_session: 'Sua sessão terminou. Entre de novo para continuar.',
+    invalid_session: 'Sua sessão expirou. Entre de novo para continuar.',
     guardian_required: 'Isso depende do seu responsável. Veja em Perfil, Supervisão.',
     not_found: 'Não encontramos o que você procurava.',
     too_many_requests: 'Muitas tentativas. Tente de novo em {{wait}}.',

@@ -13,7 +13,7 @@ export const home = {
         title: 'Análise',
         description: 'Tipo de pele, tom, textura e pontos de atenção.',
       },
-      routine: { title: 'Rotina', description: 'Passos de manhã e à noite, no seu orçamento.' },
+      routine: { title: 'Rotina', description: 'Cuidados de manhã e à noite, no seu orçamento.' },
       progress: { title: 'Evolução', description: 'Repita quando quiser e veja o que mudou.' },
     },
   },

@@ -142,7 +142,7 @@ export const products = {
     footnote: 'Preço da loja oficial, sem acréscimo. Frete não incluído.',
     none: 'Nenhuma loja oficial tem este produto agora. Volte em alguns dias.',
     retiredTitle: 'Fora do catálogo',
-    retired: 'Este produto não é mais comparado nem sugerido pelo Viço.',
+    retired: 'O Viço não compara nem sugere mais este produto.',
     openFailed: 'Não deu para abrir a loja. Tente de novo.',
   },
   fit: {
@@ -233,7 +233,7 @@ export const products = {
     },
     ceramides: {
       name: 'ceramidas',
-      benefit: 'Reforçam a barreira da pele e seguram a hidratação.',
+      benefit: 'Reforçam a barreira da pele e mantêm a hidratação.',
     },
     hyaluronic_acid: {
       name: 'ácido hialurônico',

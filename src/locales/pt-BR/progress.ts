@@ -14,14 +14,14 @@ export const progress = {
     changed: 'Mudou',
   },
   change: {
-    improved_one: 'Melhorou {{count}} ponto',
-    improved_other: 'Melhorou {{count}} pontos',
-    worsened_one: 'Piorou {{count}} ponto',
-    worsened_other: 'Piorou {{count}} pontos',
-    rose_one: 'Subiu {{count}} ponto',
-    rose_other: 'Subiu {{count}} pontos',
-    fell_one: 'Caiu {{count}} ponto',
-    fell_other: 'Caiu {{count}} pontos',
+    improved_one: 'Melhora de {{count}} ponto',
+    improved_other: 'Melhora de {{count}} pontos',
+    worsened_one: 'Piora de {{count}} ponto',
+    worsened_other: 'Piora de {{count}} pontos',
+    rose_one: 'Alta de {{count}} ponto',
+    rose_other: 'Alta de {{count}} pontos',
+    fell_one: 'Queda de {{count}} ponto',
+    fell_other: 'Queda de {{count}} pontos',
   },
   chart: {
     label: 'Gráfico: {{metric}}',
@@ -36,11 +36,11 @@ export const progress = {
       oiliness: 'Quanto maior, mais brilho.',
       concern: 'Quanto menor, melhor.',
     },
-    productStarts: 'Quando cada produto começou',
+    productStarts: 'Quando você começou cada produto',
     legend: {
       band: 'Faixa provável',
       clinic: 'Na clínica',
-      modelChange: 'Nova versão da leitura: os dois lados não se comparam',
+      modelChange: 'Método novo: antes e depois não se comparam',
     },
   },
   timeline: {
@@ -55,7 +55,7 @@ export const progress = {
     title: 'Excluir esta *análise*?',
     message: 'A análise de {{date}} sai do histórico e dos gráficos. Não dá para desfazer.',
     lastMessage:
-      'A análise de {{date}} é a sua única. Sem ela, a sua rotina também é apagada. Não dá para desfazer.',
+      'Você só tem a análise de {{date}}. Sem ela, a sua rotina também é apagada. Não dá para desfazer.',
     confirm: 'Excluir análise',
     done: 'Análise excluída.',
   },
@@ -83,8 +83,8 @@ export const progress = {
     caveat: {
       source: 'Uma análise é da clínica e a outra é do app. Cada uma mede de um jeito.',
       modelVersion:
-        'Estas análises usaram versões diferentes da nossa leitura, cada uma com a sua escala.',
-      noise: 'As diferenças cabem na variação normal entre duas fotos.',
+        'Estas análises usaram versões diferentes do nosso método, cada uma com a sua escala.',
+      noise: 'As diferenças estão dentro da variação normal entre duas fotos.',
     },
     changesTitle: 'O que mudou',
     metricLabel: '{{metric}}: de {{before}} para {{after}}. {{description}}',

@@ -26,12 +26,11 @@ export const setup = {
       title: 'Só o essencial',
       description:
         'Três passos de manhã e três à noite. Os ativos entram um por vez, a cada duas semanas.',
-      change:
-        'Os ativos que você usa param hoje e voltam um por vez, a partir de daqui a duas semanas.',
+      change: 'Os ativos que você usa param hoje e, em duas semanas, começam a voltar um por vez.',
     },
     complete: {
       title: 'Rotina completa',
-      description: 'Todos os passos desde hoje. Para quem já está acostumado com ativos.',
+      description: 'Todos os passos a partir de hoje. Para quem já usa ativos.',
       change:
         'Os ativos que ainda iam entrar começam de uma vez. Se algo arder, fica mais difícil saber qual foi.',
     },
@@ -56,7 +55,7 @@ export const plan = {
   week: 'Semana {{week}} de {{weekCount}}',
   weekTitle: '*Semana* {{week}} de {{weekCount}}',
   finished: 'Plano concluído',
-  finishedTitle: 'Oito semanas *cumpridas*',
+  finishedTitle: 'Oito semanas *concluídas*',
   phase: {
     habit: 'Agora o que conta é criar o hábito. Ainda é cedo para ver diferença.',
     adjustment: 'A pele está se adaptando. Um leve repuxar é comum; ardência, não.',
@@ -85,7 +84,7 @@ export const plan = {
       'Espere uma melhora discreta, com 6 a 8 semanas de uso. Sono e genética pesam mais.',
   },
   firstSigns: 'Primeiros sinais por volta de {{date}}',
-  firstSignsNow: 'Já deu tempo para os primeiros sinais',
+  firstSignsNow: 'Os primeiros sinais já podem aparecer',
   timeline: {
     start: 'Começo do plano',
     analysis: 'Nova análise',
@@ -100,17 +99,16 @@ export const plan = {
 export const coverage = {
   covered: 'Na sua rotina: {{products}}.',
   upcoming: '{{product}} (a partir de {{date}})',
-  noStep: 'Sem passo na rotina.',
+  noStep: 'A rotina não tem um passo para isso.',
   noActive: 'A análise citou {{actives}}, que a rotina não tem.',
-  either: '{{first}} ou {{last}}',
   reason: {
     rejected: 'Você respondeu que não percebe isso.',
     minor: 'Antes dos 18, só espinhas ganham um ativo próprio.',
     small_change:
-      'A mudança foi pequena demais para mexer nos passos. Se incomoda, escolha como objetivo.',
+      'A mudança foi pequena demais para mexer nos passos. Se incomodar, escolha como objetivo.',
     removed: 'Você tirou o passo que cuidava disso.',
     paused: 'O ativo que cuidava disso está em pausa porque ardeu.',
-    medicine: 'Você usa um remédio na pele: pergunte a quem receitou antes de somar ativos.',
+    medicine: 'Você usa um remédio na pele: pergunte a quem receitou antes de incluir ativos.',
     no_product:
       'Nenhum produto do catálogo serve para a sua pele, o seu orçamento e os outros passos.',
     strong_active: 'Ela já tem um retinoide ou um ácido, e os dois juntos irritam.',

@@ -10,7 +10,7 @@ export const skinQuestions = {
     options: {
       tone1: { title: 'Muito clara', description: 'Sempre queima, nunca bronzeia' },
       tone2: { title: 'Clara', description: 'Queima fácil, bronzeia pouco' },
-      tone3: { title: 'Morena clara', description: 'Às vezes queima, e bronzeia' },
+      tone3: { title: 'Morena clara', description: 'Às vezes queima, mas bronzeia' },
       tone4: { title: 'Morena', description: 'Queima pouco, bronzeia fácil' },
       tone5: { title: 'Negra ou morena escura', description: 'Raramente queima' },
       tone6: { title: 'Negra retinta', description: 'Quase nunca queima' },
@@ -30,9 +30,9 @@ export const skinQuestions = {
     description: 'Pense em um dia comum, sem exercício.',
     options: {
       dry: { title: 'Seco ou áspero', description: 'Às vezes descama' },
-      comfortable: { title: 'Igual ao da manhã', description: 'Sem brilho e sem repuxar' },
+      comfortable: { title: 'Continua igual', description: 'Sem brilho e sem repuxar' },
       t_zone_shine: { title: 'Brilha na testa e no nariz', description: 'As bochechas, não' },
-      full_shine: { title: 'Brilha por inteiro', description: 'Até nas bochechas' },
+      full_shine: { title: 'Brilha no rosto todo', description: 'Até nas bochechas' },
     },
   },
   stinging: {

@@ -81,7 +81,7 @@ describe('AnalysisResultScreen', () => {
   it.each([
     'Moderado · 46',
     'entre 38 e 54',
-    'Mais nas bochechas e no queixo',
+    'Principalmente nas bochechas e no queixo',
     'Limpe com suavidade e não esprema.',
   ])('shows "%s" for a concern', async (text) => {
     await renderResult(createAnalysis());
@@ -147,7 +147,7 @@ describe('AnalysisResultScreen', () => {
 
     await renderResult(createAnalysis({ concerns: [], hiddenScores }));
 
-    expect(screen.getByText('Só não deu para ver olheiras.')).toBeOnTheScreen();
+    expect(screen.getByText('Só não deu para avaliar olheiras.')).toBeOnTheScreen();
   });
 
   it('keeps the disclaimer and the warning about changing marks for clear skin', async () => {
@@ -159,7 +159,7 @@ describe('AnalysisResultScreen', () => {
 
   it.each([
     ['moderate', 'Montar rotina'],
-    ['high', 'Ver profissional'],
+    ['high', 'Ver profissionais'],
   ] as const)('for a %s concern shows "%s" as the primary button', async (level, primaryLabel) => {
     await renderResult(createAnalysis({ concerns: [createConcern({ level })] }));
 
@@ -259,7 +259,7 @@ describe('AnalysisResultScreen', () => {
   it('opens the Professionals tab', async () => {
     const { navigations } = await renderResult(createAnalysis());
 
-    fireEvent.press(getButton('Ver profissional'));
+    fireEvent.press(getButton('Ver profissionais'));
 
     expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Professionals' } }]);
   });

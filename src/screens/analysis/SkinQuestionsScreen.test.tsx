@@ -27,7 +27,7 @@ describe('SkinQuestionsScreen', () => {
     await findAndPressControl('radio', /Negra retinta/);
     await screen.findByText('Como fica o rosto depois de lavar?');
     await findAndPressButton('Não sei dizer');
-    await findAndPressControl('radio', /Brilha por inteiro/);
+    await findAndPressControl('radio', /Brilha no rosto todo/);
     await findAndPressControl('radio', /Com frequência/);
 
     const skinAnswers = { tone: 6, midday: 'full_shine', stinging: 'often' };

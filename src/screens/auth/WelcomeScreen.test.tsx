@@ -31,7 +31,7 @@ describe('WelcomeScreen', () => {
   });
 
   it.each<[SessionEndReason, string]>([
-    ['expired', 'Sua sessão terminou. Entre de novo para continuar.'],
+    ['expired', 'Sua sessão expirou. Entre de novo para continuar.'],
     ['account_deleted', 'Sua conta e seus dados foram excluídos.'],
   ])('shows a notice for the end reason %s', (reason, message) => {
     endSession(reason);

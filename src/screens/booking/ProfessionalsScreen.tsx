@@ -16,6 +16,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { getCityOptions } from '@/formatting/cities';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { updateSearchPreferences, useSearchPreferences } from '@/store/searchPreferences';
 import { LocationPicker } from './search/LocationPicker';
@@ -98,7 +99,7 @@ export function ProfessionalsScreen() {
 
   const originText =
     'city' in origin
-      ? t('booking.search.nearCity', { city: origin.city })
+      ? t('booking.search.nearCity', getCityOptions(origin.city))
       : t('booking.search.nearYou');
   const otherView = view === 'map' ? 'list' : 'map';
   const header = (

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getCityOptions } from '@/formatting/cities';
 import { formatNumber } from '@/formatting/numbers';
 
 /** The device position is rounded to about 100 m, so no smaller distance is shown. */
@@ -16,7 +17,7 @@ export interface Distance {
 
 /** As in "from the centre of Recife". */
 export function describeOriginCity(t: TFunction, originCity: string): string {
-  return t('booking.search.fromCenterOf', { city: originCity.replace(/,.*/, '') });
+  return t('booking.search.fromCenterOf', getCityOptions(originCity.replace(/,.*/, '')));
 }
 
 /** Omits the origin's name for a professional in that `city`. */

@@ -63,8 +63,8 @@ describe('latest analysis', () => {
   });
 
   it.each([
-    [{ severities: { acne: 30 } }, 'Cravos e espinhas: melhorou 16 pontos'],
-    [{ texture: 50, severities: { acne: 30 } }, 'Textura: piorou 22 pontos'],
+    [{ severities: { acne: 30 } }, 'Cravos e espinhas: melhora de 16 pontos'],
+    [{ texture: 50, severities: { acne: 30 } }, 'Textura: piora de 22 pontos'],
     [{ severities: { acne: 41 } }, 'Sem mudança clara desde a anterior'],
   ])('shows its largest change for %j', async (scores, expectedText) => {
     renderHome([createAnalysisOn(9, scores), createAnalysisOn(1)]);
@@ -84,7 +84,7 @@ describe('latest analysis', () => {
     renderHome([createAnalysisOn(9, { skinType: 'oily' })], { 'GET /me': createAccount({ skin }) });
 
     expect(await screen.findByText('Pele seca')).toBeOnTheScreen();
-    expect(screen.getByText('Tipo: suas respostas Tom II: estimado na foto')).toBeOnTheScreen();
+    expect(screen.getByText('Tipo: suas respostas Tom II: estimado pela foto')).toBeOnTheScreen();
   });
 
   it('offers the skin questions while they are due and a trait is a guess', async () => {

@@ -17,7 +17,7 @@ async function renderProfile(account: Partial<Account> = {}, routes = {}) {
     ...routes,
   });
   const { navigations, queryClient } = renderScreen(ProfileScreen);
-  await screen.findByText('Mista · Estimado na foto');
+  await screen.findByText('Mista · Estimado pela foto');
   return { requests, navigations, queryClient };
 }
 

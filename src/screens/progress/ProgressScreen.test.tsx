@@ -55,7 +55,7 @@ describe('chart', () => {
 
     await userEvent.press(await screen.findByRole('radio', { name: 'Textura' }));
 
-    expect(screen.getByText('Melhorou 20 pontos')).toBeOnTheScreen();
+    expect(screen.getByText('Melhora de 20 pontos')).toBeOnTheScreen();
   });
 
   it('summarizes only the analyses of one model version', async () => {
@@ -65,7 +65,7 @@ describe('chart', () => {
     ]);
 
     expect(await screen.findByText(/ponto de partida: 38 em 15 jan/)).toBeOnTheScreen();
-    expect(screen.queryByText(/Melhorou/)).toBeNull();
+    expect(screen.queryByText(/Melhor(a|ou)/)).toBeNull();
   });
 
   it('omits a severity that was not measured', async () => {

@@ -27,7 +27,7 @@ async function requestAfternoonSlot(response: object) {
 it('moves the appointment with one write', async () => {
   const requests = await requestAfternoonSlot(createAppointment({ localTime: '14:00' }));
 
-  await screen.findByText(/^Novo horário pedido a Dra. Helena Exemplo: .* 14:00/);
+  await screen.findByText(/^Você pediu um novo horário com Dra. Helena Exemplo: .* 14:00/);
 
   expect(requests.filter(({ route }) => !route.startsWith('GET'))).toMatchObject([
     { body: { slotId: 'slot-2' } },

@@ -213,5 +213,5 @@ it('shows the offline notice after a connection error', async () => {
 
   submitBooking();
 
-  expect(await screen.findByText(/^Agendar precisa de conexão/)).toBeTruthy();
+  expect(await screen.findByText(/^Você precisa de conexão para agendar/)).toBeTruthy();
 });

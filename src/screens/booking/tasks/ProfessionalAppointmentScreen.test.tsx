@@ -38,7 +38,7 @@ it.each([
   '34 anos',
   'Fragrância',
   'Aurela · seg, qui',
-  'Melhorou 32 pontos desde 1 de outubro de 2026',
+  'Melhora de 32 pontos desde 1 de outubro de 2026',
 ])('shows %j from the shared context', async (text) => {
   renderAppointment({ [ANALYSIS_ROUTE]: createSharedAnalysis() });
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
+import { formatMetricList } from '@/components/analysis/metricPresentation';
 import { formatGroup } from '@/components/products/formatGroup';
 import { formatList } from '@/formatting/lists';
 
@@ -33,12 +34,12 @@ function describeMismatches(t: TFunction, fit: ProductFit): string[] {
 }
 
 function describeBenefits(t: TFunction, fit: ProductFit): string[] {
-  const concerns = fit.matchedConcerns.map((key) => t(`terms.concern.${key}`).toLowerCase());
+  const concerns = formatMetricList(t, fit.matchedConcerns);
   const groups = fit.avoidedSensitivities.map((group) => formatGroup(t, group));
   return [
     fit.skinType &&
       t('products.fit.suitsSkinType', { skinType: t(`terms.skinTypePhrase.${fit.skinType}`) }),
-    concerns.length > 0 && t('products.fit.helpsWith', { concerns: formatList(t, concerns) }),
+    fit.matchedConcerns.length > 0 && t('products.fit.helpsWith', { concerns }),
     groups.length > 0 && t('products.fit.freeOf', { groups: formatList(t, groups) }),
     fit.isWithinBudgetLimit && t('products.fit.withinBudget'),
   ].filter((sentence) => typeof sentence === 'string');

@@ -34,9 +34,9 @@ describe('CompareScreen', () => {
   });
 
   it.each([
-    [{ texture: 90 }, 'Textura: de 72 para 90. Melhorou 18 pontos'],
-    [{ severities: { acne: 64 } }, 'Cravos e espinhas: de 46 para 64. Piorou 18 pontos'],
-    [{ oiliness: 40 }, 'Oleosidade: de 58 para 40. Caiu 18 pontos'],
+    [{ texture: 90 }, 'Textura: de 72 para 90. Melhora de 18 pontos'],
+    [{ severities: { acne: 64 } }, 'Cravos e espinhas: de 46 para 64. Piora de 18 pontos'],
+    [{ oiliness: 40 }, 'Oleosidade: de 58 para 40. Queda de 18 pontos'],
     [{ texture: 77 }, 'Textura: de 72 para 77. Sem mudança clara'],
   ])('describes a change to %j', async (scores, expectedLabel) => {
     renderComparison([createAnalysisOn(15, scores), createAnalysisOn(1)]);
@@ -57,7 +57,7 @@ describe('CompareScreen', () => {
     renderComparison([createAnalysisOn(15, { texture: 99 }), createAnalysisOn(1, method)]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(screen.queryByText(/melhorou/i)).toBeNull();
+    expect(screen.queryByText(/melhor(a|ou)/i)).toBeNull();
   });
 
   it('starts with the first analysis of the latest model version', async () => {

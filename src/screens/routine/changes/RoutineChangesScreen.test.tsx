@@ -51,8 +51,20 @@ describe('RoutineChangesScreen', () => {
 
     expect(await screen.findByRole('heading', { name: 'Cravos e espinhas' })).toBeOnTheScreen();
     expect(
-      screen.getByText('Sem passo na rotina. Mantivemos os produtos que você escolheu.'),
+      screen.getByText(
+        'A rotina não tem um passo para isso. Mantivemos os produtos que você escolheu.',
+      ),
     ).toBeOnTheScreen();
+  });
+
+  it('names the product for a concern that increased', async () => {
+    const skinChanges = [{ kind: 'severity', concern: 'acne', from: 46, to: 66 }];
+    const steps = [{ period: 'pm', category: 'serum' }];
+    serveUpdate({ skinChanges }, [{ concern: 'acne', steps, advisedActives: [], gap: null }]);
+
+    renderScreen(RoutineChangesScreen);
+
+    expect(await screen.findByText(/^Na sua rotina: Produto serum/)).toBeOnTheScreen();
   });
 
   it.each([
