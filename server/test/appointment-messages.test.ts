@@ -41,7 +41,7 @@ describe('SMS messages', () => {
     ['professional', 'confirmed', 'patient', 'consulta confirmada'],
     ['professional', 'declined', 'patient', 'nao foi aceito'],
     ['professional', 'cancelled', 'patient', 'foi cancelada'],
-    ['patient', 'cancelled', 'professional', 'o paciente cancelou'],
+    ['patient', 'cancelled', 'professional', 'um paciente cancelou'],
   ] as const)('when the %s sets %s, notifies the %s', async (party, status, otherParty, phrase) => {
     const scenario = await startBookingScenario();
     const { server, professional, patient } = scenario;

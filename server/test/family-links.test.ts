@@ -300,7 +300,7 @@ describe('the link of a minor of 16 or 17', () => {
     expect(response.body.controls.dailyLimitMinutes).toBeNull();
     expect(await listMinorIds(family.guardian)).toEqual([]);
     expect(await listTextsTo(family.server, family.guardian)).toEqual([
-      'Vico: Caio encerrou o seu acompanhamento da conta.',
+      'Vico: Caio encerrou o acompanhamento. Voce nao ve mais essa conta.',
     ]);
   });
 

@@ -14,8 +14,8 @@ const GUARDIAN_TEXTS = {
     analysis_shared: (teen: string) =>
       `${teen} compartilhou dados com um profissional. Veja em Família, no app.`,
     invitation: (teen: string) =>
-      `${teen} convidou você a acompanhar a conta como responsável. Entre no app com este número e abra Família.`,
-    link_ended: (teen: string) => `${teen} encerrou o seu acompanhamento da conta.`,
+      `${teen} convidou você para acompanhar a conta como responsável. Entre no app com este número e abra Família.`,
+    link_ended: (teen: string) => `${teen} encerrou o acompanhamento. Você não vê mais essa conta.`,
     minor_deleted: (teen: string) => `${teen} excluiu a conta que você acompanhava.`,
   },
   en: {

@@ -25,7 +25,7 @@ const TEMPLATES: Record<Language, Record<AppointmentEvent, Template>> = {
     requested: ({ when }) => `novo pedido para ${when}. Responda no app.`,
     rescheduled: ({ when, previousWhen }) =>
       `um paciente pediu para trocar ${previousWhen} por ${when}. Responda no app.`,
-    cancelledByPatient: ({ when }) => `o paciente cancelou a consulta de ${when}.`,
+    cancelledByPatient: ({ when }) => `um paciente cancelou a consulta de ${when}.`,
     confirmed: ({ when, name }) => `consulta confirmada com ${name} em ${when}. Detalhes no app.`,
     declined: ({ when, name }) => `seu pedido de ${when} com ${name} não foi aceito.`,
     cancelledByProfessional: ({ when, name }) =>
@@ -33,7 +33,7 @@ const TEMPLATES: Record<Language, Record<AppointmentEvent, Template>> = {
     reminder: ({ when, name }) =>
       `lembrete da sua consulta com ${name} em ${when}. Detalhes no app.`,
     timeZoneChanged: ({ when, name }) =>
-      `o fuso da agenda de ${name} mudou. Sua consulta fica em ${when}.`,
+      `o fuso da agenda de ${name} mudou. Sua consulta será em ${when}.`,
   },
   en: {
     requested: ({ when }) => `new request for ${when}. Reply in the app.`,
