@@ -27,6 +27,13 @@ const screenshotProjects = PHONES.flatMap((viewport) =>
   })),
 );
 
+/** The font scale is the largest that Android offers. `openApp` passes it to the preview. */
+const largeTextProject = {
+  name: 'screenshots-large-text',
+  testMatch: 'screenshots/*.screens.ts',
+  metadata: { fontScale: 2 },
+};
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${API_PORT}`,
@@ -54,6 +61,7 @@ export default defineConfig({
     { name: 'acceptance', testMatch: '*.spec.ts' },
     { name: 'benchmark', testMatch: '*.benchmark.ts' },
     ...screenshotProjects,
+    largeTextProject,
     { name: 'screenshots-admin', testMatch: 'admin/*.screens.ts', use: { viewport: LAPTOP } },
   ],
   webServer: [

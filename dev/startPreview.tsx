@@ -6,12 +6,17 @@ import { browserPhotoFiles } from './adapters/photoFiles';
 import { browserReminders } from './adapters/reminders';
 import { browserTokenStorage } from './adapters/tokenStorage';
 import { disablePositionCache } from './disablePositionCache';
+import { emulateFontScale } from './emulateFontScale';
 import { PreviewPanel } from './PreviewPanel';
 
+const parameters = new URLSearchParams(location.search);
+
 // The browser tests run their own API, and pass its port in the URL.
-const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? 3000);
+const apiPort = Number(parameters.get('apiPort') ?? 3000);
 const apiUrl = `http://${location.hostname}:${apiPort}`;
 
+const fontScale = Number(parameters.get('fontScale') ?? 1);
+if (fontScale !== 1) emulateFontScale(fontScale);
 disablePositionCache();
 registerApp({
   apiUrl,

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 import type { ApiUser } from './api';
 import { API_URL, PREVIEW_ORIGIN, PREVIEW_URL } from './environment';
 
@@ -18,7 +18,8 @@ export async function openApp(page: Page, user?: ApiUser) {
     const session = JSON.stringify({ token: user.token, userId: user.userId });
     await page.evaluate((value) => localStorage.setItem('session', value), session);
   }
-  await page.goto(PREVIEW_URL);
+  const { fontScale = 1 } = test.info().project.metadata;
+  await page.goto(`${PREVIEW_URL}&fontScale=${fontScale}`);
 }
 
 export function pressButton(page: Page, name: string | RegExp) {
