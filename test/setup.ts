@@ -10,6 +10,7 @@ import { useConnectionStore } from '@/store/connection';
 import { useSessionStore } from '@/store/session';
 import { hideToast } from '@/store/toast';
 import { fakeApi } from './fakeApi';
+import { setFontScale } from './fontScale';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -46,6 +47,8 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: DEFAULT_TIME, doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.spyOn(console, 'error').mockImplementation(recordError);
   jest.spyOn(console, 'warn').mockImplementation(recordError);
+  // React Native's Jest preset reports a font scale of 2.
+  setFontScale(1);
   fakeApi({});
   setApiUrl('http://localhost');
   useSessionStore.setState({ session: null, endReason: null });

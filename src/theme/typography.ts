@@ -51,3 +51,27 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/**
+ * The highest system font scale of each variant. Small text doubles and larger text grows less, so
+ * that a heading stays larger than its body and a long word still fits a line.
+ */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.1,
+  title: 1.25,
+  section: 1.45,
+  lead: 1.5,
+  leadStrong: 1.45,
+  cardTitle: 1.75,
+  price: 1.75,
+  body: 1.75,
+  small: 1.85,
+  smallStrong: 1.85,
+  caption: 2,
+  captionStrong: 2,
+  tab: 2,
+  label: 1.6,
+};
+
+/** The label of a button, chip or badge is short and bold, and shares its line with others. */
+export const CONTROL_MAX_FONT_SCALE = 1.5;

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getNextDueDate } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
 import { useIsCrampedText } from '@/hooks/useIsCrampedText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type ColorName, colors, spacing } from '@/theme';
 import { describeMainReason, getProductId, getProductName } from './describeStep';
 import { StepImage } from './StepImage';
@@ -56,6 +57,7 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
   const { t } = useTranslation();
   const isCramped = useIsCrampedText();
   const { step, isDone, isRestDay, toggleDone } = item;
+  const brand = useIsLargeText() ? undefined : step.product?.brand;
   const [note, noteColor] = getNote(t, item, date) ?? [];
   // With three lines a row, the six steps of a night fit the screen. The details have the whole name.
   const lineCount = note ? 1 : 2;
@@ -86,7 +88,7 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
               color="textSecondary"
               numberOfLines={isCramped ? undefined : lineCount}
             >
-              {[step.product?.brand, getProductName(t, step)].filter(Boolean).join(' · ')}
+              {[brand, getProductName(t, step)].filter(Boolean).join(' · ')}
             </Text>
           )}
           {note && (

@@ -1,6 +1,6 @@
 import type { Icon } from 'phosphor-react-native';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing, type Tone, tones } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radii, spacing, type Tone, tones } from '@/theme';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -16,7 +16,12 @@ export function Badge({ label, tone = 'neutral', icon: BadgeIcon }: BadgeProps) 
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
       {BadgeIcon && <BadgeIcon size={14} weight="bold" color={colors[color]} />}
-      <Text variant="captionStrong" color={color} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -1,7 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { type ColorName, colors, radii, sizes, spacing } from '@/theme';
+import { type ColorName, colors, CONTROL_MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -57,6 +57,7 @@ export function Button({
         variant={isCompact ? 'smallStrong' : 'cardTitle'}
         color={color}
         isCentered
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -2,7 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,7 +40,12 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {LeadingIcon && <LeadingIcon size={16} color={colors[color]} />}
-      <Text variant="smallStrong" color={color} style={styles.label}>
+      <Text
+        variant="smallStrong"
+        color={color}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {TrailingIcon && <TrailingIcon size={14} color={colors[color]} />}

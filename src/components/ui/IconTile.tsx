@@ -1,5 +1,6 @@
 import type { Icon } from 'phosphor-react-native';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, type Tone, tones } from '@/theme';
 
 interface IconTileProps {
@@ -8,7 +9,9 @@ interface IconTileProps {
   size?: number;
 }
 
+/** A decoration beside a text. It is omitted with large text, which needs the width. */
 export function IconTile({ icon: TileIcon, tone = 'accent', size = 44 }: IconTileProps) {
+  if (useIsLargeText()) return null;
   const { color, background } = tones[tone];
   const shape = { width: size, height: size, borderRadius: size * 0.36 };
   return (

@@ -2,6 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, radii, spacing, type Tone, tones } from '@/theme';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -23,11 +24,12 @@ export function Notice({
   icon: NoticeIcon = InfoIcon,
   onPress,
 }: NoticeProps) {
+  const isLargeText = useIsLargeText();
   const { color, background } = tones[tone];
   const style = [styles.notice, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <NoticeIcon size={20} color={colors[color]} />
+      {!isLargeText && <NoticeIcon size={20} color={colors[color]} />}
       <Column isFlexible>
         {title && (
           <Text variant="smallStrong" color={color}>

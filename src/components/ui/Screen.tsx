@@ -7,6 +7,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, headerTints, pageFade, sizes, spacing } from '@/theme';
+import { CompactArea } from './CompactArea';
 import { useFooterHeight } from './useFooterHeight';
 
 const SUGGESTIONS_HEIGHTS = { short: 64, tall: 160 };
@@ -56,7 +57,7 @@ export function Screen({
       <LinearGradient colors={[tint, colors.page]} style={styles.tint} />
       {header && (
         <View style={styles.header}>
-          {header}
+          <CompactArea>{header}</CompactArea>
           {isScrolled && <View style={styles.headerEdge} />}
         </View>
       )}
@@ -85,7 +86,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bottomInset }]}
           >
-            {footer}
+            <CompactArea>{footer}</CompactArea>
           </View>
         </KeyboardStickyView>
       )}

@@ -3,7 +3,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { TEXT_LIMITS } from '@/domain/textLimits';
-import { colors, fonts, radii, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, fonts, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
@@ -31,6 +31,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCorrect={false}
         returnKeyType="search"
         maxLength={TEXT_LIMITS.searchQuery.maxLength}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

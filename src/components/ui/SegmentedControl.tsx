@@ -1,7 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
-import { colors, radii, shadows, sizes, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '@/theme';
 import { Row } from './Stack';
 import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles';
 import { Text } from './Text';
@@ -42,7 +42,13 @@ export function SegmentedControl<Value extends string>({
                 color={colors[color]}
               />
             )}
-            <Text variant="smallStrong" color={color} isCentered style={styles.label}>
+            <Text
+              variant="smallStrong"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Touchable>

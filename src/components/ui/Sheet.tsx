@@ -14,6 +14,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBottomMargin } from '@/hooks/useBottomInset';
 import { registerOpenSheet } from '@/store/openSheets';
 import { colors, radii, sizes, spacing } from '@/theme';
+import { CompactArea } from './CompactArea';
 import { SectionHeader } from './Headers';
 import { IconButton } from './IconButton';
 
@@ -111,7 +112,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps) 
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomMargin }]}
         >
-          {footer}
+          <CompactArea>{footer}</CompactArea>
         </View>
       )}
     </BottomSheetModal>

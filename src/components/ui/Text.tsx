@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { type ColorName, colors, fonts, spacing, textStyles, type TextVariant } from '@/theme';
-
-/** Headlines are already large, so their font scale has a lower limit. */
-const HEADLINE_MAX_FONT_SCALE = 1.25;
-const MAX_FONT_SCALE = 2;
+import {
+  type ColorName,
+  colors,
+  fonts,
+  maxFontScales,
+  spacing,
+  textStyles,
+  type TextVariant,
+} from '@/theme';
+import { useFontScaleLimit } from './CompactArea';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,11 +19,19 @@ interface TextProps extends NativeTextProps {
   children: ReactNode;
 }
 
-export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  maxFontSizeMultiplier = maxFontScales[variant],
+  style,
+  ...props
+}: TextProps) {
+  const fontScaleLimit = useFontScaleLimit();
   const isHeadline = textStyles[variant].fontFamily === fonts.serif;
   return (
     <PaperText
-      maxFontSizeMultiplier={isHeadline ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, fontScaleLimit)}
       style={[
         textStyles[variant],
         { color: colors[color] },

@@ -9,6 +9,7 @@ import { useAccount } from '@/api/account';
 import type { Analysis } from '@/api/analysis';
 import { AnalysisZoneMap } from '@/components/analysis/AnalysisZoneMap';
 import { type SkinTraits, useSkinTraits } from '@/components/analysis/useSkinTraits';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
@@ -63,26 +64,28 @@ export function LatestAnalysisCard({ analysis, history, now, children }: LatestA
   return (
     <>
       <HeroCard>
-        <Touchable
-          onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
-          style={styles.summary}
-        >
-          {isNarrow && overline}
-          <Row gap="sm">
-            <Column isFlexible gap="xs">
-              {!isNarrow && overline}
-              <Heading color="onDark">{t(`terms.skinTypeTitle.${traits.skinType}`)}</Heading>
-              <Text variant="small" color="onDarkSecondary">
-                {describeSources(t, traits)}
-              </Text>
-            </Column>
-            <AnalysisZoneMap analysis={analysis} width={isNarrow ? 64 : 88} />
-          </Row>
-          <Row>
-            <MainChangeBadge analysis={analysis} history={history} />
-          </Row>
-        </Touchable>
-        {children}
+        <CompactArea>
+          <Touchable
+            onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
+            style={styles.summary}
+          >
+            {isNarrow && overline}
+            <Row gap="sm">
+              <Column isFlexible gap="xs">
+                {!isNarrow && overline}
+                <Heading color="onDark">{t(`terms.skinTypeTitle.${traits.skinType}`)}</Heading>
+                <Text variant="small" color="onDarkSecondary">
+                  {describeSources(t, traits)}
+                </Text>
+              </Column>
+              <AnalysisZoneMap analysis={analysis} width={isNarrow ? 64 : 88} />
+            </Row>
+            <Row>
+              <MainChangeBadge analysis={analysis} history={history} />
+            </Row>
+          </Touchable>
+          {children}
+        </CompactArea>
       </HeroCard>
       {areQuestionsDue && hasGuess && (
         <Notice

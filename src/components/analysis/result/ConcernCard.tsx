@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { concernColors, spacing } from '@/theme';
 import { AnalysisZoneMap } from '../AnalysisZoneMap';
 import { describeRange } from '../metricPresentation';
@@ -21,6 +22,7 @@ interface ConcernCardProps {
 
 export function ConcernCard({ analysis, concern, children }: ConcernCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { key, severity, level, advice, confidence } = concern;
   const zones = describeZones(t, concern, analysis);
   const rangeText = describeRange(t, analysis.ranges[key]);
@@ -28,7 +30,9 @@ export function ConcernCard({ analysis, concern, children }: ConcernCardProps) {
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        {zones && <AnalysisZoneMap analysis={analysis} concern={concern} width={54} />}
+        {zones && !isLargeText && (
+          <AnalysisZoneMap analysis={analysis} concern={concern} width={54} />
+        )}
         <Column isFlexible>
           <Text role="heading" variant="cardTitle">
             {t(`terms.concern.${key}`)}

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,6 @@ import { sizes, spacing } from '@/theme';
 import { AnalysisZoneMap } from '../AnalysisZoneMap';
 import { formatMetricList } from '../metricPresentation';
 import { describeZones } from './formatZones';
-import { MAX_HERO_FONT_SCALE, type TraitKey, TraitTiles } from './TraitTiles';
 
 const MAP_WIDTH_RATIO = 0.37;
 
@@ -51,11 +51,11 @@ function summarizeAnalysis(t: TFunction, analysis: Analysis) {
 interface ResultHeroProps {
   analysis: Analysis;
   dateText: string;
-  onChangeTrait?: (key: TraitKey) => void;
+  children?: ReactNode;
 }
 
-/** One sentence that names the focus, beside the face, above the skin type and the tone. */
-export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProps) {
+/** One sentence that names the focus, beside the face, above `children`. */
+export function ResultHero({ analysis, dateText, children }: ResultHeroProps) {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
@@ -70,7 +70,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
       <HeroBackground />
       <Row gap="lg">
         <Column isFlexible gap="xs" style={styles.texts}>
-          <Text variant="label" color="onDarkAccent" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
+          <Text variant="label" color="onDarkAccent">
             {t(`analysis.result.overline.${analysis.source}`, { date: dateText })}
           </Text>
           <Heading
@@ -80,7 +80,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
           >
             {headline}
           </Heading>
-          <Text variant="small" color="onDarkSecondary" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
+          <Text variant="small" color="onDarkSecondary">
             {detail}
           </Text>
         </Column>
@@ -90,7 +90,7 @@ export function ResultHero({ analysis, dateText, onChangeTrait }: ResultHeroProp
           accessibilityLabel={zones && t('analysis.result.zoneMap', { zones })}
         />
       </Row>
-      <TraitTiles analysis={analysis} onChange={onChangeTrait} />
+      {children}
     </Column>
   );
 }

@@ -4,22 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { Analysis, Concern } from '@/api/analysis';
+import { CompactArea } from '@/components/ui/CompactArea';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
+import { useFooterHeight } from '@/components/ui/useFooterHeight';
 import { getFocusConcerns, hasHighSeverity } from '@/domain/concerns';
 import { formatDate } from '@/formatting/dates';
 import { useBottomMargin } from '@/hooks/useBottomInset';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, sizes, spacing } from '@/theme';
 import { ConcernCard } from './ConcernCard';
 import { HiddenScores } from './HiddenScores';
 import { OtherScores } from './OtherScores';
 import { ResultHero } from './ResultHero';
 import { ResultTopBar } from './ResultTopBar';
-import type { TraitKey } from './TraitTiles';
-
-/** The footer does not scroll, so larger text would leave no room for the result. */
-const MAX_DISCLAIMER_FONT_SCALE = 1.3;
+import { type TraitKey, TraitTiles } from './TraitTiles';
 
 interface ResultLayoutProps {
   analysis: Analysis;
@@ -64,9 +65,13 @@ export function ResultLayout({
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const paddingBottom = useBottomMargin();
+  const [, setFooterHeight] = useFooterHeight(true);
 
   const focusConcerns = useStableFocus(analysis);
   const otherConcerns = analysis.concerns.filter((concern) => !focusConcerns.includes(concern));
+  // With large text, traits in the hero would push the first concern off the screen.
+  const areTraitsInHero = !useIsLargeText() || focusConcerns.length === 0;
+  const traitTiles = <TraitTiles analysis={analysis} onChange={onChangeTrait} />;
   const renderConcern = (concern: Concern) => (
     <ConcernCard key={concern.key} analysis={analysis} concern={concern}>
       {renderConcernControls?.(concern)}
@@ -85,17 +90,24 @@ export function ResultLayout({
         bounces={false}
         showsVerticalScrollIndicator={false}
       >
-        <ResultHero analysis={analysis} dateText={dateText} onChangeTrait={onChangeTrait} />
+        <CompactArea>
+          <ResultHero analysis={analysis} dateText={dateText}>
+            {areTraitsInHero && traitTiles}
+          </ResultHero>
+        </CompactArea>
         <Column gap="lg" style={styles.content}>
-          {beforeFocus}
-          {hasHighSeverity(analysis) && (
-            <Notice
-              tone="warning"
-              icon={StethoscopeIcon}
-              message={t('analysis.result.highSeverity')}
-            />
-          )}
+          <CompactArea>
+            {beforeFocus}
+            {hasHighSeverity(analysis) && (
+              <Notice
+                tone="warning"
+                icon={StethoscopeIcon}
+                message={t('analysis.result.highSeverity')}
+              />
+            )}
+          </CompactArea>
           {focusConcerns.map(renderConcern)}
+          {!areTraitsInHero && <HeroCard>{traitTiles}</HeroCard>}
           {afterFocus}
           {otherConcerns.length > 0 && (
             <Heading variant="section">{t('analysis.result.otherConcernsTitle')}</Heading>
@@ -107,16 +119,17 @@ export function ResultLayout({
           {afterScores}
         </Column>
       </Animated.ScrollView>
-      <Column gap="sm" style={[styles.footer, { paddingBottom }]}>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          isCentered
-          maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SCALE}
-        >
-          {t('analysis.result.disclaimer')}
-        </Text>
-        {actions}
+      <Column
+        gap="sm"
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom }]}
+      >
+        <CompactArea>
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('analysis.result.disclaimer')}
+          </Text>
+          {actions}
+        </CompactArea>
       </Column>
     </Column>
   );

@@ -30,7 +30,7 @@ export function ResultTopBar({ title, scrollOffset, onClose }: ResultTopBarProps
       {isFocused && <StatusBar style="light" />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]}>
         <HeroBackground />
-        <Heading aria-hidden variant="section" color="onDark" isCentered>
+        <Heading aria-hidden variant="section" color="onDark" isCentered maxFontSizeMultiplier={1}>
           {title}
         </Heading>
       </Animated.View>

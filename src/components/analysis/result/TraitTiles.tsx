@@ -16,9 +16,6 @@ import { useSkinTraits } from '../useSkinTraits';
 
 export type TraitKey = 'skinType' | 'tone';
 
-/** Larger text in the hero would push the first concern's card off the screen. */
-export const MAX_HERO_FONT_SCALE = 1.3;
-
 const ICON_SIZE = 24;
 
 interface TileProps {
@@ -36,10 +33,10 @@ function Tile({ icon, value, source, onPress }: TileProps) {
     <>
       {!isNarrow && icon}
       <Column style={styles.texts}>
-        <Text variant="smallStrong" color="onDark" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
+        <Text variant="smallStrong" color="onDark">
           {value}
         </Text>
-        <Text variant="caption" color="onDarkSecondary" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
+        <Text variant="caption" color="onDarkSecondary">
           {sourceText}
         </Text>
       </Column>

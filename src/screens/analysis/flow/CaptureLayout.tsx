@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CloseButton } from '@/components/ui/CloseButton';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useBottomMargin } from '@/hooks/useBottomInset';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors, sizes, spacing } from '@/theme';
-
-/** These screens do not scroll, so larger text would shrink the camera view. */
-const MAX_FONT_SCALE = 1.3;
 
 interface CaptureLayoutProps {
   /** A white screen, which lights the face. */
@@ -46,31 +44,27 @@ export function CaptureLayout({
     >
       {background}
       <StatusBar style={isLight ? 'dark' : 'light'} />
-      <Row gap="sm">
-        <CloseButton isOnDark={!isLight} />
-        <Text
-          variant="cardTitle"
-          color={isLight ? 'text' : 'onDark'}
-          isCentered
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {title ?? t('analysis.title')}
-        </Text>
-        <View style={styles.action}>{action}</View>
-      </Row>
-      {children ?? <Column isFlexible />}
-      <Row gap="xs" style={styles.note}>
-        <LockSimpleIcon size={14} color={colors[secondaryColor]} />
-        <Text
-          variant="caption"
-          color={secondaryColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.noteText}
-        >
-          {t('analysis.photoDiscarded')}
-        </Text>
-      </Row>
+      <CompactArea>
+        <Row gap="sm">
+          <CloseButton isOnDark={!isLight} />
+          <Text
+            variant="cardTitle"
+            color={isLight ? 'text' : 'onDark'}
+            isCentered
+            style={styles.title}
+          >
+            {title ?? t('analysis.title')}
+          </Text>
+          <View style={styles.action}>{action}</View>
+        </Row>
+        {children ?? <Column isFlexible />}
+        <Row gap="xs" style={styles.note}>
+          <LockSimpleIcon size={14} color={colors[secondaryColor]} />
+          <Text variant="caption" color={secondaryColor} style={styles.noteText}>
+            {t('analysis.photoDiscarded')}
+          </Text>
+        </Row>
+      </CompactArea>
     </Column>
   );
 }
@@ -87,12 +81,7 @@ export function CaptureCaption({ title, description, isLight }: CaptureCaptionPr
       <Heading variant="section" color={isLight ? 'text' : 'onDark'} isCentered>
         {title}
       </Heading>
-      <Text
-        variant="small"
-        color={isLight ? 'textSecondary' : 'onDarkSecondary'}
-        isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant="small" color={isLight ? 'textSecondary' : 'onDarkSecondary'} isCentered>
         {description}
       </Text>
     </Column>

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { formatTone } from '@/formatting/numbers';
 import { capitalize } from '@/formatting/text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 interface TraitReviewProps {
@@ -27,6 +28,7 @@ interface TraitReviewProps {
 export function TraitReview({ traits, isSaving, error, onKeep, onAnswer }: TraitReviewProps) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       header={<CloseButton />}
@@ -42,7 +44,7 @@ export function TraitReview({ traits, isSaving, error, onKeep, onAnswer }: Trait
         </>
       }
     >
-      {!isShortScreen && (
+      {!isShortScreen && !isLargeText && (
         <Row style={styles.face}>
           <FaceMap tone={traits.tone} zones={[]} width={140} />
         </Row>

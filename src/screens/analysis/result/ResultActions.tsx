@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useRoutine } from '@/api/routine';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
@@ -16,7 +17,8 @@ export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultAction
   const { t } = useTranslation();
   const navigation = useNavigation();
   const routine = useRoutine().data;
-  const isCompact = useIsShortScreen();
+  const isCramped = useIsCrampedText();
+  const isCompact = useIsShortScreen() || isCramped;
 
   // The server has already brought an existing routine up to date with this analysis.
   const openRoutine = () => (routine ? onOpenTab('Routine') : navigation.navigate('RoutineSetup'));

@@ -7,11 +7,13 @@ import { useAdapters } from '@/adapters/adapters';
 import type { MapPin, MapRegion } from '@/adapters/map';
 import type { NearbyProfessional } from '@/api/professionals';
 import { Button } from '@/components/ui/Button';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Column } from '@/components/ui/Stack';
 import { formatNumber } from '@/formatting/numbers';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { shadows, sizes, spacing } from '@/theme';
 import { AddressPager } from './AddressPager';
@@ -51,7 +53,8 @@ export function ResultsMap(props: ResultsMapProps) {
   const { professionals, originCity, searchedRegion, isSearching, onSearchRegion } = props;
   const { t } = useTranslation();
   const { map, haptics } = useAdapters();
-  const isShort = useIsShortScreen();
+  const isCramped = useIsCrampedText();
+  const isCompact = useIsShortScreen() || isCramped;
   const bottom = useBottomInset() + spacing.md;
   const [selectedId, setSelectedId] = useState<string>();
   const [visibleRegion, setVisibleRegion] = useState(searchedRegion);
@@ -72,7 +75,7 @@ export function ResultsMap(props: ResultsMapProps) {
         selectedPinId={selectedGroup?.[0].id}
         onSelectPin={selectProfessional}
         onRegionChange={setVisibleRegion}
-        bottomPadding={bottom + CARD_HEIGHTS[isShort ? 'compact' : 'full']}
+        bottomPadding={bottom + CARD_HEIGHTS[isCompact ? 'compact' : 'full']}
       />
       {visibleRegion && (visibleRegion !== searchedRegion || isSearching) && (
         <Button
@@ -85,21 +88,27 @@ export function ResultsMap(props: ResultsMapProps) {
         />
       )}
       <Column gap="sm" style={[styles.overlay, { bottom }]}>
-        <OfflineBanner />
-        {!searchedRegion && !professionals.some(isNearby) && <NobodyNearbyNotice />}
-        {selected && selectedGroup ? (
-          <>
-            <AddressPager group={selectedGroup} selected={selected} onSelect={selectProfessional} />
-            <ProfessionalCard
-              key={selected.id}
-              professional={selected}
-              originCity={originCity}
-              isCompact={isShort}
-            />
-          </>
-        ) : (
-          <Notice tone="warning" message={t('booking.search.emptyAreaHint')} />
-        )}
+        <CompactArea>
+          <OfflineBanner />
+          {!searchedRegion && !professionals.some(isNearby) && <NobodyNearbyNotice />}
+          {selected && selectedGroup ? (
+            <>
+              <AddressPager
+                group={selectedGroup}
+                selected={selected}
+                onSelect={selectProfessional}
+              />
+              <ProfessionalCard
+                key={selected.id}
+                professional={selected}
+                originCity={originCity}
+                isCompact={isCompact}
+              />
+            </>
+          ) : (
+            <Notice tone="warning" message={t('booking.search.emptyAreaHint')} />
+          )}
+        </CompactArea>
       </Column>
     </View>
   );

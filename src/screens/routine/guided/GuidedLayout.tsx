@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Period } from '@/api/routine';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { useBottomMargin } from '@/hooks/useBottomInset';
 import { motion, periodColors, sizes, spacing } from '@/theme';
 import { PeriodBackground } from '../PeriodArt';
@@ -31,7 +32,9 @@ export function GuidedLayout({ period, header, footer, contentKey, children }: G
     <View style={[styles.screen, screenStyle]}>
       {isFocused && period === 'pm' && <StatusBar style="light" />}
       <PeriodBackground period={period} />
-      <View style={styles.bar}>{header}</View>
+      <View style={styles.bar}>
+        <CompactArea>{header}</CompactArea>
+      </View>
       <ScrollView
         key={contentKey}
         contentContainerStyle={styles.scrollContent}
@@ -41,7 +44,9 @@ export function GuidedLayout({ period, header, footer, contentKey, children }: G
           {children}
         </Animated.View>
       </ScrollView>
-      <View style={styles.bar}>{footer}</View>
+      <View style={styles.bar}>
+        <CompactArea>{footer}</CompactArea>
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import type { RoutineStep } from '@/api/routine';
 import { getProductName } from '@/components/routine/describeStep';
 import { StepRow } from '@/components/routine/StepRow';
 import type { Checklist, ChecklistItem } from '@/components/routine/useRoutineChecklist';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { IconButton } from '@/components/ui/IconButton';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -100,7 +101,7 @@ export function StepList({
           onOpenDetails={() => onOpenDetails(item.step)}
         />
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<CompactArea>{header}</CompactArea>}
       ListFooterComponent={footer}
       itemLayoutAnimation={ROW_TRANSITION}
       panGesture={panGesture}
