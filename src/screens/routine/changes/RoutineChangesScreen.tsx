@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Routine } from '@/api/routine';
-import { useRoutineConcerns } from '@/api/routineSuggestions';
+import { type ConcernCoverage, useRoutineConcerns } from '@/api/routineSuggestions';
+import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { BackHeader, SectionHeader } from '@/components/ui/Headers';
 import { Notice } from '@/components/ui/Notice';
@@ -12,14 +13,17 @@ import { ConcernPlanCard } from '../plan/ConcernPlanCard';
 import { RoutineQueryView } from '../RoutineQueryView';
 import { RoutineUpdateSection } from './RoutineUpdateSection';
 
-/** Names every top concern that has no step. */
-function UncoveredConcerns({ routine }: { routine: Routine }) {
-  const { t } = useTranslation();
-  const concerns = useRoutineConcerns().data?.filter(({ steps }) => steps.length === 0) ?? [];
+interface ConcernSectionProps {
+  title: string;
+  routine: Routine;
+  concerns: ConcernCoverage[];
+}
+
+function ConcernSection({ title, routine, concerns }: ConcernSectionProps) {
   if (concerns.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('routine.coverage.gapsTitle')} />
+      <SectionHeader title={title} />
       {concerns.map((coverage) => (
         <ConcernPlanCard key={coverage.concern} routine={routine} coverage={coverage} />
       ))}
@@ -27,8 +31,15 @@ function UncoveredConcerns({ routine }: { routine: Routine }) {
   );
 }
 
+function hasIncreased({ skinChanges }: Schemas['RoutineUpdate'], { concern }: ConcernCoverage) {
+  return skinChanges.some(
+    (change) => change.kind === 'severity' && change.concern === concern && change.to > change.from,
+  );
+}
+
 function Changes({ routine }: { routine: Routine }) {
   const { t } = useTranslation();
+  const concerns = useRoutineConcerns().data ?? [];
   const { updates } = routine;
   useEffect(() => {
     for (const { id, isSeen } of updates) if (!isSeen) enqueueSeenUpdate(id);
@@ -39,7 +50,18 @@ function Changes({ routine }: { routine: Routine }) {
   return (
     <>
       <RoutineUpdateSection update={latestUpdate} />
-      <UncoveredConcerns routine={routine} />
+      <ConcernSection
+        title={t('routine.plan.expectations')}
+        routine={routine}
+        concerns={concerns.filter(
+          (coverage) => coverage.steps.length > 0 && hasIncreased(latestUpdate, coverage),
+        )}
+      />
+      <ConcernSection
+        title={t('routine.coverage.gapsTitle')}
+        routine={routine}
+        concerns={concerns.filter(({ steps }) => steps.length === 0)}
+      />
       {olderUpdates.map((update) => (
         <RoutineUpdateSection key={update.id} update={update} />
       ))}
