@@ -71,7 +71,7 @@ test('acceptance check 9: Review gate', async ({ page, otherPage }) => {
 
   await openApp(otherPage, professional);
   await pressButton(otherPage, '1 pendência para resolver');
-  await expect(otherPage.getByText('Esta visita aconteceu?')).toBeVisible();
+  await expect(otherPage.getByText('Esta consulta aconteceu?')).toBeVisible();
   await expect(otherPage.getByText(reviewText)).toHaveCount(0);
   await submitWithLostResponse(
     otherPage,

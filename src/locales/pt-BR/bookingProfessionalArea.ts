@@ -38,12 +38,12 @@ export const professionalArea = {
     count_one: '{{count}} pendência para resolver',
     count_other: '{{count}} pendências para resolver',
     emptyTitle: 'Tudo em *dia*',
-    emptyMessage: 'Novos pedidos e avaliações aparecem aqui. Avisamos de cada pedido por SMS.',
+    emptyMessage: 'Novos pedidos e avaliações aparecem aqui. Você recebe um SMS a cada pedido.',
     openAgenda: 'Ver agenda',
     kinds: { pending: 'Pedidos', started: 'A concluir', review: 'Avaliações' },
     reviewsHint:
-      'Confirme apenas se a visita aconteceu. A nota e o texto só aparecem depois de publicados.',
-    reviewQuestion: 'Esta visita aconteceu?',
+      'Basta dizer se a consulta aconteceu. A nota e o texto só aparecem depois de publicados.',
+    reviewQuestion: 'Esta consulta aconteceu?',
   },
   outcomes: {
     confirmed: {
@@ -80,7 +80,7 @@ export const professionalArea = {
     },
     rejected: {
       action: 'Não',
-      question: 'A visita não aconteceu?',
+      question: 'A consulta não aconteceu?',
       warning: 'A avaliação de {{name}} não será publicada. Isso não pode ser desfeito.',
       confirm: 'Rejeitar avaliação',
       label: 'Rejeitada',
@@ -109,14 +109,14 @@ export const professionalArea = {
     skinType: 'Tipo de pele',
     tone: 'Fototipo',
     source: {
-      answers: 'Por respostas no app',
+      answers: 'Pelas respostas no app',
       clinic: 'Informado por uma clínica',
-      photo: 'Palpite da foto',
+      photo: 'Estimado pela foto',
     },
     sensitivities: 'Sensibilidades',
     noSensitivities: 'Nenhuma informada',
     method: {
-      app: 'Estimativas educativas por selfie, de {{date}}, de 0 a 100, com o intervalo de 90%. Em textura, 100 é a pele mais lisa.',
+      app: 'Estimativas educativas de 0 a 100, com intervalo de 90%, feitas por selfie em {{date}}. Em textura, 100 é a pele mais lisa.',
       clinic: 'Valores de 0 a 100, informados por uma clínica em {{date}}.',
     },
     trend: '{{change}} desde {{date}}',
@@ -156,7 +156,7 @@ export const professionalArea = {
     repeat: 'Repetir por quantas semanas?',
     weekCount_one: '{{count}} semana',
     weekCount_other: '{{count}} semanas',
-    timeZone: 'Os horários seguem o relógio de {{city}}.',
+    timeZone: 'Os horários seguem a hora local: {{city}}.',
     submit: 'Adicionar',
     preview: 'Conferir horários',
     previewTitle: 'Confira antes de salvar',
@@ -202,7 +202,7 @@ export const professionalArea = {
       'Há {{count}} consulta ou pedido nesse período. O bloqueio sozinho não cancela nada.',
     appointments_other:
       'Há {{count}} consultas ou pedidos nesse período. O bloqueio sozinho não cancela nada.',
-    cancelAppointments_one: 'Cancelar também e avisar o paciente por SMS',
+    cancelAppointments_one: 'Cancelar também e avisar por SMS',
     cancelAppointments_other: 'Cancelar também e avisar os pacientes por SMS',
     cancelTitle_one: 'Cancelar {{count}} consulta?',
     cancelTitle_other: 'Cancelar {{count}} consultas?',
@@ -227,7 +227,7 @@ export const professionalArea = {
     clearTitle: 'Remover os horários livres?',
     clearConfirm: 'Sim, remover',
     clearMessage:
-      'Eles deixam de aparecer para os pacientes. Para tê-los de volta, é preciso adicioná-los de novo.',
+      'Eles deixam de aparecer para os pacientes e só voltam se você adicionar de novo.',
   },
   practice: {
     open: 'Editar meu perfil',
