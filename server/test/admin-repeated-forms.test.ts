@@ -13,8 +13,10 @@ import {
 } from './support/admin.js';
 import { createProfessional, createReview } from './support/booking.js';
 import { PRODUCT_CELLS, toCsv } from './support/catalog-import.js';
+import { startServerOnFile } from './support/database-file.js';
 import { createLinkedMinor } from './support/family.js';
 import { createProduct } from './support/products.js';
+import type { TestServer } from './support/test-server.js';
 import { createUser, getBirthDateForAge } from './support/users.js';
 
 const IMAGE_VALUES = {
@@ -121,8 +123,8 @@ const FORMS = {
 };
 
 /** Two requests at once are a double click. The third is the retry after a lost response. */
-async function submitThreeTimes(action: string) {
-  const context = await startWithOperator();
+async function submitThreeTimes(action: string, server?: TestServer) {
+  const context = await startWithOperator(server);
   const [form, buttonLabel, values] = await FORMS[action](context);
   const request = form.createRequest(buttonLabel, values);
   const pages = await Promise.all([form.browser.load(request), form.browser.load(request)]);
@@ -137,6 +139,12 @@ describe('a repeated form', () => {
     expect(listStaffActions(server).filter((entry) => entry.endsWith(action))).toHaveLength(1);
     expect(pages.map(({ response }) => response.status)).toEqual([200, 200, 200]);
     expect(new Set(pages.map(({ text }) => text)).size).toBe(1);
+  });
+
+  it('is retired once when two workers receive it', async () => {
+    const { server } = await submitThreeTimes('retired', await startServerOnFile());
+
+    expect(listStaffActions(server)).toEqual(['Marina: retired']);
   });
 
   it('sends one SMS for a code', async () => {

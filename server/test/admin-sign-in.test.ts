@@ -155,7 +155,12 @@ describe('staff accounts', () => {
 
     const { output } = await runCommand(
       { DATABASE_PATH: server.databasePath },
-      ...['create-staff', 'clinic', 'Paula@example.com', 'Paula', '--clinic', 'Pele Viva'],
+      'create-staff',
+      'clinic',
+      'Paula@example.com',
+      'Paula',
+      '--clinic',
+      'Pele Viva',
     );
 
     const [, password] = /password: (\S+)/.exec(output);
