@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { retireProfessional } from '../src/booking/management/retirement.js';
+import { CANCELLATION_BATCH_SIZE } from '../src/booking/appointments/appointment-changes.js';
 import { appointments } from '../src/booking/appointments/appointments.tables.js';
 import { professionals } from '../src/booking/professionals/professionals.tables.js';
 import { reviews } from '../src/booking/reviews/reviews.tables.js';
@@ -120,6 +121,18 @@ describe('DELETE /me by a professional', () => {
 
     expect(server.database.orm.select().from(professionals).all()).toEqual([]);
     expect(server.database.orm.select().from(slots).all()).toEqual([]);
+  });
+
+  it('cancels more upcoming appointments than one batch holds', async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    const count = 2 * CANCELLATION_BATCH_SIZE + 1;
+    for (let index = 0; index < count; index++)
+      createAppointment(server, professional, patient, 'confirmed');
+
+    await professional.http.delete('/me').expect(204);
+
+    const rows = server.database.orm.select().from(appointments).all();
+    expect(rows.map(({ status }) => status)).toEqual(Array(count).fill('cancelled'));
   });
 
   it("keeps the patients' appointments, with the upcoming ones cancelled", async () => {

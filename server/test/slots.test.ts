@@ -1,4 +1,6 @@
+import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { CANCELLATION_BATCH_SIZE } from '../src/booking/appointments/appointment-changes.js';
 import {
   bookSlot,
   changeStatus,
@@ -286,6 +288,27 @@ describe('blocked days', () => {
       await blockDays(professional, { ...DAY, cancelAppointments }).expect(counts);
 
       expect(await listItems(patient, '/appointments')).toMatchObject([{ status }]);
+    },
+  );
+
+  it.each([CANCELLATION_BATCH_SIZE, 2 * CANCELLATION_BATCH_SIZE + 1])(
+    'cancel all of %i appointments',
+    async (count) => {
+      const server = await startTestServer();
+      const professional = createProfessional(server);
+      for (let index = 0; index < count; index++) {
+        const startsAt = addHours('2027-03-10T12:00:00.000Z', index).toISOString();
+        const slot = createSlot(server, professional.row, startsAt);
+        await bookSlot(createUser(server), slot).expect(201);
+      }
+
+      const response = await blockDays(professional, {
+        ...DAY,
+        to: '2027-03-20',
+        cancelAppointments: true,
+      });
+
+      expect(response.body).toEqual({ cancelledCount: count, keptCount: 0 });
     },
   );
 

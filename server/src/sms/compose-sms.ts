@@ -3,17 +3,18 @@ import anyAscii from 'any-ascii';
 /** One GSM-7 segment. A carrier bills each segment, and may deliver them out of order. */
 const MAX_SMS_LENGTH = 160;
 
-/** The characters of the GSM-7 default alphabet (3GPP TS 23.038) that we send. */
-const GSM_CHARACTER = /[A-Za-z\d !"#$%&'()*+,\-./:;<=>?@_àéÉ]/;
+/** Any character but those of the GSM-7 default alphabet (3GPP TS 23.038) that we send. */
+const NON_GSM_CHARACTER = /[^A-Za-z\d !"#$%&'()*+,\-./:;<=>?@_àéÉ]/gu;
 
 /** Text that fits one GSM-7 segment. Only `composeSms` returns it. */
 export type SmsText = string & { readonly brand: unique symbol };
 
 function toGsmText(text: string): string {
-  const characters = [...text.normalize('NFC').replaceAll(/\s/g, ' ')].flatMap((character) =>
-    GSM_CHARACTER.test(character) ? [character] : [...anyAscii(character)],
-  );
-  return characters.filter((character) => GSM_CHARACTER.test(character)).join('');
+  return text
+    .normalize('NFC')
+    .replaceAll(/\s/g, ' ')
+    .replaceAll(NON_GSM_CHARACTER, (character) => anyAscii(character))
+    .replaceAll(NON_GSM_CHARACTER, '');
 }
 
 /** Drops the last word, or the last character of a single word. */

@@ -23,7 +23,7 @@ export class BlockedDaysController {
   blockDays(
     @CurrentUser() user: AuthenticatedUser,
     @Body({ schema: newBlockSchema }) body: NewBlock,
-  ): BlockResult {
+  ): Promise<BlockResult> {
     return this.blockedDays.blockDays(user, body);
   }
 

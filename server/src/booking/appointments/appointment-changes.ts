@@ -5,7 +5,6 @@ import type { Language } from '../../common/language.js';
 import type { Database } from '../../database/database.js';
 import { queueSms } from '../../sms/sms-outbox.queries.js';
 import { findProfessional } from '../professionals/professionals.queries.js';
-import type { InstantRange } from '../slots/slot-time.js';
 import {
   type AppointmentEvent,
   EVENT_RECIPIENTS,
@@ -14,6 +13,7 @@ import {
 import {
   findRescheduleRequest,
   listUpcomingAppointments,
+  type UpcomingFilter,
   updateAppointment,
   updateStatus,
   updateTimeZones,
@@ -23,6 +23,9 @@ import { NO_REQUEST } from './approval-requests.js';
 import { getReminderTime } from './reminder-time.js';
 import { recordSharingWithdrawal } from './sharing.js';
 import { type AppointmentStatus, isFinalStatus, type Party } from './transitions.js';
+
+/** The most appointments that a request cancels without yielding to other requests. */
+export const CANCELLATION_BATCH_SIZE = 40;
 
 function findRecipient(
   database: Database,
@@ -110,24 +113,13 @@ export function cancelUpcomingAppointments(
   database: Database,
   party: Party,
   partyId: string,
-  range?: InstantRange,
+  filter?: UpcomingFilter,
 ): number {
   return database.runTransaction(() => {
-    const rows = listUpcomingAppointments(database, party, partyId, range);
+    const rows = listUpcomingAppointments(database, party, partyId, filter);
     for (const row of rows) changeStatus(database, row, { status: 'cancelled', party });
     return rows.filter(({ isWithheld }) => !isWithheld).length;
   });
-}
-
-/** Cancels the requests in `range` that await a guardian, which the professional cannot see. */
-export function cancelWithheldRequests(
-  database: Database,
-  professionalId: string,
-  range: InstantRange,
-): void {
-  for (const row of listUpcomingAppointments(database, 'professional', professionalId, range)) {
-    if (row.isWithheld) changeStatus(database, row, { status: 'cancelled', party: 'professional' });
-  }
 }
 
 /** Keeps every instant, and notifies each patient whose upcoming appointment gets another local time. */

@@ -4,6 +4,8 @@ import {
   eq,
   getTableColumns,
   gt,
+  gte,
+  lt,
   lte,
   or,
   type Placeholder,
@@ -15,7 +17,7 @@ import type { Database } from '../../database/database.js';
 import { iteratePages } from '../../database/iterate-pages.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { professionals } from '../professionals/professionals.tables.js';
-import { ALL_TIME, type InstantRange, isInFuture } from '../slots/slot-time.js';
+import { ALL_TIME, type InstantRange } from '../slots/slot-time.js';
 import { slots } from '../slots/slots.tables.js';
 import {
   type AppointmentRow,
@@ -138,26 +140,52 @@ export function listOpenAppointments(
     .all();
 }
 
-/** The party's open appointments that start in the future and within `range`, withheld ones too. */
+export interface UpcomingFilter {
+  range?: InstantRange;
+  isWithheld?: boolean;
+  rowCount?: number;
+}
+
+/** SQLite reads a negative limit as none. */
+const NO_ROW_LIMIT = -1;
+
+function matchUpcoming(
+  party: Party,
+  partyId: string,
+  { range = ALL_TIME, isWithheld }: UpcomingFilter,
+): SQL | undefined {
+  const now = new Date().toISOString();
+  return and(
+    matchParty(party, partyId),
+    isOpen(now),
+    gt(appointments.startsAt, now),
+    gte(appointments.startsAt, range.start),
+    lt(appointments.startsAt, range.end),
+    isWithheld === undefined ? undefined : eq(appointments.isWithheld, isWithheld),
+  );
+}
+
+/** The party's open appointments that start in the future, by default withheld ones too. */
 export function listUpcomingAppointments(
   database: Database,
   party: Party,
   partyId: string,
-  { start, end } = ALL_TIME,
+  filter: UpcomingFilter = {},
 ): AppointmentRow[] {
-  return listOpenAppointments(database, party, partyId).filter(
-    (row) => isInFuture(row) && row.startsAt >= start && row.startsAt < end,
-  );
+  return selectCurrentAppointments(database)
+    .where(matchUpcoming(party, partyId, filter))
+    .limit(filter.rowCount ?? NO_ROW_LIMIT)
+    .all();
 }
 
 /** The upcoming appointments in `range` that the professional can see. */
 export function countUpcomingAppointments(
-  database: Database,
+  { orm }: Database,
   professionalId: string,
   range?: InstantRange,
 ): number {
-  const rows = listUpcomingAppointments(database, 'professional', professionalId, range);
-  return rows.filter(({ isWithheld }) => !isWithheld).length;
+  const isUpcoming = matchUpcoming('professional', professionalId, { range, isWithheld: false });
+  return orm.select({ count: count() }).from(appointments).where(isUpcoming).get()?.count ?? 0;
 }
 
 /** The appointments that the professional let expire, and whose stored status is still open. */

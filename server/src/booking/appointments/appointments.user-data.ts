@@ -12,8 +12,9 @@ import {
   iterateProfessionalSlots,
   listBlockedDates,
 } from '../slots/slots.queries.js';
-import { cancelUpcomingAppointments } from './appointment-changes.js';
+import { CANCELLATION_BATCH_SIZE, cancelUpcomingAppointments } from './appointment-changes.js';
 import {
+  countUpcomingAppointments,
   iteratePartyAppointments,
   listProfessionalAccounts,
   unlinkAppointmentBatch,
@@ -48,6 +49,11 @@ export class AppointmentsUserData implements UserDataSource {
   deleteRecordBatch(user: UserRow, rowCount: number): boolean {
     const professional = findProfessionalOfUser(this.database, user);
     if (!professional) return false;
+    if (countUpcomingAppointments(this.database, professional.id) > CANCELLATION_BATCH_SIZE) {
+      const batch = { rowCount: CANCELLATION_BATCH_SIZE };
+      cancelUpcomingAppointments(this.database, 'professional', professional.id, batch);
+      return true;
+    }
     return (
       deletePastSlotBatch(this.database, professional.id, rowCount) ||
       unlinkAppointmentBatch(this.database, professional.id, rowCount)

@@ -1,7 +1,9 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { DiscoveryService } from '@nestjs/core';
+import { sql } from 'drizzle-orm';
 import { decryptBytes, encryptBytes } from '../../common/encryption.js';
 import type { Database } from '../database.js';
+import { definePreparedQuery } from '../prepared-query.js';
 import { type RevocationRow, revocations } from './revocations.tables.js';
 
 /** A kind of deletion or withdrawal that a restore must not undo. */
@@ -27,17 +29,36 @@ export function hashSubjectId(subjectId: string): string {
   return deriveKey(subjectId, 'subject').toString('hex');
 }
 
+// Prepared, because blocking days ends the sharing of hundreds of appointments at once.
+const getRevocationInsert = definePreparedQuery((orm) =>
+  orm
+    .insert(revocations)
+    .values({
+      id: sql.placeholder('id'),
+      kind: sql.placeholder('kind'),
+      subjectHash: sql.placeholder('subjectHash'),
+      encryptedDetails: sql.placeholder('encryptedDetails'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .prepare(),
+);
+
 /** Call it in the transaction of the change. `details` must survive JSON. */
 export function recordRevocation(
-  { orm }: Database,
+  database: Database,
   { kind }: Revocation,
   subjectId: string,
   details?: unknown,
 ): void {
   const plaintext = Buffer.from(JSON.stringify({ details }));
   const encryptedDetails = encryptBytes(deriveKey(subjectId, 'details'), plaintext);
-  const subjectHash = hashSubjectId(subjectId);
-  orm.insert(revocations).values({ id: randomUUID(), kind, subjectHash, encryptedDetails }).run();
+  getRevocationInsert(database).run({
+    id: randomUUID(),
+    kind,
+    subjectHash: hashSubjectId(subjectId),
+    encryptedDetails,
+    createdAt: new Date().toISOString(),
+  });
 }
 
 export function decryptDetails({ encryptedDetails }: RevocationRow, subjectId: string): unknown {
