@@ -40,7 +40,7 @@ const isMeasured = (analysis: AnalysisRow, key: ConcernKey) =>
 
 /**
  * Whether `latest` measures a concern that none of `references` did. Near `mild`, one photo's noise
- * would decide, so the severity must exceed that threshold by as much as any other change.
+ * would decide, so the severity must exceed that threshold by `MIN_SEVERITY_CHANGE`.
  */
 export function revealsConcern(latest: AnalysisRow, references: AnalysisRow[]): boolean {
   return CONCERN_KEYS.some(
