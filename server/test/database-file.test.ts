@@ -2,6 +2,7 @@ import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'n
 import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { runCheckpoint } from '../src/database/checkpoint.js';
 import { Checkpointer } from '../src/database/checkpointer.js';
 import { Database } from '../src/database/database.js';
 import { createDatabaseFile, startServerOnFile } from './support/database-file.js';
@@ -92,12 +93,21 @@ describe("the database's files", () => {
     expect(response.status).toBe(500);
   });
 
-  it('have an empty WAL after the job that follows a large write', async () => {
+  it('have a WAL of one page after the job that follows a large write', async () => {
     const server = await startServerOnFile();
     insertStepLogs(server, createUser(server), 150_000);
 
     await server.app.get(Checkpointer).checkpointDatabase();
 
-    await expect.poll(() => statSync(`${server.databasePath}-wal`).size).toBe(0);
+    await expect.poll(() => statSync(`${server.databasePath}-wal`).size).toBeLessThan(2 * 4096);
+  });
+
+  it("have their WAL restarted by the checkpoint's worker, and not by the next request", async () => {
+    const server = await startServerOnFile();
+    insertStepLogs(server, createUser(server), 50_000);
+
+    await server.app.get(Checkpointer).checkpointDatabase();
+
+    await expect.poll(() => runCheckpoint(server.database.connection, 'NOOP').pageCount).toBe(1);
   });
 });

@@ -33,6 +33,7 @@ export class RevocationLog {
   private readonly connection: Sqlite.Database;
   private readonly orm: BetterSQLite3Database;
   private readonly lastIdQuery: Sqlite.Statement<[], string>;
+  private readonly rowInsert: Sqlite.Statement<RevocationRow>;
 
   constructor(path: string) {
     if (path !== MEMORY_PATH && !existsSync(path)) createPrivateFile(path);
@@ -40,11 +41,17 @@ export class RevocationLog {
     this.connection.pragma('journal_mode = WAL');
     // A commit does not wait for the disk. After a power loss, its rows are copied again.
     this.connection.pragma('synchronous = NORMAL');
+    // `Checkpointer` checkpoints it off the request thread.
+    this.connection.pragma('wal_autocheckpoint = 0');
     this.connection.exec(LOG_SCHEMA);
     this.orm = drizzle(this.connection, { casing: 'snake_case' });
     this.lastIdQuery = this.connection
       .prepare<[], string>('select id from revocations order by sequence desc limit 1')
       .pluck();
+    this.rowInsert = this.connection.prepare(
+      `insert or ignore into revocations (id, kind, subject_hash, encrypted_details, created_at)
+       values (@id, @kind, @subjectHash, @encryptedDetails, @createdAt)`,
+    );
   }
 
   findLastId(): string | undefined {
@@ -64,13 +71,7 @@ export class RevocationLog {
   /** Skips the rows that the log already has. */
   appendRows(rows: RevocationRow[]): void {
     const insertRows = this.connection.transaction(() => {
-      for (const row of rows) {
-        this.orm
-          .insert(revocations)
-          .values({ ...row, sequence: undefined })
-          .onConflictDoNothing()
-          .run();
-      }
+      for (const row of rows) this.rowInsert.run(row);
     });
     if (rows.length > 0) insertRows.immediate();
   }
