@@ -7,22 +7,20 @@ type Schedule = Omit<StepScheduleRow, 'id' | 'userId'>;
 
 type DoneStep = StepKey & { date: string };
 
-const getStepLogKey = (date: string, { period, category }: StepKey) =>
-  `${date} ${period} ${category}`;
-
 /**
  * The steps that are due on each of `dates`. A step is not due on a rest night, and on the day it
  * joins the routine it is due only once it is done.
  */
 export function listDueSteps(schedules: Schedule[], doneSteps: DoneStep[], dates: string[]) {
-  const doneKeys = new Set(doneSteps.map((step) => getStepLogKey(step.date, step)));
-  return dates.map((date) => {
+  const doneStepsByDate = new Map(dates.map((date): [string, DoneStep[]] => [date, []]));
+  for (const step of doneSteps) doneStepsByDate.get(step.date)?.push(step);
+  return [...doneStepsByDate].map(([date, doneStepsOfDate]) => {
     const weekday = getIsoWeekday(date);
     const steps: (StepKey & { isDone: boolean })[] = [];
     for (const schedule of schedules) {
       const { period, category, weekdays, startDate, endDate } = schedule;
       if (date < startDate || (endDate !== null && date >= endDate)) continue;
-      const isDone = doneKeys.has(getStepLogKey(date, schedule));
+      const isDone = doneStepsOfDate.some((step) => isSameStep(step, schedule));
       const isDue = weekdays.includes(weekday) && (date > startDate || isDone);
       // After a move to an earlier time zone, two schedules of one step can share a date.
       if (isDue && !steps.some((step) => isSameStep(step, schedule)))

@@ -1,11 +1,8 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** Adds whole UTC days to a YYYY-MM-DD date, so the process's time zone has no effect. */
 export function addDaysToDate(date: string, dayCount: number): string {
-  return addMinutes(new Date(date), dayCount * 24 * 60)
-    .toISOString()
-    .slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** 1 is Monday and 7 is Sunday. */
