@@ -64,16 +64,6 @@ function exceedsActiveLimit({ product, role, category }: Candidate, { steps }: D
   return stepCount > MAX_STEPS_PER_ACTIVE;
 }
 
-/** Matching a concern justifies neither a harsh product nor one active in most of the steps. */
-function narrowToBalanced(candidates: Candidate[], draft: Draft): Candidate[] {
-  const { criteria, steps: otherSteps } = draft;
-  const mildCandidates = narrowItems(
-    candidates,
-    (candidate) => !isHarshBasic(candidate.product, { template: candidate, criteria, otherSteps }),
-  );
-  return narrowItems(mildCandidates, (candidate) => !exceedsActiveLimit(candidate, draft));
-}
-
 /** Fills one of `templates`. With no eligible product, `emptyTemplate` stays without one. */
 function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate: StepTemplate) {
   // Only a basic step must match a concern, so a filler does not repeat an active to do so.
@@ -92,8 +82,19 @@ function addRequiredStep(draft: Draft, templates: StepTemplate[], emptyTemplate:
   const availableCandidates = findCandidates(draft, templates).filter(
     (candidate) => !isWaiting(candidate),
   );
-  const candidates = narrowItems(narrowToBalanced(availableCandidates, draft), matchesConcern);
-  if (addBestCandidate(draft, narrowItems(candidates, isAlreadyUsed))) return;
+  const isMild = (candidate: Candidate) =>
+    !isHarshBasic(candidate.product, {
+      template: candidate,
+      criteria: draft.criteria,
+      otherSteps: draft.steps,
+    });
+  const preferences = [
+    isMild,
+    matchesConcern,
+    (candidate: Candidate) => !exceedsActiveLimit(candidate, draft),
+    isAlreadyUsed,
+  ];
+  if (addBestCandidate(draft, preferences.reduce(narrowItems, availableCandidates))) return;
   const startDate = draft.previousSteps.find(
     (step) => isSameStep(step, emptyTemplate) && !step.product,
   )?.startDate;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildProduct } from '../../../test/support/products.js';
 import { buildCriteria, createProductLister } from '../../../test/support/routines.js';
 import type { CatalogProduct } from '../../catalog/catalog-product.js';
-import { planFirstRoutine, replanProducts } from './plan-routine.js';
+import { planFirstRoutine, repairRoutine, replanProducts } from './plan-routine.js';
 import { getWeekdays } from './product-traits.js';
 import type { RoutineCriteria } from './routine-plan.js';
 import { getNoProductReason } from './step-reasons.js';
@@ -168,14 +168,31 @@ describe('planning', () => {
     },
   );
 
-  it('does not repeat the active of the moisturizer in the cleanser to match a concern', () => {
+  it('replaces an acid cleanser when the user starts a medicine', () => {
+    const products = ['Salicylic Acid', 'Glycerin'].map((name) =>
+      buildActive(name, { category: 'cleanser' }),
+    );
+    const routine = planRoutine(products, { concerns: [ACNE] });
+
+    const { steps } = repairRoutine(
+      { ...routine, criteria: { ...routine.criteria, usesMedicine: true } },
+      createProductLister(products),
+    );
+
+    expect([routine.steps[0].product.name, steps[0].product.name]).toEqual([
+      'Salicylic Acid',
+      'Glycerin',
+    ]);
+  });
+
+  it('matches a concern in the cleanser with another active than the moisturizer has', () => {
     const products = [
       buildActive('Niacinamide', { category: 'moisturizer', name: 'moisturizer' }),
       buildActive('Niacinamide', { category: 'cleanser' }),
-      buildActive('Glycerin', { category: 'cleanser' }),
+      buildActive('Tranexamic Acid', { category: 'cleanser' }),
     ];
 
-    expect(planNames(products, { concerns: [SPOTS] })).toContain('pm Glycerin');
+    expect(planNames(products, { concerns: [SPOTS] })).toContain('pm Tranexamic Acid');
   });
 
   it('prefers a soothing cleanser when none matches a concern', () => {

@@ -1,6 +1,7 @@
 import type { Draft } from './candidates.js';
 import { BASIC_TEMPLATES, completeRoutine, hasThirdNightStep } from './complete-routine.js';
 import { assignOwnedProducts } from './placements.js';
+import { hasStrongActive } from './product-traits.js';
 import {
   type DraftStep,
   getPeriodSteps,
@@ -12,14 +13,29 @@ import {
   type RoutineProduct,
   type RoutineState,
 } from './routine-plan.js';
+import { isHarshBasic } from './score-product.js';
 import { findRejectionReason, getStepContext, servesRole, type StepContext } from './step-fit.js';
 import { addTargetedSteps } from './targeted-steps.js';
 
 const isFiller = (step: DraftStep) => step.role === 'filler';
 
-/** An empty step is valid only while the user's pause keeps it empty. */
+function usesOwnStrongActive({ criteria, otherSteps }: StepContext): boolean {
+  return (
+    criteria.usesMedicine ||
+    otherSteps.some((step) => isUserChoice(step) && hasStrongActive(step.product))
+  );
+}
+
+/**
+ * An empty step is valid only while the user's pause keeps it empty. A harsh product that the rules
+ * chose gives way to the user's medicine or strong active.
+ */
 function isValidStep(step: DraftStep, context: StepContext): boolean {
-  return step.product ? !findRejectionReason(step.product, context) : step.isManual;
+  if (!step.product) return step.isManual;
+  if (findRejectionReason(step.product, context)) return false;
+  return (
+    isUserChoice(step) || !(usesOwnStrongActive(context) && isHarshBasic(step.product, context))
+  );
 }
 
 /** Whether planning again could only add steps that no rule requires. */
