@@ -11,7 +11,7 @@ import { type Column, Table, TitleCell } from '../ui/table.js';
 
 export const TEAM_PATH = '/admin/team';
 
-const describeMember = ({ name, clinicName }: StaffMember) => `${name}, de ${clinicName}`;
+const describeMember = ({ name, clinicName }: StaffMember) => `${name} · ${clinicName}`;
 
 function AccessBadge({ disabledAt, temporaryPasswordExpiresAt: expiresAt }: StaffMember) {
   if (disabledAt) return <Badge tone="neutral">Desativado</Badge>;
