@@ -128,6 +128,13 @@ const iteratorHelperCall = {
   message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
 };
 
+// React Native translates `aria-*` inside View, Text, TextInput and Pressable, but not inside these.
+const untranslatedAriaProp = {
+  selector:
+    'JSXOpeningElement[name.name=/^(Switch|ScrollView)$/] > JSXAttribute[name.name=/^aria-/]',
+  message: 'A phone ignores aria-* on this component. Use the accessibility* prop.',
+};
+
 module.exports = defineConfig([
   { ignores: ['server/', 'dist/', '.expo/', 'dev/public/', 'src/api/schema.d.ts'] },
   expoConfig,
@@ -146,7 +153,7 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { paths: [...barrelImports, bareMutationImport] }],
       'no-restricted-properties': ['error', ...missingHermesProperties],
       'no-restricted-globals': ['error', ...missingHermesGlobals],
-      'no-restricted-syntax': ['error', iteratorHelperCall],
+      'no-restricted-syntax': ['error', iteratorHelperCall, untranslatedAriaProp],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...directoryZones, ...entryZones] },

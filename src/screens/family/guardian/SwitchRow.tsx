@@ -17,7 +17,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           color={colors.accent}
           value={value}
           onValueChange={onChange}

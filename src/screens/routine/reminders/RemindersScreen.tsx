@@ -46,7 +46,7 @@ function ReminderCard({
         }
         trailing={
           <Switch
-            aria-label={reminder}
+            accessibilityLabel={reminder}
             color={colors.accent}
             value={setting.isEnabled}
             onValueChange={onSwitch}
