@@ -88,6 +88,32 @@ test('acceptance check 10: Clinic code', async ({ page, otherPage, t }) => {
   await expect(otherPage.getByRole('alert')).toContainText('já foi usado');
 });
 
+test("a clinic's minor moves to an own phone, and names the first as the guardian's", async ({
+  page,
+  t,
+}) => {
+  const actions = createAuthActions(page, t);
+  const [guardianPhone, ownPhone] = [createPhone(), createPhone()];
+  await openApp(page);
+  await actions.openFromWelcome('clinicCode');
+  await actions.submitClinicCode(await issueClinicCode(guardianPhone, 15));
+  await actions.fillClinicPassword();
+  await pressButton(page, 'Criar conta');
+
+  await pressButton(page, /^A clínica cadastrou você/);
+  await actions.getField('Celular').fill(ownPhone);
+  await actions.getField('Senha atual').fill(PASSWORD);
+  await pressButton(page, 'Enviar código');
+  await expect(actions.getField(t('auth.fields.smsCode'))).toBeVisible();
+  await actions.enterSmsCode(await getSmsCode(ownPhone));
+  await actions.fillGuardian(guardianPhone);
+  await pressButton(page, 'Continuar');
+  await expect(actions.getField(t('auth.fields.smsCode'))).toBeVisible();
+  await actions.enterSmsCode(await getSmsCode(guardianPhone));
+
+  await expect(page.getByText('Aspecto ressecado').first()).toBeVisible();
+});
+
 test('going back through the sign-up steps keeps the field values', async ({ page, t }) => {
   const actions = createAuthActions(page, t);
   await openApp(page);

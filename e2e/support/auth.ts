@@ -8,8 +8,9 @@ function getBirthDateText(age: number) {
   return `01/01/${new Date().getFullYear() - age}`;
 }
 
-export async function issueClinicCode(phone: string): Promise<string> {
-  return (await callApi(`POST /dev/clinic-codes/${encodeURIComponent(phone)}`)).code;
+export async function issueClinicCode(phone: string, age?: number): Promise<string> {
+  const query = age ? `?birthDate=${new Date().getFullYear() - age}-01-01` : '';
+  return (await callApi(`POST /dev/clinic-codes/${encodeURIComponent(phone)}${query}`)).code;
 }
 
 /** The user's actions on the account screens, in the language of `t`. */

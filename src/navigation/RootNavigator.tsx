@@ -61,7 +61,7 @@ function getAccountScreens(account: Account): ReactNode {
     // The key closes these screens once the profile exists, so that the tabs open.
     return (
       <RootStack.Group navigationKey="no_profile">
-        {account.phoneStatus !== 'verified' && clinicResultScreens}
+        {!isProfileOptional && account.skin.skinTypeSource === 'clinic' && clinicResultScreens}
         {!isProfileOptional && profileSetupScreens}
         {isProfessional && bookingScreens}
         {commonScreens}
