@@ -21,9 +21,7 @@ test("a guardian's decisions, controls, export and deletion survive lost respons
   await expect(page.getByText('Aprovado. O pedido foi para o profissional.')).toBeVisible();
   expect(await listAppointments(minor)).toMatchObject([{ status: 'pending' }]);
 
-  await submitWithLostResponse(page, 'POST /family/minors/{minorId}/seen-events', () =>
-    openRow(page, 'Júlia'),
-  );
+  await openRow(page, 'Júlia');
   await submitWithLostResponse(page, 'PATCH /family/minors/{minorId}', () =>
     page.getByRole('switch', { name: 'Links das lojas' }).last().click(),
   );
@@ -81,7 +79,7 @@ test('the link of a minor of 17 survives lost responses on both sides', async ({
   );
   await openRow(page, 'Encerrar acompanhamento');
   await submitWithLostResponse(page, 'DELETE /supervision/link', getButton(page, 'Encerrar'));
-  await expect(page.getByText('Só sabe que você usa o Viço')).toBeVisible();
+  await expect(page.getByText('Não acompanha sua conta')).toBeVisible();
 
   await callApi('POST /supervision/invitation', { user: minor });
   await openApp(guardianPage, guardian);
@@ -90,14 +88,19 @@ test('the link of a minor of 17 survives lost responses on both sides', async ({
     'POST /family/invitations/{minorId}/answer',
     getButton(guardianPage, 'Aceitar'),
   );
-  await openRow(guardianPage, `Final ${minor.phone.slice(-4)}`);
+  await expect(guardianPage.getByText('Agora você acompanha essa conta.')).toBeVisible();
+  await bookSlot(minor, await addSlot(await createProfessional(), '09:30'));
+  await guardianPage.reload();
+  await submitWithLostResponse(guardianPage, 'POST /family/minors/{minorId}/seen-events', () =>
+    openRow(guardianPage, `Adolescente (final ${minor.phone.slice(-4)})`),
+  );
   await openRow(guardianPage, 'Deixar de acompanhar');
   await submitWithLostResponse(
     guardianPage,
     'DELETE /family/minors/{minorId}/link',
     getButton(guardianPage.getByRole('dialog'), 'Deixar de acompanhar'),
   );
-  await expect(guardianPage.getByText('Você não acompanha mais essa conta.')).toBeVisible();
+  await expect(guardianPage.getByText('Ninguém por aqui ainda')).toBeVisible();
 
   await page.reload();
   await expect(page.getByText(/^Seu responsável deixou de acompanhar/)).toBeVisible();

@@ -29,7 +29,7 @@ test('guardian', async ({ page, t }) => {
   await captureAt(page, t('family.title'), 'list');
   await captureAt(page, t('family.ownSkin.title'), 'list-end');
   await pressButton(page, t('family.request.decline'));
-  await captureAt(page, t('family.request.declineTitle'), 'decline');
+  await captureScreen(page, 'family-decline');
   await closeSheet();
 
   await openRow(page, 'Júlia');
@@ -49,7 +49,7 @@ test('guardian', async ({ page, t }) => {
     .getByRole('switch', { name: t('family.data.analysis') })
     .last()
     .click();
-  await captureAt(page, t('family.data.withdrawTitle'), 'withdraw');
+  await captureScreen(page, 'family-withdraw');
   await closeSheet();
   for (const [row, name] of [
     ['family.link.rename', 'nickname'],
@@ -217,6 +217,50 @@ test('limits and changes', async ({ page, t }) => {
   await callApi(`DELETE /family/minors/${minor.userId}/link`, { user: guardian });
   await page.reload();
   await captureAt(page, t('family.supervision.guardianLeft'), 'guardian-left');
+});
+
+test('a minor without a name, until the link ends', async ({ page, t }) => {
+  const { guardian, minor } = await createFamily(15);
+  await setControls(guardian, minor, { nickname: null });
+  await bookSlot(minor, await addSlot(await createProfessional(), '09:30'));
+  const name = t('family.unnamed', { phoneSuffix: minor.phone.slice(-4) });
+  await openApp(page, guardian);
+  await captureAt(page, name, 'unnamed-list');
+  await openRow(page, name);
+  await captureAt(page, t('family.link.unnamed'), 'unnamed');
+  await callApi('DELETE /me', { user: minor });
+  await page
+    .getByRole('switch', { name: t('family.controls.storeLinks') })
+    .last()
+    .click();
+  await captureAt(page, t('family.link.goneMessage'), 'link-ended');
+});
+
+test('a linked minor of 17', async ({ page, t }) => {
+  await openApp(page, (await createFamily(17)).minor);
+  await pressButton(page, t('common.openProfile'));
+  await openRow(page, t('profile.links.Privacy'));
+  await captureAt(page, t('profile.privacy.inventory.supervision.description'), 'inventory');
+  await pressButton(page, t('profile.privacy.readNotice'));
+  await captureAt(page, t('profile.legal.privacy.sections.supervision.title'), 'notice');
+  await page.reload();
+  await openRow(page, t('family.supervision.name'));
+  await captureAt(page, t('family.supervision.end'), 'supervision-17');
+});
+
+test("a clinic's minor", async ({ page, t }) => {
+  const minor = await createMinor(createPhone(), 15);
+  const account = await callApi('GET /me', { user: minor });
+  const changes = { status: 'pending_guardian', guardian: null, phoneStatus: 'unverified' };
+  await page.route('**/me', (route) => route.fulfill({ json: { ...account, ...changes } }));
+  await openApp(page, minor);
+  await captureAt(page, t('auth.guardian.name'), 'clinic-phone');
+});
+
+test('a professional without a profile', async ({ page, t }) => {
+  const professional = await createProfessional({}, { profile: null });
+  await openApp(page, professional);
+  await captureAt(page, t('booking.professionalArea.overline'), 'professional-start');
 });
 
 test('minors without a link', async ({ page, t }) => {

@@ -159,6 +159,15 @@ describe('the history', () => {
     ]);
   });
 
+  it('does not mark a request as new', async () => {
+    const { guardian, minor, slot } = await startFamily();
+    await bookSlot(minor, slot).expect(201);
+
+    const [{ events }] = (await readBody(guardian, '/family')).minors;
+
+    expect(events).toMatchObject([{ kind: 'booking_requested', isNew: false }]);
+  });
+
   it("lets the guardian mark only the guardian's news as seen", async () => {
     const family = await startFamily({ age: 17 });
     const { guardian, minor, minorPath } = family;

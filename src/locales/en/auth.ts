@@ -91,7 +91,7 @@ export const auth: Translation<typeof source> = {
     },
     repeated: {
       title: 'Confirm your *phone*',
-      description: 'We send a code by SMS to check that {{phone}} is still yours.',
+      description: 'We will send a code by SMS to check that {{phone}} is still yours.',
     },
     unverified: {
       title: 'Confirm your *number*',
@@ -142,7 +142,7 @@ export const auth: Translation<typeof source> = {
     other: {
       title: 'Change *guardian*',
       description:
-        'The change needs an SMS code from the new person and, if the current phone was confirmed, one from it too.',
+        'We will text a code to the new person. If your current guardian has confirmed their phone, they get one too.',
     },
     same: {
       title: 'Send the SMS *again*',

@@ -36,11 +36,11 @@ export const legal: Translation<typeof source> = {
       },
       minors: {
         title: 'Under 18',
-        body: 'The minimum age is 13. We keep a guardian’s name and number, and a professional whom you book sees that contact and your age in place of your number. From 13 to 15, the guardian confirms the account by SMS and then supervises it. At 16 and 17, they supervise only if you invite them and they accept, and you can end it at any time. At 18, we erase their details and the supervision history.',
+        body: 'The minimum age is 13. We keep a guardian’s name and number, and a professional whom you book sees that contact and your age in place of your number.\n\nFrom 13 to 15, the guardian confirms the account by SMS and then supervises it. At 16 and 17, they supervise only if you invite them and they accept, and you can end it at any time. At 18, we erase their details and the supervision history.',
       },
       supervision: {
         title: 'What a guardian sees',
-        body: 'A guardian who supervises your account sees your age, the end of your number, your time in the app and your appointments, and can set a daily limit and turn store links off. The app does not show them your results, routine or notes. Until you turn 16, they also approve each appointment and each sharing, and can withdraw the analysis permission, delete the account or download a copy of everything, results included. You are always told. We count your time in the app only while someone supervises the account, and keep it for a week. The history stays for 90 days; the record of a downloaded copy, until you turn 18.',
+        body: 'A guardian who supervises your account sees your age, the end of your number, your time in the app and your appointments, and can set a daily limit and turn store links off. The app does not show them your results, routine or notes.\n\nUntil you turn 16, they also approve each appointment and each sharing, and can withdraw the analysis permission, delete the account or download a copy of everything, results included. You are always told.\n\nWe count your time in the app only while someone supervises the account, and keep it for a week. The history stays for 90 days; the record of a downloaded copy, until you turn 18.',
       },
       guardians: {
         title: 'If you are a guardian',

@@ -102,7 +102,7 @@ export const profile: Translation<typeof source> = {
   professionalAreaHint: 'Slots, appointments and reviews',
   guardian: {
     supervision: 'Confirmed the account by SMS on {{date}}.',
-    acknowledgement: 'Acknowledgement recorded on {{date}}.',
+    acknowledgement: 'You named them on {{date}}.',
   },
   language: {
     title: 'Language',

@@ -88,7 +88,7 @@ export const auth = {
     },
     repeated: {
       title: 'Confirme seu *celular*',
-      description: 'Enviamos um código por SMS para conferir que {{phone}} continua sendo seu.',
+      description: 'Vamos enviar um código por SMS para conferir que {{phone}} continua sendo seu.',
     },
     unverified: {
       title: 'Confirme seu *celular*',
@@ -139,7 +139,7 @@ export const auth = {
     other: {
       title: 'Trocar de *responsável*',
       description:
-        'A troca precisa de um código por SMS da nova pessoa e, se o celular atual já foi confirmado, de um dele também.',
+        'Vamos enviar um código por SMS para a nova pessoa. Se seu responsável atual já confirmou o celular, ele também recebe um.',
     },
     same: {
       title: 'Mandar o SMS de *novo*',

@@ -33,11 +33,11 @@ export const legal = {
       },
       minors: {
         title: 'Menores de 18 anos',
-        body: 'A idade mínima é 13 anos. Guardamos o nome e o celular de um responsável, e o profissional de uma consulta vê esse contato e sua idade, em vez do seu celular. Dos 13 aos 15, o responsável confirma a conta por SMS e passa a acompanhá-la. Aos 16 e 17, ele só acompanha se você convidar e ele aceitar, e você pode encerrar quando quiser. Aos 18, apagamos os dados dele e o histórico da supervisão.',
+        body: 'A idade mínima é 13 anos. Guardamos o nome e o celular de um responsável, e o profissional de uma consulta vê esse contato e sua idade, em vez do seu celular.\n\nDos 13 aos 15, o responsável confirma a conta por SMS e passa a acompanhá-la. Aos 16 e 17, ele só acompanha se você convidar e ele aceitar, e você pode encerrar quando quiser. Aos 18, apagamos os dados dele e o histórico da supervisão.',
       },
       supervision: {
         title: 'O que o responsável vê',
-        body: 'Quem acompanha sua conta vê sua idade, o final do seu celular, seu tempo no app e suas consultas, e pode definir um limite diário e desligar os links das lojas. No app, não vê seus resultados, sua rotina nem seus recados. Até você fazer 16, também aprova cada consulta e cada compartilhamento, e pode retirar a autorização da análise, excluir a conta ou baixar uma cópia de tudo, inclusive dos resultados. Você sempre fica sabendo. Só contamos seu tempo no app enquanto alguém acompanha a conta, e ele fica guardado por uma semana. O histórico fica por 90 dias; o registro de uma cópia baixada, até os 18 anos.',
+        body: 'Quem acompanha sua conta vê sua idade, o final do seu celular, seu tempo no app e suas consultas, e pode definir um limite diário e desligar os links das lojas. No app, não vê seus resultados, sua rotina nem seus recados.\n\nAté você fazer 16, também aprova cada consulta e cada compartilhamento, e pode retirar a autorização da análise, excluir a conta ou baixar uma cópia de tudo, inclusive dos resultados. Você sempre fica sabendo.\n\nSó contamos seu tempo no app enquanto alguém acompanha a conta, e ele fica guardado por uma semana. O histórico fica por 90 dias; o registro de uma cópia baixada, até os 18 anos.',
       },
       guardians: {
         title: 'Se você é responsável',

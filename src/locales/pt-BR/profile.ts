@@ -100,7 +100,7 @@ export const profile = {
   professionalAreaHint: 'Horários, consultas e avaliações',
   guardian: {
     supervision: 'Confirmou a conta por SMS em {{date}}.',
-    acknowledgement: 'Ciência registrada em {{date}}.',
+    acknowledgement: 'Você indicou em {{date}}.',
   },
   language: {
     title: 'Idioma',

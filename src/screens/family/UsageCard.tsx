@@ -6,13 +6,21 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
 import { formatDuration } from '@/formatting/family';
-import { colors, radii, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 const BAR_HEIGHT = 64;
+const BAR_WIDTH = 16;
 const EMPTY_BAR_HEIGHT = 4;
 
 /** Keeps a week of a few minutes a day from looking like heavy use. */
 const MIN_SCALE_MINUTES = 20;
+
+/** Starts at the first day with any use, because no time is counted before the link. */
+function getAverage(counts: number[]): number {
+  const firstIndex = counts.findIndex((count) => count > 0);
+  if (firstIndex === -1) return 0;
+  return Math.round(counts.reduce((sum, count) => sum + count) / (counts.length - firstIndex));
+}
 
 interface UsageCardProps {
   /** Earliest first; the last is today. */
@@ -24,8 +32,7 @@ interface UsageCardProps {
 export function UsageCard({ usage, limitMinutes }: UsageCardProps) {
   const { t } = useTranslation(undefined, { keyPrefix: 'family.usage' });
   const counts = usage.map(({ minuteCount }) => minuteCount);
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, limitMinutes ?? 0, ...counts);
-  const average = Math.round(counts.reduce((sum, count) => sum + count, 0) / counts.length);
+  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...counts);
   const days = usage.map(
     ({ date, minuteCount }) => `${formatDate(date, 'weekdayDay')}, ${formatDuration(minuteCount)}`,
   );
@@ -47,7 +54,7 @@ export function UsageCard({ usage, limitMinutes }: UsageCardProps) {
           )}
         </Row>
         <Text variant="small" color="onDarkSecondary">
-          {t('average', { time: formatDuration(average) })}
+          {t('average', { time: formatDuration(getAverage(counts)) })}
         </Text>
       </Column>
       <Row
@@ -81,6 +88,11 @@ export function UsageCard({ usage, limitMinutes }: UsageCardProps) {
 const styles = StyleSheet.create({
   total: { alignItems: 'baseline' },
   chart: { alignItems: 'flex-end', marginTop: spacing.xs },
-  bar: { borderRadius: radii.tile / 2, backgroundColor: colors.onDarkBorder },
+  bar: {
+    alignSelf: 'center',
+    width: BAR_WIDTH,
+    borderRadius: BAR_WIDTH / 2,
+    backgroundColor: colors.onDarkBorder,
+  },
   todayBar: { backgroundColor: colors.onDarkAccent },
 });

@@ -1,12 +1,8 @@
+/** News to nobody, because the guardian's list of open requests already shows them. */
+const REQUEST_KINDS = ['booking_requested', 'reschedule_requested', 'sharing_requested'] as const;
+
 const KINDS_BY_AUDIENCE = {
-  guardian: [
-    'booking_requested',
-    'reschedule_requested',
-    'sharing_requested',
-    'appointment_booked',
-    'appointment_rescheduled',
-    'analysis_shared',
-  ],
+  guardian: ['appointment_booked', 'appointment_rescheduled', 'analysis_shared'],
   minor: [
     'request_approved',
     'request_declined',
@@ -27,6 +23,7 @@ const KINDS_BY_AUDIENCE = {
 } as const;
 
 export const FAMILY_EVENT_KINDS = [
+  ...REQUEST_KINDS,
   ...KINDS_BY_AUDIENCE.guardian,
   ...KINDS_BY_AUDIENCE.minor,
 ] as const;

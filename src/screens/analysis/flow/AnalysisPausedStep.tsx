@@ -9,7 +9,7 @@ export function AnalysisPausedStep() {
   const navigation = useNavigation();
   return (
     <MessageLayout
-      subject="family"
+      subject="waiting"
       title={t('family.supervision.analysisTitle')}
       message={t('family.supervision.analysisMessage')}
       footer={<Button label={t('common.back')} onPress={() => navigation.goBack()} />}

@@ -27,6 +27,7 @@ function AnalysisRow({ minor }: { minor: Minor }) {
   const updateMinor = useUpdateMinor(minor.id);
   const reportOutcome = useActionToast();
   const { isAnalysisAllowed } = useOptimisticControls(minor);
+  const name = formatMinorName(minor);
   const allowedState = minor.hasAnalysisConsent ? 'analysisOn' : 'analysisUnused';
   const allowAnalysis = () =>
     reportOutcome(updateMinor.mutateAsync({ isAnalysisAllowed: true }), t('allowed'));
@@ -34,7 +35,7 @@ function AnalysisRow({ minor }: { minor: Minor }) {
   return (
     <ConfirmedAction
       title={t('withdrawTitle')}
-      message={t('withdrawMessage', { name: formatMinorName(minor) })}
+      message={t('withdrawMessage', { name })}
       confirmLabel={t('withdrawConfirm')}
       successMessage={t('withdrawn')}
       runAction={() => updateMinor.mutateAsync({ isAnalysisAllowed: false })}
@@ -43,7 +44,7 @@ function AnalysisRow({ minor }: { minor: Minor }) {
         <SwitchRow
           icon={ScanSmileyIcon}
           title={t('analysis')}
-          description={t(isAnalysisAllowed ? allowedState : 'analysisOff')}
+          description={t(isAnalysisAllowed ? allowedState : 'analysisOff', { name })}
           value={isAnalysisAllowed}
           onChange={isAnalysisAllowed ? openConfirmation : allowAnalysis}
         />

@@ -21,7 +21,7 @@ export function DeleteMinorScreen({ navigation, route }: RootScreenProps<'Delete
       title={t('family.deletion.title')}
       description={t('family.deletion.description', { name })}
       consequences={[
-        { icon: TrashIcon, text: t('profile.deletion.consequences.records') },
+        { icon: TrashIcon, text: t('family.deletion.records') },
         { icon: CalendarXIcon, text: t('family.deletion.appointments') },
         { icon: ChatCircleDotsIcon, text: t('family.deletion.notice', { name }) },
       ]}

@@ -31,7 +31,7 @@ describe('FamilyScreen', () => {
   it('names a minor without a nickname by the end of the phone', async () => {
     renderFamily(createFamily({ minors: [createMinor({ nickname: null })] }));
 
-    expect(await screen.findByText('Final 4321')).toBeOnTheScreen();
+    expect(await screen.findByText('Adolescente (final 4321)')).toBeOnTheScreen();
   });
 
   it('explains how a minor appears when there is none', async () => {

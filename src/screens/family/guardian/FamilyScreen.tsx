@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { accountKeys } from '@/api/account';
 import { useFamily } from '@/api/family';
 import { PhoneStatusNotice } from '@/components/account/PhoneStatusNotice';
@@ -10,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader, SectionHeader, TabHeader } from '@/components/ui/Headers';
+import { Illustration } from '@/components/ui/Illustration';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -44,6 +46,11 @@ export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
       />
     </EmptyState>
   );
+  const illustration = (
+    <View style={styles.illustration}>
+      <Illustration subject="family" />
+    </View>
+  );
   const phoneProofCard = (
     <ActionCard icon={DeviceMobileIcon} title={t('phoneProof.title')} body={t('phoneProof.body')}>
       <Button
@@ -60,6 +67,7 @@ export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
           <>
             <OfflineBanner />
             <PhoneStatusNotice />
+            {minors.length === 0 && (needsPhoneProof || invitations.length > 0) && illustration}
             {needsPhoneProof && phoneProofCard}
             {invitations.length > 0 && (
               <ShiftGuard gap="lg" itemKeys={invitations.map(({ minorId }) => minorId)}>
@@ -71,7 +79,7 @@ export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
             {minors.some(({ requests }) => requests.length > 0) && (
               <>
                 <RequestList minors={minors} />
-                <SectionHeader title={t('overline')} />
+                <SectionHeader title={t('minors')} />
               </>
             )}
             {minors.map((minor) => (
@@ -85,3 +93,5 @@ export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { alignSelf: 'center' } });

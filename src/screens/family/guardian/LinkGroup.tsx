@@ -7,10 +7,11 @@ import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
 import { ListRow } from '@/components/ui/List';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { formatMinorName } from '@/formatting/family';
+import type { RootScreenProps } from '@/navigation/types';
 
 export function LinkGroup({ minor }: { minor: Minor }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'family.link' });
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<'Minor'>['navigation']>();
   const removeLink = useRemoveLink(minor.id);
   const { id: minorId, nickname } = minor;
   return (
@@ -18,7 +19,7 @@ export function LinkGroup({ minor }: { minor: Minor }) {
       <ListRow
         icon={PencilSimpleIcon}
         title={t('rename')}
-        description={nickname ?? t('unnamed')}
+        description={nickname ?? undefined}
         onPress={() => navigation.navigate('Nickname', { minorId, nickname: nickname ?? '' })}
       />
       <ConfirmedAction
@@ -26,7 +27,7 @@ export function LinkGroup({ minor }: { minor: Minor }) {
         message={t('removeMessage', { name: formatMinorName(minor) })}
         confirmLabel={t('remove')}
         successMessage={t('removed')}
-        runAction={() => removeLink.mutateAsync()}
+        runAction={() => removeLink.mutateAsync().then(() => navigation.popTo('Family'))}
       >
         {(openConfirmation) => (
           <ListRow

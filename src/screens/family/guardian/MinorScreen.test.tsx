@@ -10,8 +10,8 @@ const MINOR_PATH = '/family/minors/minor-1';
 
 function renderMinor(minors = [createMinor()], routes = {}) {
   const requests = fakeApi({ 'GET /family': createFamily({ minors }), ...routes });
-  const { adapters } = renderScreen(MinorScreen, { params: { minorId: 'minor-1' } });
-  return { adapters, listRoutes: () => requests.map(({ route }) => route) };
+  const { adapters, navigations } = renderScreen(MinorScreen, { params: { minorId: 'minor-1' } });
+  return { adapters, navigations, listRoutes: () => requests.map(({ route }) => route) };
 }
 
 async function setSwitch(name: string, value: boolean) {
@@ -20,10 +20,28 @@ async function setSwitch(name: string, value: boolean) {
 }
 
 describe('MinorScreen', () => {
+  it('prompts for a name when the minor has none', async () => {
+    const { navigations } = renderMinor([createMinor({ nickname: null })]);
+
+    await findAndPressButton(/^Dê um nome/);
+
+    expect(navigations).toMatchObject([{ name: 'Nickname' }]);
+  });
+
   it('describes the week for a screen reader', async () => {
     renderMinor();
 
     expect(await screen.findByLabelText(/domingo, 10 de janeiro, 10 min$/)).toBeOnTheScreen();
+  });
+
+  it('omits the days before the first use from the average', async () => {
+    const usage = [0, 0, 30, 0].map((minuteCount, index) => ({
+      date: `2027-01-0${index + 1}`,
+      minuteCount,
+    }));
+    renderMinor([createMinor({ usage })]);
+
+    expect(await screen.findByText('Média de 15 min por dia')).toBeOnTheScreen();
   });
 
   it('returns a switch to its saved value when the change fails', async () => {

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useTranslation } from 'react-i18next';
 import { type Minor, useFamily, useMarkMinorEventsSeen } from '@/api/family';
 import { Button } from '@/components/ui/Button';
 import { CardsSkeleton } from '@/components/ui/CardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackHeader } from '@/components/ui/Headers';
+import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -20,10 +23,18 @@ import { RequestList } from './RequestList';
 
 function MinorDetails({ minor }: { minor: Minor }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { news, history } = useEventGroups(minor.events, useMarkMinorEventsSeen(minor.id).mutate);
   return (
     <>
       <OfflineBanner />
+      {minor.nickname === null && (
+        <Notice
+          icon={PencilSimpleIcon}
+          message={t('family.link.unnamed')}
+          onPress={() => navigation.navigate('Nickname', { minorId: minor.id, nickname: '' })}
+        />
+      )}
       <UsageCard usage={minor.usage} limitMinutes={minor.controls.dailyLimitMinutes} />
       <RequestList minors={[minor]} />
       <EventGroup kind="news" events={news} />

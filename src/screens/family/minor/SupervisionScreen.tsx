@@ -43,6 +43,7 @@ function SupervisionDetails({ supervision, guardian }: SupervisionDetailsProps) 
     <>
       <OfflineBanner />
       <PageTitle
+        subject="family"
         title={t('title')}
         description={t(isSupervised ? 'description' : 'unlinkedDescription', { name })}
       />
