@@ -92,7 +92,7 @@ test('a cached product loses its store links when the guardian turns them off', 
   await openTab(page, 'Produtos');
   await getCards(page).first().click();
 
-  await expect(page.getByText('Os links das lojas estão desligados na sua conta.')).toBeVisible();
+  await expect(page.getByText('Os links das lojas estão bloqueados na sua conta.')).toBeVisible();
   await expect(page.getByRole('link')).toHaveCount(0);
 });
 

@@ -48,7 +48,7 @@ export const auth = {
     resend: 'Reenviar código',
     resendIn: 'Reenviar em {{count}} s',
     resent: 'Enviamos um novo SMS.',
-    registeredHint: 'Se esse celular já tem conta, o SMS traz um aviso no lugar do código.',
+    registeredHint: 'Se esse celular já tiver conta, o SMS traz um aviso no lugar do código.',
   },
   signIn: {
     title: 'Que bom ver *você*',
@@ -58,12 +58,12 @@ export const auth = {
   },
   reset: {
     title: 'Esqueceu a *senha?*',
-    description: 'Informe o celular da sua conta e enviamos um código por SMS.',
+    description: 'Informe o celular da sua conta para receber um código por SMS.',
     sendCode: 'Enviar código',
     confirmTitle: 'Crie uma nova *senha*',
     codeDescription:
-      'Se {{phone}} tem conta no Viço, um código chega por SMS e vale por 10 minutos.',
-    resent: 'Se esse celular tem conta, um novo SMS está a caminho.',
+      'Se {{phone}} tiver conta no Viço, vai receber por SMS um código válido por 10 minutos.',
+    resent: 'Se esse celular tiver conta, vai receber um novo SMS.',
     recoveryDescription:
       'Houve muitos pedidos para {{phone}}. Se ele tem conta, recebeu nas últimas 24 horas um SMS com um código mais longo.',
     recoveryCode: 'Código de 12 dígitos',
@@ -72,7 +72,7 @@ export const auth = {
   },
   changePassword: {
     title: 'Alterar *senha*',
-    description: 'Você continua aqui, e sua conta sai dos outros aparelhos.',
+    description: 'Sua conta continua aberta só neste aparelho.',
     currentPassword: 'Senha atual',
     currentPasswordWrong: 'Essa não é a sua senha atual.',
     submit: 'Salvar nova senha',
@@ -92,8 +92,7 @@ export const auth = {
     },
     unverified: {
       title: 'Confirme seu *celular*',
-      description:
-        'Este é o número que a clínica informou. Corrija se precisar, e enviamos um código por SMS.',
+      description: 'A clínica informou este número. Confira para receber um código por SMS.',
       noticeTitle: 'Confirme seu celular',
       notice: 'Assim você recebe por SMS os avisos das suas consultas.',
     },
@@ -110,9 +109,9 @@ export const auth = {
     title: 'Quem é seu *responsável?*',
     description: {
       supervision:
-        'Dos 13 aos 15 anos, um responsável acompanha você. Ele recebe um código por SMS para autorizar.',
+        'Dos 13 aos 15 anos, um responsável acompanha você e recebe um código por SMS para autorizar.',
       acknowledgement:
-        'Aos 16 e 17 anos, um responsável precisa saber que você usa o Viço. Ele só acompanha sua conta se você convidar.',
+        'Aos 16 e 17 anos, um responsável precisa saber que você usa o Viço, mas só acompanha sua conta se você convidar.',
     },
     name: 'Nome do responsável',
     nameRequired: 'Informe o nome do seu responsável.',

@@ -8,8 +8,8 @@ export const family = {
   hours: '{{count}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   summary: {
-    requests_one: '{{count}} pedido espera sua resposta',
-    requests_other: '{{count}} pedidos esperam sua resposta',
+    requests_one: '{{count}} pedido aguarda sua resposta',
+    requests_other: '{{count}} pedidos aguardam sua resposta',
     news_one: '{{count}} novidade',
     news_other: '{{count}} novidades',
     phoneProof: 'Confirme seu celular para continuar',
@@ -18,7 +18,7 @@ export const family = {
   empty: {
     title: 'Ninguém por aqui *ainda*',
     message:
-      'Dos 13 aos 15 anos, o adolescente aparece aqui assim que digita o código que você recebeu por SMS. Aos 16 e 17, ele convida você em Perfil, Supervisão.',
+      'Quem tem de 13 a 15 anos aparece aqui assim que digita o código que você recebeu por SMS. Quem tem 16 ou 17 convida você em Perfil, Supervisão.',
     action: 'Conferir de novo',
   },
   ownSkin: { title: 'Cuidar da minha pele', description: 'Análise e rotina, se quiser' },
@@ -35,7 +35,7 @@ export const family = {
     accepted: 'Agora você acompanha essa conta.',
     declined: 'Convite recusado.',
     declineTitle: 'Recusar o convite?',
-    declineMessage: 'O adolescente vê no app que você recusou.',
+    declineMessage: 'Quem convidou vê no app que você recusou.',
     declineConfirm: 'Recusar convite',
   },
   request: {
@@ -86,7 +86,7 @@ export const family = {
     noLimit: 'Sem limite',
     limitValue: '{{limit}} por dia',
     limitMessage:
-      'Depois do limite, o app pausa até a meia-noite. Marcar os passos da rotina e ver as consultas continua funcionando.',
+      'Depois do limite, o app pausa até a meia-noite. Ainda dá para marcar os passos da rotina e ver as consultas.',
     booking: 'Consultas',
     bookingApproval: 'Você aprova cada pedido e cada compartilhamento',
     bookingNotice: 'Você recebe um aviso de cada pedido e compartilhamento',
@@ -150,8 +150,8 @@ export const family = {
     booking_requested: 'Pedido de consulta com {{name}}',
     reschedule_requested: 'Pedido para remarcar com {{name}}',
     sharing_requested: 'Pedido para compartilhar a análise com {{name}}',
-    appointment_booked: 'Pedido de consulta enviado a {{name}}',
-    appointment_rescheduled: 'Novo horário pedido a {{name}}',
+    appointment_booked: 'Consulta solicitada com {{name}}',
+    appointment_rescheduled: 'Novo horário solicitado com {{name}}',
     analysis_shared: 'Análise compartilhada com {{name}}',
     request_approved: 'Horário com {{name}} aprovado',
     request_declined: 'Horário com {{name}} não aprovado',
@@ -159,7 +159,7 @@ export const family = {
     sharing_approved: 'Compartilhamento com {{name}} aprovado',
     sharing_declined: 'Compartilhamento com {{name}} não aprovado',
     store_links_allowed: 'Links das lojas liberados',
-    store_links_blocked: 'Links das lojas desligados',
+    store_links_blocked: 'Links das lojas bloqueados',
     time_limit_set: 'Novo limite diário: {{limit}}',
     time_limit_removed: 'Limite diário retirado',
     analysis_allowed: 'Análise de pele permitida de novo',
@@ -175,7 +175,7 @@ export const family = {
     description: 'Nada escondido: aqui está tudo o que {{name}} vê e decide.',
     unlinkedDescription: '{{name}} não vê nada da sua conta. Se quiser, você pode convidar.',
     rowLinked: 'O que seu responsável vê e decide',
-    rowRemaining: 'Restam {{time}} hoje',
+    rowRemaining: 'Você ainda tem {{time}} hoje',
     status: {
       linked: 'Acompanha sua conta',
       waiting: 'Ainda não entrou no Viço',
@@ -188,7 +188,7 @@ export const family = {
     invite: 'Convidar para acompanhar',
     inviteTitle: 'Convidar {{name}}?',
     inviteMessage:
-      'Vamos enviar um SMS para {{phone}}. Quem aceitar com esse número vê suas consultas e seu tempo no app, e pode definir um limite diário e desligar os links das lojas. Você pode encerrar quando quiser.',
+      'Vamos enviar um SMS para {{phone}}. Quem aceitar com esse número vê suas consultas e seu tempo no app, e pode definir um limite diário e bloquear os links das lojas. Você pode encerrar quando quiser.',
     inviteConfirm: 'Enviar convite',
     invited: 'Convite enviado. Ele vale por 7 dias.',
     withdraw: 'Cancelar convite',
@@ -199,7 +199,7 @@ export const family = {
     endConfirm: 'Encerrar',
     ended: 'Acompanhamento encerrado.',
     change: 'Trocar de responsável',
-    awaiting: 'Esperando aprovação',
+    awaiting: 'Aguardando aprovação',
     awaitingKind: {
       booking: 'Consulta · vence {{when}}',
       reschedule: 'Novo horário · vence {{when}}',
@@ -213,14 +213,14 @@ export const family = {
     specialties: 'Profissionais',
     specialtiesBody: 'Dermatologistas e clínicos gerais, que recebem o contato de {{name}}',
     storeLinksOn: 'Liberados',
-    storeLinksOff: 'Desligados. Você vê os preços normalmente',
+    storeLinksOff: 'Bloqueados. Você vê os preços normalmente',
     analysisOff: 'Pausada: {{name}} retirou a autorização',
     privacy: 'Sua privacidade',
     sees: '{{name}} vê',
     seesBody: 'Estes controles, seu tempo no app e com quem você marca consulta',
     private: '{{name}} não vê no app',
     privateBody: 'Seus resultados, sua rotina e seus recados',
-    rights: 'Até você fazer 16',
+    rights: 'Até você fazer 16 anos',
     rightsBody:
       '{{name}} pode baixar uma cópia de tudo, pausar a análise ou excluir a conta. Você sempre fica sabendo',
     exported: 'Cópia dos seus dados',
@@ -228,7 +228,7 @@ export const family = {
     ending: 'Aos 18 anos a supervisão acaba, e apagamos os dados do responsável.',
     guardianLeft:
       'Seu responsável deixou de acompanhar sua conta. Seus dados e suas consultas continuam guardados.',
-    storeLinksNotice: 'Os links das lojas estão desligados na sua conta.',
+    storeLinksNotice: 'Os links das lojas estão bloqueados na sua conta.',
     analysisTitle: 'Análise em *pausa*',
     analysisMessage:
       'Seu responsável retirou a autorização para novas análises. Sua rotina e seus resultados continuam aqui.',

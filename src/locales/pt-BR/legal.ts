@@ -25,11 +25,11 @@ export const legal = {
       },
       consent: {
         title: 'Dados sensíveis',
-        body: 'A análise da pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Uma análise feita em clínica só entra na sua conta com essa autorização. Informar sexo, tom e tipo de pele, objetivos, produtos que você tem, sensibilidades e gestação é opcional.',
+        body: 'A análise de pele é um dado sensível pela Lei Geral de Proteção de Dados (LGPD). Por isso pedimos uma autorização separada antes da primeira foto, que você pode retirar no Perfil. Uma análise feita em clínica só entra na sua conta com essa autorização. Informar sexo, tom e tipo de pele, objetivos, produtos que você tem, sensibilidades e gestação é opcional.',
       },
       sharing: {
         title: 'Quem mais vê',
-        body: 'Não vendemos dados nem mostramos anúncios. Ao pedir uma consulta, o profissional vê o nome que você informou, seu celular e seu recado, e só vê sua análise se você marcar essa opção. Com uma segunda opção, vê também sua idade, sua evolução, sua rotina e suas sensibilidades, até 7 dias depois da consulta. Você pode parar de compartilhar em Minhas consultas. O que um profissional informa no próprio perfil é público no app. O serviço de SMS recebe o número e o texto de cada mensagem. O mapa é da Apple ou do Google, que recebem a área exibida. Os links das lojas não levam nenhum dado seu.',
+        body: 'Não vendemos dados nem mostramos anúncios. Quando você pede uma consulta, o profissional vê o nome que você informou, seu celular e seu recado, e só vê sua análise se você marcar essa opção. Com uma segunda opção, vê também sua idade, sua evolução, sua rotina e suas sensibilidades, até 7 dias depois da consulta. Você pode parar de compartilhar em Minhas consultas. O que um profissional informa no próprio perfil é público no app. O serviço de SMS recebe o número e o texto de cada mensagem. O mapa é da Apple ou do Google, que recebem a área exibida. Os links das lojas não levam nenhum dado seu.',
       },
       minors: {
         title: 'Menores de 18 anos',
@@ -37,7 +37,7 @@ export const legal = {
       },
       supervision: {
         title: 'O que o responsável vê',
-        body: 'Quem acompanha sua conta vê sua idade, o final do seu celular, seu tempo no app e suas consultas, e pode definir um limite diário e desligar os links das lojas. No app, não vê seus resultados, sua rotina nem seus recados.\n\nAté você fazer 16, também aprova cada consulta e cada compartilhamento, e pode retirar a autorização da análise, excluir a conta ou baixar uma cópia de tudo, inclusive dos resultados. Você sempre fica sabendo.\n\nSó contamos seu tempo no app enquanto alguém acompanha a conta, e ele fica guardado por uma semana. O histórico fica por 90 dias; o registro de uma cópia baixada, até os 18 anos.',
+        body: 'Quem acompanha sua conta vê sua idade, o final do seu celular, seu tempo no app e suas consultas, e pode definir um limite diário e bloquear os links das lojas. No app, não vê seus resultados, sua rotina nem seus recados.\n\nAté você fazer 16 anos, também aprova cada consulta e cada compartilhamento, e pode retirar a autorização da análise, excluir a conta ou baixar uma cópia de tudo, inclusive dos resultados. Você sempre fica sabendo.\n\nSó contamos seu tempo no app enquanto alguém acompanha a conta, e ele fica guardado por uma semana. O histórico fica por 90 dias; o registro de uma cópia baixada, até os 18 anos.',
       },
       guardians: {
         title: 'Se você é responsável',
@@ -110,7 +110,7 @@ export const legal = {
         body: 'Face Research Lab London Set (CC BY 4.0) e Young Adult White Faces (CC BY), de Lisa DeBruine e Benedict Jones (2017), e retratos em domínio público do projeto unitedstates/images.',
       },
       design: {
-        title: 'Letras e ícones',
+        title: 'Tipografia e ícones',
         body: 'Inter e Instrument Serif (SIL Open Font License) e Phosphor Icons (licença MIT).',
       },
     },

@@ -27,7 +27,7 @@ export const profile = {
       description: 'A cidade indica o seu clima e os profissionais mais próximos.',
       change: 'Trocar',
       climateTitle: 'Clima da cidade',
-      climateHint: 'Sugerimos pelo mapa. Mude se não for bem assim.',
+      climateHint: 'Sugerimos pela região. Mude se não for bem assim.',
       saveWithoutCity: 'Salvar sem cidade',
     },
     climate: {
@@ -65,7 +65,7 @@ export const profile = {
       },
     },
     pregnancy: {
-      name: 'Gestação ou amamentação',
+      name: 'Gravidez ou amamentação',
       title: 'Está grávida ou *amamentando*?',
       description: 'Nessa fase, deixamos fora da rotina os ingredientes que pedem cautela.',
       yes: 'Sim',
@@ -147,7 +147,7 @@ export const profile = {
     },
   },
   consent: {
-    title: 'Análise da pele',
+    title: 'Análise de pele',
     granted: 'Autorizada',
     grantedBody: 'Você autorizou a análise das suas fotos em {{date}}.',
     notGranted: 'Não autorizada',

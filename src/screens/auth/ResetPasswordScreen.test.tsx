@@ -20,7 +20,7 @@ describe('ResetPasswordScreen', () => {
   it('shows that a code arrives only if the phone has an account', async () => {
     await requestCode();
 
-    expect(screen.getByText(/^Se .+ tem conta no Viço, um código chega/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Se .+ tiver conta no Viço, vai receber/)).toBeOnTheScreen();
   });
 
   it('sends the digits of a recovery code', async () => {

@@ -32,7 +32,7 @@ describe('offers', () => {
     fakeApi({ [`GET /products/${product.id}`]: product, ...USER_ROUTES, ...createMinorRoutes() });
     renderScreen(ProductDetailScreen, { params: { productId: product.id } });
 
-    await screen.findByText('Os links das lojas estão desligados na sua conta.');
+    await screen.findByText('Os links das lojas estão bloqueados na sua conta.');
 
     expect(screen.getByText('Loja Aurela')).toBeOnTheScreen();
     expect(screen.queryByRole('link')).toBeNull();

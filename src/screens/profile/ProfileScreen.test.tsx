@@ -53,7 +53,7 @@ describe('ProfileScreen', () => {
   it('hides the pregnancy answer from a minor', async () => {
     await renderProfile({ age: 17 });
 
-    expect(screen.queryByText('Gestação ou amamentação')).toBeNull();
+    expect(screen.queryByText('Gravidez ou amamentação')).toBeNull();
   });
 
   it("shows a minor's guardian", async () => {

@@ -21,7 +21,7 @@ async function renderSupervision(overrides = {}, { age = 14, routes = {} } = {})
 describe('SupervisionScreen', () => {
   it.each([
     'Marta aprova antes que o profissional receba',
-    'Desligados. Você vê os preços normalmente',
+    'Bloqueados. Você vê os preços normalmente',
     '1 h 30 min por dia',
     'Pausada: Marta retirou a autorização',
   ])('shows the control %j', async (text) => {
