@@ -7,7 +7,11 @@ const TALL_PHONE_INSETS = { top: 47, bottom: 34 };
 const SHORT_PHONE_INSETS = { top: 20, bottom: 0 };
 
 /** Opens the preview, signed in as `user` when one is given. `page.reload()` is a cold start. */
-export async function openApp(page: Page, user?: ApiUser) {
+export async function openApp(
+  page: Page,
+  user?: ApiUser,
+  fontScale: number = test.info().project.metadata.fontScale ?? 1,
+) {
   const isTallPhone = (page.viewportSize()?.height ?? 0) > 700;
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', {
@@ -18,7 +22,6 @@ export async function openApp(page: Page, user?: ApiUser) {
     const session = JSON.stringify({ token: user.token, userId: user.userId });
     await page.evaluate((value) => localStorage.setItem('session', value), session);
   }
-  const { fontScale = 1 } = test.info().project.metadata;
   await page.goto(`${PREVIEW_URL}&fontScale=${fontScale}`);
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { avatarColors, radii } from '@/theme';
 
 const HONORIFIC = /^(dr\.?[aª]?|doutora?)\.?\s+/i;
@@ -12,8 +13,9 @@ function getInitials(name: string): string {
   return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
 }
 
-/** A professional's initials, in a colour that the name determines. */
+/** Initials, in a colour that the name determines. Omitted with large text, which needs the width. */
 export function Avatar({ name, size }: { name: string; size: number }) {
+  if (useIsLargeText()) return null;
   const { background, text } = avatarColors[name.length % avatarColors.length] ?? avatarColors[0];
   return (
     <View

@@ -1,5 +1,6 @@
 import type { Icon } from 'phosphor-react-native';
 import { StyleSheet } from 'react-native';
+import { LineBox } from '@/components/ui/LineBox';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, colors } from '@/theme';
@@ -13,7 +14,9 @@ interface IconLineProps {
 export function IconLine({ icon: LineIcon, color = 'accent', text }: IconLineProps) {
   return (
     <Row gap="sm" style={styles.line}>
-      <LineIcon size={18} color={colors[color]} />
+      <LineBox variant="small">
+        <LineIcon size={18} color={colors[color]} />
+      </LineBox>
       <Text variant="small" style={styles.text}>
         {text}
       </Text>

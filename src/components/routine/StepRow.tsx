@@ -12,7 +12,7 @@ import { getNextDueDate } from '@/domain/schedule';
 import { formatDate } from '@/formatting/dates';
 import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { type ColorName, colors, spacing } from '@/theme';
+import { type ColorName, colors, CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
 import { describeMainReason, getProductId, getProductName } from './describeStep';
 import { StepImage } from './StepImage';
 import type { ChecklistItem } from './useRoutineChecklist';
@@ -79,20 +79,29 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
           </View>
         )}
         <Column isFlexible>
-          <Text variant="cardTitle" color={isDone || isRestDay ? 'textSecondary' : 'text'}>
+          <Text
+            variant="cardTitle"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            color={isDone || isRestDay ? 'textSecondary' : 'text'}
+          >
             {t(`terms.category.${step.category}`)}
           </Text>
           {getProductId(step) && (
             <Text
               variant="caption"
               color="textSecondary"
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               numberOfLines={isCramped ? undefined : lineCount}
             >
               {[brand, getProductName(t, step)].filter(Boolean).join(' · ')}
             </Text>
           )}
           {note && (
-            <Text variant="captionStrong" color={noteColor}>
+            <Text
+              variant="captionStrong"
+              color={noteColor}
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            >
               {note}
             </Text>
           )}

@@ -1,6 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type ColorName, colors, CONTROL_MAX_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -43,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { color, style: variantStyle } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -52,7 +54,9 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, variantStyle, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[color]} />}
-      {!isLoading && ButtonIcon && <ButtonIcon size={isCompact ? 18 : 20} color={colors[color]} />}
+      {!isLoading && !isLargeText && ButtonIcon && (
+        <ButtonIcon size={isCompact ? 18 : 20} color={colors[color]} />
+      )}
       <Text
         variant={isCompact ? 'smallStrong' : 'cardTitle'}
         color={color}

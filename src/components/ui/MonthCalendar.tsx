@@ -12,13 +12,13 @@ import { toIsoDate, toIsoMonth } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
 import { capitalize } from '@/formatting/text';
 import { colors, radii, sizes } from '@/theme';
+import { CompactArea } from './CompactArea';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Heading, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DAY_DIAMETER = 38;
-const DAY_MAX_FONT_SCALE = 1.3;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function WeekdayHeader() {
@@ -47,7 +47,7 @@ function Day({ date, marking, onPress }: DayProps) {
   if (!marking?.marked) {
     return (
       <View aria-hidden style={styles.cell}>
-        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={DAY_MAX_FONT_SCALE}>
+        <Text variant="small" color="textSecondary">
           {date.day}
         </Text>
       </View>
@@ -63,7 +63,7 @@ function Day({ date, marking, onPress }: DayProps) {
       style={styles.cell}
     >
       <View style={[styles.circle, marking.selected && styles.selectedCircle]}>
-        <Text variant="smallStrong" color={color} maxFontSizeMultiplier={DAY_MAX_FONT_SCALE}>
+        <Text variant="smallStrong" color={color}>
           {date.day}
         </Text>
         <View style={[styles.dot, { backgroundColor: colors[color] }]} />
@@ -108,42 +108,44 @@ export function MonthCalendar({
   };
 
   return (
-    <Column gap="sm">
-      <Row gap="sm">
-        <IconButton
-          icon={CaretLeftIcon}
-          accessibilityLabel={t('common.previousMonth')}
-          isDisabled={minMonth !== undefined && month <= minMonth}
-          onPress={() => changeMonth(-1)}
+    <CompactArea>
+      <Column gap="sm">
+        <Row gap="sm">
+          <IconButton
+            icon={CaretLeftIcon}
+            accessibilityLabel={t('common.previousMonth')}
+            isDisabled={minMonth !== undefined && month <= minMonth}
+            onPress={() => changeMonth(-1)}
+          />
+          <Column isFlexible>
+            <Heading variant="cardTitle" isCentered>
+              {capitalize(formatDate(firstDate, 'monthYear'))}
+            </Heading>
+          </Column>
+          <IconButton
+            icon={CaretRightIcon}
+            accessibilityLabel={t('common.nextMonth')}
+            isDisabled={maxMonth !== undefined && month >= maxMonth}
+            onPress={() => changeMonth(1)}
+          />
+        </Row>
+        {/* Calendar reads `current` only on mount, and memoizes the days with their labels. */}
+        <Calendar
+          key={`${month} ${i18n.language}`}
+          current={firstDate}
+          hideExtraDays
+          markedDates={markedDates}
+          customHeader={WeekdayHeader}
+          dayComponent={Day}
+          onDayPress={({ dateString }) => {
+            haptics.play('selection');
+            onSelectDate(dateString);
+          }}
+          theme={CALENDAR_THEME}
+          style={styles.calendar}
         />
-        <Column isFlexible>
-          <Heading variant="cardTitle" isCentered>
-            {capitalize(formatDate(firstDate, 'monthYear'))}
-          </Heading>
-        </Column>
-        <IconButton
-          icon={CaretRightIcon}
-          accessibilityLabel={t('common.nextMonth')}
-          isDisabled={maxMonth !== undefined && month >= maxMonth}
-          onPress={() => changeMonth(1)}
-        />
-      </Row>
-      {/* Calendar reads `current` only on mount, and memoizes the days with their labels. */}
-      <Calendar
-        key={`${month} ${i18n.language}`}
-        current={firstDate}
-        hideExtraDays
-        markedDates={markedDates}
-        customHeader={WeekdayHeader}
-        dayComponent={Day}
-        onDayPress={({ dateString }) => {
-          haptics.play('selection');
-          onSelectDate(dateString);
-        }}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
-      />
-    </Column>
+      </Column>
+    </CompactArea>
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { TEXT_LIMITS } from '@/domain/textLimits';
 import { colors, CONTROL_MAX_FONT_SCALE, fonts, radii, spacing } from '@/theme';
+import { useFontScaleLimit } from './CompactArea';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
+  const maxFontScale = Math.min(CONTROL_MAX_FONT_SCALE, useFontScaleLimit());
   return (
     <Row gap="sm" style={styles.field}>
       <MagnifyingGlassIcon size={20} color={colors.textSecondary} />
@@ -31,7 +33,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCorrect={false}
         returnKeyType="search"
         maxLength={TEXT_LIMITS.searchQuery.maxLength}
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.input}
       />
       {value !== '' && (

@@ -23,7 +23,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
-  maxFontSizeMultiplier = maxFontScales[variant],
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
@@ -31,7 +31,10 @@ export function Text({
   const isHeadline = textStyles[variant].fontFamily === fonts.serif;
   return (
     <PaperText
-      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, fontScaleLimit)}
+      maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier ?? maxFontScales[variant],
+        fontScaleLimit,
+      )}
       style={[
         textStyles[variant],
         { color: colors[color] },

@@ -12,6 +12,7 @@ import {
   type FakeRoutes,
   waitUntilAborted,
 } from '@test/fakeApi';
+import { setFontScale } from '@test/fontScale';
 import { findAndPressButton } from '@test/forms';
 import { createFakeDevice, fakeDevice } from '@test/photoLibraries';
 import { renderScreen } from '@test/renderScreen';
@@ -88,6 +89,15 @@ describe('consent and permission', () => {
 
     expect(screen.getByText('Marque a autorização para continuar.')).toBeOnTheScreen();
     expect(requests.map(({ route }) => route)).toEqual(['GET /me']);
+  });
+
+  it('shows a toast for the unchecked consent, which large text moves out of view', async () => {
+    setFontScale(2);
+    openFlow(NO_CONSENT);
+
+    await findAndPressButton('Continuar');
+
+    expect(await screen.findByText('Falta marcar uma opção.')).toBeOnTheScreen();
   });
 
   it('opens the camera after the consent and the permission are granted', async () => {

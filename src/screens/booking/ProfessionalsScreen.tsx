@@ -17,11 +17,11 @@ import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { getCityOptions } from '@/formatting/cities';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { updateSearchPreferences, useSearchPreferences } from '@/store/searchPreferences';
 import { LocationPicker } from './search/LocationPicker';
 import { SearchFilterChips } from './search/SearchFilterChips';
 import { SearchResults, type SearchView } from './search/SearchResults';
+import { useIsMapCramped } from './search/useIsMapCramped';
 import { type DevicePositionState, useDevicePosition } from './search/useDevicePosition';
 
 /** The chosen city, else the device position, else the profile's city. */
@@ -55,9 +55,8 @@ function ProfessionalsHeader(props: { overline: string; onChangeLocation: () => 
 export function ProfessionalsScreen() {
   const { t } = useTranslation();
   const { map } = useAdapters();
-  // On a short screen the card would cover most of the map, so the list opens first.
-  const isShort = useIsShortScreen();
-  const [view, setView] = useState<SearchView>(map.isAvailable && !isShort ? 'map' : 'list');
+  const isMapCramped = useIsMapCramped();
+  const [view, setView] = useState<SearchView>(map.isAvailable && !isMapCramped ? 'map' : 'list');
   const { city: chosenCity, healthPlan } = useSearchPreferences();
   const [unsavedFilters, setUnsavedFilters] = useState<SearchFilters>({ specialty: 'dermatology' });
   const filters = { ...unsavedFilters, healthPlan };

@@ -10,6 +10,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const STEPS = [
   { name: 'analysis', icon: ScanSmileyIcon },
@@ -36,6 +37,7 @@ export function FirstAnalysisRow() {
 export function FirstAnalysisPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <HeroCard>
@@ -49,7 +51,7 @@ export function FirstAnalysisPrompt() {
               {t('home.firstAnalysis.message')}
             </Text>
           </Column>
-          <Illustration subject="selfie" size="small" />
+          {!isLargeText && <Illustration subject="selfie" size="small" />}
         </Row>
         <Button
           variant="light"

@@ -16,7 +16,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTone } from '@/formatting/numbers';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { spacing } from '@/theme';
 import { MainChangeBadge } from './MainChangeBadge';
 
@@ -50,7 +50,7 @@ interface LatestAnalysisCardProps {
 export function LatestAnalysisCard({ analysis, history, now, children }: LatestAnalysisCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const isCramped = useIsCrampedText();
   const traits = useSkinTraits(analysis);
   const areQuestionsDue = useAccount().data?.areSkinQuestionsDue;
   const hasGuess = traits.skinTypeSource === 'photo' || traits.toneSource === 'photo';
@@ -69,16 +69,16 @@ export function LatestAnalysisCard({ analysis, history, now, children }: LatestA
             onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
             style={styles.summary}
           >
-            {isNarrow && overline}
+            {isCramped && overline}
             <Row gap="sm">
               <Column isFlexible gap="xs">
-                {!isNarrow && overline}
+                {!isCramped && overline}
                 <Heading color="onDark">{t(`terms.skinTypeTitle.${traits.skinType}`)}</Heading>
                 <Text variant="small" color="onDarkSecondary">
                   {describeSources(t, traits)}
                 </Text>
               </Column>
-              <AnalysisZoneMap analysis={analysis} width={isNarrow ? 64 : 88} />
+              <AnalysisZoneMap analysis={analysis} width={isCramped ? 64 : 88} />
             </Row>
             <Row>
               <MainChangeBadge analysis={analysis} history={history} />

@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { formatNumber } from '@/formatting/numbers';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { FilterBar } from './list/FilterBar';
 import { FilterSheet } from './list/FilterSheet';
@@ -31,6 +32,7 @@ export function ProductsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const isCramped = useIsCrampedText();
   const [searchText, setSearchText] = useState('');
   const [chosenFilters, setFilters] = useState<ProductFilters>();
   const [sheet, setSheet] = useState<{ isOpen: boolean; section?: FilterSection }>({
@@ -78,7 +80,7 @@ export function ProductsScreen() {
         )}
         <Column isFlexible>
           <SearchField
-            label={t(isNarrowScreen || isListing ? 'products.shortSearch' : 'products.search')}
+            label={t(isCramped || isListing ? 'products.shortSearch' : 'products.search')}
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -13,6 +13,8 @@ import {
 } from '@/components/analysis/metricPresentation';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { CompactArea } from '@/components/ui/CompactArea';
+import { LineBox } from '@/components/ui/LineBox';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import {
@@ -22,7 +24,7 @@ import {
   getMetricValue,
   type MetricKey,
 } from '@/domain/comparison';
-import { spacing, textStyles } from '@/theme';
+import { spacing } from '@/theme';
 import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 import { ChartLegend } from './chart/ChartLegend';
 import { LineChart } from './chart/LineChart';
@@ -82,29 +84,34 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
 
   return (
     <Card style={styles.card}>
-      <Column>
-        <Text variant="small" color="textSecondary">
-          {caption}
-        </Text>
-        <Row gap="sm" style={styles.reading}>
-          <Text variant="display">{selected.value}</Text>
-          {change && (
-            <Column isFlexible gap="xs" style={styles.change}>
-              <Badge
-                label={describeChange(t, change)}
-                tone={TREND_TONES[change.trend]}
-                icon={getChangeIcon(change)}
-              />
-              <Text variant="caption" color="textSecondary">
-                {t('progress.chart.since', { date: formatDay(first.analysis) })}
-              </Text>
-            </Column>
-          )}
-        </Row>
-        <Text variant="caption" color="textSecondary" style={styles.range}>
-          {rangeText}
-        </Text>
-      </Column>
+      <CompactArea>
+        <Column>
+          <Text variant="small" color="textSecondary">
+            {caption}
+          </Text>
+          <Row gap="sm" style={styles.reading}>
+            <Text variant="display">{selected.value}</Text>
+            {change && (
+              <Column isFlexible gap="xs" style={styles.change}>
+                <Badge
+                  label={describeChange(t, change)}
+                  tone={TREND_TONES[change.trend]}
+                  icon={getChangeIcon(change)}
+                />
+                <Text variant="caption" color="textSecondary">
+                  {t('progress.chart.since', { date: formatDay(first.analysis) })}
+                </Text>
+              </Column>
+            )}
+          </Row>
+          {/* Keeps the chart still while a drag crosses a point without a range. */}
+          <LineBox variant="caption">
+            <Text variant="caption" color="textSecondary">
+              {rangeText}
+            </Text>
+          </LineBox>
+        </Column>
+      </CompactArea>
       <LineChart
         seriesKey={metricKey}
         points={points}
@@ -129,7 +136,5 @@ export function MetricCard({ history, metricKey }: { history: Analysis[]; metric
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   reading: { minHeight: 64 },
-  // Keeps the chart still while a drag crosses a point without a range.
-  range: { minHeight: textStyles.caption.lineHeight },
   change: { alignItems: 'flex-end' },
 });

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { compareWithPrevious, getOverallTrend } from '@/domain/comparison';
 import { getFocusConcerns } from '@/domain/concerns';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { colors, radii, spacing } from '@/theme';
 import { formatAnalysisDate } from '@/components/analysis/analysisDates';
 
@@ -44,7 +44,7 @@ export function TimelineRow({
 }: TimelineEntry & { onDelete?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const isCramped = useIsCrampedText();
   const date = formatAnalysisDate(analysis, history, 'day');
   const [focus] = getFocusConcerns(analysis);
   const isFirst = analysis === history.at(0);
@@ -57,7 +57,7 @@ export function TimelineRow({
           onPress={() => navigation.navigate('AnalysisResult', { analysisId: analysis.id })}
           style={styles.link}
         >
-          <Column isFlexible gap="xs" style={isNarrow ? styles.stacked : styles.inline}>
+          <Column isFlexible gap="xs" style={isCramped ? styles.stacked : styles.inline}>
             <Column style={styles.texts}>
               <Text variant="cardTitle">{date}</Text>
               <Text variant="caption" color="textSecondary">

@@ -12,6 +12,8 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { PageTitle } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { showToast } from '@/store/toast';
 
 const ASSURANCES = [
   { key: 'photo', icon: LockSimpleIcon },
@@ -32,13 +34,25 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
   const grantConsent = useGrantAnalysisConsent();
   const [isChecked, setIsChecked] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  // The footer limits the font scale, and a consent must be readable at the user's size.
+  const isConsentScrolling = useIsLargeText();
 
   const submitConsent = () => {
     setWasSubmitted(true);
     if (hasConsent) onContinue();
     // The callbacks of `mutate` are dropped on unmount, which the new consent can cause.
     else if (isChecked) grantConsent.mutateAsync().then(onContinue, () => undefined);
+    else if (isConsentScrolling) showToast(t('common.checkboxRequired'));
   };
+
+  const consent = !hasConsent && (
+    <Checkbox
+      label={t('analysis.intro.consent')}
+      isChecked={isChecked}
+      onChange={setIsChecked}
+      error={wasSubmitted && !isChecked ? t('analysis.intro.consentMissing') : undefined}
+    />
+  );
 
   return (
     <Screen
@@ -46,14 +60,7 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
       footer={
         <>
           <ErrorNotice error={grantConsent.error} />
-          {!hasConsent && (
-            <Checkbox
-              label={t('analysis.intro.consent')}
-              isChecked={isChecked}
-              onChange={setIsChecked}
-              error={wasSubmitted && !isChecked ? t('analysis.intro.consentMissing') : undefined}
-            />
-          )}
+          {!isConsentScrolling && consent}
           <Button
             label={t('common.continue')}
             isLoading={grantConsent.isPending}
@@ -77,6 +84,7 @@ export function IntroStep({ hasConsent, onContinue }: IntroStepProps) {
           />
         ))}
       </ListCard>
+      {isConsentScrolling && consent}
       <Button
         variant="link"
         isCompact

@@ -45,5 +45,5 @@ export function ResultActions({ isProfessionalPrimary, onOpenTab }: ResultAction
 
 const styles = StyleSheet.create({
   reversed: { flexDirection: 'row-reverse' },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

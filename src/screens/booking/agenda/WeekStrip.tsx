@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { Schemas } from '@/api/types';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,8 +12,6 @@ import { formatDate } from '@/formatting/dates';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors, radii, spacing, tones } from '@/theme';
 import { describeDays } from './describeDays';
-
-const MAX_FONT_SCALE = 1.3;
 
 /** The number of appointments, or a lock on a blocked day without any. */
 function DayCount({ day, isSelected }: { day: AgendaDay | undefined; isSelected: boolean }) {
@@ -34,7 +33,7 @@ function DayCount({ day, isSelected }: { day: AgendaDay | undefined; isSelected:
   const { color, background } = tones[hasPending ? 'warning' : 'accent'];
   return (
     <View style={[styles.count, { backgroundColor: colors[background] }]}>
-      <Text variant="tab" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="tab" color={color}>
         {count}
       </Text>
     </View>
@@ -54,44 +53,38 @@ export function WeekStrip({ agenda, today, selectedDate, onSelectDate }: WeekStr
   const { haptics } = useAdapters();
   const isNarrow = useIsNarrowScreen();
   return (
-    <Row role="radiogroup" style={isNarrow && styles.narrowStrip}>
-      {listWeekDates(selectedDate).map((date) => {
-        const day = agenda && getAgendaDay(agenda, date);
-        const isSelected = date === selectedDate;
-        const numberColor = date === today ? 'accent' : 'text';
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-label={[formatDate(date, 'weekdayDay'), day && describeDays(t, [day])]
-              .filter(Boolean)
-              .join(': ')}
-            aria-checked={isSelected}
-            onPress={() => {
-              haptics.play('selection');
-              onSelectDate(date);
-            }}
-            style={[styles.day, isSelected && styles.selectedDay]}
-          >
-            <Text
-              variant="caption"
-              color={isSelected ? 'onDarkSecondary' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+    <CompactArea>
+      <Row role="radiogroup" style={isNarrow && styles.narrowStrip}>
+        {listWeekDates(selectedDate).map((date) => {
+          const day = agenda && getAgendaDay(agenda, date);
+          const isSelected = date === selectedDate;
+          const numberColor = date === today ? 'accent' : 'text';
+          return (
+            <Touchable
+              key={date}
+              role="radio"
+              aria-label={[formatDate(date, 'weekdayDay'), day && describeDays(t, [day])]
+                .filter(Boolean)
+                .join(': ')}
+              aria-checked={isSelected}
+              onPress={() => {
+                haptics.play('selection');
+                onSelectDate(date);
+              }}
+              style={[styles.day, isSelected && styles.selectedDay]}
             >
-              {formatDate(date, 'weekday')}
-            </Text>
-            <Text
-              variant="cardTitle"
-              color={isSelected ? 'onDark' : numberColor}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {Number(date.slice(8))}
-            </Text>
-            <DayCount day={day} isSelected={isSelected} />
-          </Touchable>
-        );
-      })}
-    </Row>
+              <Text variant="caption" color={isSelected ? 'onDarkSecondary' : 'textSecondary'}>
+                {formatDate(date, 'weekday')}
+              </Text>
+              <Text variant="cardTitle" color={isSelected ? 'onDark' : numberColor}>
+                {Number(date.slice(8))}
+              </Text>
+              <DayCount day={day} isSelected={isSelected} />
+            </Touchable>
+          );
+        })}
+      </Row>
+    </CompactArea>
   );
 }
 

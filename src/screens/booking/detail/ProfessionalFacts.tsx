@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Professional } from '@/api/professionals';
 import { Card } from '@/components/ui/Card';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatList } from '@/formatting/lists';
@@ -39,18 +40,20 @@ export function ProfessionalFacts({ professional, distance }: ProfessionalFactsP
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.facts}>
-        {facts.map(({ value, label }, index) => (
-          <Column key={label} accessible isFlexible style={index > 0 && styles.divided}>
-            <Text variant="section" isCentered>
-              {value}
-            </Text>
-            <Text variant="caption" color="textSecondary" isCentered>
-              {label}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <CompactArea>
+        <Row style={styles.facts}>
+          {facts.map(({ value, label }, index) => (
+            <Column key={label} accessible isFlexible style={index > 0 && styles.divided}>
+              <Text variant="section" isCentered>
+                {value}
+              </Text>
+              <Text variant="caption" color="textSecondary" isCentered>
+                {label}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      </CompactArea>
       {healthPlans.length > 0 && (
         <Row gap="sm" style={styles.healthPlans}>
           <FirstAidIcon size={18} weight="duotone" color={colors.success} />

@@ -5,13 +5,14 @@ import type { TFunction } from 'i18next';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { NearbyProfessional, Slot } from '@/api/professionals';
 import { TimeZoneLabel } from '@/components/booking/TimeZoneLabel';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { LineBox } from '@/components/ui/LineBox';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -42,7 +43,7 @@ function formatSlotChip(t: TFunction, { localDate, localTime }: Slot): string {
 function FactLine({ icon, children }: PropsWithChildren<{ icon: ReactNode }>) {
   return (
     <Row gap="xs" style={styles.factLine}>
-      <View style={styles.factIcon}>{icon}</View>
+      <LineBox variant="small">{icon}</LineBox>
       <Text variant="small" color="textSecondary" style={styles.details}>
         {children}
       </Text>
@@ -166,7 +167,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { gap: spacing.md },
   factLine: { alignItems: 'flex-start' },
-  factIcon: { marginTop: 2 },
   details: { flex: 1 },
   slots: { gap: 6 },
 });

@@ -13,13 +13,12 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Column } from '@/components/ui/Stack';
 import { formatNumber } from '@/formatting/numbers';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useIsCrampedText } from '@/hooks/useIsCrampedText';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { shadows, sizes, spacing } from '@/theme';
 import { AddressPager } from './AddressPager';
 import { type AddressGroup, getInitialRegion, groupByAddress, isNearby } from './nearby';
 import { NobodyNearbyNotice } from './NobodyNearbyNotice';
 import { ProfessionalCard } from './ProfessionalCard';
+import { useIsMapCramped } from './useIsMapCramped';
 
 /** The usual height of the card. A constant keeps the map's padding the same for every pin. */
 const CARD_HEIGHTS = { full: 230, compact: 90 };
@@ -53,8 +52,7 @@ export function ResultsMap(props: ResultsMapProps) {
   const { professionals, originCity, searchedRegion, isSearching, onSearchRegion } = props;
   const { t } = useTranslation();
   const { map, haptics } = useAdapters();
-  const isCramped = useIsCrampedText();
-  const isCompact = useIsShortScreen() || isCramped;
+  const isCompact = useIsMapCramped();
   const bottom = useBottomInset() + spacing.md;
   const [selectedId, setSelectedId] = useState<string>();
   const [visibleRegion, setVisibleRegion] = useState(searchedRegion);

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 
 export function FactRow({ label, value, note }: { label: string; value: string; note?: string }) {
+  const isStacked = useIsLargeText();
   return (
-    <Row accessible gap="md" style={styles.row}>
-      <Text variant="small" color="textSecondary" style={styles.label}>
+    <Column accessible style={[styles.fact, !isStacked && styles.row]}>
+      <Text variant="small" color="textSecondary" style={!isStacked && styles.label}>
         {label}
       </Text>
-      <Column isFlexible>
+      <Column isFlexible={!isStacked}>
         <Text variant="smallStrong">{value}</Text>
         {note && (
           <Text variant="caption" color="textSecondary">
@@ -17,11 +19,12 @@ export function FactRow({ label, value, note }: { label: string; value: string; 
           </Text>
         )}
       </Column>
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md, alignItems: 'flex-start' },
+  fact: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   label: { width: '40%' },
 });

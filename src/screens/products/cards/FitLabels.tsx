@@ -3,12 +3,13 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { formatGroup } from '@/components/products/formatGroup';
+import { LineBox } from '@/components/ui/LineBox';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 type Fit = Schemas['FitSummary'];
 
@@ -29,7 +30,12 @@ export function MatchBadge({ fit, concern = fit.matchedConcerns[0] }: MatchBadge
   return (
     <Row gap="xs" style={styles.badge}>
       <CheckCircleIcon size={15} weight="fill" color={colors.success} />
-      <Text variant="captionStrong" color="success" style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color="success"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>
@@ -57,9 +63,9 @@ export function MismatchLabel({ fit }: { fit: Fit }) {
   if (!mismatch) return null;
   return (
     <Row gap="xs" style={styles.mismatch}>
-      <View style={styles.icon}>
+      <LineBox variant="captionStrong">
         <mismatch.icon size={15} weight="fill" color={colors[mismatch.color]} />
-      </View>
+      </LineBox>
       <Text variant="captionStrong" color={mismatch.color} style={styles.label}>
         {mismatch.label}
       </Text>
@@ -82,6 +88,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.successTint,
   },
   mismatch: { alignItems: 'flex-start' },
-  icon: { paddingTop: 1 },
   label: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { OfferLink, StoreLinksNotice } from '@/components/products/OfferLink';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard, ListRow } from '@/components/ui/List';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
@@ -34,15 +35,12 @@ function OfferRow({ offer, isLowest }: { offer: Offer; isLowest: boolean }) {
 
   return (
     <OfferLink offer={offer}>
-      <Row gap="md">
-        <Column isFlexible>
-          <Text variant="cardTitle">{offer.store}</Text>
-          <Text variant="caption" color="textSecondary">
-            {formatCheckDate(t, offer.checkedAt)}
-          </Text>
-        </Column>
-        <Text variant="price">{formatPrice(offer.priceCents)}</Text>
-      </Row>
+      <SplitRow trailing={<Text variant="price">{formatPrice(offer.priceCents)}</Text>}>
+        <Text variant="cardTitle">{offer.store}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatCheckDate(t, offer.checkedAt)}
+        </Text>
+      </SplitRow>
       {(isLowest || isStale) && (
         <Row isWrapping gap="xs" style={styles.badges}>
           {isLowest && <Badge tone="success" label={t('products.offers.lowest')} />}

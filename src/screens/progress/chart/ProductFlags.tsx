@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { LineBox } from '@/components/ui/LineBox';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/formatting/dates';
@@ -41,7 +42,9 @@ export function ProductFlagLegend({ flags }: { flags: ProductFlag[] }) {
       </Text>
       {flags.map(({ date, names }, index) => (
         <Row key={date} gap="sm" style={styles.entry}>
-          <Flag index={index} />
+          <LineBox variant="caption">
+            <Flag index={index} />
+          </LineBox>
           <Text variant="caption" color="textSecondary" style={styles.entryText}>
             <Text variant="captionStrong">{`${formatDate(date, 'shortDay')} `}</Text>
             {formatList(t, names)}

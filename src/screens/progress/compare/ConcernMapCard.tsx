@@ -10,12 +10,13 @@ import { describeRange } from '@/components/analysis/metricPresentation';
 import { Stipple } from '@/components/analysis/Stipple';
 import { useSkinTraits } from '@/components/analysis/useSkinTraits';
 import { Card } from '@/components/ui/Card';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { Drawing } from '@/components/ui/Drawing';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnimatedProgress } from '@/hooks/useAnimatedProgress';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useIsCrampedText } from '@/hooks/useIsCrampedText';
 import { getFacePalette, motion, spacing } from '@/theme';
 import { type AnalysisPair, type Side, SIDES } from './analysisPair';
 
@@ -63,7 +64,7 @@ export function ConcernMapCard({
   const { t } = useTranslation();
   const [side, setSide] = useState<Side>('after');
   const { tone } = useSkinTraits(pair.after);
-  const mapWidth = useIsNarrowScreen() ? 140 : 190;
+  const mapWidth = useIsCrampedText() ? 140 : 190;
   const afterOpacity = useAnimatedProgress(side === 'after', {
     kind: 'fade',
     durationMs: motion.durationMs.slow,
@@ -92,15 +93,17 @@ export function ConcernMapCard({
           </Animated.View>
         </View>
         <Column isFlexible gap="lg">
-          <Column>
-            <Text variant="display">{severity ?? '–'}</Text>
-            <Text variant="caption" color="textSecondary">
-              {missingMap
-                ? t(`progress.compare.${missingMap}`)
-                : describeRange(t, analysis.ranges[concernKey])}
-            </Text>
-          </Column>
-          <Legend tone={tone} mapWidth={mapWidth} />
+          <CompactArea>
+            <Column>
+              <Text variant="display">{severity ?? '–'}</Text>
+              <Text variant="caption" color="textSecondary">
+                {missingMap
+                  ? t(`progress.compare.${missingMap}`)
+                  : describeRange(t, analysis.ranges[concernKey])}
+              </Text>
+            </Column>
+            <Legend tone={tone} mapWidth={mapWidth} />
+          </CompactArea>
         </Column>
       </Row>
       <SegmentedControl

@@ -10,6 +10,7 @@ import {
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/Headers';
 import { ListCard } from '@/components/ui/List';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { compareAnalyses, getMeasuredMetricKeys, type MetricChange } from '@/domain/comparison';
@@ -21,16 +22,29 @@ function MetricChangeRow({ change }: { change: MetricChange }) {
   const { metricKey, before, after, trend } = change;
   const metric = getMetricLabel(t, metricKey);
   const description = describeChange(t, change);
+  const values = (
+    <Row gap="xs">
+      <Text variant="section" color="textSecondary">
+        {before}
+      </Text>
+      <Text variant="small" color="textSecondary">
+        →
+      </Text>
+      <Text variant="section" color={trend === 'stable' ? 'textSecondary' : 'text'}>
+        {after}
+      </Text>
+    </Row>
+  );
 
   return (
-    <Row
+    <SplitRow
       accessible
       role="group"
       aria-label={t('progress.compare.metricLabel', { metric, before, after, description })}
-      gap="md"
       style={styles.row}
+      trailing={values}
     >
-      <Column isFlexible gap="xs" style={styles.texts}>
+      <Column gap="xs" style={styles.texts}>
         <Text variant="cardTitle">{metric}</Text>
         {trend === 'stable' ? (
           <Text variant="caption" color="textSecondary">
@@ -40,18 +54,7 @@ function MetricChangeRow({ change }: { change: MetricChange }) {
           <Badge label={description} tone={TREND_TONES[trend]} icon={getChangeIcon(change)} />
         )}
       </Column>
-      <Row gap="xs">
-        <Text variant="section" color="textSecondary">
-          {before}
-        </Text>
-        <Text variant="small" color="textSecondary">
-          →
-        </Text>
-        <Text variant="section" color={trend === 'stable' ? 'textSecondary' : 'text'}>
-          {after}
-        </Text>
-      </Row>
-    </Row>
+    </SplitRow>
   );
 }
 

@@ -10,6 +10,7 @@ import {
   getProductName,
 } from '@/components/routine/describeStep';
 import { Card } from '@/components/ui/Card';
+import { LineBox } from '@/components/ui/LineBox';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getPlanEndDate } from '@/domain/plan';
@@ -77,9 +78,11 @@ export function PlanTimeline({ routine, today }: { routine: Routine; today: stri
         return (
           <Row key={`${date} ${title}`} accessible gap="md" style={styles.event}>
             <View style={styles.rail}>
-              <View style={[styles.dot, isDone && styles.doneDot]}>
-                {isDone && <CheckIcon size={11} weight="bold" color={colors.onDark} />}
-              </View>
+              <LineBox variant="captionStrong">
+                <View style={[styles.dot, isDone && styles.doneDot]}>
+                  {isDone && <CheckIcon size={11} weight="bold" color={colors.onDark} />}
+                </View>
+              </LineBox>
               {!isLast && <View style={styles.line} />}
             </View>
             <Column isFlexible style={!isLast && styles.spacedTexts}>

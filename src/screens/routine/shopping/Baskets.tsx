@@ -6,6 +6,7 @@ import { OfferLink, StoreLinksNotice } from '@/components/products/OfferLink';
 import { SectionHeader } from '@/components/ui/Headers';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatPrice } from '@/formatting/numbers';
@@ -16,13 +17,10 @@ const BASKET_NAMES = ['cheapestBasket', 'fewestStoresBasket'] as const;
 function OfferRow({ offer, productName }: { offer: Schemas['Offer']; productName: string }) {
   return (
     <OfferLink offer={offer}>
-      <Row gap="sm">
-        <Column isFlexible>
-          <Text variant="small">{productName}</Text>
-          <StalePriceNote staleAt={offer.staleAt} />
-        </Column>
-        <Text variant="smallStrong">{formatPrice(offer.priceCents)}</Text>
-      </Row>
+      <SplitRow trailing={<Text variant="smallStrong">{formatPrice(offer.priceCents)}</Text>}>
+        <Text variant="small">{productName}</Text>
+        <StalePriceNote staleAt={offer.staleAt} />
+      </SplitRow>
     </OfferLink>
   );
 }

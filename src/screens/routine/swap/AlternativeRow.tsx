@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { isDailyStep } from '@/domain/schedule';
 import { formatPrice } from '@/formatting/numbers';
 import { useIsCrampedText } from '@/hooks/useIsCrampedText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, spacing } from '@/theme';
 import { StalePriceNote } from '../prices';
 
@@ -42,6 +43,7 @@ export function AlternativeRow({
 }: AlternativeRowProps) {
   const { t } = useTranslation();
   const imageSize = useIsCrampedText() ? 44 : 72;
+  const isLargeText = useIsLargeText();
   const { product, reasons, isOwned, monthlyCostCents, weekdays } = alternative;
   const [period, otherPeriod] = alternative.periods;
   // The alternatives of one step share most reasons, and differ in the concerns that they match.
@@ -50,7 +52,7 @@ export function AlternativeRow({
 
   return (
     <Card aria-busy={isSaving} onPress={onPress} style={styles.card}>
-      <ProductImage product={product} size={imageSize} />
+      {!isLargeText && <ProductImage product={product} size={imageSize} />}
       <Column isFlexible gap="xs">
         <Text variant="smallStrong">{product.name}</Text>
         <Text variant="caption" color="textSecondary">
