@@ -2,7 +2,7 @@ import { and, count, eq, gt, inArray, isNotNull, isNull, not, or, sql } from 'dr
 import { guardians } from '../../accounts/users/guardians.tables.js';
 import { users } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
-import { awaitsAction, holdsSlotVisibly } from '../appointments/appointments.queries.js';
+import { awaitsAction, holdsSlotVisibly } from '../appointments/current-status.queries.js';
 import type { AppointmentCursor } from '../appointments/appointments.schema.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import type { InstantRange } from '../slots/slot-time.js';

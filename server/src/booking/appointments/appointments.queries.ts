@@ -1,17 +1,4 @@
-import {
-  and,
-  count,
-  eq,
-  getTableColumns,
-  gt,
-  gte,
-  lt,
-  lte,
-  or,
-  type Placeholder,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, eq, gt, gte, lt, lte, type SQL, sql } from 'drizzle-orm';
 import { users } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
 import { iteratePages } from '../../database/iterate-pages.js';
@@ -20,56 +7,18 @@ import { professionals } from '../professionals/professionals.tables.js';
 import { ALL_TIME, type InstantRange } from '../slots/slot-time.js';
 import { slots } from '../slots/slots.tables.js';
 import {
+  awaitsAction,
+  getCurrentColumns,
+  holdsSlot,
+  isOpen,
+  missesProfessional,
+} from './current-status.queries.js';
+import {
   type AppointmentRow,
   appointments,
   type NewAppointmentRow,
-  OCCUPIES_SLOT,
 } from './appointments.tables.js';
-import type { AppointmentStatus, Party } from './transitions.js';
-
-type Instant = string | Placeholder;
-
-/**
- * A pending appointment is declined from the instant that its slot starts, and one that awaits a
- * guardian when that request expires or its slot is removed. A job stores that status within a
- * minute, and until then the expressions below derive it, so that no read writes.
- */
-function isExpired(now: Instant): SQL {
-  const awaitsTooLong = sql`(${appointments.status} = 'awaiting_guardian' and ${appointments.approvalExpiresAt} <= ${now})`;
-  return sql`(${missesProfessional(now)} or ${awaitsTooLong})`;
-}
-
-/** The part of `isExpired` that the professional caused. */
-function missesProfessional(now: Instant): SQL {
-  return sql`((${appointments.status} = 'pending' and ${appointments.startsAt} <= ${now})
-    or (${appointments.status} = 'awaiting_guardian' and ${appointments.slotId} is null))`;
-}
-
-/** Every column as of `now`. Select these, not the table, unless the query excludes expired rows. */
-export function getCurrentColumns(now: Instant) {
-  return {
-    ...getTableColumns(appointments),
-    status: sql<AppointmentStatus>`iif(${isExpired(now)}, 'declined', ${appointments.status})`,
-    sharedAnalysisId: sql<
-      string | null
-    >`iif(${isExpired(now)}, null, ${appointments.sharedAnalysisId})`,
-  };
-}
-
-/** Awaiting a guardian, pending or confirmed, as of `now`. */
-export function isOpen(now: Instant): SQL {
-  return sql`(${appointments.status} in ('awaiting_guardian', 'pending', 'confirmed') and not ${isExpired(now)})`;
-}
-
-/** Joins a slot to the appointment that holds it at `now`. */
-export function holdsSlot(now: Instant): SQL {
-  return sql`(${appointments.slotId} = ${slots.id} and ${OCCUPIES_SLOT} and not ${isExpired(now)})`;
-}
-
-/** `holdsSlot` for the professional, to whom a slot that awaits a guardian looks free. */
-export function holdsSlotVisibly(now: Instant): SQL {
-  return sql`(${holdsSlot(now)} and not ${appointments.isWithheld})`;
-}
+import type { Party } from './transitions.js';
 
 function selectCurrentAppointments({ orm }: Database) {
   return orm.select(getCurrentColumns(new Date().toISOString())).from(appointments);
@@ -240,15 +189,6 @@ const getRescheduleRequestQuery = definePreparedQuery((orm) =>
 /** The open request to the guardian to move the appointment `id`. */
 export function findRescheduleRequest(database: Database, id: string): AppointmentRow | undefined {
   return getRescheduleRequestQuery(database).get({ id, now: new Date().toISOString() });
-}
-
-/** Pending appointments, and confirmed ones that have started. */
-export function awaitsAction(professionalId: string, now: string): SQL | undefined {
-  return and(
-    eq(appointments.professionalId, professionalId),
-    isOpen(now),
-    or(eq(appointments.status, 'pending'), lte(appointments.startsAt, now)),
-  );
 }
 
 export function countAppointmentsAwaitingAction({ orm }: Database, professionalId: string): number {

@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { getCurrentColumns, isOpen } from '../appointments/appointments.queries.js';
+import { getCurrentColumns, isOpen } from '../appointments/current-status.queries.js';
 import type { AppointmentCursor } from '../appointments/appointments.schema.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import { isProfessionalActive } from '../professionals/professionals.queries.js';

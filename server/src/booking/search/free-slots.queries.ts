@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, gt, gte, isNull, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { holdsSlot } from '../appointments/appointments.queries.js';
+import { holdsSlot } from '../appointments/current-status.queries.js';
 import { appointments } from '../appointments/appointments.tables.js';
 import { ALL_TIME, type InstantRange } from '../slots/slot-time.js';
 import { type SlotRow, slots } from '../slots/slots.tables.js';
