@@ -20,6 +20,7 @@ import { ProfessionalsModule } from './booking/professionals/professionals.modul
 import { ReviewsModule } from './booking/reviews/reviews.module.js';
 import { SearchModule } from './booking/search/search.module.js';
 import { CatalogModule } from './catalog/catalog.module.js';
+import { PreloadInterceptor } from './catalog/preload.interceptor.js';
 import { CitiesModule } from './cities/cities.module.js';
 import { ClinicCodesModule } from './clinic-codes/clinic-codes.module.js';
 import type { Config } from './config/config.js';
@@ -77,6 +78,7 @@ import { SmsModule } from './sms/sms.module.js';
     { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_INTERCEPTOR, useClass: WriteLockInterceptor },
+    { provide: APP_INTERCEPTOR, useClass: PreloadInterceptor },
     Checkpointer,
     HealthService,
     JobRunner,

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
 import { isPast } from 'date-fns/isPast';
 import type { Controls } from '../accounts/users/controls.js';
@@ -5,9 +6,10 @@ import { getServerDate } from '../common/dates/server-date.js';
 import type { ConcernKey } from '../common/skin-options.js';
 import { Database } from '../database/database.js';
 import { Job } from '../database/job.decorator.js';
+import { memoizeCatalogRead } from './catalog-cache.js';
 import type { CatalogProduct } from './catalog-product.js';
 import { reindexProducts } from './catalog-writes.js';
-import type { EligibilityCriteria } from './eligibility.js';
+import { createEligibilityFilter, type EligibilityCriteria } from './eligibility.js';
 import type { Offer, PriceDrop } from './prices/price.schema.js';
 import { loadOffers, loadPriceTrend } from './product-details.js';
 import { toEligibilityFilter } from './product-index/product-filter.js';
@@ -17,10 +19,10 @@ import {
   type ProductSelection,
   selectProducts,
 } from './product-index/product-selection.queries.js';
-import type { ProductCategory } from './product-options.js';
+import { PRODUCT_CATEGORIES, type ProductCategory } from './product-options.js';
 import { interpretQuery } from './search/interpret-query.js';
 
-const PRELOAD_BATCH_SIZE = 500;
+const PRELOAD_BATCH_SIZE = 100;
 
 export interface EligibleProductFilter {
   category: ProductCategory;
@@ -30,6 +32,11 @@ export interface EligibleProductFilter {
   /** Search text, as in `GET /products`. */
   query?: string;
 }
+
+const listCategoryProducts = memoizeCatalogRead((database: Database, category: ProductCategory) => {
+  const selection = { filters: [{ categories: [category] }] };
+  return selectProducts(database, selection, { sort: 'relevance' }).map(({ product }) => product);
+}, PRODUCT_CATEGORIES.length);
 
 /** The catalogue as other features read it. Every call checks its revision, so none is outdated. */
 @Injectable()
@@ -43,8 +50,8 @@ export class CatalogService implements OnModuleInit {
 
   /** Refills the cache after an import in batches, so that no single request has to. */
   @Job({ intervalMs: 250 })
-  preloadProducts(): void {
-    preloadProducts(this.database, PRELOAD_BATCH_SIZE);
+  async preloadProducts(): Promise<void> {
+    while (preloadProducts(this.database, PRELOAD_BATCH_SIZE)) await setImmediate();
   }
 
   /** Also finds a retired product. */
@@ -63,9 +70,20 @@ export class CatalogService implements OnModuleInit {
     criteria: EligibilityCriteria,
     filter: EligibleProductFilter,
   ): CatalogProduct[] {
-    const selection = this.createSelection(criteria, filter);
-    const rows = selectProducts(this.database, selection, { sort: 'relevance' });
-    return rows.map(({ product }) => product);
+    const { category, concerns, maxPriceCents = Infinity, query } = filter;
+    if (query) {
+      const selection = this.createSelection(criteria, filter);
+      const rows = selectProducts(this.database, selection, { sort: 'relevance' });
+      return rows.map(({ product }) => product);
+    }
+    // Planning one routine lists each category several times, which is faster in memory.
+    const isEligible = createEligibilityFilter(criteria);
+    return listCategoryProducts(this.database, category).filter(
+      (product) =>
+        (concerns?.some((concern) => product.concerns.includes(concern)) ?? true) &&
+        (product.lowestPriceCents ?? Infinity) <= maxPriceCents &&
+        isEligible(product),
+    );
   }
 
   hasEligibleProduct(criteria: EligibilityCriteria, filter: EligibleProductFilter): boolean {

@@ -31,10 +31,11 @@ export function loadProduct(database: Database, productId: string): CatalogProdu
   return product;
 }
 
-/** Loads the next `count` products of the current revision. */
-export function preloadProducts(database: Database, count: number): void {
+/** Loads the next `count` products of the current revision, and returns whether more may follow. */
+export function preloadProducts(database: Database, count: number): boolean {
   const cache = getProductCache(database);
   const keys = listKeysAfter(database, cache.lastPreloadedKey, count);
   loadProducts(database, keys);
   cache.lastPreloadedKey = keys.at(-1) ?? cache.lastPreloadedKey;
+  return keys.length === count;
 }

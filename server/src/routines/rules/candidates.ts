@@ -47,10 +47,12 @@ export function findCandidates(
   return templates
     .filter((template) => !steps.some((step) => isSameStep(step, template)))
     .flatMap((template) => {
+      // A spread of `template` for each of thousands of candidates would slow the planning.
+      const { period, category, role } = template;
       const context = { template, criteria, otherSteps: steps };
-      return listProducts(criteria, { category: template.category, ...filter })
+      return listProducts(criteria, { category, ...filter })
         .filter((product) => fitsStep(product, context) && !resemblesPausedProduct(draft, product))
-        .map((product) => ({ ...template, product }));
+        .map((product) => ({ period, category, role, product }));
     });
 }
 
