@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AppointmentStatus } from '@/api/appointments';
 import type { ProfessionalAppointment } from '@/api/professionalArea';
+import { CompactArea } from '@/components/ui/CompactArea';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getEndTime } from '@/domain/agenda';
-import { colors, radii, spacing } from '@/theme';
+import { colors, CONTROL_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 /** The colour that marks an appointment on an agenda. */
 export function getStatusColor(status: AppointmentStatus): string {
@@ -36,10 +37,12 @@ export function AgendaAppointmentRow({ appointment }: { appointment: Professiona
       style={styles.row}
     >
       <Column style={styles.times}>
-        <Text variant="price">{localTime}</Text>
-        <Text variant="caption" color="textSecondary">
-          {getEndTime(appointment)}
-        </Text>
+        <CompactArea>
+          <Text variant="price">{localTime}</Text>
+          <Text variant="caption" color="textSecondary">
+            {getEndTime(appointment)}
+          </Text>
+        </CompactArea>
       </Column>
       <View
         style={[styles.bar, { backgroundColor: getStatusColor(needsAction ? 'pending' : status) }]}
@@ -49,6 +52,7 @@ export function AgendaAppointmentRow({ appointment }: { appointment: Professiona
         <Text
           variant={needsAction ? 'captionStrong' : 'caption'}
           color={needsAction ? 'warning' : 'textSecondary'}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         >
           {statusText}
         </Text>

@@ -44,7 +44,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const { color, style: variantStyle } = VARIANTS[variant];
-  const isLargeText = useIsLargeText();
+  // With large text, a full-size label needs the icon's width to stay on one line.
+  const isIconShown = (!useIsLargeText() || isCompact) && !isLoading;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -54,9 +55,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, variantStyle, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[color]} />}
-      {!isLoading && !isLargeText && ButtonIcon && (
-        <ButtonIcon size={isCompact ? 18 : 20} color={colors[color]} />
-      )}
+      {isIconShown && ButtonIcon && <ButtonIcon size={isCompact ? 18 : 20} color={colors[color]} />}
       <Text
         variant={isCompact ? 'smallStrong' : 'cardTitle'}
         color={color}

@@ -1,12 +1,15 @@
 import { createContext, type PropsWithChildren, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 const COMPACT_MAX_FONT_SCALE = 1.3;
 
 const FontScaleLimit = createContext(Infinity);
 
-/** The highest font scale that the enclosing components allow. */
-export function useFontScaleLimit(): number {
-  return useContext(FontScaleLimit);
+/** The system's font scale, up to `maxScale` and the limit of an enclosing `CompactArea`. */
+export function useFontScale(maxScale: number) {
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, maxScale, useContext(FontScaleLimit));
+  return { scale, isLimited: scale < fontScale };
 }
 
 /**

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { maxFontScales, textStyles, type TextVariant } from '@/theme';
-import { useFontScaleLimit } from './CompactArea';
+import { useFontScale } from './CompactArea';
 
 /** At least as tall as a line of `variant`, so that an icon is centred on a text's first line. */
 export function LineBox({ variant, children }: PropsWithChildren<{ variant: TextVariant }>) {
-  const { fontScale } = useWindowDimensions();
-  const scale = Math.min(fontScale, maxFontScales[variant], useFontScaleLimit());
+  const { scale } = useFontScale(maxFontScales[variant]);
   const minHeight = textStyles[variant].lineHeight * scale;
   return <View style={[styles.box, { minHeight }]}>{children}</View>;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { TEXT_LIMITS } from '@/domain/textLimits';
 import { colors, CONTROL_MAX_FONT_SCALE, fonts, radii, spacing } from '@/theme';
-import { useFontScaleLimit } from './CompactArea';
+import { useFontScale } from './CompactArea';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
@@ -18,7 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
-  const maxFontScale = Math.min(CONTROL_MAX_FONT_SCALE, useFontScaleLimit());
+  const { scale, isLimited } = useFontScale(CONTROL_MAX_FONT_SCALE);
   return (
     <Row gap="sm" style={styles.field}>
       <MagnifyingGlassIcon size={20} color={colors.textSecondary} />
@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCorrect={false}
         returnKeyType="search"
         maxLength={TEXT_LIMITS.searchQuery.maxLength}
-        maxFontSizeMultiplier={maxFontScale}
+        maxFontSizeMultiplier={isLimited ? scale : undefined}
         style={styles.input}
       />
       {value !== '' && (

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type StyleProp,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import {
   type ColorName,
@@ -10,13 +16,22 @@ import {
   textStyles,
   type TextVariant,
 } from '@/theme';
-import { useFontScaleLimit } from './CompactArea';
+import { useFontScale } from './CompactArea';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
   children: ReactNode;
+}
+
+function scaleFont(style: StyleProp<TextStyle>, scale: number): TextStyle {
+  const { fontSize, lineHeight, ...otherStyles } = StyleSheet.flatten(style) ?? {};
+  return {
+    ...otherStyles,
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
 }
 
 export function Text({
@@ -27,21 +42,21 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const fontScaleLimit = useFontScaleLimit();
+  const { scale, isLimited } = useFontScale(maxFontSizeMultiplier ?? maxFontScales[variant]);
   const isHeadline = textStyles[variant].fontFamily === fonts.serif;
+  const textStyle = [
+    textStyles[variant],
+    { color: colors[color] },
+    isHeadline && props.role === 'heading' && styles.accentClearance,
+    isCentered && styles.centered,
+    style,
+  ];
+  // Android applies maxFontSizeMultiplier to the font size but not to the line height, so a
+  // limited text is scaled here instead.
   return (
     <PaperText
-      maxFontSizeMultiplier={Math.min(
-        maxFontSizeMultiplier ?? maxFontScales[variant],
-        fontScaleLimit,
-      )}
-      style={[
-        textStyles[variant],
-        { color: colors[color] },
-        isHeadline && props.role === 'heading' && styles.accentClearance,
-        isCentered && styles.centered,
-        style,
-      ]}
+      allowFontScaling={!isLimited}
+      style={isLimited ? scaleFont(textStyle, scale) : textStyle}
       {...props}
     />
   );

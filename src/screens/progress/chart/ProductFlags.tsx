@@ -13,7 +13,7 @@ export const FLAG_SIZE = 18;
 function Flag({ index, style }: { index: number; style?: StyleProp<ViewStyle> }) {
   return (
     <View aria-hidden style={[styles.flag, style]}>
-      <Text variant="tab" color="warning" allowFontScaling={false}>
+      <Text variant="tab" color="warning" maxFontSizeMultiplier={1}>
         {index + 1}
       </Text>
     </View>
