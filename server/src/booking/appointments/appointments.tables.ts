@@ -71,12 +71,8 @@ export const appointments = sqliteTable(
     index('appointments_approval_expires_at')
       .on(table.approvalExpiresAt)
       .where(sql`approval_expires_at is not null`),
-    index('appointments_requested_analysis_id')
-      .on(table.requestedAnalysisId)
-      .where(sql`requested_analysis_id is not null`),
-    index('appointments_replaced_appointment_id')
-      .on(table.replacedAppointmentId)
-      .where(sql`replaced_appointment_id is not null`),
+    index('appointments_requested_analysis_id').on(table.requestedAnalysisId),
+    index('appointments_replaced_appointment_id').on(table.replacedAppointmentId),
   ],
 );
 

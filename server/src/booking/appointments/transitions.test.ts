@@ -11,12 +11,12 @@ function listErrors(transition) {
   return APPOINTMENT_STATUSES.map((to) => findTransitionError({ ...transition, to }));
 }
 
-// Each row lists the results for pending, confirmed, declined, cancelled, completed and no_show.
+// Each row lists the results in the order of APPOINTMENT_STATUSES.
 describe('findTransitionError', () => {
   it.each([
-    ['pending', false, [INVALID, OK, OK, OK, INVALID, INVALID]],
-    ['confirmed', false, [INVALID, INVALID, INVALID, OK, EARLY, EARLY]],
-    ['confirmed', true, [INVALID, INVALID, INVALID, LATE, OK, OK]],
+    ['pending', false, [INVALID, INVALID, OK, OK, OK, INVALID, INVALID]],
+    ['confirmed', false, [INVALID, INVALID, INVALID, INVALID, OK, EARLY, EARLY]],
+    ['confirmed', true, [INVALID, INVALID, INVALID, INVALID, LATE, OK, OK]],
   ])(
     'checks the professional on a %s appointment with hasStarted %s',
     (from, hasStarted, expected) => {
@@ -25,9 +25,10 @@ describe('findTransitionError', () => {
   );
 
   it.each([
-    ['pending', false, [DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
-    ['confirmed', false, [DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
-    ['confirmed', true, [DENIED, DENIED, DENIED, LATE, DENIED, DENIED]],
+    ['awaiting_guardian', false, [DENIED, DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
+    ['pending', false, [DENIED, DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
+    ['confirmed', false, [DENIED, DENIED, DENIED, DENIED, OK, DENIED, DENIED]],
+    ['confirmed', true, [DENIED, DENIED, DENIED, DENIED, LATE, DENIED, DENIED]],
   ])('checks the patient on a %s appointment with hasStarted %s', (from, hasStarted, expected) => {
     expect(listErrors({ from, party: 'patient', hasStarted })).toEqual(expected);
   });
