@@ -135,6 +135,17 @@ describe('DELETE /me by a professional', () => {
     expect(rows.map(({ status }) => status)).toEqual(Array(count).fill('cancelled'));
   });
 
+  it("keeps the patients' appointments of a long agenda, and none of its slots", async () => {
+    const { server, professional, patient } = await startBookingScenario();
+    for (let index = 0; index < 300; index++)
+      createAppointment(server, professional, patient, 'cancelled');
+
+    await professional.http.delete('/me').expect(204);
+
+    expect(server.database.orm.select().from(slots).all()).toEqual([]);
+    expect(server.database.orm.select().from(appointments).all()).toHaveLength(300);
+  });
+
   it("keeps the patients' appointments, with the upcoming ones cancelled", async () => {
     const { server, professional, patient } = await startBookingScenario();
     createAppointment(server, professional, patient, 'confirmed');

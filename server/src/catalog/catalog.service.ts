@@ -51,7 +51,13 @@ export class CatalogService implements OnModuleInit {
   /** Refills the cache after an import in batches, so that no single request has to. */
   @Job({ intervalMs: 250 })
   async preloadProducts(): Promise<void> {
-    while (preloadProducts(this.database, PRELOAD_BATCH_SIZE)) await setImmediate();
+    const preloadBatch = () => preloadProducts(this.database, PRELOAD_BATCH_SIZE);
+    if (!preloadBatch()) return;
+    while (preloadBatch()) await setImmediate();
+    for (const category of PRODUCT_CATEGORIES) {
+      await setImmediate();
+      listCategoryProducts(this.database, category);
+    }
   }
 
   /** Also finds a retired product. */

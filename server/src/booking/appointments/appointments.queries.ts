@@ -1,4 +1,4 @@
-import { and, count, eq, gt, gte, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, gte, inArray, lt, lte, type SQL, sql } from 'drizzle-orm';
 import { users } from '../../accounts/users/users.tables.js';
 import type { Database } from '../../database/database.js';
 import { iteratePages } from '../../database/iterate-pages.js';
@@ -18,7 +18,7 @@ import {
   appointments,
   type NewAppointmentRow,
 } from './appointments.tables.js';
-import type { Party } from './transitions.js';
+import { APPOINTMENT_STATUSES, isFinalStatus, type Party } from './transitions.js';
 
 function selectCurrentAppointments({ orm }: Database) {
   return orm.select(getCurrentColumns(new Date().toISOString())).from(appointments);
@@ -260,22 +260,19 @@ export function updateTimeZones({ orm }: Database, professionalId: string, timeZ
     .run();
 }
 
-/** Unlinks `rowCount` completed appointments from the professional if there are more, and returns whether it did. */
+/** Unlinks `rowCount` ended appointments from the professional if there are more, and returns whether it did. */
 export function unlinkAppointmentBatch(
   { orm }: Database,
   professionalId: string,
   rowCount: number,
 ): boolean {
-  const isCompleted = and(
+  const hasEnded = and(
     matchParty('professional', professionalId),
-    eq(appointments.status, 'completed'),
+    inArray(appointments.status, APPOINTMENT_STATUSES.filter(isFinalStatus)),
   );
-  const statuses = orm
-    .select({ status: appointments.status })
-    .from(appointments)
-    .where(isCompleted);
+  const statuses = orm.select({ status: appointments.status }).from(appointments).where(hasEnded);
   if (!statuses.limit(1).offset(rowCount).get()) return false;
-  orm.update(appointments).set({ professionalId: null }).where(isCompleted).limit(rowCount).run();
+  orm.update(appointments).set({ professionalId: null }).where(hasEnded).limit(rowCount).run();
   return true;
 }
 

@@ -8,7 +8,7 @@ import { deleteProfessional } from '../professionals/professionals.queries.js';
 import type { ProfessionalRow } from '../professionals/professionals.tables.js';
 import { ALL_DATES } from '../slots/slot-time.js';
 import {
-  deletePastSlotBatch,
+  deleteSlotBatch,
   iterateProfessionalSlots,
   listBlockedDates,
 } from '../slots/slots.queries.js';
@@ -54,9 +54,11 @@ export class AppointmentsUserData implements UserDataSource {
       cancelUpcomingAppointments(this.database, 'professional', professional.id, batch);
       return true;
     }
+    // Each of these rows changes several indexes, so their batches are smaller.
+    const agendaRowCount = Math.ceil(rowCount / 4);
     return (
-      deletePastSlotBatch(this.database, professional.id, rowCount) ||
-      unlinkAppointmentBatch(this.database, professional.id, rowCount)
+      deleteSlotBatch(this.database, professional.id, agendaRowCount) ||
+      unlinkAppointmentBatch(this.database, professional.id, agendaRowCount)
     );
   }
 

@@ -20,27 +20,16 @@ export function iterateProfessionalSlots({ orm }: Database, professionalId: stri
   );
 }
 
-/** Deletes `rowCount` of the professional's past slots if there are more, and returns whether it did. */
-export function deletePastSlotBatch(
+/** Deletes `rowCount` of the professional's slots if there are more, and returns whether it did. */
+export function deleteSlotBatch(
   { orm }: Database,
   professionalId: string,
   rowCount: number,
 ): boolean {
-  const isPast = and(
-    eq(slots.professionalId, professionalId),
-    lt(slots.startsAt, new Date().toISOString()),
-  );
-  if (
-    !orm
-      .select({ startsAt: slots.startsAt })
-      .from(slots)
-      .where(isPast)
-      .limit(1)
-      .offset(rowCount)
-      .get()
-  )
-    return false;
-  orm.delete(slots).where(isPast).limit(rowCount).run();
+  const isOwn = eq(slots.professionalId, professionalId);
+  const starts = orm.select({ startsAt: slots.startsAt }).from(slots).where(isOwn);
+  if (!starts.limit(1).offset(rowCount).get()) return false;
+  orm.delete(slots).where(isOwn).limit(rowCount).run();
   return true;
 }
 
