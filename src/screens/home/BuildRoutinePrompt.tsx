@@ -1,26 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Stack';
+import { Illustration } from '@/components/ui/Illustration';
+import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export function BuildRoutinePrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
       <Column gap="md">
-        <IconTile icon={ListChecksIcon} />
-        <Column gap="xs">
-          <Heading variant="section">{t('home.noRoutine.title')}</Heading>
-          <Text variant="small" color="textSecondary">
-            {t('home.noRoutine.message')}
-          </Text>
-        </Column>
+        <Row gap="sm">
+          <Column isFlexible gap="xs">
+            <Heading variant="section">{t('home.noRoutine.title')}</Heading>
+            <Text variant="small" color="textSecondary">
+              {t('home.noRoutine.message')}
+            </Text>
+          </Column>
+          {!isLargeText && <Illustration subject="routine" size="small" />}
+        </Row>
         <Button
           label={t('routine.empty.build')}
           onPress={() => navigation.navigate('RoutineSetup')}

@@ -63,7 +63,7 @@ export function MinorScreen({ navigation, route }: RootScreenProps<'Minor'>) {
   );
   const endedState = (
     <EmptyState
-      subject="family"
+      subject="privacy"
       title={t('family.link.goneTitle')}
       message={t('family.link.goneMessage')}
     >

@@ -104,6 +104,7 @@ export function RemindersScreen() {
         </Column>
       ) : (
         <PageTitle
+          subject="routine"
           title={t('routine.reminders.heading')}
           description={t('routine.reminders.description')}
         />
