@@ -51,12 +51,12 @@ export type Appointment = z.infer<typeof appointmentSchema>;
 export function toAppointment(row: AppointmentRow): Appointment {
   const { sharedAnalysisId: _sharedAnalysisId, previousStartsAt, ...fields } = row;
   return {
-    ...fields,
-    ...toLocalTime(row.startsAt, row.timeZone),
-    ...getSharing(row),
     previousStart: previousStartsAt === null ? null : toLocalTime(previousStartsAt, row.timeZone),
     hasStarted: row.startsAt <= new Date().toISOString(),
     approvalRequest: null,
+    ...fields,
+    ...toLocalTime(row.startsAt, row.timeZone),
+    ...getSharing(row),
   };
 }
 
