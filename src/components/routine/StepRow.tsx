@@ -52,15 +52,26 @@ function getNote(
   return undefined;
 }
 
+/** A name such as "Sérum Niacinamida" replaces the category, which it would only repeat. */
+function getRowTexts(t: TFunction, { step }: ChecklistItem, brand: string | undefined) {
+  const category = t(`terms.category.${step.category}`);
+  if (!getProductId(step)) return { title: category };
+  const name = getProductName(t, step);
+  if (name.toLowerCase().startsWith(category.toLowerCase())) return { title: name, caption: brand };
+  return { title: category, caption: [brand, name].filter(Boolean).join(' · ') };
+}
+
 /** One step of today. The whole row is its checkbox, except on a rest night. */
 export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps) {
   const { t } = useTranslation();
   const isCramped = useIsCrampedText();
   const { step, isDone, isRestDay, toggleDone } = item;
   const brand = useIsLargeText() ? undefined : step.product?.brand;
+  const { title, caption } = getRowTexts(t, item, brand);
   const [note, noteColor] = getNote(t, item, date) ?? [];
   // With three lines a row, the six steps of a night fit the screen. The details have the whole name.
-  const lineCount = note ? 1 : 2;
+  const maxLineCount = note ? 1 : 2;
+  const lineCount = isCramped ? undefined : maxLineCount;
   const checkboxProps = { role: 'checkbox', 'aria-checked': isDone, onPress: toggleDone } as const;
 
   return (
@@ -83,17 +94,18 @@ export function StepRow({ item, date, trailing, ...gestureProps }: StepRowProps)
             variant="cardTitle"
             maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
             color={isDone || isRestDay ? 'textSecondary' : 'text'}
+            numberOfLines={lineCount}
           >
-            {t(`terms.category.${step.category}`)}
+            {title}
           </Text>
-          {getProductId(step) && (
+          {caption && (
             <Text
               variant="caption"
               color="textSecondary"
               maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-              numberOfLines={isCramped ? undefined : lineCount}
+              numberOfLines={lineCount}
             >
-              {[brand, getProductName(t, step)].filter(Boolean).join(' · ')}
+              {caption}
             </Text>
           )}
           {note && (

@@ -41,6 +41,15 @@ afterEach(() => {
   act(() => clearStepLogQueue(TEST_SESSION.userId));
 });
 
+it('does not repeat the category above a name that starts with it', async () => {
+  const step = createStep({ category: 'serum' });
+  const product = { ...step.product, name: 'Sérum Niacinamida' };
+
+  renderRoutine({ 'GET /routine': createRoutine({ steps: [{ ...step, product }] }) });
+
+  expect(await screen.findByRole('checkbox')).toHaveTextContent('Sérum NiacinamidaAurela');
+});
+
 describe('without a routine', () => {
   const noRoutine = { 'GET /routine': createErrorResponse(404, 'routine_not_found') };
 
