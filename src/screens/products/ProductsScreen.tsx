@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
@@ -52,7 +52,7 @@ export function ProductsScreen() {
     setSearchText('');
     setFilters(undefined);
   };
-  useAndroidBack(useIsFocused() && isListing ? showShop : undefined);
+  useAndroidBack(isListing ? showShop : undefined);
 
   const header = (
     <>

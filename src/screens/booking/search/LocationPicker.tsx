@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +22,7 @@ export function LocationPicker({ position, onChoose, onClose }: LocationPickerPr
   const { t } = useTranslation();
   const { systemSettings } = useAdapters();
   const [failure, setFailure] = useState<'denied' | 'unavailable'>();
-  useAndroidBack(useIsFocused() ? onClose : undefined);
+  useAndroidBack(onClose);
 
   const chooseDevicePosition = async () => {
     const status = await position.requestPosition();

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +30,7 @@ export function RoutineSetupScreen({ navigation }: RootScreenProps<'RoutineSetup
   const [stepNumber, setStepNumber] = useState(1);
   const [pace, setPace] = useState<Schemas['Pace']>('essential');
   const openPreviousStep = stepNumber > 1 ? () => setStepNumber(1) : undefined;
-  useAndroidBack(useIsFocused() ? openPreviousStep : undefined);
+  useAndroidBack(openPreviousStep);
 
   function openRoutine() {
     haptics.play('success');
