@@ -1,7 +1,8 @@
 import { Injectable, NotFoundException, StreamableFile } from '@nestjs/common';
 import { z } from 'zod';
 import { Database } from '../../database/database.js';
-import { getCatalogRevision, listImageOrigins } from '../catalog.queries.js';
+import { memoizeCatalogRead } from '../catalog-cache.js';
+import { listImageOrigins } from '../catalog.queries.js';
 import { findImageBytes } from './product-images.queries.js';
 
 export const imageHostsSchema = z
@@ -14,11 +15,14 @@ export const imageHostsSchema = z
 
 export type ImageHosts = z.infer<typeof imageHostsSchema>;
 
+/** Cached, because the route is public and the read scans every product. */
+const listImageHosts = memoizeCatalogRead((database: Database) => {
+  const hosts = listImageOrigins(database).map((origin) => new URL(origin).hostname);
+  return [...new Set(hosts)].sort();
+}, 1);
+
 @Injectable()
 export class ProductImagesService {
-  /** Anyone may ask, and the answer takes a scan of the products. */
-  private cachedHosts?: ImageHosts & { revision: number };
-
   constructor(private readonly database: Database) {}
 
   getImage(imageId: string): StreamableFile {
@@ -28,11 +32,6 @@ export class ProductImagesService {
   }
 
   getImageHosts(): ImageHosts {
-    const revision = getCatalogRevision(this.database);
-    if (this.cachedHosts?.revision !== revision) {
-      const hosts = listImageOrigins(this.database).map((origin) => new URL(origin).hostname);
-      this.cachedHosts = { revision, hosts: [...new Set(hosts)].sort() };
-    }
-    return this.cachedHosts;
+    return { hosts: listImageHosts(this.database) };
   }
 }
