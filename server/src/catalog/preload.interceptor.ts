@@ -6,6 +6,7 @@ import {
 } from '@nestjs/common';
 import type { Request } from 'express';
 import { from, switchMap } from 'rxjs';
+import { isReadRequest } from '../http/is-read-request.js';
 import { CatalogService } from './catalog.service.js';
 
 /**
@@ -18,8 +19,7 @@ export class PreloadInterceptor implements NestInterceptor {
   constructor(private readonly catalog: CatalogService) {}
 
   intercept(context: ExecutionContext, next: CallHandler) {
-    const { method } = context.switchToHttp().getRequest<Request>();
-    if (method === 'GET' || method === 'HEAD') return next.handle();
+    if (isReadRequest(context.switchToHttp().getRequest<Request>())) return next.handle();
     return from(this.catalog.preloadProducts()).pipe(switchMap(() => next.handle()));
   }
 }

@@ -7,6 +7,7 @@ import {
 import type { Request } from 'express';
 import { from, lastValueFrom } from 'rxjs';
 import { Database } from '../database/database.js';
+import { isReadRequest } from './is-read-request.js';
 
 /**
  * Makes a request wait for another process's write lock without blocking the event loop. It may run
@@ -17,8 +18,7 @@ export class WriteLockInterceptor implements NestInterceptor {
   constructor(private readonly database: Database) {}
 
   intercept(context: ExecutionContext, next: CallHandler) {
-    const { method } = context.switchToHttp().getRequest<Request>();
-    if (method === 'GET' || method === 'HEAD') return next.handle();
+    if (isReadRequest(context.switchToHttp().getRequest<Request>())) return next.handle();
     return from(this.database.runWhenWritable(() => lastValueFrom(next.handle())));
   }
 }

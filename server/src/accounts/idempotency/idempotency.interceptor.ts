@@ -8,6 +8,7 @@ import { Reflector } from '@nestjs/core';
 import { from, lastValueFrom } from 'rxjs';
 import { ServesStaff } from '../../common/decorators/access.decorators.js';
 import { Database } from '../../database/database.js';
+import { isReadRequest } from '../../http/is-read-request.js';
 import type { AuthenticatedRequest } from '../users/authenticated-user.js';
 import { IdempotencyKey } from './idempotency-key.js';
 import { IdempotencyController } from './idempotency.controller.js';
@@ -28,8 +29,8 @@ export class IdempotencyInterceptor implements NestInterceptor {
 
   intercept(context: ExecutionContext, next: CallHandler) {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const isRead = request.method === 'GET' || request.method === 'HEAD';
-    if (isRead || context.getClass() === IdempotencyController) return next.handle();
+    if (isReadRequest(request) || context.getClass() === IdempotencyController)
+      return next.handle();
     if (this.reflector.get(ServesStaff, context.getClass())) return next.handle();
 
     const runHandler = async () => {
